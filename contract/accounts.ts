@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { agreement, anyText, email, newPassword, oneOf, phone, requiredText, text } from './fields';
+import { LANGUAGES } from './languages';
+import { LENGTHS } from './limits';
+
+export const profileRecord = z.object({
+  id: z.string(),
+  authUserId: z.string(),
+  fullName: z.string(),
+  email: z.string(),
+  phone: z.string(),
+  nationality: z.string(),
+  language: z.enum(LANGUAGES),
+  createdAt: z.string(),
+});
+export type Profile = z.infer<typeof profileRecord>;
+
+export const tokensRecord = z.object({ accessToken: z.string(), refreshToken: z.string() });
+export type Tokens = z.infer<typeof tokensRecord>;
+
+export const signedInRecord = tokensRecord.extend({ profile: profileRecord });
+export type SignedIn = z.infer<typeof signedInRecord>;
+
+export const profileDetails = z.object({
+  fullName: text(LENGTHS.fullName),
+  email,
+  phone,
+  nationality: text(LENGTHS.nationality),
+  language: oneOf(LANGUAGES),
+});
+
+export const registrationInput = profileDetails.extend({
+  password: newPassword,
+  consent: agreement,
+});
+export type Registration = z.infer<typeof registrationInput>;
+
+export const profileChangeInput = profileDetails.extend({ currentPassword: anyText }).partial();
+export type ProfileChange = z.infer<typeof profileChangeInput>;
+
+export const credentialsInput = z.object({ email, password: requiredText });
+export type Credentials = z.infer<typeof credentialsInput>;
+
+export const refreshInput = z.object({ refreshToken: requiredText });
+
+export const forgotPasswordInput = z.object({ email });
+
+export const resetPasswordInput = z.object({ token: requiredText, password: newPassword });
+export type PasswordReset = z.infer<typeof resetPasswordInput>;

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+
+export const charityRecord = z.object({
+  name: z.string(),
+  timeZone: z.string(),
+  currency: z.string(),
+  emergencyNumber: z.string(),
+  accountDeletionUrl: z.string(),
+  termsUrl: z.string(),
+  privacyUrl: z.string(),
+  categories: z.array(z.string()),
+  benefits: z.object({ en: z.array(z.string()) }).catchall(z.array(z.string())),
+});
+export type Charity = z.infer<typeof charityRecord>;

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import type { Instant } from './dates';
+
+export const courseRecord = z.object({
+  id: z.string(),
+  title: z.string(),
+  description: z.string(),
+  membersOnly: z.boolean(),
+  capacity: z.number(),
+  enrolledCount: z.number(),
+  fee: z.number(),
+  prerequisites: z.string(),
+  enrollClosesAt: z.string(),
+  status: z.enum(['Open', 'Full', 'Closed']),
+  sessionsCount: z.number(),
+  startAt: z.string(),
+});
+export type Course = z.infer<typeof courseRecord>;
+
+const sessionRecord = z.object({
+  id: z.string(),
+  courseId: z.string(),
+  startAt: z.string(),
+  endAt: z.string(),
+  venue: z.string(),
+});
+export type CourseSession = z.infer<typeof sessionRecord>;
+
+export const enrollmentRecord = z.object({
+  id: z.string(),
+  courseId: z.string(),
+  profileId: z.string(),
+  status: z.enum(['Enrolled', 'Waitlisted', 'Withdrawn']),
+  waitlistPos: z.number().nullable(),
+  createdAt: z.string(),
+});
+export type Enrollment = z.infer<typeof enrollmentRecord>;
+
+export const courseDetailRecord = courseRecord.extend({
+  sessions: z.array(sessionRecord),
+  myEnrollment: enrollmentRecord.nullable(),
+});
+export type CourseDetail = z.infer<typeof courseDetailRecord>;
+
+export function courseStatus(
+  course: Pick<Course, 'enrollClosesAt' | 'enrolledCount' | 'capacity'>,
+  now: Instant,
+): Course['status'] {
+  if (now >= course.enrollClosesAt) return 'Closed';
+  return course.enrolledCount >= course.capacity ? 'Full' : 'Open';
+}
+
+/** A seat is kept once the course starts; a place on the waitlist can always be given up. */
+export function canWithdraw(
+  enrollment: Pick<Enrollment, 'status'>,
+  course: { startAt: Instant },
+  now: Instant,
+): boolean {
+  return enrollment.status === 'Waitlisted' || now < course.startAt;
+}

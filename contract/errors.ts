@@ -1,0 +1,52 @@
+export const ERROR_STATUS = {
+  BAD_REQUEST: 400,
+  INVALID_CREDENTIALS: 401,
+  UNAUTHORIZED: 401,
+  MEMBERS_ONLY: 403,
+  FORBIDDEN: 403,
+  NOT_FOUND: 404,
+  FULL: 409,
+  CANCELLED: 409,
+  CLOSED: 409,
+  TOO_LATE: 409,
+  NOT_ALLOWED: 409,
+  TOO_LARGE: 413,
+  VALIDATION: 422,
+  RATE_LIMITED: 429,
+  INTERNAL: 500,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUS;
+
+/** What can be wrong with one field. Schemas use these as their messages. */
+export const FIELD_CODES = [
+  'REQUIRED',
+  'INVALID',
+  'TOO_SHORT',
+  'TOO_LONG',
+  'BAD_CHARACTER',
+  'INVALID_EMAIL',
+  'EMAIL_TAKEN',
+  'WEAK_PASSWORD',
+  'WRONG_PASSWORD',
+  'PASSWORDS_DIFFER',
+  'INVALID_PHONE',
+  'NEEDS_COUNTRY_CODE',
+  'INVALID_PERMIT',
+  'INVALID_DATE',
+  'NOT_IN_PAST',
+  'MUST_AGREE',
+  'LINK_EXPIRED',
+] as const;
+
+export type FieldCode = (typeof FIELD_CODES)[number];
+
+export function isFieldCode(value: unknown): value is FieldCode {
+  return FIELD_CODES.includes(value as FieldCode);
+}
+
+export interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+  fields?: Record<string, string>;
+}

@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'id', 'tl', 'my', 'ta'] as const;
+
+export type Language = (typeof LANGUAGES)[number];

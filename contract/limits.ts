@@ -1,0 +1,20 @@
+export interface LengthLimit {
+  min: number;
+  max: number;
+}
+
+/** Lengths by field name, in code points after trimming. */
+export const LENGTHS = {
+  fullName: { min: 1, max: 120 },
+  email: { min: 1, max: 254 },
+  password: { min: 8, max: 200 },
+  nationality: { min: 1, max: 60 },
+  employerDistrict: { min: 1, max: 120 },
+  emergencyName: { min: 1, max: 120 },
+  subject: { min: 5, max: 120 },
+  description: { min: 10, max: 2000 },
+  body: { min: 1, max: 2000 },
+} as const satisfies Record<string, LengthLimit>;
+
+export const PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;

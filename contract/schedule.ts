@@ -1,0 +1,42 @@
+import { z } from 'zod';
+
+import type { Instant } from './dates';
+
+export const scheduleItemRecord = z.object({
+  kind: z.enum(['Activity', 'CourseSession']),
+  activityId: z.string().optional(),
+  courseId: z.string().optional(),
+  title: z.string(),
+  startAt: z.string(),
+  endAt: z.string(),
+  venue: z.string(),
+  cancelledByOrganiser: z.boolean(),
+});
+export type ScheduleItem = z.infer<typeof scheduleItemRecord>;
+
+export interface TimeSpan {
+  startAt: Instant;
+  endAt: Instant;
+}
+
+/** One ending just as the other starts is no overlap. */
+export function overlaps(first: TimeSpan, second: TimeSpan): boolean {
+  return first.startAt < second.endAt && second.startAt < first.endAt;
+}
+
+export function findClashes(schedule: ScheduleItem[], spans: TimeSpan[]): ScheduleItem[] {
+  return schedule.filter(
+    (item) => !item.cancelledByOrganiser && spans.some((span) => overlaps(item, span)),
+  );
+}
+
+export function isUpcoming(item: TimeSpan, now: Instant): boolean {
+  return item.endAt > now;
+}
+
+/** Whether she has a seat at this activity or course. */
+export function hasSeat(schedule: ScheduleItem[] | undefined, id: string): boolean {
+  return (schedule ?? []).some(
+    (item) => (item.activityId ?? item.courseId) === id && !item.cancelledByOrganiser,
+  );
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { oneOf, text } from './fields';
+import { LENGTHS } from './limits';
+
+export const TICKET_CATEGORIES = [
+  'Employment',
+  'Wellbeing',
+  'Health',
+  'Accommodation',
+  'Other',
+] as const;
+export const URGENCIES = ['Normal', 'Urgent'] as const;
+export const CONTACT_METHODS = ['App', 'Phone', 'Message'] as const;
+
+export const ticketRecord = z.object({
+  id: z.string(),
+  profileId: z.string(),
+  category: z.enum(TICKET_CATEGORIES),
+  subject: z.string(),
+  description: z.string(),
+  urgency: z.enum(URGENCIES),
+  contactMethod: z.enum(CONTACT_METHODS),
+  status: z.enum(['Open', 'InProgress', 'AwaitingUser', 'Resolved', 'Closed']),
+  createdAt: z.string(),
+  updatedAt: z.string(),
+  unreadForUser: z.number(),
+});
+export type Ticket = z.infer<typeof ticketRecord>;
+
+/** The part of a ticket that may be saved to the phone. */
+export const ticketSummaryRecord = ticketRecord.omit({ description: true });
+export type TicketSummary = z.infer<typeof ticketSummaryRecord>;
+
+export const messageRecord = z.object({
+  id: z.string(),
+  ticketId: z.string(),
+  author: z.enum(['User', 'Staff']),
+  body: z.string(),
+  sentAt: z.string(),
+});
+export type TicketMessage = z.infer<typeof messageRecord>;
+
+export const ticketInput = z.object({
+  category: oneOf(TICKET_CATEGORIES),
+  subject: text(LENGTHS.subject),
+  description: text(LENGTHS.description),
+  urgency: oneOf(URGENCIES),
+  contactMethod: oneOf(CONTACT_METHODS).default('App'),
+});
+export type NewTicket = z.infer<typeof ticketInput>;
+
+export const replyInput = z.object({ body: text(LENGTHS.body) });

@@ -1,0 +1,68 @@
+const { builtinModules } = require('node:module');
+
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const typescript = require('typescript-eslint');
+
+const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+const LAYERS = [
+  { target: './src', from: './server' },
+  { target: './server', from: './src' },
+  { target: './contract', from: ['./src', './server'] },
+  { target: './src/constants', from: './src', except: ['./constants'] },
+  { target: './src/components', from: ['./src/screens', './src/api', './src/session'] },
+];
+
+const COLOUR =
+  '/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*|white|black|red|green|blue|gr[ae]y|transparent)$/i';
+
+module.exports = defineConfig([
+  globalIgnores(['dist', '.expo', '.cache', 'test-results']),
+  expo,
+  {
+    settings: {
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+      // Parsing libraries for cycles is slow, and React Native's Flow syntax breaks it.
+      'import/ignore': ['node_modules'],
+    },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  },
+  {
+    files: ['*.js', 'scripts/**'],
+    languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [typescript.configs.recommended],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYERS }],
+    },
+  },
+  {
+    files: ['contract/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: builtinModules, patterns: ['node:*', 'react*', '@react*', 'expo*'] },
+      ],
+    },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['src/constants/**', ...TESTS],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=${COLOUR}]`].map((selector) => ({
+          selector,
+          message: 'Take colours from src/constants.',
+        })),
+      ],
+    },
+  },
+]);
