@@ -1,0 +1,42 @@
+const shared = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@contract/(.*)$': '<rootDir>/contract/$1',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
+};
+
+function phone(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/src/testing/phone-mocks.ts'],
+    moduleNameMapper: {
+      ...shared.moduleNameMapper,
+      '^axios$': 'axios/dist/node/axios.cjs',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+    },
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(i18n-js|make-plural|bignumber.js|'),
+    ),
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      testMatch: ['<rootDir>/{contract,server,src}/**/*.test.ts'],
+      // p-limit and its queue are published only as ES modules.
+      transformIgnorePatterns: ['/node_modules/(?!(p-limit|yocto-queue)/)'],
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+};

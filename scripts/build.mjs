@@ -1,0 +1,57 @@
+import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+
+import { build } from 'esbuild';
+
+import { filesIn, run, whenChanged } from './steps.mjs';
+
+const SHARED_INPUTS = ['contract', 'scripts', 'package.json', 'package-lock.json', 'tsconfig.json'];
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
+
+async function buildWeb() {
+  rmSync('dist/web', { recursive: true, force: true });
+  run('npx expo export --platform web --output-dir dist/web');
+  await build({
+    entryPoints: { 'back-office': 'server/backoffice/style.css' },
+    outdir: 'dist/web',
+    bundle: true,
+    minify: true,
+  });
+  for (const file of filesIn('dist/web').filter((name) => /\.(js|css|html)$/.test(name))) {
+    const content = readFileSync(file);
+    writeFileSync(`${file}.br`, brotliCompressSync(content));
+    writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));
+  }
+}
+
+function buildCommand() {
+  return build({
+    entryPoints: ['server/cli.ts'],
+    outfile: 'dist/cli.js',
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    // React is bundled, so that the server gets its production build whatever NODE_ENV says.
+    external: Object.keys(dependencies),
+    define: { 'process.env.NODE_ENV': '"production"' },
+    banner: { js: '#!/usr/bin/env node' },
+  });
+}
+
+await whenChanged(
+  {
+    stamp: 'dist/web/.built',
+    inputs: [
+      ...SHARED_INPUTS,
+      ...['src', 'assets', 'public', 'server/backoffice/style.css'],
+      ...['app.config.ts', 'babel.config.js', 'metro.config.js'],
+    ],
+    message: 'Building the web app.',
+  },
+  buildWeb,
+);
+
+await whenChanged(
+  { stamp: 'dist/.built', inputs: [...SHARED_INPUTS, 'server'], message: 'Building the server.' },
+  buildCommand,
+);

@@ -1,0 +1,40 @@
+// Uses Node alone, because it runs before anything is installed.
+import { spawnSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+/** Runs a command line, and stops the script if it fails. */
+export function run(command, env = {}) {
+  const { status } = spawnSync(command, {
+    shell: true,
+    // Standard output is left to the command that called us: npm pack prints its result there.
+    stdio: ['inherit', process.stderr, process.stderr],
+    env: { ...process.env, ...QUIET_EXPO, ...env },
+  });
+  if (status !== 0) {
+    console.error(`Failed: ${command}`);
+    process.exit(status ?? 1);
+  }
+}
+
+export function filesIn(path) {
+  if (statSync(path).isFile()) return [path];
+  return readdirSync(path)
+    .sort()
+    .flatMap((name) => filesIn(join(path, name)));
+}
+
+/** Does `work` unless `stamp` shows that it was done for exactly these inputs. */
+export async function whenChanged({ stamp, inputs, message }, work) {
+  const hash = createHash('sha256').update(process.versions.modules);
+  for (const file of inputs.flatMap(filesIn)) hash.update(file).update(readFileSync(file));
+  const digest = hash.digest('hex');
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
+  console.error(message);
+  rmSync(stamp, { force: true });
+  await work();
+  writeFileSync(stamp, digest);
+}

@@ -1,0 +1,126 @@
+import { type InputHTMLAttributes, type ReactElement, type ReactNode, use } from 'react';
+
+import { type FieldCode, isFieldCode } from '@contract/errors';
+
+import { allValues, CurrentForm } from './form-state';
+
+const PROBLEMS: Partial<Record<FieldCode, string>> = {
+  REQUIRED: 'Fill this in.',
+  TOO_LONG: 'This is too long.',
+  BAD_CHARACTER: 'This holds a character that cannot be saved.',
+  INVALID_EMAIL: 'This is not an email address.',
+  INVALID_DATE: 'Give a real date, as YYYY-MM-DD.',
+};
+
+interface FieldProps {
+  name: string;
+  label: string;
+  hint?: string;
+  /** Which one, for a field that repeats. */
+  index?: number;
+}
+
+interface ControlProps {
+  id: string;
+  name: string;
+  defaultValue: string | undefined;
+  'aria-invalid': true | undefined;
+  'aria-describedby': string | undefined;
+}
+
+function Field(props: FieldProps & { control(props: ControlProps): ReactElement }): ReactElement {
+  const { name, label, hint, index, control } = props;
+  const { values, errors } = use(CurrentForm);
+  const id = index === undefined ? name : `${name}.${index}`;
+  const error = errors[id];
+  const problem = isFieldCode(error) ? (PROBLEMS[error] ?? 'This is not valid.') : error;
+  const note = [problem, hint].filter(Boolean).join(' ');
+  return (
+    <div className="field">
+      <label htmlFor={id}>{label}</label>
+      {control({
+        id,
+        name,
+        defaultValue: allValues(values, name)[index ?? 0],
+        'aria-invalid': problem ? true : undefined,
+        'aria-describedby': note ? `${id}.note` : undefined,
+      })}
+      {note && <small id={`${id}.note`}>{note}</small>}
+    </div>
+  );
+}
+
+export function Input(props: FieldProps & InputHTMLAttributes<HTMLInputElement>): ReactElement {
+  const { name, label, hint, index, ...attributes } = props;
+  // A password is never written back into a page.
+  const blank = attributes.type === 'password' ? { defaultValue: undefined } : {};
+  return (
+    <Field
+      {...{ name, label, hint, index }}
+      control={(control) => <input {...control} {...attributes} {...blank} />}
+    />
+  );
+}
+
+export function TextArea(props: FieldProps & { rows: number; required?: boolean }): ReactElement {
+  const { rows, required } = props;
+  return (
+    <Field {...props} control={(control) => <textarea {...control} {...{ rows, required }} />} />
+  );
+}
+
+export function Select(props: FieldProps & { options: string[] }): ReactElement {
+  return (
+    <Field
+      {...props}
+      control={(control) => (
+        <select {...control}>
+          {props.options.map((option) => (
+            <option key={option}>{option}</option>
+          ))}
+        </select>
+      )}
+    />
+  );
+}
+
+export function Checkbox({ name, label }: FieldProps): ReactElement {
+  const { values } = use(CurrentForm);
+  return (
+    <label className="checkbox">
+      <input type="checkbox" name={name} defaultChecked={values[name] === 'on'} />
+      {label}
+    </label>
+  );
+}
+
+interface FormProps {
+  action: string;
+  button: string;
+  tone?: 'danger' | 'outline';
+  /** Follows the main button, which must come first to be the one that Enter presses. */
+  otherButton?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Form({ action, button, tone, otherButton, children }: FormProps): ReactElement {
+  return (
+    <form method="post" action={action}>
+      {children}
+      <div className="buttons">
+        <button className={tone}>{button}</button>
+        {otherButton}
+      </div>
+    </form>
+  );
+}
+
+/** Keeps an action that cannot be undone behind a second click, with no script. */
+export function Confirm(props: FormProps & { summary: string; open?: boolean }): ReactElement {
+  return (
+    <details className="confirm" open={props.open}>
+      <summary>{props.summary}</summary>
+      <Form {...props} tone="danger" />
+    </details>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { PAGE_SIZE } from '@contract/limits';
+
+import type { Slice } from '../paging';
+
+const MAX_PAGE = 10_000;
+
+const listQuery = z.object({
+  page: z.coerce.number().int().min(1).max(MAX_PAGE).catch(1),
+  view: z.string().catch(''),
+  q: z.string().trim().catch(''),
+});
+export type ListQuery = z.infer<typeof listQuery>;
+
+export function readListQuery(query: unknown): ListQuery {
+  return listQuery.parse(query);
+}
+
+export interface Paged<Row> {
+  rows: Row[];
+  hasMore: boolean;
+}
+
+export async function readPage<Row>(
+  page: number,
+  read: (slice: Slice) => Promise<Row[]>,
+  size = PAGE_SIZE,
+): Promise<Paged<Row>> {
+  const rows = await read({ limit: size + 1, offset: (page - 1) * size });
+  return { rows: rows.slice(0, size), hasMore: rows.length > size };
+}
+
+export function Pager({ query, hasMore }: { query: ListQuery; hasMore: boolean }): ReactElement {
+  const linkTo = (page: number): string =>
+    `?${new URLSearchParams({ ...query, page: String(page) })}`;
+  return (
+    <p className="buttons">
+      {query.page > 1 && <a href={linkTo(query.page - 1)}>← Previous page</a>}
+      {hasMore && <a href={linkTo(query.page + 1)}>Next page →</a>}
+    </p>
+  );
+}
+
+/** `views` maps each value of `?view=` to its name; the default view's value is empty. */
+export function Views(props: { views: Record<string, string>; current: string }): ReactElement {
+  return (
+    <nav className="views" aria-label="Views">
+      {Object.entries(props.views).map(([view, name]) => (
+        <a key={view} href={`?view=${view}`} aria-current={view === props.current && 'page'}>
+          {name}
+        </a>
+      ))}
+    </nav>
+  );
+}

@@ -1,0 +1,92 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+
+import type { Language } from '@contract/languages';
+
+import type { Contact } from '../people/contact';
+
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  id: 'Indonesian',
+  tl: 'Tagalog',
+  my: 'Burmese',
+  ta: 'Tamil',
+};
+
+export type Tone = 'good' | 'waiting' | 'danger' | 'plain';
+
+export function Tag({ tone, children }: { tone: Tone; children: ReactNode }): ReactElement {
+  return <span className={`tag ${tone}`}>{children}</span>;
+}
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  return (
+    <section>
+      <h2>{title}</h2>
+      {children}
+    </section>
+  );
+}
+
+export function Facts({ facts }: { facts: Record<string, ReactNode> }): ReactElement {
+  return (
+    <dl className="facts">
+      {Object.entries(facts).map(
+        ([name, value]) =>
+          value && (
+            <div key={name}>
+              <dt>{name}</dt>
+              <dd>{value}</dd>
+            </div>
+          ),
+      )}
+    </dl>
+  );
+}
+
+export function List({ empty, children }: { empty: string; children: ReactNode }): ReactElement {
+  if (Children.count(children) === 0) return <p className="quiet">{empty}</p>;
+  return <ul className="rows">{children}</ul>;
+}
+
+interface RowProps {
+  href: string;
+  title: string;
+  detail: ReactNode;
+  children?: ReactNode;
+}
+
+export function Row({ href, title, detail, children }: RowProps): ReactElement {
+  return (
+    <li>
+      <div>
+        <a href={href}>{title}</a>
+        <small>{detail}</small>
+      </div>
+      <div className="side">{children}</div>
+    </li>
+  );
+}
+
+export function Phone({ number }: { number: string }): ReactElement {
+  return <a href={`tel:${number}`}>{number}</a>;
+}
+
+interface ContactRowProps {
+  contact: Contact;
+  note?: string;
+  children?: ReactNode;
+}
+
+export function ContactRow({ contact, note, children }: ContactRowProps): ReactElement {
+  const detail = (
+    <>
+      <Phone number={contact.phone} />
+      {` · ${LANGUAGE_NAMES[contact.language]}${note ? ` · ${note}` : ''}`}
+    </>
+  );
+  return (
+    <Row href={`/staff/people/${contact.profileId}`} title={contact.fullName} detail={detail}>
+      {children}
+    </Row>
+  );
+}

@@ -1,0 +1,49 @@
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+
+import type { Instant, PlainDate } from '@contract/dates';
+import { plainCharacters, requiredText } from '@contract/fields';
+import type { TimeSpan } from '@contract/schedule';
+
+const INPUT_FORMAT = "yyyy-MM-dd'T'HH:mm";
+const DAY_FORMAT = 'ccc d LLL yyyy';
+const TYPED_TIME = /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d)(:00(\.0+)?)?$/;
+
+function inZone(instant: Instant, zone: string): DateTime {
+  return DateTime.fromMillis(Date.parse(instant), { zone, locale: 'en-US' });
+}
+
+export function toInputValue(instant: Instant, zone: string): string {
+  return inZone(instant, zone).toFormat(INPUT_FORMAT);
+}
+
+export function showTime(instant: Instant, zone: string): string {
+  return inZone(instant, zone).toFormat(`${DAY_FORMAT}, HH:mm`);
+}
+
+export function showSpan({ startAt, endAt }: TimeSpan, zone: string): string {
+  const [startDay, startTime] = showTime(startAt, zone).split(', ');
+  const [endDay, endTime] = showTime(endAt, zone).split(', ');
+  return `${startDay}, ${startTime} – ${endDay === startDay ? '' : `${endDay}, `}${endTime}`;
+}
+
+export function showDate(date: PlainDate | null): string | null {
+  return date && inZone(date, 'utc').toFormat('d LLL yyyy');
+}
+
+/** A form field for a time on the charity's clocks. */
+export function localTime(zone: string): z.ZodType<Instant> {
+  return requiredText.transform((typed, check) => {
+    const [, day, time] = TYPED_TIME.exec(plainCharacters(typed)) ?? [];
+    const parsed = DateTime.fromISO(`${day}T${time}`, { zone });
+    if (parsed.isValid && parsed.toFormat(INPUT_FORMAT) === `${day}T${time}`) {
+      return parsed.toJSDate().toISOString();
+    }
+    check.addIssue(
+      parsed.isValid
+        ? `Clocks in ${zone} skip this time. Choose another.`
+        : 'Give a real date and time, as YYYY-MM-DD HH:mm.',
+    );
+    return z.NEVER;
+  });
+}

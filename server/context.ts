@@ -1,0 +1,22 @@
+import { dateInZone, type Instant, type PlainDate } from '@contract/dates';
+
+import type { Database } from './db/database';
+import type { Mailer } from './mail';
+import type { CharitySettings } from './settings';
+
+/** All that a service may use. */
+export interface Context {
+  db: Database;
+  charity: CharitySettings;
+  publicUrl: string;
+  mailer: Mailer;
+  now(): Instant;
+}
+
+export function systemClock(): Instant {
+  return new Date().toISOString();
+}
+
+export function today(ctx: Context): PlainDate {
+  return dateInZone(ctx.now(), ctx.charity.timeZone);
+}

@@ -1,0 +1,102 @@
+import type Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import pLimit from 'p-limit';
+
+import { connect } from './connection';
+import { migrate } from './migrate';
+import { rewriteFile } from './rewrite-file';
+import type { Tables } from './tables';
+
+export type Queries = Kysely<Tables>;
+
+export interface Database {
+  read: Queries;
+  /**
+   * Runs `work` alone and all-or-nothing, and resolves once it is on disk.
+   * Inside, use only `trx` (`read` would wait for ever), and neither hash nor mail.
+   */
+  write<Result>(work: (trx: Queries) => Promise<Result>): Promise<Result>;
+  /** Removes every trace of deleted rows from the files. Reads go on meanwhile; writes wait. */
+  scrub(): Promise<void>;
+  close(): Promise<void>;
+}
+
+interface Write {
+  /** Does the work, and returns what to call once it is committed. */
+  run(trx: Queries): Promise<() => void>;
+  reject(error: unknown): void;
+}
+
+type Prepare = (sql: string) => Sqlite.Statement;
+
+function cacheStatements(sqlite: Sqlite.Database): Prepare {
+  const statements = new Map<string, Sqlite.Statement>();
+  return (sql) => {
+    let statement = statements.get(sql);
+    if (!statement) statements.set(sql, (statement = sqlite.prepare(sql)));
+    return statement;
+  };
+}
+
+export function openDatabase(dataDir: string): Database {
+  const sqlite = connect(dataDir);
+  try {
+    migrate(sqlite);
+  } catch (error) {
+    sqlite.close();
+    throw error;
+  }
+  const prepare = cacheStatements(sqlite);
+  const read: Queries = new Kysely({
+    dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }),
+  });
+  const oneAtATime = pLimit(1);
+  const waiting: Write[] = [];
+
+  // Writes that arrive together share one flush to disk; a savepoint keeps each one separate.
+  async function commitWaiting(trx: Queries): Promise<void> {
+    const batch = waiting.splice(0);
+    const answers: (() => void)[] = [];
+    try {
+      prepare('begin immediate').run();
+      for (const write of batch) {
+        prepare('savepoint one').run();
+        try {
+          answers.push(await write.run(trx));
+        } catch (error) {
+          // After some failures, such as a full disk, SQLite has rolled back the whole batch.
+          if (!sqlite.inTransaction) throw error;
+          prepare('rollback to one').run();
+          answers.push(() => write.reject(error));
+        }
+        prepare('release one').run();
+      }
+      prepare('commit').run();
+      for (const answer of answers) answer();
+    } catch (error) {
+      for (const write of batch) write.reject(error);
+      if (sqlite.inTransaction) prepare('rollback').run();
+    }
+  }
+
+  function write<Result>(work: (trx: Queries) => Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const run: Write['run'] = async (trx) => {
+        const result = await work(trx);
+        return () => resolve(result);
+      };
+      if (waiting.push({ run, reject }) > 1) return;
+      void oneAtATime(async () => {
+        await new Promise(setImmediate);
+        await read.connection().execute(commitWaiting);
+      }).catch(reject);
+    });
+  }
+
+  return {
+    read,
+    write,
+    scrub: () => oneAtATime(() => rewriteFile(sqlite.name)),
+    close: () => oneAtATime(async () => void sqlite.close()),
+  };
+}

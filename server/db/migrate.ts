@@ -1,0 +1,38 @@
+import type Sqlite from 'better-sqlite3';
+
+import { SetupError } from '../errors';
+import { firstRelease } from './migrations/0001-first-release';
+
+export interface Migration {
+  name: string;
+  release: string;
+  sql: string;
+}
+
+/** Append only: a released migration has already run on charities' data. */
+export const MIGRATIONS: Migration[] = [
+  { name: '0001-first-release', release: '0.1.0', sql: firstRelease },
+];
+
+/** Applies what is missing in one transaction, so a failure leaves the database as it was. */
+export function migrate(sqlite: Sqlite.Database, migrations = MIGRATIONS): void {
+  const applyMissing = sqlite.transaction(() => {
+    sqlite.exec(
+      'create table if not exists "migrations" ("name" text primary key, "release" text not null)',
+    );
+    const applied = sqlite.prepare<[], Omit<Migration, 'sql'>>('select * from "migrations"').all();
+    const unknown = applied.find(({ name }) => !migrations.some((known) => known.name === name));
+    if (unknown) {
+      throw new SetupError(
+        `${sqlite.name} is from a newer release, ${unknown.release} (migration ${unknown.name}). ` +
+          'Install that release, or restore a backup from before the upgrade.',
+      );
+    }
+    for (const { name, release, sql } of migrations) {
+      if (applied.some((done) => done.name === name)) continue;
+      sqlite.exec(sql);
+      sqlite.prepare('insert into "migrations" values (?, ?)').run(name, release);
+    }
+  });
+  applyMissing.immediate();
+}

@@ -1,0 +1,136 @@
+import type { Instant, PlainDate } from '@contract/dates';
+import type { Language } from '@contract/languages';
+import type { NewTicket } from '@contract/support';
+
+export type Flag = 0 | 1;
+
+export const STAFF_ROLES = ['coordinator', 'caseworker'] as const;
+export type StaffRole = (typeof STAFF_ROLES)[number];
+
+export interface ProfileRow {
+  id: string;
+  email: string;
+  passwordHash: string;
+  fullName: string;
+  /** The name without case or accents, for the people search. */
+  searchName: string;
+  phone: string;
+  nationality: string;
+  language: Language;
+  consentedAt: Instant;
+  createdAt: Instant;
+}
+
+interface TokenRow {
+  hash: string;
+  profileId: string;
+  expiresAt: Instant;
+}
+
+export interface MembershipRow {
+  id: string;
+  profileId: string;
+  status: 'Pending' | 'Active' | 'Rejected';
+  /** An application or a renewal waits for staff. */
+  waiting: Flag;
+  memberNo: string | null;
+  dateOfBirth: PlainDate;
+  employerDistrict: string;
+  permitLast4: string;
+  emergencyName: string;
+  emergencyPhone: string;
+  appliedAt: Instant;
+  termsAgreedAt: Instant;
+  startsAt: PlainDate | null;
+  expiresAt: PlainDate | null;
+  rejectReason: string | null;
+}
+
+interface ListingRow {
+  id: string;
+  title: string;
+  description: string;
+  startAt: Instant;
+  endAt: Instant;
+  capacity: number;
+  membersOnly: Flag;
+  feeCents: number;
+}
+
+export interface ActivityRow extends ListingRow {
+  category: string;
+  venue: string;
+  bookedCount: number;
+  bookingClosesAt: Instant;
+  cancelled: Flag;
+}
+
+export interface BookingRow {
+  id: string;
+  activityId: string;
+  profileId: string;
+  status: 'Booked' | 'Cancelled';
+  cancelledByOrganiser: Flag;
+  createdAt: Instant;
+}
+
+/** `startAt`, `endAt` and `sessionsCount` sum up the sessions, so that lists need no join. */
+export interface CourseRow extends ListingRow {
+  prerequisites: string;
+  enrolledCount: number;
+  enrollClosesAt: Instant;
+  sessionsCount: number;
+}
+
+export interface EnrollmentRow {
+  id: string;
+  courseId: string;
+  profileId: string;
+  status: 'Enrolled' | 'Waitlisted' | 'Withdrawn';
+  /** Order of arrival in the course. Times can tie; this cannot. */
+  sequence: number;
+  promotedAt: Instant | null;
+  createdAt: Instant;
+}
+
+export interface TicketRow extends NewTicket {
+  id: string;
+  profileId: string;
+  status: 'Open' | 'InProgress' | 'AwaitingUser' | 'Resolved';
+  unreadForUser: number;
+  requestHash: string | null;
+  waitingSince: Instant;
+  openedByStaffAt: Instant | null;
+  resolvedAt: Instant | null;
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+export interface MessageRow {
+  id: string;
+  ticketId: string;
+  sequence: number;
+  author: 'User' | 'Staff';
+  body: string;
+  requestHash: string | null;
+  sentAt: Instant;
+}
+
+export interface Tables {
+  profiles: ProfileRow;
+  accessTokens: TokenRow & { sessionId: string };
+  refreshTokens: TokenRow & { sessionId: string; parentHash: string | null };
+  resetTokens: TokenRow;
+  attempts: { key: string; expiresAt: Instant };
+  staff: { id: string; email: string; passwordHash: string; role: StaffRole };
+  staffSessions: { hash: string; staffId: string; expiresAt: Instant };
+  counters: { name: 'memberNo' | 'erasuresToScrub'; value: number };
+  memberships: MembershipRow;
+  activities: ActivityRow;
+  bookings: BookingRow;
+  courses: CourseRow;
+  courseSessions: { id: string; courseId: string; startAt: Instant; endAt: Instant; venue: string };
+  enrollments: EnrollmentRow;
+  tickets: TicketRow;
+  ticketMessages: MessageRow;
+}

@@ -1,0 +1,72 @@
+import type { z } from 'zod';
+
+import { ERROR_STATUS, type ErrorCode } from '@contract/errors';
+
+const MESSAGES: Record<ErrorCode, string> = {
+  BAD_REQUEST: 'The request could not be read.',
+  INVALID_CREDENTIALS: 'Email or password is incorrect',
+  UNAUTHORIZED: 'Sign in first.',
+  MEMBERS_ONLY: 'Members only — apply for membership',
+  FORBIDDEN: 'Only a caseworker can do this.',
+  NOT_FOUND: 'There is no such page or record.',
+  FULL: 'This activity just filled up.',
+  CANCELLED: 'This activity has been cancelled.',
+  CLOSED: 'This is closed.',
+  TOO_LATE: 'It is too late for this.',
+  NOT_ALLOWED: 'This is not possible now.',
+  TOO_LARGE: 'The request is larger than 64 KiB.',
+  VALIDATION: 'Some fields need correcting.',
+  RATE_LIMITED: 'Too many tries. Wait a while and try again.',
+  INTERNAL: 'Something went wrong on our side.',
+};
+
+interface Details {
+  message?: string;
+  fields?: Record<string, string>;
+  retryAfterSeconds?: number;
+}
+
+/** A request that the rules turn down. Routes show it as JSON and staff pages as HTML. */
+export class Refusal extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: ErrorCode,
+    readonly details: Details = {},
+  ) {
+    super(details.message ?? MESSAGES[code]);
+    this.status = ERROR_STATUS[code];
+  }
+
+  get headers(): Record<string, number> {
+    const { retryAfterSeconds } = this.details;
+    return retryAfterSeconds ? { 'retry-after': retryAfterSeconds } : {};
+  }
+}
+
+/** Something the operator must put right. Commands print its message and no stack. */
+export class SetupError extends Error {}
+
+export function invalid(fields: Record<string, string>): Refusal {
+  return new Refusal('VALIDATION', { fields });
+}
+
+export function noLongerApplies(message: string): Refusal {
+  return new Refusal('NOT_ALLOWED', { message });
+}
+
+export function found<Row>(row: Row | undefined): Row {
+  if (row === undefined) throw new Refusal('NOT_FOUND');
+  return row;
+}
+
+/** Refuses bad input with the first problem of each field. */
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input ?? {});
+  if (result.success) return result.data;
+  const fields: Record<string, string> = {};
+  for (const { path, message } of result.error.issues) {
+    if (path.length > 0) fields[path.join('.')] ??= message;
+  }
+  throw invalid(fields);
+}

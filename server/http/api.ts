@@ -1,0 +1,57 @@
+import compress from '@fastify/compress';
+import type { FastifyInstance } from 'fastify';
+
+import { charityRecord } from '@contract/charity';
+
+import { accountRoutes } from '../accounts/routes';
+import { authenticate } from '../accounts/sessions';
+import { activityRoutes } from '../activities/routes';
+import type { Context } from '../context';
+import { courseRoutes } from '../courses/routes';
+import { Refusal } from '../errors';
+import { membershipRoutes } from '../membership/routes';
+import { scheduleRoutes } from '../schedule/routes';
+import { supportRoutes } from '../support/routes';
+import { refuseUnknown } from './error-handler';
+import { answers, PUBLIC } from './route-options';
+
+/** Clients label an empty body with all sorts of types; any other body must be JSON. */
+function acceptJsonOrNothing(api: FastifyInstance): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') done(null, undefined);
+    else void parseJson(request, body, done);
+  });
+}
+
+export async function apiRoutes(api: FastifyInstance, ctx: Context): Promise<void> {
+  acceptJsonOrNothing(api);
+  // She pays for every byte.
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    const { access } = request.routeOptions.config;
+    const { authorization } = request.headers;
+    if (request.is404 || access === 'public') return;
+    if (access === 'guestsToo' && !authorization) return;
+    const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
+    if (!token) throw new Refusal('UNAUTHORIZED');
+    request.profileId = await authenticate(ctx, token);
+  });
+  api.setNotFoundHandler(refuseUnknown);
+
+  api.get('/health', { ...PUBLIC, exposeHeadRoute: true }, async () => {
+    await ctx.db.read.selectFrom('counters').select('name').limit(1).execute();
+    return { status: 'ok' };
+  });
+  api.get('/charity', { ...PUBLIC, ...answers(charityRecord) }, async () => ctx.charity);
+
+  accountRoutes(api, ctx);
+  activityRoutes(api, ctx);
+  courseRoutes(api, ctx);
+  membershipRoutes(api, ctx);
+  scheduleRoutes(api, ctx);
+  supportRoutes(api, ctx);
+}

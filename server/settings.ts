@@ -1,0 +1,107 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { isIP } from 'node:net';
+import { join } from 'node:path';
+
+import { IANAZone } from 'luxon';
+import { z } from 'zod';
+
+import { LANGUAGES } from '@contract/languages';
+
+import { SetupError } from './errors';
+
+const words = z.string().trim().min(1, 'must not be empty');
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be a web address' });
+
+const charitySettings = z.strictObject({
+  name: words,
+  timeZone: words.refine(IANAZone.isValidZone, 'must be a zone such as Asia/Singapore'),
+  currency: words.regex(/^[A-Z]{3}$/, 'must be a code such as SGD'),
+  emergencyNumber: words.regex(/^\+?\d[\d -]*$/, 'must be a phone number such as "999"'),
+  dutyEmail: words.pipe(z.email('must be an email address')),
+  accountDeletionUrl: webAddress,
+  termsUrl: webAddress,
+  privacyUrl: webAddress,
+  categories: z.array(words).min(1, 'must name at least one category'),
+  benefits: z
+    .partialRecord(z.enum(LANGUAGES), z.array(words))
+    .and(z.object({ en: z.array(words) })),
+});
+export type CharitySettings = z.infer<typeof charitySettings>;
+
+function isSafeOrigin(address: string): boolean {
+  const url = URL.parse(address);
+  if (!url || url.href !== `${url.origin}/`) return false;
+  const isLoopback = /^(localhost|127\.\d+\.\d+\.\d+|\[::1\])$/.test(url.hostname);
+  return url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback);
+}
+
+const BAD_PORT = 'must be a number from 1 to 65535';
+
+export const addressSettings = z.object({
+  HOST: words.default('127.0.0.1'),
+  PORT: z.coerce.number(BAD_PORT).int(BAD_PORT).min(1, BAD_PORT).max(65535, BAD_PORT).default(3000),
+});
+
+export const folderSettings = z.object({
+  DATA_DIR: words.refine(
+    (folder) => existsSync(charityFile(folder)),
+    'must be a folder that holds charity.json',
+  ),
+});
+
+export const serveSettings = z.object({
+  ...folderSettings.shape,
+  ...addressSettings.shape,
+  PUBLIC_URL: words
+    .refine(isSafeOrigin, 'must be an https address with no path (http only for loopback)')
+    .transform((address) => new URL(address).origin),
+  SMTP_URL: words.pipe(
+    z.url({ protocol: /^smtps?$/, hostname: /./, error: 'must start with smtp:// or smtps://' }),
+  ),
+  MAIL_FROM: words.regex(
+    /^([^<>\n]*<[^\s@<>]+@[^\s@<>]+>|[^\s@<>]+@[^\s@<>]+)$/,
+    'must be an email address, or Name <address>',
+  ),
+  TRUST_PROXY: words
+    .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+    .pipe(
+      z.array(
+        z.union(
+          [z.string().refine(isIP, 'must be IP addresses or ranges'), z.cidrv4(), z.cidrv6()],
+          'must be IP addresses or ranges',
+        ),
+      ),
+    )
+    .default([]),
+});
+
+function check<Output>(schema: z.ZodType<Output>, values: unknown, prefix = ''): Output {
+  const result = schema.safeParse(values, {
+    error: ({ input }) => (input === undefined ? 'is missing' : undefined),
+  });
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) =>
+    `${prefix}${path.join('.')} ${message}`.replace('  ', ' '),
+  );
+  throw new SetupError(problems.join('\n'));
+}
+
+export function readEnvironment<Output>(schema: z.ZodType<Output>, env = process.env): Output {
+  return check(schema, Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+}
+
+export function charityFile(dataDir: string): string {
+  return join(dataDir, 'charity.json');
+}
+
+export function readCharity(dataDir: string): CharitySettings {
+  const file = charityFile(dataDir);
+  let values: unknown;
+  try {
+    // TextDecoder drops the byte order mark that Windows editors write.
+    values = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file)));
+  } catch (error) {
+    throw new SetupError(`${file} must be JSON saved as UTF-8: ${(error as Error).message}`);
+  }
+  return check(charitySettings, values, `${file}: `);
+}

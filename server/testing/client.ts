@@ -1,0 +1,170 @@
+import { randomUUID } from 'node:crypto';
+
+import { DateTime } from 'luxon';
+
+export const PASSWORD = 'correct horse 1';
+export const HOUR = 3_600_000;
+export const DAY = 24 * HOUR;
+
+export const CHARITY = {
+  name: 'Sample Charity',
+  timeZone: 'Asia/Singapore',
+  currency: 'SGD',
+  emergencyNumber: '999',
+  dutyEmail: 'duty@example.org',
+  accountDeletionUrl: 'https://example.org/delete-account',
+  termsUrl: 'https://example.org/member-terms',
+  privacyUrl: 'https://example.org/privacy',
+  categories: ['Social', 'Sport'],
+  benefits: { en: ['Members-only outings'] },
+};
+
+export const APPLICATION = {
+  dateOfBirth: '1990-04-15',
+  employerDistrict: 'Tampines',
+  permitLast4: '567A',
+  emergencyName: 'Sample Contact',
+  emergencyPhone: '+6500000001',
+  agreeToTerms: true,
+};
+
+export const TICKET = {
+  category: 'Employment',
+  subject: 'My salary is late',
+  description: 'I was not paid last month.',
+  urgency: 'Normal',
+};
+
+export function registration(overrides = {}) {
+  return {
+    fullName: 'Sample Worker',
+    email: `${randomUUID()}@example.org`,
+    password: PASSWORD,
+    phone: '+6500000000',
+    nationality: 'Filipino',
+    language: 'en',
+    consent: true,
+    ...overrides,
+  };
+}
+
+/** Talks to a running server over HTTP, as the app and a staff member's browser do. */
+export function clientFor(url, now = Date.now) {
+  async function send(method, path, headers, body?) {
+    const response = await fetch(url + path, { method, headers, body, redirect: 'manual' });
+    const text = await response.text();
+    const isJson = response.headers.get('content-type')?.includes('json');
+    return {
+      status: response.status,
+      headers: response.headers,
+      location: response.headers.get('location'),
+      text,
+      body: isJson ? JSON.parse(text) : undefined,
+    };
+  }
+
+  function caller(token: () => string | undefined) {
+    const call =
+      (method) =>
+      (path, body?, headers = {}) =>
+        send(
+          method,
+          `/api${path}`,
+          {
+            ...(body !== undefined && { 'content-type': 'application/json' }),
+            ...(token() && { authorization: `Bearer ${token()}` }),
+            ...headers,
+          },
+          JSON.stringify(body),
+        );
+    return { get: call('GET'), post: call('POST'), patch: call('PATCH'), delete: call('DELETE') };
+  }
+  const guest = caller(() => undefined);
+
+  async function worker(overrides = {}) {
+    const details = registration(overrides);
+    const { status, body } = await guest.post('/auth/register', details);
+    if (status !== 201) throw new Error(`Could not register: ${JSON.stringify(body)}`);
+    const self = {
+      ...body.profile,
+      accessToken: body.accessToken,
+      refreshToken: body.refreshToken,
+      ...caller(() => self.accessToken),
+      /** For after the clock has moved past her tokens' life. */
+      async signInAgain() {
+        const again = await guest.post('/auth/login', { email: self.email, password: PASSWORD });
+        self.accessToken = again.body.accessToken;
+      },
+    };
+    return self;
+  }
+
+  /** A time as staff type it, `offset` milliseconds from now. */
+  const typed = (offset) =>
+    DateTime.fromMillis(now() + offset, { zone: CHARITY.timeZone }).toFormat("yyyy-MM-dd'T'HH:mm");
+
+  function activityForm({ startsIn = 3 * DAY, ...fields } = {}) {
+    return {
+      title: 'Sample activity',
+      category: 'Social',
+      description: 'Sample description',
+      startAt: typed(startsIn),
+      endAt: typed(startsIn + 2 * HOUR),
+      venue: 'Hall',
+      capacity: '20',
+      fee: '0',
+      ...fields,
+    };
+  }
+
+  function courseForm({ startsIn = 3 * DAY, ...fields } = {}) {
+    return {
+      title: 'Sample course',
+      description: 'Sample description',
+      capacity: '2',
+      sessionStartAt: [typed(startsIn), typed(startsIn + 7 * DAY)],
+      sessionEndAt: [typed(startsIn + HOUR), typed(startsIn + 7 * DAY + HOUR)],
+      sessionVenue: ['Room 1', 'Room 2'],
+      ...fields,
+    };
+  }
+
+  function browser(origin = url) {
+    const self = {
+      cookie: '',
+      get: (path) => send('GET', `/staff${path}`, { cookie: self.cookie }),
+      post(path, fields = {}, headers: object = { origin }) {
+        const pairs = Object.entries(fields).flatMap(([name, values]) =>
+          [values].flat().map((value) => [name, String(value)]),
+        );
+        return send(
+          'POST',
+          `/staff${path}`,
+          { cookie: self.cookie, ...headers },
+          new URLSearchParams(pairs),
+        );
+      },
+      async signIn(email, password = PASSWORD) {
+        const answer = await self.post('/login', { email, password });
+        self.cookie = answer.headers.getSetCookie()[0]?.split(';')[0] ?? '';
+        return answer;
+      },
+      /** Posts a form that must succeed, and gives the id at the end of its redirect. */
+      async must(path, fields = {}) {
+        const { status, location, text } = await self.post(path, fields);
+        if (status !== 303 || location === '/staff/login')
+          throw new Error(`${path}: ${status} ${text}`);
+        return location.split('/').at(-1);
+      },
+      activity: (fields = {}) => self.must('/activities', activityForm(fields)),
+      course: (fields = {}) => self.must('/courses', courseForm(fields)),
+      async admit(person, fields = {}) {
+        await person.post('/me/membership', APPLICATION);
+        await self.must(`/people/${person.id}/approve`, fields);
+      },
+    };
+    return self;
+  }
+
+  return { url, send, guest, worker, browser, typed, activityForm, courseForm };
+}

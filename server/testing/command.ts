@@ -1,0 +1,68 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+
+import { clientFor, PASSWORD } from './client';
+import { dataFolder, freePort } from './machine';
+
+const CLI = resolve('dist/cli.js');
+
+function launch(args, env, cwd?) {
+  const child = spawn(process.execPath, [CLI, ...args], { env, cwd });
+  const run = { child, output: '', exited: once(child, 'close').then(([code]) => code) };
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (data) => (run.output += data));
+  return run;
+}
+
+/** Runs the built command to its end. */
+export async function command(args, env = {}, input = '') {
+  const run = launch(args, env);
+  run.child.stdin.end(input);
+  return { code: await run.exited, output: run.output };
+}
+
+export async function serveSettings(overrides = {}) {
+  const PORT = String(await freePort());
+  return {
+    PORT,
+    DATA_DIR: dataFolder(),
+    PUBLIC_URL: `http://127.0.0.1:${PORT}`,
+    SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
+    MAIL_FROM: 'hub@example.org',
+    ...overrides,
+  };
+}
+
+/** Starts the built `serve` or `demo`, and waits until it says that it is up. */
+export async function startCommand(name, env, cwd?) {
+  const run = launch([name], env, cwd);
+  async function printed(pattern) {
+    while (!pattern.test(run.output)) {
+      const exited = run.exited.then(() => true);
+      const spoke = once(run.child.stdout, 'data').then(() => false);
+      if (await Promise.race([spoke, exited])) throw new Error(`${name} stopped: ${run.output}`);
+    }
+  }
+  await printed(/listening|Ctrl\+C/);
+  return {
+    ...clientFor(`http://127.0.0.1:${env.PORT}`),
+    env,
+    printed,
+    output: () => run.output,
+    stop(signal = 'SIGTERM') {
+      run.child.kill(signal);
+      return run.exited;
+    },
+  };
+}
+
+/** The built server on a new data folder, with a caseworker signed in. */
+export async function startCharity(overrides = {}) {
+  const env = await serveSettings(overrides);
+  await command(['staff', 'add', 'caseworker@example.org', '--role', 'caseworker'], env, PASSWORD);
+  const server = await startCommand('serve', env);
+  const staff = server.browser(env.PUBLIC_URL);
+  await staff.signIn('caseworker@example.org');
+  return { ...server, staff };
+}

@@ -1,0 +1,89 @@
+import { buildApp } from '../app';
+import { addStaff } from '../backoffice/service';
+import { openDatabase } from '../db/database';
+import { smtpMailer } from '../mail';
+import { CHARITY, clientFor, PASSWORD } from './client';
+import { startInbox } from './inbox';
+import { dataFolder, freePort, removeFolders } from './machine';
+
+/** Noon in Singapore. */
+export const START = '2027-06-12T04:00:00.000Z';
+
+/** The real server, database and mail, with a clock that the test moves. */
+export async function startServer({
+  folder = dataFolder(),
+  timeZone = CHARITY.timeZone,
+  trustProxy = [],
+} = {}) {
+  const port = await freePort();
+  const url = `http://127.0.0.1:${port}`;
+  const inbox = await startInbox();
+  const logs = [];
+  const routes = [];
+  let time = Date.parse(START);
+  let ctx;
+
+  const app = buildApp({
+    webFolder: `${process.cwd()}/dist/web`,
+    staffOrigins: [url],
+    trustProxy,
+    logger: { stream: { write: (line) => logs.push(line) } },
+    makeContext: (log) =>
+      (ctx = {
+        db: openDatabase(folder),
+        charity: { ...CHARITY, timeZone },
+        publicUrl: url,
+        mailer: smtpMailer(inbox.url, 'hub@example.org', (why) => log.error(why)),
+        now: () => new Date(time).toISOString(),
+      }),
+  });
+  app.addHook('onRoute', (route) => routes.push(route));
+  await app.listen({ port, host: '127.0.0.1' });
+  const client = clientFor(url, () => time);
+
+  async function staffAs(role) {
+    const email = `${role}@example.org`;
+    await addStaff(ctx.db, { email, role, password: PASSWORD });
+    const browser = client.browser();
+    await browser.signIn(email);
+    return browser;
+  }
+
+  const self = {
+    ...client,
+    ctx,
+    folder,
+    inbox,
+    logs,
+    routes,
+    staffAs,
+    staff: await staffAs('caseworker'),
+    tick: (ms) => void (time += ms),
+    /** Moves the clock, and signs the caseworker and `people` in again. */
+    async travelTo(instant, ...people) {
+      time = new Date(instant).getTime();
+      await self.staff.signIn('caseworker@example.org');
+      await Promise.all(people.map((person) => person.signInAgain()));
+    },
+    async stop() {
+      await app.close();
+      await inbox.stop();
+    },
+  };
+  return self;
+}
+
+/** Gives each test a server of its own. */
+export function serverForEachTest(options?) {
+  const server = {};
+  beforeEach(async () => void Object.assign(server, await startServer(options)));
+  afterEach(async () => {
+    await server.stop();
+    removeFolders();
+  });
+  return server;
+}
+
+export function refusal({ status, body }) {
+  return [status, body.fields ?? body.code];
+}
