@@ -1,0 +1,37 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_ID = 'org.charitymembership.hub';
+const ACCENT = '#5B2A6B';
+
+const config: ExpoConfig = {
+  name: 'Community Hub',
+  slug: 'charity-membership',
+  version,
+  scheme: 'communityhub',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'light',
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: ACCENT },
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }]],
+};
+
+export default config;

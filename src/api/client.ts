@@ -1,0 +1,99 @@
+import { onlineManager } from '@tanstack/react-query';
+import { type AxiosResponse, create, type InternalAxiosRequestConfig } from 'axios';
+
+import { API_URL } from '@/constants/app';
+import { REQUEST_TIMEOUT_MS } from '@/constants/timing';
+import type { Session } from '@/session/reducer';
+import { expireSession, getSession, getTokens, replaceTokens } from '@/session/store';
+import type { Tokens } from '@contract/accounts';
+
+import { ApiError, toApiError } from './errors';
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** The sign-in that made the request, and the token that it carried. */
+    sender?: { session: Session; accessToken?: string };
+    isRetry?: boolean;
+  }
+}
+
+const DEFAULTS = { baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS };
+
+function failure(cause: unknown): ApiError {
+  const error = toApiError(cause);
+  if (error.code === 'NO_CONNECTION') onlineManager.setOnline(false);
+  return error;
+}
+
+function accept(response: AxiosResponse): AxiosResponse {
+  // When prepaid data runs out, the network may answer 200 with its own top-up page.
+  if (response.status !== 204 && typeof response.data !== 'object') {
+    throw failure(new ApiError('NO_CONNECTION'));
+  }
+  onlineManager.setOnline(true);
+  return response;
+}
+
+/** For routes that are the same for everyone. It sends no token. */
+export const publicApi = create(DEFAULTS);
+publicApi.interceptors.response.use(accept, (error) => Promise.reject(failure(error)));
+
+/** For whoever is signed in, or a guest. */
+export const api = create(DEFAULTS);
+
+function requireSameSession(session: Session | undefined): void {
+  if (session !== getSession()) throw new ApiError('UNAUTHORIZED');
+}
+
+async function refresh(session: Session, refreshToken: string): Promise<void> {
+  try {
+    const { data } = await publicApi.post<Tokens>('/auth/refresh', { refreshToken });
+    requireSameSession(session);
+    await replaceTokens(data);
+  } catch (error) {
+    // Only the server's refusal ends a session. A weak signal must not lock her out.
+    if (toApiError(error).code === 'UNAUTHORIZED' && session === getSession()) expireSession();
+    throw error;
+  }
+}
+
+const refreshes = new WeakMap<Session, Promise<void>>();
+
+function refreshOnce(session: Session, refreshToken: string): Promise<void> {
+  const running =
+    refreshes.get(session) ??
+    refresh(session, refreshToken).finally(() => refreshes.delete(session));
+  refreshes.set(session, running);
+  return running;
+}
+
+api.interceptors.request.use(
+  (config) => {
+    const accessToken = getTokens()?.accessToken;
+    config.sender = { session: getSession(), accessToken };
+    if (accessToken) config.headers.setAuthorization(`Bearer ${accessToken}`);
+    return config;
+  },
+  null,
+  { synchronous: true },
+);
+
+// An answer to an earlier sign-in is dropped, and its request is never retried as someone else.
+api.interceptors.response.use(
+  (response) => {
+    requireSameSession(response.config.sender?.session);
+    return accept(response);
+  },
+  async (cause: { config?: InternalAxiosRequestConfig }) => {
+    const error = failure(cause);
+    const { config } = cause;
+    const tokens = getTokens();
+    requireSameSession(config?.sender?.session);
+    if (error.code !== 'UNAUTHORIZED' || !tokens || !config?.sender || config.isRetry) throw error;
+
+    const { session, accessToken } = config.sender;
+    if (accessToken === tokens.accessToken) await refreshOnce(session, tokens.refreshToken);
+    requireSameSession(session);
+    return api.request({ ...config, isRetry: true });
+  },
+);

@@ -1,0 +1,34 @@
+import type { DateRange } from '@/constants/app';
+import type { Instant } from '@contract/dates';
+
+export interface Period {
+  from?: Instant;
+  to?: Instant;
+}
+
+/** In the phone's zone. Weeks end on Sunday, the usual rest day. No `from` means from now. */
+export function periodOf(range: DateRange, now: Instant): Period {
+  const today = new Date(now);
+  const midnight = (day: number, monthsAhead = 0): Date =>
+    new Date(today.getFullYear(), today.getMonth() + monthsAhead, day);
+  const between = (start: Date | undefined, end: Date): Period => ({
+    from: start?.toISOString(),
+    to: new Date(end.getTime() - 1).toISOString(),
+  });
+  const nextMonday = today.getDate() + ((7 - today.getDay()) % 7) + 1;
+
+  switch (range) {
+    case 'anyDate':
+      return {};
+    case 'today':
+      return between(undefined, midnight(today.getDate() + 1));
+    case 'thisWeek':
+      return between(undefined, midnight(nextMonday));
+    case 'nextWeek':
+      return between(midnight(nextMonday), midnight(nextMonday + 7));
+    case 'thisMonth':
+      return between(undefined, midnight(1, 1));
+    case 'nextMonth':
+      return between(midnight(1, 1), midnight(1, 2));
+  }
+}

@@ -1,0 +1,31 @@
+import { isAxiosError } from 'axios';
+
+import { GATEWAY_STATUSES } from '@/constants/app';
+import type { ErrorBody, ErrorCode } from '@contract/errors';
+
+/** Every failed request becomes one of these, and is translated by its code. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode | 'NO_CONNECTION',
+    readonly fields: Record<string, string> = {},
+  ) {
+    super(code);
+  }
+}
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+  }
+}
+
+export function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) return new ApiError('INTERNAL');
+  const { response } = error;
+  // An answer without our code is from something in between, such as a proxy.
+  if (!response?.data?.code || GATEWAY_STATUSES.includes(response.status)) {
+    return new ApiError('NO_CONNECTION');
+  }
+  return new ApiError(response.data.code, response.data.fields);
+}

@@ -1,0 +1,40 @@
+import { useMutation } from '@tanstack/react-query';
+
+import type { Remote } from '@/components/remote';
+import { now } from '@/device/clock';
+import { dateInZone, type PlainDate } from '@contract/dates';
+import {
+  type Application,
+  type Membership,
+  type MembershipCard,
+  statusOn,
+} from '@contract/membership';
+
+import { useCharity } from './charity';
+import { api } from './client';
+import { ownKey } from './keys';
+import { refetch, updateCached, useOwnQuery, type Write } from './queries';
+
+/** The saved copy has the card alone. */
+export type KnownMembership = MembershipCard & Partial<Membership>;
+
+export function useCharityToday(): PlainDate {
+  return dateInZone(now(), useCharity()?.timeZone ?? 'UTC');
+}
+
+/** A saved card expires on its date even if the phone stays offline. */
+export function useMembership(): Remote<KnownMembership> {
+  const today = useCharityToday();
+  const { data, ...rest } = useOwnQuery<KnownMembership>('membership', '/me/membership');
+  return { ...rest, data: data && { ...data, status: statusOn(data, today) } };
+}
+
+export function useApply(): Write<Application> {
+  return useMutation({
+    mutationFn: async (application) => {
+      const { data } = await api.post<Membership>('/me/membership', application);
+      updateCached(ownKey('membership'), () => data);
+    },
+    onError: () => refetch(ownKey('membership')),
+  });
+}

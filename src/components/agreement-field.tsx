@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Check, ExternalLink } from '@/constants/icons';
+import { COLORS, SIZE, SPACE } from '@/constants/theme';
+import { openOutside } from '@/device/platform';
+import { fieldText } from '@/i18n/problems';
+import { useT } from '@/i18n/translate';
+
+import { Button } from './button';
+import type { Bound } from './field';
+import { FieldFrame } from './field-frame';
+import { Glyph } from './glyph';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface Props<Values extends FieldValues, Output> extends Bound<Values, Output> {
+  /** What she agrees to. */
+  documentLabel: string;
+  documentUrl: string | undefined;
+}
+
+export function AgreementField<Values extends FieldValues, Output>(
+  props: Props<Values, Output>,
+): ReactElement {
+  const { control, name, label, documentLabel, documentUrl } = props;
+  const t = useT();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <View>
+      <FieldFrame problem={error && fieldText(t, name, error.message)}>
+        <Touchable
+          ref={ref}
+          role="checkbox"
+          aria-checked={value}
+          onPress={() => onChange(!value)}
+          style={styles.row}
+        >
+          <View style={[styles.box, value && styles.ticked]}>
+            {value && <Glyph icon={Check} color={COLORS.onAccent} size={SIZE.iconSmall} />}
+          </View>
+          <Text>{label}</Text>
+        </Touchable>
+      </FieldFrame>
+      {documentUrl && (
+        <View style={styles.document}>
+          <Button
+            look="link"
+            icon={ExternalLink}
+            label={documentLabel}
+            onPress={() => openOutside(documentUrl)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  box: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZE.iconLarge,
+    height: SIZE.iconLarge,
+    borderRadius: SPACE.xs,
+    borderWidth: SIZE.strongLine,
+    borderColor: COLORS.accent,
+    backgroundColor: COLORS.card,
+  },
+  ticked: { backgroundColor: COLORS.accent },
+  document: { alignItems: 'flex-start' },
+});

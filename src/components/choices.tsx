@@ -1,0 +1,94 @@
+import type { ReactElement, Ref } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { StyleSheet, type View } from 'react-native';
+
+import { Check } from '@/constants/icons';
+import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useT } from '@/i18n/translate';
+
+import type { Bound } from './field';
+import { FieldFrame } from './field-frame';
+import { Glyph } from './glyph';
+import { Row } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+export interface ChoicesProps<Value extends string> {
+  label: string;
+  options: readonly Value[];
+  labelOf(option: NoInfer<Value>): string;
+  value: Value | undefined;
+  onChange(value: Value): void;
+  disabled?: boolean;
+  stacked?: boolean;
+  firstRef?: Ref<View>;
+}
+
+export function Choices<Value extends string>(props: ChoicesProps<Value>): ReactElement {
+  const { label, options, labelOf, value, onChange, disabled, stacked, firstRef } = props;
+  return (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {options.map((option, index) => {
+        const isChosen = option === value;
+        const ink = isChosen ? COLORS.accent : COLORS.text;
+        return (
+          <Touchable
+            key={option}
+            ref={index === 0 ? firstRef : undefined}
+            role="radio"
+            aria-checked={isChosen}
+            disabled={disabled}
+            onPress={() => onChange(option)}
+            style={[
+              styles.choice,
+              stacked && styles.stacked,
+              disabled && styles.disabled,
+              isChosen && styles.chosen,
+            ]}
+          >
+            {isChosen && <Glyph icon={Check} size={SIZE.iconSmall} />}
+            <Text type={isChosen ? 'strong' : 'body'} color={disabled ? COLORS.quiet : ink}>
+              {labelOf(option)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+export function ChoiceField<Values extends FieldValues, Output, Value extends string>(
+  props: Bound<Values, Output> & Pick<ChoicesProps<Value>, 'options' | 'labelOf'>,
+): ReactElement {
+  const { control, name, ...choices } = props;
+  const t = useT();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  return (
+    <FieldFrame label={choices.label} problem={error && t('chooseOne')}>
+      <Choices<Value> {...choices} firstRef={ref} value={value} onChange={onChange} />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.sm,
+    borderWidth: SIZE.line,
+    borderColor: COLORS.fieldLine,
+    backgroundColor: COLORS.card,
+  },
+  stacked: { width: '100%' },
+  disabled: { borderColor: COLORS.disabled, backgroundColor: COLORS.disabled },
+  chosen: { borderColor: COLORS.accent, backgroundColor: COLORS.accentSoft },
+});

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { BookOpen, CircleCheck } from '@/constants/icons';
+import { useT } from '@/i18n/translate';
+import type { Course } from '@contract/courses';
+
+import { Chip } from './chip';
+import { DatedCard } from './dated-card';
+import { BriefFact } from './fact';
+import { Row } from './layout';
+import { CourseChip, MembersOnlyChip } from './status-chips';
+
+export function CourseCard({
+  course,
+  isEnrolled,
+}: {
+  course: Course;
+  isEnrolled: boolean;
+}): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  return (
+    <DatedCard
+      day={course.startAt}
+      title={course.title}
+      onPress={() => navigation.navigate('Course', { id: course.id })}
+    >
+      <BriefFact icon={BookOpen}>{t('sessionsCount', { count: course.sessionsCount })}</BriefFact>
+      <Row wrap gap="xs">
+        {isEnrolled && <Chip icon={CircleCheck} tone="good" label={t('enrolled')} />}
+        <CourseChip course={course} />
+        {course.membersOnly && <MembersOnlyChip />}
+      </Row>
+    </DatedCard>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { COLORS } from '@/constants/theme';
+import { fieldText } from '@/i18n/problems';
+import { useT } from '@/i18n/translate';
+import type { PlainDate } from '@contract/dates';
+import { plainCharacters } from '@contract/fields';
+
+import type { Bound } from './field';
+import { FieldFrame } from './field-frame';
+import { Input } from './input';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+const PARTS = ['day', 'month', 'year'] as const;
+
+export type DateParts = Record<(typeof PARTS)[number], string>;
+
+export function toDateParts(date: PlainDate | null | undefined): DateParts {
+  const [year = '', month = '', day = ''] = date?.split('-') ?? [];
+  return { day, month, year };
+}
+
+export function fromDateParts({ day, month, year }: DateParts): string {
+  if (day + month + year === '') return '';
+  return [year, month, day].map((part) => plainCharacters(part).padStart(2, '0')).join('-');
+}
+
+/** Three number boxes: quicker than a calendar for a birthday, and the same on every platform. */
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: Bound<Values, Output>): ReactElement {
+  const t = useT();
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control, name });
+  const parts: DateParts = value;
+  return (
+    <FieldFrame
+      label={label}
+      hint={t('dateHint')}
+      problem={error && fieldText(t, name, error.message)}
+    >
+      <Row role="group" aria-label={label} style={{ alignItems: 'flex-end' }}>
+        {PARTS.map((part) => (
+          <Column key={part} gap="xxs" style={{ flex: part === 'year' ? 3 : 2 }}>
+            <Text type="label" color={COLORS.quiet}>
+              {t(part)}
+            </Text>
+            <Input
+              ref={part === 'day' ? ref : undefined}
+              aria-label={t(part)}
+              inputMode="numeric"
+              autoComplete="off"
+              value={parts[part]}
+              invalid={Boolean(error)}
+              onChangeText={(typed) => onChange({ ...parts, [part]: typed })}
+            />
+          </Column>
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}

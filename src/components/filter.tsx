@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ChevronDown } from '@/constants/icons';
+import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useT } from '@/i18n/translate';
+
+import { Button } from './button';
+import { Choices, type ChoicesProps } from './choices';
+import { Dialog } from './dialog';
+import { Glyph } from './glyph';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+/** Its first option is the one that filters nothing out. */
+export function Filter<Value extends string>(
+  props: ChoicesProps<Value> & { value: Value },
+): ReactElement {
+  const { label, labelOf, options, value, onChange } = props;
+  const t = useT();
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const choose = (option: Value): void => {
+    close();
+    onChange(option);
+  };
+  return (
+    <>
+      <Touchable
+        aria-label={`${label}: ${labelOf(value)}`}
+        onPress={() => setOpen(true)}
+        style={[styles.filter, value !== options[0] && styles.active]}
+      >
+        <Text type="strong" color={COLORS.accent}>
+          {labelOf(value)}
+        </Text>
+        <Glyph icon={ChevronDown} size={SIZE.iconSmall} />
+      </Touchable>
+      {isOpen && (
+        <Dialog title={label} onClose={close}>
+          <Choices {...props} onChange={choose} stacked />
+          <Button look="link" label={t('close')} onPress={close} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.lg + SPACE.xs,
+    borderWidth: SIZE.line,
+    borderColor: COLORS.fieldLine,
+    backgroundColor: COLORS.card,
+  },
+  active: { borderColor: COLORS.accent, backgroundColor: COLORS.accentSoft },
+});

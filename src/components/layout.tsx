@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof SPACE;
+}
+
+export function Column({ gap = 'md', style, ...props }: Props): ReactElement {
+  return <View {...props} style={[{ gap: SPACE[gap], flexShrink: 1 }, style]} />;
+}
+
+export function Row({
+  gap = 'sm',
+  wrap,
+  style,
+  ...props
+}: Props & { wrap?: boolean }): ReactElement {
+  const flexWrap = wrap ? 'wrap' : 'nowrap';
+  return (
+    <View
+      {...props}
+      style={[{ flexDirection: 'row', alignItems: 'center', gap: SPACE[gap], flexWrap }, style]}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
+
+import { useOnline } from '@/device/status';
+import { useT } from '@/i18n/translate';
+
+import { Button } from './button';
+import { Column } from './layout';
+import { Loaded } from './loaded';
+import type { PagedRemote } from './remote';
+import { ScreenTitle, useScrolling } from './screen';
+import { type FrameProps, ScreenFrame } from './screen-frame';
+
+interface Props<Item> extends FrameProps {
+  title: string;
+  list: PagedRemote<Item>;
+  controls?: ReactNode;
+  empty: ReactNode;
+  keyOf(item: Item): string;
+  renderItem(item: Item, index: number): ReactElement;
+}
+
+export function ListScreen<Item>(props: Props<Item>): ReactElement {
+  const { title, list, controls, empty, keyOf, renderItem, ...frame } = props;
+  const t = useT();
+  const scrolling = useScrolling(frame.hasBack, list.refetch);
+  const loadMore = useOnline() && list.loadMore ? () => void list.loadMore?.() : undefined;
+  return (
+    <ScreenFrame {...frame}>
+      <FlatList
+        {...scrolling}
+        data={list.data}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        onEndReached={loadMore}
+        ListHeaderComponent={
+          <Column>
+            <ScreenTitle>{title}</ScreenTitle>
+            {controls}
+            <Loaded remote={list}>{(items) => items.length === 0 && empty}</Loaded>
+          </Column>
+        }
+        ListFooterComponent={
+          loadMore && <Button look="link" label={t('showMore')} onPress={loadMore} />
+        }
+      />
+    </ScreenFrame>
+  );
+}

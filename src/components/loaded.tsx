@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { CircleAlert, WifiOff } from '@/constants/icons';
+import { COLORS, SPACE } from '@/constants/theme';
+import { useOnline } from '@/device/status';
+import { errorText } from '@/i18n/problems';
+import { useT } from '@/i18n/translate';
+
+import { Button } from './button';
+import { EmptyState } from './empty-state';
+import { ErrorNotice } from './notice';
+import type { Remote } from './remote';
+
+/** The data, unless the server has since said that it is gone. */
+export function usable<Data>({ data, error }: Remote<Data>): Data | undefined {
+  return error?.code === 'NOT_FOUND' ? undefined : data;
+}
+
+interface Props<Data> {
+  remote: Remote<Data>;
+  children?(data: Data): ReactNode;
+}
+
+/** Shows the data as soon as there is any, and otherwise why there is none. */
+export function Loaded<Data>({ remote, children }: Props<Data>): ReactElement {
+  const t = useT();
+  const isOnline = useOnline();
+  const data = usable(remote);
+  const code = remote.error?.code ?? (isOnline ? undefined : 'NO_CONNECTION');
+  const isOffline = code === 'NO_CONNECTION';
+
+  if (data !== undefined) {
+    return (
+      <>
+        {!isOffline && <ErrorNotice error={remote.error} />}
+        {children?.(data)}
+      </>
+    );
+  }
+  if (!code) {
+    return (
+      <ActivityIndicator
+        aria-label={t('loading')}
+        size="large"
+        color={COLORS.accent}
+        style={{ padding: SPACE.xxl }}
+      />
+    );
+  }
+  return (
+    <EmptyState icon={isOffline ? WifiOff : CircleAlert} text={errorText(t, code)}>
+      {code !== 'NOT_FOUND' && (
+        <Button look="outline" label={t('tryAgain')} onPress={() => void remote.refetch()} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import type { Control, Path } from 'react-hook-form';
+
+import { useT } from '@/i18n/translate';
+
+import { type Bound, Field } from './field';
+
+type Detail = 'fullName' | 'phone' | 'nationality' | 'email';
+
+export function ProfileFields<Values extends Record<Detail, string>, Output>({
+  control,
+}: {
+  control: Control<Values, unknown, Output>;
+}): ReactElement {
+  const t = useT();
+  const bind = (name: Detail): Bound<Values, Output> => ({
+    control,
+    name: name as Path<Values>,
+    label: t(name),
+  });
+  return (
+    <>
+      <Field {...bind('fullName')} kind="name" />
+      <Field {...bind('phone')} kind="phone" hint={t('phoneHint')} />
+      <Field {...bind('nationality')} />
+      <Field {...bind('email')} kind="email" />
+    </>
+  );
+}

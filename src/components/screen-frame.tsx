@@ -1,0 +1,79 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, use } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ArrowLeft } from '@/constants/icons';
+import { COLORS, SIZE, SPACE } from '@/constants/theme';
+import { useT } from '@/i18n/translate';
+
+import { Button } from './button';
+import { Row } from './layout';
+import { OfflineBanner } from './offline-banner';
+
+export interface FrameProps {
+  hasBack?: boolean;
+  /** Stays in view at the top while the screen scrolls. */
+  besideBack?: ReactNode;
+  /** The main action. It stays in reach of the thumb, and above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function ScreenFrame({
+  hasBack,
+  besideBack,
+  footer,
+  children,
+}: FrameProps & { children: ReactNode }): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isAboveTabs ? 0 : insets.bottom,
+  };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View style={[styles.page, safeArea]}>
+        <OfflineBanner />
+        {hasBack && (
+          <Row wrap gap="xs" style={styles.top}>
+            <View style={styles.back}>
+              <Button look="link" icon={ArrowLeft} label={t('back')} onPress={navigation.goBack} />
+            </View>
+            {besideBack}
+          </Row>
+        )}
+        {children}
+        {footer && (
+          <ScrollView
+            style={styles.footer}
+            contentContainerStyle={styles.footerContent}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            {footer}
+          </ScrollView>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: COLORS.page },
+  top: { paddingLeft: SPACE.sm, paddingRight: SPACE.lg },
+  back: { flexGrow: 1, alignItems: 'flex-start' },
+  footer: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: SIZE.footerHeight,
+    borderTopWidth: SIZE.line,
+    borderTopColor: COLORS.line,
+  },
+  footerContent: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+});

@@ -1,0 +1,65 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
+
+import { COLORS, SPACE } from '@/constants/theme';
+
+import { type FrameProps, ScreenFrame } from './screen-frame';
+import { Heading } from './text';
+
+type Refresh = () => Promise<unknown>;
+
+/** How every screen scrolls, and pulls to refresh. */
+export function useScrolling(hasBack: boolean | undefined, refresh?: Refresh): ScrollViewProps {
+  const [isRefreshing, setRefreshing] = useState(false);
+  const onRefresh = (): void => {
+    setRefreshing(true);
+    void refresh?.().finally(() => setRefreshing(false));
+  };
+  return {
+    // So that a keyboard can scroll a screen that has nothing to tap.
+    tabIndex: 0,
+    keyboardShouldPersistTaps: 'handled',
+    style: { flex: 1 },
+    contentContainerStyle: {
+      flexGrow: 1,
+      gap: SPACE.md,
+      padding: SPACE.lg,
+      paddingTop: hasBack ? 0 : SPACE.lg,
+    },
+    refreshControl: refresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+        colors={[COLORS.accent]}
+        tintColor={COLORS.accent}
+      />
+    ),
+  };
+}
+
+export function ScreenTitle({ children }: { children: string }): ReactElement {
+  return (
+    <Heading level={1} type="title">
+      {children}
+    </Heading>
+  );
+}
+
+interface Props extends FrameProps {
+  title?: string;
+  onRefresh?: Refresh;
+  scrollRef?: Ref<ScrollView>;
+  children: ReactNode;
+}
+
+export function Screen({ title, onRefresh, scrollRef, children, ...frame }: Props): ReactElement {
+  const scrolling = useScrolling(frame.hasBack, onRefresh);
+  return (
+    <ScreenFrame {...frame}>
+      <ScrollView {...scrolling} ref={scrollRef}>
+        {title !== undefined && <ScreenTitle>{title}</ScreenTitle>}
+        {children}
+      </ScrollView>
+    </ScreenFrame>
+  );
+}

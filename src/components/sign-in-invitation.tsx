@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { User } from '@/constants/icons';
+import { useT } from '@/i18n/translate';
+
+import { Button } from './button';
+import { Card } from './card';
+import { EmptyState } from './empty-state';
+import { Screen } from './screen';
+
+export function SignInInvitation(): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <EmptyState icon={User} text={t('signInInvitation')}>
+        <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
+        <Button
+          look="outline"
+          label={t('createAccount')}
+          onPress={() => navigation.navigate('CreateAccount')}
+        />
+      </EmptyState>
+    </Card>
+  );
+}
+
+/** Stands in for a screen that needs an account. */
+export function SignInFirst(props: { title: string; hasBack?: boolean }): ReactElement {
+  return (
+    <Screen {...props}>
+      <SignInInvitation />
+    </Screen>
+  );
+}

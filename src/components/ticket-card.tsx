@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Mail } from '@/constants/icons';
+import { COLORS } from '@/constants/theme';
+import { useFormat } from '@/i18n/format';
+import { useT } from '@/i18n/translate';
+import type { TicketSummary } from '@contract/support';
+
+import { Card } from './card';
+import { Chip } from './chip';
+import { Column, Row } from './layout';
+import { TicketChips } from './status-chips';
+import { Text } from './text';
+
+export function TicketCard({ ticket }: { ticket: TicketSummary }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <Card onPress={() => navigation.navigate('Ticket', { id: ticket.id })}>
+      <Column gap="xxs">
+        <Text type="heading">{ticket.subject}</Text>
+        <Text color={COLORS.quiet}>{t(`category${ticket.category}`)}</Text>
+        <Text color={COLORS.quiet}>
+          {t('updated', { time: format.dayAndTime(ticket.updatedAt) })}
+        </Text>
+      </Column>
+      <Row wrap gap="xs">
+        {ticket.unreadForUser > 0 && (
+          <Chip icon={Mail} tone="accent" label={t('unread', { count: ticket.unreadForUser })} />
+        )}
+        <TicketChips ticket={ticket} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+export const APP_NAME = 'Community Hub';
+
+/** The web build is served beside its API. A phone build is given the address. */
+export const API_URL: string = process.env.EXPO_PUBLIC_API_URL ?? '/api';
+
+/** What a proxy answers when the server behind it cannot be reached. */
+export const GATEWAY_STATUSES = [502, 503, 504];
+
+export const HOME_SCHEDULE_ITEMS = 3;
+
+export const DATE_RANGES = [
+  'anyDate',
+  'today',
+  'thisWeek',
+  'nextWeek',
+  'thisMonth',
+  'nextMonth',
+] as const;
+export type DateRange = (typeof DATE_RANGES)[number];
+
+/** Screens draw their own headings. On the web they scroll only with `flex: 1`. */
+export const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } } as const;

@@ -1,0 +1,85 @@
+export const COLORS = {
+  page: '#FAF6F1',
+  card: '#FFFFFF',
+  line: '#E4DBD5',
+  fieldLine: '#8A7F90',
+  text: '#27202A',
+  quiet: '#62586A',
+  accent: '#5B2A6B',
+  accentSoft: '#F1E7F4',
+  onAccent: '#FFFFFF',
+  onAccentQuiet: '#E6D3EC',
+  petalOnAccent: '#6C3A7C',
+  flowerHeart: '#F2B84B',
+  danger: '#A3201A',
+  disabled: '#E9E3E6',
+  none: 'transparent',
+} as const;
+
+export const TONES = {
+  plain: { ink: '#463D4C', fill: '#EEE9EE' },
+  accent: { ink: COLORS.accent, fill: COLORS.accentSoft },
+  good: { ink: '#1C5B2E', fill: '#E1F1E4' },
+  waiting: { ink: '#6B4400', fill: '#FDF0D3' },
+  danger: { ink: COLORS.danger, fill: '#FCE7E4' },
+} as const;
+export type Tone = keyof typeof TONES;
+
+export const BUTTON_COLORS = {
+  main: { ink: COLORS.onAccent, fill: COLORS.accent, line: COLORS.accent },
+  outline: { ink: COLORS.accent, fill: COLORS.card, line: COLORS.accent },
+  link: { ink: COLORS.accent, fill: COLORS.none, line: COLORS.none },
+  danger: { ink: COLORS.onAccent, fill: COLORS.danger, line: COLORS.danger },
+  disabled: { ink: COLORS.quiet, fill: COLORS.disabled, line: COLORS.disabled },
+} as const;
+
+export const TYPE = {
+  title: { size: 22, weight: '700' },
+  heading: { size: 18, weight: '700' },
+  strong: { size: 16, weight: '600' },
+  body: { size: 16, weight: '400' },
+  label: { size: 14, weight: '600' },
+  tab: { size: 12, weight: '600' },
+} as const;
+export type TypeStyle = keyof typeof TYPE;
+
+/** A browser's default font size, against which the web build's text scales. */
+export const WEB_BASE_FONT_SIZE = 16;
+
+export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const RADIUS = { sm: 10, md: 14, lg: 20, round: 999 } as const;
+
+export const SIZE = {
+  line: 1,
+  strongLine: 2,
+  touch: 48,
+  button: 52,
+  iconSmall: 16,
+  icon: 20,
+  iconLarge: 24,
+  emblem: 64,
+  dateLeaf: 56,
+  /** Text beside an icon or a leaf moves under it when it would get less than this. */
+  textColumn: 150,
+  tile: 88,
+  tabPill: 52,
+  textArea: 140,
+  composer: 120,
+  logo: 32,
+  cardFlower: 220,
+  membershipCard: 190,
+  dialog: 480,
+  dialogHeight: '90%',
+  footerHeight: '55%',
+  bubbleWidth: '88%',
+} as const;
+
+export const OPACITY = { pressed: 0.65, backdrop: 0.55 } as const;
+
+export const FLOWER = {
+  viewBox: '-50 -50 100 100',
+  petal: 'M0 -13C-15 -22 -15 -38 0 -47C15 -38 15 -22 0 -13Z',
+  angles: [0, 72, 144, 216, 288],
+  heartRadius: 8,
+} as const;

@@ -1,0 +1,25 @@
+import 'react-native-gesture-handler';
+
+import { openURL } from 'expo-linking';
+import { AccessibilityInfo } from 'react-native';
+
+import type { Language } from '@contract/languages';
+
+/** A phone scales text with its font setting by itself. */
+export function scalable(size: number): number {
+  return size;
+}
+
+export function announce(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** A phone's screen reader picks its voice by itself. */
+export function declareLanguage(_language: Language): void {}
+
+/** A phone runs one copy of the app. */
+export function watchOtherCopies(): void {}
+
+export function openOutside(url: string): void {
+  void openURL(url);
+}

@@ -1,0 +1,32 @@
+import { enableScreens } from 'react-native-screens';
+
+import { STORAGE_KEYS } from '@/constants/storage';
+import { WEB_BASE_FONT_SIZE } from '@/constants/theme';
+import type { Language } from '@contract/languages';
+
+// Without this, hidden screens can still be reached with the Tab key.
+enableScreens(true);
+
+/** Only rem follows the browser's font size. React Native's types know no units. */
+export function scalable(size: number): number {
+  return `${size / WEB_BASE_FONT_SIZE}rem` as unknown as number;
+}
+
+/** A browser announces role="alert" by itself. */
+export function announce(_message: string): void {}
+
+export function declareLanguage(language: Language): void {
+  document.documentElement.lang = language;
+}
+
+/** Signing out in one tab must clear the others, or they would show and save her data again. */
+export function watchOtherCopies(): void {
+  addEventListener('storage', ({ key }) => {
+    if (key === STORAGE_KEYS.account) location.replace('/');
+  });
+}
+
+/** In a new tab: expo-linking would replace the app, and lose a half-filled form. */
+export function openOutside(url: string): void {
+  open(url, url.startsWith('tel:') ? '_self' : '_blank', 'noopener');
+}

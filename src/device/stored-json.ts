@@ -1,0 +1,18 @@
+import type { z } from 'zod';
+
+/** Gives undefined for whatever is missing or damaged. */
+export function parseStored<Value>(
+  schema: z.ZodType<Value>,
+  text: string | null,
+): Value | undefined {
+  try {
+    return schema.parse(JSON.parse(text ?? ''));
+  } catch {
+    return undefined;
+  }
+}
+
+/** A phone whose storage is full or broken can still use the app; it only remembers less. */
+export function ifStorageWorks<Value>(work: Promise<Value>): Promise<Value | null> {
+  return work.catch(() => null);
+}

@@ -1,0 +1,27 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { createContext } from 'react';
+
+import { DEFAULT_LANGUAGE, LANGUAGE_ALIASES } from '@/constants/languages';
+import { STORAGE_KEYS } from '@/constants/storage';
+import { ifStorageWorks } from '@/device/stored-json';
+import { type Language, LANGUAGES } from '@contract/languages';
+
+/** Sets the language that is used while nobody is signed in. */
+export const ChooseLanguage = createContext<(language: Language) => void>(saveLanguage);
+
+export function firstKnownLanguage(codes: (string | null)[]): Language {
+  const known = codes.map(
+    (code) => LANGUAGES.find((language) => language === code) ?? LANGUAGE_ALIASES[code ?? ''],
+  );
+  return known.find(Boolean) ?? DEFAULT_LANGUAGE;
+}
+
+export async function restoreLanguage(): Promise<Language> {
+  const chosen = await ifStorageWorks(AsyncStorage.getItem(STORAGE_KEYS.language));
+  return firstKnownLanguage([chosen, ...getLocales().map(({ languageCode }) => languageCode)]);
+}
+
+export function saveLanguage(language: Language): void {
+  void ifStorageWorks(AsyncStorage.setItem(STORAGE_KEYS.language, language));
+}

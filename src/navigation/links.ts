@@ -1,0 +1,34 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import type { RootRoutes } from './routes';
+
+export const linking: LinkingOptions<RootRoutes> = {
+  prefixes: [createURL('/')],
+  config: {
+    // Going back from a linked screen leads into the app, not out of it.
+    initialRouteName: 'Tabs',
+    screens: {
+      Welcome: 'welcome',
+      SignIn: 'sign-in',
+      CreateAccount: 'create-account',
+      ForgotPassword: 'forgot-password',
+      ResetPassword: 'reset-password',
+      Tabs: {
+        screens: {
+          HomeTab: { initialRouteName: 'Home', screens: { Home: 'home', Schedule: 'schedule' } },
+          Activities: 'activities',
+          Courses: 'courses',
+          Support: 'support',
+          Profile: 'profile',
+        },
+      },
+      Activity: 'activities/:id',
+      Course: 'courses/:id',
+      Membership: 'membership',
+      NewTicket: 'support/new',
+      Ticket: 'tickets/:id',
+      EditProfile: 'profile/edit',
+    },
+  },
+};

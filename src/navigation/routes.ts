@@ -1,0 +1,37 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type HomeRoutes = { Home: undefined; Schedule: undefined };
+
+export type TabRoutes = {
+  HomeTab: NavigatorScreenParams<HomeRoutes> | undefined;
+  Activities: undefined;
+  Courses: undefined;
+  Support: undefined;
+  Profile: undefined;
+};
+
+export type RootRoutes = {
+  Welcome: undefined;
+  SignIn: undefined;
+  CreateAccount: undefined;
+  ForgotPassword: undefined;
+  ResetPassword: { token?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Activity: { id: string };
+  Course: { id: string };
+  Membership: undefined;
+  NewTicket: undefined;
+  Ticket: { id: string };
+  EditProfile: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
+
+// React Navigation reads the app's routes from this global interface.
+/* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type */
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, use, useState } from 'react';
+
+import { signOut, useChangeLanguage, useProfile } from '@/api/accounts';
+import { useCharity } from '@/api/charity';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { Fact } from '@/components/fact';
+import { FieldFrame } from '@/components/field-frame';
+import { LanguagePicker } from '@/components/language-picker';
+import { LinkRow } from '@/components/link-row';
+import { Loaded } from '@/components/loaded';
+import { ErrorNotice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { SignInInvitation } from '@/components/sign-in-invitation';
+import { Text } from '@/components/text';
+import {
+  ExternalLink,
+  Globe,
+  IdCard,
+  LogOut,
+  Mail,
+  Pencil,
+  Phone,
+  Trash,
+  User,
+} from '@/constants/icons';
+import { COLORS } from '@/constants/theme';
+import { openOutside } from '@/device/platform';
+import { useOnline } from '@/device/status';
+import { ChooseLanguage } from '@/i18n/chosen-language';
+import { useT } from '@/i18n/translate';
+import { startOver } from '@/navigation/moves';
+import { useSession } from '@/session/store';
+import type { Profile } from '@contract/accounts';
+
+function Details({ profile }: { profile: Profile }): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  const isOnline = useOnline();
+  const changeLanguage = useChangeLanguage();
+  return (
+    <>
+      <Card>
+        <Fact icon={User} label={t('fullName')}>
+          {profile.fullName}
+        </Fact>
+        <Fact icon={Phone} label={t('phone')}>
+          {profile.phone}
+        </Fact>
+        <Fact icon={Globe} label={t('nationality')}>
+          {profile.nationality}
+        </Fact>
+        <Fact icon={Mail} label={t('email')}>
+          {profile.email}
+        </Fact>
+        <Button
+          look="outline"
+          icon={Pencil}
+          label={t('editDetails')}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+      </Card>
+      <FieldFrame label={t('language')} hint={isOnline ? undefined : t('needsConnection')}>
+        <LanguagePicker disabled={!isOnline} onChange={changeLanguage.mutate} />
+      </FieldFrame>
+      <ErrorNotice error={changeLanguage.error} />
+      <LinkRow
+        icon={IdCard}
+        label={t('membership')}
+        onPress={() => navigation.navigate('Membership')}
+      />
+    </>
+  );
+}
+
+function SignOutRow(): ReactElement {
+  const t = useT();
+  const [isAsking, setAsking] = useState(false);
+  const leave = (): void => {
+    signOut();
+    startOver('Welcome');
+  };
+  return (
+    <>
+      <LinkRow icon={LogOut} label={t('signOut')} onPress={() => setAsking(true)} />
+      {isAsking && (
+        <ConfirmDialog
+          title={t('signOutTitle')}
+          confirmLabel={t('signOut')}
+          onConfirm={leave}
+          onClose={() => setAsking(false)}
+          worksOffline
+        >
+          <Text>{t('signOutBody')}</Text>
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}
+
+export function ProfileScreen(): ReactElement {
+  const t = useT();
+  const { status } = useSession();
+  const profile = useProfile();
+  const charity = useCharity();
+  const chooseLanguage = use(ChooseLanguage);
+  const isSignedIn = status === 'signedIn';
+  return (
+    <Screen title={t('profile')} onRefresh={isSignedIn ? profile.refetch : undefined}>
+      {isSignedIn ? (
+        <Loaded remote={profile}>{(data) => <Details profile={data} />}</Loaded>
+      ) : (
+        <>
+          <SignInInvitation />
+          <FieldFrame label={t('language')}>
+            <LanguagePicker onChange={chooseLanguage} />
+          </FieldFrame>
+        </>
+      )}
+      {/* Also after an expiry, when her draft is still on the phone. */}
+      {status !== 'guest' && <SignOutRow />}
+      {isSignedIn && charity && (
+        <LinkRow
+          icon={Trash}
+          endIcon={ExternalLink}
+          label={t('deleteAccount')}
+          onPress={() => openOutside(charity.accountDeletionUrl)}
+        >
+          <Text color={COLORS.quiet}>{t('deleteAccountBody')}</Text>
+        </LinkRow>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useSignIn } from '@/api/accounts';
+import { submitWith } from '@/api/forms';
+import { Button } from '@/components/button';
+import { Field } from '@/components/field';
+import { ErrorNotice, Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { useT } from '@/i18n/translate';
+import { returnAfterSignIn } from '@/navigation/moves';
+import type { ScreenProps } from '@/navigation/routes';
+import { useSession } from '@/session/store';
+import { credentialsInput } from '@contract/accounts';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
+  const t = useT();
+  const { status } = useSession();
+  const signIn = useSignIn();
+  const form = useForm({
+    resolver: zodResolver(credentialsInput),
+    defaultValues: { email: '', password: '' },
+  });
+  const submit = submitWith(form, signIn, ({ replacedAccount }) =>
+    returnAfterSignIn(replacedAccount),
+  );
+  return (
+    <Screen
+      hasBack
+      title={t('signIn')}
+      footer={
+        <>
+          <ErrorNotice error={signIn.error} />
+          <Button label={t('signIn')} busy={signIn.isPending} onPress={submit} />
+        </>
+      }
+    >
+      {status === 'expired' && <Notice tone="plain" text={t('signInAgain')} spoken />}
+      <Field control={form.control} name="email" kind="email" label={t('email')} />
+      <Field
+        control={form.control}
+        name="password"
+        kind="password"
+        label={t('password')}
+        onSubmit={submit}
+      />
+      <Button
+        look="link"
+        label={t('forgotPassword')}
+        onPress={() => navigation.navigate('ForgotPassword')}
+      />
+      <Button
+        look="outline"
+        label={t('createAccount')}
+        onPress={() => navigation.navigate('CreateAccount')}
+      />
+    </Screen>
+  );
+}

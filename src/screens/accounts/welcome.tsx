@@ -1,0 +1,45 @@
+import { type ReactElement, use } from 'react';
+
+import { useCharity } from '@/api/charity';
+import { BrandPanel } from '@/components/brand-panel';
+import { Button } from '@/components/button';
+import { LanguagePicker } from '@/components/language-picker';
+import { Column } from '@/components/layout';
+import { Screen } from '@/components/screen';
+import { Heading, Text } from '@/components/text';
+import { APP_NAME } from '@/constants/app';
+import { COLORS } from '@/constants/theme';
+import { ChooseLanguage } from '@/i18n/chosen-language';
+import { useT } from '@/i18n/translate';
+import { startOver } from '@/navigation/moves';
+import type { ScreenProps } from '@/navigation/routes';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
+  const t = useT();
+  const charity = useCharity();
+  return (
+    <Screen
+      footer={
+        <>
+          <Button label={t('createAccount')} onPress={() => navigation.navigate('CreateAccount')} />
+          <Button
+            look="outline"
+            label={t('signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Button look="link" label={t('browseAsGuest')} onPress={() => startOver('Tabs')} />
+        </>
+      }
+    >
+      <LanguagePicker onChange={use(ChooseLanguage)} />
+      <BrandPanel name={charity?.name ?? APP_NAME} fillsScreen>
+        <Column gap="sm">
+          <Heading level={1} type="title" color={COLORS.onAccent}>
+            {t('welcomeTitle')}
+          </Heading>
+          <Text color={COLORS.onAccent}>{t('welcomeBody')}</Text>
+        </Column>
+      </BrandPanel>
+    </Screen>
+  );
+}

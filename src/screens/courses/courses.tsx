@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { useCourses } from '@/api/courses';
+import { useSchedule } from '@/api/schedule';
+import { CourseCard } from '@/components/course-card';
+import { EmptyState } from '@/components/empty-state';
+import { ListScreen } from '@/components/list-screen';
+import { BookOpen } from '@/constants/icons';
+import { useT } from '@/i18n/translate';
+import { hasSeat } from '@contract/schedule';
+
+export function CoursesScreen(): ReactElement {
+  const t = useT();
+  const schedule = useSchedule();
+  return (
+    <ListScreen
+      title={t('courses')}
+      list={useCourses()}
+      empty={<EmptyState icon={BookOpen} text={t('noCourses')} />}
+      keyOf={({ id }) => id}
+      renderItem={(course) => (
+        <CourseCard course={course} isEnrolled={hasSeat(schedule.data, course.id)} />
+      )}
+    />
+  );
+}

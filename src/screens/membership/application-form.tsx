@@ -1,0 +1,72 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useCharity } from '@/api/charity';
+import { type KnownMembership, useCharityToday } from '@/api/membership';
+import { AgreementField } from '@/components/agreement-field';
+import { DateField, type DateParts, fromDateParts, toDateParts } from '@/components/date-field';
+import { Field } from '@/components/field';
+import { LeaveGuard } from '@/components/leave-guard';
+import { useT } from '@/i18n/translate';
+import { type Application, applicationInput } from '@contract/membership';
+
+type Typed = Omit<Application, 'dateOfBirth'> & { dateOfBirth: DateParts };
+type ApplicationForm = UseFormReturn<Typed, unknown, Application>;
+
+/** She agrees to the terms afresh each time; the rest starts from her last application. */
+export function startingValues(last?: KnownMembership): Typed {
+  return {
+    dateOfBirth: toDateParts(last?.dateOfBirth),
+    employerDistrict: last?.employerDistrict ?? '',
+    permitLast4: last?.permitLast4 ?? '',
+    emergencyName: last?.emergencyName ?? '',
+    emergencyPhone: last?.emergencyPhone ?? '',
+    agreeToTerms: false,
+  };
+}
+
+export function useApplicationForm(): ApplicationForm {
+  const input = applicationInput(useCharityToday());
+  const dateOfBirth = z.custom<DateParts>().transform(fromDateParts).pipe(input.shape.dateOfBirth);
+  return useForm({
+    resolver: zodResolver(input.extend({ dateOfBirth })),
+    defaultValues: startingValues(),
+  });
+}
+
+export function ApplicationFields({ control }: Pick<ApplicationForm, 'control'>): ReactElement {
+  const t = useT();
+  const charity = useCharity();
+  const { isDirty } = useFormState({ control });
+  return (
+    <>
+      <DateField control={control} name="dateOfBirth" label={t('dateOfBirth')} />
+      <Field control={control} name="employerDistrict" label={t('employerDistrict')} />
+      <Field
+        control={control}
+        name="permitLast4"
+        kind="code"
+        label={t('permitLast4')}
+        hint={t('permitHint')}
+      />
+      <Field control={control} name="emergencyName" kind="privateLine" label={t('emergencyName')} />
+      <Field
+        control={control}
+        name="emergencyPhone"
+        kind="phone"
+        label={t('emergencyPhone')}
+        hint={t('phoneHint')}
+      />
+      <AgreementField
+        control={control}
+        name="agreeToTerms"
+        label={t('agreeToTerms')}
+        documentLabel={t('readTerms')}
+        documentUrl={charity?.termsUrl}
+      />
+      <LeaveGuard when={isDirty} />
+    </>
+  );
+}

@@ -1,0 +1,140 @@
+import { type ReactElement, useState } from 'react';
+
+import { useProfile } from '@/api/accounts';
+import { useCharity } from '@/api/charity';
+import { submitWith } from '@/api/forms';
+import { type KnownMembership, useApply, useCharityToday, useMembership } from '@/api/membership';
+import { WriteButton } from '@/components/button';
+import { Card } from '@/components/card';
+import { Glyph } from '@/components/glyph';
+import { Row } from '@/components/layout';
+import { Loaded } from '@/components/loaded';
+import { MembershipCard } from '@/components/membership-card';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { SignInFirst } from '@/components/sign-in-invitation';
+import { MembershipChip } from '@/components/status-chips';
+import { SubmitBar } from '@/components/submit-bar';
+import { Heading, Text } from '@/components/text';
+import { APP_NAME } from '@/constants/app';
+import { Check, Hourglass } from '@/constants/icons';
+import { COLORS } from '@/constants/theme';
+import { useFormat } from '@/i18n/format';
+import { useLanguage, useT } from '@/i18n/translate';
+import { useSession } from '@/session/store';
+import { canApply, renewalOpensOn } from '@contract/membership';
+
+import { ApplicationFields, startingValues, useApplicationForm } from './application-form';
+
+function Benefits(): ReactElement | null {
+  const t = useT();
+  const language = useLanguage();
+  const all = useCharity()?.benefits;
+  const benefits = all?.[language]?.length ? all[language] : all?.en;
+  if (!benefits?.length) return null;
+  return (
+    <Card>
+      <Heading>{t('benefits')}</Heading>
+      {benefits.map((benefit) => (
+        <Row key={benefit}>
+          <Glyph icon={Check} />
+          <Text>{benefit}</Text>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+function Standing({ membership }: { membership: KnownMembership }): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const charity = useCharity();
+  const profile = useProfile();
+  const today = useCharityToday();
+  const { status, memberNo, expiresAt, renewalPending, rejectReason } = membership;
+  const renewFrom = status === 'Active' && expiresAt && renewalOpensOn(expiresAt);
+  return (
+    <>
+      <Row>
+        <MembershipChip status={status} />
+      </Row>
+      {(status === 'Active' || status === 'Expired') && memberNo && expiresAt && (
+        <MembershipCard
+          charityName={charity?.name ?? APP_NAME}
+          holder={profile.data?.fullName ?? ''}
+          memberNo={memberNo}
+          expiresAt={expiresAt}
+        />
+      )}
+      {(status === 'Pending' || renewalPending) && (
+        <Notice
+          tone="waiting"
+          icon={Hourglass}
+          text={t(renewalPending ? 'renewalPending' : 'applicationPending')}
+          spoken
+        />
+      )}
+      {rejectReason && (
+        <Notice tone="danger" text={t('rejectedBecause')}>
+          <Text>{rejectReason}</Text>
+        </Notice>
+      )}
+      <Benefits />
+      {renewFrom && today < renewFrom && (
+        <Text color={COLORS.quiet}>{t('renewFrom', { date: format.date(renewFrom) })}</Text>
+      )}
+    </>
+  );
+}
+
+export function MembershipScreen(): ReactElement {
+  const t = useT();
+  const session = useSession();
+  const remote = useMembership();
+  const today = useCharityToday();
+  const apply = useApply();
+  const form = useApplicationForm();
+  const [hasOpenedForm, setOpenedForm] = useState(false);
+  if (session.status !== 'signedIn') return <SignInFirst hasBack title={t('membership')} />;
+
+  const membership = remote.data;
+  const mayApply = membership !== undefined && canApply(membership, today);
+  const showsForm = mayApply && (membership.status === 'None' || hasOpenedForm);
+  const isRenewal = membership?.status === 'Active' || membership?.status === 'Expired';
+  const openForm = (): void => {
+    form.reset(startingValues(membership));
+    setOpenedForm(true);
+  };
+  const footer = showsForm ? (
+    <SubmitBar
+      label={t(isRenewal ? 'renew' : 'apply')}
+      write={apply}
+      onPress={submitWith(form, apply, () => setOpenedForm(false))}
+    />
+  ) : (
+    <WriteButton label={t(isRenewal ? 'renew' : 'applyAgain')} onPress={openForm} />
+  );
+  return (
+    // The key starts each view at its top.
+    <Screen
+      key={String(showsForm)}
+      hasBack
+      title={t('membership')}
+      onRefresh={remote.refetch}
+      footer={mayApply && footer}
+    >
+      <Loaded remote={remote}>
+        {(known) =>
+          showsForm ? (
+            <>
+              {known.status === 'None' && <Benefits />}
+              <ApplicationFields control={form.control} />
+            </>
+          ) : (
+            <Standing membership={known} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

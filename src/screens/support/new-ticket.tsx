@@ -1,0 +1,98 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+
+import { useCharity } from '@/api/charity';
+import { readDraft, saveDraft } from '@/api/draft';
+import { submitWith } from '@/api/forms';
+import { useCreateTicket } from '@/api/support';
+import { ChoiceField } from '@/components/choices';
+import { DangerNotice } from '@/components/danger-notice';
+import { Field } from '@/components/field';
+import { Screen } from '@/components/screen';
+import { SignInFirst } from '@/components/sign-in-invitation';
+import { SubmitBar } from '@/components/submit-bar';
+import { Text } from '@/components/text';
+import { Send } from '@/constants/icons';
+import { COLORS } from '@/constants/theme';
+import { useT } from '@/i18n/translate';
+import type { ScreenProps } from '@/navigation/routes';
+import { useSession } from '@/session/store';
+import {
+  CONTACT_METHODS,
+  type NewTicket,
+  TICKET_CATEGORIES,
+  ticketInput,
+  URGENCIES,
+} from '@contract/support';
+
+function TicketForm({ onSent }: { onSent(id: string): void }): ReactElement {
+  const t = useT();
+  const charity = useCharity();
+  const [draft] = useState(readDraft);
+  const create = useCreateTicket(draft.requestKey);
+  const form = useForm<z.input<typeof ticketInput>, unknown, NewTicket>({
+    resolver: zodResolver(ticketInput),
+    defaultValues: draft,
+  });
+  const { control, subscribe } = form;
+  const urgency = useWatch({ control, name: 'urgency' });
+  const submit = submitWith(form, create, ({ id }) => onSent(id));
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => saveDraft({ ...draft, ...values }),
+      }),
+    [subscribe, draft],
+  );
+
+  return (
+    <Screen
+      hasBack
+      title={t('newTicket')}
+      footer={<SubmitBar icon={Send} label={t('send')} write={create} onPress={submit} />}
+    >
+      <ChoiceField
+        control={control}
+        name="urgency"
+        label={t('urgency')}
+        options={URGENCIES}
+        labelOf={(option) => t(`urgency${option}`)}
+      />
+      {urgency === 'Urgent' && <DangerNotice number={charity?.emergencyNumber} />}
+      <ChoiceField
+        control={control}
+        name="category"
+        label={t('category')}
+        options={TICKET_CATEGORIES}
+        labelOf={(option) => t(`category${option}`)}
+      />
+      <Field control={control} name="subject" kind="privateLine" label={t('subject')} />
+      <Field
+        control={control}
+        name="description"
+        kind="privateText"
+        label={t('description')}
+        hint={t('descriptionHint')}
+      />
+      <ChoiceField
+        control={control}
+        name="contactMethod"
+        label={t('contactMethod')}
+        options={CONTACT_METHODS}
+        labelOf={(option) => t(`contact${option}`)}
+      />
+      <Text color={COLORS.quiet}>{t('draftNote')}</Text>
+    </Screen>
+  );
+}
+
+export function NewTicketScreen({ navigation }: ScreenProps<'NewTicket'>): ReactElement {
+  const t = useT();
+  const { status, accountId } = useSession();
+  if (status !== 'signedIn') return <SignInFirst hasBack title={t('newTicket')} />;
+  return <TicketForm key={accountId} onSent={(id) => navigation.replace('Ticket', { id })} />;
+}

@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+
+import { useCharity } from '@/api/charity';
+import { submitWith } from '@/api/forms';
+import { listedTicket, type Thread, useReply, useResolve, useThread } from '@/api/support';
+import { Button, WriteButton } from '@/components/button';
+import { DangerNotice } from '@/components/danger-notice';
+import { EmptyState } from '@/components/empty-state';
+import { Field } from '@/components/field';
+import { LeaveGuard } from '@/components/leave-guard';
+import { Loaded } from '@/components/loaded';
+import { MessageBubble } from '@/components/message-bubble';
+import { ErrorNotice, Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { SignInFirst } from '@/components/sign-in-invitation';
+import { TicketChips } from '@/components/status-chips';
+import { Check, Lock, Send } from '@/constants/icons';
+import { useOnline } from '@/device/status';
+import { useT } from '@/i18n/translate';
+import type { ScreenProps } from '@/navigation/routes';
+import { useSession } from '@/session/store';
+import { replyInput } from '@contract/support';
+
+function Messages({ ticket, messages }: Thread): ReactElement {
+  const t = useT();
+  const resolve = useResolve(ticket.id);
+  const isSettled = ticket.status === 'Resolved' || ticket.status === 'Closed';
+  return (
+    <>
+      <MessageBubble author="User" body={ticket.description} sentAt={ticket.createdAt} />
+      {messages.map((message) => (
+        <MessageBubble key={message.id} {...message} />
+      ))}
+      {messages.length === 0 && !isSettled && <Notice tone="good" text={t('ticketReceived')} />}
+      {ticket.status === 'Closed' && <Notice tone="plain" icon={Lock} text={t('closedNote')} />}
+      <ErrorNotice error={resolve.error} />
+      {!isSettled && (
+        <WriteButton
+          look="link"
+          icon={Check}
+          label={t('markResolved')}
+          busy={resolve.isPending}
+          onPress={resolve.mutate}
+        />
+      )}
+    </>
+  );
+}
+
+export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
+  const { id } = route.params;
+  const t = useT();
+  const { status } = useSession();
+  const isOnline = useOnline();
+  const charity = useCharity();
+  const thread = useThread(id);
+  const reply = useReply(id);
+  const form = useForm({ resolver: zodResolver(replyInput), defaultValues: { body: '' } });
+  const { isDirty } = form.formState;
+  const send = submitWith(form, reply, (_result, sent) => {
+    // On a slow connection she may have typed on; that part is not yet sent.
+    const typed = form.getValues('body').trimStart();
+    const unsent = typed.startsWith(sent.body) ? typed.slice(sent.body.length).trim() : typed;
+    form.reset({ body: unsent }, { keepDefaultValues: true });
+  });
+
+  const scroll = useRef<ScrollView>(null);
+  const replies = thread.data?.messages.length;
+  useEffect(() => {
+    if (replies) requestAnimationFrame(() => scroll.current?.scrollToEnd());
+  }, [replies]);
+
+  if (status !== 'signedIn') return <SignInFirst hasBack title={t('ticket')} />;
+  const ticket = thread.data?.ticket ?? listedTicket(id);
+  const composer = (
+    <>
+      <ErrorNotice error={reply.error} />
+      <Field
+        control={form.control}
+        name="body"
+        kind="reply"
+        label={t('yourReply')}
+        hint={isOnline ? undefined : t('needsConnection')}
+        action={
+          <Button
+            icon={Send}
+            label={t('send')}
+            disabled={!isOnline}
+            busy={reply.isPending}
+            onPress={send}
+          />
+        }
+      />
+    </>
+  );
+  return (
+    <Screen
+      hasBack
+      title={ticket?.subject ?? t('ticket')}
+      scrollRef={scroll}
+      onRefresh={thread.refetch}
+      besideBack={ticket && <TicketChips ticket={ticket} />}
+      footer={ticket && (ticket.status !== 'Closed' || isDirty) && composer}
+    >
+      {ticket?.urgency === 'Urgent' && <DangerNotice number={charity?.emergencyNumber} />}
+      {!thread.data && !isOnline ? (
+        <EmptyState icon={Lock} text={t('threadNotSaved')} />
+      ) : (
+        <Loaded remote={thread}>{(data) => <Messages {...data} />}</Loaded>
+      )}
+      <LeaveGuard when={isDirty} />
+    </Screen>
+  );
+}
