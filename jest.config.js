@@ -1,3 +1,6 @@
+// Expo's own fetch needs a phone. Without it, tests reach the server through Node's.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
 const shared = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',

@@ -59,7 +59,7 @@ export function clientFor(url, now = Date.now) {
       headers: response.headers,
       location: response.headers.get('location'),
       text,
-      body: isJson ? JSON.parse(text) : undefined,
+      body: isJson && text ? JSON.parse(text) : undefined,
     };
   }
 
@@ -140,8 +140,8 @@ export function clientFor(url, now = Date.now) {
         return send(
           'POST',
           `/staff${path}`,
-          { cookie: self.cookie, ...headers },
-          new URLSearchParams(pairs),
+          { cookie: self.cookie, 'content-type': 'application/x-www-form-urlencoded', ...headers },
+          String(new URLSearchParams(pairs)),
         );
       },
       async signIn(email, password = PASSWORD) {

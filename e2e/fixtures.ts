@@ -1,0 +1,106 @@
+import { test as base, expect } from '@playwright/test';
+
+import { connect } from '../server/db/connection';
+import { PASSWORD } from '../server/testing/client';
+import { startCharity } from '../server/testing/command';
+import { startInbox } from '../server/testing/inbox';
+import { removeFolders } from '../server/testing/machine';
+
+export { expect };
+
+/** The app in one browser page, used as she would: by what is written on the screen. */
+export function phoneOn(page, url) {
+  const self = {
+    page,
+    open: (path = '/') => page.goto(url + path),
+    button: (name) => page.getByRole('button', { name, exact: true }),
+    tap: (name) => self.button(name).click(),
+    card: (name) => page.getByRole('button', { name }),
+    tab: (name) => page.getByRole('tab', { name }).click(),
+    choose: (name) => page.getByRole('radio', { name, exact: true }).click(),
+    field: (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }),
+    text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
+    sees: (text) => expect(self.text(text).first()).toBeVisible(),
+    async fill(values) {
+      for (const [label, value] of Object.entries(values)) await self.field(label).fill(value);
+    },
+    async enterAs({ email }, password = PASSWORD) {
+      await self.fill({ Email: email, Password: password });
+      await self.tap('Sign in');
+    },
+    /** Signs in, and waits until Home has all its data. */
+    async signIn(person) {
+      await self.open('/sign-in');
+      await self.enterAs(person);
+      for (const name of ['schedule', 'membership', 'tickets', 'charity']) {
+        await expect.poll(self.storage).toContain(`/${name}"`);
+      }
+    },
+    async signOut() {
+      await self.tab('Profile');
+      await self.tap('Sign out');
+      await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+      await self.sees('Browse as guest');
+    },
+    async book() {
+      await self.tap('Book');
+      await self.tap('Yes, book');
+    },
+    async writeTicket(subject = 'My salary is late') {
+      await self.choose('Employment');
+      await self.fill({ Subject: subject, Description: 'I was not paid last month.' });
+    },
+    storage: () => page.evaluate(() => JSON.stringify({ ...localStorage })),
+  };
+  return self;
+}
+
+export async function signInAsStaff(page, url, password = PASSWORD) {
+  await page.goto(`${url}/staff`);
+  await page.getByLabel('Email').fill('caseworker@example.org');
+  await page.getByLabel('Password').fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByRole('heading', { name: 'Needs attention' })).toBeVisible();
+}
+
+/** Each test gets the built server, on a database of its own. */
+export const test = base.extend({
+  server: async ({}, provide) => {
+    const inbox = await startInbox();
+    const server = await startCharity({ SMTP_URL: inbox.url });
+    const sql = (statement) => connect(server.env.DATA_DIR).exec(statement).close();
+    await provide({
+      ...server,
+      inbox,
+      sql,
+      expireAccessTokens: () => sql('delete from accessTokens'),
+      expireSessions: () => sql('delete from accessTokens; delete from refreshTokens'),
+    });
+    await server.stop('SIGKILL');
+    await inbox.stop();
+    removeFolders();
+  },
+  phone: async ({ page, server }, provide) => {
+    const crashes = [];
+    page.on('pageerror', (error) => crashes.push(error.message));
+    await provide(phoneOn(page, server.url));
+    expect(crashes).toEqual([]);
+  },
+  otherPhone: async ({ browser, server }, provide) => {
+    const page = await browser.newPage();
+    await provide(phoneOn(page, server.url));
+    await page.close();
+  },
+  office: async ({ otherPhone: { page }, server }, provide) => {
+    await signInAsStaff(page, server.url);
+    await provide({
+      page,
+      follow: (name) => page.getByRole('link', { name }).first().click(),
+      press: (name) => page.getByRole('button', { name, exact: true }).click(),
+      async fill(values) {
+        for (const [label, value] of Object.entries(values))
+          await page.getByLabel(label, { exact: true }).fill(value);
+      },
+    });
+  },
+});

@@ -1,0 +1,178 @@
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test as base } from '@playwright/test';
+
+import { LANGUAGES } from '../contract/languages';
+import { serveSettings, startCommand } from '../server/testing/command';
+import { emptyFolder, removeFolders } from '../server/testing/machine';
+import { LANGUAGE_NAMES } from '../src/constants/languages';
+import { TEXTS } from '../src/i18n/translate';
+import { phoneOn, signInAsStaff } from './fixtures';
+
+// Walks every screen of the demo at 320 px, and leaves a picture of each in test-results.
+
+const test = base.extend({
+  demo: async ({}, provide) => {
+    const demo = await startCommand('demo', await serveSettings(), emptyFolder());
+    await provide(demo);
+    await demo.stop('SIGKILL');
+    removeFolders();
+  },
+});
+test.use({ viewport: { width: 320, height: 640 } });
+test.setTimeout(240_000);
+
+/** Runs in the page. Gives each text that leaves the screen, or the box that it is drawn in. */
+function textsCutOff() {
+  const cut = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const { parentElement: parent, textContent: text } = walker.currentNode;
+    if (!text.trim() || !parent.checkVisibility() || parent.closest('textarea, select')) continue;
+    const range = document.createRange();
+    range.selectNodeContents(walker.currentNode);
+    const { left, right } = range.getBoundingClientRect();
+    const box = (
+      parent.closest('[role=button], [role=radio], [role=tab]') ?? document.body
+    ).getBoundingClientRect();
+    const overflows = parent.clientHeight > 0 && parent.scrollHeight > parent.clientHeight * 1.25;
+    if (
+      left < Math.max(box.left, 0) - 1 ||
+      right > Math.min(box.right, innerWidth) + 1 ||
+      overflows
+    )
+      cut.push(text);
+  }
+  return cut;
+}
+
+function inspector(page, { withAxe }) {
+  let count = 10;
+  return async (name) => {
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    await page.waitForFunction(() =>
+      [...document.querySelectorAll('[role=dialog] [aria-label], [role=dialog] > * > *')].every(
+        (part) => !part.querySelector('h2') || getComputedStyle(part).opacity === '1',
+      ),
+    );
+    await page.screenshot({
+      path: test.info().outputPath(`${count++}-${name}.png`),
+      fullPage: true,
+    });
+    expect.soft(await page.evaluate(textsCutOff), name).toEqual([]);
+    if (!withAxe) return;
+    const { violations } = await new AxeBuilder({ page })
+      .options({ rules: { 'target-size': { enabled: true } } })
+      .analyze();
+    expect
+      .soft(
+        violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+        name,
+      )
+      .toEqual([]);
+  };
+}
+
+for (const language of LANGUAGES) {
+  for (const scale of [1, 2]) {
+    test(`every screen in ${language}, text at ${scale}x`, async ({ page, demo, context }) => {
+      const t = TEXTS[language];
+      const phone = phoneOn(page, demo.url);
+      const check = inspector(page, { withAxe: language === 'en' && scale === 1 });
+      const browser = await context.newCDPSession(page);
+      await browser.send('Page.enable');
+      await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+      const visit = async (name, step, expected) => {
+        await step;
+        await phone.sees(expected);
+        await check(name);
+      };
+      const signIn = async (email) => {
+        const credentials = { email, password: 'sample123' };
+        const { accessToken } = (await demo.guest.post('/auth/login', credentials)).body;
+        await demo.guest.patch(
+          '/me/profile',
+          { language },
+          { authorization: `Bearer ${accessToken}` },
+        );
+        await phone.open('/sign-in');
+        await phone.fill({ [t.email]: email, [t.password]: credentials.password });
+        await phone.tap(t.signIn);
+      };
+
+      await phone.open();
+      await visit('welcome', phone.choose(LANGUAGE_NAMES[language]), t.welcomeTitle);
+      await expect(phone.text(t.welcomeBody)).toHaveCSS('font-size', `${16 * scale}px`);
+      await visit('create-account', phone.tap(t.createAccount), t.fullName);
+      await visit('create-account-errors', phone.tap(t.createAccount), t.fieldMUST_AGREE);
+      await visit('sign-in', phone.open('/sign-in'), t.forgotPassword);
+      await visit('forgot-password', phone.tap(t.forgotPassword), t.sendLink);
+      await visit('reset-password', phone.open('/reset-password?token=sample'), t.passwordHint);
+      await visit('guest-home', phone.open('/home'), t.signInInvitation);
+
+      await visit('empty-home', signIn('worker@example.org'), t.nothingBooked);
+      await visit('apply', phone.card(t.membershipNone).click(), t.dateOfBirth);
+      await visit('apply-errors', phone.tap(t.apply), t.fieldMUST_AGREE);
+      await visit('no-tickets', phone.open('/support'), t.noTickets);
+      await phone.tap(t.newTicket);
+      await visit('new-ticket', phone.choose(t.urgencyUrgent), t.dangerNotice);
+      await visit('courses', phone.open('/courses'), 'Everyday English');
+      await visit('course', phone.card('Caring for').click(), 'Training room, level 3');
+      await visit('enroll', phone.tap(t.enroll), t.courseFull);
+      await visit('waitlisted', phone.tap(t.enrollConfirm), t.waitlistNote);
+      await visit('activities', phone.open('/activities'), 'Morning dance class');
+      await visit('filter', phone.card(t.anyDate).click(), t.nextMonth);
+      await phone.tap(t.close);
+      await phone.card('Picnic').click();
+      await visit('members-only', phone.tap(t.book), t.errorMEMBERS_ONLY);
+      await phone.tap(t.back);
+      await visit('activity', phone.card('Batik').click(), t.whoCanJoin);
+      await visit('book', phone.tap(t.book), t.bookTitle);
+      await visit('booked', phone.tap(t.bookConfirm), t.youAreBooked);
+
+      await visit('home', signIn('member@example.org'), t.newReply);
+      await visit('schedule', phone.tap(t.mySchedule), t.past);
+      await visit('membership', phone.open('/membership'), 'M00001');
+      await visit('profile', phone.open('/profile'), t.deleteAccount);
+      await visit('sign-out', phone.tap(t.signOut), t.signOutBody);
+      await visit('edit-profile', phone.open('/profile/edit'), t.phoneHint);
+      await visit('tickets', phone.open('/support'), t.ticketAwaitingUser);
+      await visit('ticket', phone.card('My salary').click(), t.markResolved);
+      await phone.tap(t.back);
+      await visit('offline', context.setOffline(true), t.offlineBanner);
+    });
+  }
+}
+
+test('every staff page', async ({ page, demo }) => {
+  const check = inspector(page, { withAxe: true });
+  const visit = async (name, ...links) => {
+    for (const link of links) await page.getByRole('link', { name: link }).first().click();
+    await page.waitForLoadState();
+    await page.evaluate(() =>
+      document.querySelectorAll('details').forEach((part) => (part.open = true)),
+    );
+    await check(name);
+  };
+  await page.goto(`${demo.url}/staff`);
+  await visit('sign-in');
+  await signInAsStaff(page, demo.url, 'sample123');
+  await visit('overview');
+  await visit('tickets', 'Tickets');
+  await visit('ticket', 'Awaiting her reply', 'My salary');
+  await visit('people', 'People');
+  await visit('person', 'Sample Applicant');
+  await page.goto(`${demo.url}/staff/people?q=sample`);
+  await visit('search');
+  await visit('activities', 'Activities');
+  await visit('activity', 'Morning dance');
+  await page.getByLabel('Capacity').fill('1');
+  await page.getByRole('button', { name: 'Save changes' }).click();
+  await visit('activity-error');
+  await visit('cancelled-activity', 'Activities', 'Volleyball');
+  await visit('new-activity', 'Activities', 'New activity');
+  await visit('courses', 'Courses');
+  await visit('course', 'Caring for');
+  await visit('new-course', 'Courses', 'New course');
+  await page.goto(`${demo.url}/staff/nothing`);
+  await visit('not-found');
+});

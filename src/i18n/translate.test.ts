@@ -1,0 +1,49 @@
+import { SCRIPTS } from '@/constants/languages';
+
+import { formatter } from './format';
+import { errorText } from './problems';
+import { TEXTS, translator } from './translate';
+
+const flat = (text) => (typeof text === 'string' ? text : Object.values(text).join(' '));
+const slots = (text) => [...new Set(flat(text).match(/%\{\w+\}/g))].sort();
+const sentences = Object.keys(TEXTS.en).filter((key) => !key.startsWith('format'));
+
+test.each(['id', 'tl', 'my', 'ta'])(
+  '%s has the slots of the English, and not its words',
+  (language) => {
+    const texts = TEXTS[language];
+    for (const key of sentences)
+      expect([key, slots(texts[key])]).toEqual([key, slots(TEXTS.en[key])]);
+    const loanWords = { id: ['email'], tl: ['email', 'password'] }[language] ?? [];
+    expect(sentences.filter((key) => flat(texts[key]) === flat(TEXTS.en[key]))).toEqual(loanWords);
+    expect([texts.weekdays.length, texts.months.length]).toEqual([7, 12]);
+  },
+);
+
+test.each([
+  ['my', SCRIPTS.burmese],
+  ['ta', SCRIPTS.tamil],
+])('every %s text is in its own script', (language, script) => {
+  expect(sentences.filter((key) => !script.test(flat(TEXTS[language][key])))).toEqual([]);
+});
+
+test.each([
+  ['en', 'Sun 1 Jan 2090, 12:05 am – 1:00 pm'],
+  ['id', 'Min 1 Jan 2090, 00.05 – 13.00'],
+])('a time span in %s', (language, expected) => {
+  const span = {
+    startAt: new Date(2090, 0, 1, 0, 5).toISOString(),
+    endAt: new Date(2090, 0, 1, 13).toISOString(),
+  };
+  expect(formatter(language).span(span)).toBe(expected);
+});
+
+test('counts, names with special characters and unknown error codes read properly', () => {
+  const t = translator('en');
+  expect([t('seatsLeft', { count: 1 }), t('seatsLeft', { count: 2 })]).toEqual([
+    '1 seat left',
+    '2 seats left',
+  ]);
+  expect(t('greeting', { name: '$& %{x}' })).toBe('Hello, $& %{x}');
+  expect(errorText(t, 'FROM_A_NEWER_SERVER')).toBe(t('errorINTERNAL'));
+});
