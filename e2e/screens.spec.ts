@@ -29,8 +29,14 @@ function textsCutOff() {
     const { parentElement: parent, textContent: text } = walker.currentNode;
     if (!text.trim() || !parent.checkVisibility() || parent.closest('textarea, select')) continue;
     const range = document.createRange();
-    range.selectNodeContents(walker.currentNode);
-    const { left, right } = range.getBoundingClientRect();
+    // Word by word, because a space may hang past the end of a line.
+    const words = [...text.matchAll(/\S+/g)].map(({ index, 0: word }) => {
+      range.setStart(walker.currentNode, index);
+      range.setEnd(walker.currentNode, index + word.length);
+      return range.getBoundingClientRect();
+    });
+    const left = Math.min(...words.map((word) => word.left));
+    const right = Math.max(...words.map((word) => word.right));
     const box = (
       parent.closest('[role=button], [role=radio], [role=tab]') ?? document.body
     ).getBoundingClientRect();

@@ -24,7 +24,8 @@ interface ControlProps {
   id: string;
   name: string;
   defaultValue: string | undefined;
-  'aria-invalid': true | undefined;
+  autoFocus: boolean;
+'aria-invalid': true | undefined;
   'aria-describedby': string | undefined;
 }
 
@@ -42,7 +43,9 @@ function Field(props: FieldProps & { control(props: ControlProps): ReactElement 
         id,
         name,
         defaultValue: allValues(values, name)[index ?? 0],
-        'aria-invalid': problem ? true : undefined,
+        // The browser scrolls to the first one, which may be far down a phone's screen.
+autoFocus: Boolean(problem),
+'aria-invalid': problem ? true : undefined,
         'aria-describedby': note ? `${id}.note` : undefined,
       })}
       {note && <small id={`${id}.note`}>{note}</small>}

@@ -1,7 +1,6 @@
 @import '@picocss/pico/css/pico.css';
 
-:root,
-[data-theme='light'] {
+:root[data-theme='light'] {
   --accent: #5b2a6b;
   --line: #e4dbd5;
   --pico-font-size: 100%;
@@ -134,6 +133,7 @@ legend {
 .checkbox {
   margin-bottom: 1.25rem;
 }
+.checkbox input { border-radius: 0.25rem; }
 .search {
   display: flex;
   align-items: flex-end;

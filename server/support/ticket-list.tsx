@@ -45,7 +45,7 @@ export function TicketList(props: {
           title={ticket.subject}
           detail={`${ticket.fullName} · ${ticket.category} · ${when(ticket)}`}
         >
-          {!ticket.openedByStaffAt && <Tag tone="plain">Not opened yet</Tag>}
+          {!ticket.openedByStaffAt && <Tag tone="plain">Unread</Tag>}
           <TicketTags ticket={ticket} />
         </Row>
       ))}

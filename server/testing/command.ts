@@ -48,8 +48,7 @@ export async function startCommand(name, env, cwd?) {
   return {
     ...clientFor(`http://127.0.0.1:${env.PORT}`),
     env,
-    printed,
-    output: () => run.output,
+    printed, pid: run.child.pid, output: () => run.output,
     stop(signal = 'SIGTERM') {
       run.child.kill(signal);
       return run.exited;

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { notifyManager, useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import type { Remote } from '@/components/remote';
@@ -59,7 +59,7 @@ export function useProfile(): Remote<Profile> {
 }
 
 function onCacheChange(listener: () => void): () => void {
-  return queryClient.getQueryCache().subscribe(listener);
+  return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
 }
 
 /** Follows the cached profile from outside any screen, and fetches nothing itself. */

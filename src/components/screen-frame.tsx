@@ -66,8 +66,8 @@ export function ScreenFrame({
 
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.page },
-  top: { paddingLeft: SPACE.sm, paddingRight: SPACE.lg },
-  back: { flexGrow: 1, alignItems: 'flex-start' },
+  top: { paddingHorizontal: SPACE.lg },
+  back: { flexGrow: 1, alignItems: 'flex-start', marginLeft: -SPACE.sm },
   footer: {
     flexGrow: 0,
     flexShrink: 0,

@@ -24,7 +24,7 @@ export function useScrolling(hasBack: boolean | undefined, refresh?: Refresh): S
       flexGrow: 1,
       gap: SPACE.md,
       padding: SPACE.lg,
-      paddingTop: hasBack ? 0 : SPACE.lg,
+      paddingTop: hasBack ? SPACE.xs : SPACE.lg,
     },
     refreshControl: refresh && (
       <RefreshControl

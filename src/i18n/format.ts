@@ -17,6 +17,8 @@ export interface Format {
   fee(amount: number, currency?: string): string;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function twoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -48,7 +50,7 @@ export function formatter(language: Language): Format {
       hour12: hour % 12 || 12,
       hour24: twoDigits(hour),
       minute: twoDigits(date.getMinutes()),
-    });
+    }).replace(' ', NO_BREAK_SPACE);
   };
   const dayAndTime = (instant: Instant): string => `${day(instant)}, ${time(instant)}`;
   const hours = ({ startAt, endAt }: TimeSpan): string =>

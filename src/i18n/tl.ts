@@ -2,7 +2,7 @@ import type { Texts } from './en';
 
 /** Model-written. No native speaker has read it yet. */
 export const tl: Texts = {
-  weekdays: ['Lin', 'Lun', 'Mar', 'Miy', 'Huw', 'Biy', 'Sab'],
+  weekdays: ['Linggo', 'Lunes', 'Martes', 'Miyerkules', 'Huwebes', 'Biyernes', 'Sabado'],
   months: ['Ene', 'Peb', 'Mar', 'Abr', 'May', 'Hun', 'Hul', 'Ago', 'Set', 'Okt', 'Nob', 'Dis'],
   formatDay: '%{weekday}, %{month} %{day}',
   formatDate: '%{month} %{day}, %{year}',

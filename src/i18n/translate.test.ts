@@ -28,7 +28,7 @@ test.each([
 });
 
 test.each([
-  ['en', 'Sun 1 Jan 2090, 12:05 am – 1:00 pm'],
+  ['en', 'Sun 1 Jan 2090, 12:05\u00a0am – 1:00\u00a0pm'],
   ['id', 'Min 1 Jan 2090, 00.05 – 13.00'],
 ])('a time span in %s', (language, expected) => {
   const span = {

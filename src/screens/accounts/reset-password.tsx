@@ -6,6 +6,7 @@ import { useResetPassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
 import { Button } from '@/components/button';
 import { Field } from '@/components/field';
+import { FieldFrame } from '@/components/field-frame';
 import { LanguagePicker } from '@/components/language-picker';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
@@ -69,7 +70,11 @@ export function ResetPasswordScreen({
         onSubmit={submit}
       />
       {/* The link opens in a browser, which does not know the language she uses in the app. */}
-      {status !== 'signedIn' && <LanguagePicker onChange={chooseLanguage} />}
+      {status !== 'signedIn' && (
+        <FieldFrame label={t('language')}>
+          <LanguagePicker onChange={chooseLanguage} />
+        </FieldFrame>
+      )}
     </Screen>
   );
 }
