@@ -25,7 +25,7 @@ interface ControlProps {
   name: string;
   defaultValue: string | undefined;
   autoFocus: boolean;
-'aria-invalid': true | undefined;
+  'aria-invalid': true | undefined;
   'aria-describedby': string | undefined;
 }
 
@@ -44,8 +44,8 @@ function Field(props: FieldProps & { control(props: ControlProps): ReactElement 
         name,
         defaultValue: allValues(values, name)[index ?? 0],
         // The browser scrolls to the first one, which may be far down a phone's screen.
-autoFocus: Boolean(problem),
-'aria-invalid': problem ? true : undefined,
+        autoFocus: Boolean(problem),
+        'aria-invalid': problem ? true : undefined,
         'aria-describedby': note ? `${id}.note` : undefined,
       })}
       {note && <small id={`${id}.note`}>{note}</small>}

@@ -133,7 +133,9 @@ legend {
 .checkbox {
   margin-bottom: 1.25rem;
 }
-.checkbox input { border-radius: 0.25rem; }
+.checkbox input {
+  border-radius: 0.25rem;
+}
 .search {
   display: flex;
   align-items: flex-end;

@@ -48,7 +48,9 @@ export async function startCommand(name, env, cwd?) {
   return {
     ...clientFor(`http://127.0.0.1:${env.PORT}`),
     env,
-    printed, pid: run.child.pid, output: () => run.output,
+    printed,
+    pid: run.child.pid,
+    output: () => run.output,
     stop(signal = 'SIGTERM') {
       run.child.kill(signal);
       return run.exited;
