@@ -5,6 +5,11 @@ import { version } from './package.json';
 const APP_ID = 'org.charitymembership.hub';
 const ACCENT = '#5B2A6B';
 
+// An app that reached a store without its server's address would be offline for good.
+if (process.env.EAS_BUILD && !/^https:\/\/.+\/api$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
+  throw new Error('Set EXPO_PUBLIC_API_URL to the https PUBLIC_URL followed by /api.');
+}
+
 const config: ExpoConfig = {
   name: 'Community Hub',
   slug: 'charity-membership',
@@ -31,7 +36,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  plugins: [['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }]],
+  plugins: [['expo-secure-store', { faceIDPermission: false }]],
 };
 
 export default config;

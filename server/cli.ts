@@ -1,6 +1,5 @@
 import { text } from 'node:stream/consumers';
 
-import askPassword from '@inquirer/password';
 import { Command, Option } from 'commander';
 import type { z } from 'zod';
 
@@ -31,9 +30,15 @@ function checkedEmail(typed: string): string {
   return checked(emailField, typed, `${typed} is not an email address.`);
 }
 
+// Loaded only here, so that the server does not hold the prompt in memory.
+async function askPassword(): Promise<string> {
+  const { default: prompt } = await import('@inquirer/password');
+  return prompt({ message: 'Password:' });
+}
+
 async function readPassword(): Promise<string> {
   const typed = process.stdin.isTTY
-    ? await askPassword({ message: 'Password:' })
+    ? await askPassword()
     : (await text(process.stdin)).replace(/\r?\n$/, '');
   return checked(newPassword, typed, PASSWORD_RULE);
 }

@@ -23,7 +23,11 @@ export const pageQuery = z.object({
   ).transform((limit) => limit ?? PAGE_SIZE),
   after: optional(anyText),
 });
-export type PageQuery = z.infer<typeof pageQuery>;
+
+export interface PageQuery {
+  limit: number;
+  after?: string;
+}
 
 /** A place in a list that is ordered by start and then by id. */
 export interface Cursor {

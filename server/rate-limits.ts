@@ -60,6 +60,10 @@ export async function clearAttempts(trx: Queries, limit: Limit, subject: string)
   await trx.deleteFrom('attempts').where('key', '=', keyOf(limit, subject)).execute();
 }
 
+export function countSignInFrom(ctx: Context, address: string): Promise<void> {
+  return ctx.db.write((trx) => countAttempt(trx, 'address', address, ctx.now()));
+}
+
 interface Guess {
   email: string;
   password: string;

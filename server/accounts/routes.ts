@@ -15,7 +15,7 @@ import {
 import type { Context } from '../context';
 import { parseInput } from '../errors';
 import { answers, PUBLIC } from '../http/route-options';
-import { countAttempt } from '../rate-limits';
+import { countSignInFrom } from '../rate-limits';
 import { requestPasswordReset, resetPassword } from './password-reset';
 import { changeProfile, getProfile, register, signIn } from './service';
 import { endSession, refreshSession } from './sessions';
@@ -23,8 +23,7 @@ import { endSession, refreshSession } from './sessions';
 export function accountRoutes(api: FastifyInstance, ctx: Context): void {
   const limited = {
     ...PUBLIC,
-    preHandler: (request: FastifyRequest) =>
-      ctx.db.write((trx) => countAttempt(trx, 'address', request.ip, ctx.now())),
+    preHandler: (request: FastifyRequest) => countSignInFrom(ctx, request.ip),
   };
 
   api.post('/auth/register', { ...limited, ...answers(signedInRecord) }, async (request, reply) => {

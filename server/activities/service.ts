@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { Activity } from '@contract/activities';
 import type { Instant } from '@contract/dates';
+import { PAGE_SIZE } from '@contract/limits';
 
 import type { Context } from '../context';
 import { compiled, type Query } from '../db/compiled';
-import type { Queries } from '../db/database';
+import type { Database, Queries } from '../db/database';
 import type { ActivityRow } from '../db/tables';
 import { found, invalid, Refusal } from '../errors';
 import { type Cursor, cursorAfter, type PageQuery, type Slice } from '../paging';
@@ -57,12 +58,32 @@ function listQuery(inCategory: boolean): Query<ListValues, ActivityRow> {
 const listAll = listQuery(false);
 const listInCategory = listQuery(true);
 
-export async function listActivities(ctx: Context, filter: ActivityFilter): Promise<Activity[]> {
+async function readList(ctx: Context, filter: ActivityFilter): Promise<Activity[]> {
   const { from = ctx.now(), to = END_OF_TIME, category = '', limit } = filter;
   const last = await cursorAfter(ctx.db.read, 'activities', filter.after);
   const cursor = last.startAt < from ? { startAt: from, id: '' } : last;
   const list = category ? listInCategory : listAll;
   return (await list(ctx.db.read, { ...cursor, to, category, limit })).map(toActivity);
+}
+
+const openingPages = new WeakMap<Database, { commit: number; from: Instant; page: Activity[] }>();
+
+/** Everyone opens on the same page. It is kept until a write, or until its first activity starts. */
+async function openingPage(ctx: Context): Promise<Activity[]> {
+  const commit = ctx.db.commitCount();
+  const from = ctx.now();
+  const kept = openingPages.get(ctx.db);
+  const goodUntil = kept?.page[0]?.startAt ?? END_OF_TIME;
+  if (kept?.commit === commit && kept.from <= from && from <= goodUntil) return kept.page;
+  const page = await readList(ctx, { from, limit: PAGE_SIZE });
+  openingPages.set(ctx.db, { commit, from, page });
+  return page;
+}
+
+export function listActivities(ctx: Context, filter: ActivityFilter): Promise<Activity[]> {
+  const { limit, ...narrowing } = filter;
+  const isOpeningPage = limit === PAGE_SIZE && !Object.values(narrowing).some(Boolean);
+  return isOpeningPage ? openingPage(ctx) : readList(ctx, filter);
 }
 
 /** Upcoming ones soonest first, or those that have started latest first. */

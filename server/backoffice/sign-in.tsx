@@ -7,6 +7,7 @@ import { credentialsInput } from '@contract/accounts';
 import type { Context } from '../context';
 import { parseInput, Refusal } from '../errors';
 import { PUBLIC } from '../http/route-options';
+import { countSignInFrom } from '../rate-limits';
 import { Form, Input } from './form-parts';
 import { EMPTY_FORM, type FormState } from './form-state';
 import { Page } from './page';
@@ -68,6 +69,7 @@ export function signInPages(staff: FastifyInstance, ctx: Context): void {
 
   staff.post('/login', PUBLIC, (request, reply) =>
     submit(reply, page, async (values) => {
+      await countSignInFrom(ctx, request.ip);
       const token = await signInStaff(ctx, parseInput(credentialsInput, values));
       reply.setCookie(SESSION_COOKIE, token, cookieOptions(ctx, STAFF_SESSION_MS / 1000));
       const wanted = request.cookies[RETURN_COOKIE];

@@ -1,10 +1,10 @@
-import type Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import pLimit from 'p-limit';
 
 import { connect } from './connection';
 import { migrate } from './migrate';
 import { rewriteFile } from './rewrite-file';
+import { statementCache } from './statements';
 import type { Tables } from './tables';
 
 export type Queries = Kysely<Tables>;
@@ -16,6 +16,8 @@ export interface Database {
    * Inside, use only `trx` (`read` would wait for ever), and neither hash nor mail.
    */
   write<Result>(work: (trx: Queries) => Promise<Result>): Promise<Result>;
+  /** While this stays the same, what this process has read is still true. */
+  commitCount(): number;
   /** Removes every trace of deleted rows from the files. Reads go on meanwhile; writes wait. */
   scrub(): Promise<void>;
   close(): Promise<void>;
@@ -27,17 +29,6 @@ interface Write {
   reject(error: unknown): void;
 }
 
-type Prepare = (sql: string) => Sqlite.Statement;
-
-function cacheStatements(sqlite: Sqlite.Database): Prepare {
-  const statements = new Map<string, Sqlite.Statement>();
-  return (sql) => {
-    let statement = statements.get(sql);
-    if (!statement) statements.set(sql, (statement = sqlite.prepare(sql)));
-    return statement;
-  };
-}
-
 export function openDatabase(dataDir: string): Database {
   const sqlite = connect(dataDir);
   try {
@@ -46,36 +37,39 @@ export function openDatabase(dataDir: string): Database {
     sqlite.close();
     throw error;
   }
-  const prepare = cacheStatements(sqlite);
+  const prepare = statementCache(sqlite);
+  const execute = (sql: string): void => void prepare(sql).run([]);
   const read: Queries = new Kysely({
     dialect: new SqliteDialect({ database: { prepare, close: () => sqlite.close() } }),
   });
   const oneAtATime = pLimit(1);
   const waiting: Write[] = [];
+  let commits = 0;
 
   // Writes that arrive together share one flush to disk; a savepoint keeps each one separate.
   async function commitWaiting(trx: Queries): Promise<void> {
     const batch = waiting.splice(0);
     const answers: (() => void)[] = [];
     try {
-      prepare('begin immediate').run();
+      execute('begin immediate');
       for (const write of batch) {
-        prepare('savepoint one').run();
+        execute('savepoint one');
         try {
           answers.push(await write.run(trx));
         } catch (error) {
           // After some failures, such as a full disk, SQLite has rolled back the whole batch.
           if (!sqlite.inTransaction) throw error;
-          prepare('rollback to one').run();
+          execute('rollback to one');
           answers.push(() => write.reject(error));
         }
-        prepare('release one').run();
+        execute('release one');
       }
-      prepare('commit').run();
+      execute('commit');
+      commits++;
       for (const answer of answers) answer();
     } catch (error) {
       for (const write of batch) write.reject(error);
-      if (sqlite.inTransaction) prepare('rollback').run();
+      if (sqlite.inTransaction) execute('rollback');
     }
   }
 
@@ -96,6 +90,7 @@ export function openDatabase(dataDir: string): Database {
   return {
     read,
     write,
+    commitCount: () => commits,
     scrub: () => oneAtATime(() => rewriteFile(sqlite.name)),
     close: () => oneAtATime(async () => void sqlite.close()),
   };

@@ -11,6 +11,7 @@ const REWRITE = `
   const sqlite = new Sqlite(workerData.file, { timeout: workerData.timeout });
   try {
     sqlite.pragma('synchronous = FULL');
+    sqlite.pragma('cache_size = -2000');
     sqlite.exec('vacuum');
     const [{ busy }] = sqlite.pragma('wal_checkpoint(TRUNCATE)');
     if (busy) throw new Error('Another program kept the database busy.');

@@ -1,23 +1,32 @@
 import type { ReactElement } from 'react';
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
 import type { Icon } from '@/constants/icons';
+import { useT } from '@/i18n/translate';
 
 import { WriteButton } from './button';
-import { ErrorNotice } from './notice';
+import { ErrorNotice, Notice } from './notice';
 import type { Failure } from './remote';
 
-interface Props {
+interface Props<Values extends FieldValues, Output> {
   label: string;
   icon?: Icon;
+  control: Control<Values, unknown, Output>;
   write: { error: Failure | null; isPending: boolean };
   onPress(): void;
 }
 
-/** A form's button, under whatever went wrong with the last try. */
-export function SubmitBar({ write, ...button }: Props): ReactElement {
+/** A form's button, under whatever went wrong: the bad field may be scrolled out of view. */
+export function SubmitBar<Values extends FieldValues, Output>(
+  props: Props<Values, Output>,
+): ReactElement {
+  const { control, write, ...button } = props;
+  const t = useT();
+  const hasBadField = Object.keys(useFormState({ control }).errors).length > 0;
   return (
     <>
-      <ErrorNotice error={write.error} />
+      {hasBadField && <Notice tone="danger" text={t('errorVALIDATION')} />}
+      {write.error?.code !== 'VALIDATION' && <ErrorNotice error={write.error} />}
       <WriteButton {...button} busy={write.isPending} />
     </>
   );

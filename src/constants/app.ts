@@ -1,7 +1,10 @@
+import { Platform } from 'react-native';
+
 export const APP_NAME = 'Community Hub';
 
 /** The web build is served beside its API. A phone build is given the address. */
-export const API_URL: string = process.env.EXPO_PUBLIC_API_URL ?? '/api';
+export const API_URL: string =
+  Platform.OS === 'web' ? '/api' : (process.env.EXPO_PUBLIC_API_URL ?? '');
 
 /** What a proxy answers when the server behind it cannot be reached. */
 export const GATEWAY_STATUSES = [502, 503, 504];

@@ -53,7 +53,9 @@ export function CreateAccountScreen(): ReactElement {
     <Screen
       hasBack
       title={t('createAccount')}
-      footer={<SubmitBar label={t('createAccount')} write={register} onPress={submit} />}
+      footer={
+        <SubmitBar control={control} label={t('createAccount')} write={register} onPress={submit} />
+      }
     >
       <ProfileFields control={control} />
       <Field

@@ -43,7 +43,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     <Screen
       hasBack
       title={t('editDetails')}
-      footer={profile.data && <SubmitBar label={t('save')} write={change} onPress={submit} />}
+      footer={
+        profile.data && (
+          <SubmitBar control={control} label={t('save')} write={change} onPress={submit} />
+        )
+      }
     >
       <Loaded remote={profile}>
         {(saved) => (

@@ -24,7 +24,9 @@ export function ForgotPasswordScreen(): ReactElement {
     <Screen
       hasBack
       title={t('forgotPassword')}
-      footer={<SubmitBar label={t('sendLink')} write={request} onPress={submit} />}
+      footer={
+        <SubmitBar control={form.control} label={t('sendLink')} write={request} onPress={submit} />
+      }
     >
       <Text>{t('forgotPasswordBody')}</Text>
       <Field

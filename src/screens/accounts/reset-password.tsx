@@ -60,7 +60,10 @@ export function ResetPasswordScreen({
     );
   }
   return (
-    <Screen title={title} footer={<SubmitBar label={t('save')} write={reset} onPress={submit} />}>
+    <Screen
+      title={title}
+      footer={<SubmitBar control={form.control} label={t('save')} write={reset} onPress={submit} />}
+    >
       <Field
         control={form.control}
         name="password"

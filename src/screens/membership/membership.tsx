@@ -107,6 +107,7 @@ export function MembershipScreen(): ReactElement {
   };
   const footer = showsForm ? (
     <SubmitBar
+      control={form.control}
       label={t(isRenewal ? 'renew' : 'apply')}
       write={apply}
       onPress={submitWith(form, apply, () => setOpenedForm(false))}

@@ -53,7 +53,15 @@ function TicketForm({ onSent }: { onSent(id: string): void }): ReactElement {
     <Screen
       hasBack
       title={t('newTicket')}
-      footer={<SubmitBar icon={Send} label={t('send')} write={create} onPress={submit} />}
+      footer={
+        <SubmitBar
+          control={control}
+          icon={Send}
+          label={t('send')}
+          write={create}
+          onPress={submit}
+        />
+      }
     >
       <ChoiceField
         control={control}
