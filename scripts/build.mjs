@@ -46,12 +46,18 @@ await whenChanged(
       ...['src', 'assets', 'public', 'server/backoffice/style.css'],
       ...['app.config.ts', 'babel.config.js', 'metro.config.js'],
     ],
+    output: 'dist/web/index.html',
     message: 'Building the web app.',
   },
   buildWeb,
 );
 
 await whenChanged(
-  { stamp: 'dist/.built', inputs: [...SHARED_INPUTS, 'server'], message: 'Building the server.' },
+  {
+    stamp: 'dist/.built',
+    inputs: [...SHARED_INPUTS, 'server'],
+    output: 'dist/cli.js',
+    message: 'Building the server.',
+  },
   buildCommand,
 );

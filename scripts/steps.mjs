@@ -27,12 +27,12 @@ export function filesIn(path) {
     .flatMap((name) => filesIn(join(path, name)));
 }
 
-/** Does `work` unless `stamp` shows that it was done for exactly these inputs. */
-export async function whenChanged({ stamp, inputs, message }, work) {
+/** Does `work` unless `output` is there and `stamp` shows it was made from exactly these inputs. */
+export async function whenChanged({ stamp, inputs, output, message }, work) {
   const hash = createHash('sha256').update(process.versions.modules);
   for (const file of inputs.flatMap(filesIn)) hash.update(file).update(readFileSync(file));
   const digest = hash.digest('hex');
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
+  if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
   console.error(message);
   rmSync(stamp, { force: true });
   await work();

@@ -229,6 +229,7 @@ describe('limits', () => {
   test('one address gets 1,200 tries in ten minutes, and cannot pass for another', async () => {
     const attempt = (index) =>
       server.guest.post('/auth/login', {}, { 'x-forwarded-for': `192.0.2.${index}` });
+    server.tick(10 * 60_000);
     const statuses = new Set();
     for (let round = 0; round < 12; round++) {
       for (const { status } of await Promise.all(

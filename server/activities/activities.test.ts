@@ -94,6 +94,7 @@ test('paging gives each activity once, also when they start together', async () 
   const first = (await server.guest.get('/activities')).body;
   const second = (await server.guest.get(`/activities?after=${first.at(-1).id}`)).body;
   expect(first).toHaveLength(50);
+  expect((await server.guest.get('/activities')).headers.get('content-encoding')).toBe('gzip');
   expect([...first, ...second].map(({ id }) => id)).toEqual(ids.sort());
   expect(
     (await server.staff.get('/activities?page=2')).text.match(/Sample activity/g),

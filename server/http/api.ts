@@ -15,6 +15,9 @@ import { supportRoutes } from '../support/routes';
 import { refuseUnknown } from './error-handler';
 import { answers, PUBLIC } from './route-options';
 
+// Up to this size, one call takes less time and memory than a stream.
+const COMPRESSED_AT_ONCE_BYTES = 64 * 1024;
+
 /** Clients label an empty body with all sorts of types; any other body must be JSON. */
 function acceptJsonOrNothing(api: FastifyInstance): void {
   const parseJson = api.getDefaultJsonParser('error', 'error');
@@ -28,7 +31,11 @@ function acceptJsonOrNothing(api: FastifyInstance): void {
 export async function apiRoutes(api: FastifyInstance, ctx: Context): Promise<void> {
   acceptJsonOrNothing(api);
   // She pays for every byte.
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: COMPRESSED_AT_ONCE_BYTES,
+  });
 
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
