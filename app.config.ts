@@ -16,9 +16,10 @@ const config: ExpoConfig = {
   version,
   scheme: 'communityhub',
   icon: './assets/icon.png',
-  userInterfaceStyle: 'light',
+
   ios: {
     bundleIdentifier: APP_ID,
+    userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
   },
   android: {

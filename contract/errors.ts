@@ -19,7 +19,7 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** What can be wrong with one field. Schemas use these as their messages. */
-export const FIELD_CODES = [
+const FIELD_CODES = [
   'REQUIRED',
   'INVALID',
   'TOO_SHORT',

@@ -6,11 +6,7 @@ import { MAX_PAGE_SIZE, PAGE_SIZE } from '@contract/limits';
 
 import type { Queries } from './db/database';
 import { invalid } from './errors';
-
-/** An empty query value, as in `?category=`, means the same as none. */
-export function optional<Output>(schema: z.ZodType<Output>): z.ZodType<Output | undefined> {
-  return z.preprocess((value) => (value === '' ? undefined : value), schema.optional()).optional();
-}
+import { optional } from './optional-field';
 
 export const pageQuery = z.object({
   limit: optional(

@@ -5,7 +5,7 @@ import type { Queries } from './db/database';
 import { Refusal } from './errors';
 import { passwordMatches, sha256 } from './secrets';
 
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   wrongPassword: { max: 10, windowMs: 15 * MINUTE_MS },
   wrongStaffPassword: { max: 10, windowMs: 15 * MINUTE_MS },
   resetMail: { max: 10, windowMs: HOUR_MS },

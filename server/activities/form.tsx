@@ -18,7 +18,7 @@ import {
 } from '../backoffice/listing';
 import { localTime, toInputValue } from '../backoffice/times';
 import { invalid, parseInput } from '../errors';
-import { optional } from '../paging';
+import { optional } from '../optional-field';
 import type { CharitySettings } from '../settings';
 import type { ActivityFields } from './service';
 

@@ -7,7 +7,8 @@ import { anyText, problem } from '@contract/fields';
 import type { Context } from '../context';
 import { parseInput } from '../errors';
 import { answers, type ById, GUESTS_TOO } from '../http/route-options';
-import { optional, pageQuery } from '../paging';
+import { optional } from '../optional-field';
+import { pageQuery } from '../paging';
 import { book, cancelOwnBooking, getActivityDetail } from './bookings';
 import { listActivities } from './service';
 

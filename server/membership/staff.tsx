@@ -8,7 +8,7 @@ import { type Membership, type MembershipStatus, nextTerm } from '@contract/memb
 import { Form, Input, TextArea } from '../backoffice/form-parts';
 import { ContactRow, Facts, List, Phone, Section, Tag, type Tone } from '../backoffice/parts';
 import { showDate, showTime } from '../backoffice/times';
-import { optional } from '../paging';
+import { optional } from '../optional-field';
 import type { Applicant } from './service';
 
 const MAX_REASON = 500;

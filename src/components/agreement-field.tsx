@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Check, ExternalLink } from '@/constants/icons';
 import { COLORS, SIZE, SPACE } from '@/constants/theme';
 import { openOutside } from '@/device/platform';
-import { fieldText } from '@/i18n/problems';
-import { useT } from '@/i18n/translate';
 
 import { Button } from './button';
-import type { Bound } from './field';
 import { FieldFrame } from './field-frame';
 import { Glyph } from './glyph';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { type Bound, useBoundField } from './use-bound-field';
 
 interface Props<Values extends FieldValues, Output> extends Bound<Values, Output> {
   /** What she agrees to. */
@@ -24,15 +22,12 @@ interface Props<Values extends FieldValues, Output> extends Bound<Values, Output
 export function AgreementField<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
-  const { control, name, label, documentLabel, documentUrl } = props;
-  const t = useT();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { label, documentLabel, documentUrl } = props;
+
+  const { ref, value, onChange, problem } = useBoundField(props);
   return (
     <View>
-      <FieldFrame problem={error && fieldText(t, name, error.message)}>
+      <FieldFrame problem={problem}>
         <Touchable
           ref={ref}
           role="checkbox"

@@ -1,17 +1,17 @@
 import type { ReactElement, Ref } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, type View } from 'react-native';
 
 import { Check } from '@/constants/icons';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 
-import type { Bound } from './field';
 import { FieldFrame } from './field-frame';
 import { Glyph } from './glyph';
 import { Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { type Bound, useBoundField } from './use-bound-field';
 
 export interface ChoicesProps<Value extends string> {
   label: string;
@@ -60,15 +60,17 @@ export function Choices<Value extends string>(props: ChoicesProps<Value>): React
 export function ChoiceField<Values extends FieldValues, Output, Value extends string>(
   props: Bound<Values, Output> & Pick<ChoicesProps<Value>, 'options' | 'labelOf'>,
 ): ReactElement {
-  const { control, name, ...choices } = props;
+  const { label, options, labelOf } = props;
   const t = useT();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { ref, value, onChange, problem } = useBoundField(props);
   return (
-    <FieldFrame label={choices.label} problem={error && t('chooseOne')}>
-      <Choices<Value> {...choices} firstRef={ref} value={value} onChange={onChange} />
+    <FieldFrame label={label} problem={problem && t('chooseOne')}>
+      <Choices<Value>
+        {...{ label, options, labelOf }}
+        firstRef={ref}
+        value={value}
+        onChange={onChange}
+      />
     </FieldFrame>
   );
 }

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { COLORS } from '@/constants/theme';
-import { fieldText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';
 import type { PlainDate } from '@contract/dates';
 import { plainCharacters } from '@contract/fields';
 
-import type { Bound } from './field';
 import { FieldFrame } from './field-frame';
 import { Input } from './input';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { type Bound, useBoundField } from './use-bound-field';
 
 const PARTS = ['day', 'month', 'year'] as const;
 
@@ -28,23 +27,15 @@ export function fromDateParts({ day, month, year }: DateParts): string {
 }
 
 /** Three number boxes: quicker than a calendar for a birthday, and the same on every platform. */
-export function DateField<Values extends FieldValues, Output>({
-  control,
-  name,
-  label,
-}: Bound<Values, Output>): ReactElement {
+export function DateField<Values extends FieldValues, Output>(
+  props: Bound<Values, Output>,
+): ReactElement {
+  const { label } = props;
   const t = useT();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { ref, value, onChange, problem } = useBoundField(props);
   const parts: DateParts = value;
   return (
-    <FieldFrame
-      label={label}
-      hint={t('dateHint')}
-      problem={error && fieldText(t, name, error.message)}
-    >
+    <FieldFrame label={label} hint={t('dateHint')} problem={problem}>
       <Row role="group" aria-label={label} style={{ alignItems: 'flex-end' }}>
         {PARTS.map((part) => (
           <Column key={part} gap="xxs" style={{ flex: part === 'year' ? 3 : 2 }}>
@@ -57,7 +48,7 @@ export function DateField<Values extends FieldValues, Output>({
               inputMode="numeric"
               autoComplete="off"
               value={parts[part]}
-              invalid={Boolean(error)}
+              invalid={Boolean(problem)}
               onChangeText={(typed) => onChange({ ...parts, [part]: typed })}
             />
           </Column>

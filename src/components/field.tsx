@@ -1,15 +1,15 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { type Control, type FieldValues, type Path, useController } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
 import { Eye, EyeOff } from '@/constants/icons';
 import { SIZE } from '@/constants/theme';
-import { fieldText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';
 
 import { Button } from './button';
 import { FieldFrame } from './field-frame';
 import { Input, type InputProps } from './input';
 import { Row } from './layout';
+import { type Bound, useBoundField } from './use-bound-field';
 
 const EXACT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -29,12 +29,6 @@ const KINDS = {
   newPassword: { ...EXACT, autoComplete: 'new-password' },
 } satisfies Record<string, InputProps>;
 
-export interface Bound<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  name: Path<Values>;
-  label: string;
-}
-
 interface Props<Values extends FieldValues, Output> extends Bound<Values, Output> {
   kind?: keyof typeof KINDS;
   hint?: string;
@@ -46,24 +40,21 @@ interface Props<Values extends FieldValues, Output> extends Bound<Values, Output
 export function Field<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
-  const { control, name, label, kind = 'text', hint, action, onSubmit } = props;
+  const { label, kind = 'text', hint, action, onSubmit } = props;
   const t = useT();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error },
-  } = useController({ control, name });
+  const { ref, value, onChange, onBlur, problem } = useBoundField(props);
   const [isShown, setShown] = useState(false);
   const isSecret = kind === 'password' || kind === 'newPassword';
   const { style, ...keyboard }: InputProps = KINDS[kind];
   return (
-    <FieldFrame label={label} hint={hint} problem={error && fieldText(t, name, error.message)}>
+    <FieldFrame label={label} hint={hint} problem={problem}>
       <Row wrap style={{ justifyContent: 'flex-end' }}>
         <Input
           {...keyboard}
           ref={ref}
           aria-label={label}
           value={value}
-          invalid={Boolean(error)}
+          invalid={Boolean(problem)}
           secureTextEntry={isSecret && !isShown}
           onChangeText={onChange}
           onBlur={onBlur}

@@ -3,7 +3,8 @@ import type { Control, Path } from 'react-hook-form';
 
 import { useT } from '@/i18n/translate';
 
-import { type Bound, Field } from './field';
+import { Field } from './field';
+import type { Bound } from './use-bound-field';
 
 type Detail = 'fullName' | 'phone' | 'nationality' | 'email';
 

@@ -10,7 +10,7 @@ import { type Language, LANGUAGES } from '@contract/languages';
 /** Sets the language that is used while nobody is signed in. */
 export const ChooseLanguage = createContext<(language: Language) => void>(saveLanguage);
 
-export function firstKnownLanguage(codes: (string | null)[]): Language {
+function firstKnownLanguage(codes: (string | null)[]): Language {
   const known = codes.map(
     (code) => LANGUAGES.find((language) => language === code) ?? LANGUAGE_ALIASES[code ?? ''],
   );
