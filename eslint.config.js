@@ -43,6 +43,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright's fixtures need the empty pattern, and Jest's mock factories need require.
+    files: TESTS,
+    rules: { 'no-empty-pattern': 'off', '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['contract/**'],
     ignores: TESTS,
     rules: {

@@ -178,9 +178,18 @@ test('a long list is virtualised, pages as she scrolls, and filters by date', as
     expect(await phone.text('Number 119').count()).toBe(1);
   }).toPass({ intervals: [50] });
   await expect.poll(() => phone.card('Number').count()).toBeLessThan(100);
+  await phone.card('Number 119').click();
+  await phone.tap('Back');
+  await expect(phone.card('Number 119')).toBeInViewport();
   await phone.card('Date').click();
   await phone.choose('Today');
   await phone.sees('No upcoming activities');
+
+  await phone.tab('Courses');
+  for (let presses = 0; presses < 8; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
 });
 
 test('a rejected applicant sees why and applies again, and a member renews', async ({

@@ -27,7 +27,12 @@ function textsCutOff() {
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const { parentElement: parent, textContent: text } = walker.currentNode;
-    if (!text.trim() || !parent.checkVisibility() || parent.closest('textarea, select')) continue;
+    if (
+      !text.trim() ||
+      !parent.checkVisibility({ visibilityProperty: true }) ||
+      parent.closest('textarea, select')
+    )
+      continue;
     const range = document.createRange();
     // Word by word, because a space may hang past the end of a line.
     const words = [...text.matchAll(/\S+/g)].map(({ index, 0: word }) => {

@@ -49,11 +49,7 @@ export function buildApp(options: AppOptions): FastifyInstance {
   void app.register((web) => webApp(web, options.webFolder));
 
   app.addHook('onListen', () => finishErasures(ctx.db));
-  app.addHook('preClose', async () => {
-    // A kept-alive connection would hold the exit up after its last answer.
-    app.server.keepAliveTimeout = 1;
-    app.log.info('Stopping, once open requests are answered');
-  });
+
   app.addHook('onClose', async () => {
     await ctx.mailer.idle();
     await ctx.db.close();

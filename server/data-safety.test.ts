@@ -116,6 +116,8 @@ test('a backup taken under writes is whole, and serves when restored', async () 
 
 test('SIGTERM finishes an open request before the server exits', async () => {
   const body = JSON.stringify(TICKET);
+  // Browsers open spare connections that never send anything.
+  await once(connectSocket(Number(server.env.PORT), '127.0.0.1'), 'connect');
   const socket = connectSocket(Number(server.env.PORT), '127.0.0.1');
   socket.write(
     `POST /api/me/tickets HTTP/1.1\r\nHost: hub\r\nAuthorization: Bearer ${people[0].accessToken}\r\n` +

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArrowLeft } from '@/constants/icons';
 import { COLORS, SIZE, SPACE } from '@/constants/theme';
+import { coveredStyle } from '@/device/platform';
 import { useT } from '@/i18n/translate';
 
 import { Button } from './button';
@@ -28,6 +29,7 @@ export function ScreenFrame({
 }: FrameProps & { children: ReactNode }): ReactElement {
   const t = useT();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
@@ -37,7 +39,7 @@ export function ScreenFrame({
     paddingBottom: isAboveTabs ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, !isFocused && coveredStyle]}>
       <View style={[styles.page, safeArea]}>
         <OfflineBanner />
         {hasBack && (

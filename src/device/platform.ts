@@ -1,9 +1,12 @@
 import 'react-native-gesture-handler';
 
 import { openURL } from 'expo-linking';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, type ViewStyle } from 'react-native';
 
 import type { Language } from '@contract/languages';
+
+/** On a phone the navigator hides a covered screen, once it has slid away. */
+export const coveredStyle: ViewStyle = {};
 
 /** A phone scales text with its font setting by itself. */
 export function scalable(size: number): number {

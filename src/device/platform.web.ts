@@ -1,11 +1,11 @@
-import { enableScreens } from 'react-native-screens';
+import type { ViewStyle } from 'react-native';
 
 import { STORAGE_KEYS } from '@/constants/storage';
 import { WEB_BASE_FONT_SIZE } from '@/constants/theme';
 import type { Language } from '@contract/languages';
 
-// Without this, hidden screens can still be reached with the Tab key.
-enableScreens(true);
+/** Keeps the Tab key off a covered screen. `display: none` would lose a list's place. */
+export const coveredStyle = { visibility: 'hidden' } as ViewStyle;
 
 /** Only rem follows the browser's font size. React Native's types know no units. */
 export function scalable(size: number): number {
