@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
+import { SPACE } from '@/constants/theme';
 import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 
@@ -31,7 +32,10 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
         {...scrolling}
         data={list.data}
         keyExtractor={keyOf}
-        renderItem={({ item, index }) => renderItem(item, index)}
+        // Padding, not a gap, which the list would leave out when it measures rows.
+        renderItem={({ item, index }) => (
+          <View style={{ paddingTop: SPACE.md }}>{renderItem(item, index)}</View>
+        )}
         onEndReached={loadMore}
         ListHeaderComponent={
           <Column>

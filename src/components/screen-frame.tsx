@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   back: { flexGrow: 1, alignItems: 'flex-start', marginLeft: -SPACE.sm },
   footer: {
     flexGrow: 0,
-    flexShrink: 0,
+    flexShrink: 1,
     maxHeight: SIZE.footerHeight,
     borderTopWidth: SIZE.line,
     borderTopColor: COLORS.line,

@@ -1,8 +1,9 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
 
-import { COLORS, SPACE } from '@/constants/theme';
+import { COLORS, SIZE, SPACE } from '@/constants/theme';
 
+import { Column } from './layout';
 import { type FrameProps, ScreenFrame } from './screen-frame';
 import { Heading } from './text';
 
@@ -19,10 +20,10 @@ export function useScrolling(hasBack: boolean | undefined, refresh?: Refresh): S
     // So that a keyboard can scroll a screen that has nothing to tap.
     tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
-    style: { flex: 1 },
+    style: { flex: 1, minHeight: SIZE.bodyHeight },
     contentContainerStyle: {
       flexGrow: 1,
-      gap: SPACE.md,
+
       padding: SPACE.lg,
       paddingTop: hasBack ? SPACE.xs : SPACE.lg,
     },
@@ -57,8 +58,10 @@ export function Screen({ title, onRefresh, scrollRef, children, ...frame }: Prop
   return (
     <ScreenFrame {...frame}>
       <ScrollView {...scrolling} ref={scrollRef}>
-        {title !== undefined && <ScreenTitle>{title}</ScreenTitle>}
-        {children}
+        <Column style={{ flexGrow: 1 }}>
+          {title !== undefined && <ScreenTitle>{title}</ScreenTitle>}
+          {children}
+        </Column>
       </ScrollView>
     </ScreenFrame>
   );

@@ -1,8 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { coveredStyle } from '@/device/platform';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -14,8 +16,12 @@ export function TabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  const isCovered = !useIsFocused();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: insets.bottom }, isCovered && coveredStyle]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const { title = name, tabBarIcon } = descriptors[key]?.options ?? {};
         const focused = index === state.index;

@@ -21,5 +21,9 @@ export const DATE_RANGES = [
 ] as const;
 export type DateRange = (typeof DATE_RANGES)[number];
 
-/** Screens draw their own headings. On the web they scroll only with `flex: 1`. */
-export const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } } as const;
+export const STACK_OPTIONS = {
+  headerShown: false,
+  // On the web a screen scrolls only with this, and a detached list loses her place.
+  cardStyle: { flex: 1 },
+  detachPreviousScreen: Platform.OS !== 'web',
+} as const;

@@ -71,6 +71,8 @@ export const SIZE = {
   membershipCard: 190,
   dialog: 480,
   dialogHeight: '90%',
+  /** With very large text, a banner and a footer must still leave room for the screen itself. */
+  bodyHeight: '30%',
   footerHeight: '55%',
   bubbleWidth: '88%',
 } as const;

@@ -4,7 +4,7 @@ import { STORAGE_KEYS } from '@/constants/storage';
 import { WEB_BASE_FONT_SIZE } from '@/constants/theme';
 import type { Language } from '@contract/languages';
 
-/** Keeps the Tab key off a covered screen. `display: none` would lose a list's place. */
+/** Keeps the Tab key off a covered screen. */
 export const coveredStyle = { visibility: 'hidden' } as ViewStyle;
 
 /** Only rem follows the browser's font size. React Native's types know no units. */
