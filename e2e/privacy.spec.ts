@@ -57,8 +57,11 @@ test('a thread is not fetched, and so not marked read, while the app is hidden',
       document.dispatchEvent(new Event('visibilitychange'));
     }, value);
   await setVisibility('hidden');
+  const requests = [];
+  page.on('request', (request) => requests.push(request.url()));
   await server.staff.must(`/tickets/${her.ticket}/reply`, { body: 'While hidden' });
   await page.clock.runFor(60_000);
+  expect(requests.filter((url) => url.includes('/tickets/'))).toEqual([]);
   expect((await her.get(`/tickets/${her.ticket}`)).body.unreadForUser).toBe(1);
   await setVisibility('visible');
   await phone.sees('While hidden');

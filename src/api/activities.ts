@@ -2,6 +2,7 @@ import { type InfiniteData, useMutation } from '@tanstack/react-query';
 
 import type { PagedRemote, Remote } from '@/components/remote';
 import type { DateRange } from '@/constants/app';
+import type { QueryName } from '@/constants/storage';
 import { now } from '@/device/clock';
 import type { Activity, ActivityDetail, Booking } from '@contract/activities';
 
@@ -42,7 +43,7 @@ export function useActivities(filter: ActivityFilter): PagedRemote<Activity> {
 }
 
 export function useActivity(id: string): Remote<KnownActivity> {
-  const lists = ['activities', 'filteredActivities'];
+  const lists: QueryName[] = ['activities', 'filteredActivities'];
   return useDetailQuery<Activity, ActivityDetail>('activity', lists, '/activities', id);
 }
 

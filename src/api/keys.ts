@@ -1,13 +1,13 @@
-import { OWNERS } from '@/constants/storage';
+import { OWNERS, type QueryName } from '@/constants/storage';
 import { getSession, viewerOf } from '@/session/store';
 
 /** Names the owner first, so that one account's data cannot be read as another's. */
-export type Key = readonly [owner: string, name: string, ...rest: unknown[]];
+export type Key = readonly [owner: string, name: QueryName, ...rest: unknown[]];
 
-export function sharedKey(name: string, ...rest: unknown[]): Key {
+export function sharedKey(name: QueryName, ...rest: unknown[]): Key {
   return [OWNERS.everyone, name, ...rest];
 }
 
-export function ownKey(name: string, ...rest: unknown[]): Key {
+export function ownKey(name: QueryName, ...rest: unknown[]): Key {
   return [viewerOf(getSession()), name, ...rest];
 }

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { PagedRemote, Remote } from '@/components/remote';
+import type { QueryName } from '@/constants/storage';
 import { useSession } from '@/session/store';
 import { PAGE_SIZE } from '@contract/limits';
 
@@ -19,7 +20,7 @@ export type Write<Input, Result = unknown> = UseMutationResult<Result, ApiError,
 
 // A screen follows a query only while it is in view, and so fetches again on coming back.
 
-export function useOwnQuery<Data>(name: string, path: string): Remote<Data> {
+export function useOwnQuery<Data>(name: QueryName, path: string): Remote<Data> {
   const { status } = useSession();
   const { data, error, refetch } = useQuery({
     queryKey: ownKey(name),
@@ -56,7 +57,7 @@ export function usePagedQuery<Item extends Listed>(
 }
 
 function findListed<Item extends Listed>(
-  lists: string[],
+  lists: QueryName[],
   id: string,
   since: number,
 ): Item | undefined {
@@ -70,11 +71,12 @@ function findListed<Item extends Listed>(
 
 /** Until the detail arrives, and wherever a list is newer, gives what the lists know. */
 export function useDetailQuery<Item extends Listed, Detail extends Item>(
-  name: string,
-  lists: string[],
+  name: QueryName,
+  lists: QueryName[],
   path: string,
   id: string,
 ): Remote<Item & Partial<Detail>> {
+  // The key depends on who is signed in, so a change must draw the screen again.
   useSession();
   const { data, dataUpdatedAt, error, refetch } = useQuery({
     queryKey: ownKey(name, id),

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { OWNERS, STORAGE_KEYS } from '@/constants/storage';
+import { OWNERS, type QueryName, STORAGE_KEYS } from '@/constants/storage';
 import { SAVED_DATA_MS } from '@/constants/timing';
 import { ifStorageWorks, parseStored } from '@/device/stored-json';
 import { getSession, onSessionChange, viewerOf } from '@/session/store';
@@ -33,7 +33,7 @@ const SAVED: Record<string, z.ZodType> = {
   membership: membershipCardRecord,
   tickets: ticketSummaryRecord.array(),
   draft: draftRecord,
-};
+} satisfies Partial<Record<QueryName, z.ZodType>>;
 
 const entryRecord = z.object({ key: z.string().array(), savedAt: z.number(), data: z.unknown() });
 
