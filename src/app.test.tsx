@@ -71,6 +71,20 @@ test('she signs in and books, and after a restart without a network the booking 
   await waitFor(() => expect(screen.queryByText('Offline — showing saved data')).toBeNull());
 });
 
+test('My Schedule shows a booking that the organiser cancelled', async () => {
+  const [her, id] = [await server.worker(), await server.staff.activity()];
+  start();
+  await signIn(her);
+  await her.post(`/activities/${id}/bookings`);
+  await server.staff.must(`/activities/${id}/cancel`);
+  await tap('My Schedule');
+  await screen.findByText('Cancelled by organiser');
+  // A phone throws on text outside a Text; a browser and this renderer let it pass.
+  const holdsLooseText = ({ type, children }) =>
+    type === 'View' && children.some((child) => typeof child === 'string');
+  expect(screen.root.findAll(holdsLooseText).length).toBe(0);
+});
+
 test('tokens that outlived an uninstall are thrown away', async () => {
   const { accessToken, refreshToken } = await server.worker();
   keychain.set('tokens', JSON.stringify({ accessToken, refreshToken }));

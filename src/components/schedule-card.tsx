@@ -39,8 +39,7 @@ export function ScheduleCard({
     >
       {item.cancelledByOrganiser && (
         <Row>
-          {' '}
-          <CancelledChip />{' '}
+          <CancelledChip />
         </Row>
       )}
       <BriefFact icon={Clock}>{format.hours(item)}</BriefFact>
