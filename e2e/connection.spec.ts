@@ -124,6 +124,28 @@ test('saved data is drawn while requests hang, and the banner follows', async ({
   await phone.sees(BANNER);
 });
 
+test('leaving a screen that is still loading does not count as being offline', async ({
+  phone,
+  server,
+  page,
+}) => {
+  const her = await server.worker();
+  await phone.signIn(her);
+  await phone.tab('Support');
+  await phone.sees('No tickets — tap New ticket to ask for help');
+  // From here nothing answers, so no later answer can take a false banner away again.
+  await page.route('**/api/**', () => {});
+  const asked = page.waitForRequest('**/api/me/profile');
+  await phone.tab('Profile');
+  const slow = await asked;
+  const dropped = page.waitForEvent('requestfailed', (request) => request === slow);
+  await phone.tab('Support');
+  await dropped;
+  await phone.tap('New ticket');
+  await expect(phone.button('Send')).toBeEnabled();
+  await expect(phone.text(BANNER)).toHaveCount(0);
+});
+
 test('a carrier’s top-up page counts as no connection', async ({ phone, server, page }) => {
   await phone.signIn(await server.worker());
   await page.route('**/api/**', (route) =>

@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { type AxiosResponse, create, type InternalAxiosRequestConfig } from 'axios';
+import { type AxiosResponse, create, type InternalAxiosRequestConfig, isCancel } from 'axios';
 
 import { API_URL } from '@/constants/app';
 import { REQUEST_TIMEOUT_MS } from '@/constants/timing';
@@ -21,7 +21,8 @@ const DEFAULTS = { baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS };
 
 function failure(cause: unknown): ApiError {
   const error = toApiError(cause);
-  if (error.code === 'NO_CONNECTION') onlineManager.setOnline(false);
+  // A request that the app dropped, as on leaving a screen, says nothing about the connection.
+  if (error.code === 'NO_CONNECTION' && !isCancel(cause)) onlineManager.setOnline(false);
   return error;
 }
 
