@@ -51,3 +51,11 @@ export const ticketInput = z.object({
 export type NewTicket = z.infer<typeof ticketInput>;
 
 export const replyInput = z.object({ body: text(LENGTHS.body) });
+
+export function isWaitingForStaff({ status }: Pick<Ticket, 'status'>): boolean {
+  return status === 'Open' || status === 'InProgress';
+}
+
+export function isSettled({ status }: Pick<Ticket, 'status'>): boolean {
+  return status === 'Resolved' || status === 'Closed';
+}

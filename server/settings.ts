@@ -86,8 +86,11 @@ function check<Output>(schema: z.ZodType<Output>, values: unknown, prefix = ''):
   throw new SetupError(problems.join('\n'));
 }
 
-export function readEnvironment<Output>(schema: z.ZodType<Output>, env = process.env): Output {
-  return check(schema, Object.fromEntries(Object.entries(env).filter(([, value]) => value)));
+export function readEnvironment<Output>(schema: z.ZodType<Output>): Output {
+  return check(
+    schema,
+    Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)),
+  );
 }
 
 export function charityFile(dataDir: string): string {

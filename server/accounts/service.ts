@@ -9,10 +9,10 @@ import type {
 } from '@contract/accounts';
 
 import type { Context } from '../context';
-import { compiled } from '../db/compiled';
 import type { Queries } from '../db/database';
+import { rowById } from '../db/row-by-id';
 import type { ProfileRow } from '../db/tables';
-import { found, invalid, Refusal } from '../errors';
+import { invalid, Refusal } from '../errors';
 import { searchable } from '../people/search';
 import { checkPassword } from '../rate-limits';
 import { hashPassword } from '../secrets';
@@ -23,9 +23,7 @@ function toProfile(row: ProfileRow): Profile {
   return { id, authUserId: id, fullName, email, phone, nationality, language, createdAt };
 }
 
-const profileById = compiled<{ id: string }, ProfileRow>((db, slot) =>
-  db.selectFrom('profiles').selectAll().where('id', '=', slot('id')),
-);
+const getProfileRow = rowById('profiles');
 
 export function findByEmail(db: Queries, email: string): Promise<ProfileRow | undefined> {
   return db.selectFrom('profiles').selectAll().where('email', '=', email).executeTakeFirst();
@@ -68,8 +66,7 @@ export async function signIn(ctx: Context, credentials: Credentials): Promise<Si
 }
 
 export async function getProfile(db: Queries, id: string): Promise<Profile> {
-  const [row] = await profileById(db, { id });
-  return toProfile(found(row));
+  return toProfile(await getProfileRow(db, id));
 }
 
 async function confirmPassword(ctx: Context, row: ProfileRow, password?: string): Promise<void> {
@@ -85,7 +82,7 @@ export async function changeProfile(
   id: string,
   { currentPassword, email, ...details }: ProfileChange,
 ): Promise<Profile> {
-  const before = found((await profileById(ctx.db.read, { id }))[0]);
+  const before = await getProfileRow(ctx.db.read, id);
   const newEmail = email === before.email ? undefined : email;
   if (newEmail) await confirmPassword(ctx, before, currentPassword);
 

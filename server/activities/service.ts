@@ -7,8 +7,9 @@ import { PAGE_SIZE } from '@contract/limits';
 import type { Context } from '../context';
 import { compiled, type Query } from '../db/compiled';
 import type { Database, Queries } from '../db/database';
+import { rowById } from '../db/row-by-id';
 import type { ActivityRow } from '../db/tables';
-import { found, invalid, Refusal } from '../errors';
+import { invalid, Refusal } from '../errors';
 import { type Cursor, cursorAfter, type PageQuery, type Slice } from '../paging';
 
 export type ActivityFields = Omit<ActivityRow, 'id' | 'bookedCount' | 'cancelled'>;
@@ -105,13 +106,10 @@ export async function activitiesForStaff(
   return rows.map(toActivity);
 }
 
-const activityById = compiled<{ id: string }, ActivityRow>((db, slot) =>
-  db.selectFrom('activities').selectAll().where('id', '=', slot('id')),
-);
+const getActivityRow = rowById('activities');
 
 export async function getActivity(db: Queries, id: string): Promise<Activity> {
-  const [row] = await activityById(db, { id });
-  return toActivity(found(row));
+  return toActivity(await getActivityRow(db, id));
 }
 
 export async function getLiveActivity(db: Queries, id: string): Promise<Activity> {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
 import { Refusal } from '../errors';
-import { EMPTY_FORM, type FormState, type FormValues, readForm } from './form-state';
+import { type FormState, type FormValues, readForm } from './form-state';
 import { Page, Viewer } from './page';
 
 export function show(reply: FastifyReply, page: ReactElement): FastifyReply {
@@ -17,7 +17,7 @@ export function showRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply
     reply.code(refusal.status).headers(refusal.headers),
     <Page
       title={refusal.status === 404 ? 'Not found' : 'That did not work'}
-      form={EMPTY_FORM}
+
       narrow
     >
       <p>{refusal.message}</p>

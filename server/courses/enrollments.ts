@@ -6,8 +6,9 @@ import type { Instant } from '@contract/dates';
 import type { Context } from '../context';
 import { compiled } from '../db/compiled';
 import type { Queries } from '../db/database';
+import { rowById } from '../db/row-by-id';
 import type { EnrollmentRow } from '../db/tables';
-import { found, noLongerApplies, Refusal } from '../errors';
+import { noLongerApplies, Refusal } from '../errors';
 import { requireMember } from '../membership/service';
 import { type Contact, CONTACT_COLUMNS } from '../people/contact';
 import { getCourse, listSessions } from './service';
@@ -75,11 +76,7 @@ export function enroll(
   });
 }
 
-export async function getEnrollment(db: Queries, id: string): Promise<EnrollmentRow> {
-  return found(
-    await db.selectFrom('enrollments').selectAll().where('id', '=', id).executeTakeFirst(),
-  );
-}
+export const getEnrollment = rowById('enrollments');
 
 async function release(trx: Queries, enrollment: EnrollmentRow, now: Instant): Promise<void> {
   await trx

@@ -7,8 +7,9 @@ import { refuseCapacityBelow } from '../activities/service';
 import type { Context } from '../context';
 import { compiled } from '../db/compiled';
 import type { Queries } from '../db/database';
+import { rowById } from '../db/row-by-id';
 import type { CourseRow } from '../db/tables';
-import { found, noLongerApplies } from '../errors';
+import { noLongerApplies } from '../errors';
 import { type Cursor, cursorAfter, type PageQuery, type Slice } from '../paging';
 import { fillSeats, LIVE } from './waitlist';
 
@@ -84,13 +85,10 @@ export async function coursesForStaff(
   return rows.map((row) => toCourse(row, now));
 }
 
-const courseById = compiled<{ id: string }, CourseRow>((db, slot) =>
-  db.selectFrom('courses').selectAll().where('id', '=', slot('id')),
-);
+const getCourseRow = rowById('courses');
 
 export async function getCourse(db: Queries, id: string, now: Instant): Promise<Course> {
-  const [row] = await courseById(db, { id });
-  return toCourse(found(row), now);
+  return toCourse(await getCourseRow(db, id), now);
 }
 
 export const listSessions = compiled<{ courseId: string }, CourseSession>((db, slot) =>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Ticket } from '@contract/support';
+import { isSettled, type Ticket } from '@contract/support';
 
 import { getProfile } from '../accounts/service';
 import { Confirm, Input } from '../backoffice/form-parts';
@@ -23,7 +23,7 @@ interface CaseworkProps {
 }
 
 function Casework({ profileId, tickets, zone, form }: CaseworkProps): ReactElement {
-  const open = tickets.filter(({ status }) => status !== 'Resolved' && status !== 'Closed');
+  const open = tickets.filter((ticket) => !isSettled(ticket));
   return (
     <>
       <Section title="Tickets">

@@ -11,6 +11,7 @@ import {
   refuseIfClosed,
   setStatus,
   statusAt,
+  toTicket,
   updateTicket,
 } from './tickets';
 
@@ -53,7 +54,7 @@ export async function openTicket(ctx: Context, id: string): Promise<Ticket> {
   if (!row.openedByStaffAt) {
     await ctx.db.write((trx) => updateTicket(trx, id, { openedByStaffAt: ctx.now() }));
   }
-  return { ...row, status: statusAt(row, ctx.now()) };
+  return toTicket(row, ctx.now());
 }
 
 export function replyAsStaff(ctx: Context, ticketId: string, body: string): Promise<void> {

@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Instant } from '@contract/dates';
-import type { NewTicket, Ticket, TicketMessage } from '@contract/support';
+import {
+  isWaitingForStaff,
+  type NewTicket,
+  type Ticket,
+  type TicketMessage,
+} from '@contract/support';
 
 import type { Context } from '../context';
 import { compiled } from '../db/compiled';
@@ -17,17 +21,13 @@ import {
   listMessages,
   refuseIfClosed,
   setStatus,
-  statusAt,
+  toTicket,
   updateTicket,
 } from './tickets';
 
 export interface OwnTicket {
   profileId: string;
   ticketId: string;
-}
-
-function toTicket(row: TicketRow, now: Instant): Ticket {
-  return { ...row, status: statusAt(row, now) };
 }
 
 /** The same key with the same content is a repeat; with other content it is a new request. */
@@ -129,12 +129,12 @@ export function sendReply(
     const now = ctx.now();
     refuseIfClosed(row, now);
     await countAttempt(trx, 'reply', profileId, now);
-    // Writing again while she waits must not send her to the back of the queue.
-    const isWaiting = row.status === 'Open' || row.status === 'InProgress';
+
     await updateTicket(trx, ticketId, {
       status: 'Open',
       resolvedAt: null,
-      waitingSince: isWaiting ? row.waitingSince : now,
+      // Writing again while she waits must not send her to the back of the queue.
+      waitingSince: isWaitingForStaff(row) ? row.waitingSince : now,
       updatedAt: now,
     });
     return appendMessage(trx, { ticketId, author: 'User', body, requestHash, sentAt: now });

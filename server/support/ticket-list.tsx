@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { Ticket } from '@contract/support';
+import { isWaitingForStaff, type Ticket } from '@contract/support';
 
 import { List, Row, Tag, type Tone } from '../backoffice/parts';
 import { showTime } from '../backoffice/times';
@@ -32,10 +32,10 @@ export function TicketList(props: {
   zone: string;
   empty: string;
 }): ReactElement {
-  const when = ({ status, waitingSince, updatedAt }: TicketLine): string =>
-    status === 'Open' || status === 'InProgress'
-      ? `Waiting since ${showTime(waitingSince, props.zone)}`
-      : `Updated ${showTime(updatedAt, props.zone)}`;
+  const when = (ticket: TicketLine): string =>
+    isWaitingForStaff(ticket)
+      ? `Waiting since ${showTime(ticket.waitingSince, props.zone)}`
+      : `Updated ${showTime(ticket.updatedAt, props.zone)}`;
   return (
     <List empty={props.empty}>
       {props.tickets.map((ticket) => (

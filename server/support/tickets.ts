@@ -5,8 +5,9 @@ import type { Ticket, TicketMessage } from '@contract/support';
 
 import { compiled } from '../db/compiled';
 import type { Queries } from '../db/database';
+import { rowById } from '../db/row-by-id';
 import type { MessageRow, TicketRow } from '../db/tables';
-import { found, Refusal } from '../errors';
+import { Refusal } from '../errors';
 
 const CLOSES_AFTER_MS = 14 * DAY_MS;
 
@@ -18,19 +19,17 @@ export function statusAt(
   return isClosed ? 'Closed' : status;
 }
 
+export function toTicket(row: TicketRow, now: Instant): Ticket {
+  return { ...row, status: statusAt(row, now) };
+}
+
 export function refuseIfClosed(row: TicketRow, now: Instant): void {
   if (statusAt(row, now) === 'Closed') {
     throw new Refusal('CLOSED', { message: 'This ticket is closed.' });
   }
 }
 
-const ticketById = compiled<{ id: string }, TicketRow>((db, slot) =>
-  db.selectFrom('tickets').selectAll().where('id', '=', slot('id')),
-);
-
-export async function getTicketRow(db: Queries, id: string): Promise<TicketRow> {
-  return found((await ticketById(db, { id }))[0]);
-}
+export const getTicketRow = rowById('tickets');
 
 export async function updateTicket(
   trx: Queries,

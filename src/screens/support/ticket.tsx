@@ -22,22 +22,24 @@ import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
 import { useSession } from '@/session/store';
-import { replyInput } from '@contract/support';
+import { isSettled, replyInput } from '@contract/support';
 
 function Messages({ ticket, messages }: Thread): ReactElement {
   const t = useT();
   const resolve = useResolve(ticket.id);
-  const isSettled = ticket.status === 'Resolved' || ticket.status === 'Closed';
+
   return (
     <>
       <MessageBubble author="User" body={ticket.description} sentAt={ticket.createdAt} />
       {messages.map((message) => (
         <MessageBubble key={message.id} {...message} />
       ))}
-      {messages.length === 0 && !isSettled && <Notice tone="good" text={t('ticketReceived')} />}
+      {messages.length === 0 && !isSettled(ticket) && (
+        <Notice tone="good" text={t('ticketReceived')} />
+      )}
       {ticket.status === 'Closed' && <Notice tone="plain" icon={Lock} text={t('closedNote')} />}
       <ErrorNotice error={resolve.error} />
-      {!isSettled && (
+      {!isSettled(ticket) && (
         <WriteButton
           look="link"
           icon={Check}
