@@ -1,6 +1,6 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 
-import { connect } from '../server/db/connection';
+import { connect } from '../server/platform/db/connection';
 import { PASSWORD } from '../server/testing/client';
 import { startCharity } from '../server/testing/command';
 import { startInbox } from '../server/testing/inbox';

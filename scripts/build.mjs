@@ -26,7 +26,7 @@ async function buildWeb() {
 
 function buildCommand() {
   return build({
-    entryPoints: ['server/cli.ts'],
+    entryPoints: ['server/main/cli.ts'],
     outfile: 'dist/cli.js',
     bundle: true,
     platform: 'node',

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { PAGE_SIZE } from '@contract/limits';
 
-import type { Slice } from '../paging';
+import type { Slice } from '../platform/paging';
 
 const MAX_PAGE = 10_000;
 

@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 
 import type { Language } from '@contract/languages';
 
-import type { Contact } from '../people/contact';
+import type { Contact } from '../features/accounts/contact';
 
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',

@@ -2,7 +2,7 @@ import type { FastifyReply } from 'fastify';
 import type { ReactElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
-import { Refusal } from '../errors';
+import { Refusal } from '../platform/errors';
 import { type FormState, type FormValues, readForm } from './form-state';
 import { Page, Viewer } from './page';
 

@@ -1,7 +1,7 @@
-import { buildApp } from '../app';
-import { addStaff } from '../backoffice/service';
-import { openDatabase } from '../db/database';
-import { smtpMailer } from '../mail';
+import { addStaff } from '../features/staff/service';
+import { buildApp } from '../main/app';
+import { openDatabase } from '../platform/db/database';
+import { smtpMailer } from '../platform/mail';
 import { CHARITY, clientFor, PASSWORD } from './client';
 import { startInbox } from './inbox';
 import { dataFolder, freePort, removeFolders } from './machine';

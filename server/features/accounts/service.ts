@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+
+import type {
+  Credentials,
+  Profile,
+  ProfileChange,
+  Registration,
+  SignedIn,
+} from '@contract/accounts';
+
+import type { Context } from '../../platform/context';
+import type { Queries } from '../../platform/db/database';
+import { rowById } from '../../platform/db/row-by-id';
+import type { ProfileRow } from '../../platform/db/tables';
+import { invalid, Refusal } from '../../platform/errors';
+import { checkPassword } from '../../platform/rate-limits';
+import { hashPassword } from '../../platform/secrets';
+import { searchable } from '../people/search';
+import { startSession } from './sessions';
+
+function toProfile(row: ProfileRow): Profile {
+  const { id, fullName, email, phone, nationality, language, createdAt } = row;
+  return { id, authUserId: id, fullName, email, phone, nationality, language, createdAt };
+}
+
+const getProfileRow = rowById('profiles');
+
+export function findByEmail(db: Queries, email: string): Promise<ProfileRow | undefined> {
+  return db.selectFrom('profiles').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export async function register(ctx: Context, registration: Registration): Promise<SignedIn> {
+  const { fullName, email, phone, nationality, language, password } = registration;
+  const passwordHash = await hashPassword(password);
+  return ctx.db.write(async (trx) => {
+    if (await findByEmail(trx, email)) throw invalid({ email: 'EMAIL_TAKEN' });
+    const now = ctx.now();
+    const row: ProfileRow = {
+      id: randomUUID(),
+      email,
+      passwordHash,
+      fullName,
+      searchName: searchable(fullName),
+      phone,
+      nationality,
+      language,
+      consentedAt: now,
+      createdAt: now,
+    };
+    await trx.insertInto('profiles').values(row).execute();
+    return { ...(await startSession(trx, row.id, now)), profile: toProfile(row) };
+  });
+}
+
+export async function signIn(ctx: Context, credentials: Credentials): Promise<SignedIn> {
+  const passwordHash = (await findByEmail(ctx.db.read, credentials.email))?.passwordHash;
+  const matches = await checkPassword(ctx, 'wrongPassword', { ...credentials, passwordHash });
+  return ctx.db.write(async (trx) => {
+    // Read again: the password may have been reset while this one was being checked.
+    const row = await findByEmail(trx, credentials.email);
+    if (!matches || !row || row.passwordHash !== passwordHash) {
+      throw new Refusal('INVALID_CREDENTIALS');
+    }
+    return { ...(await startSession(trx, row.id, ctx.now())), profile: toProfile(row) };
+  });
+}
+
+export async function getProfile(db: Queries, id: string): Promise<Profile> {
+  return toProfile(await getProfileRow(db, id));
+}
+
+async function confirmPassword(ctx: Context, row: ProfileRow, password?: string): Promise<void> {
+  if (!password) throw invalid({ currentPassword: 'REQUIRED' });
+  const guess = { email: row.email, passwordHash: row.passwordHash, password };
+  if (!(await checkPassword(ctx, 'wrongPassword', guess))) {
+    throw invalid({ currentPassword: 'WRONG_PASSWORD' });
+  }
+}
+
+export async function changeProfile(
+  ctx: Context,
+  id: string,
+  { currentPassword, email, ...details }: ProfileChange,
+): Promise<Profile> {
+  const before = await getProfileRow(ctx.db.read, id);
+  const newEmail = email === before.email ? undefined : email;
+  if (newEmail) await confirmPassword(ctx, before, currentPassword);
+
+  return ctx.db.write(async (trx) => {
+    if (newEmail) {
+      const owner = await findByEmail(trx, newEmail);
+      if (owner && owner.id !== id) throw invalid({ email: 'EMAIL_TAKEN' });
+      // Whoever reads the old mailbox must not keep a way in.
+      await trx.deleteFrom('resetTokens').where('profileId', '=', id).execute();
+    }
+    const searchName = details.fullName && searchable(details.fullName);
+    const changes = { ...details, email: newEmail, searchName };
+    if (Object.values(changes).some(Boolean)) {
+      await trx.updateTable('profiles').set(changes).where('id', '=', id).execute();
+    }
+    return getProfile(trx, id);
+  });
+}

@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Tokens } from '@contract/accounts';
+import { addMs, DAY_MS, HOUR_MS, type Instant } from '@contract/dates';
+
+import type { Context } from '../../platform/context';
+import { compiled } from '../../platform/db/compiled';
+import type { Queries } from '../../platform/db/database';
+import { Refusal } from '../../platform/errors';
+import { newToken, sha256 } from '../../platform/secrets';
+
+const ACCESS_TOKEN_MS = HOUR_MS;
+const REFRESH_TOKEN_MS = 180 * DAY_MS;
+const SESSION_TABLES = ['accessTokens', 'refreshTokens'] as const;
+
+interface Session {
+  profileId: string;
+  sessionId: string;
+}
+
+async function issueTokens(
+  trx: Queries,
+  session: Session,
+  parentHash: string | null,
+  now: Instant,
+): Promise<Tokens> {
+  for (const table of SESSION_TABLES) {
+    await trx
+      .deleteFrom(table)
+      .where('profileId', '=', session.profileId)
+      .where('expiresAt', '<=', now)
+      .execute();
+  }
+  const accessToken = newToken();
+  const refreshToken = newToken();
+  await trx
+    .insertInto('accessTokens')
+    .values({ ...session, hash: sha256(accessToken), expiresAt: addMs(now, ACCESS_TOKEN_MS) })
+    .execute();
+  await trx
+    .insertInto('refreshTokens')
+    .values({
+      ...session,
+      hash: sha256(refreshToken),
+      parentHash,
+      expiresAt: addMs(now, REFRESH_TOKEN_MS),
+    })
+    .execute();
+  return { accessToken, refreshToken };
+}
+
+function findSession(trx: Queries, hash: string, now: Instant): Promise<Session | undefined> {
+  return trx
+    .selectFrom('refreshTokens')
+    .select(['profileId', 'sessionId'])
+    .where('hash', '=', hash)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+}
+
+export function startSession(trx: Queries, profileId: string, now: Instant): Promise<Tokens> {
+  return issueTokens(trx, { profileId, sessionId: randomUUID() }, null, now);
+}
+
+/** The token stays good until one issued for it is used, since this answer may never arrive. */
+export function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
+  const hash = sha256(refreshToken);
+  return ctx.db.write(async (trx) => {
+    const session = await findSession(trx, hash, ctx.now());
+    if (!session) throw new Refusal('UNAUTHORIZED');
+    await trx
+      .deleteFrom('refreshTokens')
+      .where((eb) => eb.and(session))
+      .where('hash', '<>', hash)
+      .where('parentHash', 'is distinct from', hash)
+      .execute();
+    return issueTokens(trx, session, hash, ctx.now());
+  });
+}
+
+export function endSession(ctx: Context, refreshToken: string): Promise<void> {
+  return ctx.db.write(async (trx) => {
+    const session = await findSession(trx, sha256(refreshToken), ctx.now());
+    if (session) await endSessions(trx, session);
+  });
+}
+
+/** Ends one of her sessions or, without `sessionId`, all of them. */
+export async function endSessions(
+  trx: Queries,
+  which: { profileId: string; sessionId?: string },
+): Promise<void> {
+  for (const table of SESSION_TABLES) {
+    await trx
+      .deleteFrom(table)
+      .where((eb) => eb.and(which))
+      .execute();
+  }
+}
+
+const ownerOfAccessToken = compiled<{ hash: string; now: Instant }, { profileId: string }>(
+  (db, slot) =>
+    db
+      .selectFrom('accessTokens')
+      .select('profileId')
+      .where('hash', '=', slot('hash'))
+      .where('expiresAt', '>', slot('now')),
+);
+
+export async function authenticate(ctx: Context, accessToken: string): Promise<string> {
+  const [owner] = await ownerOfAccessToken(ctx.db.read, {
+    hash: sha256(accessToken),
+    now: ctx.now(),
+  });
+  if (!owner) throw new Refusal('UNAUTHORIZED');
+  return owner.profileId;
+}

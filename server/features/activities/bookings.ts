@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import {
+  type ActivityDetail,
+  type Booking,
+  canCancel,
+  isBookingClosed,
+} from '@contract/activities';
+
+import type { Context } from '../../platform/context';
+import { compiled } from '../../platform/db/compiled';
+import type { Queries } from '../../platform/db/database';
+import { found, noLongerApplies, Refusal } from '../../platform/errors';
+import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
+import { requireMember } from '../membership/service';
+import { getActivity, getLiveActivity } from './service';
+
+interface Seat {
+  activityId: string;
+  profileId: string;
+}
+
+const BOOKING_COLUMNS = ['id', 'activityId', 'profileId', 'status', 'createdAt'] as const;
+
+// Written into the SQL, because a partial index is not used for a bound value.
+const BOOKED = sql.lit('Booked' as const);
+
+const liveBooking = compiled<Seat, Booking>((db, slot) =>
+  db
+    .selectFrom('bookings')
+    .select(BOOKING_COLUMNS)
+    .where('activityId', '=', slot('activityId'))
+    .where('profileId', '=', slot('profileId'))
+    .where('status', '=', BOOKED),
+);
+
+const takeSeat = compiled<Seat>((db, slot) =>
+  db
+    .updateTable('activities')
+    .set((eb) => ({ bookedCount: eb('bookedCount', '+', 1) }))
+    .where('id', '=', slot('activityId'))
+    .whereRef('bookedCount', '<', 'capacity')
+    .returning('bookedCount'),
+);
+
+const forgetOrganiserCancellation = compiled<Seat>((db, slot) =>
+  db
+    .updateTable('bookings')
+    .set({ cancelledByOrganiser: 0 })
+    .where('activityId', '=', slot('activityId'))
+    .where('profileId', '=', slot('profileId')),
+);
+
+const insertBooking = compiled<Booking>((db, slot) =>
+  db.insertInto('bookings').values({
+    id: slot('id'),
+    activityId: slot('activityId'),
+    profileId: slot('profileId'),
+    status: slot('status'),
+    cancelledByOrganiser: 0,
+    createdAt: slot('createdAt'),
+  }),
+);
+
+export async function getActivityDetail(db: Queries, seat: Seat): Promise<ActivityDetail> {
+  const activity = await getActivity(db, seat.activityId);
+  const [myBooking = null] = await liveBooking(db, seat);
+  return { ...activity, myBooking };
+}
+
+export function book(ctx: Context, seat: Seat): Promise<{ booking: Booking; isNew: boolean }> {
+  return ctx.db.write(async (trx) => {
+    const activity = await getLiveActivity(trx, seat.activityId);
+    const [existing] = await liveBooking(trx, seat);
+    if (existing) return { booking: existing, isNew: false };
+
+    const now = ctx.now();
+    if (activity.membersOnly) await requireMember(ctx, trx, seat.profileId);
+    if (isBookingClosed(activity, now)) throw new Refusal('CLOSED');
+    // The update itself decides who gets the last seat, not the count that was read above.
+    if ((await takeSeat(trx, seat)).length === 0) throw new Refusal('FULL');
+
+    const booking: Booking = { id: randomUUID(), ...seat, status: 'Booked', createdAt: now };
+    await forgetOrganiserCancellation(trx, seat);
+    await insertBooking(trx, booking);
+    return { booking, isNew: true };
+  });
+}
+
+export async function getBooking(db: Queries, id: string): Promise<Booking> {
+  return found(
+    await db.selectFrom('bookings').select(BOOKING_COLUMNS).where('id', '=', id).executeTakeFirst(),
+  );
+}
+
+async function release(trx: Queries, booking: Booking, by: 'her' | 'organiser'): Promise<void> {
+  await trx
+    .updateTable('activities')
+    .set((eb) => ({ bookedCount: eb('bookedCount', '-', 1) }))
+    .where('id', '=', booking.activityId)
+    .execute();
+  await trx
+    .updateTable('bookings')
+    .set({ status: 'Cancelled', cancelledByOrganiser: by === 'organiser' ? 1 : 0 })
+    .where('id', '=', booking.id)
+    .execute();
+}
+
+export function cancelOwnBooking(ctx: Context, profileId: string, id: string): Promise<void> {
+  return ctx.db.write(async (trx) => {
+    const booking = await getBooking(trx, id);
+    if (booking.profileId !== profileId) throw new Refusal('NOT_FOUND');
+    const activity = await getActivity(trx, booking.activityId);
+    if (booking.status === 'Cancelled' || activity.status === 'Cancelled') return;
+    if (!canCancel(activity, ctx.now())) throw new Refusal('TOO_LATE');
+    await release(trx, booking, 'her');
+  });
+}
+
+export function cancelBookingAsStaff(ctx: Context, id: string): Promise<void> {
+  return ctx.db.write(async (trx) => {
+    const booking = await getBooking(trx, id);
+    if (booking.status === 'Cancelled') throw noLongerApplies('This booking is already cancelled.');
+    await release(trx, booking, 'organiser');
+  });
+}
+
+export async function releaseAllBookings(trx: Queries, profileId: string): Promise<void> {
+  const bookings = await trx
+    .selectFrom('bookings')
+    .select(BOOKING_COLUMNS)
+    .where('profileId', '=', profileId)
+    .where('status', '=', BOOKED)
+    .execute();
+  for (const booking of bookings) await release(trx, booking, 'her');
+}
+
+export interface Attendee extends Contact {
+  bookingId: string;
+}
+
+export function listAttendees(db: Queries, activityId: string): Promise<Attendee[]> {
+  return db
+    .selectFrom('bookings')
+    .innerJoin('profiles', 'profiles.id', 'bookings.profileId')
+    .select([...CONTACT_COLUMNS, 'bookings.id as bookingId'])
+    .where('activityId', '=', activityId)
+    .where('status', '=', BOOKED)
+    .orderBy('searchName')
+    .execute();
+}

@@ -1,0 +1,143 @@
+import { randomUUID } from 'node:crypto';
+
+import { canWithdraw, type CourseDetail, type Enrollment } from '@contract/courses';
+import type { Instant } from '@contract/dates';
+
+import type { Context } from '../../platform/context';
+import { compiled } from '../../platform/db/compiled';
+import type { Queries } from '../../platform/db/database';
+import { rowById } from '../../platform/db/row-by-id';
+import type { EnrollmentRow } from '../../platform/db/tables';
+import { noLongerApplies, Refusal } from '../../platform/errors';
+import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
+import { requireMember } from '../membership/service';
+import { getCourse, listSessions } from './service';
+import { fillSeats, LIVE, takeSeat, waitlistPosition } from './waitlist';
+
+interface Place {
+  courseId: string;
+  profileId: string;
+}
+
+async function toEnrollment(db: Queries, row: EnrollmentRow): Promise<Enrollment> {
+  const { id, courseId, profileId, status, createdAt } = row;
+  const waitlistPos = status === 'Waitlisted' ? await waitlistPosition(db, row) : null;
+  return { id, courseId, profileId, status, waitlistPos, createdAt };
+}
+
+const liveEnrollment = compiled<Place, EnrollmentRow>((db, slot) =>
+  db
+    .selectFrom('enrollments')
+    .selectAll()
+    .where('courseId', '=', slot('courseId'))
+    .where('profileId', '=', slot('profileId'))
+    .where(LIVE),
+);
+
+export async function getCourseDetail(ctx: Context, place: Place): Promise<CourseDetail> {
+  const db = ctx.db.read;
+  const course = await getCourse(db, place.courseId, ctx.now());
+  const [mine] = await liveEnrollment(db, place);
+  return {
+    ...course,
+    sessions: await listSessions(db, place),
+    myEnrollment: mine ? await toEnrollment(db, mine) : null,
+  };
+}
+
+export function enroll(
+  ctx: Context,
+  place: Place,
+): Promise<{ enrollment: Enrollment; isNew: boolean }> {
+  return ctx.db.write(async (trx) => {
+    const now = ctx.now();
+    const course = await getCourse(trx, place.courseId, now);
+    const [existing] = await liveEnrollment(trx, place);
+    if (existing) return { enrollment: await toEnrollment(trx, existing), isNew: false };
+
+    if (course.membersOnly) await requireMember(ctx, trx, place.profileId);
+    if (course.status === 'Closed') throw new Refusal('CLOSED');
+    const hasSeat = await takeSeat(trx, course.id, now);
+    const last = await trx
+      .selectFrom('enrollments')
+      .select((eb) => eb.fn.max('sequence').as('sequence'))
+      .where('courseId', '=', course.id)
+      .executeTakeFirst();
+    const row: EnrollmentRow = {
+      id: randomUUID(),
+      ...place,
+      status: hasSeat ? 'Enrolled' : 'Waitlisted',
+      sequence: (last?.sequence ?? 0) + 1,
+      promotedAt: null,
+      createdAt: now,
+    };
+    await trx.insertInto('enrollments').values(row).execute();
+    return { enrollment: await toEnrollment(trx, row), isNew: true };
+  });
+}
+
+export const getEnrollment = rowById('enrollments');
+
+async function release(trx: Queries, enrollment: EnrollmentRow, now: Instant): Promise<void> {
+  await trx
+    .updateTable('enrollments')
+    .set({ status: 'Withdrawn' })
+    .where('id', '=', enrollment.id)
+    .execute();
+  if (enrollment.status !== 'Enrolled') return;
+  await trx
+    .updateTable('courses')
+    .set((eb) => ({ enrolledCount: eb('enrolledCount', '-', 1) }))
+    .where('id', '=', enrollment.courseId)
+    .execute();
+  await fillSeats(trx, enrollment.courseId, now);
+}
+
+export function withdraw(ctx: Context, profileId: string, id: string): Promise<void> {
+  return ctx.db.write(async (trx) => {
+    const now = ctx.now();
+    const enrollment = await getEnrollment(trx, id);
+    if (enrollment.profileId !== profileId) throw new Refusal('NOT_FOUND');
+    if (enrollment.status === 'Withdrawn') return;
+    const course = await getCourse(trx, enrollment.courseId, now);
+    if (!canWithdraw(enrollment, course, now)) throw new Refusal('TOO_LATE');
+    await release(trx, enrollment, now);
+  });
+}
+
+export function removeEnrollment(ctx: Context, id: string): Promise<void> {
+  return ctx.db.write(async (trx) => {
+    const enrollment = await getEnrollment(trx, id);
+    if (enrollment.status === 'Withdrawn') throw noLongerApplies('She has already left.');
+    await release(trx, enrollment, ctx.now());
+  });
+}
+
+export async function releaseAllEnrollments(
+  trx: Queries,
+  profileId: string,
+  now: Instant,
+): Promise<void> {
+  const enrollments = await trx
+    .selectFrom('enrollments')
+    .selectAll()
+    .where('profileId', '=', profileId)
+    .where(LIVE)
+    .execute();
+  for (const enrollment of enrollments) await release(trx, enrollment, now);
+}
+
+export interface Student extends Contact, Pick<EnrollmentRow, 'status' | 'promotedAt'> {
+  enrollmentId: string;
+}
+
+export function listStudents(db: Queries, courseId: string): Promise<Student[]> {
+  return db
+    .selectFrom('enrollments')
+    .innerJoin('profiles', 'profiles.id', 'enrollments.profileId')
+    .select([...CONTACT_COLUMNS, 'enrollments.id as enrollmentId', 'status', 'promotedAt'])
+    .where('courseId', '=', courseId)
+    .where(LIVE)
+    .orderBy('sequence')
+    .execute();
+}

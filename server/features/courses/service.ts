@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+
+import { type Course, type CourseSession, courseStatus } from '@contract/courses';
+import type { Instant } from '@contract/dates';
+
+import type { Context } from '../../platform/context';
+import { compiled } from '../../platform/db/compiled';
+import type { Queries } from '../../platform/db/database';
+import { rowById } from '../../platform/db/row-by-id';
+import type { CourseRow } from '../../platform/db/tables';
+import { noLongerApplies } from '../../platform/errors';
+import { type Cursor, cursorAfter, type PageQuery, type Slice } from '../../platform/paging';
+import { refuseCapacityBelow } from '../activities/service';
+import { fillSeats, LIVE } from './waitlist';
+
+export type SessionFields = Omit<CourseSession, 'id' | 'courseId'>;
+
+export interface CourseFields extends Omit<CourseRow, 'id' | 'enrolledCount' | keyof Summary> {
+  sessions: SessionFields[];
+}
+
+type Summary = Pick<CourseRow, 'startAt' | 'endAt' | 'sessionsCount'>;
+
+export function summarise(sessions: SessionFields[]): Summary {
+  return {
+    startAt: sessions.map(({ startAt }) => startAt).reduce((a, b) => (a < b ? a : b)),
+    endAt: sessions.map(({ endAt }) => endAt).reduce((a, b) => (a > b ? a : b)),
+    sessionsCount: sessions.length,
+  };
+}
+
+function toCourse(row: CourseRow, now: Instant): Course {
+  return {
+    id: row.id,
+    title: row.title,
+    description: row.description,
+    membersOnly: row.membersOnly === 1,
+    capacity: row.capacity,
+    enrolledCount: row.enrolledCount,
+    fee: row.feeCents / 100,
+    prerequisites: row.prerequisites,
+    enrollClosesAt: row.enrollClosesAt,
+    status: courseStatus(row, now),
+    sessionsCount: row.sessionsCount,
+    startAt: row.startAt,
+  };
+}
+
+const coursesNotOver = compiled<Cursor & { now: Instant; limit: number }, CourseRow>((db, slot) =>
+  db
+    .selectFrom('courses')
+    .selectAll()
+    .where((eb) => eb(eb.refTuple('startAt', 'id'), '>', eb.tuple(slot('startAt'), slot('id'))))
+    .where('endAt', '>', slot('now'))
+    .orderBy('startAt')
+    .orderBy('id')
+    .limit(slot('limit')),
+);
+
+export async function listCourses(ctx: Context, { after, limit }: PageQuery): Promise<Course[]> {
+  const now = ctx.now();
+  const cursor = await cursorAfter(ctx.db.read, 'courses', after);
+  const rows = await coursesNotOver(ctx.db.read, { ...cursor, now, limit });
+  return rows.map((row) => toCourse(row, now));
+}
+
+/** Those not yet over soonest first, or finished ones latest first. */
+export async function coursesForStaff(
+  ctx: Context,
+  past: boolean,
+  { limit, offset }: Slice,
+): Promise<Course[]> {
+  const now = ctx.now();
+  const direction = past ? 'desc' : 'asc';
+  const rows = await ctx.db.read
+    .selectFrom('courses')
+    .selectAll()
+    .where('endAt', past ? '<=' : '>', now)
+    .$if(past, (query) => query.where('startAt', '<', now))
+    .orderBy('startAt', direction)
+    .orderBy('id', direction)
+    .limit(limit)
+    .offset(offset)
+    .execute();
+  return rows.map((row) => toCourse(row, now));
+}
+
+const getCourseRow = rowById('courses');
+
+export async function getCourse(db: Queries, id: string, now: Instant): Promise<Course> {
+  return toCourse(await getCourseRow(db, id), now);
+}
+
+export const listSessions = compiled<{ courseId: string }, CourseSession>((db, slot) =>
+  db
+    .selectFrom('courseSessions')
+    .selectAll()
+    .where('courseId', '=', slot('courseId'))
+    .orderBy('startAt'),
+);
+
+async function replaceSessions(
+  trx: Queries,
+  courseId: string,
+  sessions: SessionFields[],
+): Promise<void> {
+  await trx.deleteFrom('courseSessions').where('courseId', '=', courseId).execute();
+  for (const session of sessions) {
+    await trx
+      .insertInto('courseSessions')
+      .values({ ...session, id: randomUUID(), courseId })
+      .execute();
+  }
+}
+
+export function publishCourse(
+  ctx: Context,
+  { sessions, ...fields }: CourseFields,
+): Promise<string> {
+  return ctx.db.write(async (trx) => {
+    const id = randomUUID();
+    await trx
+      .insertInto('courses')
+      .values({ ...fields, ...summarise(sessions), id, enrolledCount: 0 })
+      .execute();
+    await replaceSessions(trx, id, sessions);
+    return id;
+  });
+}
+
+export function editCourse(
+  ctx: Context,
+  id: string,
+  { sessions, ...fields }: CourseFields,
+): Promise<void> {
+  return ctx.db.write(async (trx) => {
+    refuseCapacityBelow((await getCourse(trx, id, ctx.now())).enrolledCount, fields.capacity);
+    await trx
+      .updateTable('courses')
+      .set({ ...fields, ...summarise(sessions) })
+      .where('id', '=', id)
+      .execute();
+    await replaceSessions(trx, id, sessions);
+    await fillSeats(trx, id, ctx.now());
+  });
+}
+
+export function deleteCourse(ctx: Context, id: string): Promise<void> {
+  return ctx.db.write(async (trx) => {
+    await getCourse(trx, id, ctx.now());
+    const someone = await trx
+      .selectFrom('enrollments')
+      .select('id')
+      .where('courseId', '=', id)
+      .where(LIVE)
+      .limit(1)
+      .executeTakeFirst();
+    if (someone) throw noLongerApplies('Someone is enrolled or waiting. Remove them first.');
+    await trx.deleteFrom('courses').where('id', '=', id).execute();
+  });
+}

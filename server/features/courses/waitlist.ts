@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+
+import type { Instant } from '@contract/dates';
+
+import { compiled } from '../../platform/db/compiled';
+import type { Queries } from '../../platform/db/database';
+
+// Written into the SQL, because a partial index is not used for a bound value.
+export const LIVE = sql<boolean>`"enrollments"."status" <> 'Withdrawn'`;
+
+const seatIfFree = compiled<{ courseId: string; now: Instant }>((db, slot) =>
+  db
+    .updateTable('courses')
+    .set((eb) => ({ enrolledCount: eb('enrolledCount', '+', 1) }))
+    .where('id', '=', slot('courseId'))
+    .where('startAt', '>', slot('now'))
+    .whereRef('enrolledCount', '<', 'capacity')
+    .returning('enrolledCount'),
+);
+
+/** False when the course is full or has started. */
+export async function takeSeat(trx: Queries, courseId: string, now: Instant): Promise<boolean> {
+  return (await seatIfFree(trx, { courseId, now })).length > 0;
+}
+
+/** Gives free seats to the front of the waitlist. Whatever frees a seat calls this. */
+export async function fillSeats(trx: Queries, courseId: string, now: Instant): Promise<void> {
+  const waiting = await trx
+    .selectFrom('enrollments')
+    .select('id')
+    .where('courseId', '=', courseId)
+    .where('status', '=', 'Waitlisted')
+    .orderBy('sequence')
+    .execute();
+  for (const { id } of waiting) {
+    if (!(await takeSeat(trx, courseId, now))) return;
+    await trx
+      .updateTable('enrollments')
+      .set({ status: 'Enrolled', promotedAt: now })
+      .where('id', '=', id)
+      .execute();
+  }
+}
+
+const countWaitingUpTo = compiled<{ courseId: string; sequence: number }, { position: number }>(
+  (db, slot) =>
+    db
+      .selectFrom('enrollments')
+      .select((eb) => eb.fn.countAll<number>().as('position'))
+      .where('courseId', '=', slot('courseId'))
+      .where('status', '=', 'Waitlisted')
+      .where('sequence', '<=', slot('sequence')),
+);
+
+/** Counted when read, so positions never have gaps. */
+export async function waitlistPosition(
+  db: Queries,
+  enrollment: { courseId: string; sequence: number },
+): Promise<number | null> {
+  const [row] = await countWaitingUpTo(db, enrollment);
+  return row?.position ?? null;
+}

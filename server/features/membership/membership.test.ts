@@ -1,0 +1,118 @@
+import { APPLICATION } from '../../testing/client';
+import { refusal, serverForEachTest, START } from '../../testing/harness';
+import { bytesOf } from '../../testing/machine';
+
+const server = serverForEachTest();
+let her;
+beforeEach(async () => void (her = await server.worker()));
+
+const apply = (changes = {}) => her.post('/me/membership', { ...APPLICATION, ...changes });
+const mine = async () => (await her.get('/me/membership')).body;
+const decide = (action, fields = {}) => server.staff.post(`/people/${her.id}/${action}`, fields);
+const startOf = (date) => server.travelTo(`${date}T00:00:00+08:00`, her);
+const endOf = (date) => server.travelTo(`${date}T23:59:59.999+08:00`, her);
+
+test('an application waits, cannot be sent twice, and is approved for 12 months', async () => {
+  expect(await mine()).toMatchObject({ status: 'None', renewalPending: false, memberNo: null });
+  const { status, body } = await apply({ permitLast4: '567a' });
+  expect([status, body]).toMatchObject([
+    201,
+    { status: 'Pending', permitLast4: '567A', renewalPending: false },
+  ]);
+  expect(
+    await server.ctx.db.read.selectFrom('memberships').select('termsAgreedAt').execute(),
+  ).toEqual([{ termsAgreedAt: START }]);
+  expect(refusal(await apply())).toEqual([409, 'NOT_ALLOWED']);
+  expect((await server.staff.get('')).text).toContain(`/staff/people/${her.id}`);
+
+  await decide('approve', { expiresAt: '' });
+  expect(await mine()).toMatchObject({
+    status: 'Active',
+    memberNo: 'M00001',
+    startsAt: '2027-06-12',
+    expiresAt: '2028-06-11',
+  });
+  expect((await decide('approve')).status).toBe(409);
+  expect((await server.staff.get('')).text).not.toContain(her.id);
+});
+
+test('a whole permit number is refused, and is never echoed, stored or logged', async () => {
+  const answer = await apply({ permitLast4: 'G7654321X' });
+  expect(refusal(answer)).toEqual([422, { permitLast4: 'INVALID_PERMIT' }]);
+  expect(answer.text + server.logs + bytesOf(server.folder)).not.toContain('7654321');
+});
+
+test('she sees why she was rejected, and applying again clears it', async () => {
+  await apply();
+  expect((await decide('reject', { rejectReason: ' ' })).status).toBe(422);
+  await decide('reject', { rejectReason: 'Check the permit' });
+  expect(await mine()).toMatchObject({ status: 'Rejected', rejectReason: 'Check the permit' });
+  expect((await apply()).body).toMatchObject({ status: 'Pending', rejectReason: null });
+});
+
+test('staff may give another expiry, but not one before the term starts', async () => {
+  await apply();
+  expect((await decide('approve', { expiresAt: '2027-06-11' })).status).toBe(422);
+  await decide('approve', { expiresAt: '2027-12-31' });
+  expect((await mine()).expiresAt).toBe('2027-12-31');
+});
+
+describe('a member through 2028-06-11', () => {
+  beforeEach(() => server.staff.admit(her));
+
+  test('is active to the end of that day in the charity’s zone, and keeps what she booked', async () => {
+    await endOf('2028-06-11');
+    const [first, second] = [
+      await server.staff.activity({ membersOnly: 'on' }),
+      await server.staff.activity({ membersOnly: 'on' }),
+    ];
+    expect((await her.post(`/activities/${first}/bookings`)).status).toBe(201);
+    server.tick(1);
+    expect((await mine()).status).toBe('Expired');
+    expect((await her.post(`/activities/${second}/bookings`)).status).toBe(403);
+    expect((await her.post(`/activities/${first}/bookings`)).status).toBe(200);
+    expect((await apply()).body).toMatchObject({ status: 'Pending', memberNo: 'M00001' });
+  });
+
+  test('renews from 30 days before, stays active, and gets the next term under the same number', async () => {
+    await endOf('2028-05-11');
+    expect(refusal(await apply())).toEqual([409, 'NOT_ALLOWED']);
+    server.tick(1);
+    expect((await apply()).body).toMatchObject({ status: 'Active', renewalPending: true });
+    expect((await apply()).status).toBe(409);
+    await decide('approve');
+    expect(await mine()).toMatchObject({
+      status: 'Active',
+      renewalPending: false,
+      memberNo: 'M00001',
+      startsAt: '2028-06-12',
+      expiresAt: '2029-06-11',
+    });
+  });
+
+  test('expires while her renewal waits, and then starts again on approval', async () => {
+    await startOf('2028-06-01');
+    await apply();
+    await startOf('2028-07-01');
+    expect(await mine()).toMatchObject({ status: 'Expired', renewalPending: true });
+    expect((await apply()).status).toBe(409);
+    await decide('approve');
+    expect(await mine()).toMatchObject({
+      status: 'Active',
+      startsAt: '2028-07-01',
+      expiresAt: '2029-06-30',
+    });
+  });
+
+  test('keeps her term when a renewal is rejected', async () => {
+    await startOf('2028-06-01');
+    await apply();
+    await decide('reject', { rejectReason: 'Not now' });
+    expect(await mine()).toMatchObject({
+      status: 'Active',
+      renewalPending: false,
+      expiresAt: '2028-06-11',
+      rejectReason: 'Not now',
+    });
+  });
+});

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Credentials } from '@contract/accounts';
+import { addMs, HOUR_MS } from '@contract/dates';
+
+import type { Context } from '../../platform/context';
+import type { Database } from '../../platform/db/database';
+import type { StaffRole } from '../../platform/db/tables';
+import { Refusal } from '../../platform/errors';
+import { checkPassword, clearAttempts } from '../../platform/rate-limits';
+import { hashPassword, newToken, sha256 } from '../../platform/secrets';
+
+export const STAFF_SESSION_MS = 12 * HOUR_MS;
+
+export interface StaffMember {
+  email: string;
+  role: StaffRole;
+}
+
+/** Replaces any account with this email, which ends that account's sessions. */
+export async function addStaff(
+  db: Database,
+  { email, role, password }: StaffMember & Credentials,
+): Promise<void> {
+  const passwordHash = await hashPassword(password);
+  await db.write(async (trx) => {
+    await trx.deleteFrom('staff').where('email', '=', email).execute();
+    await trx.insertInto('staff').values({ id: randomUUID(), email, role, passwordHash }).execute();
+    await clearAttempts(trx, 'wrongStaffPassword', email);
+  });
+}
+
+export async function removeStaff(db: Database, email: string): Promise<boolean> {
+  const { numDeletedRows } = await db.write((trx) =>
+    trx.deleteFrom('staff').where('email', '=', email).executeTakeFirstOrThrow(),
+  );
+  return numDeletedRows > 0;
+}
+
+export async function signInStaff(ctx: Context, credentials: Credentials): Promise<string> {
+  const account = await ctx.db.read
+    .selectFrom('staff')
+    .select(['id', 'passwordHash'])
+    .where('email', '=', credentials.email)
+    .executeTakeFirst();
+  const guess = { ...credentials, passwordHash: account?.passwordHash };
+  if (!(await checkPassword(ctx, 'wrongStaffPassword', guess)) || !account) {
+    throw new Refusal('VALIDATION', { message: 'Email or password is incorrect' });
+  }
+  const token = newToken();
+  await ctx.db.write(async (trx) => {
+    const now = ctx.now();
+    await trx.deleteFrom('staffSessions').where('expiresAt', '<=', now).execute();
+    await trx
+      .insertInto('staffSessions')
+      .values({ hash: sha256(token), staffId: account.id, expiresAt: addMs(now, STAFF_SESSION_MS) })
+      .execute();
+  });
+  return token;
+}
+
+export async function signOutStaff(ctx: Context, token: string): Promise<void> {
+  await ctx.db.write((trx) =>
+    trx.deleteFrom('staffSessions').where('hash', '=', sha256(token)).execute(),
+  );
+}
+
+export function findStaffBySession(ctx: Context, token: string): Promise<StaffMember | undefined> {
+  return ctx.db.read
+    .selectFrom('staffSessions')
+    .innerJoin('staff', 'staff.id', 'staffId')
+    .select(['email', 'role'])
+    .where('hash', '=', sha256(token))
+    .where('expiresAt', '>', ctx.now())
+    .executeTakeFirst();
+}

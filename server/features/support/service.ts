@@ -1,0 +1,149 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  isWaitingForStaff,
+  type NewTicket,
+  type Ticket,
+  type TicketMessage,
+} from '@contract/support';
+
+import type { Context } from '../../platform/context';
+import { compiled } from '../../platform/db/compiled';
+import type { Queries } from '../../platform/db/database';
+import type { TicketRow } from '../../platform/db/tables';
+import { Refusal } from '../../platform/errors';
+import { countAttempt } from '../../platform/rate-limits';
+import { sha256 } from '../../platform/secrets';
+import { dutyMail } from './duty-mail';
+import {
+  appendMessage,
+  getTicketRow,
+  listMessages,
+  refuseIfClosed,
+  setStatus,
+  toTicket,
+  updateTicket,
+} from './tickets';
+
+export interface OwnTicket {
+  profileId: string;
+  ticketId: string;
+}
+
+/** The same key with the same content is a repeat; with other content it is a new request. */
+function hashRequest(idempotencyKey: string | undefined, content: unknown): string | null {
+  return idempotencyKey ? sha256(JSON.stringify([idempotencyKey, content])) : null;
+}
+
+async function getOwnRow(db: Queries, { profileId, ticketId }: OwnTicket): Promise<TicketRow> {
+  const row = await getTicketRow(db, ticketId);
+  if (row.profileId !== profileId) throw new Refusal('NOT_FOUND');
+  return row;
+}
+
+const ticketsOf = compiled<{ profileId: string }, TicketRow>((db, slot) =>
+  db
+    .selectFrom('tickets')
+    .selectAll()
+    .where('profileId', '=', slot('profileId'))
+    .orderBy('updatedAt', 'desc'),
+);
+
+export async function listTickets(ctx: Context, profileId: string): Promise<Ticket[]> {
+  const now = ctx.now();
+  return (await ticketsOf(ctx.db.read, { profileId })).map((row) => toTicket(row, now));
+}
+
+export async function getTicket(ctx: Context, own: OwnTicket): Promise<Ticket> {
+  return toTicket(await getOwnRow(ctx.db.read, own), ctx.now());
+}
+
+export async function createTicket(
+  ctx: Context,
+  profileId: string,
+  ticket: NewTicket,
+  idempotencyKey?: string,
+): Promise<Ticket> {
+  const requestHash = hashRequest(idempotencyKey, ticket);
+  const { row, isNew } = await ctx.db.write(async (trx) => {
+    const earlier =
+      requestHash &&
+      (await trx
+        .selectFrom('tickets')
+        .selectAll()
+        .where((eb) => eb.and({ profileId, requestHash }))
+        .executeTakeFirst());
+    if (earlier) return { row: earlier, isNew: false };
+
+    const now = ctx.now();
+    await countAttempt(trx, 'ticket', profileId, now);
+    const created: TicketRow = {
+      ...ticket,
+      id: randomUUID(),
+      profileId,
+      status: 'Open',
+      unreadForUser: 0,
+      requestHash,
+      waitingSince: now,
+      openedByStaffAt: null,
+      resolvedAt: null,
+      createdAt: now,
+      updatedAt: now,
+    };
+    await trx.insertInto('tickets').values(created).execute();
+    return { row: created, isNew: true };
+  });
+  if (isNew && row.urgency === 'Urgent') ctx.mailer.send(dutyMail(ctx, row.id));
+  return toTicket(row, ctx.now());
+}
+
+export async function readThread(ctx: Context, own: OwnTicket): Promise<TicketMessage[]> {
+  const { unreadForUser } = await getOwnRow(ctx.db.read, own);
+  if (unreadForUser === 0) return listMessages(ctx.db.read, own);
+  // One transaction, so that a reply arriving now is either in the answer or still unread.
+  return ctx.db.write(async (trx) => {
+    await updateTicket(trx, own.ticketId, { unreadForUser: 0 });
+    return listMessages(trx, own);
+  });
+}
+
+export function sendReply(
+  ctx: Context,
+  own: OwnTicket,
+  body: string,
+  idempotencyKey?: string,
+): Promise<TicketMessage> {
+  const { ticketId, profileId } = own;
+  const requestHash = hashRequest(idempotencyKey, body);
+  return ctx.db.write(async (trx) => {
+    const row = await getOwnRow(trx, own);
+    const earlier =
+      requestHash &&
+      (await trx
+        .selectFrom('ticketMessages')
+        .selectAll()
+        .where((eb) => eb.and({ ticketId, requestHash }))
+        .executeTakeFirst());
+    if (earlier) return earlier;
+
+    const now = ctx.now();
+    refuseIfClosed(row, now);
+    await countAttempt(trx, 'reply', profileId, now);
+
+    await updateTicket(trx, ticketId, {
+      status: 'Open',
+      resolvedAt: null,
+      // Writing again while she waits must not send her to the back of the queue.
+      waitingSince: isWaitingForStaff(row) ? row.waitingSince : now,
+      updatedAt: now,
+    });
+    return appendMessage(trx, { ticketId, author: 'User', body, requestHash, sentAt: now });
+  });
+}
+
+export function resolveTicket(ctx: Context, own: OwnTicket): Promise<Ticket> {
+  return ctx.db.write(async (trx) => {
+    await setStatus(trx, await getOwnRow(trx, own), 'Resolved', ctx.now());
+    return toTicket(await getOwnRow(trx, own), ctx.now());
+  });
+}

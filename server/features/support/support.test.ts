@@ -1,0 +1,155 @@
+import { DAY, TICKET } from '../../testing/client';
+import { refusal, serverForEachTest, START } from '../../testing/harness';
+
+const server = serverForEachTest();
+let her;
+beforeEach(async () => void (her = await server.worker()));
+
+const raise = async (changes = {}) =>
+  (await her.post('/me/tickets', { ...TICKET, ...changes })).body.id;
+const read = async (id) => (await her.get(`/tickets/${id}`)).body;
+const write = (id, body = 'Thank you', headers = {}) =>
+  her.post(`/tickets/${id}/messages`, { body }, headers);
+const answer = (id, body = 'We can help') => server.staff.post(`/tickets/${id}/reply`, { body });
+const queue = async () =>
+  [...(await server.staff.get('/tickets')).text.matchAll(/href="\/staff\/tickets\/([\w-]+)"/g)].map(
+    ([, id]) => id,
+  );
+
+test('replies move the status back and forth, and reading the thread clears the unread count', async () => {
+  const id = await raise();
+  expect(await read(id)).toEqual({
+    ...TICKET,
+    id,
+    profileId: her.id,
+    contactMethod: 'App',
+    status: 'Open',
+    unreadForUser: 0,
+    createdAt: START,
+    updatedAt: START,
+  });
+  await server.staff.must(`/tickets/${id}/status`, { status: 'InProgress' });
+  expect((await read(id)).status).toBe('InProgress');
+  await answer(id, 'First');
+  await answer(id, 'Second');
+  expect((await her.get('/me/tickets')).body).toMatchObject([
+    { status: 'AwaitingUser', unreadForUser: 2 },
+  ]);
+  await write(id, 'Third');
+  expect(
+    (await her.get(`/tickets/${id}/messages`)).body.map(({ author, body }) => `${author} ${body}`),
+  ).toEqual(['Staff First', 'Staff Second', 'User Third']);
+  expect(await read(id)).toMatchObject({ status: 'Open', unreadForUser: 0 });
+});
+
+test('her list has the last updated first', async () => {
+  const first = await raise();
+  server.tick(1);
+  const second = await raise();
+  server.tick(1);
+  await answer(first);
+  expect((await her.get('/me/tickets')).body.map(({ id }) => id)).toEqual([first, second]);
+});
+
+test('a ticket closes 14 days after it was last resolved, and no other status closes', async () => {
+  const [id, untouched] = [await raise(), await raise()];
+  await her.post(`/tickets/${id}/resolve`);
+  await server.travelTo(Date.parse(START) + 13 * DAY, her);
+  await answer(id);
+  expect((await read(id)).status).toBe('AwaitingUser');
+  await her.post(`/tickets/${id}/resolve`);
+  await write(id);
+  expect((await read(id)).status).toBe('Open');
+  await server.staff.must(`/tickets/${id}/status`, { status: 'Resolved' });
+
+  await server.travelTo(Date.parse(START) + 27 * DAY - 1, her);
+  expect((await read(id)).status).toBe('Resolved');
+  server.tick(1);
+  expect([(await read(id)).status, (await read(untouched)).status]).toEqual(['Closed', 'Open']);
+  expect(refusal(await write(id))).toEqual([409, 'CLOSED']);
+  expect(refusal(await her.post(`/tickets/${id}/resolve`))).toEqual([409, 'CLOSED']);
+  const late = await answer(id, 'A long careful answer');
+  expect([late.status, late.text]).toEqual([409, expect.stringContaining('A long careful answer')]);
+});
+
+test('the same key and content store one record; other content or another account is new', async () => {
+  const key = { 'idempotency-key': 'one' };
+  const send = (person, changes = {}) =>
+    person.post('/me/tickets', { ...TICKET, urgency: 'Urgent', ...changes }, key);
+  const [first, repeat] = await Promise.all([send(her), send(her)]);
+  expect([repeat.status, repeat.body]).toEqual([201, first.body]);
+  await server.ctx.mailer.idle();
+  expect(server.inbox.mails).toHaveLength(1);
+  const others = [
+    await send(her, { subject: 'Something else' }),
+    await send(await server.worker()),
+  ];
+  expect(new Set([first, ...others].map(({ body }) => body.id)).size).toBe(3);
+
+  const { id } = first.body;
+  for (const body of ['Same', 'Same', 'Different'])
+    expect((await write(id, body, key)).status).toBe(201);
+  expect((await her.get(`/tickets/${id}/messages`)).body).toMatchObject([
+    { body: 'Same' },
+    { body: 'Different' },
+  ]);
+});
+
+test('the queue has urgent tickets first, then the longest waiting, however often she writes', async () => {
+  const ids = [];
+  for (const urgency of ['Normal', 'Normal', 'Normal', 'Urgent']) {
+    ids.push(await raise({ urgency }));
+    server.tick(1000);
+  }
+  await answer(ids[0]);
+  expect(await queue()).toEqual([ids[3], ids[1], ids[2]]);
+  await write(ids[0]);
+  await write(ids[1]);
+  expect(await queue()).toEqual([ids[3], ids[1], ids[2], ids[0]]);
+});
+
+test('an urgent ticket stays in the queue until a caseworker opens it, even once closed', async () => {
+  const id = await raise({ urgency: 'Urgent' });
+  await her.post(`/tickets/${id}/resolve`);
+  await server.travelTo(Date.parse(START) + 20 * DAY);
+  expect(await queue()).toEqual([id]);
+  await server.staff.get(`/tickets/${id}`);
+  expect(await queue()).toEqual([]);
+});
+
+test('the duty address gets a link to an urgent ticket, and nothing else', async () => {
+  await raise();
+  const id = await raise({ urgency: 'Urgent' });
+  await server.ctx.mailer.idle();
+  expect(server.inbox.mails).toMatchObject([
+    { to: 'duty@example.org', text: expect.stringContaining(`${server.url}/staff/tickets/${id}`) },
+  ]);
+  expect(JSON.stringify(server.inbox.mails)).not.toMatch(/salary|paid|Sample Worker|Employment/);
+});
+
+test('a mail failure is logged, and the ticket is kept', async () => {
+  await server.inbox.stop();
+  const id = await raise({ urgency: 'Urgent' });
+  await server.ctx.mailer.idle();
+  expect(server.logs.join()).toContain('was not sent');
+  expect(await queue()).toEqual([id]);
+});
+
+test('the staff page gives her language and contact wish, and her text stays text', async () => {
+  await her.patch('/me/profile', { language: 'my' });
+  const { text } = await server.staff.get(
+    `/tickets/${await raise({ subject: '<script>x</script>', contactMethod: 'Phone' })}`,
+  );
+  expect(text).toMatch(/&lt;script&gt;x.*Burmese.*Phone call/s);
+  expect(text).not.toContain('<script');
+});
+
+test('new tickets and replies are limited for each account', async () => {
+  const refused = async (count, send) =>
+    (await Promise.all(Array.from({ length: count }, send))).filter(({ status }) => status === 429)
+      .length;
+  const id = await raise();
+  expect(await refused(60, () => her.post('/me/tickets', TICKET))).toBe(1);
+  expect(await refused(301, () => write(id))).toBe(1);
+  expect((await (await server.worker()).post('/me/tickets', TICKET)).status).toBe(201);
+});

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { addMs, DAY_MS, type Instant } from '@contract/dates';
+import type { Ticket, TicketMessage } from '@contract/support';
+
+import { compiled } from '../../platform/db/compiled';
+import type { Queries } from '../../platform/db/database';
+import { rowById } from '../../platform/db/row-by-id';
+import type { MessageRow, TicketRow } from '../../platform/db/tables';
+import { Refusal } from '../../platform/errors';
+
+const CLOSES_AFTER_MS = 14 * DAY_MS;
+
+export function statusAt(
+  { status, resolvedAt }: Pick<TicketRow, 'status' | 'resolvedAt'>,
+  now: Instant,
+): Ticket['status'] {
+  const isClosed = status === 'Resolved' && resolvedAt && now >= addMs(resolvedAt, CLOSES_AFTER_MS);
+  return isClosed ? 'Closed' : status;
+}
+
+export function toTicket(row: TicketRow, now: Instant): Ticket {
+  return { ...row, status: statusAt(row, now) };
+}
+
+export function refuseIfClosed(row: TicketRow, now: Instant): void {
+  if (statusAt(row, now) === 'Closed') {
+    throw new Refusal('CLOSED', { message: 'This ticket is closed.' });
+  }
+}
+
+export const getTicketRow = rowById('tickets');
+
+export async function updateTicket(
+  trx: Queries,
+  id: string,
+  changes: Partial<TicketRow>,
+): Promise<void> {
+  await trx.updateTable('tickets').set(changes).where('id', '=', id).execute();
+}
+
+/** Setting the status it already has changes nothing, so a repeated request does no harm. */
+export async function setStatus(
+  trx: Queries,
+  row: TicketRow,
+  status: 'InProgress' | 'Resolved',
+  now: Instant,
+): Promise<void> {
+  refuseIfClosed(row, now);
+  if (row.status === status) return;
+  const resolvedAt = status === 'Resolved' ? now : null;
+  await updateTicket(trx, row.id, { status, resolvedAt, updatedAt: now });
+}
+
+export const listMessages = compiled<{ ticketId: string }, MessageRow>((db, slot) =>
+  db
+    .selectFrom('ticketMessages')
+    .selectAll()
+    .where('ticketId', '=', slot('ticketId'))
+    .orderBy('sequence'),
+);
+
+export async function appendMessage(
+  trx: Queries,
+  message: Omit<MessageRow, 'id' | 'sequence'>,
+): Promise<TicketMessage> {
+  const last = await trx
+    .selectFrom('ticketMessages')
+    .select((eb) => eb.fn.max('sequence').as('sequence'))
+    .where('ticketId', '=', message.ticketId)
+    .executeTakeFirst();
+  const row = { ...message, id: randomUUID(), sequence: (last?.sequence ?? 0) + 1 };
+  await trx.insertInto('ticketMessages').values(row).execute();
+  return row;
+}

@@ -1,0 +1,64 @@
+import compress from '@fastify/compress';
+import type { FastifyInstance } from 'fastify';
+
+import { charityRecord } from '@contract/charity';
+
+import { accountRoutes } from '../features/accounts/routes';
+import { authenticate } from '../features/accounts/sessions';
+import { activityRoutes } from '../features/activities/routes';
+import { courseRoutes } from '../features/courses/routes';
+import { membershipRoutes } from '../features/membership/routes';
+import { scheduleRoutes } from '../features/schedule/routes';
+import { supportRoutes } from '../features/support/routes';
+import type { Context } from '../platform/context';
+import { Refusal } from '../platform/errors';
+import { answers, PUBLIC } from '../platform/http/route-options';
+import { refuseUnknown } from './error-handler';
+
+// Up to this size, one call takes less time and memory than a stream.
+const COMPRESSED_AT_ONCE_BYTES = 64 * 1024;
+
+/** Clients label an empty body with all sorts of types; any other body must be JSON. */
+function acceptJsonOrNothing(api: FastifyInstance): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') done(null, undefined);
+    else void parseJson(request, body, done);
+  });
+}
+
+export async function apiRoutes(api: FastifyInstance, ctx: Context): Promise<void> {
+  acceptJsonOrNothing(api);
+  // She pays for every byte.
+  await api.register(compress, {
+    encodings: ['gzip'],
+    globalDecompression: false,
+    syncThreshold: COMPRESSED_AT_ONCE_BYTES,
+  });
+
+  api.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+    const { access } = request.routeOptions.config;
+    const { authorization } = request.headers;
+    if (request.is404 || access === 'public') return;
+    if (access === 'guestsToo' && !authorization) return;
+    const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
+    if (!token) throw new Refusal('UNAUTHORIZED');
+    request.profileId = await authenticate(ctx, token);
+  });
+  api.setNotFoundHandler(refuseUnknown);
+
+  api.get('/health', { ...PUBLIC, exposeHeadRoute: true }, async () => {
+    await ctx.db.read.selectFrom('counters').select('name').limit(1).execute();
+    return { status: 'ok' };
+  });
+  api.get('/charity', { ...PUBLIC, ...answers(charityRecord) }, async () => ctx.charity);
+
+  accountRoutes(api, ctx);
+  activityRoutes(api, ctx);
+  courseRoutes(api, ctx);
+  membershipRoutes(api, ctx);
+  scheduleRoutes(api, ctx);
+  supportRoutes(api, ctx);
+}

@@ -1,0 +1,95 @@
+import { copyFileSync } from 'node:fs';
+
+import { startServer } from '../../testing/harness';
+import { dataFolder, removeFolders } from '../../testing/machine';
+import { connect, databaseFile } from './connection';
+import { increment } from './counters';
+import { openDatabase } from './database';
+import { migrate, MIGRATIONS } from './migrate';
+
+afterEach(removeFolders);
+
+test('a write that fails is undone, and those committed with it are kept', async () => {
+  const db = openDatabase(dataFolder());
+  const count = (trx) => increment(trx, 'memberNo');
+  const failing = (trx) => count(trx).then(() => Promise.reject(new Error('refused')));
+  const results = await Promise.allSettled([db.write(count), db.write(failing), db.write(count)]);
+  expect(results.map((result) => result.value ?? result.reason.message)).toEqual([1, 'refused', 2]);
+  expect(await db.write(count)).toBe(3);
+  await db.close();
+});
+
+test('when a commit fails, none of its writes is acknowledged or kept', async () => {
+  const db = openDatabase(dataFolder());
+  const failsAtCommit = async (trx) => {
+    await trx.executeQuery({ sql: 'pragma defer_foreign_keys = on', parameters: [] });
+    await trx
+      .insertInto('staffSessions')
+      .values({ hash: 'a', staffId: 'nobody', expiresAt: '' })
+      .execute();
+  };
+  const results = await Promise.allSettled([
+    db.write((trx) => increment(trx, 'memberNo')),
+    db.write(failsAtCommit),
+  ]);
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+  expect(await db.write((trx) => increment(trx, 'memberNo'))).toBe(1);
+  await db.close();
+});
+
+test('a failed migration leaves the database as it was', () => {
+  const sqlite = connect(dataFolder());
+  migrate(sqlite);
+  const broken = { name: 'broken', release: '9.0.0', sql: 'create table half (id text); not sql' };
+  expect(() => migrate(sqlite, [...MIGRATIONS, broken])).toThrow('syntax error');
+  expect(sqlite.pragma('table_info(half)')).toEqual([]);
+  expect(() => migrate(sqlite)).not.toThrow();
+  sqlite.close();
+});
+
+test('a database from release 0.1.0 opens whole', async () => {
+  const folder = dataFolder();
+  copyFileSync(`${__dirname}/fixtures/0.1.0.db`, databaseFile(folder));
+  const server = await startServer({ folder });
+  try {
+    await server.travelTo('2027-01-06T00:00:00Z');
+    const { body } = await server.guest.post('/auth/login', {
+      email: 'member@example.org',
+      password: 'sample123',
+    });
+    const read = async (path) =>
+      (await server.guest.get(path, undefined, { authorization: `Bearer ${body.accessToken}` }))
+        .body;
+    expect(body.profile.fullName).toBe('Sample Member');
+    expect(await read('/me/membership')).toMatchObject({
+      status: 'Active',
+      memberNo: 'M00001',
+      expiresAt: '2028-01-04',
+      permitLast4: '000A',
+    });
+    expect((await read('/activities')).map(({ bookedCount }) => bookedCount)).toEqual([
+      2, 0, 3, 1, 2, 0, 0,
+    ]);
+    expect(
+      (await read('/me/schedule')).map(({ cancelledByOrganiser }) => cancelledByOrganiser),
+    ).toEqual([false, false, true, false, false, false]);
+    const [ticket] = await read('/me/tickets');
+    expect(ticket).toMatchObject({
+      subject: 'My salary is late',
+      status: 'AwaitingUser',
+      unreadForUser: 1,
+    });
+    expect(await read(`/tickets/${ticket.id}/messages`)).toMatchObject([
+      { author: 'Staff', body: expect.stringContaining('We can help') },
+    ]);
+
+    const coordinator = server.browser();
+    await coordinator.signIn('coordinator@example.org', 'sample123');
+    const full = (await read('/courses')).find(({ status }) => status === 'Full');
+    expect((await coordinator.get(`/courses/${full.id}`)).text).toMatch(
+      /Sample Applicant.*Position 1.*Sample Person B.*Position 2/s,
+    );
+  } finally {
+    await server.stop();
+  }
+});
