@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const { builtinModules } = require('node:module');
 
 const expo = require('eslint-config-expo/flat');
@@ -6,7 +7,30 @@ const typescript = require('typescript-eslint');
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'bench/**'];
 
+/** From the bottom. A feature imports only those in earlier rows. */
+const FEATURES = [
+  ['staff', 'accounts'],
+  ['membership'],
+  ['listings'],
+  ['activities', 'courses', 'support'],
+  ['schedule', 'people'],
+];
+
+// A feature that is missing above may import no other, and no other may import it.
+const FEATURE_ZONES = readdirSync(`${__dirname}/server/features`).map((feature) => {
+  const row = FEATURES.findIndex((names) => names.includes(feature));
+  return {
+    target: `./server/features/${feature}`,
+    from: './server/features',
+    except: [feature, ...FEATURES.slice(0, Math.max(row, 0)).flat()],
+  };
+});
+
 const LAYERS = [
+  { target: './server/platform', from: './server', except: ['platform'] },
+  { target: './server/backoffice', from: './server', except: ['platform', 'backoffice'] },
+  { target: './server/features', from: './server/main' },
+  ...FEATURE_ZONES,
   { target: './src', from: './server' },
   { target: './server', from: './src' },
   { target: './contract', from: ['./src', './server'] },

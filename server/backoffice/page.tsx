@@ -1,12 +1,7 @@
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 
-import type { StaffMember } from '../features/staff/service';
 import { CurrentForm, EMPTY_FORM, type FormState } from './form-state';
-
-export const Viewer = createContext<{ staff: StaffMember | null; url: string }>({
-  staff: null,
-  url: '',
-});
+import { Viewer } from './viewer';
 
 const SECTIONS = [
   { name: 'Overview', href: '/staff' },

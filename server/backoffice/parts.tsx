@@ -2,8 +2,6 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 
 import type { Language } from '@contract/languages';
 
-import type { Contact } from '../features/accounts/contact';
-
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   id: 'Indonesian',
@@ -69,24 +67,4 @@ export function Row({ href, title, detail, children }: RowProps): ReactElement {
 
 export function Phone({ number }: { number: string }): ReactElement {
   return <a href={`tel:${number}`}>{number}</a>;
-}
-
-interface ContactRowProps {
-  contact: Contact;
-  note?: string;
-  children?: ReactNode;
-}
-
-export function ContactRow({ contact, note, children }: ContactRowProps): ReactElement {
-  const detail = (
-    <>
-      <Phone number={contact.phone} />
-      {` · ${LANGUAGE_NAMES[contact.language]}${note ? ` · ${note}` : ''}`}
-    </>
-  );
-  return (
-    <Row href={`/staff/people/${contact.profileId}`} title={contact.fullName} detail={detail}>
-      {children}
-    </Row>
-  );
 }

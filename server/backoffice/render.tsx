@@ -4,7 +4,8 @@ import { renderToStaticMarkup } from 'react-dom/server';
 
 import { Refusal } from '../platform/errors';
 import { type FormState, type FormValues, readForm } from './form-state';
-import { Page, Viewer } from './page';
+import { Page } from './page';
+import { Viewer } from './viewer';
 
 export function show(reply: FastifyReply, page: ReactElement): FastifyReply {
   const { staff, url } = reply.request;

@@ -11,9 +11,8 @@ import { membershipRoutes } from '../features/membership/routes';
 import { scheduleRoutes } from '../features/schedule/routes';
 import { supportRoutes } from '../features/support/routes';
 import type { Context } from '../platform/context';
-import { Refusal } from '../platform/errors';
+import { Refusal, refuseUnknown } from '../platform/errors';
 import { answers, PUBLIC } from '../platform/http/route-options';
-import { refuseUnknown } from './error-handler';
 
 // Up to this size, one call takes less time and memory than a stream.
 const COMPRESSED_AT_ONCE_BYTES = 64 * 1024;

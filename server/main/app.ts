@@ -9,9 +9,10 @@ import { MINUTE_MS } from '@contract/dates';
 
 import { finishErasures } from '../features/people/erasure';
 import type { Context } from '../platform/context';
+import { refuseUnknown } from '../platform/errors';
 import { webApp } from '../platform/http/web-app';
 import { apiRoutes } from './api';
-import { handleError, refuseUnknown } from './error-handler';
+import { handleError } from './error-handler';
 import { staffPages } from './pages';
 
 const BODY_LIMIT_BYTES = 64 * 1024;

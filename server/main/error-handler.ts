@@ -30,7 +30,3 @@ export function handleError(
   const body: ErrorBody = { code, message, fields: details.fields };
   void reply.code(refusal.status).headers(refusal.headers).send(body);
 }
-
-export function refuseUnknown(): never {
-  throw new Refusal('NOT_FOUND');
-}

@@ -4,12 +4,14 @@ import type { FastifyInstance } from 'fastify';
 
 import { activityPages } from '../features/activities/staff';
 import { coursePages } from '../features/courses/staff';
+import { membershipForms } from '../features/membership/staff';
+import { personPage } from '../features/people/person-page';
 import { peoplePages } from '../features/people/staff';
 import { guardStaffPages, signInPages } from '../features/staff/sign-in';
 import { ticketPages } from '../features/support/staff';
 import type { Context } from '../platform/context';
+import { refuseUnknown } from '../platform/errors';
 import { secureHeaders } from '../platform/http/secure-headers';
-import { refuseUnknown } from './error-handler';
 import { overviewPage } from './overview';
 
 export async function staffPages(
@@ -29,5 +31,6 @@ export async function staffPages(
   activityPages(staff, ctx);
   coursePages(staff, ctx);
   peoplePages(staff, ctx);
+  membershipForms(staff, ctx, personPage);
   ticketPages(staff, ctx);
 }

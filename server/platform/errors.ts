@@ -70,3 +70,7 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
   }
   throw invalid(fields);
 }
+
+export function refuseUnknown(): never {
+  throw new Refusal('NOT_FOUND');
+}

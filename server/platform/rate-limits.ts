@@ -3,7 +3,7 @@ import { addMs, HOUR_MS, type Instant, MINUTE_MS } from '@contract/dates';
 import type { Context } from './context';
 import type { Queries } from './db/database';
 import { Refusal } from './errors';
-import { passwordMatches, sha256 } from './secrets';
+import { sha256 } from './secrets';
 
 const RATE_LIMITS = {
   wrongPassword: { max: 10, windowMs: 15 * MINUTE_MS },
@@ -22,7 +22,7 @@ function keyOf(limit: Limit, subject: string): string {
   return sha256(`${limit}:${subject}`);
 }
 
-async function refuseAtLimit(
+export async function refuseAtLimit(
   db: Queries,
   limit: Limit,
   subject: string,
@@ -62,24 +62,4 @@ export async function clearAttempts(trx: Queries, limit: Limit, subject: string)
 
 export function countSignInFrom(ctx: Context, address: string): Promise<void> {
   return ctx.db.write((trx) => countAttempt(trx, 'address', address, ctx.now()));
-}
-
-interface Guess {
-  email: string;
-  password: string;
-  passwordHash: string | undefined;
-}
-
-export async function checkPassword(
-  ctx: Context,
-  limit: 'wrongPassword' | 'wrongStaffPassword',
-  { email, password, passwordHash }: Guess,
-): Promise<boolean> {
-  await refuseAtLimit(ctx.db.read, limit, email, ctx.now());
-  const matches = await passwordMatches(passwordHash, password);
-  // Checked again after hashing, or guesses sent together would all pass the first check.
-  await ctx.db.write((trx) =>
-    (matches ? refuseAtLimit : countAttempt)(trx, limit, email, ctx.now()),
-  );
-  return matches;
 }

@@ -13,9 +13,8 @@ import type { Queries } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { ProfileRow } from '../../platform/db/tables';
 import { invalid, Refusal } from '../../platform/errors';
-import { checkPassword } from '../../platform/rate-limits';
-import { hashPassword } from '../../platform/secrets';
-import { searchable } from '../people/search';
+import { checkPassword, hashPassword } from '../../platform/passwords';
+import { searchable } from './search-name';
 import { startSession } from './sessions';
 
 function toProfile(row: ProfileRow): Profile {

@@ -9,8 +9,10 @@ import { compiled, type Query } from '../../platform/db/compiled';
 import type { Database, Queries } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { ActivityRow } from '../../platform/db/tables';
-import { invalid, Refusal } from '../../platform/errors';
-import { type Cursor, cursorAfter, type PageQuery, type Slice } from '../../platform/paging';
+import { Refusal } from '../../platform/errors';
+import type { PageQuery, Slice } from '../../platform/paging';
+import { type Cursor, cursorAfter } from '../listings/cursor';
+import { refuseCapacityBelow } from '../listings/rules';
 
 export type ActivityFields = Omit<ActivityRow, 'id' | 'bookedCount' | 'cancelled'>;
 
@@ -116,12 +118,6 @@ export async function getLiveActivity(db: Queries, id: string): Promise<Activity
   const activity = await getActivity(db, id);
   if (activity.status === 'Cancelled') throw new Refusal('CANCELLED');
   return activity;
-}
-
-export function refuseCapacityBelow(seatsTaken: number, capacity: number): void {
-  if (capacity < seatsTaken) {
-    throw invalid({ capacity: `Capacity cannot be below the seats taken (${seatsTaken}).` });
-  }
 }
 
 export function publishActivity(ctx: Context, fields: ActivityFields): Promise<string> {

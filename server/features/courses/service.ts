@@ -9,8 +9,9 @@ import type { Queries } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { CourseRow } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
-import { type Cursor, cursorAfter, type PageQuery, type Slice } from '../../platform/paging';
-import { refuseCapacityBelow } from '../activities/service';
+import type { PageQuery, Slice } from '../../platform/paging';
+import { type Cursor, cursorAfter } from '../listings/cursor';
+import { refuseCapacityBelow } from '../listings/rules';
 import { fillSeats, LIVE } from './waitlist';
 
 export type SessionFields = Omit<CourseSession, 'id' | 'courseId'>;

@@ -7,11 +7,11 @@ import type { FormState } from '../../backoffice/form-state';
 import { Page } from '../../backoffice/page';
 import { Facts, LANGUAGE_NAMES, List, Phone, Row, Section } from '../../backoffice/parts';
 import { showTime } from '../../backoffice/times';
+import type { StaffMember } from '../../backoffice/viewer';
 import { type Context, today } from '../../platform/context';
 import { getProfile } from '../accounts/service';
+import { MembershipSections } from '../membership/sections';
 import { getMembership } from '../membership/service';
-import { MembershipSections } from '../membership/staff';
-import type { StaffMember } from '../staff/service';
 import { listTickets } from '../support/service';
 import { TicketTags } from '../support/ticket-list';
 

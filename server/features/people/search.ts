@@ -2,12 +2,13 @@ import { setImmediate } from 'node:timers/promises';
 
 import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
 
-import { plainCharacters, withoutPhoneSeparators } from '@contract/fields';
+import { withoutPhoneSeparators } from '@contract/fields';
 
 import type { Queries } from '../../platform/db/database';
 import type { MembershipRow, Tables } from '../../platform/db/tables';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
+import { searchable } from '../accounts/search-name';
 import { formatMemberNo } from '../membership/service';
 
 const PEOPLE_PER_STEP = 5000;
@@ -16,15 +17,6 @@ const MAX_WORDS = 8;
 export interface Person extends Contact {
   email: string;
   memberNo: MembershipRow['memberNo'];
-}
-
-/** Drops case and Latin accents. The marks of Burmese and Tamil are letters, and stay. */
-export function searchable(text: string): string {
-  return plainCharacters(text)
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[\u2018\u2019]/g, "'")
-    .toLowerCase();
 }
 
 function contains(column: 'searchName' | 'email' | 'phone', part: string): Expression<SqlBool> {

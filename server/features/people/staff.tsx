@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
@@ -6,16 +6,17 @@ import { email, text } from '@contract/fields';
 import { LENGTHS } from '@contract/limits';
 
 import { Input } from '../../backoffice/form-parts';
-import { EMPTY_FORM, type FormValues } from '../../backoffice/form-state';
+import { EMPTY_FORM } from '../../backoffice/form-state';
 import { type ListQuery, Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { ContactRow, List, Section, Tag } from '../../backoffice/parts';
-import { show, submit, submitTo } from '../../backoffice/render';
+import { List, Section, Tag } from '../../backoffice/parts';
+import { show, submit } from '../../backoffice/render';
 import type { Context } from '../../platform/context';
 import { parseInput } from '../../platform/errors';
 import { type ById, CASEWORKER } from '../../platform/http/route-options';
-import { approve, listApplicants, reject } from '../membership/service';
-import { Applicants, approvalForm, rejectionForm } from '../membership/staff';
+import { ContactRow } from '../accounts/contact-row';
+import { Applicants } from '../membership/sections';
+import { listApplicants } from '../membership/service';
 import { erase } from './erasure';
 import { personPage } from './person-page';
 import { searchPeople } from './search';
@@ -71,26 +72,6 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
 
   staff.get<ById>('/people/:id', async (request, reply) =>
     show(reply, await personPage(ctx, request.staff, request.params.id, EMPTY_FORM)),
-  );
-
-  const decision =
-    (decide: (id: string, values: FormValues) => Promise<void>) =>
-    (
-      { staff: viewer, params }: FastifyRequest<ById>,
-      reply: FastifyReply,
-    ): Promise<FastifyReply> => {
-      const change = submitTo('/staff/people', (id, form) => personPage(ctx, viewer, id, form));
-      return change(reply, params.id, (values) => decide(params.id, values));
-    };
-
-  staff.post<ById>(
-    '/people/:id/approve',
-    decision((id, values) => approve(ctx, id, parseInput(approvalForm, values).expiresAt)),
-  );
-
-  staff.post<ById>(
-    '/people/:id/reject',
-    decision((id, values) => reject(ctx, id, parseInput(rejectionForm, values).rejectReason)),
   );
 
   staff.post<ById>('/people/:id/erase', CASEWORKER, ({ staff: viewer, params: { id } }, reply) =>

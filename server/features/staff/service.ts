@@ -3,19 +3,15 @@ import { randomUUID } from 'node:crypto';
 import type { Credentials } from '@contract/accounts';
 import { addMs, HOUR_MS } from '@contract/dates';
 
+import type { StaffMember } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import type { Database } from '../../platform/db/database';
-import type { StaffRole } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
-import { checkPassword, clearAttempts } from '../../platform/rate-limits';
-import { hashPassword, newToken, sha256 } from '../../platform/secrets';
+import { checkPassword, hashPassword } from '../../platform/passwords';
+import { clearAttempts } from '../../platform/rate-limits';
+import { newToken, sha256 } from '../../platform/secrets';
 
 export const STAFF_SESSION_MS = 12 * HOUR_MS;
-
-export interface StaffMember {
-  email: string;
-  role: StaffRole;
-}
 
 /** Replaces any account with this email, which ends that account's sessions. */
 export async function addStaff(

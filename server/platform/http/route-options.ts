@@ -1,8 +1,6 @@
 import type { RouteShorthandOptions } from 'fastify';
 import { z } from 'zod';
 
-import type { StaffMember } from '../../features/staff/service';
-
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Left out, an API route needs a worker's token and a staff page needs a staff session. */
@@ -11,7 +9,6 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Empty for a guest, and so matches no record. */
     profileId: string;
-    staff: StaffMember | null;
   }
 }
 

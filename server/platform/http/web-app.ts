@@ -3,7 +3,7 @@ import { extname } from 'node:path';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
-import { refuseUnknown } from '../../main/error-handler';
+import { refuseUnknown } from '../errors';
 import { PUBLIC } from './route-options';
 import { secureHeaders } from './secure-headers';
 

@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
-import { z } from 'zod';
 
 import type { PlainDate } from '@contract/dates';
-import { plainDate, text } from '@contract/fields';
 import { type Membership, type MembershipStatus, nextTerm } from '@contract/membership';
 
 import { Form, Input, TextArea } from '../../backoffice/form-parts';
-import { ContactRow, Facts, List, Phone, Section, Tag, type Tone } from '../../backoffice/parts';
+import { Facts, List, Phone, Section, Tag, type Tone } from '../../backoffice/parts';
 import { showDate, showTime } from '../../backoffice/times';
-import { optional } from '../../platform/optional-field';
+import { ContactRow } from '../accounts/contact-row';
 import type { Applicant } from './service';
 
-const MAX_REASON = 500;
-
-export const approvalForm = z.object({ expiresAt: optional(plainDate) });
-export const rejectionForm = z.object({ rejectReason: text({ min: 1, max: MAX_REASON }) });
+export const MAX_REASON = 500;
 
 const STATUS_TONES: Record<MembershipStatus, Tone> = {
   None: 'plain',

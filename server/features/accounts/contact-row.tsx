@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { LANGUAGE_NAMES, Phone, Row } from '../../backoffice/parts';
+import type { Contact } from './contact';
+
+interface ContactRowProps {
+  contact: Contact;
+  note?: string;
+  children?: ReactNode;
+}
+
+export function ContactRow({ contact, note, children }: ContactRowProps): ReactElement {
+  const detail = (
+    <>
+      <Phone number={contact.phone} />
+      {` · ${LANGUAGE_NAMES[contact.language]}${note ? ` · ${note}` : ''}`}
+    </>
+  );
+  return (
+    <Row href={`/staff/people/${contact.profileId}`} title={contact.fullName} detail={detail}>
+      {children}
+    </Row>
+  );
+}
