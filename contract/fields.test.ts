@@ -71,5 +71,5 @@ test.each([
   ['dateOfBirth', '2027-06-12', 'NOT_IN_PAST'],
   ['agreeToTerms', false, 'MUST_AGREE'],
 ])('%s: %j gives %j', (name, typed, expected) => {
-  expect(read(applicationInput('2027-06-12').shape[name], typed)).toBe(expected);
+  expect(read(applicationInput(() => '2027-06-12').shape[name], typed)).toBe(expected);
 });

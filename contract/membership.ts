@@ -44,9 +44,9 @@ const applicationFields = z.object({
 });
 export type Application = z.infer<typeof applicationFields>;
 
-export function applicationInput(today: PlainDate): typeof applicationFields {
+export function applicationInput(today: () => PlainDate): typeof applicationFields {
   return applicationFields.extend({
-    dateOfBirth: plainDate.refine((date) => date < today, problem('NOT_IN_PAST')),
+    dateOfBirth: plainDate.refine((date) => date < today(), problem('NOT_IN_PAST')),
   });
 }
 

@@ -12,7 +12,8 @@ import { scheduleRoutes } from '../features/schedule/routes';
 import { supportRoutes } from '../features/support/routes';
 import type { Context } from '../platform/context';
 import { Refusal, refuseUnknown } from '../platform/errors';
-import { answers, PUBLIC } from '../platform/http/route-options';
+import { PUBLIC } from '../platform/http/route-options';
+import { withZodSchemas } from '../platform/http/typed-routes';
 
 // Up to this size, one call takes less time and memory than a stream.
 const COMPRESSED_AT_ONCE_BYTES = 64 * 1024;
@@ -27,8 +28,9 @@ function acceptJsonOrNothing(api: FastifyInstance): void {
   });
 }
 
-export async function apiRoutes(api: FastifyInstance, ctx: Context): Promise<void> {
-  acceptJsonOrNothing(api);
+export async function apiRoutes(scope: FastifyInstance, ctx: Context): Promise<void> {
+  acceptJsonOrNothing(scope);
+  const api = withZodSchemas(scope);
   // She pays for every byte.
   await api.register(compress, {
     encodings: ['gzip'],
@@ -52,7 +54,11 @@ export async function apiRoutes(api: FastifyInstance, ctx: Context): Promise<voi
     await ctx.db.read.selectFrom('counters').select('name').limit(1).execute();
     return { status: 'ok' };
   });
-  api.get('/charity', { ...PUBLIC, ...answers(charityRecord) }, async () => ctx.charity);
+  api.get(
+    '/charity',
+    { ...PUBLIC, schema: { response: { 200: charityRecord } } },
+    async () => ctx.charity,
+  );
 
   accountRoutes(api, ctx);
   activityRoutes(api, ctx);

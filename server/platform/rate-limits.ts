@@ -1,7 +1,7 @@
 import { addMs, HOUR_MS, type Instant, MINUTE_MS } from '@contract/dates';
 
 import type { Context } from './context';
-import type { Queries } from './db/database';
+import type { Reader, Trx } from './db/database';
 import { Refusal } from './errors';
 import { sha256 } from './secrets';
 
@@ -23,7 +23,7 @@ function keyOf(limit: Limit, subject: string): string {
 }
 
 export async function refuseAtLimit(
-  db: Queries,
+  db: Reader,
   limit: Limit,
   subject: string,
   now: Instant,
@@ -43,7 +43,7 @@ export async function refuseAtLimit(
 }
 
 export async function countAttempt(
-  trx: Queries,
+  trx: Trx,
   limit: Limit,
   subject: string,
   now: Instant,
@@ -56,7 +56,7 @@ export async function countAttempt(
     .execute();
 }
 
-export async function clearAttempts(trx: Queries, limit: Limit, subject: string): Promise<void> {
+export async function clearAttempts(trx: Trx, limit: Limit, subject: string): Promise<void> {
   await trx.deleteFrom('attempts').where('key', '=', keyOf(limit, subject)).execute();
 }
 

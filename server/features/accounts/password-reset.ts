@@ -2,7 +2,7 @@ import type { PasswordReset } from '@contract/accounts';
 import { addMs, HOUR_MS, type Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
-import type { Queries } from '../../platform/db/database';
+import type { Reader } from '../../platform/db/database';
 import { invalid } from '../../platform/errors';
 import { hashPassword } from '../../platform/passwords';
 import { clearAttempts, countAttempt } from '../../platform/rate-limits';
@@ -34,7 +34,7 @@ export async function requestPasswordReset(ctx: Context, email: string): Promise
 }
 
 async function ownerOf(
-  db: Queries,
+  db: Reader,
   token: string,
   now: Instant,
 ): Promise<{ profileId: string; email: string }> {

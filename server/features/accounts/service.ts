@@ -9,7 +9,7 @@ import type {
 } from '@contract/accounts';
 
 import type { Context } from '../../platform/context';
-import type { Queries } from '../../platform/db/database';
+import type { Reader } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { ProfileRow } from '../../platform/db/tables';
 import { invalid, Refusal } from '../../platform/errors';
@@ -24,7 +24,7 @@ function toProfile(row: ProfileRow): Profile {
 
 const getProfileRow = rowById('profiles');
 
-export function findByEmail(db: Queries, email: string): Promise<ProfileRow | undefined> {
+export function findByEmail(db: Reader, email: string): Promise<ProfileRow | undefined> {
   return db.selectFrom('profiles').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
@@ -64,7 +64,7 @@ export async function signIn(ctx: Context, credentials: Credentials): Promise<Si
   });
 }
 
-export async function getProfile(db: Queries, id: string): Promise<Profile> {
+export async function getProfile(db: Reader, id: string): Promise<Profile> {
   return toProfile(await getProfileRow(db, id));
 }
 

@@ -5,7 +5,7 @@ import { addMs, DAY_MS, HOUR_MS, type Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
-import type { Queries } from '../../platform/db/database';
+import type { Trx } from '../../platform/db/database';
 import { Refusal } from '../../platform/errors';
 import { newToken, sha256 } from '../../platform/secrets';
 
@@ -19,7 +19,7 @@ interface Session {
 }
 
 async function issueTokens(
-  trx: Queries,
+  trx: Trx,
   session: Session,
   parentHash: string | null,
   now: Instant,
@@ -49,7 +49,7 @@ async function issueTokens(
   return { accessToken, refreshToken };
 }
 
-function findSession(trx: Queries, hash: string, now: Instant): Promise<Session | undefined> {
+function findSession(trx: Trx, hash: string, now: Instant): Promise<Session | undefined> {
   return trx
     .selectFrom('refreshTokens')
     .select(['profileId', 'sessionId'])
@@ -58,7 +58,7 @@ function findSession(trx: Queries, hash: string, now: Instant): Promise<Session 
     .executeTakeFirst();
 }
 
-export function startSession(trx: Queries, profileId: string, now: Instant): Promise<Tokens> {
+export function startSession(trx: Trx, profileId: string, now: Instant): Promise<Tokens> {
   return issueTokens(trx, { profileId, sessionId: randomUUID() }, null, now);
 }
 
@@ -87,7 +87,7 @@ export function endSession(ctx: Context, refreshToken: string): Promise<void> {
 
 /** Ends one of her sessions or, without `sessionId`, all of them. */
 export async function endSessions(
-  trx: Queries,
+  trx: Trx,
   which: { profileId: string; sessionId?: string },
 ): Promise<void> {
   for (const table of SESSION_TABLES) {

@@ -10,8 +10,8 @@ import {
 } from '@contract/activities';
 
 import type { Context } from '../../platform/context';
-import { compiled } from '../../platform/db/compiled';
-import type { Queries } from '../../platform/db/database';
+import { compiled, compiledWrite } from '../../platform/db/compiled';
+import type { Reader, Trx } from '../../platform/db/database';
 import { found, noLongerApplies, Refusal } from '../../platform/errors';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
 import { requireMember } from '../membership/service';
@@ -36,7 +36,7 @@ const liveBooking = compiled<Seat, Booking>((db, slot) =>
     .where('status', '=', BOOKED),
 );
 
-const takeSeat = compiled<Seat>((db, slot) =>
+const takeSeat = compiledWrite<Seat>((db, slot) =>
   db
     .updateTable('activities')
     .set((eb) => ({ bookedCount: eb('bookedCount', '+', 1) }))
@@ -45,7 +45,7 @@ const takeSeat = compiled<Seat>((db, slot) =>
     .returning('bookedCount'),
 );
 
-const forgetOrganiserCancellation = compiled<Seat>((db, slot) =>
+const forgetOrganiserCancellation = compiledWrite<Seat>((db, slot) =>
   db
     .updateTable('bookings')
     .set({ cancelledByOrganiser: 0 })
@@ -53,7 +53,7 @@ const forgetOrganiserCancellation = compiled<Seat>((db, slot) =>
     .where('profileId', '=', slot('profileId')),
 );
 
-const insertBooking = compiled<Booking>((db, slot) =>
+const insertBooking = compiledWrite<Booking>((db, slot) =>
   db.insertInto('bookings').values({
     id: slot('id'),
     activityId: slot('activityId'),
@@ -64,7 +64,7 @@ const insertBooking = compiled<Booking>((db, slot) =>
   }),
 );
 
-export async function getActivityDetail(db: Queries, seat: Seat): Promise<ActivityDetail> {
+export async function getActivityDetail(db: Reader, seat: Seat): Promise<ActivityDetail> {
   const activity = await getActivity(db, seat.activityId);
   const [myBooking = null] = await liveBooking(db, seat);
   return { ...activity, myBooking };
@@ -89,13 +89,13 @@ export function book(ctx: Context, seat: Seat): Promise<{ booking: Booking; isNe
   });
 }
 
-export async function getBooking(db: Queries, id: string): Promise<Booking> {
+export async function getBooking(db: Reader, id: string): Promise<Booking> {
   return found(
     await db.selectFrom('bookings').select(BOOKING_COLUMNS).where('id', '=', id).executeTakeFirst(),
   );
 }
 
-async function release(trx: Queries, booking: Booking, by: 'her' | 'organiser'): Promise<void> {
+async function release(trx: Trx, booking: Booking, by: 'her' | 'organiser'): Promise<void> {
   await trx
     .updateTable('activities')
     .set((eb) => ({ bookedCount: eb('bookedCount', '-', 1) }))
@@ -127,7 +127,7 @@ export function cancelBookingAsStaff(ctx: Context, id: string): Promise<void> {
   });
 }
 
-export async function releaseAllBookings(trx: Queries, profileId: string): Promise<void> {
+export async function releaseAllBookings(trx: Trx, profileId: string): Promise<void> {
   const bookings = await trx
     .selectFrom('bookings')
     .select(BOOKING_COLUMNS)
@@ -141,7 +141,7 @@ export interface Attendee extends Contact {
   bookingId: string;
 }
 
-export function listAttendees(db: Queries, activityId: string): Promise<Attendee[]> {
+export function listAttendees(db: Reader, activityId: string): Promise<Attendee[]> {
   return db
     .selectFrom('bookings')
     .innerJoin('profiles', 'profiles.id', 'bookings.profileId')

@@ -1,12 +1,11 @@
-import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import { activityDetailRecord, activityRecord, bookingRecord } from '@contract/activities';
 import { anyText, problem } from '@contract/fields';
 
 import type { Context } from '../../platform/context';
-import { parseInput } from '../../platform/errors';
-import { answers, type ById, GUESTS_TOO } from '../../platform/http/route-options';
+import { GUESTS_TOO } from '../../platform/http/route-options';
+import { type Api, BY_ID } from '../../platform/http/typed-routes';
 import { optional } from '../../platform/optional-field';
 import { pageQuery } from '../../platform/paging';
 import { book, cancelOwnBooking, getActivityDetail } from './bookings';
@@ -24,21 +23,26 @@ const activityQuery = pageQuery.extend({
   category: optional(anyText),
 });
 
-export function activityRoutes(api: FastifyInstance, ctx: Context): void {
-  api.get('/activities', { ...GUESTS_TOO, ...answers(activityRecord.array()) }, async (request) =>
-    listActivities(ctx, parseInput(activityQuery, request.query)),
+export function activityRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/activities',
+    {
+      ...GUESTS_TOO,
+      schema: { querystring: activityQuery, response: { 200: activityRecord.array() } },
+    },
+    async ({ query }) => listActivities(ctx, query),
   );
 
-  api.get<ById>(
+  api.get(
     '/activities/:id',
-    { ...GUESTS_TOO, ...answers(activityDetailRecord) },
+    { ...GUESTS_TOO, schema: { params: BY_ID, response: { 200: activityDetailRecord } } },
     async ({ params, profileId }) =>
       getActivityDetail(ctx.db.read, { activityId: params.id, profileId }),
   );
 
-  api.post<ById>(
+  api.post(
     '/activities/:id/bookings',
-    answers(bookingRecord),
+    { schema: { params: BY_ID, response: { 200: bookingRecord, 201: bookingRecord } } },
     async ({ params, profileId }, reply) => {
       const { booking, isNew } = await book(ctx, { activityId: params.id, profileId });
       reply.code(isNew ? 201 : 200);
@@ -46,8 +50,12 @@ export function activityRoutes(api: FastifyInstance, ctx: Context): void {
     },
   );
 
-  api.delete<ById>('/bookings/:id', async ({ params, profileId }, reply) => {
-    await cancelOwnBooking(ctx, profileId, params.id);
-    reply.code(204);
-  });
+  api.delete(
+    '/bookings/:id',
+    { schema: { params: BY_ID } },
+    async ({ params, profileId }, reply) => {
+      await cancelOwnBooking(ctx, profileId, params.id);
+      reply.code(204);
+    },
+  );
 }

@@ -6,7 +6,7 @@ import { PAGE_SIZE } from '@contract/limits';
 
 import type { Context } from '../../platform/context';
 import { compiled, type Query } from '../../platform/db/compiled';
-import type { Database, Queries } from '../../platform/db/database';
+import type { Database, Reader } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { ActivityRow } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
@@ -110,11 +110,11 @@ export async function activitiesForStaff(
 
 const getActivityRow = rowById('activities');
 
-export async function getActivity(db: Queries, id: string): Promise<Activity> {
+export async function getActivity(db: Reader, id: string): Promise<Activity> {
   return toActivity(await getActivityRow(db, id));
 }
 
-export async function getLiveActivity(db: Queries, id: string): Promise<Activity> {
+export async function getLiveActivity(db: Reader, id: string): Promise<Activity> {
   const activity = await getActivity(db, id);
   if (activity.status === 'Cancelled') throw new Refusal('CANCELLED');
   return activity;

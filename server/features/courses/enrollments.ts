@@ -5,7 +5,7 @@ import type { Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
-import type { Queries } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { EnrollmentRow } from '../../platform/db/tables';
 import { noLongerApplies, Refusal } from '../../platform/errors';
@@ -19,7 +19,7 @@ interface Place {
   profileId: string;
 }
 
-async function toEnrollment(db: Queries, row: EnrollmentRow): Promise<Enrollment> {
+async function toEnrollment(db: Reader, row: EnrollmentRow): Promise<Enrollment> {
   const { id, courseId, profileId, status, createdAt } = row;
   const waitlistPos = status === 'Waitlisted' ? await waitlistPosition(db, row) : null;
   return { id, courseId, profileId, status, waitlistPos, createdAt };
@@ -78,7 +78,7 @@ export function enroll(
 
 export const getEnrollment = rowById('enrollments');
 
-async function release(trx: Queries, enrollment: EnrollmentRow, now: Instant): Promise<void> {
+async function release(trx: Trx, enrollment: EnrollmentRow, now: Instant): Promise<void> {
   await trx
     .updateTable('enrollments')
     .set({ status: 'Withdrawn' })
@@ -114,7 +114,7 @@ export function removeEnrollment(ctx: Context, id: string): Promise<void> {
 }
 
 export async function releaseAllEnrollments(
-  trx: Queries,
+  trx: Trx,
   profileId: string,
   now: Instant,
 ): Promise<void> {
@@ -131,7 +131,7 @@ export interface Student extends Contact, Pick<EnrollmentRow, 'status' | 'promot
   enrollmentId: string;
 }
 
-export function listStudents(db: Queries, courseId: string): Promise<Student[]> {
+export function listStudents(db: Reader, courseId: string): Promise<Student[]> {
   return db
     .selectFrom('enrollments')
     .innerJoin('profiles', 'profiles.id', 'enrollments.profileId')

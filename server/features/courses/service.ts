@@ -5,7 +5,7 @@ import type { Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
-import type { Queries } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { CourseRow } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
@@ -88,7 +88,7 @@ export async function coursesForStaff(
 
 const getCourseRow = rowById('courses');
 
-export async function getCourse(db: Queries, id: string, now: Instant): Promise<Course> {
+export async function getCourse(db: Reader, id: string, now: Instant): Promise<Course> {
   return toCourse(await getCourseRow(db, id), now);
 }
 
@@ -101,7 +101,7 @@ export const listSessions = compiled<{ courseId: string }, CourseSession>((db, s
 );
 
 async function replaceSessions(
-  trx: Queries,
+  trx: Trx,
   courseId: string,
   sessions: SessionFields[],
 ): Promise<void> {

@@ -2,13 +2,13 @@ import { sql } from 'kysely';
 
 import type { Instant } from '@contract/dates';
 
-import { compiled } from '../../platform/db/compiled';
-import type { Queries } from '../../platform/db/database';
+import { compiled, compiledWrite } from '../../platform/db/compiled';
+import type { Reader, Trx } from '../../platform/db/database';
 
 // Written into the SQL, because a partial index is not used for a bound value.
 export const LIVE = sql<boolean>`"enrollments"."status" <> 'Withdrawn'`;
 
-const seatIfFree = compiled<{ courseId: string; now: Instant }>((db, slot) =>
+const seatIfFree = compiledWrite<{ courseId: string; now: Instant }>((db, slot) =>
   db
     .updateTable('courses')
     .set((eb) => ({ enrolledCount: eb('enrolledCount', '+', 1) }))
@@ -19,12 +19,12 @@ const seatIfFree = compiled<{ courseId: string; now: Instant }>((db, slot) =>
 );
 
 /** False when the course is full or has started. */
-export async function takeSeat(trx: Queries, courseId: string, now: Instant): Promise<boolean> {
+export async function takeSeat(trx: Trx, courseId: string, now: Instant): Promise<boolean> {
   return (await seatIfFree(trx, { courseId, now })).length > 0;
 }
 
 /** Gives free seats to the front of the waitlist. Whatever frees a seat calls this. */
-export async function fillSeats(trx: Queries, courseId: string, now: Instant): Promise<void> {
+export async function fillSeats(trx: Trx, courseId: string, now: Instant): Promise<void> {
   const waiting = await trx
     .selectFrom('enrollments')
     .select('id')
@@ -54,7 +54,7 @@ const countWaitingUpTo = compiled<{ courseId: string; sequence: number }, { posi
 
 /** Counted when read, so positions never have gaps. */
 export async function waitlistPosition(
-  db: Queries,
+  db: Reader,
   enrollment: { courseId: string; sequence: number },
 ): Promise<number | null> {
   const [row] = await countWaitingUpTo(db, enrollment);

@@ -1,6 +1,6 @@
 import type { Instant } from '@contract/dates';
 
-import type { Queries } from '../../platform/db/database';
+import type { Reader } from '../../platform/db/database';
 import { invalid } from '../../platform/errors';
 
 /** A place in a list that is ordered by start and then by id. */
@@ -10,7 +10,7 @@ export interface Cursor {
 }
 
 export async function cursorAfter(
-  db: Queries,
+  db: Reader,
   table: 'activities' | 'courses',
   id: string | undefined,
 ): Promise<Cursor> {

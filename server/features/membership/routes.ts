@@ -1,19 +1,22 @@
-import type { FastifyInstance } from 'fastify';
-
 import { applicationInput, membershipRecord } from '@contract/membership';
 
 import { type Context, today } from '../../platform/context';
-import { parseInput } from '../../platform/errors';
-import { answers } from '../../platform/http/route-options';
+import type { Api } from '../../platform/http/typed-routes';
 import { apply, getMembership } from './service';
 
-export function membershipRoutes(api: FastifyInstance, ctx: Context): void {
-  api.get('/me/membership', answers(membershipRecord), async (request) =>
-    getMembership(ctx, ctx.db.read, request.profileId),
+export function membershipRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/me/membership',
+    { schema: { response: { 200: membershipRecord } } },
+    async ({ profileId }) => getMembership(ctx, ctx.db.read, profileId),
   );
 
-  api.post('/me/membership', answers(membershipRecord), async (request, reply) => {
-    reply.code(201);
-    return apply(ctx, request.profileId, parseInput(applicationInput(today(ctx)), request.body));
-  });
+  api.post(
+    '/me/membership',
+    { schema: { body: applicationInput(() => today(ctx)), response: { 201: membershipRecord } } },
+    async ({ profileId, body }, reply) => {
+      reply.code(201);
+      return apply(ctx, profileId, body);
+    },
+  );
 }

@@ -14,7 +14,7 @@ import {
 import { type Context, today } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
 import { increment } from '../../platform/db/counters';
-import type { Queries } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
 import type { MembershipRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies, Refusal } from '../../platform/errors';
 import type { Slice } from '../../platform/paging';
@@ -42,7 +42,7 @@ const membershipOf = compiled<{ profileId: string }, MembershipRow>((db, slot) =
 
 export async function getMembership(
   ctx: Context,
-  db: Queries,
+  db: Reader,
   profileId: string,
 ): Promise<Membership> {
   const [row] = await membershipOf(db, { profileId });
@@ -51,7 +51,7 @@ export async function getMembership(
   return { ...row, status: statusOn(row, today(ctx)), renewalPending };
 }
 
-export async function requireMember(ctx: Context, db: Queries, profileId: string): Promise<void> {
+export async function requireMember(ctx: Context, db: Reader, profileId: string): Promise<void> {
   const { status } = await getMembership(ctx, db, profileId);
   if (status !== 'Active') throw new Refusal('MEMBERS_ONLY');
 }
@@ -94,7 +94,7 @@ export function formatMemberNo(serial: number): string {
 function decide(
   ctx: Context,
   profileId: string,
-  outcome: (row: MembershipRow, trx: Queries) => Promise<Partial<MembershipRow>>,
+  outcome: (row: MembershipRow, trx: Trx) => Promise<Partial<MembershipRow>>,
 ): Promise<void> {
   return ctx.db.write(async (trx) => {
     const [row] = await membershipOf(trx, { profileId });
@@ -138,7 +138,7 @@ export interface Applicant extends Contact {
   memberNo: string | null;
 }
 
-export function listApplicants(db: Queries, { limit, offset }: Slice): Promise<Applicant[]> {
+export function listApplicants(db: Reader, { limit, offset }: Slice): Promise<Applicant[]> {
   return db
     .selectFrom('memberships')
     .innerJoin('profiles', 'profiles.id', 'memberships.profileId')

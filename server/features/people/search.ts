@@ -4,7 +4,7 @@ import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kyse
 
 import { withoutPhoneSeparators } from '@contract/fields';
 
-import type { Queries } from '../../platform/db/database';
+import type { Reader } from '../../platform/db/database';
 import type { MembershipRow, Tables } from '../../platform/db/tables';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
@@ -35,7 +35,7 @@ function matches(eb: ExpressionBuilder<Tables, 'profiles'>, term: string): Expre
   return eb.or(ways);
 }
 
-async function findByMemberNo(db: Queries, term: string): Promise<string[]> {
+async function findByMemberNo(db: Reader, term: string): Promise<string[]> {
   const serial = /^m?(\d+)$/i.exec(withoutPhoneSeparators(term))?.[1];
   if (!serial) return [];
   const rows = await db
@@ -47,7 +47,7 @@ async function findByMemberNo(db: Queries, term: string): Promise<string[]> {
 }
 
 /** Reads the name index in steps, and lets other requests in between them. */
-async function findIds(db: Queries, term: string, wanted: number): Promise<string[]> {
+async function findIds(db: Reader, term: string, wanted: number): Promise<string[]> {
   const ids = new Set(await findByMemberNo(db, term));
   const inOrder = db
     .selectFrom('profiles')
@@ -73,7 +73,7 @@ async function findIds(db: Queries, term: string, wanted: number): Promise<strin
 
 /** Finds people by any part of their name, email or phone, or by member number. */
 export async function searchPeople(
-  db: Queries,
+  db: Reader,
   term: string,
   { limit, offset }: Slice,
 ): Promise<Person[]> {

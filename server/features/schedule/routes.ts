@@ -1,13 +1,13 @@
-import type { FastifyInstance } from 'fastify';
-
 import { scheduleItemRecord } from '@contract/schedule';
 
 import type { Context } from '../../platform/context';
-import { answers } from '../../platform/http/route-options';
+import type { Api } from '../../platform/http/typed-routes';
 import { getSchedule } from './service';
 
-export function scheduleRoutes(api: FastifyInstance, ctx: Context): void {
-  api.get('/me/schedule', answers(scheduleItemRecord.array()), async (request) =>
-    getSchedule(ctx.db.read, request.profileId),
+export function scheduleRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/me/schedule',
+    { schema: { response: { 200: scheduleItemRecord.array() } } },
+    async ({ profileId }) => getSchedule(ctx.db.read, profileId),
   );
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { ScheduleItem } from '@contract/schedule';
 
 import { compiled } from '../../platform/db/compiled';
-import type { Queries } from '../../platform/db/database';
+import type { Reader } from '../../platform/db/database';
 
 interface ScheduleRow extends Pick<ScheduleItem, 'kind' | 'title' | 'startAt' | 'endAt' | 'venue'> {
   id: string;
@@ -43,7 +43,7 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
   return booked.unionAll(enrolled).orderBy('startAt');
 });
 
-export async function getSchedule(db: Queries, profileId: string): Promise<ScheduleItem[]> {
+export async function getSchedule(db: Reader, profileId: string): Promise<ScheduleItem[]> {
   return (await scheduleRows(db, { profileId })).map((row) => ({
     kind: row.kind,
     activityId: row.kind === 'Activity' ? row.id : undefined,

@@ -1,10 +1,9 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyRequest } from 'fastify';
 
 import { messageRecord, replyInput, ticketInput, ticketRecord } from '@contract/support';
 
 import type { Context } from '../../platform/context';
-import { parseInput } from '../../platform/errors';
-import { answers, type ById } from '../../platform/http/route-options';
+import { type Api, BY_ID } from '../../platform/http/typed-routes';
 import {
   createTicket,
   getTicket,
@@ -15,7 +14,13 @@ import {
   sendReply,
 } from './service';
 
-function ownTicket({ profileId, params }: FastifyRequest<ById>): OwnTicket {
+function ownTicket({
+  profileId,
+  params,
+}: {
+  profileId: string;
+  params: { id: string };
+}): OwnTicket {
   return { profileId, ticketId: params.id };
 }
 
@@ -23,32 +28,46 @@ function idempotencyKey(request: FastifyRequest): string | undefined {
   return request.headers['idempotency-key']?.toString();
 }
 
-export function supportRoutes(api: FastifyInstance, ctx: Context): void {
-  api.get('/me/tickets', answers(ticketRecord.array()), async (request) =>
-    listTickets(ctx, request.profileId),
+export function supportRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/me/tickets',
+    { schema: { response: { 200: ticketRecord.array() } } },
+    async ({ profileId }) => listTickets(ctx, profileId),
   );
 
-  api.post('/me/tickets', answers(ticketRecord), async (request, reply) => {
-    const ticket = parseInput(ticketInput, request.body);
-    reply.code(201);
-    return createTicket(ctx, request.profileId, ticket, idempotencyKey(request));
-  });
-
-  api.get<ById>('/tickets/:id', answers(ticketRecord), async (request) =>
-    getTicket(ctx, ownTicket(request)),
+  api.post(
+    '/me/tickets',
+    { schema: { body: ticketInput, response: { 201: ticketRecord } } },
+    async (request, reply) => {
+      reply.code(201);
+      return createTicket(ctx, request.profileId, request.body, idempotencyKey(request));
+    },
   );
 
-  api.get<ById>('/tickets/:id/messages', answers(messageRecord.array()), async (request) =>
-    readThread(ctx, ownTicket(request)),
+  api.get(
+    '/tickets/:id',
+    { schema: { params: BY_ID, response: { 200: ticketRecord } } },
+    async (request) => getTicket(ctx, ownTicket(request)),
   );
 
-  api.post<ById>('/tickets/:id/messages', answers(messageRecord), async (request, reply) => {
-    const { body } = parseInput(replyInput, request.body);
-    reply.code(201);
-    return sendReply(ctx, ownTicket(request), body, idempotencyKey(request));
-  });
+  api.get(
+    '/tickets/:id/messages',
+    { schema: { params: BY_ID, response: { 200: messageRecord.array() } } },
+    async (request) => readThread(ctx, ownTicket(request)),
+  );
 
-  api.post<ById>('/tickets/:id/resolve', answers(ticketRecord), async (request) =>
-    resolveTicket(ctx, ownTicket(request)),
+  api.post(
+    '/tickets/:id/messages',
+    { schema: { params: BY_ID, body: replyInput, response: { 201: messageRecord } } },
+    async (request, reply) => {
+      reply.code(201);
+      return sendReply(ctx, ownTicket(request), request.body.body, idempotencyKey(request));
+    },
+  );
+
+  api.post(
+    '/tickets/:id/resolve',
+    { schema: { params: BY_ID, response: { 200: ticketRecord } } },
+    async (request) => resolveTicket(ctx, ownTicket(request)),
   );
 }

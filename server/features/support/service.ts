@@ -9,7 +9,7 @@ import {
 
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
-import type { Queries } from '../../platform/db/database';
+import type { Reader } from '../../platform/db/database';
 import type { TicketRow } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
 import { countAttempt } from '../../platform/rate-limits';
@@ -35,7 +35,7 @@ function hashRequest(idempotencyKey: string | undefined, content: unknown): stri
   return idempotencyKey ? sha256(JSON.stringify([idempotencyKey, content])) : null;
 }
 
-async function getOwnRow(db: Queries, { profileId, ticketId }: OwnTicket): Promise<TicketRow> {
+async function getOwnRow(db: Reader, { profileId, ticketId }: OwnTicket): Promise<TicketRow> {
   const row = await getTicketRow(db, ticketId);
   if (row.profileId !== profileId) throw new Refusal('NOT_FOUND');
   return row;

@@ -4,7 +4,7 @@ import { addMs, DAY_MS, type Instant } from '@contract/dates';
 import type { Ticket, TicketMessage } from '@contract/support';
 
 import { compiled } from '../../platform/db/compiled';
-import type { Queries } from '../../platform/db/database';
+import type { Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
@@ -32,7 +32,7 @@ export function refuseIfClosed(row: TicketRow, now: Instant): void {
 export const getTicketRow = rowById('tickets');
 
 export async function updateTicket(
-  trx: Queries,
+  trx: Trx,
   id: string,
   changes: Partial<TicketRow>,
 ): Promise<void> {
@@ -41,7 +41,7 @@ export async function updateTicket(
 
 /** Setting the status it already has changes nothing, so a repeated request does no harm. */
 export async function setStatus(
-  trx: Queries,
+  trx: Trx,
   row: TicketRow,
   status: 'InProgress' | 'Resolved',
   now: Instant,
@@ -61,7 +61,7 @@ export const listMessages = compiled<{ ticketId: string }, MessageRow>((db, slot
 );
 
 export async function appendMessage(
-  trx: Queries,
+  trx: Trx,
   message: Omit<MessageRow, 'id' | 'sequence'>,
 ): Promise<TicketMessage> {
   const last = await trx

@@ -1,6 +1,6 @@
 import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysely';
 
-import type { Queries } from './database';
+import type { Reader, Trx } from './database';
 
 class Slot<Values> {
   constructor(readonly name: keyof Values) {}
@@ -8,12 +8,14 @@ class Slot<Values> {
 
 type Slots<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
 
-export type Query<Values, Row> = (db: Queries, values: Values) => Promise<Row[]>;
+type Build<Db, Values, Row> = (db: Db, slot: Slots<Values>) => Compilable<Row>;
 
-/** For hot paths: builds a query's SQL once, which otherwise costs more than running it. */
-export function compiled<Values, Row = unknown>(
-  build: (db: Queries, slot: Slots<Values>) => Compilable<Row>,
-): Query<Values, Row> {
+export type Query<Values, Row, Db = Reader> = (db: Db, values: Values) => Promise<Row[]>;
+
+/** For hot paths: builds a statement's SQL once, which otherwise costs more than running it. */
+export function compiledWrite<Values, Row = unknown>(
+  build: Build<Trx, Values, Row>,
+): Query<Values, Row, Trx> {
   let query: CompiledQuery<Row> | undefined;
   return async (db, values) => {
     query ??= build(db, (name) => sql`${new Slot<Values>(name)}`).compile();
@@ -22,4 +24,11 @@ export function compiled<Values, Row = unknown>(
     );
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
+}
+
+/** The same for a select. `build` gets only a `Reader`, so any `Reader` may run the result. */
+export function compiled<Values, Row = unknown>(
+  build: Build<Reader, Values, Row>,
+): Query<Values, Row> {
+  return compiledWrite(build) as Query<Values, Row>;
 }

@@ -1,7 +1,7 @@
-import type { Queries } from './database';
+import type { Trx } from './database';
 import type { Tables } from './tables';
 
-export async function increment(trx: Queries, name: Tables['counters']['name']): Promise<number> {
+export async function increment(trx: Trx, name: Tables['counters']['name']): Promise<number> {
   const { value } = await trx
     .updateTable('counters')
     .set((eb) => ({ value: eb('value', '+', 1) }))

@@ -1,6 +1,6 @@
 import { found } from '../errors';
 import { compiled } from './compiled';
-import type { Queries } from './database';
+import type { Reader } from './database';
 import type { Tables } from './tables';
 
 type Table = 'profiles' | 'activities' | 'courses' | 'enrollments' | 'tickets';
@@ -8,7 +8,7 @@ type Table = 'profiles' | 'activities' | 'courses' | 'enrollments' | 'tickets';
 /** Makes a reader of whole rows that refuses an unknown id with NOT_FOUND. */
 export function rowById<Name extends Table>(
   table: Name,
-): (db: Queries, id: string) => Promise<Tables[Name]> {
+): (db: Reader, id: string) => Promise<Tables[Name]> {
   const query = compiled<{ id: string }>((db, slot) =>
     db.selectFrom<Table>(table).selectAll().where('id', '=', slot('id')),
   );

@@ -1,6 +1,3 @@
-import type { RouteShorthandOptions } from 'fastify';
-import { z } from 'zod';
-
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Left out, an API route needs a worker's token and a staff page needs a staff session. */
@@ -12,10 +9,6 @@ declare module 'fastify' {
   }
 }
 
-export interface ById {
-  Params: { id: string };
-}
-
 /** Ignores who is asking. */
 export const PUBLIC = { config: { access: 'public' } } as const;
 
@@ -24,7 +17,6 @@ export const GUESTS_TOO = { config: { access: 'guestsToo' } } as const;
 
 export const CASEWORKER = { config: { access: 'caseworker' } } as const;
 
-/** Only the fields of `record` are sent, whatever else the service's answer holds. */
-export function answers(record: z.ZodType): Pick<RouteShorthandOptions, 'schema'> {
-  return { schema: { response: { '2xx': z.toJSONSchema(record, { target: 'openapi-3.0' }) } } };
+export interface ById {
+  Params: { id: string };
 }

@@ -28,7 +28,8 @@ export function startingValues(last?: KnownMembership): Typed {
 }
 
 export function useApplicationForm(): ApplicationForm {
-  const input = applicationInput(useCharityToday());
+  const today = useCharityToday();
+  const input = applicationInput(() => today);
   const dateOfBirth = z.custom<DateParts>().transform(fromDateParts).pipe(input.shape.dateOfBirth);
   return useForm({
     resolver: zodResolver(input.extend({ dateOfBirth })),

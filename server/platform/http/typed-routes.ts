@@ -1,0 +1,44 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  FastifyTypeProvider,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import { z } from 'zod';
+
+import { parseInput } from '../errors';
+
+interface ZodTypes extends FastifyTypeProvider {
+  validator: z.output<this['schema']>;
+  serializer: z.output<this['schema']>;
+}
+
+/** A route's zod schemas check its input, and type what its handler gets and must give. */
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypes
+>;
+
+export const BY_ID = z.object({ id: z.string() });
+
+export function withZodSchemas(scope: FastifyInstance): Api {
+  scope.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({
+    value: parseInput(schema, input),
+  }));
+  // Fastify's own serialiser is quicker than zod, and sends only the fields that a record names.
+  scope.addHook('onRoute', (route) => {
+    const records = Object.entries((route.schema?.response ?? {}) as Record<string, z.ZodType>);
+    if (records.length === 0) return;
+    const response = records.map(([status, record]) => [
+      status,
+      z.toJSONSchema(record, { target: 'openapi-3.0' }),
+    ]);
+    route.schema = { ...route.schema, response: Object.fromEntries(response) };
+  });
+  return scope.withTypeProvider<ZodTypes>();
+}
