@@ -8,7 +8,10 @@ test('the mailed link sets a new password, once', async ({ phone, server, page }
   await phone.fill({ Email: her.email });
   await phone.tap('Send link');
   const [link] = /http\S+/.exec((await server.inbox.take(her.email)).text);
+  const addresses = [];
+  page.on('request', (request) => addresses.push(request.url(), request.headers().referer));
   const setPassword = async () => {
+    await page.goto('about:blank');
     await page.goto(link);
     await phone.fill({ Password: 'another one 2' });
     await phone.tap('Save');
@@ -19,6 +22,8 @@ test('the mailed link sets a new password, once', async ({ phone, server, page }
   await phone.sees('Hello, Sample Worker');
   await setPassword();
   await phone.sees('This link is old or already used. Ask for a new one.');
+  expect(addresses.join()).toContain('/reset-password');
+  expect(addresses.join()).not.toContain(link.split('=')[1]);
 });
 
 test('creating an account returns to the course that sent her', async ({ phone, server, page }) => {

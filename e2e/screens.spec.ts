@@ -117,7 +117,7 @@ for (const language of LANGUAGES) {
       await visit('create-account-errors', phone.tap(t.createAccount), t.fieldMUST_AGREE);
       await visit('sign-in', phone.open('/sign-in'), t.forgotPassword);
       await visit('forgot-password', phone.tap(t.forgotPassword), t.sendLink);
-      await visit('reset-password', phone.open('/reset-password?token=sample'), t.passwordHint);
+      await visit('reset-password', phone.open('/reset-password#token=sample'), t.passwordHint);
       await visit('guest-home', phone.open('/home'), t.signInInvitation);
 
       await visit('empty-home', signIn('worker@example.org'), t.nothingBooked);

@@ -52,6 +52,7 @@ export async function apiRoutes(scope: FastifyInstance, ctx: Context): Promise<v
 
   api.get('/health', { ...PUBLIC, exposeHeadRoute: true }, async () => {
     await ctx.db.read.selectFrom('counters').select('name').limit(1).execute();
+    await ctx.db.checkRoom();
     return { status: 'ok' };
   });
   api.get(

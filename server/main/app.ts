@@ -1,18 +1,14 @@
-import Fastify, {
-  type FastifyBaseLogger,
-  type FastifyInstance,
-  type FastifyServerOptions,
-  LogController,
-} from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController } from 'fastify';
 
 import { MINUTE_MS } from '@contract/dates';
 
-import { finishErasures } from '../features/people/erasure';
-import type { Context } from '../platform/context';
+import type { Context, Log } from '../platform/context';
 import { refuseUnknown } from '../platform/errors';
 import { webApp } from '../platform/http/web-app';
+import { jobRunner, type Runner } from '../platform/jobs/runner';
 import { apiRoutes } from './api';
 import { handleError } from './error-handler';
+import { LANES, SWEEPS } from './jobs';
 import { staffPages } from './pages';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
@@ -23,17 +19,19 @@ export interface AppOptions {
   staffOrigins: string[];
   trustProxy: string[];
   logger: FastifyServerOptions['logger'];
-  makeContext(log: FastifyBaseLogger): Context;
+  makeContext(log: Log): Context;
 }
 
-export function buildApp(options: AppOptions): FastifyInstance {
+export function buildApp(options: AppOptions): { app: FastifyInstance; jobs: Runner } {
   const app = Fastify({
     logger: options.logger,
-    // Fastify's own request lines hold query strings, and so reset tokens and searches.
+    // Fastify's own request lines hold query strings, and so the staff's searches.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: options.trustProxy.length > 0 && options.trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: MINUTE_MS,
+    // Longer than a proxy keeps a connection, or it would send a request as we close one.
+    keepAliveTimeout: 3 * MINUTE_MS,
     // Reading a ticket marks it read, which a HEAD request must not do.
     exposeHeadRoutes: false,
     frameworkErrors: handleError,
@@ -49,11 +47,18 @@ export function buildApp(options: AppOptions): FastifyInstance {
   void app.register((staff) => staffPages(staff, ctx, options.staffOrigins), { prefix: '/staff' });
   void app.register((web) => webApp(web, options.webFolder));
 
-  app.addHook('onListen', () => finishErasures(ctx.db));
-
+  const jobs = jobRunner(ctx, LANES, SWEEPS);
+  app.addHook('onListen', async () => {
+    jobs.start();
+    // Only reported: she must be able to ask for help while mail is down.
+    ctx.mailer
+      .check()
+      .catch((error: Error) => ctx.log.error(`Mail cannot be sent. ${error.message}`));
+  });
   app.addHook('onClose', async () => {
-    await ctx.mailer.idle();
+    await jobs.stop();
+    ctx.mailer.close();
     await ctx.db.close();
   });
-  return app;
+  return { app, jobs };
 }

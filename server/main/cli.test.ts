@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { connect } from '../platform/db/connection';
+import { connect, databaseFile } from '../platform/db/connection';
 import { CHARITY, PASSWORD, TICKET } from '../testing/client';
-import { command, serveSettings, startCharity, startCommand } from '../testing/command';
+import { command, newHub, serveSettings, startCharity, startCommand } from '../testing/command';
 import { emptyFolder, removeFolders } from '../testing/machine';
 
 let server;
@@ -28,6 +29,8 @@ test.each([
 
 test.each([
   [JSON.stringify({ ...CHARITY, timeZone: 'Singapore time' }), 'timeZone must be'],
+  [JSON.stringify({ ...CHARITY, timeZone: 'PST' }), 'timeZone must be'],
+  [JSON.stringify({ ...CHARITY, timeZone: 'ist' }), 'timeZone must be'],
   [JSON.stringify({ ...CHARITY, benefits: { id: [] } }), 'benefits.en is missing'],
   [
     JSON.stringify({ ...CHARITY, accountDeletionUrl: 'javascript:void(0)' }),
@@ -43,8 +46,8 @@ test.each([
   });
 });
 
-test('serve starts empty, with private files, from a charity.json saved on Windows', async () => {
-  const env = await serveSettings({ TRUST_PROXY: '127.0.0.1, 10.0.0.0/8' });
+test('a new hub starts empty, with private files, from a charity.json saved on Windows', async () => {
+  const env = await newHub({ TRUST_PROXY: '127.0.0.1, 10.0.0.0/8' });
   writeFileSync(
     join(env.DATA_DIR, 'charity.json'),
     `\ufeff${JSON.stringify(CHARITY, null, 2).replaceAll('\n', '\r\n')}`,
@@ -61,14 +64,66 @@ test('serve starts empty, with private files, from a charity.json saved on Windo
   });
 });
 
+test.each([
+  ['missing', () => undefined],
+  ['empty', (folder) => writeFileSync(databaseFile(folder), '')],
+  ['without tables', (folder) => connect(folder).close()],
+])('with the database %s, only staff add makes a new one', async (_, spoil) => {
+  const env = await serveSettings();
+  spoil(env.DATA_DIR);
+  const [before, target] = [readdirSync(env.DATA_DIR), emptyFolder()];
+  for (const args of [['serve'], ['backup', target], ['staff', 'remove', 'a@example.org']]) {
+    expect(await command(args, env)).toEqual({
+      code: 1,
+      output: expect.stringMatching(/missing or empty.*"restore".*"staff add"/),
+    });
+  }
+  expect([readdirSync(env.DATA_DIR), readdirSync(target)]).toEqual([before, []]);
+  const { output } = await command(
+    ['staff', 'add', 'a@example.org', '--role', 'caseworker'],
+    env,
+    PASSWORD,
+  );
+  expect(output).toContain('new, empty database');
+  server = await startCommand('serve', env);
+});
+
+test.each([
+  [{ PUBLIC_URL: 'https://hub.example.org' }, 204],
+  [{ PUBLIC_URL: 'https://hub.example.org', TRUST_PROXY: '10.0.0.1' }, 429],
+  [{}, 429],
+])(
+  'with %j, a proxy’s second visitor gets %i once its first is at the limit',
+  async (settings, status) => {
+    server = await startCharity(settings);
+    const ask = async (address) =>
+      (
+        await server.guest.post(
+          '/auth/forgot-password',
+          { email: `${randomUUID()}@example.org` },
+          { 'x-forwarded-for': address },
+        )
+      ).status;
+    for (let round = 0; round < 12; round++)
+      await Promise.all(Array.from({ length: 100 }, () => ask('192.0.2.1')));
+    expect([await ask('192.0.2.1'), await ask('192.0.2.2')]).toEqual([429, status]);
+  },
+);
+
+test('a mail setting that cannot work is reported at start, and the hub still serves', async () => {
+  server = await startCharity();
+  await server.printed(/Mail cannot be sent.*SMTP_URL/);
+  expect((await server.guest.get('/health')).status).toBe(200);
+});
+
 test('a database from a newer release is refused by name', async () => {
   server = await startCharity();
   await server.stop();
   const sqlite = connect(server.env.DATA_DIR);
-  sqlite.exec(`insert into migrations values ('0002-later', '0.2.0')`).close();
+  sqlite.exec(`insert into migrations values ('9999-later', '9.0.0')`).close();
   expect(await command(['serve'], server.env)).toEqual({
     code: 1,
-    output: expect.stringContaining('newer release, 0.2.0'),
+    output: expect.stringContaining('newer release, 9.0.0'),
   });
 });
 
@@ -108,8 +163,9 @@ test('logs hold no password, token, ticket text or search term', async () => {
   const sqlite = connect(server.env.DATA_DIR);
   sqlite.exec('drop table memberships').close();
   expect((await server.staff.get('/people?q=private-word')).status).toBe(500);
+  await server.printed(/dutyMail failed/);
+  await server.printed(/resetMail failed/);
   await server.stop();
-  expect(server.output()).toMatch(/was not sent/);
   expect(server.output()).toMatch(/no such table/);
   for (const secret of [PASSWORD, her.accessToken, her.email, 'salary', 'private-word'])
     expect(server.output()).not.toContain(secret);
@@ -134,7 +190,7 @@ test('the demo has its own folder, prints mail, and keeps a booking over a resta
     ).toBe(303);
   }
   await server.guest.post('/auth/forgot-password', { email: 'member@example.org' });
-  await server.printed(/reset-password\?token=/);
+  await server.printed(/reset-password#token=/);
 
   const her = await server.worker();
   await her.post(`/activities/${activities[0].id}/bookings`);

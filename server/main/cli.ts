@@ -10,13 +10,22 @@ import { version } from '../../package.json';
 import { addStaff, removeStaff } from '../features/staff/service';
 import { systemClock } from '../platform/context';
 import { backUp } from '../platform/db/backup';
-import { type Database, openDatabase } from '../platform/db/database';
+import { hasDatabase } from '../platform/db/connection';
+import { openDatabase } from '../platform/db/database';
+import { DiskFull } from '../platform/db/disk';
 import { STAFF_ROLES, type StaffRole } from '../platform/db/tables';
 import { SetupError } from '../platform/errors';
 import { smtpMailer } from '../platform/mail';
-import { folderSettings, readCharity, readEnvironment, serveSettings } from '../platform/settings';
+import {
+  folderSettings,
+  newFolderSettings,
+  readCharity,
+  readEnvironment,
+  serveSettings,
+} from '../platform/settings';
 import { serveDemo } from './demo/serve-demo';
 import { listen } from './listen';
+import { restore } from './restore';
 
 const PASSWORD_RULE = `The password needs ${LENGTHS.password.min} to ${LENGTHS.password.max} characters, with a letter and a digit.`;
 
@@ -43,23 +52,21 @@ async function readPassword(): Promise<string> {
   return checked(newPassword, typed, PASSWORD_RULE);
 }
 
-async function withDatabase(work: (db: Database) => Promise<void>): Promise<void> {
-  const db = openDatabase(readEnvironment(folderSettings).DATA_DIR);
-  await work(db).finally(db.close);
-}
-
 async function serve(): Promise<void> {
   const settings = readEnvironment(serveSettings);
   const charity = readCharity(settings.DATA_DIR);
   await listen(settings.HOST, settings.PORT, {
     staffOrigins: [settings.PUBLIC_URL],
-    trustProxy: settings.TRUST_PROXY,
-    logger: true,
+    // An https address means a proxy in front, which is most often on this machine.
+    trustProxy:
+      settings.TRUST_PROXY ?? (settings.PUBLIC_URL.startsWith('https:') ? ['loopback'] : []),
+    logLevel: 'info',
     makeContext: (log) => ({
-      db: openDatabase(settings.DATA_DIR),
+      db: openDatabase(settings.DATA_DIR, { report: (message) => log.info(message) }),
       charity,
       publicUrl: settings.PUBLIC_URL,
-      mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM, (why) => log.error(why)),
+      mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+      log,
       now: systemClock,
     }),
   });
@@ -77,35 +84,45 @@ staff
   .command('add <email>')
   .description('add a staff account, or reset its password and role')
   .addOption(new Option('--role <role>').choices(STAFF_ROLES).makeOptionMandatory())
-  .action((typed: string, { role }: { role: StaffRole }) =>
-    withDatabase(async (db) => {
-      const email = checkedEmail(typed);
-      await addStaff(db, { email, role, password: await readPassword() });
-      console.log(`${email} can now sign in as a ${role}.`);
-    }),
-  );
+  .action(async (typed: string, { role }: { role: StaffRole }) => {
+    const { DATA_DIR } = readEnvironment(folderSettings);
+    const account = { email: checkedEmail(typed), role, password: await readPassword() };
+    const isNewHub = !hasDatabase(DATA_DIR);
+    const db = openDatabase(DATA_DIR, { create: true });
+    await addStaff(db, account).finally(db.close);
+    if (isNewHub) console.log(`Made a new, empty database in ${DATA_DIR}.`);
+    console.log(`${account.email} can now sign in as a ${role}.`);
+  });
 
 staff
   .command('remove <email>')
   .description('remove a staff account and end its sessions')
-  .action((typed: string) =>
-    withDatabase(async (db) => {
-      const email = checkedEmail(typed);
-      if (!(await removeStaff(db, email))) throw new SetupError(`${email} has no staff account.`);
-      console.log(`${email} is removed.`);
-    }),
-  );
+  .action(async (typed: string) => {
+    const email = checkedEmail(typed);
+    const db = openDatabase(readEnvironment(folderSettings).DATA_DIR);
+    const wasThere = await removeStaff(db, email).finally(db.close);
+    if (!wasThere) throw new SetupError(`${email} has no staff account.`);
+    console.log(`${email} is removed.`);
+  });
 
 program
   .command('backup <dir>')
   .description('write a complete data folder; safe while serving')
   .action((target: string) => {
     backUp(readEnvironment(folderSettings).DATA_DIR, target);
-    console.log(`Backed up to ${target}. To restore, point DATA_DIR at it.`);
+    console.log(`Backed up to ${target}.`);
   });
+
+program
+  .command('restore <dir>')
+  .description('copy a backup into a DATA_DIR that has no database')
+  .action(async (backup: string) =>
+    console.log(await restore(readEnvironment(newFolderSettings).DATA_DIR, backup)),
+  );
 
 program.parseAsync().catch((error: Error) => {
   // A system error (no such folder, no permission, disk full) explains itself too.
-  console.error(error instanceof SetupError || 'code' in error ? error.message : error);
+  const isPlain = error instanceof SetupError || error instanceof DiskFull || 'code' in error;
+  console.error(isPlain ? error.message : error);
   process.exitCode = 1;
 });

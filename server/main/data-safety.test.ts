@@ -1,29 +1,35 @@
-import { once } from 'node:events';
-import { statSync } from 'node:fs';
+import { on, once } from 'node:events';
+import { readdirSync, statSync, watch } from 'node:fs';
 import { connect as connectSocket } from 'node:net';
 import { join } from 'node:path';
 
 import { connect, databaseFile } from '../platform/db/connection';
-import { TICKET } from '../testing/client';
+import { CHARITY, TICKET } from '../testing/client';
 import { command, startCharity, startCommand } from '../testing/command';
+import { startDrippingServer, startInbox } from '../testing/inbox';
 import { emptyFolder, removeFolders } from '../testing/machine';
 
 let server;
+let inbox;
 let people;
 let acknowledged;
+let tickets;
 
 beforeEach(async () => {
-  server = await startCharity();
+  inbox = await startInbox();
+  server = await startCharity({ SMTP_URL: inbox.url });
   people = await Promise.all(Array.from({ length: 20 }, () => server.worker()));
   acknowledged = [];
+  tickets = [];
 });
 afterEach(async () => {
   await server.stop();
+  await inbox.stop();
   removeFolders();
 });
 
 /** Everyone books and writes at once, until `goOn` says no or the server is gone. */
-async function startRush(activityCount, goOn) {
+async function startRush(activityCount, goOn, urgency = 'Normal') {
   const activities = await Promise.all(
     Array.from({ length: activityCount }, () => server.staff.activity({ capacity: '15' })),
   );
@@ -33,7 +39,8 @@ async function startRush(activityCount, goOn) {
       for (const id of activities) {
         if (!goOn()) return;
         note(await her.post(`/activities/${id}/bookings`));
-        note(await her.post('/me/tickets', TICKET));
+        const ticket = await her.post('/me/tickets', { ...TICKET, urgency });
+        if (note(ticket)) tickets.push(ticket.body.id);
       }
     }),
   );
@@ -71,22 +78,28 @@ function everyRow(folder) {
   );
 }
 
-test('SIGKILL during a rush, five times, loses nothing that was acknowledged', async () => {
+test('SIGKILL during a rush, five times, loses nothing that was acknowledged, nor its duty mail', async () => {
   const { staff, env } = server;
   for (let round = 1; round <= 5; round++) {
     const killAt = acknowledged.length + 30 + round * 17;
-    const { finished } = await startRush(10, () => {
-      if (acknowledged.length >= killAt) void server.stop('SIGKILL');
-      return true;
-    });
+    const { finished } = await startRush(
+      10,
+      () => {
+        if (acknowledged.length >= killAt) void server.stop('SIGKILL');
+        return true;
+      },
+      'Urgent',
+    );
     expect((await finished).some(({ status }) => status === 'rejected')).toBe(true);
     expect(await server.stop('SIGKILL')).toBeNull();
     server = { ...(await startCommand('serve', env)), staff };
     expectSound(env.DATA_DIR, acknowledged);
   }
+  expect(tickets.length).toBeGreaterThan(100);
+  await inbox.until((mails) => tickets.every((id) => mails.some(({ text }) => text.includes(id))));
 });
 
-test('a backup taken under writes is whole, and serves when restored', async () => {
+test('a backup taken under writes is whole, and can be served', async () => {
   const target = join(emptyFolder(), 'backup');
   await (
     await startRush(2, () => true)
@@ -132,4 +145,31 @@ test('SIGTERM finishes an open request before the server exits', async () => {
   expect(inspect(server.env.DATA_DIR, (column) => column('select subject from tickets'))).toEqual([
     TICKET.subject,
   ]);
+});
+
+test('SIGTERM ends the server beside a mail server that never finishes', async () => {
+  const dripping = await startDrippingServer();
+  await server.stop();
+  server = await startCommand('serve', { ...server.env, SMTP_URL: dripping.url });
+  const { id } = (await people[0].post('/me/tickets', { ...TICKET, urgency: 'Urgent' })).body;
+  await dripping.connections(2);
+  expect(await server.stop().finally(dripping.stop)).toBe(0);
+  server = await startCommand('serve', { ...server.env, SMTP_URL: inbox.url });
+  expect((await inbox.take(CHARITY.dutyEmail)).text).toContain(id);
+});
+
+test('the scrub keeps its temporary copy in the data folder', async () => {
+  const { DATA_DIR } = server.env;
+  await server.staff.must(`/people/${people[0].id}/erase`, { confirmEmail: people[0].email });
+  const changes = on(
+    watch(DATA_DIR, { signal: AbortSignal.timeout(60_000), persistent: false }),
+    'change',
+  );
+  // SQLite needs the file only for a database that outgrows its cache.
+  connect(DATA_DIR)
+    .exec(`create table ballast as select zeroblob(30e6); update jobs set runAt = ''`)
+    .close();
+  for await (const [, name] of changes) if (name.startsWith('etilqs_')) break;
+  await server.stop();
+  expect(readdirSync(DATA_DIR).sort()).toEqual(['charity.db', 'charity.json']);
 });

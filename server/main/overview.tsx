@@ -4,13 +4,29 @@ import { readPage } from '../backoffice/lists';
 import { Page } from '../backoffice/page';
 import { Section } from '../backoffice/parts';
 import { show } from '../backoffice/render';
+import { showTime } from '../backoffice/times';
 import { Applicants } from '../features/membership/sections';
 import { listApplicants } from '../features/membership/service';
+import { scrubJob } from '../features/people/jobs';
 import { listTicketsForStaff } from '../features/support/casework';
 import { TicketList } from '../features/support/ticket-list';
 import type { Context } from '../platform/context';
+import { failureIn, nextJob } from '../platform/jobs/jobs';
+import { LANES } from './jobs';
 
 const SHOWN = 20;
+
+async function listTroubles(ctx: Context): Promise<string[]> {
+  const troubles: string[] = [];
+  await ctx.db
+    .checkRoom()
+    .catch((error: Error) => troubles.push(`Nothing can be saved. ${error.message}`));
+  for (const lane of LANES) {
+    const cause = await failureIn(ctx.db.read, lane);
+    if (cause) troubles.push(`${lane.trouble} ${cause}`);
+  }
+  return troubles.map((trouble) => `${trouble} Tell whoever runs the server.`);
+}
 
 export function overviewPage(staff: FastifyInstance, ctx: Context): void {
   staff.get('/', async (request, reply) => {
@@ -18,10 +34,23 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
       request.staff?.role === 'caseworker' &&
       (await readPage(1, (slice) => listTicketsForStaff(ctx, 'queue', slice), SHOWN));
     const applicants = await readPage(1, (slice) => listApplicants(ctx.db.read, slice), SHOWN);
+    const troubles = await listTroubles(ctx);
+    const scrub = await nextJob(ctx.db.read, scrubJob);
     const { name, timeZone } = ctx.charity;
     return show(
       reply,
       <Page title="Needs attention" intro={name}>
+        {troubles.map((trouble) => (
+          <p key={trouble} className="notice danger">
+            {trouble}
+          </p>
+        ))}
+        {scrub && !scrub.failures && (
+          <p className="notice">
+            Erased records are gone. Their last traces will be removed from the disk on{' '}
+            {showTime(scrub.runAt, timeZone)}.
+          </p>
+        )}
         {queue && (
           <Section title="Tickets">
             <TicketList tickets={queue.rows} zone={timeZone} empty="No ticket is waiting." />

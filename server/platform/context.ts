@@ -4,12 +4,15 @@ import type { Database } from './db/database';
 import type { Mailer } from './mail';
 import type { CharitySettings } from './settings';
 
+export type Log = Record<'info' | 'error', (message: string) => void>;
+
 /** All that a service may use. */
 export interface Context {
   db: Database;
   charity: CharitySettings;
   publicUrl: string;
   mailer: Mailer;
+  log: Log;
   now(): Instant;
 }
 

@@ -1,5 +1,7 @@
 import { createTransport } from 'nodemailer';
 
+import { isLoopback } from './loopback';
+
 export interface Mail {
   to: string;
   subject: string;
@@ -7,40 +9,81 @@ export interface Mail {
 }
 
 export interface Mailer {
-  /** Returns at once: no answer may wait on the mail server, or reveal that mail was sent. */
-  send(mail: Mail): void;
-  /** Resolves when every mail so far has been sent or has failed. */
-  idle(): Promise<void>;
+  /** For jobs alone: no answer may wait on the mail server, or reveal that mail was sent. */
+  send(mail: Mail, signal: AbortSignal): Promise<void>;
+  /** Connects and signs in, and sends nothing. */
+  check(): Promise<void>;
+  close(): void;
 }
 
-const SMTP_TIMEOUT_MS = 20_000;
+const SILENCE_MS = 20_000;
+// A server that drips its answer is never silent for long.
+const WHOLE_MAIL_MS = 45_000;
 
-export function smtpMailer(url: string, from: string, onFailure: (why: string) => void): Mailer {
+interface SmtpError extends Error {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}
+
+function explain({ code, command, responseCode, message }: SmtpError): string {
+  if (code === 'EAUTH' || responseCode === 530) {
+    return 'The mail server refuses the user or password in SMTP_URL';
+  }
+  if (command === 'STARTTLS') {
+    return 'The mail server in SMTP_URL offers no STARTTLS, and nothing is sent unencrypted';
+  }
+  if (command === 'MAIL FROM') return 'The mail server refuses mail from MAIL_FROM';
+  if (responseCode) return 'The mail server refuses the mail';
+  if (code === 'ETIMEDOUT' || code === 'EABORT')
+    return 'The mail server in SMTP_URL does not answer in time';
+  if (/certificate|\b(SSL|TLS)\b/i.test(message)) {
+    return 'No safe connection to the mail server in SMTP_URL. Check its certificate, and its port';
+  }
+  return 'The mail server in SMTP_URL cannot be reached';
+}
+
+/** In our words and the server's codes. The server's own words may quote the recipient. */
+export class MailFailure extends Error {
+  /** The server has said, for good, that it takes no mail for this address. */
+  readonly isBadRecipient: boolean;
+
+  constructor(error: SmtpError) {
+    super(`${explain(error)} (${error.responseCode ?? error.code ?? 'no code'}).`);
+    this.isBadRecipient = error.command === 'RCPT TO' && (error.responseCode ?? 0) >= 550;
+  }
+}
+
+export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(
     {
       url,
-      connectionTimeout: SMTP_TIMEOUT_MS,
-      greetingTimeout: SMTP_TIMEOUT_MS,
-      socketTimeout: SMTP_TIMEOUT_MS,
+      // A relay on this machine has a certificate that nobody can check, and needs none.
+      ...(isLoopback(new URL(url)) ? { ignoreTLS: true } : { requireTLS: true }),
+      // Providers limit connections. Trying again is left to the job.
+      pool: true,
+      maxConnections: 1,
+      maxRequeues: 0,
+      connectionTimeout: SILENCE_MS,
+      greetingTimeout: SILENCE_MS,
+      socketTimeout: SILENCE_MS,
     },
     { from },
   );
-  const sending = new Set<Promise<unknown>>();
+  const fail = (error: SmtpError): never => {
+    throw new MailFailure(error);
+  };
   return {
-    send(mail) {
-      const delivery = transport
-        .sendMail(mail)
-        // Only codes are reported, because a mail server's own words may quote the recipient.
-        .catch(({ code, responseCode }: { code?: string; responseCode?: number }) =>
-          onFailure(
-            `The mail "${mail.subject}" was not sent: ${code} ${responseCode ?? ''}`.trim(),
-          ),
-        )
-        .finally(() => sending.delete(delivery));
-      sending.add(delivery);
+    async send(mail, stop) {
+      const timeout = new AbortController();
+      const timer = setTimeout(() => timeout.abort(), WHOLE_MAIL_MS);
+      const signal = AbortSignal.any([stop, timeout.signal]);
+      await transport
+        .sendMail({ ...mail, signal })
+        .catch(fail)
+        .finally(() => clearTimeout(timer));
     },
-    async idle() {
-      await Promise.all(sending);
-    },
+    check: async () => void (await transport.verify().catch(fail)),
+    close: () => transport.close(),
   };
 }

@@ -1,8 +1,11 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
+import type { Credentials } from '@contract/accounts';
+
 import type { Context } from './context';
-import { countAttempt, refuseAtLimit } from './rate-limits';
+import { knownPlace, type Visitor } from './known-places';
+import { countAttempt, type Limit, refuseAtLimit, type Subject } from './rate-limits';
 
 // Hashing shares Node's four pool threads with file reads, which a rush of sign-ins would stall.
 const twoAtATime = pLimit(2);
@@ -13,7 +16,7 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 /** Takes as long without an account as with one, so timing does not tell who is registered. */
-export async function passwordMatches(
+async function passwordMatches(
   passwordHash: string | undefined,
   password: string,
 ): Promise<boolean> {
@@ -22,22 +25,72 @@ export async function passwordMatches(
   return false;
 }
 
-interface Guess {
-  email: string;
-  password: string;
-  passwordHash: string | undefined;
+const LIMITS = {
+  workers: { email: 'wrongPassword', overall: 'allWrongPasswords', address: 'address' },
+  staff: {
+    email: 'wrongStaffPassword',
+    overall: 'allWrongStaffPasswords',
+    address: 'staffAddress',
+  },
+} as const satisfies Record<string, Record<string, Limit>>;
+
+interface Account {
+  id: string;
+  passwordHash: string;
 }
 
+async function guess(
+  ctx: Context,
+  counts: [Limit, Subject][],
+  account: Account | undefined,
+  password: string,
+): Promise<boolean> {
+  for (const count of counts) await refuseAtLimit(ctx.db.read, ...count, ctx.now());
+  const matches = await passwordMatches(account?.passwordHash, password);
+  // Checked again after hashing, or guesses sent together would all pass the first check.
+  await ctx.db.write(async (trx) => {
+    for (const count of counts)
+      await (matches ? refuseAtLimit : countAttempt)(trx, ...count, ctx.now());
+  });
+  return matches;
+}
+
+interface SignInAttempt extends Credentials {
+  /** The one with this email, if there is one. */
+  account: Account | undefined;
+  visitor: Visitor;
+}
+
+/** Strangers share one count for an email, and one overall. Each known place has its own. */
 export async function checkPassword(
   ctx: Context,
-  limit: 'wrongPassword' | 'wrongStaffPassword',
-  { email, password, passwordHash }: Guess,
+  who: keyof typeof LIMITS,
+  { email, password, account, visitor }: SignInAttempt,
 ): Promise<boolean> {
-  await refuseAtLimit(ctx.db.read, limit, email, ctx.now());
-  const matches = await passwordMatches(passwordHash, password);
-  // Checked again after hashing, or guesses sent together would all pass the first check.
-  await ctx.db.write((trx) =>
-    (matches ? refuseAtLimit : countAttempt)(trx, limit, email, ctx.now()),
+  const limits = LIMITS[who];
+  const place = await knownPlace(ctx.db.read, account?.id ?? '', visitor, ctx.now());
+  if (place?.kind !== 'browser') {
+    await ctx.db.write((trx) => countAttempt(trx, limits.address, visitor.address, ctx.now()));
+  }
+  const counts: [Limit, Subject][] = place
+    ? [[limits.email, { name: email, place: place.hash }]]
+    : [
+        [limits.email, email],
+        [limits.overall, ''],
+      ];
+  return guess(ctx, counts, account, password);
+}
+
+/** For a worker who is signed in, and is asked for her password again. */
+export function recheckPassword(
+  ctx: Context,
+  account: Account & { email: string },
+  password: string,
+): Promise<boolean> {
+  return guess(
+    ctx,
+    [['wrongPassword', { name: account.email, place: 'signed in' }]],
+    account,
+    password,
   );
-  return matches;
 }

@@ -1,6 +1,5 @@
 import { addMs, HOUR_MS, type Instant, MINUTE_MS } from '@contract/dates';
 
-import type { Context } from './context';
 import type { Reader, Trx } from './db/database';
 import { Refusal } from './errors';
 import { sha256 } from './secrets';
@@ -8,24 +7,32 @@ import { sha256 } from './secrets';
 const RATE_LIMITS = {
   wrongPassword: { max: 10, windowMs: 15 * MINUTE_MS },
   wrongStaffPassword: { max: 10, windowMs: 15 * MINUTE_MS },
+  allWrongPasswords: { max: 10_000, windowMs: 15 * MINUTE_MS },
+  allWrongStaffPasswords: { max: 300, windowMs: 15 * MINUTE_MS },
+  // Hundreds may share one Wi-Fi address, and each may need several tries.
+  address: { max: 3000, windowMs: 10 * MINUTE_MS },
+  staffAddress: { max: 300, windowMs: 10 * MINUTE_MS },
   resetMail: { max: 10, windowMs: HOUR_MS },
-  // A whole class may sign up from one Wi-Fi address.
-  address: { max: 1200, windowMs: 10 * MINUTE_MS },
+  resetAddress: { max: 1200, windowMs: HOUR_MS },
   ticket: { max: 60, windowMs: HOUR_MS },
   reply: { max: 300, windowMs: HOUR_MS },
 } as const;
 
-type Limit = keyof typeof RATE_LIMITS;
+export type Limit = keyof typeof RATE_LIMITS;
+
+/** With a `place`, the count is kept apart from the subject's other counts. */
+export type Subject = string | { name: string; place: string };
 
 // Hashed, so that the table holds no email or network address.
-function keyOf(limit: Limit, subject: string): string {
-  return sha256(`${limit}:${subject}`);
+function keyOf(limit: Limit, subject: Subject): string {
+  if (typeof subject === 'string') return sha256(`${limit}:${subject}`);
+  return `${keyOf(limit, subject.name)}:${subject.place}`;
 }
 
 export async function refuseAtLimit(
   db: Reader,
   limit: Limit,
-  subject: string,
+  subject: Subject,
   now: Instant,
 ): Promise<void> {
   const blocking = await db
@@ -45,21 +52,18 @@ export async function refuseAtLimit(
 export async function countAttempt(
   trx: Trx,
   limit: Limit,
-  subject: string,
+  subject: Subject,
   now: Instant,
 ): Promise<void> {
   await refuseAtLimit(trx, limit, subject, now);
-  await trx.deleteFrom('attempts').where('expiresAt', '<=', now).execute();
   await trx
     .insertInto('attempts')
     .values({ key: keyOf(limit, subject), expiresAt: addMs(now, RATE_LIMITS[limit].windowMs) })
     .execute();
 }
 
+/** Clears the counts of all its places too. */
 export async function clearAttempts(trx: Trx, limit: Limit, subject: string): Promise<void> {
-  await trx.deleteFrom('attempts').where('key', '=', keyOf(limit, subject)).execute();
-}
-
-export function countSignInFrom(ctx: Context, address: string): Promise<void> {
-  return ctx.db.write((trx) => countAttempt(trx, 'address', address, ctx.now()));
+  const key = keyOf(limit, subject);
+  await trx.deleteFrom('attempts').where('key', '>=', key).where('key', '<', `${key};`).execute();
 }

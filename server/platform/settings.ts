@@ -8,13 +8,19 @@ import { z } from 'zod';
 import { LANGUAGES } from '@contract/languages';
 
 import { SetupError } from './errors';
+import { isLoopback } from './loopback';
 
 const words = z.string().trim().min(1, 'must not be empty');
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be a web address' });
 
+/** Node takes abbreviations too, but guesses: its PST is California, and its BST is Dhaka. */
+function isZoneName(name: string): boolean {
+  return IANAZone.isValidZone(name) && !/^(?!GMT|UCT)[A-Z]{2}T$/i.test(name);
+}
+
 const charitySettings = z.strictObject({
   name: words,
-  timeZone: words.refine(IANAZone.isValidZone, 'must be a zone such as Asia/Singapore'),
+  timeZone: words.refine(isZoneName, 'must be a zone such as Asia/Singapore'),
   currency: words.regex(/^[A-Z]{3}$/, 'must be a code such as SGD'),
   emergencyNumber: words.regex(/^\+?\d[\d -]*$/, 'must be a phone number such as "999"'),
   dutyEmail: words.pipe(z.email('must be an email address')),
@@ -31,8 +37,7 @@ export type CharitySettings = z.infer<typeof charitySettings>;
 function isSafeOrigin(address: string): boolean {
   const url = URL.parse(address);
   if (!url || url.href !== `${url.origin}/`) return false;
-  const isLoopback = /^(localhost|127\.\d+\.\d+\.\d+|\[::1\])$/.test(url.hostname);
-  return url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback);
+  return url.protocol === 'https:' || (url.protocol === 'http:' && isLoopback(url));
 }
 
 const BAD_PORT = 'must be a number from 1 to 65535';
@@ -41,6 +46,8 @@ export const addressSettings = z.object({
   HOST: words.default('127.0.0.1'),
   PORT: z.coerce.number(BAD_PORT).int(BAD_PORT).min(1, BAD_PORT).max(65535, BAD_PORT).default(3000),
 });
+
+export const newFolderSettings = z.object({ DATA_DIR: words });
 
 export const folderSettings = z.object({
   DATA_DIR: words.refine(
@@ -72,7 +79,7 @@ export const serveSettings = z.object({
         ),
       ),
     )
-    .default([]),
+    .optional(),
 });
 
 function check<Output>(schema: z.ZodType<Output>, values: unknown, prefix = ''): Output {

@@ -129,26 +129,41 @@ export function clientFor(url, now = Date.now) {
     };
   }
 
-  function browser(origin = url) {
+  /** `address` is where a trusted proxy says that the browser is. */
+  function browser(origin = url, address = '127.0.0.1') {
+    const cookies = new Map();
+    async function visit(method, path, headers?, body?) {
+      const cookie = [...cookies].map((pair) => pair.join('=')).join('; ');
+      const answer = await send(
+        method,
+        path,
+        { cookie, 'x-forwarded-for': self.address, ...headers },
+        body,
+      );
+      for (const line of answer.headers.getSetCookie()) {
+        const [, name, value] = /^(.*?)=(.*?);/.exec(line);
+        if (value) cookies.set(name, value);
+        else cookies.delete(name);
+      }
+      return answer;
+    }
     const self = {
-      cookie: '',
-      get: (path) => send('GET', `/staff${path}`, { cookie: self.cookie }),
+      cookies,
+      address,
+      visit,
+      get: (path) => visit('GET', `/staff${path}`),
       post(path, fields = {}, headers: object = { origin }) {
         const pairs = Object.entries(fields).flatMap(([name, values]) =>
           [values].flat().map((value) => [name, String(value)]),
         );
-        return send(
+        return visit(
           'POST',
           `/staff${path}`,
-          { cookie: self.cookie, 'content-type': 'application/x-www-form-urlencoded', ...headers },
+          { 'content-type': 'application/x-www-form-urlencoded', ...headers },
           String(new URLSearchParams(pairs)),
         );
       },
-      async signIn(email, password = PASSWORD) {
-        const answer = await self.post('/login', { email, password });
-        self.cookie = answer.headers.getSetCookie()[0]?.split(';')[0] ?? '';
-        return answer;
-      },
+      signIn: (email, password = PASSWORD) => self.post('/login', { email, password }),
       /** Posts a form that must succeed, and gives the id at the end of its redirect. */
       async must(path, fields = {}) {
         const { status, location, text } = await self.post(path, fields);

@@ -5,7 +5,7 @@ import { resolve } from 'node:path';
 import { clientFor, PASSWORD } from './client';
 import { dataFolder, freePort } from './machine';
 
-const CLI = resolve('dist/cli.js');
+export const CLI = resolve('dist/cli.js');
 
 function launch(args, env, cwd?) {
   const child = spawn(process.execPath, [CLI, ...args], { env, cwd });
@@ -58,10 +58,16 @@ export async function startCommand(name, env, cwd?) {
   };
 }
 
-/** The built server on a new data folder, with a caseworker signed in. */
-export async function startCharity(overrides = {}) {
+/** Settings for a new hub that has a caseworker. */
+export async function newHub(overrides = {}) {
   const env = await serveSettings(overrides);
   await command(['staff', 'add', 'caseworker@example.org', '--role', 'caseworker'], env, PASSWORD);
+  return env;
+}
+
+/** The built server on a new hub, with its caseworker signed in. */
+export async function startCharity(overrides = {}) {
+  const env = await newHub(overrides);
   const server = await startCommand('serve', env);
   const staff = server.browser(env.PUBLIC_URL);
   await staff.signIn('caseworker@example.org');

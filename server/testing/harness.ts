@@ -13,27 +13,30 @@ export const START = '2027-06-12T04:00:00.000Z';
 export async function startServer({
   folder = dataFolder(),
   timeZone = CHARITY.timeZone,
-  trustProxy = [],
+  trustProxy = ['loopback'],
+  smtp = {},
+  smtpUrl = undefined,
 } = {}) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
-  const inbox = await startInbox();
+  const inbox = await startInbox(smtp);
   const logs = [];
   const routes = [];
   let time = Date.parse(START);
   let ctx;
 
-  const app = buildApp({
+  const { app, jobs } = buildApp({
     webFolder: `${process.cwd()}/dist/web`,
     staffOrigins: [url],
     trustProxy,
     logger: { stream: { write: (line) => logs.push(line) } },
     makeContext: (log) =>
       (ctx = {
-        db: openDatabase(folder),
+        db: openDatabase(folder, { create: true }),
         charity: { ...CHARITY, timeZone },
         publicUrl: url,
-        mailer: smtpMailer(inbox.url, 'hub@example.org', (why) => log.error(why)),
+        mailer: smtpMailer(smtpUrl ?? inbox.url, 'hub@example.org'),
+        log,
         now: () => new Date(time).toISOString(),
       }),
   });
@@ -56,6 +59,8 @@ export async function startServer({
     inbox,
     logs,
     routes,
+    catchUp: jobs.catchUp,
+    rows: (table) => ctx.db.read.selectFrom(table).selectAll().execute(),
     staffAs,
     staff: await staffAs('caseworker'),
     tick: (ms) => void (time += ms),

@@ -26,3 +26,8 @@ export function watchOtherCopies(): void {}
 export function openOutside(url: string): void {
   void openURL(url);
 }
+
+/** A mailed link opens the web app, never this one. */
+export function useLinkFragment(): string {
+  return '';
+}

@@ -1,3 +1,4 @@
+import { useSyncExternalStore } from 'react';
 import type { ViewStyle } from 'react-native';
 
 import { STORAGE_KEYS } from '@/constants/storage';
@@ -29,4 +30,14 @@ export function watchOtherCopies(): void {
 /** In a new tab: expo-linking would replace the app, and lose a half-filled form. */
 export function openOutside(url: string): void {
   open(url, url.startsWith('tel:') ? '_self' : '_blank', 'noopener');
+}
+
+function onFragmentChange(listener: () => void): () => void {
+  addEventListener('hashchange', listener);
+  return () => removeEventListener('hashchange', listener);
+}
+
+/** What follows the # in the address. A browser never sends it to a server. */
+export function useLinkFragment(): string {
+  return useSyncExternalStore(onFragmentChange, () => location.hash.slice(1));
 }

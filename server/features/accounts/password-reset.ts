@@ -1,36 +1,26 @@
 import type { PasswordReset } from '@contract/accounts';
-import { addMs, HOUR_MS, type Instant } from '@contract/dates';
+import type { Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { invalid } from '../../platform/errors';
+import { addJob } from '../../platform/jobs/jobs';
+import { rememberPlaces, type Visitor } from '../../platform/known-places';
 import { hashPassword } from '../../platform/passwords';
 import { clearAttempts, countAttempt } from '../../platform/rate-limits';
-import { newToken, sha256 } from '../../platform/secrets';
-import { resetMail } from './reset-mail';
+import { sha256 } from '../../platform/secrets';
+import { resetMailJob } from './jobs';
 import { findByEmail } from './service';
 import { endSessions } from './sessions';
 
-const RESET_TOKEN_MS = HOUR_MS;
-
 /** Answers and counts alike for every email, so nobody learns who has an account. */
-export async function requestPasswordReset(ctx: Context, email: string): Promise<void> {
-  const token = newToken();
-  const profile = await ctx.db.write(async (trx) => {
+export function requestPasswordReset(ctx: Context, email: string, address: string): Promise<void> {
+  return ctx.db.write(async (trx) => {
+    await countAttempt(trx, 'resetAddress', address, ctx.now());
     await countAttempt(trx, 'resetMail', email, ctx.now());
-    const row = await findByEmail(trx, email);
-    if (row) {
-      const expiresAt = addMs(ctx.now(), RESET_TOKEN_MS);
-      await trx
-        .insertInto('resetTokens')
-        .values({ hash: sha256(token), profileId: row.id, expiresAt })
-        .execute();
-    }
-    return row;
+    const profile = await findByEmail(trx, email);
+    if (profile) await addJob(trx, resetMailJob, ctx.now(), { profileId: profile.id });
   });
-  if (!profile) return;
-  const link = `${ctx.publicUrl}/reset-password?token=${token}`;
-  ctx.mailer.send({ to: profile.email, ...resetMail(profile.language, link) });
 }
 
 async function ownerOf(
@@ -49,7 +39,11 @@ async function ownerOf(
   return owner;
 }
 
-export async function resetPassword(ctx: Context, reset: PasswordReset): Promise<void> {
+export async function resetPassword(
+  ctx: Context,
+  reset: PasswordReset,
+  visitor: Visitor,
+): Promise<void> {
   // A made-up token is turned away before it can cost a hash.
   await ownerOf(ctx.db.read, reset.token, ctx.now());
   const passwordHash = await hashPassword(reset.password);
@@ -59,5 +53,7 @@ export async function resetPassword(ctx: Context, reset: PasswordReset): Promise
     await trx.deleteFrom('resetTokens').where('profileId', '=', profileId).execute();
     await endSessions(trx, { profileId });
     await clearAttempts(trx, 'wrongPassword', email);
+    // Or whoever is guessing could lock her out again before she has signed in.
+    await rememberPlaces(trx, profileId, visitor, ctx.now());
   });
 }

@@ -1,4 +1,5 @@
-import type { FastifyRequest } from 'fastify';
+import cookie from '@fastify/cookie';
+import type { FastifyReply } from 'fastify';
 
 import {
   credentialsInput,
@@ -13,33 +14,50 @@ import {
 } from '@contract/accounts';
 
 import type { Context } from '../../platform/context';
+import { markBrowser, visitorOf } from '../../platform/http/cookies';
 import { PUBLIC } from '../../platform/http/route-options';
 import type { Api } from '../../platform/http/typed-routes';
-import { countSignInFrom } from '../../platform/rate-limits';
+import type { Visitor } from '../../platform/known-places';
 import { requestPasswordReset, resetPassword } from './password-reset';
 import { changeProfile, getProfile, register, signIn } from './service';
 import { endSession, refreshSession } from './sessions';
 
-export function accountRoutes(api: Api, ctx: Context): void {
-  const limited = {
-    ...PUBLIC,
-    preValidation: (request: FastifyRequest) => countSignInFrom(ctx, request.ip),
-  };
+/** Apart from the rest, so that only these pay for reading a cookie. */
+async function signInRoutes(api: Api, ctx: Context): Promise<void> {
+  await api.register(cookie);
+
+  async function from<Result>(
+    reply: FastifyReply,
+    enter: (visitor: Visitor) => Promise<Result>,
+  ): Promise<Result> {
+    const visitor = visitorOf(reply.request);
+    const result = await enter(visitor);
+    markBrowser(ctx, reply, '/api/auth', visitor);
+    return result;
+  }
 
   api.post(
     '/auth/register',
-    { ...limited, schema: { body: registrationInput, response: { 201: signedInRecord } } },
-    async ({ body }, reply) => {
-      reply.code(201);
-      return register(ctx, body);
-    },
+    { ...PUBLIC, schema: { body: registrationInput, response: { 201: signedInRecord } } },
+    async ({ body }, reply) => from(reply.code(201), (visitor) => register(ctx, body, visitor)),
   );
 
   api.post(
     '/auth/login',
-    { ...limited, schema: { body: credentialsInput, response: { 200: signedInRecord } } },
-    async ({ body }) => signIn(ctx, body),
+    { ...PUBLIC, schema: { body: credentialsInput, response: { 200: signedInRecord } } },
+    async ({ body }, reply) => from(reply, (visitor) => signIn(ctx, body, visitor)),
   );
+
+  api.post(
+    '/auth/reset-password',
+    { ...PUBLIC, schema: { body: resetPasswordInput } },
+    async ({ body }, reply) =>
+      from(reply.code(204), (visitor) => resetPassword(ctx, body, visitor)),
+  );
+}
+
+export function accountRoutes(api: Api, ctx: Context): void {
+  void api.register((scope: Api) => signInRoutes(scope, ctx));
 
   api.post(
     '/auth/refresh',
@@ -59,17 +77,8 @@ export function accountRoutes(api: Api, ctx: Context): void {
   api.post(
     '/auth/forgot-password',
     { ...PUBLIC, schema: { body: forgotPasswordInput } },
-    async ({ body }, reply) => {
-      await requestPasswordReset(ctx, body.email);
-      reply.code(204);
-    },
-  );
-
-  api.post(
-    '/auth/reset-password',
-    { ...PUBLIC, schema: { body: resetPasswordInput } },
-    async ({ body }, reply) => {
-      await resetPassword(ctx, body);
+    async ({ body, ip }, reply) => {
+      await requestPasswordReset(ctx, body.email, ip);
       reply.code(204);
     },
   );

@@ -7,13 +7,16 @@ import type {
   Registration,
   SignedIn,
 } from '@contract/accounts';
+import type { Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
-import type { Reader } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { ProfileRow } from '../../platform/db/tables';
 import { invalid, Refusal } from '../../platform/errors';
-import { checkPassword, hashPassword } from '../../platform/passwords';
+import { rememberPlaces, type Visitor } from '../../platform/known-places';
+import { checkPassword, hashPassword, recheckPassword } from '../../platform/passwords';
+import { countAttempt } from '../../platform/rate-limits';
 import { searchable } from './search-name';
 import { startSession } from './sessions';
 
@@ -28,8 +31,18 @@ export function findByEmail(db: Reader, email: string): Promise<ProfileRow | und
   return db.selectFrom('profiles').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
-export async function register(ctx: Context, registration: Registration): Promise<SignedIn> {
+async function admit(trx: Trx, row: ProfileRow, visitor: Visitor, now: Instant): Promise<SignedIn> {
+  await rememberPlaces(trx, row.id, visitor, now);
+  return { ...(await startSession(trx, row.id, now)), profile: toProfile(row) };
+}
+
+export async function register(
+  ctx: Context,
+  registration: Registration,
+  visitor: Visitor,
+): Promise<SignedIn> {
   const { fullName, email, phone, nationality, language, password } = registration;
+  await ctx.db.write((trx) => countAttempt(trx, 'address', visitor.address, ctx.now()));
   const passwordHash = await hashPassword(password);
   return ctx.db.write(async (trx) => {
     if (await findByEmail(trx, email)) throw invalid({ email: 'EMAIL_TAKEN' });
@@ -47,20 +60,24 @@ export async function register(ctx: Context, registration: Registration): Promis
       createdAt: now,
     };
     await trx.insertInto('profiles').values(row).execute();
-    return { ...(await startSession(trx, row.id, now)), profile: toProfile(row) };
+    return admit(trx, row, visitor, now);
   });
 }
 
-export async function signIn(ctx: Context, credentials: Credentials): Promise<SignedIn> {
-  const passwordHash = (await findByEmail(ctx.db.read, credentials.email))?.passwordHash;
-  const matches = await checkPassword(ctx, 'wrongPassword', { ...credentials, passwordHash });
+export async function signIn(
+  ctx: Context,
+  credentials: Credentials,
+  visitor: Visitor,
+): Promise<SignedIn> {
+  const account = await findByEmail(ctx.db.read, credentials.email);
+  const matches = await checkPassword(ctx, 'workers', { ...credentials, account, visitor });
   return ctx.db.write(async (trx) => {
     // Read again: the password may have been reset while this one was being checked.
     const row = await findByEmail(trx, credentials.email);
-    if (!matches || !row || row.passwordHash !== passwordHash) {
+    if (!matches || !row || row.passwordHash !== account?.passwordHash) {
       throw new Refusal('INVALID_CREDENTIALS');
     }
-    return { ...(await startSession(trx, row.id, ctx.now())), profile: toProfile(row) };
+    return admit(trx, row, visitor, ctx.now());
   });
 }
 
@@ -70,8 +87,7 @@ export async function getProfile(db: Reader, id: string): Promise<Profile> {
 
 async function confirmPassword(ctx: Context, row: ProfileRow, password?: string): Promise<void> {
   if (!password) throw invalid({ currentPassword: 'REQUIRED' });
-  const guess = { email: row.email, passwordHash: row.passwordHash, password };
-  if (!(await checkPassword(ctx, 'wrongPassword', guess))) {
+  if (!(await recheckPassword(ctx, row, password))) {
     throw invalid({ currentPassword: 'WRONG_PASSWORD' });
   }
 }

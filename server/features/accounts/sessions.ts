@@ -24,13 +24,6 @@ async function issueTokens(
   parentHash: string | null,
   now: Instant,
 ): Promise<Tokens> {
-  for (const table of SESSION_TABLES) {
-    await trx
-      .deleteFrom(table)
-      .where('profileId', '=', session.profileId)
-      .where('expiresAt', '<=', now)
-      .execute();
-  }
   const accessToken = newToken();
   const refreshToken = newToken();
   await trx

@@ -1,30 +1,11 @@
 import type { Context } from '../../platform/context';
-import { increment } from '../../platform/db/counters';
-import type { Database } from '../../platform/db/database';
 import { invalid } from '../../platform/errors';
+import { forgetPlaces } from '../../platform/known-places';
 import { clearAttempts } from '../../platform/rate-limits';
 import { getProfile } from '../accounts/service';
 import { releaseAllBookings } from '../activities/bookings';
 import { releaseAllEnrollments } from '../courses/enrollments';
-
-/** Also runs at start-up, in case the server stopped between an erasure and its scrub. */
-export async function finishErasures(db: Database): Promise<void> {
-  const { value } = await db.read
-    .selectFrom('counters')
-    .select('value')
-    .where('name', '=', 'erasuresToScrub')
-    .executeTakeFirstOrThrow();
-  if (value === 0) return;
-  await db.scrub();
-  // Left as it is if someone was erased meanwhile: that erasure runs its own scrub.
-  await db.write((trx) =>
-    trx
-      .updateTable('counters')
-      .set({ value: 0 })
-      .where((eb) => eb.and({ name: 'erasuresToScrub', value }))
-      .execute(),
-  );
-}
+import { scheduleScrub } from './jobs';
 
 export async function erase(ctx: Context, profileId: string, confirmEmail: string): Promise<void> {
   await ctx.db.write(async (trx) => {
@@ -34,9 +15,9 @@ export async function erase(ctx: Context, profileId: string, confirmEmail: strin
     await releaseAllEnrollments(trx, profileId, ctx.now());
     await clearAttempts(trx, 'wrongPassword', email);
     await clearAttempts(trx, 'resetMail', email);
+    await forgetPlaces(trx, profileId);
     // Every other record of hers goes with the profile, by ON DELETE CASCADE.
     await trx.deleteFrom('profiles').where('id', '=', profileId).execute();
-    await increment(trx, 'erasuresToScrub');
+    await scheduleScrub(ctx, trx);
   });
-  await finishErasures(ctx.db);
 }

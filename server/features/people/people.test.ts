@@ -1,8 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
-import { increment } from '../../platform/db/counters';
+import { connect } from '../../platform/db/connection';
 import { APPLICATION, TICKET } from '../../testing/client';
-import { serverForEachTest, startServer } from '../../testing/harness';
+import { serverForEachTest } from '../../testing/harness';
 import { bytesOf } from '../../testing/machine';
 
 const server = serverForEachTest();
@@ -59,6 +57,7 @@ test('a search reaches everyone in a large charity, page by page', async () => {
 });
 
 describe('erasure', () => {
+  const FOUR_AM = '2027-06-13T04:00:00+08:00';
   const erase = (her, confirmEmail = her.email) =>
     server.staff.post(`/people/${her.id}/erase`, { confirmEmail });
 
@@ -107,23 +106,39 @@ describe('erasure', () => {
     expect(left()).toEqual(traces);
 
     expect((await erase(her, her.email.toUpperCase())).location).toBe('/staff/people');
-    expect(left()).toEqual([]);
     expect((await her.get('/me/profile')).status).toBe(401);
+    await server.travelTo(FOUR_AM);
+    await server.catchUp();
+    expect(left()).toEqual([]);
     const next = await server.worker({ email: her.email });
     await server.staff.admit(next);
     expect((await next.get('/me/membership')).body.memberNo).toBe('M00002');
   });
 
-  test('an erasure that was cut short is finished at the next start', async () => {
-    const her = await server.worker({ fullName: randomUUID() });
-    await server.ctx.db.write(async (trx) => {
-      await trx.deleteFrom('profiles').execute();
-      await increment(trx, 'erasuresToScrub');
-    });
-    expect(bytesOf(server.folder).includes(her.fullName)).toBe(true);
-    const restarted = await startServer({ folder: server.folder });
-    const isLeft = bytesOf(server.folder).includes(her.fullName);
-    await restarted.stop();
-    expect(isLeft).toBe(false);
+  test('a day’s erasures share one scrub at 4 am, which the overview shows until it is done', async () => {
+    for (const her of [await server.worker(), await server.worker()]) await erase(her);
+    await server.travelTo(Date.parse(FOUR_AM) - 1);
+    await server.catchUp();
+    expect(await server.rows('jobs')).toHaveLength(1);
+    expect((await server.staff.get('')).text).toMatch(/from the disk on.*Sun 13 Jun 2027, 04:00/);
+    server.tick(1);
+    await server.catchUp();
+    expect((await server.staff.get('')).text).not.toContain('from the disk');
+  });
+
+  test('beside a slow backup she goes at once, and the scrub is tried until it is done', async () => {
+    const her = await server.worker();
+    const backup = connect(server.folder);
+    backup.exec('begin').prepare('select * from profiles').all();
+    expect((await erase(her)).status).toBe(303);
+    await server.travelTo(FOUR_AM);
+    await server.catchUp();
+    expect((await server.staff.get('')).text).toMatch(/could not yet be removed.*such as a backup/);
+    expect(bytesOf(server.folder).includes(her.email)).toBe(true);
+
+    backup.close();
+    server.tick(60_000);
+    await server.catchUp();
+    expect(bytesOf(server.folder).includes(her.email)).toBe(false);
   });
 });

@@ -5,8 +5,9 @@ import { addMs, HOUR_MS } from '@contract/dates';
 
 import type { StaffMember } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
-import type { Database } from '../../platform/db/database';
+import type { Database, Reader } from '../../platform/db/database';
 import { Refusal } from '../../platform/errors';
+import { rememberPlaces, type Visitor } from '../../platform/known-places';
 import { checkPassword, hashPassword } from '../../platform/passwords';
 import { clearAttempts } from '../../platform/rate-limits';
 import { newToken, sha256 } from '../../platform/secrets';
@@ -33,20 +34,23 @@ export async function removeStaff(db: Database, email: string): Promise<boolean>
   return numDeletedRows > 0;
 }
 
-export async function signInStaff(ctx: Context, credentials: Credentials): Promise<string> {
+export async function signInStaff(
+  ctx: Context,
+  credentials: Credentials,
+  visitor: Visitor,
+): Promise<string> {
   const account = await ctx.db.read
     .selectFrom('staff')
     .select(['id', 'passwordHash'])
     .where('email', '=', credentials.email)
     .executeTakeFirst();
-  const guess = { ...credentials, passwordHash: account?.passwordHash };
-  if (!(await checkPassword(ctx, 'wrongStaffPassword', guess)) || !account) {
+  if (!(await checkPassword(ctx, 'staff', { ...credentials, account, visitor })) || !account) {
     throw new Refusal('VALIDATION', { message: 'Email or password is incorrect' });
   }
   const token = newToken();
   await ctx.db.write(async (trx) => {
     const now = ctx.now();
-    await trx.deleteFrom('staffSessions').where('expiresAt', '<=', now).execute();
+    await rememberPlaces(trx, account.id, visitor, now);
     await trx
       .insertInto('staffSessions')
       .values({ hash: sha256(token), staffId: account.id, expiresAt: addMs(now, STAFF_SESSION_MS) })
@@ -69,4 +73,8 @@ export function findStaffBySession(ctx: Context, token: string): Promise<StaffMe
     .where('hash', '=', sha256(token))
     .where('expiresAt', '>', ctx.now())
     .executeTakeFirst();
+}
+
+export function listStaff(db: Reader): Promise<StaffMember[]> {
+  return db.selectFrom('staff').select(['email', 'role']).orderBy('email').execute();
 }

@@ -7,7 +7,7 @@ const EMAIL = 'caseworker@example.org';
 test('the session is a protected cookie that lasts 12 hours', async () => {
   const { location, headers } = await server.staff.signIn(' CaseWorker@example.org');
   expect(location).toBe('/staff');
-  expect(headers.get('set-cookie')).toMatch(/Max-Age=43200; Path=\/staff; HttpOnly; SameSite=Lax$/);
+  expect(headers.getSetCookie()[0]).toMatch(/Max-Age=43200; Path=\/staff; HttpOnly; SameSite=Lax$/);
   server.tick(12 * HOUR - 1);
   const page = await server.staff.get('');
   expect(Object.fromEntries(page.headers)).toMatchObject({
@@ -21,15 +21,17 @@ test('the session is a protected cookie that lasts 12 hours', async () => {
 });
 
 test('signing out ends the session on the server', async () => {
+  const session = server.staff.cookies.get('staff_session');
   await server.staff.post('/logout');
+  server.staff.cookies.set('staff_session', session);
   expect((await server.staff.get('')).status).toBe(303);
 });
 
 test('signing in leads to the page that was asked for, and never off the staff pages', async () => {
   const browser = server.browser();
-  browser.cookie = (await browser.get('/tickets/abc')).headers.get('set-cookie').split(';')[0];
+  await browser.get('/tickets/abc');
   expect((await browser.signIn(EMAIL)).location).toBe('/staff/tickets/abc');
-  browser.cookie = 'staff_return=//other.example';
+  browser.cookies.set('staff_return', '//other.example');
   expect((await browser.signIn(EMAIL)).location).toBe('/staff');
 });
 

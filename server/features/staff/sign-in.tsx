@@ -1,8 +1,8 @@
-import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
 
 import { credentialsInput } from '@contract/accounts';
+import { MINUTE_MS } from '@contract/dates';
 
 import { Form, Input } from '../../backoffice/form-parts';
 import { EMPTY_FORM, type FormState } from '../../backoffice/form-state';
@@ -10,20 +10,14 @@ import { Page } from '../../backoffice/page';
 import { show, submit } from '../../backoffice/render';
 import type { Context } from '../../platform/context';
 import { parseInput, Refusal } from '../../platform/errors';
+import { cookieOptions, markBrowser, visitorOf } from '../../platform/http/cookies';
 import { PUBLIC } from '../../platform/http/route-options';
-import { countSignInFrom } from '../../platform/rate-limits';
 import { findStaffBySession, signInStaff, signOutStaff, STAFF_SESSION_MS } from './service';
 
 const SESSION_COOKIE = 'staff_session';
 const RETURN_COOKIE = 'staff_return';
-const RETURN_SECONDS = 15 * 60;
+const RETURN_MS = 15 * MINUTE_MS;
 const STAFF_PAGE = /^\/staff(\/[\w-]+)+$/;
-
-function cookieOptions(ctx: Context, maxAge?: number): CookieSerializeOptions {
-  // Lax, so that the link in a duty mail opens signed in. The Origin check guards posts.
-  const secure = ctx.publicUrl.startsWith('https:');
-  return { path: '/staff', httpOnly: true, sameSite: 'lax', secure, maxAge };
-}
 
 export function guardStaffPages(staff: FastifyInstance, ctx: Context, origins: string[]): void {
   staff.addHook('onRequest', async (request, reply) => {
@@ -38,7 +32,7 @@ export function guardStaffPages(staff: FastifyInstance, ctx: Context, origins: s
     request.staff = (await findStaffBySession(ctx, request.cookies[SESSION_COOKIE] ?? '')) ?? null;
     if (!request.staff) {
       if (isRead && STAFF_PAGE.test(request.url)) {
-        reply.setCookie(RETURN_COOKIE, request.url, cookieOptions(ctx, RETURN_SECONDS));
+        reply.setCookie(RETURN_COOKIE, request.url, cookieOptions(ctx, '/staff', RETURN_MS));
       }
       return reply.redirect('/staff/login', 303);
     }
@@ -69,18 +63,21 @@ export function signInPages(staff: FastifyInstance, ctx: Context): void {
 
   staff.post('/login', PUBLIC, (request, reply) =>
     submit(reply, page, async (values) => {
-      await countSignInFrom(ctx, request.ip);
-      const token = await signInStaff(ctx, parseInput(credentialsInput, values));
-      reply.setCookie(SESSION_COOKIE, token, cookieOptions(ctx, STAFF_SESSION_MS / 1000));
+      const visitor = visitorOf(request);
+      const token = await signInStaff(ctx, parseInput(credentialsInput, values), visitor);
+      reply.setCookie(SESSION_COOKIE, token, cookieOptions(ctx, '/staff', STAFF_SESSION_MS));
+      markBrowser(ctx, reply, '/staff', visitor);
       const wanted = request.cookies[RETURN_COOKIE];
       if (!wanted || !STAFF_PAGE.test(wanted)) return '/staff';
-      reply.clearCookie(RETURN_COOKIE, cookieOptions(ctx));
+      reply.clearCookie(RETURN_COOKIE, cookieOptions(ctx, '/staff'));
       return wanted;
     }),
   );
 
   staff.post('/logout', async (request, reply) => {
     await signOutStaff(ctx, request.cookies[SESSION_COOKIE] ?? '');
-    return reply.clearCookie(SESSION_COOKIE, cookieOptions(ctx)).redirect('/staff/login', 303);
+    return reply
+      .clearCookie(SESSION_COOKIE, cookieOptions(ctx, '/staff'))
+      .redirect('/staff/login', 303);
   });
 }

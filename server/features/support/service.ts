@@ -12,13 +12,15 @@ import { compiled } from '../../platform/db/compiled';
 import type { Reader } from '../../platform/db/database';
 import type { TicketRow } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
+import { addJob } from '../../platform/jobs/jobs';
 import { countAttempt } from '../../platform/rate-limits';
 import { sha256 } from '../../platform/secrets';
-import { dutyMail } from './duty-mail';
+import { dutyMailJob } from './jobs';
 import {
   appendMessage,
   getTicketRow,
   listMessages,
+  readAndMark,
   refuseIfClosed,
   setStatus,
   toTicket,
@@ -58,14 +60,14 @@ export async function getTicket(ctx: Context, own: OwnTicket): Promise<Ticket> {
   return toTicket(await getOwnRow(ctx.db.read, own), ctx.now());
 }
 
-export async function createTicket(
+export function createTicket(
   ctx: Context,
   profileId: string,
   ticket: NewTicket,
   idempotencyKey?: string,
 ): Promise<Ticket> {
   const requestHash = hashRequest(idempotencyKey, ticket);
-  const { row, isNew } = await ctx.db.write(async (trx) => {
+  return ctx.db.write(async (trx) => {
     const earlier =
       requestHash &&
       (await trx
@@ -73,7 +75,7 @@ export async function createTicket(
         .selectAll()
         .where((eb) => eb.and({ profileId, requestHash }))
         .executeTakeFirst());
-    if (earlier) return { row: earlier, isNew: false };
+    if (earlier) return toTicket(earlier, ctx.now());
 
     const now = ctx.now();
     await countAttempt(trx, 'ticket', profileId, now);
@@ -91,20 +93,17 @@ export async function createTicket(
       updatedAt: now,
     };
     await trx.insertInto('tickets').values(created).execute();
-    return { row: created, isNew: true };
+    if (created.urgency === 'Urgent')
+      await addJob(trx, dutyMailJob, now, { recordId: created.id, profileId });
+    return toTicket(created, now);
   });
-  if (isNew && row.urgency === 'Urgent') ctx.mailer.send(dutyMail(ctx, row.id));
-  return toTicket(row, ctx.now());
 }
 
 export async function readThread(ctx: Context, own: OwnTicket): Promise<TicketMessage[]> {
   const { unreadForUser } = await getOwnRow(ctx.db.read, own);
-  if (unreadForUser === 0) return listMessages(ctx.db.read, own);
-  // One transaction, so that a reply arriving now is either in the answer or still unread.
-  return ctx.db.write(async (trx) => {
-    await updateTicket(trx, own.ticketId, { unreadForUser: 0 });
-    return listMessages(trx, own);
-  });
+  const read = (db: Reader): Promise<TicketMessage[]> => listMessages(db, own);
+  if (unreadForUser === 0) return read(ctx.db.read);
+  return readAndMark(ctx, read, (trx) => updateTicket(trx, own.ticketId, { unreadForUser: 0 }));
 }
 
 export function sendReply(

@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { addMs, DAY_MS, type Instant } from '@contract/dates';
 import type { Ticket, TicketMessage } from '@contract/support';
 
+import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
-import type { Trx } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
+import { DiskFull } from '../../platform/db/disk';
 import { rowById } from '../../platform/db/row-by-id';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
@@ -72,4 +74,26 @@ export async function appendMessage(
   const row = { ...message, id: randomUUID(), sequence: (last?.sequence ?? 0) + 1 };
   await trx.insertInto('ticketMessages').values(row).execute();
   return row;
+}
+
+/**
+ * One write, so that a message arriving now is either in the result or still unread.
+ * On a full disk the thread is still given, and stays unread.
+ */
+export async function readAndMark<Thread>(
+  ctx: Context,
+  read: (db: Reader) => Promise<Thread>,
+  mark: (trx: Trx) => Promise<void>,
+): Promise<Thread> {
+  try {
+    return await ctx.db.write(async (trx) => {
+      const thread = await read(trx);
+      await mark(trx);
+      return thread;
+    });
+  } catch (error) {
+    if (!(error instanceof DiskFull)) throw error;
+    ctx.log.error(error.message);
+    return read(ctx.db.read);
+  }
 }

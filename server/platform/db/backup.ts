@@ -5,19 +5,45 @@ import {
   existsSync,
   fsyncSync,
   mkdirSync,
+  mkdtempSync,
   openSync,
   readdirSync,
   renameSync,
+  rmSync,
+  statSync,
 } from 'node:fs';
+import { join } from 'node:path';
 
 import { SetupError } from '../errors';
 import { charityFile } from '../settings';
-import { connect, databaseFile, PRIVATE_FILE, PRIVATE_FOLDER } from './connection';
+import {
+  connect,
+  databaseFile,
+  hasDatabase,
+  PRIVATE_FILE,
+  PRIVATE_FOLDER,
+  requireDatabase,
+} from './connection';
+import { openDatabase, type Trx } from './database';
+
+function copyPrivately(from: string, to: string): void {
+  copyFileSync(from, to);
+  chmodSync(to, PRIVATE_FILE);
+}
+
+function refuseDamaged(copy: string, backup: string): void {
+  try {
+    const sqlite = connect(copy);
+    const verdict = sqlite.pragma('quick_check(1)', { simple: true });
+    sqlite.close();
+    if (verdict !== 'ok') throw new Error(String(verdict));
+  } catch (error) {
+    throw new SetupError(`${databaseFile(backup)} is damaged: ${(error as Error).message}`);
+  }
+}
 
 export function backUp(dataDir: string, target: string): void {
-  if (!existsSync(databaseFile(dataDir))) {
-    throw new SetupError(`DATA_DIR: there is no database in ${dataDir}.`);
-  }
+  requireDatabase(dataDir);
   mkdirSync(target, { recursive: true, mode: PRIVATE_FOLDER });
   if (readdirSync(target).length > 0) {
     throw new SetupError(`${target} is not empty. Choose a new or an empty folder.`);
@@ -35,6 +61,41 @@ export function backUp(dataDir: string, target: string): void {
     closeSync(descriptor);
   }
   renameSync(unfinished, databaseFile(target));
-  copyFileSync(charityFile(dataDir), charityFile(target));
-  chmodSync(charityFile(target), PRIVATE_FILE);
+  copyPrivately(charityFile(dataDir), charityFile(target));
+}
+
+/** Copies a backup into `dataDir`, which gets it only once `prepare` has changed the copy. */
+export async function restoreInto<Result>(
+  dataDir: string,
+  backup: string,
+  prepare: (trx: Trx) => Promise<Result>,
+): Promise<Result> {
+  if (
+    !existsSync(charityFile(backup)) ||
+    !statSync(databaseFile(backup), { throwIfNoEntry: false })?.size
+  ) {
+    throw new SetupError(`${backup} is not a whole backup. It needs charity.db and charity.json.`);
+  }
+  if (hasDatabase(dataDir)) {
+    throw new SetupError(`DATA_DIR: ${dataDir} has a database already. Restore into a new folder.`);
+  }
+  mkdirSync(dataDir, { recursive: true, mode: PRIVATE_FOLDER });
+  const unfinished = mkdtempSync(join(dataDir, 'restoring-'));
+  try {
+    // A folder that was once served from may hold its last writes in the log.
+    for (const ending of ['', '-wal'].filter((each) => existsSync(databaseFile(backup) + each))) {
+      copyPrivately(databaseFile(backup) + ending, databaseFile(unfinished) + ending);
+    }
+    refuseDamaged(unfinished, backup);
+    const db = openDatabase(unfinished);
+    const result = await db.write(prepare).finally(db.close);
+
+    if (!existsSync(charityFile(dataDir))) copyPrivately(charityFile(backup), charityFile(dataDir));
+    // The lost database's log would be played into this one.
+    for (const ending of ['-wal', '-shm']) rmSync(databaseFile(dataDir) + ending, { force: true });
+    renameSync(databaseFile(unfinished), databaseFile(dataDir));
+    return result;
+  } finally {
+    rmSync(unfinished, { recursive: true });
+  }
 }

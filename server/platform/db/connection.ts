@@ -1,14 +1,42 @@
-import { chmodSync, closeSync, existsSync, openSync } from 'node:fs';
+import { chmodSync, closeSync, existsSync, openSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
+import { SetupError } from '../errors';
+
 export const PRIVATE_FILE = 0o600;
 export const PRIVATE_FOLDER = 0o700;
-export const BUSY_TIMEOUT_MS = 10_000;
+const BUSY_TIMEOUT_MS = 10_000;
 
 export function databaseFile(dataDir: string): string {
   return join(dataDir, 'charity.db');
+}
+
+function open(dataDir: string): Sqlite.Database {
+  // A scrub's temporary file is a copy of everything. SQLite reads this once, on first use.
+  process.env.SQLITE_TMPDIR = dataDir;
+  return new Sqlite(databaseFile(dataDir), { timeout: BUSY_TIMEOUT_MS });
+}
+
+/** A missing file and an empty one count alike. */
+export function hasDatabase(dataDir: string): boolean {
+  if (!statSync(databaseFile(dataDir), { throwIfNoEntry: false })?.size) return false;
+  const sqlite = open(dataDir);
+  try {
+    return sqlite.prepare('select 1 from sqlite_schema').get() !== undefined;
+  } finally {
+    sqlite.close();
+  }
+}
+
+/** A new hub in place of a lost one would sign every phone out, and then be backed up. */
+export function requireDatabase(dataDir: string): void {
+  if (hasDatabase(dataDir)) return;
+  throw new SetupError(
+    `DATA_DIR: ${databaseFile(dataDir)} is missing or empty. If this hub had data, check the folder, ` +
+      'or bring a backup back with "restore". To start a new hub, run "staff add" first.',
+  );
 }
 
 export function connect(dataDir: string): Sqlite.Database {
@@ -17,7 +45,7 @@ export function connect(dataDir: string): Sqlite.Database {
   if (existsSync(file)) chmodSync(file, PRIVATE_FILE);
   else closeSync(openSync(file, 'a', PRIVATE_FILE));
 
-  const sqlite = new Sqlite(file, { timeout: BUSY_TIMEOUT_MS });
+  const sqlite = open(dataDir);
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');

@@ -10,7 +10,7 @@ import { migrate, MIGRATIONS } from './migrate';
 afterEach(removeFolders);
 
 test('a write that fails is undone, and those committed with it are kept', async () => {
-  const db = openDatabase(dataFolder());
+  const db = openDatabase(dataFolder(), { create: true });
   const count = (trx) => increment(trx, 'memberNo');
   const failing = (trx) => count(trx).then(() => Promise.reject(new Error('refused')));
   const results = await Promise.allSettled([db.write(count), db.write(failing), db.write(count)]);
@@ -20,7 +20,7 @@ test('a write that fails is undone, and those committed with it are kept', async
 });
 
 test('when a commit fails, none of its writes is acknowledged or kept', async () => {
-  const db = openDatabase(dataFolder());
+  const db = openDatabase(dataFolder(), { create: true });
   const failsAtCommit = async (trx) => {
     await trx.executeQuery({ sql: 'pragma defer_foreign_keys = on', parameters: [] });
     await trx

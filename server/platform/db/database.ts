@@ -1,7 +1,8 @@
 import { Kysely, SqliteDialect } from 'kysely';
 import pLimit from 'p-limit';
 
-import { connect } from './connection';
+import { connect, requireDatabase } from './connection';
+import { blameDisk, DiskFull, requireRoom } from './disk';
 import { migrate } from './migrate';
 import { rewriteFile } from './rewrite-file';
 import { statementCache } from './statements';
@@ -24,8 +25,12 @@ export interface Database {
   commitCount(): number;
   /** Removes every trace of deleted rows from the files. Reads go on meanwhile; writes wait. */
   scrub(): Promise<void>;
+  /** Fails with `DiskFull` unless there is room to write. It writes only after a write has failed. */
+  checkRoom(): Promise<void>;
   close(): Promise<void>;
 }
+
+const ROOM_BYTES = 256 * 1024;
 
 interface Write {
   /** Does the work, and returns what to call once it is committed. */
@@ -33,7 +38,14 @@ interface Write {
   reject(error: unknown): void;
 }
 
-export function openDatabase(dataDir: string): Database {
+interface OpenOptions {
+  /** Makes a new database where there is none. */
+  create?: boolean;
+  report?(message: string): void;
+}
+
+export function openDatabase(dataDir: string, { create, report }: OpenOptions = {}): Database {
+  if (!create) requireDatabase(dataDir);
   const sqlite = connect(dataDir);
   try {
     migrate(sqlite);
@@ -49,6 +61,7 @@ export function openDatabase(dataDir: string): Database {
   const oneAtATime = pLimit(1);
   const waiting: Write[] = [];
   let commits = 0;
+  let lastDiskFailure: DiskFull | undefined;
 
   // Writes that arrive together share one flush to disk; a savepoint keeps each one separate.
   async function commitWaiting(trx: Trx): Promise<void> {
@@ -78,7 +91,12 @@ export function openDatabase(dataDir: string): Database {
   }
 
   function write<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result> {
-    return new Promise((resolve, reject) => {
+    return new Promise((resolve, fail) => {
+      const reject = (cause: unknown): void => {
+        const error = blameDisk(cause);
+        if (error instanceof DiskFull) lastDiskFailure = error;
+        fail(error);
+      };
       const run: Write['run'] = async (trx) => {
         const result = await work(trx);
         return () => resolve(result);
@@ -91,7 +109,26 @@ export function openDatabase(dataDir: string): Database {
     });
   }
 
+  async function checkRoom(): Promise<void> {
+    try {
+      requireRoom(dataDir, ROOM_BYTES);
+    } catch (error) {
+      if (error instanceof DiskFull) lastDiskFailure = error;
+      throw error;
+    }
+    const failure = lastDiskFailure;
+    if (!failure) return;
+    // A quota or a failing disk does not show as a lack of room. Only a real write can tell.
+    await write(async () =>
+      sqlite.exec(`create table room as select zeroblob(${ROOM_BYTES}); drop table room`),
+    );
+    lastDiskFailure = undefined;
+    // Said again, because a log on the same disk could not take it at the time.
+    report?.(`Writing works again. Until now: ${failure.message}`);
+  }
+
   return {
+    checkRoom,
     read: kysely,
     write,
     commitCount: () => commits,

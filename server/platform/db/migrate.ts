@@ -2,6 +2,7 @@ import type Sqlite from 'better-sqlite3';
 
 import { SetupError } from '../errors';
 import { firstRelease } from './migrations/0001-first-release';
+import { staffActionsAndJobs } from './migrations/0002-staff-actions-and-jobs';
 
 export interface Migration {
   name: string;
@@ -12,6 +13,7 @@ export interface Migration {
 /** Append only: a released migration has already run on charities' data. */
 export const MIGRATIONS: Migration[] = [
   { name: '0001-first-release', release: '0.1.0', sql: firstRelease },
+  { name: '0002-staff-actions-and-jobs', release: '0.2.0', sql: staffActionsAndJobs },
 ];
 
 /** Applies what is missing in one transaction, so a failure leaves the database as it was. */

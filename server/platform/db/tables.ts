@@ -116,15 +116,34 @@ export interface MessageRow {
   sentAt: Instant;
 }
 
+export interface JobRow {
+  id: string;
+  kind: string;
+  /** While a job with this key waits, no second one is added. */
+  key: string | null;
+  recordId: string | null;
+  /** Whose erasure removes the job. */
+  profileId: string | null;
+  /** When it is due or, while it is being worked on, when its lease ends. */
+  runAt: Instant;
+  lease: string | null;
+  failures: number;
+  lastError: string | null;
+  createdAt: Instant;
+}
+
 export interface Tables {
+  jobs: JobRow;
   profiles: ProfileRow;
   accessTokens: TokenRow & { sessionId: string };
   refreshTokens: TokenRow & { sessionId: string; parentHash: string | null };
   resetTokens: TokenRow;
   attempts: { key: string; expiresAt: Instant };
+  /** `accountId` is a worker's or a staff member's. */
+  knownPlaces: { hash: string; accountId: string; expiresAt: Instant };
   staff: { id: string; email: string; passwordHash: string; role: StaffRole };
   staffSessions: { hash: string; staffId: string; expiresAt: Instant };
-  counters: { name: 'memberNo' | 'erasuresToScrub'; value: number };
+  counters: { name: 'memberNo'; value: number };
   memberships: MembershipRow;
   activities: ActivityRow;
   bookings: BookingRow;

@@ -11,6 +11,7 @@ import { LanguagePicker } from '@/components/language-picker';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SubmitBar } from '@/components/submit-bar';
+import { useLinkFragment } from '@/device/platform';
 import { ChooseLanguage } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
 import { startOver } from '@/navigation/moves';
@@ -18,15 +19,16 @@ import type { ScreenProps } from '@/navigation/routes';
 import { useSession } from '@/session/store';
 import { resetPasswordInput } from '@contract/accounts';
 
-export function ResetPasswordScreen({
-  route,
+type Props = ScreenProps<'ResetPassword'>;
+
+function NewPassword({
+  token,
   navigation,
-}: ScreenProps<'ResetPassword'>): ReactElement {
+}: { token: string } & Pick<Props, 'navigation'>): ReactElement {
   const t = useT();
   const chooseLanguage = use(ChooseLanguage);
   const { status } = useSession();
   const reset = useResetPassword();
-  const token = route.params?.token ?? '';
   const form = useForm({
     resolver: zodResolver(resetPasswordInput),
     values: { token, password: '' },
@@ -80,4 +82,9 @@ export function ResetPasswordScreen({
       )}
     </Screen>
   );
+}
+
+export function ResetPasswordScreen({ route, navigation }: Props): ReactElement {
+  const token = new URLSearchParams(useLinkFragment()).get('token') ?? route.params?.token ?? '';
+  return <NewPassword key={token} token={token} navigation={navigation} />;
 }

@@ -1,0 +1,77 @@
+import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { databaseFile } from '../platform/db/connection';
+import { charityFile } from '../platform/settings';
+import { CHARITY } from '../testing/client';
+import { command, startCharity, startCommand } from '../testing/command';
+import { bytesOf, dataFolder, emptyFolder, removeFolders } from '../testing/machine';
+
+let server;
+let backup;
+let her;
+
+beforeEach(async () => {
+  server = await startCharity();
+  her = await server.worker();
+  await server.staff.admit(her);
+  backup = emptyFolder();
+  await command(['backup', backup], server.env);
+});
+afterEach(async () => {
+  await server.stop();
+  removeFolders();
+});
+
+async function admitAnother(staff) {
+  const person = await server.worker();
+  await staff.admit(person);
+  return (await person.get('/me/membership')).body.memberNo;
+}
+
+test('restore leaves the backup alone, signs staff out, lists them, and gives no number twice', async () => {
+  const { staff, env } = server;
+  expect(await admitAnother(staff)).toBe('M00002');
+  await server.stop();
+  const before = bytesOf(backup);
+  const DATA_DIR = join(emptyFolder(), 'new');
+  expect(await command(['restore', backup], { DATA_DIR })).toEqual({
+    code: 0,
+    output: expect.stringMatching(/M01002.*staff remove.*caseworker@example.org \(caseworker\)/s),
+  });
+  expect(readdirSync(DATA_DIR).map((name) => statSync(join(DATA_DIR, name)).mode & 0o777)).toEqual([
+    0o600, 0o600,
+  ]);
+
+  server = await startCommand('serve', { ...env, DATA_DIR });
+  expect((await her.get('/me/membership')).body.memberNo).toBe('M00001');
+  expect((await staff.get('')).location).toBe('/staff/login');
+  await staff.signIn('caseworker@example.org');
+  expect(await admitAnother(staff)).toBe('M01002');
+  expect(bytesOf(backup).equals(before)).toBe(true);
+});
+
+test('restore fills a folder that lost its database, and keeps its charity.json', async () => {
+  const { env } = server;
+  await admitAnother(server.staff);
+  await server.stop('SIGKILL');
+  rmSync(databaseFile(env.DATA_DIR));
+  writeFileSync(charityFile(env.DATA_DIR), JSON.stringify({ ...CHARITY, name: 'Renamed' }));
+  expect((await command(['restore', backup], env)).code).toBe(0);
+  server = await startCommand('serve', env);
+  expect((await server.guest.get('/charity')).body.name).toBe('Renamed');
+  expect((await her.get('/me/membership')).body.memberNo).toBe('M00001');
+});
+
+test('restore refuses a folder with a database, and a backup that is not whole', async () => {
+  const refusalOf = async (from, DATA_DIR) => {
+    const { code, output } = await command(['restore', from], { DATA_DIR });
+    return `${code} ${output}`;
+  };
+  const target = emptyFolder();
+  expect(await refusalOf(backup, server.env.DATA_DIR)).toMatch(/^1 .*has a database already/);
+  expect(await refusalOf(dataFolder(), target)).toMatch(/^1 .*not a whole backup/);
+  writeFileSync(databaseFile(backup), readFileSync(databaseFile(backup)).subarray(0, 100_000));
+  expect(await refusalOf(backup, target)).toMatch(/^1 .*is damaged/);
+  expect(readdirSync(target)).toEqual([]);
+});

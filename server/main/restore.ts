@@ -1,0 +1,25 @@
+import { formatMemberNo } from '../features/membership/service';
+import { listStaff } from '../features/staff/service';
+import { restoreInto } from '../platform/db/backup';
+import { increment } from '../platform/db/counters';
+
+/** More than a charity gives out between two backups. */
+const MEMBER_NUMBERS_SKIPPED = 1000;
+
+/** Restores a backup, undoes what it would wrongly bring back, and gives what to tell the operator. */
+export function restore(dataDir: string, backup: string): Promise<string> {
+  return restoreInto(dataDir, backup, async (trx) => {
+    // Any of these may have been ended or used since the backup was taken.
+    await trx.deleteFrom('staffSessions').execute();
+    await trx.deleteFrom('resetTokens').execute();
+    const skippedTo = await increment(trx, 'memberNo', MEMBER_NUMBERS_SKIPPED);
+    const accounts = (await listStaff(trx)).map(({ email, role }) => `  ${email} (${role})`);
+    return [
+      `Restored into ${dataDir}. The backup is unchanged, and all staff are signed out.`,
+      `New member numbers start at ${formatMemberNo(skippedTo + 1)}.`,
+      'These staff can sign in, with the passwords they had then. Use "staff remove" for anyone who has left:',
+      ...accounts,
+      'Erase again whoever was erased since the backup. Then take a new backup.',
+    ].join('\n');
+  });
+}
