@@ -16,6 +16,13 @@ export function addDays(date: PlainDate, days: number): PlainDate {
   return addMs(date, days * DAY_MS).slice(0, 10);
 }
 
+/** 29 February becomes 1 March in a year that lacks it. */
+export function addYears(date: PlainDate, years: number): PlainDate {
+  const later = new Date(date);
+  later.setUTCFullYear(later.getUTCFullYear() + years);
+  return later.toISOString().slice(0, 10);
+}
+
 // Building a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 

@@ -36,6 +36,7 @@ const FIELD_CODES = [
   'INVALID_PERMIT',
   'INVALID_DATE',
   'NOT_IN_PAST',
+  'TOO_YOUNG',
   'MUST_AGREE',
   'LINK_EXPIRED',
 ] as const;

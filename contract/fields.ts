@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { FieldCode } from './errors';
-import { LENGTHS, type LengthLimit } from './limits';
+import { type LengthLimit, LENGTHS } from './limits';
 
 const BURMESE_ZERO = 0x1040;
 const TAMIL_ZERO = 0x0be6;
@@ -10,7 +10,7 @@ const TAMIL_ZERO = 0x0be6;
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 // Chat apps and Burmese keyboards leave these marks in copied numbers and addresses.
-const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const INVISIBLE = /\p{Default_Ignorable_Code_Point}/gu;
 
 /** Ties a schema's message to the codes that the app can translate. */
 export function problem(code: FieldCode): { error: FieldCode } {
@@ -38,7 +38,9 @@ export function plainCharacters(typed: string): string {
 }
 
 export function withoutPhoneSeparators(typed: string): string {
-  return plainCharacters(typed).replace(/[\s.()[\]\-\u2010-\u2015\u2212]/g, '');
+  const plain = plainCharacters(typed).replace(/[\s.()[\]\p{Dash}]/gu, '');
+  // In "6123 4567/8" the slash joins two numbers, so it stays and the number is refused.
+  return /^[^/]+\/\d\d?$/.test(plain) ? plain : plain.replace(/\//g, '');
 }
 
 export const anyText = z
@@ -87,4 +89,7 @@ export const agreement = z.boolean(problem('MUST_AGREE')).refine(Boolean, proble
 export const plainDate = anyText
   .overwrite(plainCharacters)
   .min(1, problem('REQUIRED'))
-  .refine((value) => z.regexes.date.test(value) && value >= '1900', problem('INVALID_DATE'));
+  .refine((value) => z.regexes.date.test(value) && value >= '1900', {
+    ...problem('INVALID_DATE'),
+    abort: true,
+  });

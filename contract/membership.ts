@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
-import { addDays, type PlainDate } from './dates';
+import { addDays, addYears, type PlainDate } from './dates';
 import { agreement, anyText, phone, plainCharacters, plainDate, problem, text } from './fields';
 import { LENGTHS } from './limits';
 
 const RENEWAL_WINDOW_DAYS = 30;
+const MINIMUM_AGE = 16;
 
 /** The part of a membership that may be shown on, and saved to, the phone. */
 export const membershipCardRecord = z.object({
@@ -44,9 +45,13 @@ const applicationFields = z.object({
 });
 export type Application = z.infer<typeof applicationFields>;
 
+export type MemberDetails = Omit<Application, 'agreeToTerms'>;
+
 export function applicationInput(today: () => PlainDate): typeof applicationFields {
   return applicationFields.extend({
-    dateOfBirth: plainDate.refine((date) => date < today(), problem('NOT_IN_PAST')),
+    dateOfBirth: plainDate
+      .refine((date) => date < today(), problem('NOT_IN_PAST'))
+      .refine((date) => addYears(date, MINIMUM_AGE) <= today(), problem('TOO_YOUNG')),
   });
 }
 
@@ -73,7 +78,5 @@ export function nextTerm(
   today: PlainDate,
 ): { startsAt: PlainDate; expiresAt: PlainDate } {
   const startsAt = previousExpiry && previousExpiry >= today ? addDays(previousExpiry, 1) : today;
-  const end = new Date(startsAt);
-  end.setUTCFullYear(end.getUTCFullYear() + 1, end.getUTCMonth(), end.getUTCDate() - 1);
-  return { startsAt, expiresAt: end.toISOString().slice(0, 10) };
+  return { startsAt, expiresAt: addDays(addYears(startsAt, 1), -1) };
 }

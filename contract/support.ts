@@ -52,10 +52,6 @@ export type NewTicket = z.infer<typeof ticketInput>;
 
 export const replyInput = z.object({ body: text(LENGTHS.body) });
 
-export function isWaitingForStaff({ status }: Pick<Ticket, 'status'>): boolean {
-  return status === 'Open' || status === 'InProgress';
-}
-
 export function isSettled({ status }: Pick<Ticket, 'status'>): boolean {
   return status === 'Resolved' || status === 'Closed';
 }

@@ -209,6 +209,7 @@ test('9. Ticket thread', async ({ phone, server, office, page }) => {
   await phone.sees('Open');
   await expect(phone.field('Your reply')).toHaveValue('');
 
+  await office.page.reload();
   await office.fill({ Reply: 'Come on Sunday.' });
   await office.press('Send reply');
   await phone.sees('Come on Sunday.');

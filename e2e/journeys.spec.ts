@@ -101,8 +101,10 @@ test.describe('on a phone in another zone', () => {
 
   test('times follow the phone, and dates without a time do not', async ({ phone, server }) => {
     const her = await server.worker();
-    await server.staff.admit(her, { expiresAt: '2090-03-01' });
-    await server.staff.activity({ startAt: '2090-01-01T10:00', endAt: '2090-01-01T12:00' });
+    await server.staff.admit(her);
+    await server.staff.activity();
+    server.sql(`update memberships set expiresAt = '2090-03-01';
+      update activities set startAt = '2090-01-01T02:00:00.000Z', endAt = '2090-01-01T04:00:00.000Z'`);
     await phone.signIn(her);
     await phone.card('Membership').click();
     await phone.sees('1 Mar 2090');

@@ -164,12 +164,40 @@ test('every staff page', async ({ page, demo }) => {
     );
     await check(name);
   };
+  const press = (name) => page.getByRole('button', { name }).click();
   await page.goto(`${demo.url}/staff`);
   await visit('sign-in');
   await signInAsStaff(page, demo.url, 'sample123');
   await visit('overview');
   await visit('tickets', 'Tickets');
   await visit('ticket', 'Awaiting her reply', 'My salary');
+  const { accessToken } = (
+    await demo.guest.post('/auth/login', { email: 'member@example.org', password: 'sample123' })
+  ).body;
+  const ticket = new URL(page.url()).pathname.replace('/staff', '');
+  await demo.guest.post(
+    `${ticket}/messages`,
+    { body: 'I am locked in' },
+    { authorization: `Bearer ${accessToken}` },
+  );
+  await page.getByLabel('Reply').fill('I will close this now.');
+  await press('Mark resolved');
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await visit('ticket-held-back');
+  await page.context().clearCookies();
+  await press('Send reply');
+  await visit('session-ended');
+  await page.getByLabel('Email').fill('caseworker@example.org');
+  await page.getByLabel('Password').fill('sample123');
+  await press('Sign in');
+  await expect(page.getByLabel('Reply')).toHaveValue('I will close this now.');
+  await visit('form-kept');
+  await page.getByRole('button', { name: 'Send reply' }).dblclick();
+  await expect(page.getByRole('status')).toHaveText('Your reply is sent.');
+  await expect(page.getByText('I will close this now.')).toHaveCount(1);
+  await visit('reply-sent');
+  await visit('renewal', 'People', 'Sample Person A');
+  await visit('applied-again', 'People', 'Sample Person B');
   await visit('people', 'People');
   await visit('person', 'Sample Applicant');
   await page.goto(`${demo.url}/staff/people?q=sample`);
@@ -177,8 +205,20 @@ test('every staff page', async ({ page, demo }) => {
   await visit('activities', 'Activities');
   await visit('activity', 'Morning dance');
   await page.getByLabel('Capacity').fill('1');
-  await page.getByRole('button', { name: 'Save changes' }).click();
+  await press('Save changes');
   await visit('activity-error');
+  const colleague = demo.browser();
+  await colleague.signIn('coordinator@example.org', 'sample123');
+  const activity = new URL(page.url()).pathname.replace('/staff', '');
+  await (await colleague.form(activity)).send({ venue: 'Sports field' });
+  await page.getByLabel('Capacity').fill('45');
+  await press('Save changes');
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await expect(page.getByLabel('Venue')).toHaveValue('Sports field');
+  await visit('activity-held-back');
+  await colleague.must(`${activity}/cancel`);
+  await press('Save changes');
+  await visit('form-gone');
   await visit('cancelled-activity', 'Activities', 'Volleyball');
   await visit('new-activity', 'Activities', 'New activity');
   await visit('courses', 'Courses');

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import type { FastifyRequest } from 'fastify';
+import { type ReactElement, use } from 'react';
 import { z } from 'zod';
 
 import { PAGE_SIZE } from '@contract/limits';
 
 import type { Slice } from '../platform/paging';
+import { pageAddress, Viewer } from './viewer';
 
 const MAX_PAGE = 10_000;
 
@@ -14,8 +16,10 @@ const listQuery = z.object({
 });
 export type ListQuery = z.infer<typeof listQuery>;
 
-export function readListQuery(query: unknown): ListQuery {
-  return listQuery.parse(query);
+export function readListQuery(request: FastifyRequest): ListQuery {
+  return listQuery.parse(
+    Object.fromEntries(new URL(pageAddress(request), 'http://staff').searchParams),
+  );
 }
 
 export interface Paged<Row> {
@@ -32,11 +36,21 @@ export async function readPage<Row>(
   return { rows: rows.slice(0, size), hasMore: rows.length > size };
 }
 
-export function Pager({ query, hasMore }: { query: ListQuery; hasMore: boolean }): ReactElement {
-  const linkTo = (page: number): string =>
-    `?${new URLSearchParams({ ...query, page: String(page) })}`;
+export function Pager({
+  query,
+  hasMore,
+}: {
+  query: ListQuery;
+  hasMore: boolean;
+}): ReactElement | null {
+  const [path] = use(Viewer).url.split('?');
+  const linkTo = (page: number): string => {
+    const given = Object.entries({ ...query, page: String(page) }).filter(([, value]) => value);
+    return `${path}?${new URLSearchParams(given)}`;
+  };
+  if (query.page === 1 && !hasMore) return null;
   return (
-    <p className="buttons">
+    <p className="buttons pager">
       {query.page > 1 && <a href={linkTo(query.page - 1)}>← Previous page</a>}
       {hasMore && <a href={linkTo(query.page + 1)}>Next page →</a>}
     </p>

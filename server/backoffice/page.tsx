@@ -1,32 +1,30 @@
 import { type ReactElement, type ReactNode, use } from 'react';
 
-import { CurrentForm, EMPTY_FORM, type FormState } from './form-state';
-import { Viewer } from './viewer';
-
-const SECTIONS = [
-  { name: 'Overview', href: '/staff' },
-  { name: 'Tickets', href: '/staff/tickets', onlyFor: 'caseworker' },
-  { name: 'People', href: '/staff/people' },
-  { name: 'Activities', href: '/staff/activities' },
-  { name: 'Courses', href: '/staff/courses' },
-];
+import { ReturnedNotice, TypedText } from './returned';
+import { nameOf, Viewer } from './viewer';
 
 function Masthead(): ReactElement | null {
-  const { staff, url } = use(Viewer);
+  const { staff, menu, url } = use(Viewer);
   if (!staff) return null;
-  const current = SECTIONS.findLast(({ href }) => url.startsWith(href));
+  const current = menu.findLast(({ href }) => url.startsWith(href));
   return (
     <header className="masthead">
       <div className="container">
         <nav aria-label="Sections">
-          {SECTIONS.filter(({ onlyFor }) => !onlyFor || onlyFor === staff.role).map((section) => (
-            <a key={section.href} href={section.href} aria-current={section === current && 'page'}>
-              {section.name}
-            </a>
-          ))}
+          {menu
+            .filter(({ onlyFor }) => !onlyFor || onlyFor === staff.role)
+            .map((section) => (
+              <a
+                key={section.href}
+                href={section.href}
+                aria-current={section === current && 'page'}
+              >
+                {section.name}
+              </a>
+            ))}
         </nav>
         <form method="post" action="/staff/logout">
-          <span>{staff.email}</span>
+          <span>{nameOf(staff)}</span>
           <button>Sign out</button>
         </form>
       </div>
@@ -40,13 +38,13 @@ interface PageProps {
   tabTitle?: string;
   intro?: ReactNode;
   action?: { label: string; href: string };
-  form?: FormState;
   narrow?: boolean;
   children: ReactNode;
 }
 
 export function Page(props: PageProps): ReactElement {
-  const { title, tabTitle = title, intro, action, form = EMPTY_FORM, narrow, children } = props;
+  const { title, tabTitle = title, intro, action, narrow, children } = props;
+  const { done, returned, isFormGone } = use(Viewer);
   return (
     <html lang="en" data-theme="light">
       <head>
@@ -69,12 +67,18 @@ export function Page(props: PageProps): ReactElement {
               </a>
             )}
           </div>
-          {form.notice && (
-            <p className="notice danger" role="alert">
-              {form.notice}
+          {done && (
+            <p className="notice good" role="status">
+              {done}
             </p>
           )}
-          <CurrentForm value={form}>{children}</CurrentForm>
+          {returned && isFormGone && (
+            <>
+              <ReturnedNotice returned={returned} />
+              <TypedText values={returned.values} />
+            </>
+          )}
+          {children}
         </main>
       </body>
     </html>

@@ -10,7 +10,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   ta: 'Tamil',
 };
 
-export type Tone = 'good' | 'waiting' | 'danger' | 'plain';
+export type Tone = 'good' | 'waiting' | 'danger' | 'new' | 'plain';
 
 export function Tag({ tone, children }: { tone: Tone; children: ReactNode }): ReactElement {
   return <span className={`tag ${tone}`}>{children}</span>;

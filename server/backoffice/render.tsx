@@ -3,63 +3,58 @@ import type { ReactElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
 import { Refusal } from '../platform/errors';
-import { type FormState, type FormValues, readForm } from './form-state';
+import { toRefusal } from '../platform/http/to-refusal';
+import { newToken } from '../platform/secrets';
+import { returnedForm } from './form-state';
 import { Page } from './page';
-import { Viewer } from './viewer';
+import { StaleForm } from './shown';
+import { pageAddress, Viewer } from './viewer';
 
 export function show(reply: FastifyReply, page: ReactElement): FastifyReply {
-  const { staff, url } = reply.request;
-  const html = renderToStaticMarkup(<Viewer value={{ staff, url }}>{page}</Viewer>);
+  const { staff, returned, done, server } = reply.request;
+  const visit = {
+    staff,
+    returned,
+    done,
+    menu: server.staffMenu,
+    url: pageAddress(reply.request),
+    formKey: newToken(),
+  };
+  const render = (isFormGone: boolean): string =>
+    renderToStaticMarkup(<Viewer value={{ ...visit, isFormGone }}>{page}</Viewer>);
+  let html = render(false);
+  if (returned && !html.includes(` action="${returned.action}"`)) html = render(true);
   return reply.type('text/html; charset=utf-8').send(`<!doctype html>${html}`);
 }
 
+/** For when no record's page can be shown. Whatever was posted is still given back. */
 export function showRefusal(reply: FastifyReply, refusal: Refusal): FastifyReply {
+  if (reply.request.staff && reply.request.body)
+    reply.request.returned = returnedForm(reply.request);
   return show(
     reply.code(refusal.status).headers(refusal.headers),
     <Page
       title={refusal.status === 404 ? 'Not found' : 'That did not work'}
-
+      intro={refusal.message}
       narrow
     >
-      <p>{refusal.message}</p>
       <a href="/staff">Back to the overview</a>
     </Page>,
   );
 }
 
-/**
- * Runs a posted form's action and goes to the address it returns.
- * If the rules refuse it, shows `page` again with what was typed and why.
- */
-export async function submit(
+/** Shows `page` again with what was typed, and why it was not carried out. */
+export async function sendBack(
   reply: FastifyReply,
-  page: (form: FormState) => ReactElement | Promise<ReactElement>,
-  action: (values: FormValues) => Promise<string>,
+  error: unknown,
+  page: () => ReactElement | Promise<ReactElement>,
 ): Promise<FastifyReply> {
-  const values = readForm(reply.request.body);
-  try {
-    return reply.redirect(await action(values), 303);
-  } catch (error) {
-    if (!(error instanceof Refusal) || error.code === 'NOT_FOUND') throw error;
-    const shown = await page({ values, errors: error.details.fields ?? {}, notice: error.message });
-    return show(reply.code(error.status).headers(error.headers), shown);
-  }
-}
-
-type RecordAction = (values: FormValues) => Promise<void>;
-
-/** Makes a `submit` for actions that lead back to a record's own page, under `list`. */
-export function submitTo(
-  list: string,
-  page: (id: string, form: FormState) => Promise<ReactElement>,
-): (reply: FastifyReply, id: string, action: RecordAction) => Promise<FastifyReply> {
-  return (reply, id, action) =>
-    submit(
-      reply,
-      (form) => page(id, form),
-      async (values) => {
-        await action(values);
-        return `${list}/${id}`;
-      },
-    );
+  const refusal = toRefusal(error, reply.request);
+  if (refusal.code === 'NOT_FOUND') throw refusal;
+  reply.request.returned = {
+    ...returnedForm(reply.request, refusal),
+    ...(refusal instanceof StaleForm && refusal.returned),
+  };
+  const shown = await page();
+  return show(reply.code(refusal.status).headers(refusal.headers), shown);
 }

@@ -106,7 +106,7 @@ body > .masthead {
   color: var(--pico-muted-color);
 }
 form + .quiet {
-  margin-top: 1.5rem;
+  margin-block: 1.5rem;
 }
 .views {
   margin-bottom: 1rem;
@@ -114,6 +114,9 @@ form + .quiet {
 .buttons {
   gap: 0.75rem 1rem;
   margin: 0;
+}
+.pager {
+  margin-block: 0.75rem 1.25rem;
 }
 .button {
   padding: 0.65rem 1rem;
@@ -212,6 +215,14 @@ section > form + form {
   color: var(--pico-muted-color);
   font-size: 0.875rem;
 }
+.facts.typed {
+  grid-template-columns: 1fr;
+}
+.was {
+  display: block;
+  color: var(--pico-muted-color);
+  font-size: 0.875rem;
+}
 .facts dd {
   margin: 0;
 }
@@ -229,10 +240,32 @@ section > form + form {
   font-weight: 600;
 }
 .notice {
+  margin-bottom: 1rem;
   padding: 0.75rem 1rem;
   border-radius: var(--pico-border-radius);
 }
-.tag.good {
+.notice > * {
+  margin-bottom: 0.5rem;
+  color: inherit;
+}
+.notice > :last-child {
+  margin-bottom: 0;
+}
+.notice[tabindex] {
+  outline: 0;
+  scroll-margin-top: 8rem;
+}
+.tag.new {
+  background: var(--accent);
+  color: #fff;
+}
+.notice.new {
+  background: #f1e7f4;
+  color: var(--accent);
+  font-weight: 600;
+}
+.tag.good,
+.notice.good {
   background: #e1f1e4;
   color: #1c5b2e;
 }
@@ -255,6 +288,12 @@ details.confirm > summary:not([role]) {
   padding-block: 0.6rem;
   color: var(--pico-del-color);
 }
+details.confirm.outline > summary:not([role]) {
+  color: var(--accent);
+}
+details.confirm[open] > form {
+  margin-bottom: 0.75rem;
+}
 details.confirm > summary:focus-visible {
   outline: 2px solid currentcolor;
 }
@@ -273,6 +312,9 @@ details.confirm > summary:focus-visible {
 .message.Staff {
   margin-left: auto;
   background: #f1e7f4;
+}
+.message:has(.tag.new) {
+  box-shadow: inset 0 0 0 2px var(--accent);
 }
 .message p {
   margin: 0;

@@ -1,19 +1,59 @@
+import type { FastifyRequest } from 'fastify';
 import { createContext } from 'react';
 
 import type { StaffRole } from '../platform/db/tables';
+import { firstValue, HIDDEN, ifStaffPage, type ReturnedForm } from './form-state';
 
 export interface StaffMember {
+  id: string;
   email: string;
+  name: string | null;
   role: StaffRole;
 }
 
-export const Viewer = createContext<{ staff: StaffMember | null; url: string }>({
-  staff: null,
-  url: '',
-});
+export function nameOf({ name, email }: Pick<StaffMember, 'name' | 'email'>): string {
+  return name ?? email;
+}
+
+export interface MenuItem {
+  name: string;
+  href: string;
+  onlyFor?: StaffRole;
+}
 
 declare module 'fastify' {
+  interface FastifyInstance {
+    staffMenu: MenuItem[];
+  }
   interface FastifyRequest {
     staff: StaffMember | null;
+    /** Set it, and the next page shown has this form as it was typed. */
+    returned: ReturnedForm | null;
+    /** What the action that led here did. */
+    done: string | null;
   }
+}
+
+/** Who a page is shown to, and what led there. */
+export interface Visit extends Pick<FastifyRequest, 'staff' | 'returned' | 'done'> {
+  menu: MenuItem[];
+  /** The page's own address, also when it answers a post. */
+  url: string;
+  formKey: string;
+  /** The returned form is no longer on the page, so what was typed must be shown apart. */
+  isFormGone: boolean;
+}
+
+export const Viewer = createContext<Visit>({
+  staff: null,
+  returned: null,
+  done: null,
+  menu: [],
+  url: '',
+  formKey: '',
+  isFormGone: false,
+});
+
+export function pageAddress({ returned, url }: FastifyRequest): string {
+  return ifStaffPage(firstValue(returned?.values ?? {}, HIDDEN.page)) ?? url;
 }

@@ -39,7 +39,7 @@ export function buildApp(options: AppOptions): { app: FastifyInstance; jobs: Run
   const ctx = options.makeContext(app.log);
 
   app.decorateRequest('profileId', '');
-  app.decorateRequest('staff', null);
+  for (const name of ['staff', 'returned', 'done'] as const) app.decorateRequest(name, null);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(refuseUnknown);
 

@@ -136,14 +136,24 @@ test('staff add resets an account and staff remove ends its sessions, while serv
     code: 1,
     output: expect.stringContaining('letter and a digit'),
   });
+  expect((await run([...add, '--name', ' Sample Colleague '], PASSWORD)).code).toBe(0);
   expect((await run(add, 'new password 2\r\n')).code).toBe(0);
   expect((await server.staff.get('')).status).toBe(303);
   const { headers } = await server.staff.signIn('caseworker@example.org', 'new password 2');
   expect(headers.get('set-cookie')).toContain('Secure');
-  expect((await server.staff.get('/tickets')).status).toBe(403);
+  const { status, text } = await server.staff.get('/tickets');
+  expect([status, text]).toEqual([403, expect.stringContaining('>Sample Colleague<')]);
   expect((await run(['remove', 'caseworker@example.org'])).code).toBe(0);
   expect((await server.staff.get('')).status).toBe(303);
   expect((await run(['remove', 'caseworker@example.org'])).code).toBe(1);
+  expect((await server.staff.signIn('caseworker@example.org', 'new password 2')).status).toBe(422);
+
+  const sqlite = connect(server.env.DATA_DIR);
+  const log = sqlite
+    .prepare('select name, action from staffLog join staff on staff.id = staffId')
+    .all();
+  sqlite.close();
+  expect(log).toEqual(Array(2).fill({ name: 'Sample Colleague', action: 'staff.signIn' }));
 });
 
 test('logs hold no password, token, ticket text or search term', async () => {

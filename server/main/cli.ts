@@ -3,11 +3,11 @@ import { text } from 'node:stream/consumers';
 import { Command, Option } from 'commander';
 import type { z } from 'zod';
 
-import { email as emailField, newPassword } from '@contract/fields';
+import { email as emailField, newPassword, text as textField } from '@contract/fields';
 import { LENGTHS } from '@contract/limits';
 
 import { version } from '../../package.json';
-import { addStaff, removeStaff } from '../features/staff/service';
+import { addStaff, removeStaff } from '../features/staff/accounts';
 import { systemClock } from '../platform/context';
 import { backUp } from '../platform/db/backup';
 import { hasDatabase } from '../platform/db/connection';
@@ -37,6 +37,14 @@ function checked(schema: z.ZodType<string>, value: string, complaint: string): s
 
 function checkedEmail(typed: string): string {
   return checked(emailField, typed, `${typed} is not an email address.`);
+}
+
+function checkedName(typed: string): string {
+  return checked(
+    textField(LENGTHS.fullName),
+    typed,
+    `The name needs 1 to ${LENGTHS.fullName.max} characters.`,
+  );
 }
 
 // Loaded only here, so that the server does not hold the prompt in memory.
@@ -84,9 +92,15 @@ staff
   .command('add <email>')
   .description('add a staff account, or reset its password and role')
   .addOption(new Option('--role <role>').choices(STAFF_ROLES).makeOptionMandatory())
-  .action(async (typed: string, { role }: { role: StaffRole }) => {
+  .option('--name <name>', 'what colleagues see')
+  .action(async (typed: string, { role, name }: { role: StaffRole; name?: string }) => {
     const { DATA_DIR } = readEnvironment(folderSettings);
-    const account = { email: checkedEmail(typed), role, password: await readPassword() };
+    const account = {
+      email: checkedEmail(typed),
+      role,
+      name: name === undefined ? name : checkedName(name),
+      password: await readPassword(),
+    };
     const isNewHub = !hasDatabase(DATA_DIR);
     const db = openDatabase(DATA_DIR, { create: true });
     await addStaff(db, account).finally(db.close);

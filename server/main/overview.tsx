@@ -5,7 +5,7 @@ import { Page } from '../backoffice/page';
 import { Section } from '../backoffice/parts';
 import { show } from '../backoffice/render';
 import { showTime } from '../backoffice/times';
-import { Applicants } from '../features/membership/sections';
+import { Applicants } from '../features/membership/applicants';
 import { listApplicants } from '../features/membership/service';
 import { scrubJob } from '../features/people/jobs';
 import { listTicketsForStaff } from '../features/support/casework';

@@ -1,5 +1,5 @@
 import { formatMemberNo } from '../features/membership/service';
-import { listStaff } from '../features/staff/service';
+import { listStaff } from '../features/staff/accounts';
 import { restoreInto } from '../platform/db/backup';
 import { increment } from '../platform/db/counters';
 
@@ -13,7 +13,9 @@ export function restore(dataDir: string, backup: string): Promise<string> {
     await trx.deleteFrom('staffSessions').execute();
     await trx.deleteFrom('resetTokens').execute();
     const skippedTo = await increment(trx, 'memberNo', MEMBER_NUMBERS_SKIPPED);
-    const accounts = (await listStaff(trx)).map(({ email, role }) => `  ${email} (${role})`);
+    const accounts = (await listStaff(trx)).map(({ email, role, name }) =>
+      `  ${email} (${role}) ${name ?? ''}`.trimEnd(),
+    );
     return [
       `Restored into ${dataDir}. The backup is unchanged, and all staff are signed out.`,
       `New member numbers start at ${formatMemberNo(skippedTo + 1)}.`,

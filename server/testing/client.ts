@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { DateTime } from 'luxon';
 
+import { fieldsOf } from './forms';
+
 export const PASSWORD = 'correct horse 1';
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
@@ -164,6 +166,17 @@ export function clientFor(url, now = Date.now) {
         );
       },
       signIn: (email, password = PASSWORD) => self.post('/login', { email, password }),
+      /** The form with this action on a page that was given, ready to be filled in and sent. */
+      formIn({ text }, action) {
+        const fields = fieldsOf(text, action);
+        return {
+          fields,
+          send: (typed = {}, button = action) => self.post(button, { ...fields, ...typed }),
+        };
+      },
+      form: async (page, action = page) => self.formIn(await self.get(page), action),
+      /** Follows an answer that must be a redirect. */
+      follow: ({ location }) => self.get(location.replace('/staff', '')),
       /** Posts a form that must succeed, and gives the id at the end of its redirect. */
       async must(path, fields = {}) {
         const { status, location, text } = await self.post(path, fields);

@@ -1,4 +1,4 @@
-import { addStaff } from '../features/staff/service';
+import { addStaff } from '../features/staff/accounts';
 import { buildApp } from '../main/app';
 import { openDatabase } from '../platform/db/database';
 import { smtpMailer } from '../platform/mail';
@@ -46,7 +46,7 @@ export async function startServer({
 
   async function staffAs(role) {
     const email = `${role}@example.org`;
-    await addStaff(ctx.db, { email, role, password: PASSWORD });
+    await addStaff(ctx.db, { email, role, name: `Sample ${role}`, password: PASSWORD });
     const browser = client.browser();
     await browser.signIn(email);
     return browser;

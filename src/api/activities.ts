@@ -23,11 +23,13 @@ export interface ActivityFilter {
 export type KnownActivity = Activity & Partial<ActivityDetail>;
 
 function filterSavedList({ range, category }: ActivityFilter): Activity[] | undefined {
-  const { from = now(), to } = periodOf(range, now());
+  const { from, to } = periodOf(range, now());
   return queryClient
     .getQueryData<InfiniteData<Activity[]>>(sharedKey('activities'))
     ?.pages.flat()
-    .filter(({ startAt }) => startAt >= from && (!to || startAt <= to))
+    .filter(
+      ({ startAt, endAt }) => (from ? startAt >= from : endAt > now()) && (!to || startAt <= to),
+    )
     .filter((activity) => !category || activity.category === category);
 }
 

@@ -1,10 +1,11 @@
+import type { FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
 import { type Activity, isBookingClosed } from '@contract/activities';
 import type { Instant } from '@contract/dates';
 
-import { Confirm } from '../../backoffice/form-parts';
-import type { FormState } from '../../backoffice/form-state';
+import { Confirm } from '../../backoffice/form';
+import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { Facts, List, Section, Tag } from '../../backoffice/parts';
 import { showSpan, showTime } from '../../backoffice/times';
@@ -12,7 +13,7 @@ import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
 import { showFee } from '../listings/form';
 import { listAttendees } from './bookings';
-import { ActivityForm, activityValues } from './form';
+import { activityFacts, ActivityForm } from './form';
 import { getActivity } from './service';
 
 export function ActivityTags({
@@ -25,6 +26,7 @@ export function ActivityTags({
   const status = (): ReactElement => {
     if (activity.status === 'Cancelled') return <Tag tone="danger">Cancelled</Tag>;
     if (activity.endAt <= now) return <Tag tone="plain">Over</Tag>;
+    if (activity.startAt <= now) return <Tag tone="good">Under way</Tag>;
     if (isBookingClosed(activity, now)) return <Tag tone="plain">Booking closed</Tag>;
     return <Tag tone={activity.status === 'Full' ? 'waiting' : 'good'}>{activity.status}</Tag>;
   };
@@ -38,70 +40,63 @@ export function ActivityTags({
 export async function activityPage(
   ctx: Context,
   id: string,
-  form: FormState,
+  request: FastifyRequest,
 ): Promise<ReactElement> {
   const { charity } = ctx;
+  const query = readListQuery(request);
   const activity = await getActivity(ctx.db.read, id);
-  const attendees = await listAttendees(ctx.db.read, id);
+  const attendees = await readPage(query.page, (slice) => listAttendees(ctx.db.read, id, slice));
   const isCancelled = activity.status === 'Cancelled';
-  const wasEdited = Object.keys(form.values).length > 0;
-  const values = wasEdited ? form.values : activityValues(activity, charity.timeZone);
   return (
-    <Page
-      title={activity.title}
-      intro={<ActivityTags activity={activity} now={ctx.now()} />}
-      form={{ ...form, values }}
-    >
-      {wasEdited || (
-        <Section title="Details">
-          <Facts
-            facts={{
-              When: showSpan(activity, charity.timeZone),
-              Venue: activity.venue,
-              Booked: `${activity.bookedCount} of ${activity.capacity}`,
-              Category: activity.category,
-              Fee: showFee(activity.fee, charity),
-              'Booking closes': showTime(activity.bookingClosesAt, charity.timeZone),
-            }}
-          />
-        </Section>
-      )}
-      {wasEdited || (
-        <Section title={isCancelled ? 'People to tell' : 'Who is coming'}>
-          {isCancelled && attendees.length > 0 && (
-            <p className="notice waiting">
-              The app sends no notice. Call or message each person, so that nobody spends her rest
-              day coming for nothing.
-            </p>
-          )}
-          <List empty="Nobody has booked.">
-            {attendees.map((attendee) => (
-              <ContactRow key={attendee.bookingId} contact={attendee}>
-                {isCancelled || (
-                  <Confirm
-                    summary="Cancel booking"
-                    action={`/staff/bookings/${attendee.bookingId}/cancel`}
-                    button="Yes, cancel her booking"
-                  />
-                )}
-              </ContactRow>
-            ))}
-          </List>
-        </Section>
-      )}
-      {(wasEdited || !isCancelled) && (
-        <Section title="Edit">
-          <ActivityForm charity={charity} activity={activity} />
-        </Section>
-      )}
+    <Page title={activity.title} intro={<ActivityTags activity={activity} now={ctx.now()} />}>
+      <Section title="Details">
+        <Facts
+          facts={{
+            When: showSpan(activity, charity.timeZone),
+            Venue: activity.venue,
+            Booked: `${activity.bookedCount} of ${activity.capacity}`,
+            Category: activity.category,
+            Fee: showFee(activity.fee, charity),
+            'Booking closes': showTime(activity.bookingClosesAt, charity.timeZone),
+          }}
+        />
+      </Section>
+      <Section title={isCancelled ? 'People to tell' : 'Who is coming'}>
+        {isCancelled && attendees.rows.length > 0 && (
+          <p className="notice waiting">
+            The app sends no notice. Call or message each person, so that nobody spends her rest day
+            coming for nothing.
+          </p>
+        )}
+        <List empty={activity.bookedCount ? 'Nobody more.' : 'Nobody has booked.'}>
+          {attendees.rows.map((attendee) => (
+            <ContactRow key={attendee.bookingId} contact={attendee}>
+              {isCancelled || (
+                <Confirm
+                  summary="Cancel booking"
+                  action={`/staff/bookings/${attendee.bookingId}/cancel`}
+                  button="Yes, cancel her booking"
+                />
+              )}
+            </ContactRow>
+          ))}
+        </List>
+        <Pager query={query} hasMore={attendees.hasMore} />
+      </Section>
       {isCancelled || (
-        <Confirm
-          summary="Cancel this activity"
-          action={`/staff/activities/${id}/cancel`}
-          button="Yes, cancel the activity"
-        >
-          <p>This cannot be undone. You will get the list of people to tell.</p>
-        </Confirm>
+        <>
+          <Section title="Edit">
+            <ActivityForm charity={charity} activity={activity} />
+          </Section>
+          <Confirm
+            summary="Cancel this activity"
+            action={`/staff/activities/${id}/cancel`}
+            button="Yes, cancel the activity"
+            shown={activityFacts(activity, charity)}
+          >
+            <p>This cannot be undone. You will get the list of people to tell.</p>
+          </Confirm>
+        </>
       )}
     </Page>
   );

@@ -8,11 +8,13 @@ import {
   canCancel,
   isBookingClosed,
 } from '@contract/activities';
+import type { Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
 import { compiled, compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import { found, noLongerApplies, Refusal } from '../../platform/errors';
+import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
 import { requireMember } from '../membership/service';
 import { getActivity, getLiveActivity } from './service';
@@ -119,20 +121,26 @@ export function cancelOwnBooking(ctx: Context, profileId: string, id: string): P
   });
 }
 
-export function cancelBookingAsStaff(ctx: Context, id: string): Promise<void> {
-  return ctx.db.write(async (trx) => {
-    const booking = await getBooking(trx, id);
-    if (booking.status === 'Cancelled') throw noLongerApplies('This booking is already cancelled.');
-    await release(trx, booking, 'organiser');
-  });
+export async function cancelBookingAsStaff(trx: Trx, id: string): Promise<Booking> {
+  const booking = await getBooking(trx, id);
+  if (booking.status === 'Cancelled') throw noLongerApplies('This booking is already cancelled.');
+  await release(trx, booking, 'organiser');
+  return booking;
 }
 
-export async function releaseAllBookings(trx: Trx, profileId: string): Promise<void> {
+/** What has started keeps its count. */
+export async function releaseFutureBookings(
+  trx: Trx,
+  profileId: string,
+  now: Instant,
+): Promise<void> {
   const bookings = await trx
     .selectFrom('bookings')
-    .select(BOOKING_COLUMNS)
+    .innerJoin('activities', 'activities.id', 'activityId')
+    .selectAll('bookings')
     .where('profileId', '=', profileId)
     .where('status', '=', BOOKED)
+    .where('startAt', '>', now)
     .execute();
   for (const booking of bookings) await release(trx, booking, 'her');
 }
@@ -141,7 +149,11 @@ export interface Attendee extends Contact {
   bookingId: string;
 }
 
-export function listAttendees(db: Reader, activityId: string): Promise<Attendee[]> {
+export function listAttendees(
+  db: Reader,
+  activityId: string,
+  { limit, offset }: Slice,
+): Promise<Attendee[]> {
   return db
     .selectFrom('bookings')
     .innerJoin('profiles', 'profiles.id', 'bookings.profileId')
@@ -149,5 +161,8 @@ export function listAttendees(db: Reader, activityId: string): Promise<Attendee[
     .where('activityId', '=', activityId)
     .where('status', '=', BOOKED)
     .orderBy('searchName')
+    .orderBy('profiles.id')
+    .limit(limit)
+    .offset(offset)
     .execute();
 }

@@ -3,23 +3,22 @@ import { z } from 'zod';
 
 import type { Activity } from '@contract/activities';
 
-import { Form, Input, Select } from '../../backoffice/form-parts';
+import { Input, Select } from '../../backoffice/fields';
+import { Form } from '../../backoffice/form';
+import { FormCheck } from '../../backoffice/form-check';
 import type { FormValues } from '../../backoffice/form-state';
-import { localTime, toInputValue } from '../../backoffice/times';
-import { invalid, parseInput } from '../../platform/errors';
-import { optional } from '../../platform/optional-field';
+import { editable, type Shown } from '../../backoffice/shown';
+import type { Context } from '../../platform/context';
 import type { CharitySettings } from '../../platform/settings';
 import {
-  CLOSES_TOO_LATE,
-  closingValue,
-  ENDS_TOO_EARLY,
   line,
   LINE_HINT,
-  listingFields,
-  listingValues,
+  listingFacts,
+  readListing,
   SeatFields,
   TitleFields,
 } from '../listings/form';
+import { closingFact, readClosing, readSpan, timeFact } from '../listings/times';
 import type { ActivityFields } from './service';
 
 /** An activity keeps its category even after the charity stops offering it. */
@@ -28,34 +27,33 @@ function categoriesFor(charity: CharitySettings, activity?: Activity): string[] 
 }
 
 export function readActivityForm(
+  ctx: Context,
   values: FormValues,
-  charity: CharitySettings,
-  activity?: Activity,
+  stored?: Activity,
 ): ActivityFields {
-  const time = localTime(charity.timeZone);
-  const schema = z.object({
-    ...listingFields,
-    category: line.pipe(z.enum(categoriesFor(charity, activity), 'Choose one of the categories.')),
-    venue: line,
-    startAt: time,
-    endAt: time,
-    bookingClosesAt: optional(time),
+  const form = new FormCheck(values);
+  const category = z.enum(categoriesFor(ctx.charity, stored), 'Choose one of the categories.');
+  const span = readSpan(ctx, form, { start: 'startAt', end: 'endAt' }, stored ? [stored] : []);
+  const closing = stored && { ...stored, closesAt: stored.bookingClosesAt };
+  return form.finish<ActivityFields>({
+    ...readListing(form, stored?.bookedCount),
+    ...span,
+    category: form.read('category', line.pipe(category)),
+    venue: form.read('venue', line),
+    bookingClosesAt: readClosing(ctx, form, 'bookingClosesAt', span.startAt, closing),
   });
-  const { fee, ...fields } = parseInput(schema, values);
-  const { startAt, endAt, bookingClosesAt = startAt } = fields;
-  if (endAt <= startAt) throw invalid({ endAt: ENDS_TOO_EARLY });
-  if (bookingClosesAt > startAt) throw invalid({ bookingClosesAt: CLOSES_TOO_LATE });
-  return { ...fields, bookingClosesAt, feeCents: fee };
 }
 
-export function activityValues(activity: Activity, zone: string): FormValues {
+export function activityFacts(activity: Activity, charity: CharitySettings): Shown {
+  const { startAt, endAt, bookingClosesAt: closesAt } = activity;
+  const zone = charity.timeZone;
   return {
-    ...listingValues(activity),
-    category: activity.category,
-    venue: activity.venue,
-    startAt: toInputValue(activity.startAt, zone),
-    endAt: toInputValue(activity.endAt, zone),
-    bookingClosesAt: closingValue(activity.bookingClosesAt, activity.startAt, zone),
+    ...listingFacts(activity, charity),
+    ...editable('category', 'Category', activity.category),
+    ...editable('venue', 'Venue', activity.venue),
+    ...timeFact('startAt', 'Starts', startAt, zone),
+    ...timeFact('endAt', 'Ends', endAt, zone),
+    ...closingFact('bookingClosesAt', 'Booking closes', { startAt, closesAt }, zone),
   };
 }
 
@@ -68,6 +66,7 @@ export function ActivityForm(props: {
     <Form
       action={activity ? `/staff/activities/${activity.id}` : '/staff/activities'}
       button={activity ? 'Save changes' : 'Publish'}
+      shown={activity && activityFacts(activity, charity)}
     >
       <TitleFields />
       <div className="grid">
@@ -87,7 +86,7 @@ export function ActivityForm(props: {
           name="bookingClosesAt"
           label="Booking closes"
           type="datetime-local"
-          hint="Leave empty to close at the start."
+          hint="Leave empty to close at the start. Unless you change it, it moves with the start."
         />
       </div>
       <SeatFields currency={charity.currency} />

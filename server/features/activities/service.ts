@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Activity } from '@contract/activities';
-import type { Instant } from '@contract/dates';
+import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
 import { PAGE_SIZE } from '@contract/limits';
 
 import type { Context } from '../../platform/context';
 import { compiled, type Query } from '../../platform/db/compiled';
-import type { Database, Reader } from '../../platform/db/database';
+import type { Database, Reader, Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { ActivityRow } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
-import { refuseCapacityBelow } from '../listings/rules';
 
-export type ActivityFields = Omit<ActivityRow, 'id' | 'bookedCount' | 'cancelled'>;
+export type ActivityFields = Omit<ActivityRow, 'id' | 'bookedCount' | 'cancelled' | 'minutes'>;
 
 export interface ActivityFilter extends PageQuery {
   from?: Instant;
@@ -43,7 +42,7 @@ function toActivity(row: ActivityRow): Activity {
   };
 }
 
-type ListValues = Cursor & { to: Instant; limit: number; category: string };
+type ListValues = Cursor & { to: Instant; endsAfter: Instant; limit: number; category: string };
 
 function listQuery(inCategory: boolean): Query<ListValues, ActivityRow> {
   return compiled((db, slot) =>
@@ -53,6 +52,7 @@ function listQuery(inCategory: boolean): Query<ListValues, ActivityRow> {
       .$if(inCategory, (query) => query.where('category', '=', slot('category')))
       .where((eb) => eb(eb.refTuple('startAt', 'id'), '>', eb.tuple(slot('startAt'), slot('id'))))
       .where('startAt', '<=', slot('to'))
+      .where('endAt', '>', slot('endsAfter'))
       .orderBy('startAt')
       .orderBy('id')
       .limit(slot('limit')),
@@ -61,45 +61,62 @@ function listQuery(inCategory: boolean): Query<ListValues, ActivityRow> {
 const listAll = listQuery(false);
 const listInCategory = listQuery(true);
 
-async function readList(ctx: Context, filter: ActivityFilter): Promise<Activity[]> {
-  const { from = ctx.now(), to = END_OF_TIME, category = '', limit } = filter;
-  const last = await cursorAfter(ctx.db.read, 'activities', filter.after);
-  const cursor = last.startAt < from ? { startAt: from, id: '' } : last;
-  const list = category ? listInCategory : listAll;
-  return (await list(ctx.db.read, { ...cursor, to, category, limit })).map(toActivity);
+const longestActivity = compiled<object, { minutes: number | null }>((db) =>
+  db.selectFrom('activities').select((eb) => eb.fn.max('minutes').as('minutes')),
+);
+
+/** Nothing that started before this can still be on, so a list need not read the whole past. */
+async function earliestStartUnderWay(db: Reader, now: Instant): Promise<Instant> {
+  const [longest] = await longestActivity(db, {});
+  return addMs(now, -(longest?.minutes ?? 0) * MINUTE_MS);
 }
 
-const openingPages = new WeakMap<Database, { commit: number; from: Instant; page: Activity[] }>();
+async function readList(db: Reader, filter: ActivityFilter, now: Instant): Promise<Activity[]> {
+  const { to = END_OF_TIME, category = '', limit } = filter;
+  const from = filter.from ?? (await earliestStartUnderWay(db, now));
+  const last = await cursorAfter(db, 'activities', filter.after);
+  const cursor = last.startAt < from ? { startAt: from, id: '' } : last;
+  const list = category ? listInCategory : listAll;
+  const endsAfter = filter.from ? '' : now;
+  return (await list(db, { ...cursor, to, endsAfter, category, limit })).map(toActivity);
+}
 
-/** Everyone opens on the same page. It is kept until a write, or until its first activity starts. */
+const openingPages = new WeakMap<
+  Database,
+  { commit: number; from: Instant; until: Instant; page: Activity[] }
+>();
+
+/** Everyone opens on the same page. It is kept until a write, or until one on it ends. */
 async function openingPage(ctx: Context): Promise<Activity[]> {
   const commit = ctx.db.commitCount();
-  const from = ctx.now();
+  const now = ctx.now();
   const kept = openingPages.get(ctx.db);
-  const goodUntil = kept?.page[0]?.startAt ?? END_OF_TIME;
-  if (kept?.commit === commit && kept.from <= from && from <= goodUntil) return kept.page;
-  const page = await readList(ctx, { from, limit: PAGE_SIZE });
-  openingPages.set(ctx.db, { commit, from, page });
+  if (kept?.commit === commit && kept.from <= now && now < kept.until) return kept.page;
+  const page = await readList(ctx.db.read, { limit: PAGE_SIZE }, now);
+  const until = page.map(({ endAt }) => endAt).sort()[0] ?? END_OF_TIME;
+  openingPages.set(ctx.db, { commit, from: now, until, page });
   return page;
 }
 
 export function listActivities(ctx: Context, filter: ActivityFilter): Promise<Activity[]> {
   const { limit, ...narrowing } = filter;
   const isOpeningPage = limit === PAGE_SIZE && !Object.values(narrowing).some(Boolean);
-  return isOpeningPage ? openingPage(ctx) : readList(ctx, filter);
+  return isOpeningPage ? openingPage(ctx) : readList(ctx.db.read, filter, ctx.now());
 }
 
-/** Upcoming ones soonest first, or those that have started latest first. */
+/** Those not yet over soonest first, or finished ones latest first. */
 export async function activitiesForStaff(
   ctx: Context,
   past: boolean,
   { limit, offset }: Slice,
 ): Promise<Activity[]> {
+  const now = ctx.now();
   const direction = past ? 'desc' : 'asc';
   const rows = await ctx.db.read
     .selectFrom('activities')
     .selectAll()
-    .where('startAt', past ? '<' : '>=', ctx.now())
+    .where('startAt', past ? '<' : '>=', past ? now : await earliestStartUnderWay(ctx.db.read, now))
+    .where('endAt', past ? '<=' : '>', now)
     .orderBy('startAt', direction)
     .orderBy('id', direction)
     .limit(limit)
@@ -120,28 +137,26 @@ export async function getLiveActivity(db: Reader, id: string): Promise<Activity>
   return activity;
 }
 
-export function publishActivity(ctx: Context, fields: ActivityFields): Promise<string> {
-  return ctx.db.write(async (trx) => {
-    const id = randomUUID();
-    await trx
-      .insertInto('activities')
-      .values({ ...fields, id, bookedCount: 0, cancelled: 0 })
-      .execute();
-    return id;
-  });
+function withLength(fields: ActivityFields): ActivityFields & { minutes: number } {
+  const minutes = Math.ceil((Date.parse(fields.endAt) - Date.parse(fields.startAt)) / MINUTE_MS);
+  return { ...fields, minutes };
 }
 
-export function editActivity(ctx: Context, id: string, fields: ActivityFields): Promise<void> {
-  return ctx.db.write(async (trx) => {
-    refuseCapacityBelow((await getLiveActivity(trx, id)).bookedCount, fields.capacity);
-    await trx.updateTable('activities').set(fields).where('id', '=', id).execute();
-  });
+export async function publishActivity(trx: Trx, fields: ActivityFields): Promise<string> {
+  const id = randomUUID();
+  await trx
+    .insertInto('activities')
+    .values({ ...withLength(fields), id, bookedCount: 0, cancelled: 0 })
+    .execute();
+  return id;
+}
+
+export async function editActivity(trx: Trx, id: string, fields: ActivityFields): Promise<void> {
+  await trx.updateTable('activities').set(withLength(fields)).where('id', '=', id).execute();
 }
 
 /** Its bookings stay as they are: they are the list of people to tell. */
-export function cancelActivity(ctx: Context, id: string): Promise<void> {
-  return ctx.db.write(async (trx) => {
-    await getLiveActivity(trx, id);
-    await trx.updateTable('activities').set({ cancelled: 1 }).where('id', '=', id).execute();
-  });
+export async function cancelActivity(trx: Trx, id: string): Promise<void> {
+  await getLiveActivity(trx, id);
+  await trx.updateTable('activities').set({ cancelled: 1 }).where('id', '=', id).execute();
 }

@@ -1,30 +1,30 @@
 import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
 
-import { EMPTY_FORM, type FormState } from '../../backoffice/form-state';
+import { type StaffAction, staffAction } from '../../backoffice/action';
 import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { List, Row } from '../../backoffice/parts';
-import { show, submit, submitTo } from '../../backoffice/render';
+import { show } from '../../backoffice/render';
 import { showSpan } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import type { ById } from '../../platform/http/route-options';
 import { activityPage, ActivityTags } from './activity-page';
 import { cancelBookingAsStaff, getBooking } from './bookings';
-import { ActivityForm, readActivityForm } from './form';
+import { activityFacts, ActivityForm, readActivityForm } from './form';
 import {
   activitiesForStaff,
   cancelActivity,
   editActivity,
-  getActivity,
+  getLiveActivity,
   publishActivity,
 } from './service';
 
 export function activityPages(staff: FastifyInstance, ctx: Context): void {
   const { charity } = ctx;
 
-  const newPage = (form: FormState): ReactElement => (
-    <Page title="New activity" form={form}>
+  const newPage = (): ReactElement => (
+    <Page title="New activity">
       <section>
         <ActivityForm charity={charity} />
       </section>
@@ -32,7 +32,7 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
   );
 
   staff.get('/activities', async (request, reply) => {
-    const query = readListQuery(request.query);
+    const query = readListQuery(request);
     const { rows, hasMore } = await readPage(query.page, (slice) =>
       activitiesForStaff(ctx, query.view === 'past', slice),
     );
@@ -40,7 +40,7 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
     return show(
       reply,
       <Page title="Activities" action={{ label: 'New activity', href: '/staff/activities/new' }}>
-        <Views views={{ '': 'Upcoming', past: 'Started and past' }} current={query.view} />
+        <Views views={{ '': 'Upcoming and under way', past: 'Past' }} current={query.view} />
         <section>
           <List empty="No activities here.">
             {rows.map((activity) => (
@@ -60,34 +60,47 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
     );
   });
 
-  staff.get('/activities/new', (_request, reply) => show(reply, newPage(EMPTY_FORM)));
+  staff.get('/activities/new', (_request, reply) => show(reply, newPage()));
 
-  staff.post('/activities', (_request, reply) =>
-    submit(reply, newPage, async (values) => {
-      const id = await publishActivity(ctx, readActivityForm(values, charity));
-      return `/staff/activities/${id}`;
+  staff.get<ById>('/activities/:id', async (request, reply) =>
+    show(reply, await activityPage(ctx, request.params.id, request)),
+  );
+
+  const onItsPage = {
+    shown: async (db, id) => activityFacts(await getLiveActivity(db, id), charity),
+    next: (id) => `/staff/activities/${id}`,
+    page: (id, request) => activityPage(ctx, id, request),
+  } satisfies Partial<StaffAction>;
+
+  staffAction(staff, ctx, '/activities', {
+    outcome: { name: 'activity.publish', says: 'Published. It is in the app now.' },
+    run: async (trx, { values }) => ({
+      recordId: await publishActivity(trx, readActivityForm(ctx, values)),
     }),
-  );
+    next: onItsPage.next,
+    page: newPage,
+  });
 
-  staff.get<ById>('/activities/:id', async ({ params }, reply) =>
-    show(reply, await activityPage(ctx, params.id, EMPTY_FORM)),
-  );
+  staffAction(staff, ctx, '/activities/:id', {
+    ...onItsPage,
+    outcome: { name: 'activity.edit', says: 'Your changes are saved.' },
+    run: async (trx, { id, values }) =>
+      editActivity(trx, id, readActivityForm(ctx, values, await getLiveActivity(trx, id))),
+  });
 
-  const change = submitTo('/staff/activities', (id, form) => activityPage(ctx, id, form));
+  staffAction(staff, ctx, '/activities/:id/cancel', {
+    ...onItsPage,
+    outcome: { name: 'activity.cancel', says: 'The activity is cancelled.' },
+    run: (trx, { id }) => cancelActivity(trx, id),
+  });
 
-  staff.post<ById>('/activities/:id', ({ params: { id } }, reply) =>
-    change(reply, id, async (values) => {
-      const activity = await getActivity(ctx.db.read, id);
-      await editActivity(ctx, id, readActivityForm(values, charity, activity));
-    }),
-  );
+  const activityOf = async (id: string): Promise<string> =>
+    (await getBooking(ctx.db.read, id)).activityId;
 
-  staff.post<ById>('/activities/:id/cancel', ({ params: { id } }, reply) =>
-    change(reply, id, () => cancelActivity(ctx, id)),
-  );
-
-  staff.post<ById>('/bookings/:id/cancel', async ({ params: { id } }, reply) => {
-    const { activityId } = await getBooking(ctx.db.read, id);
-    return change(reply, activityId, () => cancelBookingAsStaff(ctx, id));
+  staffAction(staff, ctx, '/bookings/:id/cancel', {
+    outcome: { name: 'booking.cancel', says: 'Her booking is cancelled, and the seat is free.' },
+    run: async (trx, { id }) => ({ profileId: (await cancelBookingAsStaff(trx, id)).profileId }),
+    next: async (id) => onItsPage.next(await activityOf(id)),
+    page: async (id, request) => onItsPage.page(await activityOf(id), request),
   });
 }

@@ -1,18 +1,21 @@
+import type { FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
 import type { Course } from '@contract/courses';
 
-import { Confirm } from '../../backoffice/form-parts';
-import type { FormState } from '../../backoffice/form-state';
+import { Confirm } from '../../backoffice/form';
+import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { Facts, List, Section, Tag, type Tone } from '../../backoffice/parts';
+import type { Shown } from '../../backoffice/shown';
 import { showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
 import { showFee } from '../listings/form';
 import { listStudents, type Student } from './enrollments';
-import { CourseForm, courseValues } from './form';
-import { getCourse, listSessions } from './service';
+import { CourseForm } from './form';
+import { courseFacts, getFullCourse } from './read-form';
+import { countWaiting } from './waitlist';
 
 const STATUS_TONES: Record<Course['status'], Tone> = {
   Open: 'good',
@@ -29,6 +32,11 @@ export function CourseTags({ course }: { course: Course }): ReactElement {
   );
 }
 
+/** Removing someone who waits is not the same as taking the seat that she has just been given. */
+export function placeFacts({ status }: Pick<Student, 'status'>): Shown {
+  return { status: { label: 'Her place', text: status } };
+}
+
 function StudentRow({ student, note }: { student: Student; note?: string }): ReactElement {
   return (
     <ContactRow contact={student} note={note}>
@@ -36,81 +44,96 @@ function StudentRow({ student, note }: { student: Student; note?: string }): Rea
         summary="Remove"
         action={`/staff/enrollments/${student.enrollmentId}/remove`}
         button="Yes, remove her"
+        shown={placeFacts(student)}
       />
     </ContactRow>
   );
 }
 
-function Students({ students, zone }: { students: Student[]; zone: string }): ReactElement {
-  const enrolled = students.filter(({ status }) => status === 'Enrolled');
-  const waiting = students.filter(({ status }) => status === 'Waitlisted');
+function Enrolled({ students, zone }: { students: Student[]; zone: string }): ReactElement {
   return (
-    <>
-      <Section title="Enrolled">
-        {enrolled.some(({ promotedAt }) => promotedAt) && (
-          <p className="notice waiting">The app sends no notice. Tell anyone who was promoted.</p>
-        )}
-        <List empty="Nobody is enrolled.">
-          {enrolled.map((student) => (
-            <StudentRow
-              key={student.enrollmentId}
-              student={student}
-              note={
-                student.promotedAt ? `Promoted ${showTime(student.promotedAt, zone)}` : undefined
-              }
-            />
-          ))}
-        </List>
-      </Section>
-      <Section title="Waitlist">
-        <List empty="Nobody is waiting.">
-          {waiting.map((student, index) => (
-            <StudentRow
-              key={student.enrollmentId}
-              student={student}
-              note={`Position ${index + 1}`}
-            />
-          ))}
-        </List>
-      </Section>
-    </>
+    <Section title="Enrolled">
+      {students.some(({ promotedAt }) => promotedAt) && (
+        <p className="notice waiting">The app sends no notice. Tell anyone who was promoted.</p>
+      )}
+      <List empty="Nobody is enrolled.">
+        {students.map((student) => (
+          <StudentRow
+            key={student.enrollmentId}
+            student={student}
+            note={student.promotedAt ? `Promoted ${showTime(student.promotedAt, zone)}` : undefined}
+          />
+        ))}
+      </List>
+    </Section>
   );
 }
 
-export async function coursePage(ctx: Context, id: string, form: FormState): Promise<ReactElement> {
-  const { charity } = ctx;
-  const course = await getCourse(ctx.db.read, id, ctx.now());
-  const students = await listStudents(ctx.db.read, id);
-  const wasEdited = Object.keys(form.values).length > 0;
-  const values = wasEdited
-    ? form.values
-    : courseValues(course, await listSessions(ctx.db.read, { courseId: id }), charity.timeZone);
+function Waitlist({
+  students,
+  firstPosition,
+}: {
+  students: Student[];
+  firstPosition: number;
+}): ReactElement {
   return (
-    <Page title={course.title} intro={<CourseTags course={course} />} form={{ ...form, values }}>
-      {wasEdited || (
-        <>
-          <Section title="Details">
-            <Facts
-              facts={{
-                Starts: showTime(course.startAt, charity.timeZone),
-                Sessions: course.sessionsCount,
-                Enrolled: `${course.enrolledCount} of ${course.capacity}`,
-                Fee: showFee(course.fee, charity),
-                'Enrollment closes': showTime(course.enrollClosesAt, charity.timeZone),
-              }}
-            />
-          </Section>
-          <Students students={students} zone={charity.timeZone} />
-        </>
+    <Section title="Waitlist">
+      <List empty="Nobody is waiting.">
+        {students.map((student, index) => (
+          <StudentRow
+            key={student.enrollmentId}
+            student={student}
+            note={`Position ${firstPosition + index}`}
+          />
+        ))}
+      </List>
+    </Section>
+  );
+}
+
+export async function coursePage(
+  ctx: Context,
+  id: string,
+  request: FastifyRequest,
+): Promise<ReactElement> {
+  const { charity, db } = ctx;
+  const query = readListQuery(request);
+  const course = await getFullCourse(db.read, id, ctx.now());
+  const { rows, hasMore } = await readPage(query.page, (slice) => listStudents(db.read, id, slice));
+  const enrolled = rows.filter(({ status }) => status === 'Enrolled');
+  const waiting = rows.filter(({ status }) => status === 'Waitlisted');
+  const waitingCount = await countWaiting(db.read, id);
+  const firstPosition = await countWaiting(db.read, id, waiting[0]?.sequence ?? 0);
+  return (
+    <Page title={course.title} intro={<CourseTags course={course} />}>
+      <Section title="Details">
+        <Facts
+          facts={{
+            Starts: showTime(course.startAt, charity.timeZone),
+            Sessions: course.sessionsCount,
+            Enrolled: `${course.enrolledCount} of ${course.capacity}`,
+            Waiting: String(waitingCount),
+            Fee: showFee(course.fee, charity),
+            'Enrollment closes': showTime(course.enrollClosesAt, charity.timeZone),
+          }}
+        />
+      </Section>
+      {(enrolled.length > 0 || query.page === 1) && (
+        <Enrolled students={enrolled} zone={charity.timeZone} />
       )}
+      {(waiting.length > 0 || waitingCount === 0) && (
+        <Waitlist students={waiting} firstPosition={firstPosition} />
+      )}
+      <Pager query={query} hasMore={hasMore} />
       <Section title="Edit">
         <CourseForm charity={charity} course={course} />
       </Section>
-      {students.length === 0 && (
+      {course.enrolledCount + waitingCount === 0 && (
         <Confirm
           summary="Delete this course"
           action={`/staff/courses/${id}/delete`}
           button="Yes, delete the course"
+          shown={courseFacts(course, charity)}
         >
           <p>This cannot be undone.</p>
         </Confirm>

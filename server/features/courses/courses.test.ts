@@ -1,4 +1,5 @@
-import { DAY, HOUR } from '../../testing/client';
+import { DAY, HOUR, PASSWORD } from '../../testing/client';
+import { wordsOf } from '../../testing/forms';
 import { refusal, serverForEachTest } from '../../testing/harness';
 
 const server = serverForEachTest();
@@ -36,6 +37,11 @@ test('a course is listed until its last session ends, with its sessions in order
 test.each([
   [{ sessionVenue: ['Room 1', ''] }, 'Fill this in'],
   [{ sessionEndAt: ['2027-01-01T10:00', '2027-12-01T10:00'] }, 'after the start'],
+  [{ sessionStartAt: ['2027-06-15T12:00', '2026-06-22T12:00'] }, 'before today'],
+  [
+    { sessionStartAt: ['2027-06-15T12:00', '2027-06-15T12:00'], sessionVenue: ['Hall', 'hall '] },
+    'Session 1 has the same start',
+  ],
   [{ sessionStartAt: [], sessionEndAt: [], sessionVenue: [] }, 'at least one session'],
   [{ enrollClosesAt: '2027-06-16T10:00' }, 'later than the start'],
 ])('the form %j comes back with what was typed', async (fields, message) => {
@@ -48,6 +54,65 @@ test.each([
     true,
     true,
   ]);
+});
+
+test('errors in the sessions show together with the others', async () => {
+  const { text } = await server.staff.post(
+    '/courses',
+    server.courseForm({ fee: 'x', sessionVenue: ['Hall', ''] }),
+  );
+  expect(text).toMatch(/dot for cents.*Fill this in/s);
+});
+
+test('an edit keeps the sessions’ ids, and the closing time moves with the first', async () => {
+  const path = `/courses/${await server.staff.course({ enrollClosesAt: '2027-06-14T12:00' })}`;
+  const read = async () => (await server.guest.get(path)).body;
+  const ids = async () => (await read()).sessions.map(({ id }) => id);
+  const [first, second] = await ids();
+  const form = await server.staff.form(path);
+  await form.send({
+    sessionStartAt: ['2027-06-29T12:00', '2027-06-22T12:00'],
+    sessionEndAt: ['2027-06-29T13:00', '2027-06-22T13:00'],
+  });
+  expect([await ids(), (await read()).enrollClosesAt]).toEqual([
+    [second, first],
+    '2027-06-21T04:00:00.000Z',
+  ]);
+
+  // With no ids in the post, a session is known by its start, or else by its place.
+  await server.staff.must(path, server.courseForm({ startsIn: 17 * DAY }));
+  expect(await ids()).toEqual([first, second]);
+});
+
+test('a course of 200 sessions in Burmese is published, and edited after the session has ended', async () => {
+  const days = Array.from({ length: 200 }, (_, index) => (index + 1) * DAY);
+  const id = await server.staff.course({
+    description: 'မ'.repeat(4000),
+    sessionStartAt: days.map((day) => server.typed(day)),
+    sessionEndAt: days.map((day) => server.typed(day + HOUR)),
+    sessionVenue: days.map(() => 'မ'.repeat(200)),
+  });
+  const form = await server.staff.form(`/courses/${id}`);
+  server.tick(12 * HOUR);
+  const signedIn = await server.staff
+    .formIn(await form.send({ capacity: '9' }), '/login')
+    .send({ email: 'caseworker@example.org', password: PASSWORD });
+  await server.staff.formIn(await server.staff.follow(signedIn), `/courses/${id}`).send();
+  expect((await server.guest.get(`/courses/${id}`)).body).toMatchObject({
+    sessionsCount: 200,
+    capacity: 9,
+  });
+});
+
+test('a form past its limits is refused with the limit', async () => {
+  const answerTo = async (fields) => {
+    const { status, text } = await server.staff.post('/courses', server.courseForm(fields));
+    return `${status} ${wordsOf(text)}`;
+  };
+  expect(await answerTo({ sessionVenue: Array(1001).fill('Hall') })).toMatch(
+    /^413 .*1000 sessions at most.*Sample course/,
+  );
+  expect(await answerTo({ description: 'x'.repeat(1024 * 1024) })).toMatch(/^413 .*1 MiB/);
 });
 
 test('enrolling twice gives the same place, and only a seat puts sessions in her schedule', async () => {

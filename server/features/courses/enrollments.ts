@@ -9,10 +9,12 @@ import type { Reader, Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { EnrollmentRow } from '../../platform/db/tables';
 import { noLongerApplies, Refusal } from '../../platform/errors';
+import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
 import { requireMember } from '../membership/service';
-import { getCourse, listSessions } from './service';
-import { fillSeats, LIVE, takeSeat, waitlistPosition } from './waitlist';
+import { getCourse } from './service';
+import { listSessions } from './sessions';
+import { countWaiting, fillSeats, LIVE, takeSeat } from './waitlist';
 
 interface Place {
   courseId: string;
@@ -21,7 +23,8 @@ interface Place {
 
 async function toEnrollment(db: Reader, row: EnrollmentRow): Promise<Enrollment> {
   const { id, courseId, profileId, status, createdAt } = row;
-  const waitlistPos = status === 'Waitlisted' ? await waitlistPosition(db, row) : null;
+  const waitlistPos =
+    status === 'Waitlisted' ? await countWaiting(db, courseId, row.sequence) : null;
   return { id, courseId, profileId, status, waitlistPos, createdAt };
 }
 
@@ -105,39 +108,56 @@ export function withdraw(ctx: Context, profileId: string, id: string): Promise<v
   });
 }
 
-export function removeEnrollment(ctx: Context, id: string): Promise<void> {
-  return ctx.db.write(async (trx) => {
-    const enrollment = await getEnrollment(trx, id);
-    if (enrollment.status === 'Withdrawn') throw noLongerApplies('She has already left.');
-    await release(trx, enrollment, ctx.now());
-  });
+export async function removeEnrollment(trx: Trx, id: string, now: Instant): Promise<EnrollmentRow> {
+  const enrollment = await getEnrollment(trx, id);
+  if (enrollment.status === 'Withdrawn') throw noLongerApplies('She has already left.');
+  await release(trx, enrollment, now);
+  return enrollment;
 }
 
-export async function releaseAllEnrollments(
+/** A course that is over keeps its count. */
+export async function releaseFutureEnrollments(
   trx: Trx,
   profileId: string,
   now: Instant,
 ): Promise<void> {
   const enrollments = await trx
     .selectFrom('enrollments')
-    .selectAll()
+    .innerJoin('courses', 'courses.id', 'courseId')
+    .selectAll('enrollments')
     .where('profileId', '=', profileId)
     .where(LIVE)
+    .where('endAt', '>', now)
     .execute();
   for (const enrollment of enrollments) await release(trx, enrollment, now);
 }
 
-export interface Student extends Contact, Pick<EnrollmentRow, 'status' | 'promotedAt'> {
+export interface Student
+  extends Contact, Pick<EnrollmentRow, 'status' | 'sequence' | 'promotedAt'> {
   enrollmentId: string;
 }
 
-export function listStudents(db: Reader, courseId: string): Promise<Student[]> {
+/** Those with a seat, and then the waitlist. */
+export function listStudents(
+  db: Reader,
+  courseId: string,
+  { limit, offset }: Slice,
+): Promise<Student[]> {
   return db
     .selectFrom('enrollments')
     .innerJoin('profiles', 'profiles.id', 'enrollments.profileId')
-    .select([...CONTACT_COLUMNS, 'enrollments.id as enrollmentId', 'status', 'promotedAt'])
+    .select([
+      ...CONTACT_COLUMNS,
+      'enrollments.id as enrollmentId',
+      'status',
+      'sequence',
+      'promotedAt',
+    ])
     .where('courseId', '=', courseId)
     .where(LIVE)
+    .orderBy('status')
     .orderBy('sequence')
+    .limit(limit)
+    .offset(offset)
     .execute();
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Course, type CourseSession, courseStatus } from '@contract/courses';
+import { type Course, courseStatus } from '@contract/courses';
 import type { Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
@@ -11,10 +11,8 @@ import type { CourseRow } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
-import { refuseCapacityBelow } from '../listings/rules';
-import { fillSeats, LIVE } from './waitlist';
-
-export type SessionFields = Omit<CourseSession, 'id' | 'courseId'>;
+import { saveSessions, type SessionFields } from './sessions';
+import { countWaiting, fillSeats } from './waitlist';
 
 export interface CourseFields extends Omit<CourseRow, 'id' | 'enrolledCount' | keyof Summary> {
   sessions: SessionFields[];
@@ -22,7 +20,7 @@ export interface CourseFields extends Omit<CourseRow, 'id' | 'enrolledCount' | k
 
 type Summary = Pick<CourseRow, 'startAt' | 'endAt' | 'sessionsCount'>;
 
-export function summarise(sessions: SessionFields[]): Summary {
+function summarise(sessions: SessionFields[]): Summary {
   return {
     startAt: sessions.map(({ startAt }) => startAt).reduce((a, b) => (a < b ? a : b)),
     endAt: sessions.map(({ endAt }) => endAt).reduce((a, b) => (a > b ? a : b)),
@@ -92,71 +90,39 @@ export async function getCourse(db: Reader, id: string, now: Instant): Promise<C
   return toCourse(await getCourseRow(db, id), now);
 }
 
-export const listSessions = compiled<{ courseId: string }, CourseSession>((db, slot) =>
-  db
-    .selectFrom('courseSessions')
-    .selectAll()
-    .where('courseId', '=', slot('courseId'))
-    .orderBy('startAt'),
-);
-
-async function replaceSessions(
+export async function publishCourse(
   trx: Trx,
-  courseId: string,
-  sessions: SessionFields[],
-): Promise<void> {
-  await trx.deleteFrom('courseSessions').where('courseId', '=', courseId).execute();
-  for (const session of sessions) {
-    await trx
-      .insertInto('courseSessions')
-      .values({ ...session, id: randomUUID(), courseId })
-      .execute();
-  }
-}
-
-export function publishCourse(
-  ctx: Context,
   { sessions, ...fields }: CourseFields,
 ): Promise<string> {
-  return ctx.db.write(async (trx) => {
-    const id = randomUUID();
-    await trx
-      .insertInto('courses')
-      .values({ ...fields, ...summarise(sessions), id, enrolledCount: 0 })
-      .execute();
-    await replaceSessions(trx, id, sessions);
-    return id;
-  });
+  const id = randomUUID();
+  await trx
+    .insertInto('courses')
+    .values({ ...fields, ...summarise(sessions), id, enrolledCount: 0 })
+    .execute();
+  await saveSessions(trx, id, sessions);
+  return id;
 }
 
-export function editCourse(
-  ctx: Context,
+export async function editCourse(
+  trx: Trx,
   id: string,
   { sessions, ...fields }: CourseFields,
+  now: Instant,
 ): Promise<void> {
-  return ctx.db.write(async (trx) => {
-    refuseCapacityBelow((await getCourse(trx, id, ctx.now())).enrolledCount, fields.capacity);
-    await trx
-      .updateTable('courses')
-      .set({ ...fields, ...summarise(sessions) })
-      .where('id', '=', id)
-      .execute();
-    await replaceSessions(trx, id, sessions);
-    await fillSeats(trx, id, ctx.now());
-  });
+  await trx
+    .updateTable('courses')
+    .set({ ...fields, ...summarise(sessions) })
+    .where('id', '=', id)
+    .execute();
+  await saveSessions(trx, id, sessions);
+  await fillSeats(trx, id, now);
 }
 
-export function deleteCourse(ctx: Context, id: string): Promise<void> {
-  return ctx.db.write(async (trx) => {
-    await getCourse(trx, id, ctx.now());
-    const someone = await trx
-      .selectFrom('enrollments')
-      .select('id')
-      .where('courseId', '=', id)
-      .where(LIVE)
-      .limit(1)
-      .executeTakeFirst();
-    if (someone) throw noLongerApplies('Someone is enrolled or waiting. Remove them first.');
-    await trx.deleteFrom('courses').where('id', '=', id).execute();
-  });
+/** Someone who was erased after a course ended still counts, so that its total stands. */
+export async function deleteCourse(trx: Trx, id: string): Promise<void> {
+  const { enrolledCount } = await getCourseRow(trx, id);
+  if (enrolledCount > 0 || (await countWaiting(trx, id)) > 0) {
+    throw noLongerApplies('Someone is enrolled or waiting. Remove them first.');
+  }
+  await trx.deleteFrom('courses').where('id', '=', id).execute();
 }

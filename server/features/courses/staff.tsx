@@ -1,25 +1,25 @@
 import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
 
-import { EMPTY_FORM, type FormState, readForm } from '../../backoffice/form-state';
+import { type StaffAction, staffAction } from '../../backoffice/action';
 import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { List, Row } from '../../backoffice/parts';
-import { show, submit, submitTo } from '../../backoffice/render';
+import { show } from '../../backoffice/render';
 import { showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import type { ById } from '../../platform/http/route-options';
-import { coursePage, CourseTags } from './course-page';
+import { coursePage, CourseTags, placeFacts } from './course-page';
 import { getEnrollment, removeEnrollment } from './enrollments';
-import { CourseForm, readCourseForm, wantsMoreSessions } from './form';
+import { CourseForm } from './form';
+import { courseFacts, getFullCourse, readCourseForm, wantsMoreSessions } from './read-form';
 import { coursesForStaff, deleteCourse, editCourse, publishCourse } from './service';
 
 export function coursePages(staff: FastifyInstance, ctx: Context): void {
   const zone = ctx.charity.timeZone;
-  const change = submitTo('/staff/courses', (id, form) => coursePage(ctx, id, form));
 
-  const newPage = (form: FormState): ReactElement => (
-    <Page title="New course" form={form}>
+  const newPage = (): ReactElement => (
+    <Page title="New course">
       <section>
         <CourseForm charity={ctx.charity} />
       </section>
@@ -27,7 +27,7 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
   );
 
   staff.get('/courses', async (request, reply) => {
-    const query = readListQuery(request.query);
+    const query = readListQuery(request);
     const { rows, hasMore } = await readPage(query.page, (slice) =>
       coursesForStaff(ctx, query.view === 'past', slice),
     );
@@ -54,38 +54,55 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
     );
   });
 
-  staff.get('/courses/new', (_request, reply) => show(reply, newPage(EMPTY_FORM)));
+  staff.get('/courses/new', (_request, reply) => show(reply, newPage()));
 
-  staff.post('/courses', (request, reply) => {
-    const values = readForm(request.body);
-    if (wantsMoreSessions(values)) return show(reply, newPage({ values, errors: {} }));
-    return submit(reply, newPage, async () => {
-      const id = await publishCourse(ctx, readCourseForm(values, zone));
-      return `/staff/courses/${id}`;
-    });
-  });
-
-  staff.get<ById>('/courses/:id', async ({ params }, reply) =>
-    show(reply, await coursePage(ctx, params.id, EMPTY_FORM)),
+  staff.get<ById>('/courses/:id', async (request, reply) =>
+    show(reply, await coursePage(ctx, request.params.id, request)),
   );
 
-  staff.post<ById>('/courses/:id', async ({ params: { id }, body }, reply) => {
-    const values = readForm(body);
-    if (wantsMoreSessions(values))
-      return show(reply, await coursePage(ctx, id, { values, errors: {} }));
-    return change(reply, id, () => editCourse(ctx, id, readCourseForm(values, zone)));
+  const onItsPage = {
+    shown: async (db, id) => courseFacts(await getFullCourse(db, id, ctx.now()), ctx.charity),
+    next: (id) => `/staff/courses/${id}`,
+    page: (id, request) => coursePage(ctx, id, request),
+  } satisfies Partial<StaffAction>;
+
+  staffAction(staff, ctx, '/courses', {
+    outcome: { name: 'course.publish', says: 'Published. It is in the app now.' },
+    isRedraw: wantsMoreSessions,
+    run: async (trx, { values }) => ({
+      recordId: await publishCourse(trx, readCourseForm(ctx, values)),
+    }),
+    next: onItsPage.next,
+    page: newPage,
   });
 
-  staff.post<ById>('/courses/:id/delete', ({ params: { id } }, reply) =>
-    submit(
-      reply,
-      (form) => coursePage(ctx, id, form),
-      () => deleteCourse(ctx, id).then(() => '/staff/courses'),
-    ),
-  );
+  staffAction(staff, ctx, '/courses/:id', {
+    ...onItsPage,
+    outcome: { name: 'course.edit', says: 'Your changes are saved.' },
+    isRedraw: wantsMoreSessions,
+    async run(trx, { id, values }) {
+      const stored = await getFullCourse(trx, id, ctx.now());
+      await editCourse(trx, id, readCourseForm(ctx, values, stored), ctx.now());
+    },
+  });
 
-  staff.post<ById>('/enrollments/:id/remove', async ({ params: { id } }, reply) => {
-    const { courseId } = await getEnrollment(ctx.db.read, id);
-    return change(reply, courseId, () => removeEnrollment(ctx, id));
+  staffAction(staff, ctx, '/courses/:id/delete', {
+    ...onItsPage,
+    outcome: { name: 'course.delete', says: 'The course is deleted.' },
+    run: (trx, { id }) => deleteCourse(trx, id),
+    next: () => '/staff/courses',
+  });
+
+  const courseOf = async (id: string): Promise<string> =>
+    (await getEnrollment(ctx.db.read, id)).courseId;
+
+  staffAction(staff, ctx, '/enrollments/:id/remove', {
+    outcome: { name: 'enrollment.remove', says: 'She is removed from the course.' },
+    shown: async (db, id) => placeFacts(await getEnrollment(db, id)),
+    run: async (trx, { id }) => ({
+      profileId: (await removeEnrollment(trx, id, ctx.now())).profileId,
+    }),
+    next: async (id) => onItsPage.next(await courseOf(id)),
+    page: async (id, request) => onItsPage.page(await courseOf(id), request),
   });
 }

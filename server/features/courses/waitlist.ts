@@ -52,11 +52,12 @@ const countWaitingUpTo = compiled<{ courseId: string; sequence: number }, { posi
       .where('sequence', '<=', slot('sequence')),
 );
 
-/** Counted when read, so positions never have gaps. */
-export async function waitlistPosition(
+/** Up to an enrollment's `sequence`, this is its position. Counted when read, so there are no gaps. */
+export async function countWaiting(
   db: Reader,
-  enrollment: { courseId: string; sequence: number },
-): Promise<number | null> {
-  const [row] = await countWaitingUpTo(db, enrollment);
-  return row?.position ?? null;
+  courseId: string,
+  sequence = Number.MAX_SAFE_INTEGER,
+): Promise<number> {
+  const [row] = await countWaitingUpTo(db, { courseId, sequence });
+  return row?.position ?? 0;
 }

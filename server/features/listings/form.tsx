@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import type { Instant } from '@contract/dates';
 import { anyText, plainCharacters, text } from '@contract/fields';
 
-import { Checkbox, Input, TextArea } from '../../backoffice/form-parts';
-import type { FormValues } from '../../backoffice/form-state';
-import { toInputValue } from '../../backoffice/times';
-import type { Flag } from '../../platform/db/tables';
+import { Checkbox, Input, TextArea } from '../../backoffice/fields';
+import { FormCheck, type Unchecked } from '../../backoffice/form-check';
+import { editable, type Shown } from '../../backoffice/shown';
+import type { ActivityRow, Flag } from '../../platform/db/tables';
 import type { CharitySettings } from '../../platform/settings';
 
 // The form fields that activities and courses share.
@@ -17,10 +16,8 @@ const MAX_LINE = 200;
 
 export const line = text({ min: 1, max: MAX_LINE });
 export const LINE_HINT = `Up to ${MAX_LINE} characters.`;
-export const ENDS_TOO_EARLY = 'The end must be after the start.';
-export const CLOSES_TOO_LATE = 'This cannot be later than the start.';
 
-export const listingFields = {
+const FIELDS = {
   title: line,
   description: text({ min: 0, max: MAX_DESCRIPTION }).default(''),
   capacity: anyText
@@ -38,6 +35,25 @@ export const listingFields = {
     .transform((ticked): Flag => (ticked ? 1 : 0)),
 };
 
+type ListingFields = Pick<
+  ActivityRow,
+  'title' | 'description' | 'capacity' | 'feeCents' | 'membersOnly'
+>;
+
+export function readListing(form: FormCheck, seatsTaken = 0): Unchecked<ListingFields> {
+  const capacity = form.read('capacity', FIELDS.capacity);
+  if (capacity && capacity < seatsTaken) {
+    form.refuse('capacity', `Capacity cannot be below the seats taken (${seatsTaken}).`);
+  }
+  return {
+    title: form.read('title', FIELDS.title),
+    description: form.read('description', FIELDS.description),
+    capacity,
+    feeCents: form.read('fee', FIELDS.fee),
+    membersOnly: form.read('membersOnly', FIELDS.membersOnly),
+  };
+}
+
 interface Listing {
   title: string;
   description: string;
@@ -46,19 +62,19 @@ interface Listing {
   membersOnly: boolean;
 }
 
-export function listingValues(listing: Listing): FormValues {
+export function listingFacts(listing: Listing, charity: CharitySettings): Shown {
+  const { title, description, capacity, fee, membersOnly } = listing;
   return {
-    title: listing.title,
-    description: listing.description,
-    capacity: String(listing.capacity),
-    fee: listing.fee.toFixed(2),
-    membersOnly: listing.membersOnly ? 'on' : undefined,
+    ...editable('title', 'Title', title),
+    ...editable('description', 'Description', description),
+    ...editable('capacity', 'Capacity', String(capacity)),
+    ...editable('fee', 'Fee', showFee(fee, charity), fee.toFixed(2)),
+    membersOnly: {
+      label: 'Members only',
+      text: membersOnly ? 'Yes' : 'No',
+      fields: { membersOnly: membersOnly ? 'on' : undefined },
+    },
   };
-}
-
-/** Blank while it is the start, so that it goes on following the start when that is moved. */
-export function closingValue(closesAt: Instant, startAt: Instant, zone: string): string {
-  return closesAt === startAt ? '' : toInputValue(closesAt, zone);
 }
 
 export function showFee(fee: number, { currency }: CharitySettings): string {

@@ -1,4 +1,5 @@
 import { APPLICATION } from '../../testing/client';
+import { wordsOf } from '../../testing/forms';
 import { refusal, serverForEachTest, START } from '../../testing/harness';
 import { bytesOf } from '../../testing/machine';
 
@@ -9,6 +10,7 @@ beforeEach(async () => void (her = await server.worker()));
 const apply = (changes = {}) => her.post('/me/membership', { ...APPLICATION, ...changes });
 const mine = async () => (await her.get('/me/membership')).body;
 const decide = (action, fields = {}) => server.staff.post(`/people/${her.id}/${action}`, fields);
+const herPage = async () => wordsOf((await server.staff.get(`/people/${her.id}`)).text);
 const startOf = (date) => server.travelTo(`${date}T00:00:00+08:00`, her);
 const endOf = (date) => server.travelTo(`${date}T23:59:59.999+08:00`, her);
 
@@ -42,17 +44,30 @@ test('a whole permit number is refused, and is never echoed, stored or logged', 
   expect(answer.text + server.logs + bytesOf(server.folder)).not.toContain('7654321');
 });
 
-test('she sees why she was rejected, and applying again clears it', async () => {
+test('she sees why she was rejected, and applying again clears it for her but not for staff', async () => {
   await apply();
   expect((await decide('reject', { rejectReason: ' ' })).status).toBe(422);
   await decide('reject', { rejectReason: 'Check the permit' });
   expect(await mine()).toMatchObject({ status: 'Rejected', rejectReason: 'Check the permit' });
   expect((await apply()).body).toMatchObject({ status: 'Pending', rejectReason: null });
+  expect(await herPage()).toContain(
+    'Rejected: Check the permit Sample caseworker, Sat 12 Jun 2027, 12:00',
+  );
 });
 
-test('staff may give another expiry, but not one before the term starts', async () => {
+test('she must be 16', async () => {
+  expect(refusal(await apply({ dateOfBirth: '2027-06-11' }))).toEqual([
+    422,
+    { dateOfBirth: 'TOO_YOUNG' },
+  ]);
+});
+
+test('staff may give another expiry, but not before the term starts or over five years later', async () => {
   await apply();
   expect((await decide('approve', { expiresAt: '2027-06-11' })).status).toBe(422);
+  for (const expiresAt of ['2032-06-13', '2208-06-11']) {
+    expect((await decide('approve', { expiresAt })).text).toContain('over 5 years');
+  }
   await decide('approve', { expiresAt: '2027-12-31' });
   expect((await mine()).expiresAt).toBe('2027-12-31');
 });
@@ -102,6 +117,61 @@ describe('a member through 2028-06-11', () => {
       startsAt: '2028-07-01',
       expiresAt: '2029-06-30',
     });
+  });
+
+  test('keeps her approved details until a renewal is approved, and staff see what differs', async () => {
+    const other = { dateOfBirth: '1985-01-02', permitLast4: '999Z' };
+    const approved = { dateOfBirth: '1990-04-15', permitLast4: '567A' };
+    await startOf('2028-06-01');
+    expect((await apply(other)).body).toMatchObject(approved);
+    expect((await herPage()).match(/\S+ Changed from \S+/g)).toEqual([
+      '1985 Changed from 15',
+      '999Z Changed from 567A',
+    ]);
+    await decide('reject', { rejectReason: 'Is this you?' });
+    expect(await mine()).toMatchObject(approved);
+
+    await startOf('2028-07-01');
+    expect((await apply(other)).body).toMatchObject({ ...approved, status: 'Pending' });
+    await decide('approve');
+    expect(await mine()).toMatchObject(other);
+  });
+
+  test('can have her last day corrected, also to take back a renewal', async () => {
+    for (const expiresAt of ['', '2027-06-11', '2208-06-11'])
+      expect((await decide('last-day', { expiresAt })).status).toBe(422);
+    await decide('last-day', { expiresAt: '2027-06-30' });
+    await apply();
+    await decide('approve');
+    expect(await mine()).toMatchObject({ startsAt: '2027-07-01', expiresAt: '2028-06-30' });
+    await decide('last-day', { expiresAt: '2027-06-30' });
+    expect(await mine()).toMatchObject({
+      status: 'Active',
+      startsAt: '2027-06-12',
+      expiresAt: '2027-06-30',
+    });
+  });
+
+  test('can have her membership ended with a reason, and given back', async () => {
+    const book = async () =>
+      (await her.post(`/activities/${await server.staff.activity({ membersOnly: 'on' })}/bookings`))
+        .status;
+    expect((await decide('end-membership', { reason: ' ' })).status).toBe(422);
+    await decide('end-membership', { reason: 'Approved by mistake' });
+    expect([await mine(), await book()]).toMatchObject([
+      { status: 'Expired', memberNo: 'M00001', rejectReason: 'Approved by mistake' },
+      403,
+    ]);
+    expect((await decide('end-membership', { reason: 'Again' })).status).toBe(409);
+
+    await decide('last-day', { expiresAt: '2028-06-11' });
+    expect([await mine(), await book()]).toMatchObject([
+      { status: 'Active', rejectReason: null },
+      201,
+    ]);
+    expect(await herPage()).toMatch(
+      /corrected to 11 Jun 2028.*Ended: Approved by mistake.*Approved, 12 Jun 2027/,
+    );
   });
 
   test('keeps her term when a renewal is rejected', async () => {

@@ -1,52 +1,78 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import type { ReactElement } from 'react';
+import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import { plainDate, text } from '@contract/fields';
 
-import type { FormState, FormValues } from '../../backoffice/form-state';
-import { submitTo } from '../../backoffice/render';
-import type { StaffMember } from '../../backoffice/viewer';
+import { type StaffAction, staffAction } from '../../backoffice/action';
+import type { FormValues } from '../../backoffice/form-state';
 import type { Context } from '../../platform/context';
+import type { Trx } from '../../platform/db/database';
 import { parseInput } from '../../platform/errors';
-import type { ById } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
+import {
+  approve,
+  type Case,
+  correctLastDay,
+  endMembership,
+  getMembershipFile,
+  reject,
+} from './decisions';
+import { membershipFacts } from './facts';
 import { MAX_REASON } from './sections';
-import { approve, reject } from './service';
+
+const reason = text({ min: 1, max: MAX_REASON });
 
 const approvalForm = z.object({ expiresAt: optional(plainDate) });
-const rejectionForm = z.object({ rejectReason: text({ min: 1, max: MAX_REASON }) });
-
-type PersonPage = (
-  ctx: Context,
-  viewer: StaffMember | null,
-  id: string,
-  form: FormState,
-) => Promise<ReactElement>;
+const rejectionForm = z.object({ rejectReason: reason });
+const lastDayForm = z.object({ expiresAt: plainDate });
+const endingForm = z.object({ reason });
 
 /** These forms are on her page, which reads across features and so is handed in. */
 export function membershipForms(
   staff: FastifyInstance,
   ctx: Context,
-  personPage: PersonPage,
+  page: StaffAction['page'],
 ): void {
-  const decision =
-    (decide: (id: string, values: FormValues) => Promise<void>) =>
-    (
-      { staff: viewer, params }: FastifyRequest<ById>,
-      reply: FastifyReply,
-    ): Promise<FastifyReply> => {
-      const change = submitTo('/staff/people', (id, form) => personPage(ctx, viewer, id, form));
-      return change(reply, params.id, (values) => decide(params.id, values));
-    };
+  function decision(
+    path: string,
+    outcome: StaffAction['outcome'],
+    decide: (trx: Trx, about: Case, values: FormValues) => Promise<void>,
+  ): void {
+    staffAction(staff, ctx, `/people/:id/${path}`, {
+      outcome,
+      shown: async (db, id) =>
+        membershipFacts(await getMembershipFile(ctx, db, id), ctx.charity.timeZone),
+      async run(trx, { id: profileId, values, staff: { id: staffId } }) {
+        await decide(trx, { profileId, staffId }, values);
+        return { profileId };
+      },
+      next: (id) => `/staff/people/${id}`,
+      page,
+    });
+  }
 
-  staff.post<ById>(
-    '/people/:id/approve',
-    decision((id, values) => approve(ctx, id, parseInput(approvalForm, values).expiresAt)),
+  decision(
+    'approve',
+    { name: 'membership.approve', says: 'Approved. Her card is in her app.' },
+    (trx, about, values) => approve(ctx, trx, about, parseInput(approvalForm, values).expiresAt),
   );
-
-  staff.post<ById>(
-    '/people/:id/reject',
-    decision((id, values) => reject(ctx, id, parseInput(rejectionForm, values).rejectReason)),
+  decision(
+    'reject',
+    { name: 'membership.reject', says: 'Rejected. She can read the reason in her app.' },
+    (trx, about, values) => reject(ctx, trx, about, parseInput(rejectionForm, values).rejectReason),
+  );
+  decision(
+    'last-day',
+    { name: 'membership.correct', says: 'Her last day is corrected.' },
+    (trx, about, values) =>
+      correctLastDay(ctx, trx, about, parseInput(lastDayForm, values).expiresAt),
+  );
+  decision(
+    'end-membership',
+    {
+      name: 'membership.end',
+      says: 'Her membership is ended. She can read the reason in her app.',
+    },
+    (trx, about, values) => endMembership(ctx, trx, about, parseInput(endingForm, values).reason),
   );
 }

@@ -1,6 +1,6 @@
 import { connect } from '../../platform/db/connection';
-import { APPLICATION, TICKET } from '../../testing/client';
-import { serverForEachTest } from '../../testing/harness';
+import { APPLICATION, DAY, TICKET } from '../../testing/client';
+import { serverForEachTest, START } from '../../testing/harness';
 import { bytesOf } from '../../testing/machine';
 
 const server = serverForEachTest();
@@ -113,6 +113,25 @@ describe('erasure', () => {
     const next = await server.worker({ email: her.email });
     await server.staff.admit(next);
     expect((await next.get('/me/membership')).body.memberNo).toBe('M00002');
+  });
+
+  test('only her future seats are freed', async () => {
+    const her = await server.worker();
+    const paths = [];
+    for (const startsIn of [DAY, 40 * DAY]) {
+      paths.push(
+        `/activities/${await server.staff.activity({ startsIn })}`,
+        `/courses/${await server.staff.course({ startsIn })}`,
+      );
+    }
+    for (const path of paths)
+      await her.post(`${path}/${path.includes('courses') ? 'enrollments' : 'bookings'}`);
+    await server.travelTo(Date.parse(START) + 30 * DAY);
+    await erase(her);
+    const listings = await Promise.all(paths.map((path) => server.guest.get(path)));
+    expect(listings.map(({ body }) => body.bookedCount ?? body.enrolledCount)).toEqual([
+      1, 1, 0, 0,
+    ]);
   });
 
   test('a day’s erasures share one scrub at 4 am, which the overview shows until it is done', async () => {

@@ -1,29 +1,39 @@
+import type { FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
-import { isSettled, type Ticket } from '@contract/support';
+import { isSettled } from '@contract/support';
 
-import { Confirm, Input } from '../../backoffice/form-parts';
-import type { FormState } from '../../backoffice/form-state';
+import { Input } from '../../backoffice/fields';
+import { Confirm } from '../../backoffice/form';
 import { Page } from '../../backoffice/page';
 import { Facts, LANGUAGE_NAMES, List, Phone, Row, Section } from '../../backoffice/parts';
+import type { Shown } from '../../backoffice/shown';
 import { showTime } from '../../backoffice/times';
-import type { StaffMember } from '../../backoffice/viewer';
 import { type Context, today } from '../../platform/context';
 import { getProfile } from '../accounts/service';
+import { getMembershipFile } from '../membership/decisions';
 import { MembershipSections } from '../membership/sections';
-import { getMembership } from '../membership/service';
 import { listTickets } from '../support/service';
 import { TicketTags } from '../support/ticket-list';
+import { type FullTicket, isInQueue } from '../support/tickets';
+
+/** An erasure must not take with it something that she has only just written. */
+export function erasureFacts(tickets: FullTicket[]): Shown {
+  const unread = tickets.reduce((sum, { unreadForStaff }) => sum + unreadForStaff, 0);
+  return {
+    tickets: { label: 'Her tickets', text: String(tickets.length) },
+    unread: { label: 'Messages of hers that nobody has read', text: String(unread) },
+  };
+}
 
 interface CaseworkProps {
   profileId: string;
-  tickets: Ticket[];
+  tickets: FullTicket[];
   zone: string;
-  form: FormState;
 }
 
-function Casework({ profileId, tickets, zone, form }: CaseworkProps): ReactElement {
-  const open = tickets.filter((ticket) => !isSettled(ticket));
+function Casework({ profileId, tickets, zone }: CaseworkProps): ReactElement {
+  const open = tickets.filter((ticket) => !isSettled(ticket) || isInQueue(ticket));
   return (
     <>
       <Section title="Tickets">
@@ -42,7 +52,7 @@ function Casework({ profileId, tickets, zone, form }: CaseworkProps): ReactEleme
       </Section>
       <Confirm
         summary="Erase this person"
-        open={'confirmEmail' in form.errors}
+        shown={erasureFacts(tickets)}
         action={`/staff/people/${profileId}/erase`}
         button="Erase everything about her"
       >
@@ -73,16 +83,15 @@ function Casework({ profileId, tickets, zone, form }: CaseworkProps): ReactEleme
 
 export async function personPage(
   ctx: Context,
-  viewer: StaffMember | null,
   id: string,
-  form: FormState,
+  { staff }: FastifyRequest,
 ): Promise<ReactElement> {
   const zone = ctx.charity.timeZone;
   const profile = await getProfile(ctx.db.read, id);
-  const membership = await getMembership(ctx, ctx.db.read, id);
-  const tickets = viewer?.role === 'caseworker' && (await listTickets(ctx, id));
+  const file = await getMembershipFile(ctx, ctx.db.read, id);
+  const tickets = staff?.role === 'caseworker' && (await listTickets(ctx.db.read, id, ctx.now()));
   return (
-    <Page title={profile.fullName} tabTitle="Person" form={form}>
+    <Page title={profile.fullName} tabTitle="Person">
       <Section title="Details">
         <Facts
           facts={{
@@ -94,8 +103,8 @@ export async function personPage(
           }}
         />
       </Section>
-      <MembershipSections membership={membership} zone={zone} today={today(ctx)} />
-      {tickets && <Casework profileId={id} tickets={tickets} zone={zone} form={form} />}
+      <MembershipSections file={file} zone={zone} today={today(ctx)} />
+      {tickets && <Casework profileId={id} tickets={tickets} zone={zone} />}
     </Page>
   );
 }

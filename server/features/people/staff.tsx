@@ -5,20 +5,22 @@ import { z } from 'zod';
 import { email, text } from '@contract/fields';
 import { LENGTHS } from '@contract/limits';
 
-import { Input } from '../../backoffice/form-parts';
-import { EMPTY_FORM } from '../../backoffice/form-state';
+import { staffAction } from '../../backoffice/action';
+import { Input } from '../../backoffice/fields';
+import { CurrentForm } from '../../backoffice/form-state';
 import { type ListQuery, Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { List, Section, Tag } from '../../backoffice/parts';
-import { show, submit } from '../../backoffice/render';
+import { show } from '../../backoffice/render';
 import type { Context } from '../../platform/context';
 import { parseInput } from '../../platform/errors';
-import { type ById, CASEWORKER } from '../../platform/http/route-options';
+import type { ById } from '../../platform/http/route-options';
 import { ContactRow } from '../accounts/contact-row';
-import { Applicants } from '../membership/sections';
+import { Applicants } from '../membership/applicants';
 import { listApplicants } from '../membership/service';
+import { listTickets } from '../support/service';
 import { erase } from './erasure';
-import { personPage } from './person-page';
+import { erasureFacts, personPage } from './person-page';
 import { searchPeople } from './search';
 
 const erasureForm = z.object({ confirmEmail: email });
@@ -56,13 +58,15 @@ async function results(ctx: Context, query: ListQuery): Promise<ReactElement> {
 
 export function peoplePages(staff: FastifyInstance, ctx: Context): void {
   staff.get('/people', async (request, reply) => {
-    const query = readListQuery(request.query);
+    const query = readListQuery(request);
     const problem = searchTerm.safeParse(query.q).error?.issues[0]?.message;
     return show(
       reply.code(problem ? 422 : 200),
-      <Page title="People" form={{ values: { q: query.q }, errors: problem ? { q: problem } : {} }}>
+      <Page title="People">
         <form className="search" action="/staff/people">
-          <Input name="q" label="Name, email, phone or member number" />
+          <CurrentForm value={{ values: { q: query.q }, errors: problem ? { q: problem } : {} }}>
+            <Input name="q" label="Name, email, phone or member number" />
+          </CurrentForm>
           <button>Search</button>
         </form>
         {!problem && (await (query.q ? results : waiting)(ctx, query))}
@@ -71,17 +75,18 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
   });
 
   staff.get<ById>('/people/:id', async (request, reply) =>
-    show(reply, await personPage(ctx, request.staff, request.params.id, EMPTY_FORM)),
+    show(reply, await personPage(ctx, request.params.id, request)),
   );
 
-  staff.post<ById>('/people/:id/erase', CASEWORKER, ({ staff: viewer, params: { id } }, reply) =>
-    submit(
-      reply,
-      (form) => personPage(ctx, viewer, id, form),
-      async (values) => {
-        await erase(ctx, id, parseInput(erasureForm, values).confirmEmail);
-        return '/staff/people';
-      },
-    ),
-  );
+  staffAction(staff, ctx, '/people/:id/erase', {
+    access: 'caseworker',
+    outcome: { name: 'person.erase', says: 'She is erased.' },
+    shown: async (db, id) => erasureFacts(await listTickets(db, id, ctx.now())),
+    async run(trx, { id, values }) {
+      await erase(ctx, trx, id, parseInput(erasureForm, values).confirmEmail);
+      return { recordId: null };
+    },
+    next: () => '/staff/people',
+    page: (id, request) => personPage(ctx, id, request),
+  });
 }

@@ -1,51 +1,39 @@
-import type { FastifyInstance } from 'fastify';
+import type { CookieSerializeOptions } from '@fastify/cookie';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ReactElement } from 'react';
 
 import { credentialsInput } from '@contract/accounts';
 import { MINUTE_MS } from '@contract/dates';
 
-import { Form, Input } from '../../backoffice/form-parts';
-import { EMPTY_FORM, type FormState } from '../../backoffice/form-state';
+import { Input } from '../../backoffice/fields';
+import { Form } from '../../backoffice/form';
+import { firstValue, HIDDEN, ifStaffPage, readForm } from '../../backoffice/form-state';
 import { Page } from '../../backoffice/page';
-import { show, submit } from '../../backoffice/render';
+import { sendBack, show } from '../../backoffice/render';
+import { TypedText } from '../../backoffice/returned';
 import type { Context } from '../../platform/context';
-import { parseInput, Refusal } from '../../platform/errors';
+import { parseInput } from '../../platform/errors';
 import { cookieOptions, markBrowser, visitorOf } from '../../platform/http/cookies';
 import { PUBLIC } from '../../platform/http/route-options';
-import { findStaffBySession, signInStaff, signOutStaff, STAFF_SESSION_MS } from './service';
+import { keepForm, readKeptForm } from './kept-form';
+import { SESSION_COOKIE, signInStaff, signOutStaff, STAFF_SESSION_MS } from './sessions';
 
-const SESSION_COOKIE = 'staff_session';
+const SIGN_IN = '/staff/login';
 const RETURN_COOKIE = 'staff_return';
 const RETURN_MS = 15 * MINUTE_MS;
-const STAFF_PAGE = /^\/staff(\/[\w-]+)+$/;
 
-export function guardStaffPages(staff: FastifyInstance, ctx: Context, origins: string[]): void {
-  staff.addHook('onRequest', async (request, reply) => {
-    reply.header('cache-control', 'no-store');
-    const isRead = request.method === 'GET';
-    if (!isRead && !origins.includes(request.headers.origin ?? '')) {
-      throw new Refusal('FORBIDDEN', { message: `Send this form from ${ctx.publicUrl}/staff.` });
-    }
-    const { access } = request.routeOptions.config;
-    if (access === 'public') return;
-
-    request.staff = (await findStaffBySession(ctx, request.cookies[SESSION_COOKIE] ?? '')) ?? null;
-    if (!request.staff) {
-      if (isRead && STAFF_PAGE.test(request.url)) {
-        reply.setCookie(RETURN_COOKIE, request.url, cookieOptions(ctx, '/staff', RETURN_MS));
-      }
-      return reply.redirect('/staff/login', 303);
-    }
-    if (access === 'caseworker' && request.staff.role !== 'caseworker') {
-      throw new Refusal('FORBIDDEN');
-    }
-  });
-}
-
-export function signInPages(staff: FastifyInstance, ctx: Context): void {
-  const page = (form: FormState): ReactElement => (
-    <Page title="Staff sign-in" intro={ctx.charity.name} form={form} narrow>
-      <Form action="/staff/login" button="Sign in">
+function SignInPage({ charity, kept }: { charity: string; kept?: string }): ReactElement {
+  const typed = readKeptForm(kept)?.form.values;
+  return (
+    <Page title="Staff sign-in" intro={charity} narrow>
+      {typed && (
+        <p className="notice waiting">
+          Your session has ended, so that was not sent. Sign in, and you are back at your form as
+          you left it.
+        </p>
+      )}
+      <Form action={SIGN_IN} button="Sign in">
+        {typed && <input type="hidden" name="kept" value={kept} />}
         <Input name="email" label="Email" type="email" autoComplete="username" required />
         <Input
           name="password"
@@ -56,28 +44,51 @@ export function signInPages(staff: FastifyInstance, ctx: Context): void {
         />
       </Form>
       <p className="quiet">Forgot your password? Whoever runs the server can set a new one.</p>
+      {typed && <TypedText values={typed} />}
     </Page>
   );
+}
 
-  staff.get('/login', PUBLIC, (_request, reply) => show(reply, page(EMPTY_FORM)));
+/** Answers a request that has no session, in a way that leads back to it. */
+export function askToSignIn(ctx: Context, reply: FastifyReply): FastifyReply {
+  const { method, url, body } = reply.request;
+  const kept = keepForm(readForm(body));
+  if (kept) return show(reply.code(401), <SignInPage charity={ctx.charity.name} kept={kept} />);
+  // Not its query, which may be a search for someone.
+  const wanted = method === 'GET' && ifStaffPage(url.split('?')[0]);
+  if (wanted) reply.setCookie(RETURN_COOKIE, wanted, cookieOptions(ctx, '/staff', RETURN_MS));
+  return reply.redirect(SIGN_IN, 303);
+}
 
-  staff.post('/login', PUBLIC, (request, reply) =>
-    submit(reply, page, async (values) => {
-      const visitor = visitorOf(request);
-      const token = await signInStaff(ctx, parseInput(credentialsInput, values), visitor);
-      reply.setCookie(SESSION_COOKIE, token, cookieOptions(ctx, '/staff', STAFF_SESSION_MS));
-      markBrowser(ctx, reply, '/staff', visitor);
-      const wanted = request.cookies[RETURN_COOKIE];
-      if (!wanted || !STAFF_PAGE.test(wanted)) return '/staff';
-      reply.clearCookie(RETURN_COOKIE, cookieOptions(ctx, '/staff'));
-      return wanted;
-    }),
+export function signInPages(staff: FastifyInstance, ctx: Context): void {
+  const cookie = (lifeMs?: number): CookieSerializeOptions => cookieOptions(ctx, '/staff', lifeMs);
+
+  staff.get('/login', PUBLIC, (_request, reply) =>
+    show(reply, <SignInPage charity={ctx.charity.name} />),
   );
 
+  staff.post('/login', PUBLIC, async (request, reply) => {
+    const values = readForm(request.body);
+    const kept = firstValue(values, 'kept');
+    const visitor = visitorOf(request);
+    try {
+      const token = await signInStaff(ctx, parseInput(credentialsInput, values), visitor, kept);
+      reply.setCookie(SESSION_COOKIE, token, cookie(STAFF_SESSION_MS));
+    } catch (error) {
+      // Without the password, and as this form whatever the post claims to be.
+      request.body = { email: values.email, [HIDDEN.action]: SIGN_IN };
+      return sendBack(reply, error, () => <SignInPage charity={ctx.charity.name} kept={kept} />);
+    }
+    markBrowser(ctx, reply, '/staff', visitor);
+    const wanted = readKeptForm(kept)?.page ?? ifStaffPage(request.cookies[RETURN_COOKIE]);
+    if (request.cookies[RETURN_COOKIE]) reply.clearCookie(RETURN_COOKIE, cookie());
+    return reply.redirect(wanted ?? '/staff', 303);
+  });
+
   staff.post('/logout', async (request, reply) => {
+    // First, so that she is signed out of this browser even if nothing can be written.
+    reply.clearCookie(SESSION_COOKIE, cookie());
     await signOutStaff(ctx, request.cookies[SESSION_COOKIE] ?? '');
-    return reply
-      .clearCookie(SESSION_COOKIE, cookieOptions(ctx, '/staff'))
-      .redirect('/staff/login', 303);
+    return reply.redirect(SIGN_IN, 303);
   });
 }

@@ -32,7 +32,7 @@ export function supportRoutes(api: Api, ctx: Context): void {
   api.get(
     '/me/tickets',
     { schema: { response: { 200: ticketRecord.array() } } },
-    async ({ profileId }) => listTickets(ctx, profileId),
+    async ({ profileId }) => listTickets(ctx.db.read, profileId, ctx.now()),
   );
 
   api.post(

@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  isWaitingForStaff,
-  type NewTicket,
-  type Ticket,
-  type TicketMessage,
-} from '@contract/support';
+import type { Instant } from '@contract/dates';
+import type { NewTicket, Ticket, TicketMessage } from '@contract/support';
 
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
-import type { Reader } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
 import type { TicketRow } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
 import { addJob } from '../../platform/jobs/jobs';
@@ -18,7 +14,9 @@ import { sha256 } from '../../platform/secrets';
 import { dutyMailJob } from './jobs';
 import {
   appendMessage,
+  type FullTicket,
   getTicketRow,
+  isInQueue,
   listMessages,
   readAndMark,
   refuseIfClosed,
@@ -43,6 +41,17 @@ async function getOwnRow(db: Reader, { profileId, ticketId }: OwnTicket): Promis
   return row;
 }
 
+/** Once, until a caseworker has looked. */
+async function alertDuty(
+  trx: Trx,
+  { id, profileId, urgency, dutyAlerted }: TicketRow,
+  now: Instant,
+): Promise<void> {
+  if (urgency !== 'Urgent' || dutyAlerted) return;
+  await updateTicket(trx, id, { dutyAlerted: 1 });
+  await addJob(trx, dutyMailJob, now, { recordId: id, profileId });
+}
+
 const ticketsOf = compiled<{ profileId: string }, TicketRow>((db, slot) =>
   db
     .selectFrom('tickets')
@@ -51,9 +60,12 @@ const ticketsOf = compiled<{ profileId: string }, TicketRow>((db, slot) =>
     .orderBy('updatedAt', 'desc'),
 );
 
-export async function listTickets(ctx: Context, profileId: string): Promise<Ticket[]> {
-  const now = ctx.now();
-  return (await ticketsOf(ctx.db.read, { profileId })).map((row) => toTicket(row, now));
+export async function listTickets(
+  db: Reader,
+  profileId: string,
+  now: Instant,
+): Promise<FullTicket[]> {
+  return (await ticketsOf(db, { profileId })).map((row) => toTicket(row, now));
 }
 
 export async function getTicket(ctx: Context, own: OwnTicket): Promise<Ticket> {
@@ -87,14 +99,14 @@ export function createTicket(
       unreadForUser: 0,
       requestHash,
       waitingSince: now,
-      openedByStaffAt: null,
+      unreadForStaff: 1,
+      dutyAlerted: 0,
       resolvedAt: null,
       createdAt: now,
       updatedAt: now,
     };
     await trx.insertInto('tickets').values(created).execute();
-    if (created.urgency === 'Urgent')
-      await addJob(trx, dutyMailJob, now, { recordId: created.id, profileId });
+    await alertDuty(trx, created, now);
     return toTicket(created, now);
   });
 }
@@ -133,9 +145,11 @@ export function sendReply(
       status: 'Open',
       resolvedAt: null,
       // Writing again while she waits must not send her to the back of the queue.
-      waitingSince: isWaitingForStaff(row) ? row.waitingSince : now,
+      waitingSince: isInQueue(row) ? row.waitingSince : now,
+      unreadForStaff: row.unreadForStaff + 1,
       updatedAt: now,
     });
+    await alertDuty(trx, row, now);
     return appendMessage(trx, { ticketId, author: 'User', body, requestHash, sentAt: now });
   });
 }

@@ -1,4 +1,5 @@
 import { DAY, TICKET } from '../../testing/client';
+import { wordsOf } from '../../testing/forms';
 import { refusal, serverForEachTest, START } from '../../testing/harness';
 
 const server = serverForEachTest();
@@ -10,7 +11,9 @@ const raise = async (changes = {}) =>
 const read = async (id) => (await her.get(`/tickets/${id}`)).body;
 const write = (id, body = 'Thank you', headers = {}) =>
   her.post(`/tickets/${id}/messages`, { body }, headers);
-const answer = (id, body = 'We can help') => server.staff.post(`/tickets/${id}/reply`, { body });
+const open = (id) => server.staff.form(`/tickets/${id}`, `/tickets/${id}/reply`);
+const answer = async (id, body = 'We can help') => (await open(id)).send({ body });
+const isUnread = async () => (await server.staff.get('/tickets')).text.includes('>Unread<');
 const queue = async () =>
   [...(await server.staff.get('/tickets')).text.matchAll(/href="\/staff\/tickets\/([\w-]+)"/g)].map(
     ([, id]) => id,
@@ -64,11 +67,12 @@ test('a ticket closes 14 days after it was last resolved, and no other status cl
 
   await server.travelTo(Date.parse(START) + 27 * DAY - 1, her);
   expect((await read(id)).status).toBe('Resolved');
+  const form = await open(id);
   server.tick(1);
   expect([(await read(id)).status, (await read(untouched)).status]).toEqual(['Closed', 'Open']);
   expect(refusal(await write(id))).toEqual([409, 'CLOSED']);
   expect(refusal(await her.post(`/tickets/${id}/resolve`))).toEqual([409, 'CLOSED']);
-  const late = await answer(id, 'A long careful answer');
+  const late = await form.send({ body: 'A long careful answer' });
   expect([late.status, late.text]).toEqual([409, expect.stringContaining('A long careful answer')]);
 });
 
@@ -115,6 +119,82 @@ test('an urgent ticket stays in the queue until a caseworker opens it, even once
   expect(await queue()).toEqual([id]);
   await server.staff.get(`/tickets/${id}`);
   expect(await queue()).toEqual([]);
+});
+
+describe('she writes “I am locked in” while a caseworker has the ticket open', () => {
+  let id;
+  let form;
+  beforeEach(async () => {
+    id = await raise();
+    form = await open(id);
+    expect(await isUnread()).toBe(false);
+    await write(id, 'I am locked in');
+  });
+
+  test.each([
+    ['reply', {}],
+    ['status', { status: 'Resolved' }],
+  ])(
+    'the caseworker’s %s is held back, with her message marked and the reply kept',
+    async (button, fields) => {
+      // A colleague's look must not let it through.
+      await open(id);
+      const held = await form.send({ body: 'All the best', ...fields }, `/tickets/${id}/${button}`);
+      expect([held.status, (await read(id)).status, await queue()]).toEqual([409, 'Open', [id]]);
+      expect(wordsOf(held.text).match(/ New I .{12}/g)).toEqual([' New I am locked in']);
+      const again = server.staff.formIn(held, `/tickets/${id}/reply`);
+      expect([again.fields.body, (await again.send()).status]).toEqual(['All the best', 303]);
+    },
+  );
+
+  test.each([
+    [
+      'a reply that no page led to',
+      () => server.staff.must(`/tickets/${id}/reply`, { body: 'Bye' }),
+    ],
+    [
+      'a resolving that no page led to',
+      () => server.staff.must(`/tickets/${id}/status`, { status: 'Resolved' }),
+    ],
+    ['Mark resolved on her phone', () => her.post(`/tickets/${id}/resolve`)],
+  ])('after %s it stays in the queue, Unread, until it is shown', async (_, act) => {
+    await act();
+    expect([await queue(), await isUnread()]).toEqual([[id], true]);
+    expect(wordsOf((await server.staff.get(`/tickets/${id}`)).text)).toContain(
+      'New I am locked in',
+    );
+    expect(await queue()).toEqual([]);
+  });
+
+  test('she is not erased from a page that was shown before she wrote again', async () => {
+    const erasure = await server.staff.form(`/people/${her.id}`, `/people/${her.id}/erase`);
+    await write(id, 'I did not ask for this');
+    expect((await erasure.send({ confirmEmail: her.email })).status).toBe(409);
+  });
+});
+
+test('a reply that is typed goes with Mark resolved', async () => {
+  const id = await raise();
+  const done = await (
+    await open(id)
+  ).send({ body: 'Goodbye', status: 'Resolved' }, `/tickets/${id}/status`);
+  expect((await server.staff.follow(done)).text).toContain(
+    'Your reply is sent, and the ticket is marked resolved',
+  );
+  expect(await read(id)).toMatchObject({ status: 'Resolved', unreadForUser: 1 });
+  expect((await her.get(`/tickets/${id}/messages`)).body).toMatchObject([{ body: 'Goodbye' }]);
+});
+
+test('her reply on an urgent ticket tells the duty address, once until staff have looked', async () => {
+  const [id, normal] = [await raise({ urgency: 'Urgent' }), await raise()];
+  const alertsAfter = async (...tickets) => {
+    for (const ticket of tickets) await write(ticket);
+    await server.catchUp();
+    return server.inbox.mails.length;
+  };
+  expect(await alertsAfter(id, normal)).toBe(1);
+  for (const ticket of [id, normal]) await open(ticket);
+  expect(await alertsAfter(id, id, normal)).toBe(2);
 });
 
 test('the duty address gets a link to an urgent ticket, and nothing else', async () => {

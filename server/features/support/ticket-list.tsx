@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { isWaitingForStaff, type Ticket } from '@contract/support';
+import type { Ticket } from '@contract/support';
 
 import { List, Row, Tag, type Tone } from '../../backoffice/parts';
 import { showTime } from '../../backoffice/times';
 import type { TicketLine } from './casework';
+import { isInQueue } from './tickets';
 
-const STATUSES: Record<Ticket['status'], { name: string; tone: Tone }> = {
+export const STATUSES: Record<Ticket['status'], { name: string; tone: Tone }> = {
   Open: { name: 'Open', tone: 'waiting' },
   InProgress: { name: 'In progress', tone: 'waiting' },
   AwaitingUser: { name: 'Awaiting her reply', tone: 'plain' },
@@ -17,11 +18,12 @@ const STATUSES: Record<Ticket['status'], { name: string; tone: Tone }> = {
 export function TicketTags({
   ticket,
 }: {
-  ticket: Pick<Ticket, 'urgency' | 'status'>;
+  ticket: Pick<Ticket, 'urgency' | 'status'> & { unreadForStaff?: number };
 }): ReactElement {
   const { name, tone } = STATUSES[ticket.status];
   return (
     <>
+      {Boolean(ticket.unreadForStaff) && <Tag tone="new">Unread</Tag>}{' '}
       {ticket.urgency === 'Urgent' && <Tag tone="danger">Urgent</Tag>} <Tag tone={tone}>{name}</Tag>
     </>
   );
@@ -33,7 +35,7 @@ export function TicketList(props: {
   empty: string;
 }): ReactElement {
   const when = (ticket: TicketLine): string =>
-    isWaitingForStaff(ticket)
+    isInQueue(ticket)
       ? `Waiting since ${showTime(ticket.waitingSince, props.zone)}`
       : `Updated ${showTime(ticket.updatedAt, props.zone)}`;
   return (
@@ -45,7 +47,6 @@ export function TicketList(props: {
           title={ticket.subject}
           detail={`${ticket.fullName} · ${ticket.category} · ${when(ticket)}`}
         >
-          {!ticket.openedByStaffAt && <Tag tone="plain">Unread</Tag>}
           <TicketTags ticket={ticket} />
         </Row>
       ))}

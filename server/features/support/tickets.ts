@@ -13,6 +13,9 @@ import { Refusal } from '../../platform/errors';
 
 const CLOSES_AFTER_MS = 14 * DAY_MS;
 
+/** With the columns that only staff see. A route's record keeps them from her. */
+export type FullTicket = Ticket & Omit<TicketRow, 'status'>;
+
 export function statusAt(
   { status, resolvedAt }: Pick<TicketRow, 'status' | 'resolvedAt'>,
   now: Instant,
@@ -21,8 +24,15 @@ export function statusAt(
   return isClosed ? 'Closed' : status;
 }
 
-export function toTicket(row: TicketRow, now: Instant): Ticket {
+export function toTicket(row: TicketRow, now: Instant): FullTicket {
   return { ...row, status: statusAt(row, now) };
+}
+
+/** Whatever its status: someone else may have marked it resolved, on her phone. */
+export function isInQueue(
+  ticket: Pick<Ticket, 'status'> & Pick<TicketRow, 'unreadForStaff'>,
+): boolean {
+  return ticket.status === 'Open' || ticket.status === 'InProgress' || ticket.unreadForStaff > 0;
 }
 
 export function refuseIfClosed(row: TicketRow, now: Instant): void {

@@ -7,13 +7,13 @@ import { staffActionsAndJobs } from './migrations/0002-staff-actions-and-jobs';
 export interface Migration {
   name: string;
   release: string;
-  sql: string;
+  run(sqlite: Sqlite.Database): void;
 }
 
 /** Append only: a released migration has already run on charities' data. */
 export const MIGRATIONS: Migration[] = [
-  { name: '0001-first-release', release: '0.1.0', sql: firstRelease },
-  { name: '0002-staff-actions-and-jobs', release: '0.2.0', sql: staffActionsAndJobs },
+  { name: '0001-first-release', release: '0.1.0', run: (sqlite) => sqlite.exec(firstRelease) },
+  { name: '0002-staff-actions-and-jobs', release: '0.2.0', run: staffActionsAndJobs },
 ];
 
 /** Applies what is missing in one transaction, so a failure leaves the database as it was. */
@@ -22,7 +22,7 @@ export function migrate(sqlite: Sqlite.Database, migrations = MIGRATIONS): void 
     sqlite.exec(
       'create table if not exists "migrations" ("name" text primary key, "release" text not null)',
     );
-    const applied = sqlite.prepare<[], Omit<Migration, 'sql'>>('select * from "migrations"').all();
+    const applied = sqlite.prepare<[], Omit<Migration, 'run'>>('select * from "migrations"').all();
     const unknown = applied.find(({ name }) => !migrations.some((known) => known.name === name));
     if (unknown) {
       throw new SetupError(
@@ -30,9 +30,9 @@ export function migrate(sqlite: Sqlite.Database, migrations = MIGRATIONS): void 
           'Install that release, or restore a backup from before the upgrade.',
       );
     }
-    for (const { name, release, sql } of migrations) {
+    for (const { name, release, run } of migrations) {
       if (applied.some((done) => done.name === name)) continue;
-      sqlite.exec(sql);
+      run(sqlite);
       sqlite.prepare('insert into "migrations" values (?, ?)').run(name, release);
     }
   });

@@ -1,5 +1,6 @@
 import type { Instant, PlainDate } from '@contract/dates';
 import type { Language } from '@contract/languages';
+import type { MemberDetails } from '@contract/membership';
 import type { NewTicket } from '@contract/support';
 
 export type Flag = 0 | 1;
@@ -27,23 +28,52 @@ interface TokenRow {
   expiresAt: Instant;
 }
 
-export interface MembershipRow {
-  id: string;
+export interface ApplicationRow extends MemberDetails {
   profileId: string;
-  status: 'Pending' | 'Active' | 'Rejected';
-  /** An application or a renewal waits for staff. */
-  waiting: Flag;
-  memberNo: string | null;
-  dateOfBirth: PlainDate;
-  employerDistrict: string;
-  permitLast4: string;
-  emergencyName: string;
-  emergencyPhone: string;
   appliedAt: Instant;
   termsAgreedAt: Instant;
+}
+
+/** Its details are those last approved or, if none were, those she last applied with. */
+export interface MembershipRow extends ApplicationRow {
+  id: string;
+  status: 'Pending' | 'Active' | 'Rejected';
+  memberNo: string | null;
   startsAt: PlainDate | null;
   expiresAt: PlainDate | null;
   rejectReason: string | null;
+}
+
+export interface DecisionRow {
+  profileId: string;
+  sequence: number;
+  kind: 'Approved' | 'Rejected' | 'Corrected' | 'Ended';
+  reason: string | null;
+  startsAt: PlainDate | null;
+  expiresAt: PlainDate | null;
+  /** Release 0.1.0 kept neither who decided nor when. */
+  staffId: string | null;
+  decidedAt: Instant | null;
+}
+
+export interface StaffRow {
+  id: string;
+  email: string;
+  name: string | null;
+  role: StaffRole;
+  passwordHash: string;
+  /** The row of a removed account stays, so that the log still says who acted. */
+  removed: Flag;
+}
+
+export interface LogRow {
+  id: string;
+  staffId: string;
+  action: string;
+  recordId: string | null;
+  profileId: string | null;
+  requestHash: string | null;
+  at: Instant;
 }
 
 interface ListingRow {
@@ -62,6 +92,8 @@ export interface ActivityRow extends ListingRow {
   venue: string;
   bookedCount: number;
   bookingClosesAt: Instant;
+  /** Its length, rounded up. The longest tells how far back one that is under way may have started. */
+  minutes: number;
   cancelled: Flag;
 }
 
@@ -100,7 +132,10 @@ export interface TicketRow extends NewTicket {
   unreadForUser: number;
   requestHash: string | null;
   waitingSince: Instant;
-  openedByStaffAt: Instant | null;
+  /** How many of her last messages no caseworker has been shown. The description is her first. */
+  unreadForStaff: number;
+  /** The duty address has been told since a caseworker last looked. */
+  dutyAlerted: Flag;
   resolvedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;
@@ -141,10 +176,15 @@ export interface Tables {
   attempts: { key: string; expiresAt: Instant };
   /** `accountId` is a worker's or a staff member's. */
   knownPlaces: { hash: string; accountId: string; expiresAt: Instant };
-  staff: { id: string; email: string; passwordHash: string; role: StaffRole };
-  staffSessions: { hash: string; staffId: string; expiresAt: Instant };
+  staff: StaffRow;
+  /** `keptForm` is one that was posted after the last session ended, until its page is shown. */
+  staffSessions: { hash: string; staffId: string; expiresAt: Instant; keptForm: string | null };
+  staffLog: LogRow;
   counters: { name: 'memberNo'; value: number };
   memberships: MembershipRow;
+  /** Only those that wait for staff. */
+  applications: ApplicationRow;
+  membershipDecisions: DecisionRow;
   activities: ActivityRow;
   bookings: BookingRow;
   courses: CourseRow;

@@ -22,7 +22,7 @@ import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import { useSession } from '@/session/store';
-import { canApply, renewalOpensOn } from '@contract/membership';
+import { canApply, type MembershipStatus, renewalOpensOn } from '@contract/membership';
 
 import { ApplicationFields, startingValues, useApplicationForm } from './application-form';
 
@@ -42,6 +42,18 @@ function Benefits(): ReactElement | null {
         </Row>
       ))}
     </Card>
+  );
+}
+
+/** Beside an expired card, the reason is that of a rejected renewal or of an ending. */
+function Reason({ status, reason }: { status: MembershipStatus; reason: string }): ReactElement {
+  const t = useT();
+  const hasCard = status === 'Active' || status === 'Expired';
+  const heading = status === 'Active' ? 'renewalRejected' : 'staffNote';
+  return (
+    <Notice tone={hasCard ? 'waiting' : 'danger'} text={t(hasCard ? heading : 'rejectedBecause')}>
+      <Text>{reason}</Text>
+    </Notice>
   );
 }
 
@@ -74,11 +86,7 @@ function Standing({ membership }: { membership: KnownMembership }): ReactElement
           spoken
         />
       )}
-      {rejectReason && (
-        <Notice tone="danger" text={t('rejectedBecause')}>
-          <Text>{rejectReason}</Text>
-        </Notice>
-      )}
+      {rejectReason && <Reason status={status} reason={rejectReason} />}
       <Benefits />
       {renewFrom && today < renewFrom && (
         <Text color={COLORS.quiet}>{t('renewFrom', { date: format.date(renewFrom) })}</Text>

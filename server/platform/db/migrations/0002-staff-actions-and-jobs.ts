@@ -1,4 +1,6 @@
-export const staffActionsAndJobs = `
+import type Sqlite from 'better-sqlite3';
+
+const NEW_PARTS = `
 create table "jobs" (
   "id" text primary key not null,
   "kind" text not null,
@@ -14,11 +16,6 @@ create table "jobs" (
 create index "jobsDue" on "jobs" ("kind", "runAt");
 create index "jobsByProfile" on "jobs" ("profileId");
 
-insert into "jobs" ("id", "kind", "runAt", "createdAt")
-  select 'scrub-left-by-0.1.0', 'scrub', '2027-01-01T00:00:00.000Z', '2027-01-01T00:00:00.000Z'
-  from "counters" where "name" = 'erasuresToScrub' and "value" > 0;
-delete from "counters" where "name" = 'erasuresToScrub';
-
 create table "knownPlaces" (
   "hash" text primary key not null,
   "accountId" text not null,
@@ -29,4 +26,101 @@ create index "knownPlacesByExpiry" on "knownPlaces" ("expiresAt");
 
 create index "accessTokensByExpiry" on "accessTokens" ("expiresAt");
 create index "refreshTokensByExpiry" on "refreshTokens" ("expiresAt");
+
+alter table "staff" add column "name" text;
+alter table "staff" add column "removed" integer not null default 0;
+alter table "staffSessions" add column "keptForm" text;
+
+create table "staffLog" (
+  "id" text primary key not null,
+  "staffId" text not null references "staff",
+  "action" text not null,
+  "recordId" text,
+  "profileId" text references "profiles",
+  "requestHash" text unique,
+  "at" text not null
+);
+create index "staffLogByProfile" on "staffLog" ("profileId");
+
+create table "applications" (
+  "profileId" text primary key not null references "profiles" on delete cascade,
+  "dateOfBirth" text not null,
+  "employerDistrict" text not null,
+  "permitLast4" text not null check (length("permitLast4") = 4),
+  "emergencyName" text not null,
+  "emergencyPhone" text not null,
+  "appliedAt" text not null,
+  "termsAgreedAt" text not null
+);
+create index "applicationsInOrder" on "applications" ("appliedAt", "profileId");
+
+create table "membershipDecisions" (
+  "profileId" text not null references "profiles" on delete cascade,
+  "sequence" integer not null,
+  "kind" text not null,
+  "reason" text,
+  "startsAt" text,
+  "expiresAt" text,
+  "staffId" text references "staff",
+  "decidedAt" text,
+  primary key ("profileId", "sequence")
+);
+
+alter table "activities" add column "minutes" integer not null default 0;
+create index "activitiesByLength" on "activities" ("minutes");
+
+alter table "tickets" add column "unreadForStaff" integer not null default 0;
+alter table "tickets" add column "dutyAlerted" integer not null default 0;
 `;
+
+const CARRY_OVER = `
+insert into "jobs" ("id", "kind", "runAt", "createdAt")
+  select 'scrub-left-by-0.1.0', 'scrub', '2027-01-01T00:00:00.000Z', '2027-01-01T00:00:00.000Z'
+  from "counters" where "name" = 'erasuresToScrub' and "value" > 0;
+delete from "counters" where "name" = 'erasuresToScrub';
+
+insert into "applications"
+  select "profileId", "dateOfBirth", "employerDistrict", "permitLast4", "emergencyName",
+    "emergencyPhone", "appliedAt", "termsAgreedAt"
+  from "memberships" where "waiting" = 1;
+insert into "membershipDecisions" ("profileId", "sequence", "kind", "startsAt", "expiresAt")
+  select "profileId", 1, 'Approved', "startsAt", "expiresAt"
+  from "memberships" where "memberNo" is not null;
+insert into "membershipDecisions" ("profileId", "sequence", "kind", "reason")
+  select "profileId", 2, 'Rejected', "rejectReason"
+  from "memberships" where "rejectReason" is not null;
+
+update "activities" set "minutes" = (unixepoch("endAt") - unixepoch("startAt")) / 60 + 1;
+
+-- Only the first opening was recorded. What she wrote after it, and after the last reply, may
+-- never have been shown.
+update "tickets" set "unreadForStaff" = ("openedByStaffAt" is null) + (
+  select count(*) from "ticketMessages" as "hers"
+  where "ticketId" = "tickets"."id" and "author" = 'User'
+    and "sentAt" >= coalesce("openedByStaffAt", '')
+    and not exists (
+      select 1 from "ticketMessages"
+      where "ticketId" = "hers"."ticketId" and "author" = 'Staff' and "sequence" > "hers"."sequence"
+    )
+);
+
+update "profiles" set "searchName" = visible("searchName") where "searchName" <> visible("searchName");
+`;
+
+const OLD_PARTS = `
+drop index "membershipsWaiting";
+alter table "memberships" drop column "waiting";
+
+drop index "ticketsQueue";
+alter table "tickets" drop column "openedByStaffAt";
+create index "ticketsQueue" on "tickets" ("urgency" desc, "waitingSince", "id")
+  where "status" in ('Open', 'InProgress') or "unreadForStaff" > 0;
+`;
+
+export function staffActionsAndJobs(sqlite: Sqlite.Database): void {
+  // A search now drops more invisible characters, so the stored names must too.
+  sqlite.function('visible', (name) =>
+    String(name).replace(/\p{Default_Ignorable_Code_Point}/gu, ''),
+  );
+  sqlite.exec(NEW_PARTS + CARRY_OVER + OLD_PARTS);
+}

@@ -1,4 +1,4 @@
-import { type InputHTMLAttributes, type ReactElement, type ReactNode, use } from 'react';
+import { type InputHTMLAttributes, type ReactElement, use, useId } from 'react';
 
 import { type FieldCode, isFieldCode } from '@contract/errors';
 
@@ -32,8 +32,8 @@ interface ControlProps {
 function Field(props: FieldProps & { control(props: ControlProps): ReactElement }): ReactElement {
   const { name, label, hint, index, control } = props;
   const { values, errors } = use(CurrentForm);
-  const id = index === undefined ? name : `${name}.${index}`;
-  const error = errors[id];
+  const id = useId();
+  const error = errors[index === undefined ? name : `${name}.${index}`];
   const problem = isFieldCode(error) ? (PROBLEMS[error] ?? 'This is not valid.') : error;
   const note = [problem, hint].filter(Boolean).join(' ');
   return (
@@ -97,33 +97,8 @@ export function Checkbox({ name, label }: FieldProps): ReactElement {
   );
 }
 
-interface FormProps {
-  action: string;
-  button: string;
-  tone?: 'danger' | 'outline';
-  /** Follows the main button, which must come first to be the one that Enter presses. */
-  otherButton?: ReactNode;
-  children?: ReactNode;
-}
-
-export function Form({ action, button, tone, otherButton, children }: FormProps): ReactElement {
-  return (
-    <form method="post" action={action}>
-      {children}
-      <div className="buttons">
-        <button className={tone}>{button}</button>
-        {otherButton}
-      </div>
-    </form>
-  );
-}
-
-/** Keeps an action that cannot be undone behind a second click, with no script. */
-export function Confirm(props: FormProps & { summary: string; open?: boolean }): ReactElement {
-  return (
-    <details className="confirm" open={props.open}>
-      <summary>{props.summary}</summary>
-      <Form {...props} tone="danger" />
-    </details>
-  );
+/** Carries a value through the form unseen. */
+export function Hidden({ name, index = 0 }: Pick<FieldProps, 'name' | 'index'>): ReactElement {
+  const { values } = use(CurrentForm);
+  return <input type="hidden" name={name} value={allValues(values, name)[index] ?? ''} />;
 }

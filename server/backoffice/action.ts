@@ -1,0 +1,130 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ReactElement } from 'react';
+
+import { MINUTE_MS } from '@contract/dates';
+
+import type { Context } from '../platform/context';
+import type { Reader, Trx } from '../platform/db/database';
+import { Refusal } from '../platform/errors';
+import { cookieOptions } from '../platform/http/cookies';
+import { sha256 } from '../platform/secrets';
+import {
+  firstValue,
+  type FormValues,
+  HIDDEN,
+  ifStaffPage,
+  readForm,
+  returnedForm,
+} from './form-state';
+import { findLogged, log, type LogLine } from './log';
+import { sendBack, show } from './render';
+import { refuseIfStale, type Shown } from './shown';
+import type { StaffMember } from './viewer';
+
+const DONE_COOKIE = 'staff_done';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    isStaffAction?: true;
+  }
+}
+
+export interface Outcome {
+  /** For the log, such as `activity.edit`. */
+  name: string;
+  /** For the next page. */
+  says: string;
+}
+
+interface Posted {
+  /** The `:id` of the path, if it has one. */
+  id: string;
+  values: FormValues;
+  staff: StaffMember;
+}
+
+/** For the log. The record is the path's unless it is given; `profileId` is whom it is about. */
+type Touched = Pick<LogLine, 'recordId' | 'profileId'>;
+
+export interface StaffAction {
+  access?: 'caseworker';
+  outcome: Outcome | ((values: FormValues) => Outcome);
+  /** The record as it is now. Its form passes the same facts to `Form`, as `shown`. */
+  shown?(db: Reader, id: string): Promise<Shown>;
+  /** True for a button that only draws the form again, such as one that adds rows. */
+  isRedraw?(values: FormValues): boolean;
+  run(trx: Trx, posted: Posted): Promise<Touched | void>;
+  /** Where success leads. */
+  next(recordId: string): string | Promise<string>;
+  /** The page that holds the form. */
+  page(id: string, request: FastifyRequest): ReactElement | Promise<ReactElement>;
+}
+
+/** In one write: ignores a repeat, refuses a stale form, does the work and logs it. */
+function carryOut(
+  ctx: Context,
+  action: StaffAction,
+  name: string,
+  posted: Posted,
+): Promise<string> {
+  const { id, values, staff } = posted;
+  const isFromOurPage = HIDDEN.key in values;
+  // The key is random and is not stored, so the hash gives away nothing that was typed.
+  const requestHash = isFromOurPage ? sha256(JSON.stringify([name, id, values])) : null;
+  return ctx.db.write(async (trx) => {
+    const earlier = requestHash && (await findLogged(trx, requestHash));
+    if (earlier) return earlier.recordId ?? id;
+    if (isFromOurPage && action.shown) refuseIfStale(values, await action.shown(trx, id));
+
+    const touched = { recordId: id, ...(await action.run(trx, posted)) };
+    await log(trx, { ...touched, staffId: staff.id, action: name, at: ctx.now(), requestHash });
+    return touched.recordId ?? id;
+  });
+}
+
+/** The only way for a staff form to change anything. */
+export function staffAction(
+  scope: FastifyInstance,
+  ctx: Context,
+  path: string,
+  action: StaffAction,
+): void {
+  const config = { access: action.access, isStaffAction: true } as const;
+  scope.post<{ Params: { id?: string } }>(path, { config }, async (request, reply) => {
+    const {
+      staff,
+      params: { id = '' },
+    } = request;
+    if (!staff) throw new Refusal('UNAUTHORIZED');
+    const values = readForm(request.body);
+    if (action.isRedraw?.(values)) {
+      request.returned = returnedForm(request);
+      return show(reply, await action.page(id, request));
+    }
+
+    const { name, says } =
+      typeof action.outcome === 'function' ? action.outcome(values) : action.outcome;
+    let recordId: string;
+    try {
+      recordId = await carryOut(ctx, action, name, { id, values, staff });
+    } catch (error) {
+      return sendBack(reply, error, () => action.page(id, request));
+    }
+    const next = await action.next(recordId);
+    // Back to the same page of a long list, if that is where she was.
+    const from = ifStaffPage(firstValue(values, HIDDEN.page));
+    return reply
+      .setCookie(DONE_COOKIE, says, cookieOptions(ctx, '/staff', MINUTE_MS))
+      .redirect(from?.startsWith(`${next}?`) ? from : next, 303);
+  });
+}
+
+/** Lets the page after an action say what was done, once. */
+export function reportOutcomes(scope: FastifyInstance, ctx: Context): void {
+  scope.addHook('preHandler', async (request, reply) => {
+    const done = request.cookies[DONE_COOKIE];
+    if (request.method !== 'GET' || !done) return;
+    request.done = done;
+    reply.clearCookie(DONE_COOKIE, cookieOptions(ctx, '/staff'));
+  });
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, type ReactNode, use } from 'react';
+
+import { Hidden } from './fields';
+import { CurrentForm, HIDDEN, type ReturnedForm } from './form-state';
+import { ReturnedNotice } from './returned';
+import { fingerprint, type Shown, valuesOf } from './shown';
+import { Viewer } from './viewer';
+
+interface FormProps {
+  action: string;
+  button: string;
+  tone?: 'danger' | 'outline';
+  /** What the page shows of the record. An edit form starts from it too. */
+  shown?: Shown;
+  /** They follow the main button, which must come first to be the one that Enter presses. */
+  otherButtons?: ReactNode;
+  children?: ReactNode;
+}
+
+function useReturned(action: string): ReturnedForm | undefined {
+  const { returned } = use(Viewer);
+  return returned?.action === action ? returned : undefined;
+}
+
+export function Form({
+  action,
+  button,
+  tone,
+  shown = {},
+  otherButtons,
+  children,
+}: FormProps): ReactElement {
+  const { url, formKey } = use(Viewer);
+  const returned = useReturned(action);
+  const hidden = {
+    [HIDDEN.action]: action,
+    [HIDDEN.key]: formKey,
+    [HIDDEN.page]: url,
+    [HIDDEN.shown]: fingerprint(shown),
+  };
+  // A form that comes back keeps its own, since its fields still rest on what it first showed.
+  const values = { ...hidden, ...(returned?.values ?? valuesOf(shown)) };
+  return (
+    <form method="post" action={action}>
+      {returned && <ReturnedNotice returned={returned} />}
+      <CurrentForm value={{ values, errors: returned?.errors ?? {} }}>
+        {Object.keys(hidden).map((name) => (
+          <Hidden key={name} name={name} />
+        ))}
+        {children}
+      </CurrentForm>
+      <div className="buttons">
+        <button className={tone}>{button}</button>
+        {otherButtons}
+      </div>
+    </form>
+  );
+}
+
+/** Keeps a rare action, or one that cannot be undone, behind a second click, with no script. */
+export function Confirm(props: FormProps & { summary: string }): ReactElement {
+  const { summary, action, tone = 'danger' } = props;
+  return (
+    <details className={`confirm ${tone}`} open={useReturned(action) !== undefined}>
+      <summary>{summary}</summary>
+      <Form {...props} tone={tone} />
+    </details>
+  );
+}

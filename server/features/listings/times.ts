@@ -1,0 +1,94 @@
+import { addMs, addYears, dateInZone, DAY_MS, type Instant } from '@contract/dates';
+import type { TimeSpan } from '@contract/schedule';
+
+import { FormCheck, type Unchecked } from '../../backoffice/form-check';
+import { editable, type Shown } from '../../backoffice/shown';
+import { localTime, showTime, toInputValue } from '../../backoffice/times';
+import { type Context, today } from '../../platform/context';
+import { optional } from '../../platform/optional-field';
+
+// The commonest slip is the year, so a time that was just typed must be a likely one.
+// A time that the record already has is never refused: an old record must stay editable.
+
+const YEARS_AHEAD = 3;
+const LONGEST_MS = 364 * DAY_MS;
+const CLOSED_AT_MOST_DAYS_AGO = 31;
+
+interface SpanFields {
+  /** The names of its two fields. */
+  start: string;
+  end: string;
+  /** What was typed, for fields that repeat. */
+  typed?: [start: string | undefined, end: string | undefined];
+}
+
+function unlikelyStart(ctx: Context, startAt: Instant): string | undefined {
+  const day = dateInZone(startAt, ctx.charity.timeZone);
+  if (day < today(ctx)) return 'This is before today. Check the year.';
+  if (day > addYears(today(ctx), YEARS_AHEAD))
+    return `This is over ${YEARS_AHEAD} years ahead. Check the year.`;
+  return undefined;
+}
+
+/** `stored` are the times that the record has now. */
+export function readSpan(
+  ctx: Context,
+  form: FormCheck,
+  { start, end, typed }: SpanFields,
+  stored: TimeSpan[],
+): Unchecked<TimeSpan> {
+  const time = localTime(ctx.charity.timeZone);
+  const startAt = form.read(start, time, typed?.[0]);
+  const endAt = form.read(end, time, typed?.[1]);
+  const sameStart = stored.filter((span) => span.startAt === startAt);
+  const problem = startAt && sameStart.length === 0 && unlikelyStart(ctx, startAt);
+  if (problem) {
+    form.refuse(start, problem);
+    // So that the times which hang on it are not blamed too.
+    return { startAt: undefined, endAt };
+  }
+  if (startAt && endAt && !sameStart.some((span) => span.endAt === endAt)) {
+    if (endAt <= startAt) form.refuse(end, 'The end must be after the start.');
+    if (endAt > addMs(startAt, LONGEST_MS))
+      form.refuse(end, 'This is a year or more after the start. Check the year.');
+  }
+  return { startAt, endAt };
+}
+
+interface Closing {
+  startAt: Instant;
+  closesAt: Instant;
+}
+
+/** Empty means the start. Left as it was, it moves as far as the start has. */
+export function readClosing(
+  ctx: Context,
+  form: FormCheck,
+  name: string,
+  startAt: Instant | undefined,
+  stored?: Closing,
+): Instant | undefined {
+  const closesAt = form.read(name, optional(localTime(ctx.charity.timeZone)));
+  if (!closesAt || !startAt) return startAt;
+  if (closesAt === stored?.closesAt)
+    return addMs(closesAt, Date.parse(startAt) - Date.parse(stored.startAt));
+  if (closesAt > startAt) form.refuse(name, 'This cannot be later than the start.');
+  if (closesAt < addMs(ctx.now(), -CLOSED_AT_MOST_DAYS_AGO * DAY_MS))
+    form.refuse(name, 'This is over a month ago. Check the year.');
+  return closesAt;
+}
+
+export function timeFact(name: string, label: string, instant: Instant, zone: string): Shown {
+  return editable(name, label, showTime(instant, zone), toInputValue(instant, zone));
+}
+
+export function closingFact(
+  name: string,
+  label: string,
+  { startAt, closesAt }: Closing,
+  zone: string,
+): Shown {
+  return closesAt === startAt
+    ? editable(name, label, 'At the start', '')
+    : timeFact(name, label, closesAt, zone);
+}

@@ -1,0 +1,33 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import { readKeptForm } from './kept-form';
+import { dropKeptForm, findStaffSession, SESSION_COOKIE } from './sessions';
+import { askToSignIn } from './sign-in';
+
+export function guardStaffPages(staff: FastifyInstance, ctx: Context, origins: string[]): void {
+  staff.addHook('onRequest', async (request, reply) => {
+    reply.header('cache-control', 'no-store');
+    if (request.method !== 'GET' && !origins.includes(request.headers.origin ?? '')) {
+      throw new Refusal('FORBIDDEN', { message: `Send this form from ${ctx.publicUrl}/staff.` });
+    }
+  });
+
+  // After the body is read, so that a form which is turned away can be given back.
+  staff.addHook('preHandler', async (request, reply) => {
+    const { access } = request.routeOptions.config;
+    if (access === 'public') return;
+    const token = request.cookies[SESSION_COOKIE] ?? '';
+    const session = await findStaffSession(ctx, token);
+    if (!session) return askToSignIn(ctx, reply);
+
+    request.staff = session;
+    if (access === 'caseworker' && session.role !== 'caseworker') throw new Refusal('FORBIDDEN');
+    const kept = readKeptForm(session.keptForm);
+    if (kept && request.method === 'GET' && request.url === kept.page) {
+      request.returned = kept.form;
+      await dropKeptForm(ctx, token);
+    }
+  });
+}

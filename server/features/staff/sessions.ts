@@ -1,0 +1,82 @@
+import type { Credentials } from '@contract/accounts';
+import { addMs, HOUR_MS } from '@contract/dates';
+
+import { log } from '../../backoffice/log';
+import type { StaffMember } from '../../backoffice/viewer';
+import type { Context } from '../../platform/context';
+import { Refusal } from '../../platform/errors';
+import { rememberPlaces, type Visitor } from '../../platform/known-places';
+import { checkPassword } from '../../platform/passwords';
+import { newToken, sha256 } from '../../platform/secrets';
+import { findStaff } from './accounts';
+
+export const STAFF_SESSION_MS = 12 * HOUR_MS;
+
+export const SESSION_COOKIE = 'staff_session';
+
+export interface StaffSession extends StaffMember {
+  keptForm: string | null;
+}
+
+/** Gives the session's token. */
+export async function signInStaff(
+  ctx: Context,
+  credentials: Credentials,
+  visitor: Visitor,
+  keptForm?: string,
+): Promise<string> {
+  const account = await findStaff(ctx.db.read, credentials.email);
+  const matches = await checkPassword(ctx, 'staff', { ...credentials, account, visitor });
+  return ctx.db.write(async (trx) => {
+    // Read again: the account may have been reset or removed while the password was checked.
+    const row = await findStaff(trx, credentials.email);
+    if (!matches || !row || row.passwordHash !== account?.passwordHash) {
+      throw new Refusal('VALIDATION', { message: 'Email or password is incorrect' });
+    }
+    const [token, now] = [newToken(), ctx.now()];
+    await trx
+      .insertInto('staffSessions')
+      .values({
+        hash: sha256(token),
+        staffId: row.id,
+        expiresAt: addMs(now, STAFF_SESSION_MS),
+        keptForm,
+      })
+      .execute();
+    await rememberPlaces(trx, row.id, visitor, now);
+    await log(trx, { staffId: row.id, action: 'staff.signIn', at: now });
+    return token;
+  });
+}
+
+export function signOutStaff(ctx: Context, token: string): Promise<void> {
+  return ctx.db.write(async (trx) => {
+    const ended = await trx
+      .deleteFrom('staffSessions')
+      .where('hash', '=', sha256(token))
+      .returning('staffId')
+      .execute();
+    for (const { staffId } of ended)
+      await log(trx, { staffId, action: 'staff.signOut', at: ctx.now() });
+  });
+}
+
+export function findStaffSession(ctx: Context, token: string): Promise<StaffSession | undefined> {
+  return ctx.db.read
+    .selectFrom('staffSessions')
+    .innerJoin('staff', 'staff.id', 'staffId')
+    .select(['id', 'email', 'name', 'role', 'keptForm'])
+    .where('hash', '=', sha256(token))
+    .where('expiresAt', '>', ctx.now())
+    .executeTakeFirst();
+}
+
+export async function dropKeptForm(ctx: Context, token: string): Promise<void> {
+  await ctx.db.write((trx) =>
+    trx
+      .updateTable('staffSessions')
+      .set({ keptForm: null })
+      .where('hash', '=', sha256(token))
+      .execute(),
+  );
+}

@@ -1,0 +1,178 @@
+import { APPLICATION, DAY, PASSWORD, registration, TICKET } from '../testing/client';
+import { serverForEachTest, START } from '../testing/harness';
+import { oneOfEach, routeTable } from '../testing/route-table';
+
+// Spoiling every field at once proves little, since the first check stops the request.
+const server = serverForEachTest();
+
+const ODD_TEXTS = [
+  '',
+  ' ',
+  '\0',
+  '\ud800',
+  '-1',
+  '1e99',
+  '9999-12-31',
+  '0000-01-01T00:00',
+  '__proto__',
+  'x'.repeat(5000),
+];
+const ODD_FORM_VALUES = [...ODD_TEXTS, [], ['a', 'b']];
+const ODD_JSON = [...ODD_FORM_VALUES, null, 1e99, true, { toString: 1 }];
+const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.repeat(500)];
+
+// The rest need new records after each success.
+const REPEATABLE =
+  /(activities|courses)(\/:id)?$|login|register|refresh|me\/tickets|messages|reply|status|last-day/;
+
+const QUERY = {
+  from: START,
+  to: START,
+  category: 'Social',
+  limit: '5',
+  after: '',
+  q: 'sample',
+  page: '1',
+  view: '',
+};
+
+/** Input that each route accepts, given her and her records. */
+const GOOD = {
+  'POST /api/auth/register': () => registration(),
+  'POST /api/auth/login': (her) => ({ email: her.email, password: PASSWORD }),
+  'POST /api/auth/refresh': ({ refreshToken }) => ({ refreshToken }),
+  'POST /api/auth/logout': ({ refreshToken }) => ({ refreshToken }),
+  'POST /api/auth/forgot-password': ({ email }) => ({ email }),
+  async 'POST /api/auth/reset-password'({ email }) {
+    await server.guest.post('/auth/forgot-password', { email });
+    await server.catchUp();
+    return {
+      token: /token=(\S+)/.exec((await server.inbox.take(email)).text)[1],
+      password: PASSWORD,
+    };
+  },
+  'PATCH /api/me/profile': () => ({ ...registration(), currentPassword: PASSWORD }),
+  async 'POST /api/me/membership'(her) {
+    await server.staff.must(`/people/${her.id}/reject`, { rejectReason: 'No' });
+    return APPLICATION;
+  },
+  'POST /api/me/tickets': () => ({ ...TICKET, contactMethod: 'App' }),
+  'POST /api/tickets/:id/messages': () => ({ body: 'Hello' }),
+  'POST /staff/login': () => ({ email: 'caseworker@example.org', password: PASSWORD, kept: '' }),
+  'POST /staff/activities': () =>
+    server.activityForm({ membersOnly: 'on', bookingClosesAt: server.typed(DAY) }),
+  'POST /staff/activities/:id': () => GOOD['POST /staff/activities'](),
+  'POST /staff/courses': () =>
+    server.courseForm({
+      prerequisites: '',
+      enrollClosesAt: server.typed(DAY),
+      sessionId: ['', ''],
+    }),
+  'POST /staff/courses/:id': () => GOOD['POST /staff/courses'](),
+  async 'POST /staff/courses/:id/delete'(_, ids) {
+    await server.staff.must(`/enrollments/${ids.enrollments}/remove`);
+    return {};
+  },
+  'POST /staff/people/:id/approve': () => ({ expiresAt: '2028-01-01' }),
+  'POST /staff/people/:id/reject': () => ({ rejectReason: 'No' }),
+  'POST /staff/people/:id/last-day': (her) =>
+    server.staff.admit(her).then(() => ({ expiresAt: '2028-01-01' })),
+  'POST /staff/people/:id/end-membership': (her) =>
+    server.staff.admit(her).then(() => ({ reason: 'No' })),
+  'POST /staff/people/:id/erase': ({ email }) => ({ confirmEmail: email }),
+  'POST /staff/tickets/:id/reply': () => ({ body: 'Hello' }),
+  'POST /staff/tickets/:id/status': () => ({ status: 'Resolved', body: 'Hello' }),
+};
+
+function call({ method, path }, her, fields) {
+  const isRead = /GET|HEAD/.test(method);
+  const address = isRead
+    ? `${path}?${new URLSearchParams(Object.entries(fields).flatMap(([name, value]) => [value].flat().map((each) => [name, each])))}`
+    : path;
+  if (path.startsWith('/staff'))
+    return server.staff[isRead ? 'get' : 'post'](address.slice('/staff'.length), fields);
+  const body = typeof fields === 'string' ? fields : JSON.stringify(fields);
+  return server.send(
+    method,
+    address,
+    { authorization: `Bearer ${her.accessToken}` },
+    isRead ? undefined : body,
+  );
+}
+
+/** Runs `tryRoute` on every route but sign-out, each time on new records. */
+async function walk(prefix, tryRoute) {
+  const names = routeTable(server, (await oneOfEach(server)).ids, prefix).map(({ name }) => name);
+  for (const name of names.filter((each) => each !== 'POST /staff/logout')) {
+    async function prepare() {
+      const { owner, ids } = await oneOfEach(server);
+      const route = routeTable(server, ids).find((each) => each.name === name);
+      const good = /^(GET|HEAD)/.test(name) ? QUERY : ((await GOOD[name]?.(owner, ids)) ?? {});
+      return {
+        route,
+        good,
+        send: (fields, path = route.path) => call({ ...route, path }, owner, fields),
+      };
+    }
+    await tryRoute(name, prepare);
+  }
+}
+
+test.each([
+  ['/api', ODD_JSON, {}],
+  ['/staff', ODD_FORM_VALUES, { _form: [], _key: [], _page: [], _shown: [], moreSessions: [] }],
+])(
+  'no single field under %s gives a 500',
+  async (prefix, odd, unseen) => {
+    await walk(prefix, async (name, prepare) => {
+      let target = await prepare();
+      expect([name, (await target.send(target.good)).status < 400]).toEqual([name, true]);
+      const isRead = /^(GET|HEAD)/.test(name);
+      let isUsedUp = true;
+      for (const field of Object.keys({
+        ...target.good,
+        ...(!isRead && REPEATABLE.test(name) && unseen),
+      })) {
+        for (const value of isRead ? ODD_FORM_VALUES : odd) {
+          if (isUsedUp) target = await prepare();
+          const good = target.good[field];
+          const { status } = await target.send({
+            ...target.good,
+            ...(field.startsWith('_') && { _key: 'key' }),
+            [field]: good?.[0] && Array.isArray(good) ? [good[0], value].flat() : value,
+          });
+          expect([name, field, value, status < 500]).toEqual([name, field, value, true]);
+          isUsedUp = !isRead && status < 400 && !REPEATABLE.test(name);
+        }
+      }
+    });
+  },
+  180_000,
+);
+
+test('no id, and no body that is not an object, gives a 500', async () => {
+  await walk('/', async (name, prepare) => {
+    const { route, good, send } = await prepare();
+    for (const id of route.url.includes(':id') ? ODD_IDS : []) {
+      const { status } = await send(good, route.url.replace(':id', id));
+      expect(`${name} ${id} ${status}`).toMatch(/ 40[04]$/);
+    }
+    for (const body of /^(POST|PATCH|DELETE) \/api/.test(name)
+      ? ['', '{', 'null', '[]', '"text"', '{"__proto__":{}}']
+      : []) {
+      expect([name, body, (await send(body)).status < 500]).toEqual([name, body, true]);
+    }
+  });
+});
+
+test.each([
+  '/%',
+  '/%00',
+  '/a%00.js',
+  '/..%2f..%2fpackage.json',
+  '/.built',
+  `/${'x'.repeat(500)}.js`,
+  '/staff/%E0',
+])('the address %# gives no 500', async (path) =>
+  expect((await server.send('GET', path, {})).status).toBeLessThan(500),
+);

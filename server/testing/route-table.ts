@@ -1,0 +1,39 @@
+import { APPLICATION, TICKET } from './client';
+
+/** Makes one record of each kind that a route can name. */
+export async function oneOfEach(server) {
+  const owner = await server.worker();
+  const activities = await server.staff.activity();
+  const courses = await server.staff.course();
+  await owner.post('/me/membership', APPLICATION);
+  const ids = {
+    activities,
+    courses,
+    people: owner.id,
+    bookings: (await owner.post(`/activities/${activities}/bookings`)).body.id,
+    enrollments: (await owner.post(`/courses/${courses}/enrollments`)).body.id,
+    tickets: (await owner.post('/me/tickets', TICKET)).body.id,
+  };
+  return { owner, ids };
+}
+
+/** The server's own routes, each with a path that names one of those records. */
+export function routeTable(server, ids, prefix = '/') {
+  const routes = server.routes
+    .flatMap((route) => [route.method].flat().map((method) => ({ ...route, method })))
+    .filter(({ url }) => url.startsWith(prefix))
+    .map(({ method, url, config }) => ({
+      method,
+      url,
+      name: `${method} ${url}`,
+      access: config?.access,
+      isStaffAction: config?.isStaffAction,
+      path: url.replace(/(\w+)\/:\w+/, (_, kind) => {
+        if (!ids[kind]) throw new Error(`Add a record for ${url} to this test.`);
+        return `${kind}/${ids[kind]}`;
+      }),
+    }));
+  expect(routes.length).toBeGreaterThan(20);
+  // Last, or it would end the session that the other requests use.
+  return routes.sort((a, b) => a.url.endsWith('/logout') - b.url.endsWith('/logout'));
+}
