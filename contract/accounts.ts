@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { agreement, anyText, email, newPassword, oneOf, phone, requiredText, text } from './fields';
-import { LANGUAGES } from './languages';
+import { type Language, LANGUAGES } from './languages';
 import { LENGTHS } from './limits';
 
 export const profileRecord = z.object({
@@ -48,3 +48,20 @@ export const forgotPasswordInput = z.object({ email });
 
 export const resetPasswordInput = z.object({ token: requiredText, password: newPassword });
 export type PasswordReset = z.infer<typeof resetPasswordInput>;
+
+export const resetTokenInput = resetPasswordInput.pick({ token: true });
+
+export const passwordChangeInput = z.object({
+  currentPassword: requiredText,
+  password: newPassword,
+});
+export type PasswordChange = z.infer<typeof passwordChangeInput>;
+
+/** A reset token starts with her language, so that even a dead link can say so in it. */
+export function resetTokenFor(language: Language, secret: string): string {
+  return `${language}-${secret}`;
+}
+
+export function languageOfResetToken(token: string): Language | undefined {
+  return LANGUAGES.find((language) => token.startsWith(resetTokenFor(language, '')));
+}

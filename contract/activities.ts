@@ -16,6 +16,7 @@ export const activityRecord = z.object({
   fee: z.number(),
   bookingClosesAt: z.string(),
   status: z.enum(['Open', 'Full', 'Cancelled']),
+  version: z.number(),
 });
 export type Activity = z.infer<typeof activityRecord>;
 

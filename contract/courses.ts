@@ -15,6 +15,7 @@ export const courseRecord = z.object({
   status: z.enum(['Open', 'Full', 'Closed']),
   sessionsCount: z.number(),
   startAt: z.string(),
+  version: z.number(),
 });
 export type Course = z.infer<typeof courseRecord>;
 
@@ -37,8 +38,14 @@ export const enrollmentRecord = z.object({
 });
 export type Enrollment = z.infer<typeof enrollmentRecord>;
 
-export const courseDetailRecord = courseRecord.extend({
-  sessions: z.array(sessionRecord),
+export const fullCourseRecord = courseRecord.extend({ sessions: z.array(sessionRecord) });
+export type FullCourse = z.infer<typeof fullCourseRecord>;
+
+/** A list gives the sessions only when it is asked to. */
+export const listedCourseRecord = fullCourseRecord.partial({ sessions: true });
+export type ListedCourse = z.infer<typeof listedCourseRecord>;
+
+export const courseDetailRecord = fullCourseRecord.extend({
   myEnrollment: enrollmentRecord.nullable(),
 });
 export type CourseDetail = z.infer<typeof courseDetailRecord>;

@@ -47,6 +47,12 @@ export type Application = z.infer<typeof applicationFields>;
 
 export type MemberDetails = Omit<Application, 'agreeToTerms'>;
 
+export const emergencyContactInput = applicationFields.pick({
+  emergencyName: true,
+  emergencyPhone: true,
+});
+export type EmergencyContact = z.infer<typeof emergencyContactInput>;
+
 export function applicationInput(today: () => PlainDate): typeof applicationFields {
   return applicationFields.extend({
     dateOfBirth: plainDate

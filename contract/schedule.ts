@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { activityDetailRecord } from './activities';
+import { courseDetailRecord } from './courses';
 import type { Instant } from './dates';
 
 export const scheduleItemRecord = z.object({
@@ -13,6 +15,13 @@ export const scheduleItemRecord = z.object({
   cancelledByOrganiser: z.boolean(),
 });
 export type ScheduleItem = z.infer<typeof scheduleItemRecord>;
+
+/** All that she has booked, joined or waits for. An activity with no booking is one that staff took her off. */
+export const placesRecord = z.object({
+  activities: activityDetailRecord.array(),
+  courses: courseDetailRecord.array(),
+});
+export type Places = z.infer<typeof placesRecord>;
 
 export interface TimeSpan {
   startAt: Instant;

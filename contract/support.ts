@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { oneOf, text } from './fields';
+import { oneOf, requiredText, text } from './fields';
 import { LENGTHS } from './limits';
 
 export const TICKET_CATEGORIES = [
@@ -51,6 +51,8 @@ export const ticketInput = z.object({
 export type NewTicket = z.infer<typeof ticketInput>;
 
 export const replyInput = z.object({ body: text(LENGTHS.body) });
+
+export const readUpToInput = z.object({ messageId: requiredText });
 
 export function isSettled({ status }: Pick<Ticket, 'status'>): boolean {
   return status === 'Resolved' || status === 'Closed';

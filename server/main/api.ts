@@ -46,7 +46,7 @@ export async function apiRoutes(scope: FastifyInstance, ctx: Context): Promise<v
     if (access === 'guestsToo' && !authorization) return;
     const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
     if (!token) throw new Refusal('UNAUTHORIZED');
-    request.profileId = await authenticate(ctx, token);
+    Object.assign(request, await authenticate(ctx, token));
   });
   api.setNotFoundHandler(refuseUnknown);
 

@@ -38,7 +38,7 @@ export function buildApp(options: AppOptions): { app: FastifyInstance; jobs: Run
   });
   const ctx = options.makeContext(app.log);
 
-  app.decorateRequest('profileId', '');
+  for (const name of ['profileId', 'sessionId'] as const) app.decorateRequest(name, '');
   for (const name of ['staff', 'returned', 'done'] as const) app.decorateRequest(name, null);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(refuseUnknown);

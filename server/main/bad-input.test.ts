@@ -23,7 +23,7 @@ const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.rep
 
 // The rest need new records after each success.
 const REPEATABLE =
-  /(activities|courses)(\/:id)?$|login|register|refresh|me\/tickets|messages|reply|status|last-day/;
+  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|messages|reply|status|last-day/;
 
 const QUERY = {
   from: START,
@@ -34,6 +34,8 @@ const QUERY = {
   q: 'sample',
   page: '1',
   view: '',
+  with: 'sessions',
+  markRead: 'false',
 };
 
 /** Input that each route accepts, given her and her records. */
@@ -51,12 +53,21 @@ const GOOD = {
       password: PASSWORD,
     };
   },
+  'POST /api/auth/check-reset': (her) => GOOD['POST /api/auth/reset-password'](her),
+  'POST /api/me/password': () => ({ currentPassword: PASSWORD, password: PASSWORD }),
+  'PUT /api/me/emergency-contact': () => ({
+    emergencyName: 'Sample',
+    emergencyPhone: '+6500000002',
+  }),
+  'POST /api/activities/:id/bookings': () => ({ version: 1 }),
+  'POST /api/courses/:id/enrollments': () => ({ version: 1 }),
+  'POST /api/tickets/:id/read': (_, ids) => ({ messageId: ids.messages }),
   'PATCH /api/me/profile': () => ({ ...registration(), currentPassword: PASSWORD }),
   async 'POST /api/me/membership'(her) {
     await server.staff.must(`/people/${her.id}/reject`, { rejectReason: 'No' });
     return APPLICATION;
   },
-  'POST /api/me/tickets': () => ({ ...TICKET, contactMethod: 'App' }),
+  'POST /api/me/tickets': () => ({ ...TICKET, contactMethod: 'App', amend: true }),
   'POST /api/tickets/:id/messages': () => ({ body: 'Hello' }),
   'POST /staff/login': () => ({ email: 'caseworker@example.org', password: PASSWORD, kept: '' }),
   'POST /staff/activities': () =>
@@ -157,7 +168,7 @@ test('no id, and no body that is not an object, gives a 500', async () => {
       const { status } = await send(good, route.url.replace(':id', id));
       expect(`${name} ${id} ${status}`).toMatch(/ 40[04]$/);
     }
-    for (const body of /^(POST|PATCH|DELETE) \/api/.test(name)
+    for (const body of /^(POST|PUT|PATCH|DELETE) \/api/.test(name)
       ? ['', '{', 'null', '[]', '"text"', '{"__proto__":{}}']
       : []) {
       expect([name, body, (await send(body)).status < 500]).toEqual([name, body, true]);

@@ -19,6 +19,7 @@ const OPEN_TO_GUESTS = [
   'POST /api/auth/logout',
   'POST /api/auth/forgot-password',
   'POST /api/auth/reset-password',
+  'POST /api/auth/check-reset',
   'GET /api/activities',
   'GET /api/activities/:id',
   'GET /api/courses',
@@ -34,7 +35,11 @@ beforeEach(async () => void ({ owner, ids } = await oneOfEach(server)));
 
 const table = (prefix?) => routeTable(server, ids, prefix);
 
-function callApi({ method, path }, person, body = '{"body":"Hello"}') {
+function callApi(
+  { method, path },
+  person,
+  body = JSON.stringify({ body: 'Hello', messageId: ids.messages }),
+) {
   const headers = {
     'content-type': 'application/json',
     ...(person && { authorization: `Bearer ${person.accessToken}` }),

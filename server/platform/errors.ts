@@ -11,6 +11,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   NOT_FOUND: 'There is no such page or record.',
   FULL: 'This activity just filled up.',
   CANCELLED: 'This activity has been cancelled.',
+  CHANGED: 'Its time, venue or fee has changed.',
   CLOSED: 'This is closed.',
   TOO_LATE: 'It is too late for this.',
   NOT_ALLOWED: 'This is not possible now.',

@@ -79,7 +79,13 @@ export function clientFor(url, now = Date.now) {
           },
           JSON.stringify(body),
         );
-    return { get: call('GET'), post: call('POST'), patch: call('PATCH'), delete: call('DELETE') };
+    return {
+      get: call('GET'),
+      post: call('POST'),
+      put: call('PUT'),
+      patch: call('PATCH'),
+      delete: call('DELETE'),
+    };
   }
   const guest = caller(() => undefined);
 

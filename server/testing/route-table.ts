@@ -14,6 +14,7 @@ export async function oneOfEach(server) {
     enrollments: (await owner.post(`/courses/${courses}/enrollments`)).body.id,
     tickets: (await owner.post('/me/tickets', TICKET)).body.id,
   };
+  ids.messages = (await owner.post(`/tickets/${ids.tickets}/messages`, { body: 'Hello' })).body.id;
   return { owner, ids };
 }
 

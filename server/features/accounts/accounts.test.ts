@@ -1,3 +1,5 @@
+import { languageOfResetToken } from '@contract/accounts';
+
 import { DAY, HOUR, PASSWORD, registration } from '../../testing/client';
 import { refusal, serverForEachTest, START } from '../../testing/harness';
 import { bytesOf } from '../../testing/machine';
@@ -201,6 +203,35 @@ describe('password reset', () => {
     expect((await refresh(her.refreshToken)).status).toBe(401);
     expect((await login(her.email)).status).toBe(401);
     expect((await login(her.email, 'another one 2')).status).toBe(200);
+  });
+
+  test('a link can be checked without being used, and names her language', async () => {
+    const token = await resetToken((await server.worker({ language: 'ta' })).email);
+    const check = () => server.guest.post('/auth/check-reset', { token });
+    expect([
+      languageOfResetToken(token),
+      (await check()).status,
+      (await reset(token)).status,
+    ]).toEqual(['ta', 204, 204]);
+    expect(refusal(await check())).toEqual([422, { token: 'LINK_EXPIRED' }]);
+  });
+
+  test('changing her password needs the old one, ends her other sessions and links, and may be repeated', async () => {
+    const her = await server.worker();
+    const [otherPhone, token] = [(await login(her.email)).body, await resetToken(her.email)];
+    const change = (currentPassword) =>
+      her.post('/me/password', { currentPassword, password: 'a third one 3' });
+    expect(refusal(await change('wrong'))).toEqual([422, { currentPassword: 'WRONG_PASSWORD' }]);
+    const answers = [
+      await change(PASSWORD),
+      await change(PASSWORD),
+      await refresh(her.refreshToken),
+      await refresh(otherPhone.refreshToken),
+      await reset(token),
+      await login(her.email),
+      await login(her.email, 'a third one 3'),
+    ];
+    expect(answers.map(({ status }) => status)).toEqual([204, 204, 200, 401, 422, 401, 200]);
   });
 
   test('the link stops after an hour', async () => {

@@ -4,11 +4,13 @@ import type { FastifyReply } from 'fastify';
 import {
   credentialsInput,
   forgotPasswordInput,
+  passwordChangeInput,
   profileChangeInput,
   profileRecord,
   refreshInput,
   registrationInput,
   resetPasswordInput,
+  resetTokenInput,
   signedInRecord,
   tokensRecord,
 } from '@contract/accounts';
@@ -18,7 +20,7 @@ import { markBrowser, visitorOf } from '../../platform/http/cookies';
 import { PUBLIC } from '../../platform/http/route-options';
 import type { Api } from '../../platform/http/typed-routes';
 import type { Visitor } from '../../platform/known-places';
-import { requestPasswordReset, resetPassword } from './password-reset';
+import { changePassword, checkResetToken, requestPasswordReset, resetPassword } from './passwords';
 import { changeProfile, getProfile, register, signIn } from './service';
 import { endSession, refreshSession } from './sessions';
 
@@ -79,6 +81,24 @@ export function accountRoutes(api: Api, ctx: Context): void {
     { ...PUBLIC, schema: { body: forgotPasswordInput } },
     async ({ body, ip }, reply) => {
       await requestPasswordReset(ctx, body.email, ip);
+      reply.code(204);
+    },
+  );
+
+  api.post(
+    '/auth/check-reset',
+    { ...PUBLIC, schema: { body: resetTokenInput } },
+    async ({ body }, reply) => {
+      await checkResetToken(ctx, body.token);
+      reply.code(204);
+    },
+  );
+
+  api.post(
+    '/me/password',
+    { schema: { body: passwordChangeInput } },
+    async ({ profileId, sessionId, body }, reply) => {
+      await changePassword(ctx, { profileId, sessionId }, body);
       reply.code(204);
     },
   );

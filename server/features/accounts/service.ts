@@ -25,7 +25,7 @@ function toProfile(row: ProfileRow): Profile {
   return { id, authUserId: id, fullName, email, phone, nationality, language, createdAt };
 }
 
-const getProfileRow = rowById('profiles');
+export const getProfileRow = rowById('profiles');
 
 export function findByEmail(db: Reader, email: string): Promise<ProfileRow | undefined> {
   return db.selectFrom('profiles').selectAll().where('email', '=', email).executeTakeFirst();

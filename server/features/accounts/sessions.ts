@@ -13,7 +13,7 @@ const ACCESS_TOKEN_MS = HOUR_MS;
 const REFRESH_TOKEN_MS = 180 * DAY_MS;
 const SESSION_TABLES = ['accessTokens', 'refreshTokens'] as const;
 
-interface Session {
+export interface Session {
   profileId: string;
   sessionId: string;
 }
@@ -91,20 +91,29 @@ export async function endSessions(
   }
 }
 
-const ownerOfAccessToken = compiled<{ hash: string; now: Instant }, { profileId: string }>(
-  (db, slot) =>
-    db
-      .selectFrom('accessTokens')
-      .select('profileId')
-      .where('hash', '=', slot('hash'))
-      .where('expiresAt', '>', slot('now')),
+export async function endOtherSessions(trx: Trx, { profileId, sessionId }: Session): Promise<void> {
+  for (const table of SESSION_TABLES) {
+    await trx
+      .deleteFrom(table)
+      .where('profileId', '=', profileId)
+      .where('sessionId', '<>', sessionId)
+      .execute();
+  }
+}
+
+const ownerOfAccessToken = compiled<{ hash: string; now: Instant }, Session>((db, slot) =>
+  db
+    .selectFrom('accessTokens')
+    .select(['profileId', 'sessionId'])
+    .where('hash', '=', slot('hash'))
+    .where('expiresAt', '>', slot('now')),
 );
 
-export async function authenticate(ctx: Context, accessToken: string): Promise<string> {
+export async function authenticate(ctx: Context, accessToken: string): Promise<Session> {
   const [owner] = await ownerOfAccessToken(ctx.db.read, {
     hash: sha256(accessToken),
     now: ctx.now(),
   });
   if (!owner) throw new Refusal('UNAUTHORIZED');
-  return owner.profileId;
+  return owner;
 }

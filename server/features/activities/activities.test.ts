@@ -29,6 +29,7 @@ test('staff type times in the charity’s zone, and the API gives UTC', async ()
     fee: 12.5,
     bookingClosesAt: '2027-06-19T23:30:00.000Z',
     status: 'Open',
+    version: 1,
     myBooking: null,
   });
   expect((await server.staff.get(`/activities/${id}`)).text).toContain('value="2027-06-20T07:30"');

@@ -13,11 +13,13 @@ import type { Instant } from '@contract/dates';
 import type { Context } from '../../platform/context';
 import { compiled, compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
+import type { ActivityRow } from '../../platform/db/tables';
 import { found, noLongerApplies, Refusal } from '../../platform/errors';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
+import { refuseIfChanged } from '../listings/versions';
 import { requireMember } from '../membership/service';
-import { getActivity, getLiveActivity } from './service';
+import { getActivity, getLiveActivity, toActivity } from './service';
 
 interface Seat {
   activityId: string;
@@ -72,7 +74,33 @@ export async function getActivityDetail(db: Reader, seat: Seat): Promise<Activit
   return { ...activity, myBooking };
 }
 
-export function book(ctx: Context, seat: Seat): Promise<{ booking: Booking; isNew: boolean }> {
+type BookedRow = ActivityRow & { bookingId: string; status: Booking['status']; bookedAt: Instant };
+
+const bookedBy = compiled<{ profileId: string }, BookedRow>((db, slot) =>
+  db
+    .selectFrom('bookings')
+    .innerJoin('activities', 'activities.id', 'activityId')
+    .selectAll('activities')
+    .select(['bookings.id as bookingId', 'status', 'createdAt as bookedAt'])
+    .where('profileId', '=', slot('profileId'))
+    .where((eb) => eb('status', '=', BOOKED).or('cancelledByOrganiser', '=', 1))
+    .orderBy('startAt'),
+);
+
+/** With those that staff took her off, which have no booking. */
+export async function listHerActivities(db: Reader, profileId: string): Promise<ActivityDetail[]> {
+  return (await bookedBy(db, { profileId })).map((row) => {
+    const { id: activityId, bookingId: id, status, bookedAt: createdAt } = row;
+    const myBooking = status === 'Booked' ? { id, activityId, profileId, status, createdAt } : null;
+    return Object.assign(toActivity(row), { myBooking });
+  });
+}
+
+export function book(
+  ctx: Context,
+  seat: Seat,
+  versionSeen?: number,
+): Promise<{ booking: Booking; isNew: boolean }> {
   return ctx.db.write(async (trx) => {
     const activity = await getLiveActivity(trx, seat.activityId);
     const [existing] = await liveBooking(trx, seat);
@@ -81,6 +109,7 @@ export function book(ctx: Context, seat: Seat): Promise<{ booking: Booking; isNe
     const now = ctx.now();
     if (activity.membersOnly) await requireMember(ctx, trx, seat.profileId);
     if (isBookingClosed(activity, now)) throw new Refusal('CLOSED');
+    refuseIfChanged(activity, versionSeen);
     // The update itself decides who gets the last seat, not the count that was read above.
     if ((await takeSeat(trx, seat)).length === 0) throw new Refusal('FULL');
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { activityDetailRecord, activityRecord, bookingRecord } from '@contract/activities';
 import { anyText, problem } from '@contract/fields';
+import { joiningInput } from '@contract/listings';
 
 import type { Context } from '../../platform/context';
 import { GUESTS_TOO } from '../../platform/http/route-options';
@@ -42,9 +43,19 @@ export function activityRoutes(api: Api, ctx: Context): void {
 
   api.post(
     '/activities/:id/bookings',
-    { schema: { params: BY_ID, response: { 200: bookingRecord, 201: bookingRecord } } },
-    async ({ params, profileId }, reply) => {
-      const { booking, isNew } = await book(ctx, { activityId: params.id, profileId });
+    {
+      schema: {
+        params: BY_ID,
+        body: joiningInput,
+        response: { 200: bookingRecord, 201: bookingRecord },
+      },
+    },
+    async ({ params, profileId, body }, reply) => {
+      const { booking, isNew } = await book(
+        ctx,
+        { activityId: params.id, profileId },
+        body.version,
+      );
       reply.code(isNew ? 201 : 200);
       return booking;
     },

@@ -3,17 +3,22 @@ import { randomUUID } from 'node:crypto';
 import type { Activity } from '@contract/activities';
 import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
 import { PAGE_SIZE } from '@contract/limits';
+import { termsOf } from '@contract/listings';
 
 import type { Context } from '../../platform/context';
 import { compiled, type Query } from '../../platform/db/compiled';
 import type { Database, Reader, Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
-import type { ActivityRow } from '../../platform/db/tables';
+import type { ActivityRow, Versions } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
+import { FIRST_VERSION, nextVersion } from '../listings/versions';
 
-export type ActivityFields = Omit<ActivityRow, 'id' | 'bookedCount' | 'cancelled' | 'minutes'>;
+export type ActivityFields = Omit<
+  ActivityRow,
+  'id' | 'bookedCount' | 'cancelled' | 'minutes' | keyof Versions
+>;
 
 export interface ActivityFilter extends PageQuery {
   from?: Instant;
@@ -23,7 +28,7 @@ export interface ActivityFilter extends PageQuery {
 
 const END_OF_TIME = '9999-12-31T23:59:59.999Z';
 
-function toActivity(row: ActivityRow): Activity {
+export function toActivity(row: ActivityRow): Activity & Versions {
   const seatStatus = row.bookedCount < row.capacity ? 'Open' : 'Full';
   return {
     id: row.id,
@@ -39,6 +44,8 @@ function toActivity(row: ActivityRow): Activity {
     fee: row.feeCents / 100,
     bookingClosesAt: row.bookingClosesAt,
     status: row.cancelled ? 'Cancelled' : seatStatus,
+    version: row.version,
+    termsVersion: row.termsVersion,
   };
 }
 
@@ -127,11 +134,11 @@ export async function activitiesForStaff(
 
 const getActivityRow = rowById('activities');
 
-export async function getActivity(db: Reader, id: string): Promise<Activity> {
+export async function getActivity(db: Reader, id: string): Promise<Activity & Versions> {
   return toActivity(await getActivityRow(db, id));
 }
 
-export async function getLiveActivity(db: Reader, id: string): Promise<Activity> {
+export async function getLiveActivity(db: Reader, id: string): Promise<Activity & Versions> {
   const activity = await getActivity(db, id);
   if (activity.status === 'Cancelled') throw new Refusal('CANCELLED');
   return activity;
@@ -146,17 +153,31 @@ export async function publishActivity(trx: Trx, fields: ActivityFields): Promise
   const id = randomUUID();
   await trx
     .insertInto('activities')
-    .values({ ...withLength(fields), id, bookedCount: 0, cancelled: 0 })
+    .values({ ...withLength(fields), ...FIRST_VERSION, id, bookedCount: 0, cancelled: 0 })
     .execute();
   return id;
 }
 
 export async function editActivity(trx: Trx, id: string, fields: ActivityFields): Promise<void> {
-  await trx.updateTable('activities').set(withLength(fields)).where('id', '=', id).execute();
+  const stored = await getActivity(trx, id);
+  const versions = nextVersion(
+    stored,
+    termsOf(stored),
+    termsOf({ ...fields, fee: fields.feeCents / 100 }),
+  );
+  await trx
+    .updateTable('activities')
+    .set({ ...withLength(fields), ...versions })
+    .where('id', '=', id)
+    .execute();
 }
 
 /** Its bookings stay as they are: they are the list of people to tell. */
 export async function cancelActivity(trx: Trx, id: string): Promise<void> {
-  await getLiveActivity(trx, id);
-  await trx.updateTable('activities').set({ cancelled: 1 }).where('id', '=', id).execute();
+  const { version } = await getLiveActivity(trx, id);
+  await trx
+    .updateTable('activities')
+    .set({ cancelled: 1, version: version + 1 })
+    .where('id', '=', id)
+    .execute();
 }

@@ -14,7 +14,8 @@ import { ContactRow } from '../accounts/contact-row';
 import { showFee } from '../listings/form';
 import { listStudents, type Student } from './enrollments';
 import { CourseForm } from './form';
-import { courseFacts, getFullCourse } from './read-form';
+import { courseFacts } from './read-form';
+import { getFullCourse } from './service';
 import { countWaiting } from './waitlist';
 
 const STATUS_TONES: Record<Course['status'], Tone> = {

@@ -11,9 +11,9 @@ import type { EnrollmentRow } from '../../platform/db/tables';
 import { noLongerApplies, Refusal } from '../../platform/errors';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
+import { refuseIfChanged } from '../listings/versions';
 import { requireMember } from '../membership/service';
-import { getCourse } from './service';
-import { listSessions } from './sessions';
+import { getCourse, getFullCourse } from './service';
 import { countWaiting, fillSeats, LIVE, takeSeat } from './waitlist';
 
 interface Place {
@@ -39,18 +39,33 @@ const liveEnrollment = compiled<Place, EnrollmentRow>((db, slot) =>
 
 export async function getCourseDetail(ctx: Context, place: Place): Promise<CourseDetail> {
   const db = ctx.db.read;
-  const course = await getCourse(db, place.courseId, ctx.now());
+  const course = await getFullCourse(db, place.courseId, ctx.now());
   const [mine] = await liveEnrollment(db, place);
-  return {
-    ...course,
-    sessions: await listSessions(db, place),
-    myEnrollment: mine ? await toEnrollment(db, mine) : null,
-  };
+  return { ...course, myEnrollment: mine ? await toEnrollment(db, mine) : null };
+}
+
+const enrollmentsOf = compiled<{ profileId: string }, EnrollmentRow>((db, slot) =>
+  db.selectFrom('enrollments').selectAll().where('profileId', '=', slot('profileId')).where(LIVE),
+);
+
+/** Those that she has a seat in, or waits for. */
+export async function listHerCourses(
+  db: Reader,
+  profileId: string,
+  now: Instant,
+): Promise<CourseDetail[]> {
+  return Promise.all(
+    (await enrollmentsOf(db, { profileId })).map(async (row) => ({
+      ...(await getFullCourse(db, row.courseId, now)),
+      myEnrollment: await toEnrollment(db, row),
+    })),
+  );
 }
 
 export function enroll(
   ctx: Context,
   place: Place,
+  versionSeen?: number,
 ): Promise<{ enrollment: Enrollment; isNew: boolean }> {
   return ctx.db.write(async (trx) => {
     const now = ctx.now();
@@ -60,6 +75,7 @@ export function enroll(
 
     if (course.membersOnly) await requireMember(ctx, trx, place.profileId);
     if (course.status === 'Closed') throw new Refusal('CLOSED');
+    refuseIfChanged(course, versionSeen);
     const hasSeat = await takeSeat(trx, course.id, now);
     const last = await trx
       .selectFrom('enrollments')

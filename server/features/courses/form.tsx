@@ -1,17 +1,13 @@
 import { type ReactElement, use } from 'react';
 
+import type { FullCourse } from '@contract/courses';
+
 import { Hidden, Input, TextArea } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
 import { CurrentForm } from '../../backoffice/form-state';
 import type { CharitySettings } from '../../platform/settings';
 import { SeatFields, TitleFields } from '../listings/form';
-import {
-  courseFacts,
-  type FullCourse,
-  MAX_PREREQUISITES,
-  sessionRows,
-  wantsMoreSessions,
-} from './read-form';
+import { courseFacts, MAX_PREREQUISITES, sessionRows, wantsMoreSessions } from './read-form';
 
 const ROWS_ADDED = 3;
 

@@ -1,5 +1,4 @@
-import type { Course, CourseSession } from '@contract/courses';
-import type { Instant } from '@contract/dates';
+import type { CourseSession, FullCourse } from '@contract/courses';
 import { text } from '@contract/fields';
 
 import { FormCheck, type Unchecked } from '../../backoffice/form-check';
@@ -7,25 +6,17 @@ import { type FormRow, type FormValues, rowsOf } from '../../backoffice/form-sta
 import { editable, type Fact, type Shown } from '../../backoffice/shown';
 import { showSpan, toInputValue } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
-import type { Reader } from '../../platform/db/database';
 import { Refusal } from '../../platform/errors';
 import type { CharitySettings } from '../../platform/settings';
 import { line, listingFacts, readListing } from '../listings/form';
 import { closingFact, readClosing, readSpan } from '../listings/times';
-import { type CourseFields, getCourse } from './service';
-import { listSessions, type SessionFields } from './sessions';
+import type { CourseFields } from './service';
+import type { SessionFields } from './sessions';
 
 export const MAX_PREREQUISITES = 1000;
 const MAX_SESSIONS = 1000;
 
 const SESSION_FIELDS = ['sessionId', 'sessionStartAt', 'sessionEndAt', 'sessionVenue'];
-
-/** A course as it is stored. */
-export type FullCourse = Course & { sessions: CourseSession[] };
-
-export async function getFullCourse(db: Reader, id: string, now: Instant): Promise<FullCourse> {
-  return { ...(await getCourse(db, id, now)), sessions: await listSessions(db, { courseId: id }) };
-}
 
 /** The pages have no script, so more rows come from posting the form without saving it. */
 export function wantsMoreSessions(values: FormValues): boolean {

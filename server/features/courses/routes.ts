@@ -1,17 +1,30 @@
-import { courseDetailRecord, courseRecord, enrollmentRecord } from '@contract/courses';
+import { courseDetailRecord, enrollmentRecord, listedCourseRecord } from '@contract/courses';
+import { oneOf } from '@contract/fields';
+import { joiningInput } from '@contract/listings';
 
 import type { Context } from '../../platform/context';
 import { GUESTS_TOO } from '../../platform/http/route-options';
 import { type Api, BY_ID } from '../../platform/http/typed-routes';
+import { optional } from '../../platform/optional-field';
 import { pageQuery } from '../../platform/paging';
 import { enroll, getCourseDetail, withdraw } from './enrollments';
-import { listCourses } from './service';
+import { listCourses, withSessions } from './service';
+
+const courseQuery = pageQuery.extend({ with: optional(oneOf(['sessions'])) });
 
 export function courseRoutes(api: Api, ctx: Context): void {
   api.get(
     '/courses',
-    { ...GUESTS_TOO, schema: { querystring: pageQuery, response: { 200: courseRecord.array() } } },
-    async ({ query }) => listCourses(ctx, query),
+    {
+      ...GUESTS_TOO,
+      schema: { querystring: courseQuery, response: { 200: listedCourseRecord.array() } },
+    },
+    async ({ query }) => {
+      const courses = await listCourses(ctx, query);
+      return query.with
+        ? Promise.all(courses.map((course) => withSessions(ctx.db.read, course)))
+        : courses;
+    },
   );
 
   api.get(
@@ -22,9 +35,19 @@ export function courseRoutes(api: Api, ctx: Context): void {
 
   api.post(
     '/courses/:id/enrollments',
-    { schema: { params: BY_ID, response: { 200: enrollmentRecord, 201: enrollmentRecord } } },
-    async ({ params, profileId }, reply) => {
-      const { enrollment, isNew } = await enroll(ctx, { courseId: params.id, profileId });
+    {
+      schema: {
+        params: BY_ID,
+        body: joiningInput,
+        response: { 200: enrollmentRecord, 201: enrollmentRecord },
+      },
+    },
+    async ({ params, profileId, body }, reply) => {
+      const { enrollment, isNew } = await enroll(
+        ctx,
+        { courseId: params.id, profileId },
+        body.version,
+      );
       reply.code(isNew ? 201 : 200);
       return enrollment;
     },

@@ -1,20 +1,25 @@
 import { randomUUID } from 'node:crypto';
 
-import { type Course, courseStatus } from '@contract/courses';
+import { type Course, courseStatus, type FullCourse } from '@contract/courses';
 import type { Instant } from '@contract/dates';
+import { termsOf } from '@contract/listings';
 
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
-import type { CourseRow } from '../../platform/db/tables';
+import type { CourseRow, Versions } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
-import { saveSessions, type SessionFields } from './sessions';
+import { FIRST_VERSION, nextVersion } from '../listings/versions';
+import { listSessions, saveSessions, type SessionFields } from './sessions';
 import { countWaiting, fillSeats } from './waitlist';
 
-export interface CourseFields extends Omit<CourseRow, 'id' | 'enrolledCount' | keyof Summary> {
+export interface CourseFields extends Omit<
+  CourseRow,
+  'id' | 'enrolledCount' | keyof Summary | keyof Versions
+> {
   sessions: SessionFields[];
 }
 
@@ -28,7 +33,7 @@ function summarise(sessions: SessionFields[]): Summary {
   };
 }
 
-function toCourse(row: CourseRow, now: Instant): Course {
+function toCourse(row: CourseRow, now: Instant): Course & Versions {
   return {
     id: row.id,
     title: row.title,
@@ -42,6 +47,8 @@ function toCourse(row: CourseRow, now: Instant): Course {
     status: courseStatus(row, now),
     sessionsCount: row.sessionsCount,
     startAt: row.startAt,
+    version: row.version,
+    termsVersion: row.termsVersion,
   };
 }
 
@@ -86,8 +93,23 @@ export async function coursesForStaff(
 
 const getCourseRow = rowById('courses');
 
-export async function getCourse(db: Reader, id: string, now: Instant): Promise<Course> {
+export async function getCourse(db: Reader, id: string, now: Instant): Promise<Course & Versions> {
   return toCourse(await getCourseRow(db, id), now);
+}
+
+export async function withSessions<Known extends Course>(
+  db: Reader,
+  course: Known,
+): Promise<Known & FullCourse> {
+  return { ...course, sessions: await listSessions(db, { courseId: course.id }) };
+}
+
+export async function getFullCourse(
+  db: Reader,
+  id: string,
+  now: Instant,
+): Promise<FullCourse & Versions> {
+  return withSessions(db, await getCourse(db, id, now));
 }
 
 export async function publishCourse(
@@ -97,7 +119,7 @@ export async function publishCourse(
   const id = randomUUID();
   await trx
     .insertInto('courses')
-    .values({ ...fields, ...summarise(sessions), id, enrolledCount: 0 })
+    .values({ ...fields, ...summarise(sessions), ...FIRST_VERSION, id, enrolledCount: 0 })
     .execute();
   await saveSessions(trx, id, sessions);
   return id;
@@ -109,9 +131,15 @@ export async function editCourse(
   { sessions, ...fields }: CourseFields,
   now: Instant,
 ): Promise<void> {
+  const stored = await getFullCourse(trx, id, now);
+  const versions = nextVersion(
+    stored,
+    termsOf(stored),
+    termsOf({ sessions, fee: fields.feeCents / 100 }),
+  );
   await trx
     .updateTable('courses')
-    .set({ ...fields, ...summarise(sessions) })
+    .set({ ...fields, ...summarise(sessions), ...versions })
     .where('id', '=', id)
     .execute();
   await saveSessions(trx, id, sessions);

@@ -12,8 +12,8 @@ import type { ById } from '../../platform/http/route-options';
 import { coursePage, CourseTags, placeFacts } from './course-page';
 import { getEnrollment, removeEnrollment } from './enrollments';
 import { CourseForm } from './form';
-import { courseFacts, getFullCourse, readCourseForm, wantsMoreSessions } from './read-form';
-import { coursesForStaff, deleteCourse, editCourse, publishCourse } from './service';
+import { courseFacts, readCourseForm, wantsMoreSessions } from './read-form';
+import { coursesForStaff, deleteCourse, editCourse, getFullCourse, publishCourse } from './service';
 
 export function coursePages(staff: FastifyInstance, ctx: Context): void {
   const zone = ctx.charity.timeZone;

@@ -55,6 +55,22 @@ test('she sees why she was rejected, and applying again clears it for her but no
   );
 });
 
+test('she changes her emergency contact once she has applied, and an approval keeps it', async () => {
+  const change = () =>
+    her.put('/me/emergency-contact', {
+      emergencyName: 'Other Contact',
+      emergencyPhone: '+65 0000 0002',
+    });
+  expect(refusal(await change())).toEqual([409, 'NOT_ALLOWED']);
+  await apply();
+  await change();
+  await decide('approve');
+  expect(await mine()).toMatchObject({
+    emergencyName: 'Other Contact',
+    emergencyPhone: '+6500000002',
+  });
+});
+
 test('she must be 16', async () => {
   expect(refusal(await apply({ dateOfBirth: '2027-06-11' }))).toEqual([
     422,

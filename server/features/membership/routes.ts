@@ -1,14 +1,20 @@
-import { applicationInput, membershipRecord } from '@contract/membership';
+import { applicationInput, emergencyContactInput, membershipRecord } from '@contract/membership';
 
 import { type Context, today } from '../../platform/context';
 import type { Api } from '../../platform/http/typed-routes';
-import { apply, getMembership } from './service';
+import { apply, changeEmergencyContact, getMembership } from './service';
 
 export function membershipRoutes(api: Api, ctx: Context): void {
   api.get(
     '/me/membership',
     { schema: { response: { 200: membershipRecord } } },
     async ({ profileId }) => getMembership(ctx, ctx.db.read, profileId),
+  );
+
+  api.put(
+    '/me/emergency-contact',
+    { schema: { body: emergencyContactInput, response: { 200: membershipRecord } } },
+    async ({ profileId, body }) => changeEmergencyContact(ctx, profileId, body),
   );
 
   api.post(

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Instant } from '@contract/dates';
-import { type Application, canApply, type Membership, statusOn } from '@contract/membership';
+import {
+  type Application,
+  canApply,
+  type EmergencyContact,
+  type Membership,
+  statusOn,
+} from '@contract/membership';
 
 import { type Context, today } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
@@ -82,6 +88,22 @@ export function apply(
       .onConflict((conflict) => conflict.column('profileId').doUpdateSet(changes))
       .execute();
     return getMembership(ctx, trx, profileId);
+  });
+}
+
+/** Needs no approval: staff must be able to reach whom she names now. */
+export function changeEmergencyContact(
+  ctx: Context,
+  profileId: string,
+  contact: EmergencyContact,
+): Promise<Membership> {
+  return ctx.db.write(async (trx) => {
+    for (const table of ['memberships', 'applications'] as const) {
+      await trx.updateTable(table).set(contact).where('profileId', '=', profileId).execute();
+    }
+    const membership = await getMembership(ctx, trx, profileId);
+    if (membership.status === 'None') throw new Refusal('NOT_ALLOWED');
+    return membership;
   });
 }
 

@@ -1,18 +1,30 @@
 import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
 
-import { messageRecord, replyInput, ticketInput, ticketRecord } from '@contract/support';
+import { oneOf, problem } from '@contract/fields';
+import {
+  messageRecord,
+  readUpToInput,
+  replyInput,
+  ticketInput,
+  ticketRecord,
+} from '@contract/support';
 
 import type { Context } from '../../platform/context';
 import { type Api, BY_ID } from '../../platform/http/typed-routes';
+import { optional } from '../../platform/optional-field';
+import { createTicket } from './new-ticket';
 import {
-  createTicket,
   getTicket,
   listTickets,
+  markReadUpTo,
   type OwnTicket,
   readThread,
   resolveTicket,
   sendReply,
 } from './service';
+
+const threadQuery = z.object({ markRead: optional(oneOf(['true', 'false'])) });
 
 function ownTicket({
   profileId,
@@ -37,10 +49,19 @@ export function supportRoutes(api: Api, ctx: Context): void {
 
   api.post(
     '/me/tickets',
-    { schema: { body: ticketInput, response: { 201: ticketRecord } } },
+    {
+      schema: {
+        body: ticketInput.extend({ amend: z.boolean(problem('INVALID')).optional() }),
+        response: { 201: ticketRecord },
+      },
+    },
     async (request, reply) => {
       reply.code(201);
-      return createTicket(ctx, request.profileId, request.body, idempotencyKey(request));
+      const { amend, ...ticket } = request.body;
+      return createTicket(ctx, request.profileId, ticket, {
+        amend,
+        idempotencyKey: idempotencyKey(request),
+      });
     },
   );
 
@@ -52,8 +73,19 @@ export function supportRoutes(api: Api, ctx: Context): void {
 
   api.get(
     '/tickets/:id/messages',
-    { schema: { params: BY_ID, response: { 200: messageRecord.array() } } },
-    async (request) => readThread(ctx, ownTicket(request)),
+    {
+      schema: { params: BY_ID, querystring: threadQuery, response: { 200: messageRecord.array() } },
+    },
+    async (request) => readThread(ctx, ownTicket(request), request.query.markRead !== 'false'),
+  );
+
+  api.post(
+    '/tickets/:id/read',
+    { schema: { params: BY_ID, body: readUpToInput } },
+    async (request, reply) => {
+      await markReadUpTo(ctx, ownTicket(request), request.body.messageId);
+      reply.code(204);
+    },
   );
 
   api.post(

@@ -99,6 +99,47 @@ test('the same key and content store one record; other content or another accoun
   ]);
 });
 
+test('with amend, other content under a used key is one follow-up, and can make the ticket urgent', async () => {
+  const send = (changes) =>
+    her.post('/me/tickets', { ...TICKET, amend: true, ...changes }, { 'idempotency-key': 'one' });
+  const { id } = (await send()).body;
+  const more = { subject: 'Locked in', description: 'I cannot go out now.', urgency: 'Urgent' };
+  for (const changes of [more, more, {}])
+    expect((await send(changes)).body).toMatchObject({ id, urgency: 'Urgent' });
+  expect((await send({ contactMethod: 'Phone' })).body).toMatchObject({
+    id,
+    urgency: 'Urgent',
+    contactMethod: 'Phone',
+  });
+  expect((await her.get(`/tickets/${id}/messages`)).body.map(({ body }) => body)).toEqual([
+    'Locked in\n\nI cannot go out now.',
+    TICKET.description,
+  ]);
+  await server.catchUp();
+  expect(server.inbox.mails).toHaveLength(1);
+
+  await her.post(`/tickets/${id}/resolve`);
+  await server.travelTo(Date.parse(START) + 14 * DAY, her);
+  const late = await send({ description: 'It has happened again.' });
+  expect([late.status, late.body.id === id]).toEqual([201, false]);
+});
+
+test('a thread can be fetched without being read, and then marked read up to what she was shown', async () => {
+  const id = await raise();
+  for (const body of ['First', 'Second']) await answer(id, body);
+  const [first, second] = (await her.get(`/tickets/${id}/messages?markRead=false`)).body;
+  await answer(id, 'Third');
+  const unreadAfter = async ({ id: messageId }) => {
+    await her.post(`/tickets/${id}/read`, { messageId });
+    return (await read(id)).unreadForUser;
+  };
+  expect([
+    await unreadAfter({ id: 'other' }),
+    await unreadAfter(second),
+    await unreadAfter(first),
+  ]).toEqual([3, 1, 1]);
+});
+
 test('the queue has urgent tickets first, then the longest waiting, however often she writes', async () => {
   const ids = [];
   for (const urgency of ['Normal', 'Normal', 'Normal', 'Urgent']) {

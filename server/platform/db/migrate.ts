@@ -3,6 +3,7 @@ import type Sqlite from 'better-sqlite3';
 import { SetupError } from '../errors';
 import { firstRelease } from './migrations/0001-first-release';
 import { staffActionsAndJobs } from './migrations/0002-staff-actions-and-jobs';
+import { listingVersions } from './migrations/0003-listing-versions';
 
 export interface Migration {
   name: string;
@@ -14,6 +15,11 @@ export interface Migration {
 export const MIGRATIONS: Migration[] = [
   { name: '0001-first-release', release: '0.1.0', run: (sqlite) => sqlite.exec(firstRelease) },
   { name: '0002-staff-actions-and-jobs', release: '0.2.0', run: staffActionsAndJobs },
+  {
+    name: '0003-listing-versions',
+    release: '0.2.0',
+    run: (sqlite) => sqlite.exec(listingVersions),
+  },
 ];
 
 /** Applies what is missing in one transaction, so a failure leaves the database as it was. */

@@ -76,7 +76,14 @@ export interface LogRow {
   at: Instant;
 }
 
-interface ListingRow {
+export interface Versions {
+  /** Goes up with each change that staff make. */
+  version: number;
+  /** The version at which its time, venue or fee last changed. */
+  termsVersion: number;
+}
+
+interface ListingRow extends Versions {
   id: string;
   title: string;
   description: string;
@@ -131,6 +138,8 @@ export interface TicketRow extends NewTicket {
   status: 'Open' | 'InProgress' | 'AwaitingUser' | 'Resolved';
   unreadForUser: number;
   requestHash: string | null;
+  /** Of the Idempotency-Key alone, whatever was sent with it. */
+  keyHash: string | null;
   waitingSince: Instant;
   /** How many of her last messages no caseworker has been shown. The description is her first. */
   unreadForStaff: number;

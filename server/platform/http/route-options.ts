@@ -6,6 +6,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Empty for a guest, and so matches no record. */
     profileId: string;
+    sessionId: string;
   }
 }
 

@@ -13,6 +13,7 @@ export async function webApp(web: FastifyInstance, folder: string): Promise<void
   await secureHeaders(web, {
     scriptSrc: ["'self'"],
     connectSrc: ["'self'"],
+    manifestSrc: ["'self'"],
     // react-native-web writes its styles into the page.
     styleSrc: ["'self'", "'unsafe-inline'"],
   });

@@ -1,0 +1,63 @@
+import type { Instant } from '@contract/dates';
+import type { NewTicket, TicketMessage } from '@contract/support';
+
+import type { Trx } from '../../platform/db/database';
+import type { MessageRow, TicketRow } from '../../platform/db/tables';
+import { addJob } from '../../platform/jobs/jobs';
+import { countAttempt } from '../../platform/rate-limits';
+import { sha256 } from '../../platform/secrets';
+import { dutyMailJob } from './jobs';
+import { appendMessage, isInQueue, refuseIfClosed, updateTicket } from './tickets';
+
+/** The same key with the same content is a repeat; with other content it is a new request. */
+export function hashRequest(idempotencyKey: string | undefined, content: unknown): string | null {
+  return idempotencyKey ? sha256(JSON.stringify([idempotencyKey, content])) : null;
+}
+
+/** Once, until a caseworker has looked. */
+export async function alertDuty(
+  trx: Trx,
+  { id, profileId, urgency, dutyAlerted }: TicketRow,
+  now: Instant,
+): Promise<void> {
+  if (urgency !== 'Urgent' || dutyAlerted) return;
+  await updateTicket(trx, id, { dutyAlerted: 1 });
+  await addJob(trx, dutyMailJob, now, { recordId: id, profileId });
+}
+
+interface HerMessage extends Pick<MessageRow, 'body' | 'requestHash'> {
+  /** What else she changes with it. */
+  changes?: Partial<NewTicket>;
+}
+
+/** A repeat gives the message that is already stored. */
+export async function addHerMessage(
+  trx: Trx,
+  row: TicketRow,
+  { body, requestHash, changes }: HerMessage,
+  now: Instant,
+): Promise<TicketMessage> {
+  const ticketId = row.id;
+  const earlier =
+    requestHash &&
+    (await trx
+      .selectFrom('ticketMessages')
+      .selectAll()
+      .where((eb) => eb.and({ ticketId, requestHash }))
+      .executeTakeFirst());
+  if (earlier) return earlier;
+
+  refuseIfClosed(row, now);
+  await countAttempt(trx, 'reply', row.profileId, now);
+  await updateTicket(trx, ticketId, {
+    ...changes,
+    status: 'Open',
+    resolvedAt: null,
+    // Writing again while she waits must not send her to the back of the queue.
+    waitingSince: isInQueue(row) ? row.waitingSince : now,
+    unreadForStaff: row.unreadForStaff + 1,
+    updatedAt: now,
+  });
+  await alertDuty(trx, { ...row, ...changes }, now);
+  return appendMessage(trx, { ticketId, author: 'User', body, requestHash, sentAt: now });
+}
