@@ -35,6 +35,7 @@ const LAYERS = [
   { target: './server', from: './src' },
   { target: './contract', from: ['./src', './server'] },
   { target: './src/constants', from: './src', except: ['./constants'] },
+  { target: './src/api', from: ['./src/components', './src/screens'] },
   { target: './src/components', from: ['./src/screens', './src/api', './src/session'] },
 ];
 

@@ -1,8 +1,8 @@
 import { notifyManager, useMutation } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import type { Remote } from '@/components/remote';
 import { endSession, getSession, getTokens, startSession, useSession } from '@/session/store';
+import type { Remote } from '@/types/remote';
 import type {
   Credentials,
   PasswordReset,

@@ -1,9 +1,9 @@
 import { type InfiniteData, useMutation } from '@tanstack/react-query';
 
-import type { PagedRemote, Remote } from '@/components/remote';
 import type { DateRange } from '@/constants/app';
 import type { QueryName } from '@/constants/storage';
 import { now } from '@/device/clock';
+import type { PagedRemote, Remote } from '@/types/remote';
 import type { Activity, ActivityDetail, Booking } from '@contract/activities';
 
 import { api } from './client';

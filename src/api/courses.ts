@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { PagedRemote, Remote } from '@/components/remote';
+import type { PagedRemote, Remote } from '@/types/remote';
 import type { Course, CourseDetail, Enrollment } from '@contract/courses';
 
 import { api } from './client';

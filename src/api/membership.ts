@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { Remote } from '@/components/remote';
 import { now } from '@/device/clock';
+import type { Remote } from '@/types/remote';
 import { dateInZone, type PlainDate } from '@contract/dates';
 import {
   type Application,

@@ -6,9 +6,9 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 
-import type { PagedRemote, Remote } from '@/components/remote';
 import type { QueryName } from '@/constants/storage';
 import { useSession } from '@/session/store';
+import type { PagedRemote, Remote } from '@/types/remote';
 import { PAGE_SIZE } from '@contract/limits';
 
 import { api, publicApi } from './client';

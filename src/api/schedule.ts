@@ -1,4 +1,4 @@
-import type { Remote } from '@/components/remote';
+import type { Remote } from '@/types/remote';
 import type { ScheduleItem } from '@contract/schedule';
 
 import { ownKey } from './keys';

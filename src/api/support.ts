@@ -3,10 +3,10 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
 import { useRef } from 'react';
 
-import type { Remote } from '@/components/remote';
 import { THREAD_POLL_MS } from '@/constants/timing';
 import { useAppInView } from '@/device/status';
 import { useSession } from '@/session/store';
+import type { Remote } from '@/types/remote';
 import type { NewTicket, Ticket, TicketMessage, TicketSummary } from '@contract/support';
 
 import { api } from './client';

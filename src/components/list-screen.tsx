@@ -4,11 +4,11 @@ import { FlatList, View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
+import type { PagedRemote } from '@/types/remote';
 
 import { Button } from './button';
 import { Column } from './layout';
 import { Loaded } from './loaded';
-import type { PagedRemote } from './remote';
 import { ScreenTitle, useScrolling } from './screen';
 import { type FrameProps, ScreenFrame } from './screen-frame';
 

@@ -6,11 +6,11 @@ import { COLORS, SPACE } from '@/constants/theme';
 import { useOnline } from '@/device/status';
 import { errorText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';
+import type { Remote } from '@/types/remote';
 
 import { Button } from './button';
+import { ErrorCallout } from './callout';
 import { EmptyState } from './empty-state';
-import { ErrorNotice } from './notice';
-import type { Remote } from './remote';
 
 /** The data, unless the server has since said that it is gone. */
 export function usable<Data>({ data, error }: Remote<Data>): Data | undefined {
@@ -33,7 +33,7 @@ export function Loaded<Data>({ remote, children }: Props<Data>): ReactElement {
   if (data !== undefined) {
     return (
       <>
-        {!isOffline && <ErrorNotice error={remote.error} />}
+        {!isOffline && <ErrorCallout error={remote.error} />}
         {children?.(data)}
       </>
     );

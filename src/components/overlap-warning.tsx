@@ -4,7 +4,7 @@ import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import type { ScheduleItem } from '@contract/schedule';
 
-import { Notice } from './notice';
+import { Callout } from './callout';
 import { scheduleKey } from './schedule-card';
 import { Text } from './text';
 
@@ -13,10 +13,10 @@ export function OverlapWarning({ clashes }: { clashes: ScheduleItem[] }): ReactE
   const format = useFormat();
   if (clashes.length === 0) return null;
   return (
-    <Notice tone="waiting" text={t('overlapWarning')}>
+    <Callout tone="waiting" text={t('overlapWarning')}>
       {clashes.map((item) => (
         <Text key={scheduleKey(item)}>{`${item.title}\n${format.span(item)}`}</Text>
       ))}
-    </Notice>
+    </Callout>
   );
 }

@@ -3,10 +3,10 @@ import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
 import type { Icon } from '@/constants/icons';
 import { useT } from '@/i18n/translate';
+import type { Failure } from '@/types/remote';
 
 import { WriteButton } from './button';
-import { ErrorNotice, Notice } from './notice';
-import type { Failure } from './remote';
+import { Callout, ErrorCallout } from './callout';
 
 interface Props<Values extends FieldValues, Output> {
   label: string;
@@ -25,8 +25,8 @@ export function SubmitBar<Values extends FieldValues, Output>(
   const hasBadField = Object.keys(useFormState({ control }).errors).length > 0;
   return (
     <>
-      {hasBadField && <Notice tone="danger" text={t('errorVALIDATION')} />}
-      {write.error?.code !== 'VALIDATION' && <ErrorNotice error={write.error} />}
+      {hasBadField && <Callout tone="danger" text={t('errorVALIDATION')} />}
+      {write.error?.code !== 'VALIDATION' && <ErrorCallout error={write.error} />}
       <WriteButton {...button} busy={write.isPending} />
     </>
   );

@@ -4,8 +4,8 @@ import { useForm } from 'react-hook-form';
 
 import { useForgotPassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
+import { Callout } from '@/components/callout';
 import { Field } from '@/components/field';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SubmitBar } from '@/components/submit-bar';
 import { Text } from '@/components/text';
@@ -36,7 +36,7 @@ export function ForgotPasswordScreen(): ReactElement {
         label={t('email')}
         onSubmit={submit}
       />
-      {request.isSuccess && <Notice tone="good" text={t('linkSent')} spoken />}
+      {request.isSuccess && <Callout tone="good" text={t('linkSent')} spoken />}
     </Screen>
   );
 }

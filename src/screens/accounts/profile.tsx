@@ -4,6 +4,7 @@ import { type ReactElement, use, useState } from 'react';
 import { signOut, useChangeLanguage, useProfile } from '@/api/accounts';
 import { useCharity } from '@/api/charity';
 import { Button } from '@/components/button';
+import { ErrorCallout } from '@/components/callout';
 import { Card } from '@/components/card';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { Fact } from '@/components/fact';
@@ -11,7 +12,6 @@ import { FieldFrame } from '@/components/field-frame';
 import { LanguagePicker } from '@/components/language-picker';
 import { LinkRow } from '@/components/link-row';
 import { Loaded } from '@/components/loaded';
-import { ErrorNotice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SignInInvitation } from '@/components/sign-in-invitation';
 import { Text } from '@/components/text';
@@ -65,7 +65,7 @@ function Details({ profile }: { profile: Profile }): ReactElement {
       <FieldFrame label={t('language')} hint={isOnline ? undefined : t('needsConnection')}>
         <LanguagePicker disabled={!isOnline} onChange={changeLanguage.mutate} />
       </FieldFrame>
-      <ErrorNotice error={changeLanguage.error} />
+      <ErrorCallout error={changeLanguage.error} />
       <LinkRow
         icon={IdCard}
         label={t('membership')}

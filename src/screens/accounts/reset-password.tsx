@@ -5,10 +5,10 @@ import { useForm } from 'react-hook-form';
 import { useResetPassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
 import { Button } from '@/components/button';
+import { Callout } from '@/components/callout';
 import { Field } from '@/components/field';
 import { FieldFrame } from '@/components/field-frame';
 import { LanguagePicker } from '@/components/language-picker';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SubmitBar } from '@/components/submit-bar';
 import { useLinkFragment } from '@/device/platform';
@@ -42,7 +42,7 @@ function NewPassword({
         title={title}
         footer={<Button label={t('signIn')} onPress={() => startOver('Tabs', 'SignIn')} />}
       >
-        <Notice tone="good" text={t('passwordChanged')} spoken />
+        <Callout tone="good" text={t('passwordChanged')} spoken />
       </Screen>
     );
   }
@@ -57,7 +57,7 @@ function NewPassword({
           />
         }
       >
-        <Notice tone="danger" text={t('fieldLINK_EXPIRED')} spoken />
+        <Callout tone="danger" text={t('fieldLINK_EXPIRED')} spoken />
       </Screen>
     );
   }

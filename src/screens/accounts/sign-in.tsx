@@ -5,8 +5,8 @@ import { useForm } from 'react-hook-form';
 import { useSignIn } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
 import { Button } from '@/components/button';
+import { Callout, ErrorCallout } from '@/components/callout';
 import { Field } from '@/components/field';
-import { ErrorNotice, Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { useT } from '@/i18n/translate';
 import { returnAfterSignIn } from '@/navigation/moves';
@@ -31,12 +31,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
       title={t('signIn')}
       footer={
         <>
-          <ErrorNotice error={signIn.error} />
+          <ErrorCallout error={signIn.error} />
           <Button label={t('signIn')} busy={signIn.isPending} onPress={submit} />
         </>
       }
     >
-      {status === 'expired' && <Notice tone="plain" text={t('signInAgain')} spoken />}
+      {status === 'expired' && <Callout tone="plain" text={t('signInAgain')} spoken />}
       <Field control={form.control} name="email" kind="email" label={t('email')} />
       <Field
         control={form.control}

@@ -4,9 +4,9 @@ import { type KnownActivity, useBook, useCancelBooking } from '@/api/activities'
 import { useCharity } from '@/api/charity';
 import { useSchedule } from '@/api/schedule';
 import { WriteButton } from '@/components/button';
+import { Callout, ErrorCallout } from '@/components/callout';
 import { ConfirmDialog } from '@/components/confirm-dialog';
-import { MembersOnlyNotice } from '@/components/members-only-notice';
-import { ErrorNotice, Notice } from '@/components/notice';
+import { MembersOnlyCallout } from '@/components/members-only-callout';
 import { OverlapWarning } from '@/components/overlap-warning';
 import { CancelledChip } from '@/components/status-chips';
 import { Text } from '@/components/text';
@@ -35,11 +35,11 @@ function Book({ activity, schedule }: Props & { schedule: ScheduleItem[] }): Rea
     (item) => item.activityId === activity.id && item.cancelledByOrganiser,
   );
 
-  if (gate.showsMembersOnly) return <MembersOnlyNotice />;
+  if (gate.showsMembersOnly) return <MembersOnlyCallout />;
   return (
     <>
       {wasRemoved && <CancelledChip />}
-      <ErrorNotice error={book.error} />
+      <ErrorCallout error={book.error} />
       <WriteButton
         label={t(isClosed ? 'bookingClosed' : isFull ? 'full' : 'book')}
         disabled={isClosed || isFull}
@@ -59,7 +59,7 @@ function Book({ activity, schedule }: Props & { schedule: ScheduleItem[] }): Rea
           {canCancel(activity, now()) ? (
             <Text>{t('cancelUntil', { time: format.dayAndTime(cancelDeadline(activity)) })}</Text>
           ) : (
-            <Notice tone="waiting" text={t('lateBookingWarning')} />
+            <Callout tone="waiting" text={t('lateBookingWarning')} />
           )}
         </ConfirmDialog>
       )}
@@ -74,10 +74,10 @@ function Booked({ activity }: Props): ReactElement {
   const isCancellable = canCancel(activity, now());
   return (
     <>
-      <Notice tone="good" text={t('youAreBooked')} spoken>
+      <Callout tone="good" text={t('youAreBooked')} spoken>
         {!isCancellable && <Text>{t('tooLateToCancel')}</Text>}
-      </Notice>
-      <ErrorNotice error={cancel.error} />
+      </Callout>
+      <ErrorCallout error={cancel.error} />
       {isCancellable && (
         <WriteButton
           look="outline"

@@ -4,9 +4,9 @@ import { useCharity } from '@/api/charity';
 import { type KnownCourse, useEnroll, useWithdraw } from '@/api/courses';
 import { useSchedule } from '@/api/schedule';
 import { WriteButton } from '@/components/button';
+import { Callout, ErrorCallout } from '@/components/callout';
 import { ConfirmDialog } from '@/components/confirm-dialog';
-import { MembersOnlyNotice } from '@/components/members-only-notice';
-import { ErrorNotice, Notice } from '@/components/notice';
+import { MembersOnlyCallout } from '@/components/members-only-callout';
 import { OverlapWarning } from '@/components/overlap-warning';
 import { Text } from '@/components/text';
 import { Hourglass } from '@/constants/icons';
@@ -31,10 +31,10 @@ function Enroll({ course, schedule }: Props & { schedule: ScheduleItem[] }): Rea
   const [isAsking, setAsking] = useState(false);
   const status = courseStatus(course, now());
 
-  if (gate.showsMembersOnly) return <MembersOnlyNotice />;
+  if (gate.showsMembersOnly) return <MembersOnlyCallout />;
   return (
     <>
-      <ErrorNotice error={enroll.error} />
+      <ErrorCallout error={enroll.error} />
       <WriteButton
         label={t(status === 'Closed' ? 'enrollmentClosed' : 'enroll')}
         disabled={status === 'Closed' || !course.sessions}
@@ -50,7 +50,7 @@ function Enroll({ course, schedule }: Props & { schedule: ScheduleItem[] }): Rea
         >
           <Text type="strong">{course.title}</Text>
           <Text>{`${t('sessionsCount', { count: course.sessionsCount })}\n${format.fee(course.fee, charity?.currency)}`}</Text>
-          {status === 'Full' && <Notice tone="waiting" icon={Hourglass} text={t('courseFull')} />}
+          {status === 'Full' && <Callout tone="waiting" icon={Hourglass} text={t('courseFull')} />}
           <OverlapWarning clashes={findClashes(schedule, course.sessions ?? [])} />
         </ConfirmDialog>
       )}
@@ -67,15 +67,15 @@ function Enrolled({ course }: Props): ReactElement {
   return (
     <>
       {position ? (
-        <Notice tone="waiting" icon={Hourglass} text={t('waitlisted', { position })} spoken>
+        <Callout tone="waiting" icon={Hourglass} text={t('waitlisted', { position })} spoken>
           {now() < course.startAt && <Text>{t('waitlistNote')}</Text>}
-        </Notice>
+        </Callout>
       ) : (
-        <Notice tone="good" text={t('enrolled')} spoken>
+        <Callout tone="good" text={t('enrolled')} spoken>
           {!mayWithdraw && <Text>{t('tooLateToWithdraw')}</Text>}
-        </Notice>
+        </Callout>
       )}
-      <ErrorNotice error={withdraw.error} />
+      <ErrorCallout error={withdraw.error} />
       {mayWithdraw && (
         <WriteButton
           look="outline"

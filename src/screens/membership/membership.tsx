@@ -5,12 +5,12 @@ import { useCharity } from '@/api/charity';
 import { submitWith } from '@/api/forms';
 import { type KnownMembership, useApply, useCharityToday, useMembership } from '@/api/membership';
 import { WriteButton } from '@/components/button';
+import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
 import { Glyph } from '@/components/glyph';
 import { Row } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { MembershipCard } from '@/components/membership-card';
-import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SignInFirst } from '@/components/sign-in-invitation';
 import { MembershipChip } from '@/components/status-chips';
@@ -51,9 +51,9 @@ function Reason({ status, reason }: { status: MembershipStatus; reason: string }
   const hasCard = status === 'Active' || status === 'Expired';
   const heading = status === 'Active' ? 'renewalRejected' : 'staffNote';
   return (
-    <Notice tone={hasCard ? 'waiting' : 'danger'} text={t(hasCard ? heading : 'rejectedBecause')}>
+    <Callout tone={hasCard ? 'waiting' : 'danger'} text={t(hasCard ? heading : 'rejectedBecause')}>
       <Text>{reason}</Text>
-    </Notice>
+    </Callout>
   );
 }
 
@@ -79,7 +79,7 @@ function Standing({ membership }: { membership: KnownMembership }): ReactElement
         />
       )}
       {(status === 'Pending' || renewalPending) && (
-        <Notice
+        <Callout
           tone="waiting"
           icon={Hourglass}
           text={t(renewalPending ? 'renewalPending' : 'applicationPending')}

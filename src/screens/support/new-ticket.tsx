@@ -8,7 +8,7 @@ import { readDraft, saveDraft } from '@/api/draft';
 import { submitWith } from '@/api/forms';
 import { useCreateTicket } from '@/api/support';
 import { ChoiceField } from '@/components/choices';
-import { DangerNotice } from '@/components/danger-notice';
+import { DangerCallout } from '@/components/danger-callout';
 import { Field } from '@/components/field';
 import { Screen } from '@/components/screen';
 import { SignInFirst } from '@/components/sign-in-invitation';
@@ -70,7 +70,7 @@ function TicketForm({ onSent }: { onSent(id: string): void }): ReactElement {
         options={URGENCIES}
         labelOf={(option) => t(`urgency${option}`)}
       />
-      {urgency === 'Urgent' && <DangerNotice number={charity?.emergencyNumber} />}
+      {urgency === 'Urgent' && <DangerCallout number={charity?.emergencyNumber} />}
       <ChoiceField
         control={control}
         name="category"

@@ -7,13 +7,13 @@ import { useCharity } from '@/api/charity';
 import { submitWith } from '@/api/forms';
 import { listedTicket, type Thread, useReply, useResolve, useThread } from '@/api/support';
 import { Button, WriteButton } from '@/components/button';
-import { DangerNotice } from '@/components/danger-notice';
+import { Callout, ErrorCallout } from '@/components/callout';
+import { DangerCallout } from '@/components/danger-callout';
 import { EmptyState } from '@/components/empty-state';
 import { Field } from '@/components/field';
 import { LeaveGuard } from '@/components/leave-guard';
 import { Loaded } from '@/components/loaded';
 import { MessageBubble } from '@/components/message-bubble';
-import { ErrorNotice, Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SignInFirst } from '@/components/sign-in-invitation';
 import { TicketChips } from '@/components/status-chips';
@@ -35,10 +35,10 @@ function Messages({ ticket, messages }: Thread): ReactElement {
         <MessageBubble key={message.id} {...message} />
       ))}
       {messages.length === 0 && !isSettled(ticket) && (
-        <Notice tone="good" text={t('ticketReceived')} />
+        <Callout tone="good" text={t('ticketReceived')} />
       )}
-      {ticket.status === 'Closed' && <Notice tone="plain" icon={Lock} text={t('closedNote')} />}
-      <ErrorNotice error={resolve.error} />
+      {ticket.status === 'Closed' && <Callout tone="plain" icon={Lock} text={t('closedNote')} />}
+      <ErrorCallout error={resolve.error} />
       {!isSettled(ticket) && (
         <WriteButton
           look="link"
@@ -79,7 +79,7 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   const ticket = thread.data?.ticket ?? listedTicket(id);
   const composer = (
     <>
-      <ErrorNotice error={reply.error} />
+      <ErrorCallout error={reply.error} />
       <Field
         control={form.control}
         name="body"
@@ -107,7 +107,7 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
       besideBack={ticket && <TicketChips ticket={ticket} />}
       footer={ticket && (ticket.status !== 'Closed' || isDirty) && composer}
     >
-      {ticket?.urgency === 'Urgent' && <DangerNotice number={charity?.emergencyNumber} />}
+      {ticket?.urgency === 'Urgent' && <DangerCallout number={charity?.emergencyNumber} />}
       {!thread.data && !isOnline ? (
         <EmptyState icon={Lock} text={t('threadNotSaved')} />
       ) : (

@@ -5,18 +5,18 @@ import { IdCard } from '@/constants/icons';
 import { useT } from '@/i18n/translate';
 
 import { Button } from './button';
-import { Notice } from './notice';
+import { Callout } from './callout';
 
-export function MembersOnlyNotice(): ReactElement {
+export function MembersOnlyCallout(): ReactElement {
   const t = useT();
   const navigation = useNavigation();
   return (
-    <Notice tone="accent" text={t('errorMEMBERS_ONLY')} spoken>
+    <Callout tone="accent" text={t('errorMEMBERS_ONLY')} spoken>
       <Button
         icon={IdCard}
         label={t('membership')}
         onPress={() => navigation.navigate('Membership')}
       />
-    </Notice>
+    </Callout>
   );
 }

@@ -6,10 +6,10 @@ import { RADIUS, SPACE, type Tone, TONES } from '@/constants/theme';
 import { announce } from '@/device/platform';
 import { errorText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';
+import type { Failure } from '@/types/remote';
 
 import { Glyph } from './glyph';
 import { Column, Row } from './layout';
-import type { Failure } from './remote';
 import { Text } from './text';
 
 const ICONS: Record<Tone, Icon> = {
@@ -29,13 +29,13 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Notice({ tone, text, icon = ICONS[tone], spoken, children }: Props): ReactElement {
+export function Callout({ tone, text, icon = ICONS[tone], spoken, children }: Props): ReactElement {
   const { ink, fill } = TONES[tone];
   useEffect(() => {
     if (spoken) announce(text);
   }, [spoken, text]);
   return (
-    <Column gap="sm" style={[styles.notice, { backgroundColor: fill }]}>
+    <Column gap="sm" style={[styles.callout, { backgroundColor: fill }]}>
       <Row>
         <Glyph icon={icon} color={ink} />
         <Text type="strong" color={ink} role={spoken ? 'alert' : undefined}>
@@ -47,13 +47,13 @@ export function Notice({ tone, text, icon = ICONS[tone], spoken, children }: Pro
   );
 }
 
-export function ErrorNotice({ error }: { error: Failure | null }): ReactElement | null {
+export function ErrorCallout({ error }: { error: Failure | null }): ReactElement | null {
   const t = useT();
   // Sign in opens over the screen for this one, and puts it right.
   if (!error || error.code === 'UNAUTHORIZED') return null;
-  return <Notice tone="danger" text={errorText(t, error.code)} spoken />;
+  return <Callout tone="danger" text={errorText(t, error.code)} spoken />;
 }
 
 const styles = StyleSheet.create({
-  notice: { flexShrink: 0, padding: SPACE.md, borderRadius: RADIUS.sm },
+  callout: { flexShrink: 0, padding: SPACE.md, borderRadius: RADIUS.sm },
 });

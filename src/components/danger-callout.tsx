@@ -5,12 +5,12 @@ import { openOutside } from '@/device/platform';
 import { useT } from '@/i18n/translate';
 
 import { Button } from './button';
-import { Notice } from './notice';
+import { Callout } from './callout';
 
-export function DangerNotice({ number }: { number: string | undefined }): ReactElement {
+export function DangerCallout({ number }: { number: string | undefined }): ReactElement {
   const t = useT();
   return (
-    <Notice tone="danger" icon={TriangleAlert} text={t('dangerNotice')} spoken>
+    <Callout tone="danger" icon={TriangleAlert} text={t('dangerNotice')} spoken>
       {number && (
         <Button
           look="danger"
@@ -19,6 +19,6 @@ export function DangerNotice({ number }: { number: string | undefined }): ReactE
           onPress={() => openOutside(`tel:${number.replace(/[ -]/g, '')}`)}
         />
       )}
-    </Notice>
+    </Callout>
   );
 }
