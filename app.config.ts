@@ -3,6 +3,8 @@ import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 
 const APP_ID = 'org.charitymembership.hub';
+/** From `npx eas-cli init`, which cannot write it into this file by itself. */
+const EAS_PROJECT_ID = '';
 const ACCENT = '#5B2A6B';
 
 // An app that reached a store without its server's address would be offline for good.
@@ -37,7 +39,18 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
-  plugins: [['expo-secure-store', { faceIDPermission: false }]],
+  extra: EAS_PROJECT_ID ? { eas: { projectId: EAS_PROJECT_ID } } : {},
+  plugins: [
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/icon-foreground.png', imageWidth: 200, backgroundColor: ACCENT },
+    ],
+    // An app built with the iOS 27 SDK does not launch without it.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    // All five languages read left to right, also on an employer's old phone set to Arabic.
+    ['expo-localization', { supportsRTL: false }],
+  ],
 };
 
 export default config;

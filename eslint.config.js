@@ -39,6 +39,8 @@ const LAYERS = [
   { target: './src/components', from: ['./src/screens', './src/api', './src/session'] },
 ];
 
+const NOT_IN_HERMES = 'A phone’s engine, Hermes, does not have this.';
+
 const COLOUR =
   '/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*|white|black|red|green|blue|gr[ae]y|transparent)$/i';
 
@@ -66,7 +68,10 @@ module.exports = defineConfig([
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: false }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYERS }],
     },
   },
@@ -82,6 +87,25 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { paths: builtinModules, patterns: ['node:*', 'react*', '@react*', 'expo*'] },
+      ],
+    },
+  },
+  {
+    // Hermes lacks these. Jest and Chromium have them, so no test would notice.
+    files: ['src/**', 'contract/**'],
+    ignores: ['**/*.web.ts', ...TESTS],
+    rules: {
+      'no-restricted-globals': ['error', { name: 'crypto', message: NOT_IN_HERMES }],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Object', property: 'groupBy' },
+          { object: 'Map', property: 'groupBy' },
+          { object: 'Intl', property: 'PluralRules' },
+          { object: 'Intl', property: 'RelativeTimeFormat' },
+          { object: 'globalThis', property: 'crypto' },
+        ].map((use) => ({ ...use, message: NOT_IN_HERMES })),
       ],
     },
   },

@@ -1,6 +1,16 @@
 import { z } from 'zod';
 
-import { agreement, anyText, email, newPassword, oneOf, phone, requiredText, text } from './fields';
+import {
+  agreement,
+  anyText,
+  email,
+  newPassword,
+  oneOf,
+  phone,
+  problem,
+  requiredText,
+  text,
+} from './fields';
 import { type Language, LANGUAGES } from './languages';
 import { LENGTHS } from './limits';
 
@@ -65,3 +75,9 @@ export function resetTokenFor(language: Language, secret: string): string {
 export function languageOfResetToken(token: string): Language | undefined {
   return LANGUAGES.find((language) => token.startsWith(resetTokenFor(language, '')));
 }
+
+/** For a form that asks for a new password twice. */
+export const passwordsMatch = z.refine<{ password: string; repeated: string }>(
+  ({ password, repeated }) => password === repeated,
+  { path: ['repeated'], ...problem('PASSWORDS_DIFFER') },
+);

@@ -66,3 +66,7 @@ export function canWithdraw(
 ): boolean {
   return enrollment.status === 'Waitlisted' || now < course.startAt;
 }
+
+export function isCourseOver({ sessions }: ListedCourse, now: Instant): boolean {
+  return sessions?.every(({ endAt }) => endAt <= now) ?? false;
+}

@@ -50,6 +50,40 @@ export function phoneOn(page, url) {
       await self.choose('Employment');
       await self.fill({ Subject: subject, Description: 'I was not paid last month.' });
     },
+    /** The app's own files still load, as they do from a phone or the service worker. */
+    loseSignal: () => page.route('**/api/**', (route) => route.abort()),
+    regainSignal: () => page.unroute('**/api/**'),
+    /** The server gets the next write to `url`, and its answer never arrives. Nor does any other. */
+    async loseAnswerTo(url) {
+      let isLost = false;
+      await page.route('**/api/**', async (route) => {
+        const request = route.request();
+        if (!isLost && (request.method() === 'GET' || !request.url().includes(url)))
+          return route.fallback();
+        if (!isLost) {
+          isLost = true;
+          await route.fetch();
+        }
+        await route.abort();
+      });
+    },
+    /** Holds back the next answer from `url`. Gives a wait for it, which gives the way to let it through. */
+    async delayAnswerFrom(url) {
+      const held = [];
+      let isTaken = false;
+      await page.route(`**/api/${url}`, async (route) => {
+        if (isTaken) return route.fallback();
+        isTaken = true;
+        const response = await route.fetch();
+        held.push(() => route.fulfill({ response }));
+      });
+      return () =>
+        expect
+          .poll(() => held)
+          .toHaveLength(1)
+          .then(() => held[0]);
+    },
+    words: () => page.getByRole('main').innerText(),
     storage: () => page.evaluate(() => JSON.stringify({ ...localStorage })),
   };
   return self;

@@ -20,7 +20,7 @@ test('the mailed link sets a new password, once', async ({ phone, server, page }
   await phone.tap('Sign in');
   await phone.enterAs(her, 'another one 2');
   await phone.sees('Hello, Sample Worker');
-  await setPassword();
+  await page.goto(link);
   await phone.sees('This link is old or already used. Ask for a new one.');
   expect(addresses.join()).toContain('/reset-password');
   expect(addresses.join()).not.toContain(link.split('=')[1]);
@@ -36,12 +36,13 @@ test('creating an account returns to the course that sent her', async ({ phone, 
     'Mobile number': '+6500000000',
     Nationality: 'Indian',
     Email: taken.email,
-    Password: PASSWORD,
-    'Repeat password': PASSWORD,
+    Password: 'not hers 123',
+    'Repeat password': 'not hers 123',
   });
   await page.getByRole('checkbox').click();
   await phone.tap('Create account');
   await phone.sees('This email already has an account.');
+  await expect(phone.button('Forgot password')).toBeVisible();
   await phone.fill({ Email: 'new@example.org' });
   await phone.tap('Create account');
   await phone.tap('Enroll');

@@ -5,7 +5,7 @@ import { LANGUAGES } from '../contract/languages';
 import { serveSettings, startCommand } from '../server/testing/command';
 import { emptyFolder, removeFolders } from '../server/testing/machine';
 import { LANGUAGE_NAMES } from '../src/constants/languages';
-import { TEXTS } from '../src/i18n/translate';
+import { TEXTS } from '../src/testing/texts';
 import { phoneOn, signInAsStaff } from './fixtures';
 
 // Walks every screen of the demo at 320 px, and leaves a picture of each in test-results.
@@ -117,19 +117,35 @@ for (const language of LANGUAGES) {
       await visit('create-account-errors', phone.tap(t.createAccount), t.fieldMUST_AGREE);
       await visit('sign-in', phone.open('/sign-in'), t.forgotPassword);
       await visit('forgot-password', phone.tap(t.forgotPassword), t.sendLink);
-      await visit('reset-password', phone.open('/reset-password#token=sample'), t.passwordHint);
+      await visit('dead-link', phone.open('/reset-password#token=sample'), t.fieldLINK_EXPIRED);
       await visit('guest-home', phone.open('/home'), t.signInInvitation);
 
       await visit('empty-home', signIn('worker@example.org'), t.nothingBooked);
+      await demo.guest.post('/auth/forgot-password', { email: 'worker@example.org' });
+      await demo.printed(/#token=\S+\n/);
+      await visit(
+        'reset-password',
+        page.goto(/http\S+#token=\S+/.exec(demo.output())[0]),
+        t.passwordHint,
+      );
+      await phone.open('/home');
       await visit('apply', phone.card(t.membershipNone).click(), t.dateOfBirth);
       await visit('apply-errors', phone.tap(t.apply), t.fieldMUST_AGREE);
       await visit('no-tickets', phone.open('/support'), t.noTickets);
       await phone.tap(t.newTicket);
       await visit('new-ticket', phone.choose(t.urgencyUrgent), t.dangerNotice);
+      await phone.choose(t.categoryHealth);
+      await phone.fill({ [t.subject]: 'Sample subject', [t.description]: 'Sample words of hers' });
+      await visit('drafts', phone.tap(t.back), t.notSent);
+      await visit('discard', phone.tap(t.discard), t.discardTitle);
+      await phone.tap(t.goBack);
+      await phone.tap(t.finish);
+      await visit('urgent-ticket', phone.tap(t.send), t.ticketReceived);
       await visit('courses', phone.open('/courses'), 'Everyday English');
       await visit('course', phone.card('Caring for').click(), 'Training room, level 3');
       await visit('enroll', phone.tap(t.enroll), t.courseFull);
       await visit('waitlisted', phone.tap(t.enrollConfirm), t.waitlistNote);
+      await visit('waitlist-on-home', phone.open('/home'), t.waitingFor);
       await visit('activities', phone.open('/activities'), 'Morning dance class');
       await visit('filter', phone.card(t.anyDate).click(), t.nextMonth);
       await phone.tap(t.close);
@@ -138,6 +154,12 @@ for (const language of LANGUAGES) {
       await phone.tap(t.back);
       await visit('activity', phone.card('Batik').click(), t.whoCanJoin);
       await visit('book', phone.tap(t.book), t.bookTitle);
+      const staff = demo.browser();
+      await staff.signIn('coordinator@example.org', 'sample123');
+      await (
+        await staff.form(new URL(page.url()).pathname)
+      ).send({ fee: '30', venue: 'Sports field' });
+      await visit('changed', phone.tap(t.bookConfirm), t.errorCHANGED);
       await visit('booked', phone.tap(t.bookConfirm), t.youAreBooked);
 
       await visit('home', signIn('member@example.org'), t.newReply);
@@ -146,6 +168,14 @@ for (const language of LANGUAGES) {
       await visit('profile', phone.open('/profile'), t.deleteAccount);
       await visit('sign-out', phone.tap(t.signOut), t.signOutBody);
       await visit('edit-profile', phone.open('/profile/edit'), t.phoneHint);
+      await visit('change-password', phone.open('/profile/password'), t.repeatPassword);
+      await visit(
+        'emergency-contact',
+        phone.open('/profile/emergency-contact'),
+        t.emergencyContactBody,
+      );
+      await page.route('**/api/me/tickets', (route) => route.fulfill({ json: {} }), { times: 1 });
+      await visit('crash', phone.open('/home'), t.crashTitle);
       await visit('tickets', phone.open('/support'), t.ticketAwaitingUser);
       await visit('ticket', phone.card('My salary').click(), t.markResolved);
       await phone.tap(t.back);

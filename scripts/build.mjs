@@ -3,6 +3,7 @@ import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 import { build } from 'esbuild';
 
+import { buildServiceWorker } from './service-worker.mjs';
 import { filesIn, run, whenChanged } from './steps.mjs';
 
 const SHARED_INPUTS = ['contract', 'scripts', 'package.json', 'package-lock.json', 'tsconfig.json'];
@@ -17,6 +18,7 @@ async function buildWeb() {
     bundle: true,
     minify: true,
   });
+  await buildServiceWorker('dist/web');
   for (const file of filesIn('dist/web').filter((name) => /\.(js|css|html)$/.test(name))) {
     const content = readFileSync(file);
     writeFileSync(`${file}.br`, brotliCompressSync(content));
@@ -43,7 +45,7 @@ await whenChanged(
     stamp: 'dist/web/.built',
     inputs: [
       ...SHARED_INPUTS,
-      ...['src', 'assets', 'public', 'server/backoffice/style.css'],
+      ...['src', 'worker', 'assets', 'public', 'server/backoffice/style.css'],
       ...['app.config.ts', 'babel.config.js', 'metro.config.js'],
     ],
     output: 'dist/web/index.html',

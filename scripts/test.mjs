@@ -22,6 +22,7 @@ installBrowser();
 run('npx prettier --check .');
 run('npx eslint --max-warnings 0 .');
 run('npx tsc --noEmit');
+run('npx tsc --project worker');
 run('node scripts/build.mjs');
 run(`npx expo export --platform ios --platform android --output-dir .cache/phone ${bytecode}`);
 run('npx jest');

@@ -1,94 +1,119 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { keychain } from 'expo-secure-store';
+import { AccessibilityInfo, AppState, Platform } from 'react-native';
 
-import { PASSWORD } from '../server/testing/client';
-import { startCharity } from '../server/testing/command';
-import { removeFolders } from '../server/testing/machine';
-import { api, publicApi } from './api/client';
-import { queryClient } from './api/query-client';
-import { App } from './app';
+import { TICKET } from '../server/testing/client';
+import { linking } from './navigation/links';
+import { navigator } from './navigation/moves';
+import { serverForPhone, signIn, start, storedText, tap, user } from './testing/phone';
 
 // The whole app, with the phone's own modules, against the built server.
 
-configure({ asyncUtilTimeout: 20_000 });
-const user = userEvent.setup();
-const tap = async (name, role = 'button') => user.press(await screen.findByRole(role, { name }));
-let server;
+const server = serverForPhone();
 
-beforeAll(async () => {
-  server = await startCharity();
-  for (const { defaults } of [api, publicApi])
-    Object.assign(defaults, { baseURL: `${server.url}/api`, adapter: 'http' });
-});
-afterAll(async () => {
-  await server.stop();
-  removeFolders();
-});
-beforeEach(() => AsyncStorage.clear());
-
-function start() {
-  queryClient.clear();
-  return render(<App />);
-}
-
-async function signIn(her) {
-  await tap('Sign in');
-  await user.paste(await screen.findByLabelText('Email'), her.email);
-  await user.paste(screen.getByLabelText('Password'), PASSWORD);
-  await tap('Sign in');
-  await screen.findByText('Nothing booked yet');
-}
+const BANNER = 'Offline — showing saved data';
+const TAB = Platform.OS === 'ios' ? 'button' : 'tab';
 
 test('she signs in and books, and after a restart without a network the booking is there', async () => {
   const [her, id] = [await server.worker(), await server.staff.activity()];
-  const first = start();
+  start();
   await signIn(her);
-  await tap('Activities', 'tab');
+  await user.press((await screen.findAllByRole(TAB, { name: 'Activities' })).at(-1));
   await tap(/Sample activity/);
   await tap('Book');
   await tap('Yes, book');
   await screen.findByText('You are booked');
   await screen.findByText('19 seats left');
   expect((await her.get('/me/schedule')).body).toMatchObject([{ activityId: id }]);
+  expect(await storedText()).not.toContain(JSON.parse(keychain.get('tokens')).refreshToken);
 
-  const { refreshToken } = JSON.parse(keychain.get('tokens'));
-  expect(
-    JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
-  ).not.toContain(refreshToken);
-
-  first.unmount();
-  const { baseURL } = api.defaults;
-  for (const { defaults } of [api, publicApi])
-    defaults.baseURL = server.env.SMTP_URL.replace('smtp', 'http');
+  server.beReachable(false);
   start();
   await screen.findByText('Sample activity');
-  await screen.findByText('Offline — showing saved data');
+  await screen.findByText(BANNER);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(BANNER);
 
-  for (const { defaults } of [api, publicApi]) defaults.baseURL = baseURL;
+  server.beReachable(true);
   await act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected: true }));
-  await waitFor(() => expect(screen.queryByText('Offline — showing saved data')).toBeNull());
+  await waitFor(() => expect(screen.queryByText(BANNER)).toBeNull());
 });
 
-test('My Schedule shows a booking that the organiser cancelled', async () => {
-  const [her, id] = [await server.worker(), await server.staff.activity()];
-  start();
-  await signIn(her);
-  await her.post(`/activities/${id}/bookings`);
-  await server.staff.must(`/activities/${id}/cancel`);
-  await tap('My Schedule');
-  await screen.findByText('Cancelled by organiser');
-  // A phone throws on text outside a Text; a browser and this renderer let it pass.
-  const holdsLooseText = ({ type, children }) =>
-    type === 'View' && children.some((child) => typeof child === 'string');
-  expect(screen.root.findAll(holdsLooseText).length).toBe(0);
-});
+test('every screen renders, with no text outside a Text', async () => {
+  const [her, other] = [await server.worker(), await server.worker()];
+  const [booked, cancelled] = [
+    await server.staff.activity({ title: 'Booked one' }),
+    await server.staff.activity(),
+  ];
+  const course = await server.staff.course({ capacity: '1' });
+  for (const id of [booked, cancelled]) await her.post(`/activities/${id}/bookings`);
+  for (const person of [other, her]) await person.post(`/courses/${course}/enrollments`);
+  await server.staff.must(`/activities/${cancelled}/cancel`);
+  await server.staff.admit(her);
+  const ticket = (await her.post('/me/tickets', { ...TICKET, urgency: 'Urgent' })).body.id;
+  await server.staff.must(`/tickets/${ticket}/reply`, { body: 'We can help' });
 
-test('tokens that outlived an uninstall are thrown away', async () => {
-  const { accessToken, refreshToken } = await server.worker();
-  keychain.set('tokens', JSON.stringify({ accessToken, refreshToken }));
+  const visited = new Set();
+  async function visit([name, params], text) {
+    await act(async () => navigator.navigate(name, params));
+    await screen.findAllByText(text);
+    visited.add(navigator.getCurrentRoute().name);
+    // A phone throws on this; a browser and this renderer let it pass.
+    const loose = screen.root.findAll(
+      ({ type, children }) =>
+        typeof type === 'string' &&
+        type !== 'Text' &&
+        children.some((child) => typeof child === 'string'),
+    );
+    expect([name, loose.length]).toEqual([name, 0]);
+  }
+  const inTabs = (name, params?) => ['Tabs', { screen: name, params }];
+
   start();
   await screen.findByText('Browse as guest');
-  expect(keychain.size).toBe(0);
+  await visit(['Welcome'], 'Browse as guest');
+  await visit(['CreateAccount'], 'Repeat password');
+  await visit(['ForgotPassword'], 'Send link');
+  await visit(['ResetPassword', { token: 'used' }], /already used/);
+  await visit(['SignIn'], 'Password');
+  await signIn(her);
+  await visit(inTabs('HomeTab'), 'On the waitlist');
+  await visit(inTabs('HomeTab', { screen: 'Schedule' }), 'Cancelled by organiser');
+  await visit(inTabs('Activities'), 'Booked');
+  await visit(inTabs('Courses'), 'Waitlisted: position 1');
+  await visit(inTabs('Profile'), 'Emergency contact');
+  await visit(['Activity', { id: booked }], 'You are booked');
+  await visit(['Course', { id: course }], 'Room 2');
+  await visit(['Membership'], 'Member number');
+  await visit(['EditProfile'], 'Nationality');
+  await visit(['ChangePassword'], 'New password');
+  await visit(['EmergencyContact'], 'Emergency contact phone');
+  await visit(['Ticket', { id: ticket }], 'We can help');
+  await visit(['NewTicket'], 'Urgency');
+  await user.paste(screen.getByLabelText('Subject'), 'Unsent');
+  await visit(inTabs('Support'), 'Not sent yet');
+
+  const screensIn = ({ screens }) =>
+    Object.entries(screens).flatMap(([name, link]) => (link.screens ? screensIn(link) : name));
+  expect([...visited].sort()).toEqual(screensIn(linking.config).sort());
+});
+
+test('a bad field tells a screen reader what is wrong', async () => {
+  start();
+  await tap('Sign in');
+  await screen.findByLabelText('Email');
+  await tap('Sign in');
+  expect(await screen.findAllByHintText('Please fill this in.')).toHaveLength(2);
+});
+
+test('the network is checked again when she comes back to the app', async () => {
+  start();
+  await screen.findByText('Browse as guest');
+  NetInfo.refresh.mockClear();
+  await act(async () =>
+    AppState.addEventListener.mock.calls
+      .filter(([name]) => name === 'change')
+      .at(-1)[1]('active'),
+  );
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });

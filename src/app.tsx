@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
@@ -11,56 +12,80 @@ import { useCharity } from './api/charity';
 import { watchConnection } from './api/connection';
 import { queryClient } from './api/query-client';
 import { keepSavedCopy, restoreSavedCopy } from './api/saved-copy';
+import { CrashScreen } from './components/crash-screen';
+import { DEFAULT_LANGUAGE } from './constants/languages';
 import { declareLanguage } from './device/platform';
-import { ChooseLanguage, restoreLanguage, saveLanguage } from './i18n/chosen-language';
-import { CurrentLanguage } from './i18n/translate';
+import {
+  ChooseLanguage,
+  LanguageIsMissing,
+  restoreLanguage,
+  saveLanguage,
+  useLoadedLanguage,
+} from './i18n/chosen-language';
+import { CurrentLanguage, loadLanguage } from './i18n/translate';
 import { Navigation } from './navigation/navigation';
 import { restoreSession } from './session/store';
 
-/** Reads only the phone's storage: the first screen never waits for the network. */
-async function restore(): Promise<Language> {
-  const [language] = await Promise.all([
-    restoreLanguage(),
-    restoreSession().then(restoreSavedCopy),
-  ]);
-  return language;
+interface Languages {
+  wanted: Language;
+  /** English, if hers could not be fetched. */
+  shown: Language;
 }
 
-function Started({ firstLanguage }: { firstLanguage: Language }): ReactElement {
+async function restoreLanguages(): Promise<Languages> {
+  const wanted = await restoreLanguage();
+  return { wanted, shown: (await loadLanguage(wanted)) ? wanted : DEFAULT_LANGUAGE };
+}
+
+/** Reads only what is on the phone: the first screen never waits for the API. */
+async function restore(): Promise<Languages> {
+  const [languages] = await Promise.all([
+    restoreLanguages(),
+    restoreSession().then(restoreSavedCopy),
+  ]);
+  return languages;
+}
+
+function Started({ first }: { first: Languages }): ReactElement {
   useEffect(() => keepSavedCopy(), []);
   useEffect(() => watchConnection(), []);
   // Fetched at every start, so that the emergency number is there when the signal is not.
-  useCharity();
+  const charity = useCharity();
 
-  const [language, setLanguage] = useState(firstLanguage);
+  const [wanted, setWanted] = useState(first.wanted);
   const profileLanguage = useProfileLanguage();
-  if (profileLanguage && profileLanguage !== language) setLanguage(profileLanguage);
+  if (profileLanguage && profileLanguage !== wanted) setWanted(profileLanguage);
+  const language = useLoadedLanguage(wanted, first.shown);
   useEffect(() => declareLanguage(language), [language]);
   useEffect(() => profileLanguage && saveLanguage(profileLanguage), [profileLanguage]);
-  const choose = (chosen: Language): void => {
-    setLanguage(chosen);
+  const choose = useCallback((chosen: Language) => {
+    setWanted(chosen);
     saveLanguage(chosen);
-  };
+  }, []);
 
   return (
     <CurrentLanguage value={language}>
       <ChooseLanguage value={choose}>
-        <View role="main" style={{ flex: 1 }}>
-          <Navigation />
-        </View>
+        <LanguageIsMissing value={language !== wanted}>
+          <View role="main" style={{ flex: 1 }}>
+            <ErrorBoundary fallback={<CrashScreen emergencyNumber={charity?.emergencyNumber} />}>
+              <Navigation />
+            </ErrorBoundary>
+          </View>
+        </LanguageIsMissing>
       </ChooseLanguage>
     </CurrentLanguage>
   );
 }
 
 export function App(): ReactElement {
-  const [firstLanguage, setFirstLanguage] = useState<Language>();
-  useEffect(() => void restore().then(setFirstLanguage), []);
+  const [first, setFirst] = useState<Languages>();
+  useEffect(() => void restore().then(setFirst), []);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <QueryClientProvider client={queryClient}>
         <StatusBar style="dark" />
-        {firstLanguage && <Started firstLanguage={firstLanguage} />}
+        {first && <Started first={first} />}
       </QueryClientProvider>
     </SafeAreaProvider>
   );

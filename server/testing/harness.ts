@@ -15,6 +15,7 @@ export async function startServer({
   timeZone = CHARITY.timeZone,
   trustProxy = ['loopback'],
   smtp = {},
+  webFolder = `${process.cwd()}/dist/web`,
   smtpUrl = undefined,
 } = {}) {
   const port = await freePort();
@@ -26,7 +27,7 @@ export async function startServer({
   let ctx;
 
   const { app, jobs } = buildApp({
-    webFolder: `${process.cwd()}/dist/web`,
+    webFolder,
     staffOrigins: [url],
     trustProxy,
     logger: { stream: { write: (line) => logs.push(line) } },

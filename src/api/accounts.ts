@@ -1,10 +1,11 @@
-import { notifyManager, useMutation } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 
-import { endSession, getSession, getTokens, startSession, useSession } from '@/session/store';
+import { endSession, getSession, startSession } from '@/session/store';
 import type { Remote } from '@/types/remote';
 import type {
   Credentials,
+  PasswordChange,
   PasswordReset,
   Profile,
   ProfileChange,
@@ -13,37 +14,65 @@ import type {
 } from '@contract/accounts';
 import type { Language } from '@contract/languages';
 
-import { api, publicApi } from './client';
-import { ownKey } from './keys';
-import { updateCached, useOwnQuery, type Write } from './queries';
+import { api, endLeftSessionsOnServer, publicApi } from './client';
+import { ApiError } from './errors';
+import { ownKey, sharedKey } from './keys';
+import { refetch, updateCached, useCached, useOwnQuery, type Write } from './queries';
 import { queryClient } from './query-client';
 
-export interface Arrival {
-  /** Someone else's session had expired on this phone. */
-  replacedAccount: boolean;
-}
+/** Told whether someone else's session was on this phone. It runs even if she has left the form. */
+type OnArrival = (replacedAccount: boolean) => void;
 
-async function enter(path: string, body: Credentials | Registration): Promise<Arrival> {
+async function enter(path: string, body: Credentials | Registration): Promise<boolean> {
   const { profile, ...tokens } = (await publicApi.post<SignedIn>(path, body)).data;
   const previous = getSession().accountId;
   startSession(profile.id, tokens);
+  endLeftSessionsOnServer();
   updateCached(ownKey('profile'), () => profile);
-  return { replacedAccount: previous !== null && previous !== profile.id };
+  return previous !== null && previous !== profile.id;
 }
 
-export function useSignIn(): Write<Credentials, Arrival> {
-  return useMutation({ mutationFn: (credentials) => enter('/auth/login', credentials) });
+export function useSignIn(onArrival: OnArrival): Write<Credentials> {
+  return useMutation({
+    mutationFn: async (credentials) => onArrival(await enter('/auth/login', credentials)),
+  });
 }
 
-export function useRegister(): Write<Registration, Arrival> {
-  return useMutation({ mutationFn: (registration) => enter('/auth/register', registration) });
+/** The account may be her own, made by a try whose answer was lost. Her password tells. */
+async function enterTakenAccount(
+  registration: Registration,
+  taken: ApiError,
+  wasTriedHere: boolean,
+): Promise<boolean> {
+  const { email, password, consent: _, ...details } = registration;
+  const replacedAccount = await enter('/auth/login', { email, password }).catch(
+    (error: ApiError) => {
+      throw error.code === 'NO_CONNECTION' ? error : taken;
+    },
+  );
+  // She may have corrected something between the tries. If this fails, Profile shows what is stored.
+  if (wasTriedHere) changeProfile(details).catch(() => undefined);
+  return replacedAccount;
 }
 
-/** The phone is wiped first, so signing out works offline too. */
+export function useRegister(onArrival: OnArrival): Write<Registration> {
+  const wasUnanswered = useRef(false);
+  return useMutation({
+    mutationFn: async (registration) =>
+      onArrival(
+        await enter('/auth/register', registration).catch((error: ApiError) => {
+          wasUnanswered.current ||= error.code === 'NO_CONNECTION';
+          if (error.fields.email !== 'EMAIL_TAKEN') throw error;
+          return enterTakenAccount(registration, error, wasUnanswered.current);
+        }),
+      ),
+  });
+}
+
+/** The phone is wiped at once. The server is told now, or when the signal returns. */
 export function signOut(): void {
-  const refreshToken = getTokens()?.refreshToken;
   endSession();
-  if (refreshToken) publicApi.post('/auth/logout', { refreshToken }).catch(() => undefined);
+  endLeftSessionsOnServer();
 }
 
 export function useForgotPassword(): Write<{ email: string }> {
@@ -54,21 +83,26 @@ export function useResetPassword(): Write<PasswordReset> {
   return useMutation({ mutationFn: (reset) => publicApi.post('/auth/reset-password', reset) });
 }
 
+/** Asks again when the connection returns. While that is unknown, the link counts as good. */
+export function useIsResetLinkDead(token: string): boolean {
+  const { error } = useQuery({
+    queryKey: sharedKey('resetLink', token),
+    queryFn: async () => (await publicApi.post('/auth/check-reset', { token })).status,
+    gcTime: 0,
+  });
+  return error?.fields.token !== undefined;
+}
+
+export function useChangePassword(): Write<PasswordChange> {
+  return useMutation({ mutationFn: (change) => api.post('/me/password', change) });
+}
+
 export function useProfile(): Remote<Profile> {
   return useOwnQuery('profile', '/me/profile');
 }
 
-function onCacheChange(listener: () => void): () => void {
-  return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
-}
-
-/** Follows the cached profile from outside any screen, and fetches nothing itself. */
 export function useProfileLanguage(): Language | undefined {
-  useSession();
-  return useSyncExternalStore(
-    onCacheChange,
-    () => queryClient.getQueryData<Profile>(ownKey('profile'))?.language,
-  );
+  return useCached(() => queryClient.getQueryData<Profile>(ownKey('profile'))?.language);
 }
 
 async function changeProfile(change: ProfileChange): Promise<void> {
@@ -77,7 +111,7 @@ async function changeProfile(change: ProfileChange): Promise<void> {
 }
 
 export function useChangeProfile(): Write<ProfileChange> {
-  return useMutation({ mutationFn: changeProfile });
+  return useMutation({ mutationFn: changeProfile, onError: () => void refetch(ownKey('profile')) });
 }
 
 /** Shows the new language at once, and goes back if the server does not take it. */
@@ -94,5 +128,6 @@ export function useChangeLanguage(): Write<Language> {
         throw error;
       }
     },
+    onError: () => void refetch(ownKey('profile')),
   });
 }

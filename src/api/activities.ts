@@ -1,17 +1,18 @@
-import { type InfiniteData, useMutation } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 
 import type { DateRange } from '@/constants/app';
-import type { QueryName } from '@/constants/storage';
 import { now } from '@/device/clock';
 import type { PagedRemote, Remote } from '@/types/remote';
-import type { Activity, ActivityDetail, Booking } from '@contract/activities';
+import type { Activity, Booking } from '@contract/activities';
+import { isUpcoming } from '@contract/schedule';
 
 import { api } from './client';
 import { periodOf } from './date-ranges';
-import { ownKey, sharedKey } from './keys';
-import { refetch, updateCached, useDetailQuery, usePagedQuery, type Write } from './queries';
+import { sharedKey } from './keys';
+import { inOrder, useListing, useListings, usePlaceWrite } from './listings';
+import type { Write } from './queries';
 import { queryClient } from './query-client';
-import { replaceInSchedule } from './schedule';
+import { replacePlace } from './schedule';
 
 export interface ActivityFilter {
   range: DateRange;
@@ -19,78 +20,47 @@ export interface ActivityFilter {
   category: string;
 }
 
-/** An activity known only from a list lacks `myBooking`. */
-export type KnownActivity = Activity & Partial<ActivityDetail>;
-
-function filterSavedList({ range, category }: ActivityFilter): Activity[] | undefined {
-  const { from, to } = periodOf(range, now());
-  return queryClient
-    .getQueryData<InfiniteData<Activity[]>>(sharedKey('activities'))
-    ?.pages.flat()
+function matching(activities: Activity[], { range, category }: ActivityFilter): Activity[] {
+  const moment = now();
+  const { from = '', to } = periodOf(range, moment);
+  return activities
     .filter(
-      ({ startAt, endAt }) => (from ? startAt >= from : endAt > now()) && (!to || startAt <= to),
+      (activity) =>
+        isUpcoming(activity, moment) && activity.startAt >= from && (!to || activity.startAt <= to),
     )
     .filter((activity) => !category || activity.category === category);
 }
 
+/** Filtered here too: saved ones end, and one may have moved since the server picked it. */
 export function useActivities(filter: ActivityFilter): PagedRemote<Activity> {
   const { range, category } = filter;
   const isFiltered = range !== 'anyDate' || category !== '';
-  const list = usePagedQuery<Activity>(
+  const list = useListings<Activity>(
+    'activity',
     isFiltered ? sharedKey('filteredActivities', range, category) : sharedKey('activities'),
-    '/activities',
     () => ({ ...periodOf(range, now()), category: category || undefined }),
   );
-  return { ...list, data: list.data ?? filterSavedList(filter) };
+  const saved = queryClient.getQueryData<InfiniteData<Activity[]>>(sharedKey('activities'));
+  const known = list.data ?? (saved && inOrder(saved.pages));
+  return { ...list, data: known && matching(known, filter) };
 }
 
-export function useActivity(id: string): Remote<KnownActivity> {
-  const lists: QueryName[] = ['activities', 'filteredActivities'];
-  return useDetailQuery<Activity, ActivityDetail>('activity', lists, '/activities', id);
+export function useActivity(id: string): Remote<Activity> {
+  return useListing('activity', id);
 }
 
-// Saved at once, since the signal may be gone before anything can be fetched again.
-function recordBooking(activity: KnownActivity, myBooking: Booking | null): void {
-  const { id, title, startAt, endAt, venue } = activity;
-  updateCached(ownKey('activity', id), () => ({ ...activity, myBooking }));
-  replaceInSchedule(
-    (item) => item.activityId === id,
-    myBooking
-      ? [
-          {
-            kind: 'Activity',
-            activityId: id,
-            title,
-            startAt,
-            endAt,
-            venue,
-            cancelledByOrganiser: false,
-          },
-        ]
-      : [],
-  );
-}
-
-function refetchAround({ id }: Activity): void {
-  refetch(ownKey('activity', id), ownKey('schedule'));
-}
-
-export function useBook(activity: KnownActivity): Write<void> {
-  return useMutation({
-    mutationFn: async () => {
-      const { data } = await api.post<Booking>(`/activities/${activity.id}/bookings`);
-      recordBooking(activity, data);
-    },
-    onSettled: () => refetchAround(activity),
+/** Takes the version that she agreed to. */
+export function useBook(activity: Activity): Write<number> {
+  const { id } = activity;
+  return usePlaceWrite('activity', id, async (version: number) => {
+    const { data: myBooking } = await api.post<Booking>(`/activities/${id}/bookings`, { version });
+    replacePlace(id, { activities: [{ ...activity, myBooking }] });
   });
 }
 
-export function useCancelBooking(activity: KnownActivity): Write<void> {
-  return useMutation({
-    mutationFn: async () => {
-      await api.delete(`/bookings/${activity.myBooking?.id}`);
-      recordBooking(activity, null);
-    },
-    onSettled: () => refetchAround(activity),
+export function useCancelBooking(activityId: string): Write<Booking> {
+  return usePlaceWrite('activity', activityId, async ({ id }: Booking) => {
+    await api.delete(`/bookings/${id}`);
+    replacePlace(activityId);
   });
 }

@@ -3,8 +3,15 @@ import { type AxiosResponse, create, type InternalAxiosRequestConfig, isCancel }
 
 import { API_URL } from '@/constants/app';
 import { REQUEST_TIMEOUT_MS } from '@/constants/timing';
+import { endLeftSessions } from '@/session/left-sessions';
 import type { Session } from '@/session/reducer';
-import { expireSession, getSession, getTokens, replaceTokens } from '@/session/store';
+import {
+  expireSession,
+  getSession,
+  getTokens,
+  readTokensAgain,
+  replaceTokens,
+} from '@/session/store';
 import type { Tokens } from '@contract/accounts';
 
 import { ApiError, toApiError } from './errors';
@@ -22,7 +29,7 @@ const DEFAULTS = { baseURL: API_URL, timeout: REQUEST_TIMEOUT_MS };
 function failure(cause: unknown): ApiError {
   const error = toApiError(cause);
   // A request that the app dropped, as on leaving a screen, says nothing about the connection.
-  if (error.code === 'NO_CONNECTION' && !isCancel(cause)) onlineManager.setOnline(false);
+  if (!isCancel(cause)) onlineManager.setOnline(error.code !== 'NO_CONNECTION');
   return error;
 }
 
@@ -88,13 +95,22 @@ api.interceptors.response.use(
   async (cause: { config?: InternalAxiosRequestConfig }) => {
     const error = failure(cause);
     const { config } = cause;
-    const tokens = getTokens();
     requireSameSession(config?.sender?.session);
-    if (error.code !== 'UNAUTHORIZED' || !tokens || !config?.sender || config.isRetry) throw error;
+    if (error.code !== 'UNAUTHORIZED' || !config?.sender || config.isRetry) throw error;
 
     const { session, accessToken } = config.sender;
+    if (session.status === 'signedIn' && !getTokens() && !(await readTokensAgain())) {
+      throw new ApiError('NO_KEYCHAIN');
+    }
+    const tokens = getTokens();
+    requireSameSession(session);
+    if (!tokens) throw error;
     if (accessToken === tokens.accessToken) await refreshOnce(session, tokens.refreshToken);
     requireSameSession(session);
     return api.request({ ...config, isRetry: true });
   },
 );
+
+export function endLeftSessionsOnServer(): void {
+  void endLeftSessions((refreshToken) => publicApi.post('/auth/logout', { refreshToken }));
+}

@@ -2,9 +2,9 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { RECONNECT_MS } from '@/constants/timing';
-import { watchNetwork } from '@/device/network';
+import { recheckNetwork, watchNetwork } from '@/device/network';
 
-import { publicApi } from './client';
+import { endLeftSessionsOnServer, publicApi } from './client';
 
 /** Any answer from the server ends the offline state, which makes the screens fetch again. */
 export function watchConnection(): () => void {
@@ -21,9 +21,14 @@ export function watchConnection(): () => void {
   // Replaces the library's own listener, which believes a device that says it is online.
   onlineManager.setEventListener(() => undefined);
   const timer = setInterval(() => void probe(), RECONNECT_MS);
-  const appState = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
+  const appState = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    if (state === 'active') recheckNetwork();
+  });
+  const stopEndingSessions = onlineManager.subscribe(
+    (isOnline) => isOnline && endLeftSessionsOnServer(),
   );
+  endLeftSessionsOnServer();
   const stopWatchingNetwork = watchNetwork((connected) => {
     isConnected = connected;
     if (connected) void probe();
@@ -33,6 +38,7 @@ export function watchConnection(): () => void {
   return () => {
     clearInterval(timer);
     appState.remove();
+    stopEndingSessions();
     stopWatchingNetwork();
   };
 }

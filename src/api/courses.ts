@@ -1,58 +1,44 @@
-import { useMutation } from '@tanstack/react-query';
-
+import { now } from '@/device/clock';
 import type { PagedRemote, Remote } from '@/types/remote';
-import type { Course, CourseDetail, Enrollment } from '@contract/courses';
+import { type Enrollment, isCourseOver, type ListedCourse } from '@contract/courses';
+import type { Places } from '@contract/schedule';
 
 import { api } from './client';
-import { ownKey, sharedKey } from './keys';
-import { refetch, updateCached, useDetailQuery, usePagedQuery, type Write } from './queries';
-import { replaceInSchedule } from './schedule';
+import { sharedKey } from './keys';
+import { useListing, useListings, usePlaceWrite } from './listings';
+import type { Write } from './queries';
+import { replacePlace } from './schedule';
 
-/** A course known only from the list lacks `sessions` and `myEnrollment`. */
-export type KnownCourse = Course & Partial<CourseDetail>;
-
-export function useCourses(): PagedRemote<Course> {
-  return usePagedQuery(sharedKey('courses'), '/courses');
+/** Each comes with its sessions, so that it opens whole offline. */
+export function useCourses(): PagedRemote<ListedCourse> {
+  const list = useListings<ListedCourse>('course', sharedKey('courses'), () => ({
+    with: 'sessions',
+  }));
+  return { ...list, data: list.data?.filter((course) => !isCourseOver(course, now())) };
 }
 
-export function useCourse(id: string): Remote<KnownCourse> {
-  return useDetailQuery<Course, CourseDetail>('course', ['courses'], '/courses', id);
+export function useCourse(id: string): Remote<ListedCourse> {
+  return useListing('course', id);
 }
 
-function recordEnrollment(course: KnownCourse, myEnrollment: Enrollment | null): void {
-  const { id, title, sessions = [] } = course;
-  updateCached(ownKey('course', id), () => ({ ...course, myEnrollment }));
-  replaceInSchedule(
-    (item) => item.courseId === id,
-    (myEnrollment?.status === 'Enrolled' ? sessions : []).map((session) => ({
-      ...session,
-      kind: 'CourseSession',
-      title,
-      cancelledByOrganiser: false,
-    })),
-  );
+export function enrollmentIn({ courses }: Places, courseId: string): Enrollment | undefined {
+  return courses.find(({ id }) => id === courseId)?.myEnrollment ?? undefined;
 }
 
-function refetchAround({ id }: Course): void {
-  refetch(ownKey('course', id), ownKey('schedule'));
-}
-
-export function useEnroll(course: KnownCourse): Write<void> {
-  return useMutation({
-    mutationFn: async () => {
-      const { data } = await api.post<Enrollment>(`/courses/${course.id}/enrollments`);
-      recordEnrollment(course, data);
-    },
-    onSettled: () => refetchAround(course),
+/** Takes the version that she agreed to. */
+export function useEnroll(course: ListedCourse): Write<number> {
+  const { id, sessions = [] } = course;
+  return usePlaceWrite('course', id, async (version: number) => {
+    const { data: myEnrollment } = await api.post<Enrollment>(`/courses/${id}/enrollments`, {
+      version,
+    });
+    replacePlace(id, { courses: [{ ...course, sessions, myEnrollment }] });
   });
 }
 
-export function useWithdraw(course: KnownCourse): Write<void> {
-  return useMutation({
-    mutationFn: async () => {
-      await api.delete(`/enrollments/${course.myEnrollment?.id}`);
-      recordEnrollment(course, null);
-    },
-    onSettled: () => refetchAround(course),
+export function useWithdraw(courseId: string): Write<Enrollment> {
+  return usePlaceWrite('course', courseId, async ({ id }: Enrollment) => {
+    await api.delete(`/enrollments/${id}`);
+    replacePlace(courseId);
   });
 }

@@ -6,7 +6,7 @@ import type { ErrorBody, ErrorCode } from '@contract/errors';
 /** Every failed request becomes one of these, and is translated by its code. */
 export class ApiError extends Error {
   constructor(
-    readonly code: ErrorCode | 'NO_CONNECTION',
+    readonly code: ErrorCode | 'NO_CONNECTION' | 'NO_KEYCHAIN',
     readonly fields: Record<string, string> = {},
   ) {
     super(code);
@@ -23,9 +23,10 @@ export function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
   if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) return new ApiError('INTERNAL');
   const { response } = error;
+  const code = response?.data?.code;
   // An answer without our code is from something in between, such as a proxy.
-  if (!response?.data?.code || GATEWAY_STATUSES.includes(response.status)) {
+  if (!code || (code !== 'UNAVAILABLE' && GATEWAY_STATUSES.includes(response.status))) {
     return new ApiError('NO_CONNECTION');
   }
-  return new ApiError(response.data.code, response.data.fields);
+  return new ApiError(code, response.data?.fields);
 }

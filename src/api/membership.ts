@@ -5,6 +5,7 @@ import type { Remote } from '@/types/remote';
 import { dateInZone, type PlainDate } from '@contract/dates';
 import {
   type Application,
+  type EmergencyContact,
   type Membership,
   type MembershipCard,
   statusOn,
@@ -29,12 +30,20 @@ export function useMembership(): Remote<KnownMembership> {
   return { ...rest, data: data && { ...data, status: statusOn(data, today) } };
 }
 
-export function useApply(): Write<Application> {
+function useMembershipWrite<Input>(method: 'post' | 'put', path: string): Write<Input> {
   return useMutation({
-    mutationFn: async (application) => {
-      const { data } = await api.post<Membership>('/me/membership', application);
+    mutationFn: async (input) => {
+      const { data } = await api[method]<Membership>(path, input);
       updateCached(ownKey('membership'), () => data);
     },
-    onError: () => refetch(ownKey('membership')),
+    onError: () => void refetch(ownKey('membership')),
   });
+}
+
+export function useApply(): Write<Application> {
+  return useMembershipWrite('post', '/me/membership');
+}
+
+export function useChangeEmergencyContact(): Write<EmergencyContact> {
+  return useMembershipWrite('put', '/me/emergency-contact');
 }

@@ -1,95 +1,56 @@
 import { useIsFocused } from '@react-navigation/native';
 import {
-  type InfiniteData,
-  useInfiniteQuery,
+  notifyManager,
+  replaceEqualDeep,
   type UseMutationResult,
   useQuery,
 } from '@tanstack/react-query';
+import { useRef, useSyncExternalStore } from 'react';
 
 import type { QueryName } from '@/constants/storage';
 import { useSession } from '@/session/store';
-import type { PagedRemote, Remote } from '@/types/remote';
-import { PAGE_SIZE } from '@contract/limits';
+import type { Remote } from '@/types/remote';
 
-import { api, publicApi } from './client';
+import { api } from './client';
 import type { ApiError } from './errors';
-import { type Key, ownKey, sharedKey } from './keys';
+import { type Key, ownKey } from './keys';
+import { keptUpToDate } from './newest';
 import { queryClient } from './query-client';
 
 export type Write<Input, Result = unknown> = UseMutationResult<Result, ApiError, Input>;
 
 // A screen follows a query only while it is in view, and so fetches again on coming back.
 
-export function useOwnQuery<Data>(name: QueryName, path: string): Remote<Data> {
+export function useOwnQuery<Data>(
+  name: QueryName,
+  source: string | (() => Promise<Data>),
+): Remote<Data> {
   const { status } = useSession();
   const { data, error, refetch } = useQuery({
+    ...keptUpToDate(name),
     queryKey: ownKey(name),
-    queryFn: async ({ signal }) => (await api.get<Data>(path, { signal })).data,
+    queryFn: async (context) =>
+      typeof source === 'string'
+        ? (await api.get<Data>(source, { signal: context.signal })).data
+        : source(),
     enabled: status === 'signedIn',
     subscribed: useIsFocused(),
   });
   return { data, error, refetch };
 }
 
-interface Listed {
-  id: string;
-}
-
-export function usePagedQuery<Item extends Listed>(
-  queryKey: Key,
-  path: string,
-  params: () => object = () => ({}),
-): PagedRemote<Item> {
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey,
-    queryFn: async ({ pageParam }) =>
-      (
-        await publicApi.get<Item[]>(path, {
-          params: { ...params(), after: pageParam || undefined },
-        })
-      ).data,
-    initialPageParam: '',
-    getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1)?.id : undefined),
-    subscribed: useIsFocused(),
-  });
-  const loadMore = hasNextPage ? () => fetchNextPage({ cancelRefetch: false }) : undefined;
-  return { data: data?.pages.flat(), error, refetch, loadMore };
-}
-
-function findListed<Item extends Listed>(
-  lists: QueryName[],
-  id: string,
-  since: number,
-): Item | undefined {
-  return lists
-    .flatMap((name) => queryClient.getQueryCache().findAll({ queryKey: sharedKey(name) }))
-    .filter(({ state }) => state.dataUpdatedAt > since)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .flatMap(({ state }) => (state.data as InfiniteData<Item[]>).pages.flat())
-    .find((item) => item.id === id);
-}
-
-/** Until the detail arrives, and wherever a list is newer, gives what the lists know. */
-export function useDetailQuery<Item extends Listed, Detail extends Item>(
-  name: QueryName,
-  lists: QueryName[],
-  path: string,
-  id: string,
-): Remote<Item & Partial<Detail>> {
-  // The key depends on who is signed in, so a change must draw the screen again.
+/** Reads the cache without fetching, also from outside any screen. */
+export function useCached<Value>(read: () => Value): Value {
   useSession();
-  const { data, dataUpdatedAt, error, refetch } = useQuery({
-    queryKey: ownKey(name, id),
-    queryFn: async ({ signal }) =>
-      (await api.get<Detail>(`${path}/${encodeURIComponent(id)}`, { signal })).data,
-    subscribed: useIsFocused(),
-  });
-  const listed = findListed<Item>(lists, id, dataUpdatedAt);
-  return {
-    data: listed ? ({ ...data, ...listed } as Item & Partial<Detail>) : data,
-    error,
-    refetch,
-  };
+  const last = useRef<Value>(undefined);
+  return useSyncExternalStore(
+    onCacheChange,
+    () => (last.current = replaceEqualDeep(last.current, read())),
+  );
+}
+
+function onCacheChange(listener: () => void): () => void {
+  return queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener));
 }
 
 /** Shows a write's result at once. An older answer still on its way must not undo it. */
@@ -101,6 +62,9 @@ export function updateCached<Data>(
   queryClient.setQueryData<Data>(queryKey, change);
 }
 
-export function refetch(...keys: Key[]): void {
-  for (const queryKey of keys) void queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+/** Resolves when each has been answered, or has failed. */
+export async function refetch(...keys: Key[]): Promise<void> {
+  await Promise.all(
+    keys.map((queryKey) => queryClient.invalidateQueries({ queryKey, refetchType: 'all' })),
+  );
 }

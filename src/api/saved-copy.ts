@@ -1,41 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
-import { z } from 'zod';
+import type { Query, QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
 
 import { OWNERS, type QueryName, STORAGE_KEYS } from '@/constants/storage';
 import { SAVED_DATA_MS } from '@/constants/timing';
+import { now } from '@/device/clock';
 import { ifStorageWorks, parseStored } from '@/device/stored-json';
 import { getSession, onSessionChange, viewerOf } from '@/session/store';
-import { profileRecord } from '@contract/accounts';
-import { activityDetailRecord, activityRecord } from '@contract/activities';
-import { charityRecord } from '@contract/charity';
-import { courseDetailRecord, courseRecord } from '@contract/courses';
-import { membershipCardRecord } from '@contract/membership';
-import { scheduleItemRecord } from '@contract/schedule';
-import { ticketSummaryRecord } from '@contract/support';
+import { addDays } from '@contract/dates';
+import { membershipCardRecord, statusOn } from '@contract/membership';
 
-import { draftRecord } from './draft';
+import { learnFromCache } from './newest';
 import { queryClient } from './query-client';
-
-function pagesOf(record: z.ZodType): z.ZodType {
-  return z.object({ pages: record.array().array(), pageParams: z.string().array() });
-}
-
-/** Only these queries reach the phone's storage, and of each only the fields named here. */
-const SAVED: Record<string, z.ZodType> = {
-  charity: charityRecord,
-  activities: pagesOf(activityRecord),
-  activity: activityDetailRecord,
-  courses: pagesOf(courseRecord),
-  course: courseDetailRecord,
-  schedule: scheduleItemRecord.array(),
-  profile: profileRecord,
-  membership: membershipCardRecord,
-  tickets: ticketSummaryRecord.array(),
-  draft: draftRecord,
-} satisfies Partial<Record<QueryName, z.ZodType>>;
-
-const entryRecord = z.object({ key: z.string().array(), savedAt: z.number(), data: z.unknown() });
+import { type Entry, entryRecord, inTodaysFormat, SAVED } from './saved-formats';
 
 function storageKey(key: QueryKey): string {
   return STORAGE_KEYS.savedPrefix + key.join('/');
@@ -51,36 +27,60 @@ function savablePart(key: QueryKey, data: unknown): unknown {
   return mayKeep(key) ? SAVED[String(key[1])]?.safeParse(data).data : undefined;
 }
 
-function mirrorToStorage(event: QueryCacheNotifyEvent): void {
-  const key: QueryKey = event.query.queryKey;
-  if (event.type === 'removed') void ifStorageWorks(AsyncStorage.removeItem(storageKey(key)));
-  if (event.type !== 'updated' || event.action.type !== 'success') return;
-  const data = savablePart(key, event.query.state.data);
+function save({ queryKey: key, state }: Query): void {
+  const data = savablePart(key, state.data);
   if (data === undefined) return;
-  const entry = JSON.stringify({ key, savedAt: event.query.state.dataUpdatedAt, data });
+  const entry = JSON.stringify({ key, savedAt: state.dataUpdatedAt, data });
   void ifStorageWorks(AsyncStorage.setItem(storageKey(key), entry));
 }
 
-function restoreEntry(text: string | null): boolean {
-  const entry = parseStored(entryRecord, text);
-  const data = entry && savablePart(entry.key, entry.data);
-  if (!entry || data === undefined) return false;
-  // The charity's settings hold the emergency number, and so never expire.
-  if (entry.key[1] !== 'charity' && Date.now() - entry.savedAt > SAVED_DATA_MS) return false;
-  queryClient.setQueryData(entry.key, data, { updatedAt: entry.savedAt });
-  return true;
+function mirrorToStorage(event: QueryCacheNotifyEvent): void {
+  const isNewData = event.type === 'updated' && event.action.type === 'success';
+  // Null stands for a record that the server no longer has.
+  if (event.type === 'removed' || (isNewData && event.query.state.data === null)) {
+    void ifStorageWorks(AsyncStorage.removeItem(storageKey(event.query.queryKey)));
+  } else if (isNewData) save(event.query);
 }
 
-/** Loads what is sound, recent and hers into the cache, and deletes the rest. */
-export async function restoreSavedCopy(): Promise<void> {
-  const names = (await ifStorageWorks(AsyncStorage.getAllKeys())) ?? [];
-  const saved = names.filter((name) => name.startsWith(STORAGE_KEYS.savedPrefix));
-  await Promise.all(
-    saved.map(async (name) => {
-      const text = await ifStorageWorks(AsyncStorage.getItem(name));
-      if (!restoreEntry(text)) await ifStorageWorks(AsyncStorage.removeItem(name));
-    }),
+function hasValidCard(entries: Entry[]): boolean {
+  const saved = entries.find(({ key }) => key[1] === 'membership' && mayKeep(key));
+  const card = membershipCardRecord.safeParse(saved?.data).data;
+  // By yesterday's date, which is safe in any zone. The screen itself goes by the charity's.
+  return card !== undefined && statusOn(card, addDays(now().slice(0, 10), -1)) === 'Active';
+}
+
+/** What is kept however old it is. */
+function ageless(entries: Entry[]): string[] {
+  // The charity's settings hold the emergency number, and her profile the name on her card.
+  const names: QueryName[] = ['charity'];
+  if (getSession().status === 'signedIn') names.push('draft');
+  if (hasValidCard(entries)) names.push('membership', 'profile');
+  return names;
+}
+
+/** Loads what is sound, recent and hers into the cache, and deletes the rest if it may. */
+export async function restoreSavedCopy(mayDelete: boolean): Promise<void> {
+  const names = ((await ifStorageWorks(AsyncStorage.getAllKeys())) ?? []).filter((name) =>
+    name.startsWith(STORAGE_KEYS.savedPrefix),
   );
+  const texts = await Promise.all(names.map((name) => ifStorageWorks(AsyncStorage.getItem(name))));
+  const entries = texts.flatMap((text) => parseStored(entryRecord, text) ?? []);
+  const keptForGood = ageless(entries);
+
+  const restored = new Set<string>();
+  for (const entry of entries) {
+    const { key, savedAt, data: stored } = inTodaysFormat(entry, entries);
+    const data = savablePart(key, stored);
+    const isTooOld = Date.now() - savedAt > SAVED_DATA_MS && !keptForGood.includes(key[1] ?? '');
+    if (data === undefined || isTooOld) continue;
+    queryClient.setQueryData(key, data, { updatedAt: savedAt });
+    restored.add(storageKey(key));
+  }
+  learnFromCache();
+
+  // What could not be read may be sound, and readable next time.
+  const unwanted = names.filter((name, index) => texts[index] !== undefined && !restored.has(name));
+  if (mayDelete && unwanted.length > 0) await ifStorageWorks(AsyncStorage.multiRemove(unwanted));
 }
 
 /** Keeps storage in step with the cache, and both in step with who is signed in. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { THREAD_POLL_MS } from '@/constants/timing';
 import { useAppInView } from '@/device/status';
@@ -10,7 +10,7 @@ import type { Remote } from '@/types/remote';
 import type { NewTicket, Ticket, TicketMessage, TicketSummary } from '@contract/support';
 
 import { api } from './client';
-import { discardDraft, newRequestKey } from './draft';
+import { discardDraft, findDraft, newRequestKey } from './drafts';
 import { ownKey } from './keys';
 import { refetch, updateCached, useOwnQuery, type Write } from './queries';
 import { queryClient } from './query-client';
@@ -45,13 +45,27 @@ export function listedTicket(id: string): TicketSummary | undefined {
   return tickets?.find((ticket) => ticket.id === id);
 }
 
-/** Fetching marks the replies read, so it happens only while she can see them. */
+async function markRead({ ticket, messages }: Thread): Promise<void> {
+  updateCached<TicketSummary[]>(ownKey('tickets'), (tickets) =>
+    tickets?.map((listed) =>
+      listed.id === ticket.id && listed.updatedAt <= ticket.updatedAt
+        ? { ...listed, unreadForUser: 0 }
+        : listed,
+    ),
+  );
+  await api.post(`${ticketPath(ticket.id)}/read`, { messageId: messages.at(-1)?.id });
+  // A list that was fetched meanwhile still had it unread.
+  await refetch(ownKey('tickets'));
+}
+
+/** A reply is marked read once it has been drawn in front of her, and not by being fetched. */
 export function useThread(id: string): Remote<Thread> {
   const { status } = useSession();
   const isFocused = useIsFocused();
-  const isAppInView = useAppInView();
+  const isInView = useAppInView() && isFocused && status === 'signedIn';
   const {
     data,
+    dataUpdatedAt,
     error,
     refetch: fetchAgain,
   } = useQuery({
@@ -59,23 +73,37 @@ export function useThread(id: string): Remote<Thread> {
     queryFn: async ({ signal }): Promise<Thread> => {
       const [ticket, messages] = await Promise.all([
         api.get<Ticket>(ticketPath(id), { signal }),
-        api.get<TicketMessage[]>(`${ticketPath(id)}/messages`, { signal }),
+        api.get<TicketMessage[]>(`${ticketPath(id)}/messages`, {
+          signal,
+          params: { markRead: false },
+        }),
       ]);
-      recordInList({ ...ticket.data, unreadForUser: 0 });
+      recordInList(ticket.data);
       return { ticket: ticket.data, messages: messages.data };
     },
-    enabled: status === 'signedIn' && isFocused && isAppInView,
+    enabled: isInView,
     refetchInterval: THREAD_POLL_MS,
     gcTime: 0,
   });
+  useEffect(() => {
+    // If this fails, the next poll finds it unread and tries again.
+    if (isInView && data?.ticket.unreadForUser) markRead(data).catch(() => undefined);
+  }, [isInView, data, dataUpdatedAt]);
   return { data, error, refetch: fetchAgain };
 }
 
 export function useCreateTicket(requestKey: string): Write<NewTicket, Ticket> {
   return useMutation({
     mutationFn: async (ticket) => {
-      const { data } = await api.post<Ticket>('/me/tickets', ticket, once(requestKey));
-      discardDraft();
+      const sent = findDraft(requestKey);
+      // If an earlier try arrived unanswered, what she has changed since follows up on it.
+      const { data } = await api.post<Ticket>(
+        '/me/tickets',
+        { ...ticket, amend: true },
+        once(requestKey),
+      );
+      // She may have left, opened the draft again and added to it.
+      if (findDraft(requestKey) === sent) discardDraft(requestKey);
       recordInList(data);
       return data;
     },
@@ -100,7 +128,7 @@ export function useReply(id: string): Write<{ body: string }> {
           },
       );
     },
-    onSettled: () => refetch(ownKey('thread', id)),
+    onSettled: () => void refetch(ownKey('thread', id)),
   });
 }
 
@@ -111,5 +139,6 @@ export function useResolve(id: string): Write<void> {
       updateCached<Thread>(ownKey('thread', id), (thread) => thread && { ...thread, ticket });
       recordInList(ticket);
     },
+    onError: () => void refetch(ownKey('thread', id)),
   });
 }

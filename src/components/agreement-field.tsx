@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { openOutside } from '@/device/platform';
 
 import { Button } from './button';
 import { FieldFrame } from './field-frame';
+import { CurrentForm } from './form-status';
 import { Glyph } from './glyph';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -25,6 +26,7 @@ export function AgreementField<Values extends FieldValues, Output>(
   const { label, documentLabel, documentUrl } = props;
 
   const { ref, value, onChange, problem } = useBoundField(props);
+  const { isSending } = use(CurrentForm);
   return (
     <View>
       <FieldFrame problem={problem}>
@@ -32,6 +34,7 @@ export function AgreementField<Values extends FieldValues, Output>(
           ref={ref}
           role="checkbox"
           aria-checked={value}
+          disabled={isSending}
           onPress={() => onChange(!value)}
           style={styles.row}
         >

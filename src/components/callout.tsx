@@ -1,9 +1,19 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CircleAlert, CircleCheck, type Icon, Info, Star, TriangleAlert } from '@/constants/icons';
+import {
+  CircleAlert,
+  CircleCheck,
+  type Icon,
+  Info,
+  RotateCw,
+  Star,
+  TriangleAlert,
+} from '@/constants/icons';
 import { RADIUS, SPACE, type Tone, TONES } from '@/constants/theme';
+import { READING_TIME_MS } from '@/constants/timing';
 import { announce } from '@/device/platform';
+import { useOnline } from '@/device/status';
 import { errorText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';
 import type { Failure } from '@/types/remote';
@@ -11,6 +21,7 @@ import type { Failure } from '@/types/remote';
 import { Glyph } from './glyph';
 import { Column, Row } from './layout';
 import { Text } from './text';
+import { useHasPassed } from './use-has-passed';
 
 const ICONS: Record<Tone, Icon> = {
   plain: Info,
@@ -47,10 +58,22 @@ export function Callout({ tone, text, icon = ICONS[tone], spoken, children }: Pr
   );
 }
 
+/** She is told that it failed for as long as it takes to read, and then that she can go on. */
+function ConnectionFailure(): ReactElement {
+  const t = useT();
+  const isRead = useHasPassed(READING_TIME_MS);
+  return useOnline() && isRead ? (
+    <Callout tone="waiting" icon={RotateCw} text={t('connectedAgain')} spoken />
+  ) : (
+    <Callout tone="danger" text={t('errorNO_CONNECTION')} spoken />
+  );
+}
+
 export function ErrorCallout({ error }: { error: Failure | null }): ReactElement | null {
   const t = useT();
   // Sign in opens over the screen for this one, and puts it right.
   if (!error || error.code === 'UNAUTHORIZED') return null;
+  if (error.code === 'NO_CONNECTION') return <ConnectionFailure />;
   return <Callout tone="danger" text={errorText(t, error.code)} spoken />;
 }
 

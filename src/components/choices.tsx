@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, use } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, type View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 
 import { FieldFrame } from './field-frame';
+import { CurrentForm } from './form-status';
 import { Glyph } from './glyph';
 import { Row } from './layout';
 import { Text } from './text';
@@ -25,7 +26,8 @@ export interface ChoicesProps<Value extends string> {
 }
 
 export function Choices<Value extends string>(props: ChoicesProps<Value>): ReactElement {
-  const { label, options, labelOf, value, onChange, disabled, stacked, firstRef } = props;
+  const { label, options, labelOf, value, onChange, stacked, firstRef } = props;
+  const disabled = use(CurrentForm).isSending || props.disabled;
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map((option, index) => {

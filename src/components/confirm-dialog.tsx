@@ -5,7 +5,7 @@ import { useT } from '@/i18n/translate';
 import { Button, WriteButton } from './button';
 import { Dialog, type DialogProps } from './dialog';
 
-interface Props extends DialogProps {
+export interface ConfirmDialogProps extends DialogProps {
   confirmLabel: string;
   closeLabel?: string;
   onConfirm(): void;
@@ -14,8 +14,9 @@ interface Props extends DialogProps {
   worksOffline?: boolean;
 }
 
-export function ConfirmDialog(props: Props): ReactElement {
-  const { title, confirmLabel, closeLabel, onConfirm, onClose, destructive, worksOffline } = props;
+export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
+  const { title, confirmLabel, closeLabel, onConfirm, onClose, revision, children } = props;
+  const { destructive, worksOffline } = props;
   const t = useT();
   const Confirm = worksOffline ? Button : WriteButton;
   const confirm = (): void => {
@@ -23,10 +24,16 @@ export function ConfirmDialog(props: Props): ReactElement {
     onConfirm();
   };
   return (
-    <Dialog title={title} onClose={onClose}>
-      {props.children}
-      <Confirm look={destructive ? 'danger' : 'main'} label={confirmLabel} onPress={confirm} />
-      <Button look="outline" label={closeLabel ?? t('goBack')} onPress={onClose} />
+    <Dialog
+      {...{ title, onClose, revision }}
+      buttons={
+        <>
+          <Confirm look={destructive ? 'danger' : 'main'} label={confirmLabel} onPress={confirm} />
+          <Button look="outline" label={closeLabel ?? t('goBack')} onPress={onClose} />
+        </>
+      }
+    >
+      {children}
     </Dialog>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { BookOpen, CircleCheck } from '@/constants/icons';
+import { BookOpen, CircleCheck, Hourglass } from '@/constants/icons';
 import { useT } from '@/i18n/translate';
 import type { Course } from '@contract/courses';
 
@@ -11,13 +11,13 @@ import { BriefFact } from './fact';
 import { Row } from './layout';
 import { CourseChip, MembersOnlyChip } from './status-chips';
 
-export function CourseCard({
-  course,
-  isEnrolled,
-}: {
+interface Props {
   course: Course;
-  isEnrolled: boolean;
-}): ReactElement {
+  isEnrolled?: boolean;
+  waitlistPos?: number | null;
+}
+
+export function CourseCard({ course, isEnrolled, waitlistPos }: Props): ReactElement {
   const t = useT();
   const navigation = useNavigation();
   return (
@@ -29,6 +29,13 @@ export function CourseCard({
       <BriefFact icon={BookOpen}>{t('sessionsCount', { count: course.sessionsCount })}</BriefFact>
       <Row wrap gap="xs">
         {isEnrolled && <Chip icon={CircleCheck} tone="good" label={t('enrolled')} />}
+        {waitlistPos ? (
+          <Chip
+            icon={Hourglass}
+            tone="waiting"
+            label={t('waitlisted', { position: waitlistPos })}
+          />
+        ) : null}
         <CourseChip course={course} />
         {course.membersOnly && <MembersOnlyChip />}
       </Row>

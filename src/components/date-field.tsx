@@ -48,7 +48,7 @@ export function DateField<Values extends FieldValues, Output>(
               inputMode="numeric"
               autoComplete="off"
               value={parts[part]}
-              invalid={Boolean(problem)}
+              problem={problem}
               onChangeText={(typed) => onChange({ ...parts, [part]: typed })}
             />
           </Column>

@@ -1,22 +1,27 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, OPACITY, RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { DIALOG_FADE_MS } from '@/constants/timing';
+import { DIALOG_FADE_MS, TAP_GUARD_MS } from '@/constants/timing';
 
 import { Heading } from './text';
+import { useHasPassed } from './use-has-passed';
 
 export interface DialogProps {
   title: string;
   onClose(): void;
+  /** When this changes, she gets another moment before a tap counts. */
+  revision?: unknown;
   children?: ReactNode;
 }
 
 /** Open for as long as it is rendered. It hides while another screen, such as Sign in, is on top. */
-export function Dialog({ title, onClose, children }: DialogProps): ReactElement | null {
+export function Dialog(props: DialogProps & { buttons: ReactNode }): ReactElement | null {
+  const { title, onClose, revision, buttons, children } = props;
+  const takesTaps = useHasPassed(TAP_GUARD_MS, revision);
   const insets = useSafeAreaInsets();
   if (!useIsFocused()) return null;
   return (
@@ -28,18 +33,21 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
       backdropTransitionInTiming={DIALOG_FADE_MS}
       backdropColor={COLORS.text}
       backdropOpacity={OPACITY.backdrop}
-      onBackdropPress={onClose}
+      onBackdropPress={() => takesTaps && onClose()}
       onBackButtonPress={onClose}
       style={[styles.backdrop, { marginBottom: SPACE.md + insets.bottom }]}
     >
-      <ScrollView
-        style={styles.sheet}
-        contentContainerStyle={styles.content}
-        alwaysBounceVertical={false}
-      >
-        <Heading>{title}</Heading>
-        {children}
-      </ScrollView>
+      <View style={[styles.sheet, { pointerEvents: takesTaps ? 'auto' : 'none' }]}>
+        <ScrollView
+          tabIndex={0}
+          contentContainerStyle={styles.content}
+          alwaysBounceVertical={false}
+        >
+          <Heading>{title}</Heading>
+          {children}
+        </ScrollView>
+        <View style={styles.buttons}>{buttons}</View>
+      </View>
     </Modal>
   );
 }
@@ -47,7 +55,6 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
 const styles = StyleSheet.create({
   backdrop: { justifyContent: 'flex-end', alignItems: 'center', margin: SPACE.md },
   sheet: {
-    flexGrow: 0,
     width: '100%',
     maxWidth: SIZE.dialog,
     maxHeight: SIZE.dialogHeight,
@@ -55,4 +62,11 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   content: { gap: SPACE.md, padding: SPACE.lg },
+  buttons: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderTopWidth: SIZE.line,
+    borderTopColor: COLORS.line,
+  },
 });

@@ -1,27 +1,43 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, use, useEffect, useRef } from 'react';
+import { Keyboard, type View } from 'react-native';
 
 import { CircleAlert } from '@/constants/icons';
 import { COLORS, SIZE } from '@/constants/theme';
 import { announce } from '@/device/platform';
 
+import { CurrentForm } from './form-status';
 import { Glyph } from './glyph';
 import { Column, Row } from './layout';
+import { RevealOnScreen } from './reveal';
 import { Text } from './text';
 
 interface Props {
   label?: string;
   hint?: string;
   problem?: string;
+  /** Keeps it above the keyboard. An iPhone does that only for a field of one line. */
+  isBeingTyped?: boolean;
   children: ReactNode;
 }
 
 /** A label, a control and, under it, its error or else its hint. */
-export function FieldFrame({ label, hint, problem, children }: Props): ReactElement {
+export function FieldFrame({ label, hint, problem, isBeingTyped, children }: Props): ReactElement {
+  const frame = useRef<View>(null);
+  const reveal = use(RevealOnScreen);
+  const { tries } = use(CurrentForm);
   useEffect(() => {
-    if (problem) announce(problem);
-  }, [problem]);
+    if (!problem) return;
+    announce(problem);
+    reveal(frame.current);
+  }, [problem, tries, reveal]);
+  useEffect(() => {
+    if (!isBeingTyped) return undefined;
+    if (Keyboard.isVisible()) reveal(frame.current);
+    const listener = Keyboard.addListener('keyboardDidShow', () => reveal(frame.current));
+    return () => listener.remove();
+  }, [isBeingTyped, reveal]);
   return (
-    <Column gap="xs">
+    <Column ref={frame} gap="xs">
       {label && <Text type="strong">{label}</Text>}
       {children}
       {problem ? (

@@ -13,7 +13,7 @@ import { type Bound, useBoundField } from './use-bound-field';
 
 const EXACT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-// A phone's keyboard must not learn what she writes to staff, and offer it to the next user.
+// No autofill and no suggestions. An Android keyboard may still learn her words.
 const PRIVATE = { autoComplete: 'off', autoCorrect: false, spellCheck: false } as const;
 
 const KINDS = {
@@ -23,7 +23,11 @@ const KINDS = {
   phone: { inputMode: 'tel', autoComplete: 'off' },
   code: { ...PRIVATE, autoCapitalize: 'characters' },
   privateLine: PRIVATE,
-  privateText: { ...PRIVATE, multiline: true, style: { minHeight: SIZE.textArea } },
+  privateText: {
+    ...PRIVATE,
+    multiline: true,
+    style: { minHeight: SIZE.textArea, maxHeight: SIZE.textAreaTallest },
+  },
   reply: { ...PRIVATE, multiline: true, style: { maxHeight: SIZE.composer } },
   password: { ...EXACT, autoComplete: 'current-password' },
   newPassword: { ...EXACT, autoComplete: 'new-password' },
@@ -44,20 +48,30 @@ export function Field<Values extends FieldValues, Output>(
   const t = useT();
   const { ref, value, onChange, onBlur, problem } = useBoundField(props);
   const [isShown, setShown] = useState(false);
+  const [hasFocus, setFocus] = useState(false);
   const isSecret = kind === 'password' || kind === 'newPassword';
   const { style, ...keyboard }: InputProps = KINDS[kind];
   return (
-    <FieldFrame label={label} hint={hint} problem={problem}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      problem={problem}
+      isBeingTyped={hasFocus && keyboard.multiline}
+    >
       <Row wrap style={{ justifyContent: 'flex-end' }}>
         <Input
           {...keyboard}
           ref={ref}
           aria-label={label}
           value={value}
-          invalid={Boolean(problem)}
+          problem={problem}
           secureTextEntry={isSecret && !isShown}
           onChangeText={onChange}
-          onBlur={onBlur}
+          onFocus={() => setFocus(true)}
+          onBlur={() => {
+            setFocus(false);
+            onBlur();
+          }}
           onSubmitEditing={onSubmit}
           style={[{ flexGrow: 1, flexBasis: SIZE.textColumn }, style]}
         />

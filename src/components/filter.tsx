@@ -37,9 +37,12 @@ export function Filter<Value extends string>(
         <Glyph icon={ChevronDown} size={SIZE.iconSmall} />
       </Touchable>
       {isOpen && (
-        <Dialog title={label} onClose={close}>
+        <Dialog
+          title={label}
+          onClose={close}
+          buttons={<Button look="link" label={t('close')} onPress={close} />}
+        >
           <Choices {...props} onChange={choose} stacked />
-          <Button look="link" label={t('close')} onPress={close} />
         </Dialog>
       )}
     </>

@@ -1,25 +1,31 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, use } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 
+import { CurrentForm } from './form-status';
 import { typeStyle } from './text';
 
 export interface InputProps extends TextInputProps {
-  invalid?: boolean;
+  problem?: string;
   ref?: Ref<TextInput>;
 }
 
-export function Input({ invalid, style, ...props }: InputProps): ReactElement {
+export function Input({ problem, style, ...props }: InputProps): ReactElement {
+  const { isSending } = use(CurrentForm);
   return (
     <TextInput
       {...props}
-      aria-invalid={invalid}
+      readOnly={isSending}
+      aria-invalid={Boolean(problem)}
+      // A phone's screen reader ignores aria-invalid.
+      accessibilityHint={problem}
       style={[
         typeStyle('body', props.value ?? ''),
         styles.input,
         props.multiline && styles.multiline,
-        invalid && styles.invalid,
+        Boolean(problem) && styles.invalid,
+        isSending && styles.locked,
         style,
       ]}
     />
@@ -39,5 +45,6 @@ const styles = StyleSheet.create({
     color: COLORS.text,
   },
   multiline: { textAlignVertical: 'top' },
+  locked: { backgroundColor: COLORS.disabled },
   invalid: { borderWidth: SIZE.strongLine, borderColor: COLORS.danger },
 });

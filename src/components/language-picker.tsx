@@ -1,10 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 
 import { LANGUAGE_NAMES } from '@/constants/languages';
+import { COLORS } from '@/constants/theme';
+import { useOnline } from '@/device/status';
+import { LanguageIsMissing } from '@/i18n/chosen-language';
 import { useLanguage, useT } from '@/i18n/translate';
 import { type Language, LANGUAGES } from '@contract/languages';
 
 import { Choices } from './choices';
+import { Column } from './layout';
+import { Text } from './text';
 
 interface Props {
   onChange(language: Language): void;
@@ -14,13 +19,19 @@ interface Props {
 /** Each language is in its own script, so she can find hers whichever one is showing. */
 export function LanguagePicker(props: Props): ReactElement {
   const t = useT();
+  const [isMissing, isOnline] = [use(LanguageIsMissing), useOnline()];
   return (
-    <Choices
-      {...props}
-      label={t('language')}
-      options={LANGUAGES}
-      labelOf={(language) => LANGUAGE_NAMES[language]}
-      value={useLanguage()}
-    />
+    <Column gap="xs">
+      <Choices
+        {...props}
+        label={t('language')}
+        options={LANGUAGES}
+        labelOf={(language) => LANGUAGE_NAMES[language]}
+        value={useLanguage()}
+      />
+      {!isOnline && (isMissing || props.disabled) && (
+        <Text color={COLORS.quiet}>{t('needsConnection')}</Text>
+      )}
+    </Column>
   );
 }

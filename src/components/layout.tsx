@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof SPACE;
+  ref?: Ref<View>;
 }
 
 export function Column({ gap = 'md', style, ...props }: Props): ReactElement {

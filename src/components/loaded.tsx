@@ -12,11 +12,6 @@ import { Button } from './button';
 import { ErrorCallout } from './callout';
 import { EmptyState } from './empty-state';
 
-/** The data, unless the server has since said that it is gone. */
-export function usable<Data>({ data, error }: Remote<Data>): Data | undefined {
-  return error?.code === 'NOT_FOUND' ? undefined : data;
-}
-
 interface Props<Data> {
   remote: Remote<Data>;
   children?(data: Data): ReactNode;
@@ -26,7 +21,7 @@ interface Props<Data> {
 export function Loaded<Data>({ remote, children }: Props<Data>): ReactElement {
   const t = useT();
   const isOnline = useOnline();
-  const data = usable(remote);
+  const { data } = remote;
   const code = remote.error?.code ?? (isOnline ? undefined : 'NO_CONNECTION');
   const isOffline = code === 'NO_CONNECTION';
 

@@ -6,12 +6,14 @@ import { useT } from '@/i18n/translate';
 
 import { Button } from './button';
 import { Callout } from './callout';
+import { Text } from './text';
 
-export function MembersOnlyCallout(): ReactElement {
+export function MembersOnlyCallout({ hasApplied }: { hasApplied: boolean }): ReactElement {
   const t = useT();
   const navigation = useNavigation();
   return (
     <Callout tone="accent" text={t('errorMEMBERS_ONLY')} spoken>
+      {hasApplied && <Text>{t('applicationWaiting')}</Text>}
       <Button
         icon={IdCard}
         label={t('membership')}

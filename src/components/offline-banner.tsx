@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { WifiOff } from '@/constants/icons';
 import { SIZE, SPACE, TONES } from '@/constants/theme';
+import { announce } from '@/device/platform';
 import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 
@@ -12,12 +14,18 @@ import { Text } from './text';
 
 export function OfflineBanner(): ReactElement | null {
   const t = useT();
-  if (useOnline()) return null;
+  const [isOnline, isFocused] = [useOnline(), useIsFocused()];
+  const text = t('offlineBanner');
+  // aria-live does nothing on iOS.
+  useEffect(() => {
+    if (!isOnline && isFocused) announce(text);
+  }, [isOnline, isFocused, text]);
+  if (isOnline) return null;
   return (
-    <Row role="status" aria-live="polite" style={styles.banner}>
+    <Row role="status" style={styles.banner}>
       <Glyph icon={WifiOff} color={TONES.waiting.ink} size={SIZE.iconSmall} />
       <Text type="label" color={TONES.waiting.ink}>
-        {t('offlineBanner')}
+        {text}
       </Text>
     </Row>
   );

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,13 +17,19 @@ export interface FrameProps {
   hasBack?: boolean;
   /** Stays in view at the top while the screen scrolls. */
   besideBack?: ReactNode;
+  /** Stays in view under that, across the screen. */
+  pinned?: ReactNode;
   /** The main action. It stays in reach of the thumb, and above the keyboard. */
   footer?: ReactNode;
 }
 
+/** While a gate is shut, its screen draws this in its own place. It keeps its state meanwhile. */
+export const StandIn = createContext<ReactElement | null>(null);
+
 export function ScreenFrame({
   hasBack,
   besideBack,
+  pinned,
   footer,
   children,
 }: FrameProps & { children: ReactNode }): ReactElement {
@@ -32,6 +38,8 @@ export function ScreenFrame({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const standIn = use(StandIn);
+  if (standIn) return <StandIn value={null}>{standIn}</StandIn>;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -49,6 +57,11 @@ export function ScreenFrame({
             </View>
             {besideBack}
           </Row>
+        )}
+        {pinned && (
+          <ScrollView style={styles.pinned} alwaysBounceVertical={false}>
+            {pinned}
+          </ScrollView>
         )}
         {children}
         {footer && (
@@ -70,6 +83,13 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.page },
   top: { paddingHorizontal: SPACE.lg },
   back: { flexGrow: 1, alignItems: 'flex-start', marginLeft: -SPACE.sm },
+  pinned: {
+    flexGrow: 0,
+    flexShrink: 1,
+    maxHeight: SIZE.pinnedHeight,
+    marginHorizontal: SPACE.lg,
+    marginVertical: SPACE.xs,
+  },
   footer: {
     flexGrow: 0,
     flexShrink: 1,

@@ -1,9 +1,10 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { RefreshControl, ScrollView, type ScrollViewProps } from 'react-native';
+import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from 'react';
+import { RefreshControl, ScrollView, type ScrollViewProps, type View } from 'react-native';
 
 import { COLORS, SIZE, SPACE } from '@/constants/theme';
 
 import { Column } from './layout';
+import { RevealOnScreen, useReveal } from './reveal';
 import { type FrameProps, ScreenFrame } from './screen-frame';
 import { Heading } from './text';
 
@@ -49,18 +50,21 @@ export function ScreenTitle({ children }: { children: string }): ReactElement {
 interface Props extends FrameProps {
   title?: string;
   onRefresh?: Refresh;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
 export function Screen({ title, onRefresh, scrollRef, children, ...frame }: Props): ReactElement {
   const scrolling = useScrolling(frame.hasBack, onRefresh);
+  const [ownScroll, content] = [useRef<ScrollView>(null), useRef<View>(null)];
+  const scroll = scrollRef ?? ownScroll;
+  const reveal = useReveal(scroll, content);
   return (
     <ScreenFrame {...frame}>
-      <ScrollView {...scrolling} ref={scrollRef}>
-        <Column style={{ flexGrow: 1 }}>
+      <ScrollView {...scrolling} ref={scroll}>
+        <Column ref={content} style={{ flexGrow: 1 }}>
           {title !== undefined && <ScreenTitle>{title}</ScreenTitle>}
-          {children}
+          <RevealOnScreen value={reveal}>{children}</RevealOnScreen>
         </Column>
       </ScrollView>
     </ScreenFrame>

@@ -7,7 +7,6 @@ import { useT } from '@/i18n/translate';
 import { Button } from './button';
 import { Card } from './card';
 import { EmptyState } from './empty-state';
-import { Screen } from './screen';
 
 export function SignInInvitation(): ReactElement {
   const t = useT();
@@ -23,14 +22,5 @@ export function SignInInvitation(): ReactElement {
         />
       </EmptyState>
     </Card>
-  );
-}
-
-/** Stands in for a screen that needs an account. */
-export function SignInFirst(props: { title: string; hasBack?: boolean }): ReactElement {
-  return (
-    <Screen {...props}>
-      <SignInInvitation />
-    </Screen>
   );
 }

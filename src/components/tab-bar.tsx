@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { coveredStyle } from '@/device/platform';
+import { coveredStyle, TAB_BAR_ROLE, TAB_ROLE } from '@/device/platform';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -19,7 +19,7 @@ export function TabBar({
   const isCovered = !useIsFocused();
   return (
     <View
-      role="tablist"
+      {...TAB_BAR_ROLE}
       style={[styles.bar, { paddingBottom: insets.bottom }, isCovered && coveredStyle]}
     >
       {state.routes.map(({ key, name }, index) => {
@@ -32,7 +32,13 @@ export function TabBar({
           if (!focused) navigation.navigate(name);
         };
         return (
-          <Touchable key={key} role="tab" aria-selected={focused} onPress={open} style={styles.tab}>
+          <Touchable
+            key={key}
+            role={TAB_ROLE}
+            aria-selected={focused}
+            onPress={open}
+            style={styles.tab}
+          >
             <View style={[styles.pill, focused && styles.focused]}>
               {tabBarIcon?.({ focused, color, size: SIZE.iconLarge })}
             </View>

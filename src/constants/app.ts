@@ -9,6 +9,8 @@ export const API_URL: string =
 /** What a proxy answers when the server behind it cannot be reached. */
 export const GATEWAY_STATUSES = [502, 503, 504];
 
+export const SERVICE_WORKER_PATH = '/service-worker.js';
+
 export const HOME_SCHEDULE_ITEMS = 3;
 
 export const DATE_RANGES = [

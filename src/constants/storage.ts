@@ -1,5 +1,7 @@
 export const STORAGE_KEYS = {
   tokens: 'tokens',
+  /** Refresh tokens of sessions that she has left, until the server has been told. */
+  leftSessions: 'left',
   account: 'account',
   language: 'language',
   savedPrefix: 'saved:',
@@ -21,4 +23,5 @@ export type QueryName =
   | 'course'
   | 'tickets'
   | 'thread'
+  | 'resetLink'
   | 'draft';

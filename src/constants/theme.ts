@@ -65,6 +65,8 @@ export const SIZE = {
   tile: 88,
   tabPill: 52,
   textArea: 140,
+  /** With its label, this fits above the keyboard of a small phone. Longer text scrolls inside. */
+  textAreaTallest: 180,
   composer: 120,
   logo: 32,
   cardFlower: 220,
@@ -74,6 +76,7 @@ export const SIZE = {
   /** With very large text, a banner and a footer must still leave room for the screen itself. */
   bodyHeight: '30%',
   footerHeight: '55%',
+  pinnedHeight: '40%',
   bubbleWidth: '88%',
 } as const;
 

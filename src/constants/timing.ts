@@ -6,3 +6,9 @@ export const THREAD_POLL_MS = 8_000;
 export const CHARITY_FRESH_MS = 10 * MINUTE_MS;
 export const SAVED_DATA_MS = 30 * DAY_MS;
 export const DIALOG_FADE_MS = 150;
+
+/** A dialog ignores taps this long, so that the second of a double tap does not answer it. */
+export const TAP_GUARD_MS = 450;
+/** "No connection" stays at least this long, even if the connection is back at once. */
+export const READING_TIME_MS = 4_000;
+export const RELEASE_CHECK_MS = 1_000;

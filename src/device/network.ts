@@ -8,3 +8,8 @@ NetInfo.configure({ reachabilityUrl: `${API_URL}/health`, reachabilityShouldRun:
 export function watchNetwork(onChange: (isConnected: boolean) => void): () => void {
   return NetInfo.addEventListener(({ isConnected }) => onChange(isConnected !== false));
 }
+
+/** iOS does not tell an app what happened to the network while it was away. */
+export function recheckNetwork(): void {
+  NetInfo.refresh().catch(() => undefined);
+}

@@ -6,3 +6,6 @@ export function watchNetwork(onChange: (isConnected: boolean) => void): () => vo
   report();
   return () => stop.abort();
 }
+
+/** A browser's events also arrive while the page is hidden. */
+export function recheckNetwork(): void {}

@@ -1,7 +1,14 @@
 import 'react-native-gesture-handler';
 
+import { reloadAppAsync } from 'expo';
 import { openURL } from 'expo-linking';
-import { AccessibilityInfo, type ViewStyle } from 'react-native';
+import {
+  AccessibilityInfo,
+  Platform,
+  type Role,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 import type { Language } from '@contract/languages';
 
@@ -23,9 +30,19 @@ export function declareLanguage(_language: Language): void {}
 /** A phone runs one copy of the app. */
 export function watchOtherCopies(): void {}
 
+/** A phone with no browser or dialler refuses. Where that matters, the screen gives another way. */
 export function openOutside(url: string): void {
-  void openURL(url);
+  openURL(url).catch(() => undefined);
 }
+
+export function restartApp(): void {
+  void reloadAppAsync();
+}
+
+/** VoiceOver knows no tab, and would read one as plain text. */
+export const TAB_ROLE: Role = Platform.OS === 'ios' ? 'button' : 'tab';
+export const TAB_BAR_ROLE: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 /** A mailed link opens the web app, never this one. */
 export function useLinkFragment(): string {

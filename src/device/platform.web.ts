@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import type { ViewStyle } from 'react-native';
+import type { Role, ViewProps, ViewStyle } from 'react-native';
 
 import { STORAGE_KEYS } from '@/constants/storage';
 import { WEB_BASE_FONT_SIZE } from '@/constants/theme';
@@ -31,6 +31,14 @@ export function watchOtherCopies(): void {
 export function openOutside(url: string): void {
   open(url, url.startsWith('tel:') ? '_self' : '_blank', 'noopener');
 }
+
+/** From the first screen, since the one that she is on may be what fails. */
+export function restartApp(): void {
+  location.replace('/');
+}
+
+export const TAB_ROLE: Role = 'tab';
+export const TAB_BAR_ROLE: ViewProps = { role: 'tablist' };
 
 function onFragmentChange(listener: () => void): () => void {
   addEventListener('hashchange', listener);

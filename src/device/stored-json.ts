@@ -3,7 +3,7 @@ import type { z } from 'zod';
 /** Gives undefined for whatever is missing or damaged. */
 export function parseStored<Value>(
   schema: z.ZodType<Value>,
-  text: string | null,
+  text: string | null | undefined,
 ): Value | undefined {
   try {
     return schema.parse(JSON.parse(text ?? ''));
@@ -12,7 +12,10 @@ export function parseStored<Value>(
   }
 }
 
-/** A phone whose storage is full or broken can still use the app; it only remembers less. */
-export function ifStorageWorks<Value>(work: Promise<Value>): Promise<Value | null> {
-  return work.catch(() => null);
+/**
+ * A phone whose storage is full or broken can still use the app; it only remembers less.
+ * A read that fails gives undefined, and one that finds nothing gives null.
+ */
+export function ifStorageWorks<Value>(work: Promise<Value>): Promise<Value | undefined> {
+  return work.catch(() => undefined);
 }

@@ -3,7 +3,7 @@ import type { Instant, PlainDate } from '@contract/dates';
 import type { Language } from '@contract/languages';
 import type { TimeSpan } from '@contract/schedule';
 
-import { TEXTS, translator, useLanguage } from './translate';
+import { textsIn, translator, useLanguage } from './translate';
 
 // Month and day names come from our translations: not every engine has them for Burmese.
 
@@ -26,7 +26,7 @@ function twoDigits(value: number): string {
 /** Moments are shown in the phone's zone. Plain dates are shown as they are. */
 export function formatter(language: Language): Format {
   const t = translator(language);
-  const { weekdays, months } = TEXTS[language];
+  const { weekdays, months } = textsIn(language);
 
   const parts: Format['parts'] = (instant) => {
     const date = new Date(instant);

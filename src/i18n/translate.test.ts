@@ -1,8 +1,9 @@
 import { SCRIPTS } from '@/constants/languages';
+import { TEXTS } from '@/testing/texts';
 
 import { formatter } from './format';
 import { errorText } from './problems';
-import { TEXTS, translator } from './translate';
+import { loadLanguage, translator } from './translate';
 
 const flat = (text) => (typeof text === 'string' ? text : Object.values(text).join(' '));
 const slots = (text) => [...new Set(flat(text).match(/%\{\w+\}/g))].sort();
@@ -30,7 +31,8 @@ test.each([
 test.each([
   ['en', 'Sun 1 Jan 2090, 12:05\u00a0am – 1:00\u00a0pm'],
   ['id', 'Min 1 Jan 2090, 00.05 – 13.00'],
-])('a time span in %s', (language, expected) => {
+])('a time span in %s', async (language, expected) => {
+  await loadLanguage(language);
   const span = {
     startAt: new Date(2090, 0, 1, 0, 5).toISOString(),
     endAt: new Date(2090, 0, 1, 13).toISOString(),

@@ -29,6 +29,8 @@ export const linking: LinkingOptions<RootRoutes> = {
       NewTicket: 'support/new',
       Ticket: 'tickets/:id',
       EditProfile: 'profile/edit',
+      ChangePassword: 'profile/password',
+      EmergencyContact: 'profile/emergency-contact',
     },
   },
 };

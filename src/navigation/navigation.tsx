@@ -2,12 +2,10 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useEffect } from 'react';
 
+import { queryClient } from '@/api/query-client';
 import { APP_NAME, STACK_OPTIONS } from '@/constants/app';
 import { COLORS } from '@/constants/theme';
-import { CreateAccountScreen } from '@/screens/accounts/create-account';
-import { EditProfileScreen } from '@/screens/accounts/edit-profile';
-import { ForgotPasswordScreen } from '@/screens/accounts/forgot-password';
-import { ResetPasswordScreen } from '@/screens/accounts/reset-password';
+import { watchReleases } from '@/device/releases';
 import { SignInScreen } from '@/screens/accounts/sign-in';
 import { WelcomeScreen } from '@/screens/accounts/welcome';
 import { ActivityScreen } from '@/screens/activities/activity';
@@ -17,8 +15,10 @@ import { NewTicketScreen } from '@/screens/support/new-ticket';
 import { TicketScreen } from '@/screens/support/ticket';
 import { getSession, onSessionChange } from '@/session/store';
 
+import { signedIn } from './gates';
 import { linking } from './links';
 import { navigator } from './moves';
+import * as rare from './rare-screens';
 import type { RootRoutes } from './routes';
 import { Tabs } from './tabs';
 
@@ -33,6 +33,11 @@ function askToSignInAgain(): void {
   if (getSession().status === 'expired' && navigator.isReady()) navigator.navigate('SignIn');
 }
 
+/** Every form opens over another screen, so with one screen open nothing is being typed. */
+function isAtRest(): boolean {
+  return navigator.getRootState()?.routes.length === 1 && !queryClient.isMutating();
+}
+
 // A link to another record opens a new screen, so nothing typed carries over to it.
 function byRecord({ params }: { params: { id: string } }): string {
   return params.id;
@@ -41,6 +46,7 @@ function byRecord({ params }: { params: { id: string } }): string {
 /** One stack for guests and accounts alike, so that signing in keeps the screen underneath. */
 export function Navigation(): ReactElement {
   useEffect(() => onSessionChange(askToSignInAgain), []);
+  useEffect(() => watchReleases(isAtRest), []);
   return (
     <NavigationContainer
       ref={navigator}
@@ -54,16 +60,39 @@ export function Navigation(): ReactElement {
       >
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
-        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
-        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+        <Stack.Screen name="CreateAccount" component={rare.CreateAccountScreen} />
+        <Stack.Screen name="ForgotPassword" component={rare.ForgotPasswordScreen} />
+        <Stack.Screen name="ResetPassword" component={rare.ResetPasswordScreen} />
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Activity" component={ActivityScreen} getId={byRecord} />
         <Stack.Screen name="Course" component={CourseScreen} getId={byRecord} />
-        <Stack.Screen name="Membership" component={MembershipScreen} />
-        <Stack.Screen name="NewTicket" component={NewTicketScreen} />
-        <Stack.Screen name="Ticket" component={TicketScreen} getId={byRecord} />
-        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen
+          name="Membership"
+          component={MembershipScreen}
+          layout={signedIn('membership')}
+        />
+        <Stack.Screen name="NewTicket" component={NewTicketScreen} layout={signedIn('newTicket')} />
+        <Stack.Screen
+          name="Ticket"
+          component={TicketScreen}
+          getId={byRecord}
+          layout={signedIn('ticket')}
+        />
+        <Stack.Screen
+          name="EditProfile"
+          component={rare.EditProfileScreen}
+          layout={signedIn('editDetails')}
+        />
+        <Stack.Screen
+          name="ChangePassword"
+          component={rare.ChangePasswordScreen}
+          layout={signedIn('changePassword')}
+        />
+        <Stack.Screen
+          name="EmergencyContact"
+          component={rare.EmergencyContactScreen}
+          layout={signedIn('emergencyContact')}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

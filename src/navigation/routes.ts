@@ -21,9 +21,12 @@ export type RootRoutes = {
   Activity: { id: string };
   Course: { id: string };
   Membership: undefined;
-  NewTicket: undefined;
+  /** `draft` names an unsent ticket to go on with. */
+  NewTicket: { draft?: string } | undefined;
   Ticket: { id: string };
   EditProfile: undefined;
+  ChangePassword: undefined;
+  EmergencyContact: undefined;
 };
 
 export type ScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;

@@ -17,6 +17,7 @@ import { HomeScreen } from '@/screens/home/home';
 import { ScheduleScreen } from '@/screens/schedule/schedule';
 import { SupportScreen } from '@/screens/support/support';
 
+import { signedIn } from './gates';
 import type { HomeRoutes, TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -26,7 +27,7 @@ function HomeTab(): ReactElement {
   return (
     <Home.Navigator screenOptions={STACK_OPTIONS}>
       <Home.Screen name="Home" component={HomeScreen} />
-      <Home.Screen name="Schedule" component={ScheduleScreen} />
+      <Home.Screen name="Schedule" component={ScheduleScreen} layout={signedIn('mySchedule')} />
     </Home.Navigator>
   );
 }
@@ -49,6 +50,7 @@ export function Tabs(): ReactElement {
       <Tab.Screen
         name="Support"
         component={SupportScreen}
+        layout={signedIn('support', { hasBack: false })}
         options={tab('support', MessageCircle)}
       />
       <Tab.Screen name="Profile" component={ProfileScreen} options={tab('profile', User)} />

@@ -2,15 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useSyncExternalStore } from 'react';
 
 import { OWNERS, STORAGE_KEYS } from '@/constants/storage';
+import { readSecret, writeSecret } from '@/device/keychain';
 import { ifStorageWorks, parseStored } from '@/device/stored-json';
-import { deleteTokens, readTokens, writeTokens } from '@/device/token-storage';
 import { type Tokens, tokensRecord } from '@contract/accounts';
 
+import { inTurn } from './in-turn';
+import { noteLeftSession } from './left-sessions';
 import { GUEST, reduceSession, type Session, type SessionEvent } from './reducer';
 
 let session = GUEST;
 let tokens: Tokens | undefined;
-let saving: Promise<unknown> = Promise.resolve();
 const listeners = new Set<() => void>();
 
 /** Each sign-in is a new object, so `===` tells whether it is still the same one. */
@@ -36,19 +37,14 @@ export function viewerOf({ status, accountId }: Session): string {
   return status === 'signedIn' && accountId ? accountId : OWNERS.guest;
 }
 
-// In turn, so that an earlier save cannot land after a sign-out's wipe.
-function save(work: () => Promise<void>): Promise<unknown> {
-  return (saving = saving.then(() => ifStorageWorks(work())));
-}
-
 export function replaceTokens(next: Tokens | undefined): Promise<unknown> {
   tokens = next;
-  return save(() => (next ? writeTokens(JSON.stringify(next)) : deleteTokens()));
+  return inTurn(() => writeSecret(STORAGE_KEYS.tokens, next ? JSON.stringify(next) : null));
 }
 
 function dispatch(event: SessionEvent): void {
   const { accountId } = (session = reduceSession(session, event));
-  void save(() =>
+  void inTurn(() =>
     accountId
       ? AsyncStorage.setItem(STORAGE_KEYS.account, accountId)
       : AsyncStorage.removeItem(STORAGE_KEYS.account),
@@ -57,16 +53,41 @@ function dispatch(event: SessionEvent): void {
   for (const listener of listeners) listener();
 }
 
-export async function restoreSession(): Promise<void> {
+/** False if it could not be read whose phone this is. She is then a guest, and nothing is deleted. */
+export async function restoreSession(): Promise<boolean> {
   const [accountId, stored] = await Promise.all([
     ifStorageWorks(AsyncStorage.getItem(STORAGE_KEYS.account)),
-    ifStorageWorks(readTokens()),
+    ifStorageWorks(readSecret(STORAGE_KEYS.tokens)),
   ]);
+  [session, tokens] = [GUEST, undefined];
+  if (accountId === undefined) return false;
   tokens = parseStored(tokensRecord, stored);
-  dispatch({ type: 'restored', accountId, hasTokens: tokens !== undefined });
+  // A keychain that fails has not said that her tokens are gone.
+  dispatch({
+    type: 'restored',
+    accountId,
+    hasTokens: tokens !== undefined || stored === undefined,
+  });
+  return true;
+}
+
+/** For a session that started without its tokens. False if the keychain still fails. */
+export async function readTokensAgain(): Promise<boolean> {
+  const asked = session;
+  const stored = await ifStorageWorks(readSecret(STORAGE_KEYS.tokens));
+  if (stored === undefined) return false;
+  if (session !== asked) return true;
+  tokens ??= parseStored(tokensRecord, stored);
+  if (!tokens) expireSession();
+  return true;
+}
+
+function leave(): void {
+  if (tokens) void noteLeftSession(tokens.refreshToken);
 }
 
 export function startSession(accountId: string, issued: Tokens): void {
+  leave();
   void replaceTokens(issued);
   dispatch({ type: 'signedIn', accountId });
 }
@@ -76,5 +97,6 @@ export function expireSession(): void {
 }
 
 export function endSession(): void {
+  leave();
   dispatch({ type: 'signedOut' });
 }

@@ -9,12 +9,18 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-linking', () => ({ createURL: () => 'communityhub://', openURL: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  createURL: () => 'communityhub://',
+  openURL: jest.fn(async () => true),
+}));
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
     keychain,
-    getItemAsync: async (key) => keychain.get(key) ?? null,
+    getItemAsync: async (key) => {
+      if (keychain.isLocked) throw new Error('The keychain cannot be read.');
+      return keychain.get(key) ?? null;
+    },
     setItemAsync: async (key, value) => void keychain.set(key, value),
     deleteItemAsync: async (key) => void keychain.delete(key),
   };

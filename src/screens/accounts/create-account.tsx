@@ -7,26 +7,23 @@ import { useRegister } from '@/api/accounts';
 import { useCharity } from '@/api/charity';
 import { submitWith } from '@/api/forms';
 import { AgreementField } from '@/components/agreement-field';
+import { Button } from '@/components/button';
 import { Field } from '@/components/field';
 import { FieldFrame } from '@/components/field-frame';
+import { FormScreen } from '@/components/form-screen';
 import { LanguagePicker } from '@/components/language-picker';
-import { LeaveGuard } from '@/components/leave-guard';
+import { Row } from '@/components/layout';
 import { ProfileFields } from '@/components/profile-fields';
-import { Screen } from '@/components/screen';
-import { SubmitBar } from '@/components/submit-bar';
 import { ChooseLanguage } from '@/i18n/chosen-language';
 import { useLanguage, useT } from '@/i18n/translate';
 import { returnAfterSignIn } from '@/navigation/moves';
-import { registrationInput } from '@contract/accounts';
-import { problem } from '@contract/fields';
+import type { ScreenProps } from '@/navigation/routes';
+import { passwordsMatch, registrationInput } from '@contract/accounts';
 
 const typedFields = registrationInput
   .omit({ language: true })
   .extend({ repeated: z.string() })
-  .refine(({ password, repeated }) => password === repeated, {
-    path: ['repeated'],
-    ...problem('PASSWORDS_DIFFER'),
-  });
+  .check(passwordsMatch);
 
 const EMPTY = {
   fullName: '',
@@ -38,26 +35,40 @@ const EMPTY = {
   consent: false,
 };
 
-export function CreateAccountScreen(): ReactElement {
+export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>): ReactElement {
   const t = useT();
   const language = useLanguage();
   const charity = useCharity();
-  const register = useRegister();
+  const register = useRegister((replacedAccount) =>
+    returnAfterSignIn(replacedAccount, ['Activity', 'Course']),
+  );
   const schema = typedFields.transform(({ repeated: _, ...details }) => ({ ...details, language }));
   const form = useForm({ resolver: zodResolver(schema), defaultValues: EMPTY });
   const { control } = form;
-  const submit = submitWith(form, register, ({ replacedAccount }) =>
-    returnAfterSignIn(replacedAccount, ['Activity', 'Course']),
-  );
+  const isTaken = form.formState.errors.email?.message === 'EMAIL_TAKEN';
   return (
-    <Screen
-      hasBack
+    <FormScreen
       title={t('createAccount')}
-      footer={
-        <SubmitBar control={control} label={t('createAccount')} write={register} onPress={submit} />
-      }
+      control={control}
+      write={register}
+      button={{ label: t('createAccount'), onPress: submitWith(form, register) }}
+      guardsLeaving
     >
       <ProfileFields control={control} />
+      {isTaken && (
+        <Row wrap gap="lg">
+          <Button
+            look="outline"
+            label={t('signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <Button
+            look="link"
+            label={t('forgotPassword')}
+            onPress={() => navigation.navigate('ForgotPassword')}
+          />
+        </Row>
+      )}
       <Field
         control={control}
         name="password"
@@ -76,7 +87,6 @@ export function CreateAccountScreen(): ReactElement {
         documentLabel={t('readPrivacy')}
         documentUrl={charity?.privacyUrl}
       />
-      <LeaveGuard when={form.formState.isDirty} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -6,15 +6,12 @@ import { z } from 'zod';
 import { useChangeProfile, useProfile } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
 import { Field } from '@/components/field';
-import { LeaveGuard } from '@/components/leave-guard';
+import { FormScreen } from '@/components/form-screen';
 import { Loaded } from '@/components/loaded';
 import { ProfileFields } from '@/components/profile-fields';
 import { Screen } from '@/components/screen';
-import { SignInFirst } from '@/components/sign-in-invitation';
-import { SubmitBar } from '@/components/submit-bar';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
-import { useSession } from '@/session/store';
 import { profileDetails } from '@contract/accounts';
 import { email } from '@contract/fields';
 
@@ -24,7 +21,6 @@ const EMPTY = { fullName: '', phone: '', nationality: '', email: '', currentPass
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const t = useT();
-  const { status } = useSession();
   const profile = useProfile();
   const change = useChangeProfile();
   const form = useForm({
@@ -33,39 +29,45 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     values: profile.data && { ...EMPTY, ...profile.data },
     resetOptions: { keepDirtyValues: true },
   });
-  const { control, formState } = form;
-  const hasChanges = Object.keys(formState.dirtyFields).length > 0;
+  const { control } = form;
+  const { dirtyFields } = form.formState;
   const typedEmail = email.safeParse(useWatch({ control, name: 'email' })).data;
-  const submit = submitWith(form, change, () => navigation.popTo('Tabs', { screen: 'Profile' }));
+  // The rest may have been changed on another phone, and sending it would undo that.
+  const sendEdited: typeof change.mutate = (details, options) =>
+    change.mutate(
+      Object.fromEntries(Object.entries(details).filter(([name]) => name in dirtyFields)),
+      options,
+    );
+  const submit = submitWith(form, { ...change, mutate: sendEdited }, () =>
+    navigation.popTo('Tabs', { screen: 'Profile' }),
+  );
 
-  if (status !== 'signedIn') return <SignInFirst hasBack title={t('editDetails')} />;
+  const title = t('editDetails');
+  if (!profile.data) {
+    return (
+      <Screen hasBack title={title}>
+        <Loaded remote={profile} />
+      </Screen>
+    );
+  }
   return (
-    <Screen
-      hasBack
-      title={t('editDetails')}
-      footer={
-        profile.data && (
-          <SubmitBar control={control} label={t('save')} write={change} onPress={submit} />
-        )
-      }
+    <FormScreen
+      title={title}
+      control={control}
+      write={change}
+      button={{ label: t('save'), onPress: submit }}
+      guardsLeaving
     >
-      <Loaded remote={profile}>
-        {(saved) => (
-          <>
-            <ProfileFields control={control} />
-            {typedEmail !== saved.email && (
-              <Field
-                control={control}
-                name="currentPassword"
-                kind="password"
-                label={t('currentPassword')}
-                hint={t('currentPasswordHint')}
-              />
-            )}
-          </>
-        )}
-      </Loaded>
-      <LeaveGuard when={hasChanges} />
-    </Screen>
+      <ProfileFields control={control} />
+      {typedEmail !== profile.data.email && (
+        <Field
+          control={control}
+          name="currentPassword"
+          kind="password"
+          label={t('currentPassword')}
+          hint={t('currentPasswordHint')}
+        />
+      )}
+    </FormScreen>
   );
 }

@@ -6,8 +6,7 @@ import { useForgotPassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
 import { Callout } from '@/components/callout';
 import { Field } from '@/components/field';
-import { Screen } from '@/components/screen';
-import { SubmitBar } from '@/components/submit-bar';
+import { FormScreen } from '@/components/form-screen';
 import { Text } from '@/components/text';
 import { useT } from '@/i18n/translate';
 import { forgotPasswordInput } from '@contract/accounts';
@@ -21,12 +20,11 @@ export function ForgotPasswordScreen(): ReactElement {
   });
   const submit = submitWith(form, request);
   return (
-    <Screen
-      hasBack
+    <FormScreen
       title={t('forgotPassword')}
-      footer={
-        <SubmitBar control={form.control} label={t('sendLink')} write={request} onPress={submit} />
-      }
+      control={form.control}
+      write={request}
+      button={{ label: t('sendLink'), onPress: submit }}
     >
       <Text>{t('forgotPasswordBody')}</Text>
       <Field
@@ -37,6 +35,6 @@ export function ForgotPasswordScreen(): ReactElement {
         onSubmit={submit}
       />
       {request.isSuccess && <Callout tone="good" text={t('linkSent')} spoken />}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, use, useState } from 'react';
+import { type ReactElement, use } from 'react';
 
 import { signOut, useChangeLanguage, useProfile } from '@/api/accounts';
 import { useCharity } from '@/api/charity';
+import { useMembership } from '@/api/membership';
 import { Button } from '@/components/button';
 import { ErrorCallout } from '@/components/callout';
 import { Card } from '@/components/card';
-import { ConfirmDialog } from '@/components/confirm-dialog';
+import { ConfirmedAction } from '@/components/confirmed-action';
 import { Fact } from '@/components/fact';
 import { FieldFrame } from '@/components/field-frame';
 import { LanguagePicker } from '@/components/language-picker';
@@ -17,8 +18,10 @@ import { SignInInvitation } from '@/components/sign-in-invitation';
 import { Text } from '@/components/text';
 import {
   ExternalLink,
+  FileText,
   Globe,
   IdCard,
+  KeyRound,
   LogOut,
   Mail,
   Pencil,
@@ -40,6 +43,7 @@ function Details({ profile }: { profile: Profile }): ReactElement {
   const navigation = useNavigation();
   const isOnline = useOnline();
   const changeLanguage = useChangeLanguage();
+  const membership = useMembership().data;
   return (
     <>
       <Card>
@@ -62,14 +66,28 @@ function Details({ profile }: { profile: Profile }): ReactElement {
           onPress={() => navigation.navigate('EditProfile')}
         />
       </Card>
-      <FieldFrame label={t('language')} hint={isOnline ? undefined : t('needsConnection')}>
+      <FieldFrame label={t('language')}>
         <LanguagePicker disabled={!isOnline} onChange={changeLanguage.mutate} />
       </FieldFrame>
-      <ErrorCallout error={changeLanguage.error} />
+      {changeLanguage.variables !== profile.language && (
+        <ErrorCallout error={changeLanguage.error} />
+      )}
       <LinkRow
         icon={IdCard}
         label={t('membership')}
         onPress={() => navigation.navigate('Membership')}
+      />
+      {membership && membership.status !== 'None' && (
+        <LinkRow
+          icon={Phone}
+          label={t('emergencyContact')}
+          onPress={() => navigation.navigate('EmergencyContact')}
+        />
+      )}
+      <LinkRow
+        icon={KeyRound}
+        label={t('changePassword')}
+        onPress={() => navigation.navigate('ChangePassword')}
       />
     </>
   );
@@ -77,26 +95,20 @@ function Details({ profile }: { profile: Profile }): ReactElement {
 
 function SignOutRow(): ReactElement {
   const t = useT();
-  const [isAsking, setAsking] = useState(false);
   const leave = (): void => {
     signOut();
     startOver('Welcome');
   };
   return (
-    <>
-      <LinkRow icon={LogOut} label={t('signOut')} onPress={() => setAsking(true)} />
-      {isAsking && (
-        <ConfirmDialog
-          title={t('signOutTitle')}
-          confirmLabel={t('signOut')}
-          onConfirm={leave}
-          onClose={() => setAsking(false)}
-          worksOffline
-        >
-          <Text>{t('signOutBody')}</Text>
-        </ConfirmDialog>
-      )}
-    </>
+    <ConfirmedAction
+      trigger={(ask) => <LinkRow icon={LogOut} label={t('signOut')} onPress={ask} />}
+      title={t('signOutTitle')}
+      confirmLabel={t('signOut')}
+      onConfirm={leave}
+      worksOffline
+    >
+      <Text>{t('signOutBody')}</Text>
+    </ConfirmedAction>
   );
 }
 
@@ -119,6 +131,16 @@ export function ProfileScreen(): ReactElement {
           </FieldFrame>
         </>
       )}
+      {charity &&
+        (['privacy', 'terms'] as const).map((name) => (
+          <LinkRow
+            key={name}
+            icon={FileText}
+            endIcon={ExternalLink}
+            label={t(name)}
+            onPress={() => openOutside(charity[`${name}Url`])}
+          />
+        ))}
       {/* Also after an expiry, when her draft is still on the phone. */}
       {status !== 'guest' && <SignOutRow />}
       {isSignedIn && charity && (

@@ -1,23 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, use } from 'react';
+import { type ReactElement, use, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useResetPassword } from '@/api/accounts';
+import { useIsResetLinkDead, useResetPassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Field } from '@/components/field';
-import { FieldFrame } from '@/components/field-frame';
-import { LanguagePicker } from '@/components/language-picker';
+import { FormScreen } from '@/components/form-screen';
 import { Screen } from '@/components/screen';
-import { SubmitBar } from '@/components/submit-bar';
 import { useLinkFragment } from '@/device/platform';
 import { ChooseLanguage } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
 import { startOver } from '@/navigation/moves';
 import type { ScreenProps } from '@/navigation/routes';
-import { useSession } from '@/session/store';
-import { resetPasswordInput } from '@contract/accounts';
+import { languageOfResetToken, resetPasswordInput } from '@contract/accounts';
 
 type Props = ScreenProps<'ResetPassword'>;
 
@@ -27,44 +24,67 @@ function NewPassword({
 }: { token: string } & Pick<Props, 'navigation'>): ReactElement {
   const t = useT();
   const chooseLanguage = use(ChooseLanguage);
-  const { status } = useSession();
   const reset = useResetPassword();
   const form = useForm({
     resolver: zodResolver(resetPasswordInput),
     values: { token, password: '' },
   });
+  const [wasUnanswered, setUnanswered] = useState(false);
+  if (reset.error?.code === 'NO_CONNECTION' && !wasUnanswered) setUnanswered(true);
+  const isDead = useIsResetLinkDead(token) || reset.error?.fields.token !== undefined;
   const submit = submitWith(form, reset);
+  const signIn = (): void => startOver('Tabs', 'SignIn');
+
+  // The link opens in a browser, which does not know the language that she uses in the app.
+  useEffect(() => {
+    const language = languageOfResetToken(token);
+    if (language) chooseLanguage(language);
+  }, [token, chooseLanguage]);
+
   const title = t('newPassword');
 
   if (reset.isSuccess) {
     return (
-      <Screen
-        title={title}
-        footer={<Button label={t('signIn')} onPress={() => startOver('Tabs', 'SignIn')} />}
-      >
+      <Screen title={title} footer={<Button label={t('signIn')} onPress={signIn} />}>
         <Callout tone="good" text={t('passwordChanged')} spoken />
       </Screen>
     );
   }
-  if (!token || reset.error?.fields.token) {
+  if (isDead) {
+    const askAgain = (): void => navigation.replace('ForgotPassword');
     return (
       <Screen
         title={title}
         footer={
-          <Button
-            label={t('forgotPassword')}
-            onPress={() => navigation.replace('ForgotPassword')}
-          />
+          <>
+            <Button
+              look={wasUnanswered ? 'outline' : 'main'}
+              label={t('forgotPassword')}
+              onPress={askAgain}
+            />
+            <Button
+              look={wasUnanswered ? 'main' : 'outline'}
+              label={t('signIn')}
+              onPress={signIn}
+            />
+          </>
         }
       >
-        <Callout tone="danger" text={t('fieldLINK_EXPIRED')} spoken />
+        {wasUnanswered ? (
+          <Callout tone="waiting" text={t('passwordMayBeSet')} spoken />
+        ) : (
+          <Callout tone="danger" text={t('fieldLINK_EXPIRED')} spoken />
+        )}
       </Screen>
     );
   }
   return (
-    <Screen
+    <FormScreen
       title={title}
-      footer={<SubmitBar control={form.control} label={t('save')} write={reset} onPress={submit} />}
+      hasBack={false}
+      control={form.control}
+      write={reset}
+      button={{ label: t('save'), onPress: submit }}
     >
       <Field
         control={form.control}
@@ -74,13 +94,7 @@ function NewPassword({
         hint={t('passwordHint')}
         onSubmit={submit}
       />
-      {/* The link opens in a browser, which does not know the language she uses in the app. */}
-      {status !== 'signedIn' && (
-        <FieldFrame label={t('language')}>
-          <LanguagePicker onChange={chooseLanguage} />
-        </FieldFrame>
-      )}
-    </Screen>
+    </FormScreen>
   );
 }
 

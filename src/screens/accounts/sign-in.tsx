@@ -5,9 +5,9 @@ import { useForm } from 'react-hook-form';
 import { useSignIn } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
 import { Button } from '@/components/button';
-import { Callout, ErrorCallout } from '@/components/callout';
+import { Callout } from '@/components/callout';
 import { Field } from '@/components/field';
-import { Screen } from '@/components/screen';
+import { FormScreen } from '@/components/form-screen';
 import { useT } from '@/i18n/translate';
 import { returnAfterSignIn } from '@/navigation/moves';
 import type { ScreenProps } from '@/navigation/routes';
@@ -17,24 +17,19 @@ import { credentialsInput } from '@contract/accounts';
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElement {
   const t = useT();
   const { status } = useSession();
-  const signIn = useSignIn();
+  const signIn = useSignIn(returnAfterSignIn);
   const form = useForm({
     resolver: zodResolver(credentialsInput),
     defaultValues: { email: '', password: '' },
   });
-  const submit = submitWith(form, signIn, ({ replacedAccount }) =>
-    returnAfterSignIn(replacedAccount),
-  );
+  const submit = submitWith(form, signIn);
   return (
-    <Screen
-      hasBack
+    <FormScreen
       title={t('signIn')}
-      footer={
-        <>
-          <ErrorCallout error={signIn.error} />
-          <Button label={t('signIn')} busy={signIn.isPending} onPress={submit} />
-        </>
-      }
+      control={form.control}
+      write={signIn}
+      button={{ label: t('signIn'), onPress: submit }}
+      triesOffline
     >
       {status === 'expired' && <Callout tone="plain" text={t('signInAgain')} spoken />}
       <Field control={form.control} name="email" kind="email" label={t('email')} />
@@ -55,6 +50,6 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         label={t('createAccount')}
         onPress={() => navigation.navigate('CreateAccount')}
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,4 +1,5 @@
-import { type ReactElement, use } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, use, useEffect } from 'react';
 
 import { useCharity } from '@/api/charity';
 import { BrandPanel } from '@/components/brand-panel';
@@ -13,10 +14,17 @@ import { ChooseLanguage } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
 import { startOver } from '@/navigation/moves';
 import type { ScreenProps } from '@/navigation/routes';
+import { useSession } from '@/session/store';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const t = useT();
   const charity = useCharity();
+  const { status } = useSession();
+  const isFocused = useIsFocused();
+  // The browser's history, or a bookmark, can lead here while she is signed in.
+  useEffect(() => {
+    if (isFocused && status === 'signedIn') navigation.reset({ routes: [{ name: 'Tabs' }] });
+  }, [isFocused, status, navigation]);
   return (
     <Screen
       footer={

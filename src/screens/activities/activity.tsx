@@ -7,7 +7,7 @@ import { Chip } from '@/components/chip';
 import { Fact } from '@/components/fact';
 import { Row } from '@/components/layout';
 import { ListingFacts } from '@/components/listing-facts';
-import { Loaded, usable } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { ActivityChip } from '@/components/status-chips';
 import { Text } from '@/components/text';
@@ -23,7 +23,7 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement
   const format = useFormat();
   const charity = useCharity();
   const remote = useActivity(route.params.id);
-  const known = usable(remote);
+  const known = remote.data;
   return (
     <Screen
       hasBack

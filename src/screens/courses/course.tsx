@@ -7,7 +7,7 @@ import { Chip } from '@/components/chip';
 import { BriefFact, Fact } from '@/components/fact';
 import { Column, Row } from '@/components/layout';
 import { ListingFacts } from '@/components/listing-facts';
-import { Loaded, usable } from '@/components/loaded';
+import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { CourseChip } from '@/components/status-chips';
 import { Heading, Text } from '@/components/text';
@@ -38,7 +38,7 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
   const format = useFormat();
   const charity = useCharity();
   const remote = useCourse(route.params.id);
-  const known = usable(remote);
+  const known = remote.data;
   return (
     <Screen
       hasBack

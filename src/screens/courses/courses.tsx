@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useCourses } from '@/api/courses';
+import { enrollmentIn, useCourses } from '@/api/courses';
 import { useSchedule } from '@/api/schedule';
 import { CourseCard } from '@/components/course-card';
 import { EmptyState } from '@/components/empty-state';
@@ -19,7 +19,11 @@ export function CoursesScreen(): ReactElement {
       empty={<EmptyState icon={BookOpen} text={t('noCourses')} />}
       keyOf={({ id }) => id}
       renderItem={(course) => (
-        <CourseCard course={course} isEnrolled={hasSeat(schedule.data, course.id)} />
+        <CourseCard
+          course={course}
+          isEnrolled={hasSeat(schedule.data, course.id)}
+          waitlistPos={enrollmentIn(schedule.places, course.id)?.waitlistPos}
+        />
       )}
     />
   );

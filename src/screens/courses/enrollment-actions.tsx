@@ -1,69 +1,64 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { useCharity } from '@/api/charity';
-import { type KnownCourse, useEnroll, useWithdraw } from '@/api/courses';
+import { enrollmentIn, useEnroll, useWithdraw } from '@/api/courses';
 import { useSchedule } from '@/api/schedule';
-import { WriteButton } from '@/components/button';
-import { Callout, ErrorCallout } from '@/components/callout';
-import { ConfirmDialog } from '@/components/confirm-dialog';
-import { MembersOnlyCallout } from '@/components/members-only-callout';
+import { Callout } from '@/components/callout';
 import { OverlapWarning } from '@/components/overlap-warning';
 import { Text } from '@/components/text';
-import { Hourglass } from '@/constants/icons';
+import { Clock, Hourglass } from '@/constants/icons';
 import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
-import { canWithdraw, courseStatus } from '@contract/courses';
+import {
+  canWithdraw,
+  courseStatus,
+  type Enrollment,
+  isCourseOver,
+  type ListedCourse,
+} from '@contract/courses';
 import { findClashes, hasSeat, type ScheduleItem } from '@contract/schedule';
 
-import { useEntryGate } from '../membership/use-entry-gate';
+import { JoinAction } from '../listings/join-action';
+import { LeaveAction } from '../listings/leave-action';
 
 interface Props {
-  course: KnownCourse;
+  course: ListedCourse;
 }
 
 function Enroll({ course, schedule }: Props & { schedule: ScheduleItem[] }): ReactElement {
   const t = useT();
   const format = useFormat();
   const charity = useCharity();
-  const gate = useEntryGate(course.membersOnly);
-  const enroll = useEnroll(course);
-  const [isAsking, setAsking] = useState(false);
   const status = courseStatus(course, now());
-
-  if (gate.showsMembersOnly) return <MembersOnlyCallout />;
+  const isClosed = status === 'Closed';
   return (
-    <>
-      <ErrorCallout error={enroll.error} />
-      <WriteButton
-        label={t(status === 'Closed' ? 'enrollmentClosed' : 'enroll')}
-        disabled={status === 'Closed' || !course.sessions}
-        busy={enroll.isPending}
-        onPress={() => gate.pass(() => setAsking(true))}
-      />
-      {isAsking && (
-        <ConfirmDialog
-          title={t('enrollTitle')}
-          confirmLabel={t('enrollConfirm')}
-          onConfirm={() => enroll.mutate(undefined, { onError: gate.onRefusal })}
-          onClose={() => setAsking(false)}
-        >
-          <Text type="strong">{course.title}</Text>
-          <Text>{`${t('sessionsCount', { count: course.sessionsCount })}\n${format.fee(course.fee, charity?.currency)}`}</Text>
-          {status === 'Full' && <Callout tone="waiting" icon={Hourglass} text={t('courseFull')} />}
-          <OverlapWarning clashes={findClashes(schedule, course.sessions ?? [])} />
-        </ConfirmDialog>
-      )}
-    </>
+    <JoinAction
+      listing={course}
+      write={useEnroll(course)}
+      button={{
+        label: t(isClosed ? 'enrollmentClosed' : 'enroll'),
+        disabled: isClosed || !course.sessions,
+      }}
+      title={t('enrollTitle')}
+      confirmLabel={t('enrollConfirm')}
+    >
+      <Text type="strong">{course.title}</Text>
+      <Text>{`${t('sessionsCount', { count: course.sessionsCount })}\n${format.fee(course.fee, charity?.currency)}`}</Text>
+      {status === 'Full' && <Callout tone="waiting" icon={Hourglass} text={t('courseFull')} />}
+      <OverlapWarning clashes={findClashes(schedule, course.sessions ?? [])} />
+    </JoinAction>
   );
 }
 
-function Enrolled({ course }: Props): ReactElement {
+function Enrolled({
+  course,
+  enrollment,
+}: Props & { enrollment: Enrollment | undefined }): ReactElement {
   const t = useT();
-  const withdraw = useWithdraw(course);
-  const [isAsking, setAsking] = useState(false);
-  const position = course.myEnrollment?.waitlistPos;
-  const mayWithdraw = canWithdraw(course.myEnrollment ?? { status: 'Enrolled' }, course, now());
+  const withdraw = useWithdraw(course.id);
+  const position = enrollment?.waitlistPos;
+  const mayWithdraw = canWithdraw(enrollment ?? { status: 'Enrolled' }, course, now());
   return (
     <>
       {position ? (
@@ -75,34 +70,29 @@ function Enrolled({ course }: Props): ReactElement {
           {!mayWithdraw && <Text>{t('tooLateToWithdraw')}</Text>}
         </Callout>
       )}
-      <ErrorCallout error={withdraw.error} />
       {mayWithdraw && (
-        <WriteButton
-          look="outline"
+        <LeaveAction
+          place={enrollment}
+          write={withdraw}
           label={t('withdraw')}
-          disabled={!course.myEnrollment}
-          busy={withdraw.isPending}
-          onPress={() => setAsking(true)}
-        />
-      )}
-      {isAsking && (
-        <ConfirmDialog
           title={t('withdrawTitle')}
           confirmLabel={t('withdrawConfirm')}
-          onConfirm={withdraw.mutate}
-          onClose={() => setAsking(false)}
-          destructive
         >
           <Text>{t('withdrawBody')}</Text>
-        </ConfirmDialog>
+        </LeaveAction>
       )}
     </>
   );
 }
 
 export function EnrollmentActions({ course }: Props): ReactElement {
-  const { data: schedule = [] } = useSchedule();
-  const hasPlace =
-    course.myEnrollment === undefined ? hasSeat(schedule, course.id) : course.myEnrollment !== null;
-  return hasPlace ? <Enrolled course={course} /> : <Enroll course={course} schedule={schedule} />;
+  const t = useT();
+  const { data: schedule = [], places } = useSchedule();
+  const enrollment = enrollmentIn(places, course.id);
+  if (isCourseOver(course, now())) return <Callout tone="plain" icon={Clock} text={t('isOver')} />;
+  return enrollment || hasSeat(schedule, course.id) ? (
+    <Enrolled key={course.startAt} course={course} enrollment={enrollment} />
+  ) : (
+    <Enroll course={course} schedule={schedule} />
+  );
 }

@@ -6,6 +6,7 @@ import { useMembership } from '@/api/membership';
 import { useSchedule } from '@/api/schedule';
 import { useTickets } from '@/api/support';
 import { Button } from '@/components/button';
+import { CourseCard } from '@/components/course-card';
 import { Row } from '@/components/layout';
 import { LinkRow } from '@/components/link-row';
 import { Loaded } from '@/components/loaded';
@@ -20,6 +21,7 @@ import { BookOpen, CalendarDays, IdCard, Mail, MessageCircle } from '@/constants
 import { now } from '@/device/clock';
 import { useT } from '@/i18n/translate';
 import { useSession } from '@/session/store';
+import { type CourseDetail, isCourseOver } from '@contract/courses';
 import { isUpcoming, type ScheduleItem } from '@contract/schedule';
 
 function Shortcuts(): ReactElement {
@@ -40,6 +42,26 @@ function nextItems(schedule: ScheduleItem[]): ReactElement | ReactElement[] {
   const next = schedule.filter((item) => isUpcoming(item, now())).slice(0, HOME_SCHEDULE_ITEMS);
   if (next.length === 0) return <NothingBooked />;
   return next.map((item) => <ScheduleCard key={scheduleKey(item)} item={item} showsDay />);
+}
+
+function Waitlists({ courses }: { courses: CourseDetail[] }): ReactElement | null {
+  const t = useT();
+  const waiting = courses.filter(
+    (course) => course.myEnrollment?.waitlistPos && !isCourseOver(course, now()),
+  );
+  if (waiting.length === 0) return null;
+  return (
+    <>
+      <Heading>{t('waitingFor')}</Heading>
+      {waiting.map((course) => (
+        <CourseCard
+          key={course.id}
+          course={course}
+          waitlistPos={course.myEnrollment?.waitlistPos}
+        />
+      ))}
+    </>
+  );
 }
 
 export function HomeScreen(): ReactElement {
@@ -99,6 +121,7 @@ export function HomeScreen(): ReactElement {
         />
       </Row>
       <Loaded remote={schedule}>{nextItems}</Loaded>
+      <Waitlists courses={schedule.places.courses} />
     </Screen>
   );
 }

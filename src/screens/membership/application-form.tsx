@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, type UseFormReturn, useFormState } from 'react-hook-form';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useCharity } from '@/api/charity';
 import { type KnownMembership, useCharityToday } from '@/api/membership';
 import { AgreementField } from '@/components/agreement-field';
 import { DateField, type DateParts, fromDateParts, toDateParts } from '@/components/date-field';
+import { EmergencyFields } from '@/components/emergency-fields';
 import { Field } from '@/components/field';
-import { LeaveGuard } from '@/components/leave-guard';
 import { useT } from '@/i18n/translate';
 import { type Application, applicationInput } from '@contract/membership';
 
@@ -40,7 +40,6 @@ export function useApplicationForm(): ApplicationForm {
 export function ApplicationFields({ control }: Pick<ApplicationForm, 'control'>): ReactElement {
   const t = useT();
   const charity = useCharity();
-  const { isDirty } = useFormState({ control });
   return (
     <>
       <DateField control={control} name="dateOfBirth" label={t('dateOfBirth')} />
@@ -52,14 +51,7 @@ export function ApplicationFields({ control }: Pick<ApplicationForm, 'control'>)
         label={t('permitLast4')}
         hint={t('permitHint')}
       />
-      <Field control={control} name="emergencyName" kind="privateLine" label={t('emergencyName')} />
-      <Field
-        control={control}
-        name="emergencyPhone"
-        kind="phone"
-        label={t('emergencyPhone')}
-        hint={t('phoneHint')}
-      />
+      <EmergencyFields control={control} />
       <AgreementField
         control={control}
         name="agreeToTerms"
@@ -67,7 +59,6 @@ export function ApplicationFields({ control }: Pick<ApplicationForm, 'control'>)
         documentLabel={t('readTerms')}
         documentUrl={charity?.termsUrl}
       />
-      <LeaveGuard when={isDirty} />
     </>
   );
 }

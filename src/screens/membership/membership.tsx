@@ -7,21 +7,19 @@ import { type KnownMembership, useApply, useCharityToday, useMembership } from '
 import { WriteButton } from '@/components/button';
 import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
+import { FormScreen } from '@/components/form-screen';
 import { Glyph } from '@/components/glyph';
 import { Row } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { MembershipCard } from '@/components/membership-card';
 import { Screen } from '@/components/screen';
-import { SignInFirst } from '@/components/sign-in-invitation';
 import { MembershipChip } from '@/components/status-chips';
-import { SubmitBar } from '@/components/submit-bar';
 import { Heading, Text } from '@/components/text';
 import { APP_NAME } from '@/constants/app';
 import { Check, Hourglass } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
-import { useSession } from '@/session/store';
 import { canApply, type MembershipStatus, renewalOpensOn } from '@contract/membership';
 
 import { ApplicationFields, startingValues, useApplicationForm } from './application-form';
@@ -97,53 +95,46 @@ function Standing({ membership }: { membership: KnownMembership }): ReactElement
 
 export function MembershipScreen(): ReactElement {
   const t = useT();
-  const session = useSession();
   const remote = useMembership();
   const today = useCharityToday();
   const apply = useApply();
   const form = useApplicationForm();
   const [hasOpenedForm, setOpenedForm] = useState(false);
-  if (session.status !== 'signedIn') return <SignInFirst hasBack title={t('membership')} />;
 
   const membership = remote.data;
   const mayApply = membership !== undefined && canApply(membership, today);
   const showsForm = mayApply && (membership.status === 'None' || hasOpenedForm);
   const isRenewal = membership?.status === 'Active' || membership?.status === 'Expired';
   const openForm = (): void => {
+    apply.reset();
     form.reset(startingValues(membership));
     setOpenedForm(true);
   };
-  const footer = showsForm ? (
-    <SubmitBar
-      control={form.control}
-      label={t(isRenewal ? 'renew' : 'apply')}
-      write={apply}
-      onPress={submitWith(form, apply, () => setOpenedForm(false))}
-    />
-  ) : (
-    <WriteButton label={t(isRenewal ? 'renew' : 'applyAgain')} onPress={openForm} />
-  );
+  if (showsForm) {
+    const onPress = submitWith(form, apply, () => setOpenedForm(false));
+    return (
+      <FormScreen
+        title={t('membership')}
+        control={form.control}
+        write={apply}
+        button={{ label: t(isRenewal ? 'renew' : 'apply'), onPress }}
+        guardsLeaving
+      >
+        {membership.status === 'None' && <Benefits />}
+        <ApplicationFields control={form.control} />
+      </FormScreen>
+    );
+  }
   return (
-    // The key starts each view at its top.
     <Screen
-      key={String(showsForm)}
       hasBack
       title={t('membership')}
       onRefresh={remote.refetch}
-      footer={mayApply && footer}
+      footer={
+        mayApply && <WriteButton label={t(isRenewal ? 'renew' : 'applyAgain')} onPress={openForm} />
+      }
     >
-      <Loaded remote={remote}>
-        {(known) =>
-          showsForm ? (
-            <>
-              {known.status === 'None' && <Benefits />}
-              <ApplicationFields control={form.control} />
-            </>
-          ) : (
-            <Standing membership={known} />
-          )
-        }
-      </Loaded>
+      <Loaded remote={remote}>{(known) => <Standing membership={known} />}</Loaded>
     </Screen>
   );
 }

@@ -6,14 +6,12 @@ import { EmptyState } from '@/components/empty-state';
 import { Column } from '@/components/layout';
 import { ListScreen } from '@/components/list-screen';
 import { NothingBooked, ScheduleCard, scheduleKey } from '@/components/schedule-card';
-import { SignInFirst } from '@/components/sign-in-invitation';
 import { Heading } from '@/components/text';
 import { Clock } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
-import { useSession } from '@/session/store';
 import { isUpcoming } from '@contract/schedule';
 
 const VIEWS = ['upcoming', 'past'] as const;
@@ -21,10 +19,8 @@ const VIEWS = ['upcoming', 'past'] as const;
 export function ScheduleScreen(): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { status } = useSession();
   const schedule = useSchedule();
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
-  if (status !== 'signedIn') return <SignInFirst hasBack title={t('mySchedule')} />;
 
   const moment = now();
   const items = schedule.data?.filter((item) => isUpcoming(item, moment) === (view === 'upcoming'));

@@ -4,21 +4,18 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useCharity } from '@/api/charity';
-import { readDraft, saveDraft } from '@/api/draft';
+import { blankDraft, findDraft, saveDraft } from '@/api/drafts';
 import { submitWith } from '@/api/forms';
 import { useCreateTicket } from '@/api/support';
 import { ChoiceField } from '@/components/choices';
 import { DangerCallout } from '@/components/danger-callout';
 import { Field } from '@/components/field';
-import { Screen } from '@/components/screen';
-import { SignInFirst } from '@/components/sign-in-invitation';
-import { SubmitBar } from '@/components/submit-bar';
+import { FormScreen } from '@/components/form-screen';
 import { Text } from '@/components/text';
 import { Send } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
-import { useSession } from '@/session/store';
 import {
   CONTACT_METHODS,
   type NewTicket,
@@ -27,10 +24,10 @@ import {
   URGENCIES,
 } from '@contract/support';
 
-function TicketForm({ onSent }: { onSent(id: string): void }): ReactElement {
+export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>): ReactElement {
   const t = useT();
   const charity = useCharity();
-  const [draft] = useState(readDraft);
+  const [draft] = useState(() => findDraft(route.params?.draft ?? '') ?? blankDraft());
   const create = useCreateTicket(draft.requestKey);
   const form = useForm<z.input<typeof ticketInput>, unknown, NewTicket>({
     resolver: zodResolver(ticketInput),
@@ -38,7 +35,10 @@ function TicketForm({ onSent }: { onSent(id: string): void }): ReactElement {
   });
   const { control, subscribe } = form;
   const urgency = useWatch({ control, name: 'urgency' });
-  const submit = submitWith(form, create, ({ id }) => onSent(id));
+  const submit = submitWith(form, create, ({ id }) => navigation.replace('Ticket', { id }));
+
+  // In the address, so that a browser's reload comes back to it.
+  useEffect(() => navigation.setParams({ draft: draft.requestKey }), [navigation, draft]);
 
   useEffect(
     () =>
@@ -50,18 +50,11 @@ function TicketForm({ onSent }: { onSent(id: string): void }): ReactElement {
   );
 
   return (
-    <Screen
-      hasBack
+    <FormScreen
       title={t('newTicket')}
-      footer={
-        <SubmitBar
-          control={control}
-          icon={Send}
-          label={t('send')}
-          write={create}
-          onPress={submit}
-        />
-      }
+      control={control}
+      write={create}
+      button={{ icon: Send, label: t('send'), onPress: submit }}
     >
       <ChoiceField
         control={control}
@@ -94,13 +87,6 @@ function TicketForm({ onSent }: { onSent(id: string): void }): ReactElement {
         labelOf={(option) => t(`contact${option}`)}
       />
       <Text color={COLORS.quiet}>{t('draftNote')}</Text>
-    </Screen>
+    </FormScreen>
   );
-}
-
-export function NewTicketScreen({ navigation }: ScreenProps<'NewTicket'>): ReactElement {
-  const t = useT();
-  const { status, accountId } = useSession();
-  if (status !== 'signedIn') return <SignInFirst hasBack title={t('newTicket')} />;
-  return <TicketForm key={accountId} onSent={(id) => navigation.replace('Ticket', { id })} />;
 }

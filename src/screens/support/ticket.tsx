@@ -15,13 +15,11 @@ import { LeaveGuard } from '@/components/leave-guard';
 import { Loaded } from '@/components/loaded';
 import { MessageBubble } from '@/components/message-bubble';
 import { Screen } from '@/components/screen';
-import { SignInFirst } from '@/components/sign-in-invitation';
 import { TicketChips } from '@/components/status-chips';
 import { Check, Lock, Send } from '@/constants/icons';
 import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
-import { useSession } from '@/session/store';
 import { isSettled, replyInput } from '@contract/support';
 
 function Messages({ ticket, messages }: Thread): ReactElement {
@@ -38,7 +36,7 @@ function Messages({ ticket, messages }: Thread): ReactElement {
         <Callout tone="good" text={t('ticketReceived')} />
       )}
       {ticket.status === 'Closed' && <Callout tone="plain" icon={Lock} text={t('closedNote')} />}
-      <ErrorCallout error={resolve.error} />
+      {!isSettled(ticket) && <ErrorCallout error={resolve.error} />}
       {!isSettled(ticket) && (
         <WriteButton
           look="link"
@@ -55,7 +53,6 @@ function Messages({ ticket, messages }: Thread): ReactElement {
 export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   const { id } = route.params;
   const t = useT();
-  const { status } = useSession();
   const isOnline = useOnline();
   const charity = useCharity();
   const thread = useThread(id);
@@ -75,7 +72,6 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
     if (replies) requestAnimationFrame(() => scroll.current?.scrollToEnd());
   }, [replies]);
 
-  if (status !== 'signedIn') return <SignInFirst hasBack title={t('ticket')} />;
   const ticket = thread.data?.ticket ?? listedTicket(id);
   const composer = (
     <>
@@ -105,9 +101,9 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
       scrollRef={scroll}
       onRefresh={thread.refetch}
       besideBack={ticket && <TicketChips ticket={ticket} />}
+      pinned={ticket?.urgency === 'Urgent' && <DangerCallout number={charity?.emergencyNumber} />}
       footer={ticket && (ticket.status !== 'Closed' || isDirty) && composer}
     >
-      {ticket?.urgency === 'Urgent' && <DangerCallout number={charity?.emergencyNumber} />}
       {!thread.data && !isOnline ? (
         <EmptyState icon={Lock} text={t('threadNotSaved')} />
       ) : (

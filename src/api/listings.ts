@@ -1,0 +1,97 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+
+import { useSession } from '@/session/store';
+import type { PagedRemote, Remote } from '@/types/remote';
+import { PAGE_SIZE } from '@contract/limits';
+
+import { publicApi } from './client';
+import { toApiError } from './errors';
+import { type Key, ownKey } from './keys';
+import { keptUpToDate, learn, learnGone, type Listing, nextTurn, useNewest } from './newest';
+import { refetch, type Write } from './queries';
+
+// What activities and courses share.
+
+const PATHS = { activity: '/activities', course: '/courses' } as const;
+
+export type ListingKind = keyof typeof PATHS;
+
+/** A listing may have moved since its page was fetched, and may then be on two. */
+export function inOrder<Item extends Listing>(pages: Item[][]): Item[] {
+  const byId = new Map(pages.flat().map((item) => [item.id, item]));
+  return [...byId.values()].sort(
+    (a, b) => Date.parse(a.startAt) - Date.parse(b.startAt) || (a.id < b.id ? -1 : 1),
+  );
+}
+
+export function useListings<Item extends Listing>(
+  kind: ListingKind,
+  queryKey: Key,
+  params: () => object,
+): PagedRemote<Item> {
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    ...keptUpToDate(queryKey[1]),
+    queryKey,
+    queryFn: async ({ pageParam }) => {
+      const turn = nextTurn();
+      const page = await publicApi.get<Item[]>(PATHS[kind], {
+        params: { ...params(), after: pageParam || undefined },
+      });
+      learn(page.data, turn);
+      return page.data;
+    },
+    initialPageParam: '',
+    getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1)?.id : undefined),
+    subscribed: useIsFocused(),
+  });
+  const loadMore = hasNextPage ? () => fetchNextPage({ cancelRefetch: false }) : undefined;
+  return { data: data && inOrder(data.pages), error, refetch, loadMore };
+}
+
+async function fetchListing(kind: ListingKind, id: string): Promise<Listing> {
+  const turn = nextTurn();
+  try {
+    const { data } = await publicApi.get<Listing>(`${PATHS[kind]}/${encodeURIComponent(id)}`);
+    learn([data], turn);
+    return data;
+  } catch (error) {
+    if (toApiError(error).code === 'NOT_FOUND') learnGone(id, turn);
+    throw error;
+  }
+}
+
+/** The newest that the phone knows of it, whichever answer brought that. */
+export function useListing<Item extends Listing>(kind: ListingKind, id: string): Remote<Item> {
+  // What she has opened is hers, and goes when she signs out.
+  useSession();
+  const { error, refetch } = useQuery({
+    ...keptUpToDate(kind),
+    queryKey: ownKey(kind, id),
+    queryFn: () => fetchListing(kind, id),
+    subscribed: useIsFocused(),
+  });
+  const known = useNewest(id);
+  return {
+    data: (known ?? undefined) as Item | undefined,
+    error: known === null ? { code: 'NOT_FOUND' } : error,
+    refetch,
+  };
+}
+
+/** A write that takes or gives up a place. A refusal arrives together with what caused it. */
+export function usePlaceWrite<Input>(
+  kind: ListingKind,
+  id: string,
+  send: (input: Input) => Promise<void>,
+): Write<Input> {
+  return useMutation({
+    mutationFn: send,
+    onSettled: async (_result, error) => {
+      const keys = [ownKey(kind, id), ownKey('schedule')];
+      if (error?.code === 'MEMBERS_ONLY') keys.push(ownKey('membership'));
+      const fetching = refetch(...keys);
+      if (error && error.code !== 'NO_CONNECTION') await fetching;
+    },
+  });
+}

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import type { QueryName } from '@/constants/storage';
+import { profileRecord } from '@contract/accounts';
+import { activityRecord } from '@contract/activities';
+import { charityRecord } from '@contract/charity';
+import { courseDetailRecord, listedCourseRecord } from '@contract/courses';
+import { membershipCardRecord } from '@contract/membership';
+import { hasSeat, placesRecord, scheduleItemRecord } from '@contract/schedule';
+import { ticketSummaryRecord } from '@contract/support';
+
+import { draftRecord } from './drafts';
+
+// Release 0.1.0 saved no versions. The server takes 0 as changed, so she is asked again.
+const VERSION = { version: z.number().default(0) };
+
+const savedActivity = activityRecord.extend(VERSION);
+const savedCourse = listedCourseRecord.extend(VERSION);
+const savedEnrollment = courseDetailRecord.extend(VERSION);
+
+function pagesOf(record: z.ZodType): z.ZodType {
+  return z.object({ pages: record.array().array(), pageParams: z.string().array() });
+}
+
+/** Only these queries reach the phone's storage, and of each only the fields named here. */
+export const SAVED: Record<string, z.ZodType> = {
+  charity: charityRecord,
+  activities: pagesOf(savedActivity),
+  activity: savedActivity,
+  courses: pagesOf(savedCourse),
+  course: savedCourse,
+  schedule: placesRecord.extend({
+    courses: savedEnrollment.array(),
+    bare: scheduleItemRecord.array().optional(),
+  }),
+  profile: profileRecord,
+  membership: membershipCardRecord,
+  tickets: ticketSummaryRecord.array(),
+  draft: draftRecord,
+} satisfies Partial<Record<QueryName, z.ZodType>>;
+
+export const entryRecord = z.object({
+  key: z.string().array(),
+  savedAt: z.number(),
+  data: z.unknown(),
+});
+export type Entry = z.infer<typeof entryRecord>;
+
+/** Release 0.1.0 saved her schedule as bare items, and a waitlist place only with its course. */
+export function inTodaysFormat(entry: Entry, all: Entry[]): Entry {
+  const [owner, name] = entry.key;
+  const bare = name === 'schedule' && scheduleItemRecord.array().safeParse(entry.data).data;
+  if (!bare) return entry;
+  const courses = all
+    .flatMap(({ key, data }) => (key[0] === owner && savedEnrollment.safeParse(data).data) || [])
+    .filter(({ id, myEnrollment }) => myEnrollment?.status === 'Waitlisted' && !hasSeat(bare, id));
+  return { ...entry, data: { activities: [], courses, bare } };
+}

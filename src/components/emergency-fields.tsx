@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { Control, Path } from 'react-hook-form';
+
+import { useT } from '@/i18n/translate';
+import type { EmergencyContact } from '@contract/membership';
+
+import { Field } from './field';
+import type { Bound } from './use-bound-field';
+
+export function EmergencyFields<Values extends EmergencyContact, Output>({
+  control,
+}: {
+  control: Control<Values, unknown, Output>;
+}): ReactElement {
+  const t = useT();
+  const bind = (name: keyof EmergencyContact): Bound<Values, Output> => ({
+    control,
+    name: name as Path<Values>,
+    label: t(name),
+  });
+  return (
+    <>
+      <Field {...bind('emergencyName')} kind="privateLine" />
+      <Field {...bind('emergencyPhone')} kind="phone" hint={t('phoneHint')} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Screen } from '@/components/screen';
+import { StandIn } from '@/components/screen-frame';
+import { SignInInvitation } from '@/components/sign-in-invitation';
+import { type TextKey, useT } from '@/i18n/translate';
+import { useSession } from '@/session/store';
+
+interface GateProps {
+  title: TextKey;
+  hasBack: boolean;
+  children: ReactNode;
+}
+
+function SignedInGate({ title, hasBack, children }: GateProps): ReactElement {
+  const t = useT();
+  const { status, accountId } = useSession();
+  const invitation = (
+    <Screen title={t(title)} hasBack={hasBack}>
+      <SignInInvitation />
+    </Screen>
+  );
+  // What she typed outlasts an expired session, unseen, but never reaches another account.
+  return (
+    <StandIn key={accountId} value={status === 'signedIn' ? null : invitation}>
+      {children}
+    </StandIn>
+  );
+}
+
+/** The `layout` of a screen that needs an account. */
+export function signedIn(
+  title: TextKey,
+  { hasBack = true } = {},
+): (props: { children: ReactNode }) => ReactElement {
+  return function SignedInLayout({ children }) {
+    return <SignedInGate {...{ title, hasBack }}>{children}</SignedInGate>;
+  };
+}

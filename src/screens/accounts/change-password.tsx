@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useChangePassword } from '@/api/accounts';
+import { submitWith } from '@/api/forms';
+import { Callout } from '@/components/callout';
+import { Field } from '@/components/field';
+import { FormScreen } from '@/components/form-screen';
+import { Screen } from '@/components/screen';
+import { useT } from '@/i18n/translate';
+import { passwordChangeInput, passwordsMatch } from '@contract/accounts';
+
+const schema = passwordChangeInput.extend({ repeated: z.string() }).check(passwordsMatch);
+
+export function ChangePasswordScreen(): ReactElement {
+  const t = useT();
+  const change = useChangePassword();
+  const form = useForm({
+    resolver: zodResolver(schema.transform(({ repeated: _, ...passwords }) => passwords)),
+    defaultValues: { currentPassword: '', password: '', repeated: '' },
+  });
+  const { control } = form;
+  const title = t('changePassword');
+  if (change.isSuccess) {
+    return (
+      <Screen hasBack title={title}>
+        <Callout tone="good" text={t('passwordSaved')} spoken />
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      title={title}
+      control={control}
+      write={change}
+      button={{ label: t('save'), onPress: submitWith(form, change) }}
+      guardsLeaving
+    >
+      <Field
+        control={control}
+        name="currentPassword"
+        kind="password"
+        label={t('currentPassword')}
+      />
+      <Field
+        control={control}
+        name="password"
+        kind="newPassword"
+        label={t('newPassword')}
+        hint={t('passwordHint')}
+      />
+      <Field control={control} name="repeated" kind="newPassword" label={t('repeatPassword')} />
+    </FormScreen>
+  );
+}

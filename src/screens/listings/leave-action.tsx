@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Write } from '@/api/queries';
+import { WriteButton } from '@/components/button';
+import { ErrorCallout } from '@/components/callout';
+import { ConfirmedAction } from '@/components/confirmed-action';
+
+interface Props<Place> {
+  /** Undefined while the phone knows that she has a place, but not which. */
+  place: Place | undefined;
+  write: Write<Place>;
+  label: string;
+  title: string;
+  confirmLabel: string;
+  /** The dialog's text. */
+  children: ReactNode;
+}
+
+/** Cancel booking, or Withdraw. */
+export function LeaveAction<Place>({ place, write, label, ...dialog }: Props<Place>): ReactElement {
+  return (
+    <>
+      <ErrorCallout error={write.error} />
+      <ConfirmedAction
+        {...dialog}
+        trigger={(ask) => (
+          <WriteButton
+            look="outline"
+            label={label}
+            disabled={!place}
+            busy={write.isPending}
+            onPress={ask}
+          />
+        )}
+        onConfirm={() => place && write.mutate(place)}
+        destructive
+      />
+    </>
+  );
+}

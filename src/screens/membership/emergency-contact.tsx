@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { submitWith } from '@/api/forms';
+import { useChangeEmergencyContact, useMembership } from '@/api/membership';
+import { Callout } from '@/components/callout';
+import { EmergencyFields } from '@/components/emergency-fields';
+import { EmptyState } from '@/components/empty-state';
+import { FormScreen } from '@/components/form-screen';
+import { Loaded } from '@/components/loaded';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { Lock } from '@/constants/icons';
+import { useOnline } from '@/device/status';
+import { useT } from '@/i18n/translate';
+import { emergencyContactInput } from '@contract/membership';
+
+export function EmergencyContactScreen(): ReactElement {
+  const t = useT();
+  const isOnline = useOnline();
+  const membership = useMembership();
+  const change = useChangeEmergencyContact();
+  const { emergencyName, emergencyPhone } = membership.data ?? {};
+  const form = useForm({
+    resolver: zodResolver(emergencyContactInput),
+    values: { emergencyName: emergencyName ?? '', emergencyPhone: emergencyPhone ?? '' },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const { isDirty } = form.formState;
+  const submit = submitWith(form, change, (_result, sent) =>
+    form.reset(sent, { keepDirtyValues: false }),
+  );
+
+  const title = t('emergencyContact');
+  // The saved copy has only her card.
+  if (emergencyName === undefined) {
+    return (
+      <Screen hasBack title={title}>
+        {isOnline ? (
+          <Loaded remote={{ ...membership, data: undefined }} />
+        ) : (
+          <EmptyState icon={Lock} text={t('contactNotSaved')} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <FormScreen
+      title={title}
+      control={form.control}
+      write={change}
+      button={{ label: t('save'), onPress: submit }}
+      guardsLeaving
+    >
+      {change.isSuccess && !isDirty ? (
+        <Callout tone="good" text={t('saved')} spoken />
+      ) : (
+        <Text>{t('emergencyContactBody')}</Text>
+      )}
+      <EmergencyFields control={form.control} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { keychain } from 'expo-secure-store';
+
+import { PASSWORD } from '../../server/testing/client';
+import { startCharity } from '../../server/testing/command';
+import { removeFolders } from '../../server/testing/machine';
+import { api, publicApi } from '../api/client';
+import { queryClient } from '../api/query-client';
+import { App } from '../app';
+
+configure({ asyncUtilTimeout: 20_000 });
+export const user = userEvent.setup();
+
+export async function tap(name, role = 'button') {
+  const target = await screen.findByRole(role, { name });
+  // A dialog takes no taps at first.
+  await waitFor(() => {
+    for (let part = target; part; part = part.parent)
+      if (part.type === 'View') expect(part).not.toHaveStyle({ pointerEvents: 'none' });
+  });
+  await user.press(target);
+}
+
+/** The built server, which the app can be cut off from. Each test starts on a wiped phone. */
+export function serverForPhone() {
+  const server = {
+    beReachable(isReachable) {
+      const url = isReachable ? server.url : server.env.SMTP_URL.replace('smtp', 'http');
+      for (const { defaults } of [api, publicApi])
+        Object.assign(defaults, { baseURL: `${url}/api`, adapter: 'http' });
+    },
+  };
+  beforeAll(async () => void Object.assign(server, await startCharity()));
+  afterAll(async () => {
+    await server.stop();
+    removeFolders();
+  });
+  beforeEach(async () => {
+    server.beReachable(true);
+    keychain.clear();
+    await AsyncStorage.clear();
+  });
+  return server;
+}
+
+/** Starts the app, or starts it again, with only what is in storage. */
+export function start() {
+  if (!screen.isDetached) screen.unmount();
+  queryClient.clear();
+  render(<App />);
+}
+
+export async function signIn(her) {
+  await tap('Sign in');
+  await user.paste(await screen.findByLabelText('Email'), her.email);
+  await user.paste(screen.getByLabelText('Password'), PASSWORD);
+  await tap('Sign in');
+  await screen.findByText('Hello, Sample Worker');
+}
+
+export async function storedText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
