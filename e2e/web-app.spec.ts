@@ -80,7 +80,7 @@ test('a new release waits until nothing is being typed, and brings her language 
       writeFileSync(join(scripts, renamed(name)), renamed(text));
     }
     writeFileSync(join(web, 'index.html'), renamed(readFileSync(join(web, 'index.html'), 'utf8')));
-    await buildServiceWorker(web);
+    await (await import('../scripts/service-worker.mjs')).buildServiceWorker(web);
 
     await page.evaluate(() => {
       document.dispatchEvent(new Event('visibilitychange'));

@@ -1,4 +1,4 @@
-import { APPLICATION, HOUR, PASSWORD, TICKET } from '../testing/client';
+import { APPLICATION, DAY, HOUR, PASSWORD, TICKET } from '../testing/client';
 import { wordsOf } from '../testing/forms';
 import { serverForEachTest, START } from '../testing/harness';
 import { bytesOf } from '../testing/machine';
@@ -108,7 +108,7 @@ describe('when a colleague was first', () => {
       /page was open: Members only: No Venue: Park Starts: Sun 20 Jun 2027, 10:00 Ends: [^:]*:00 What you typed/,
     );
     expect((await server.staff.formIn(held, path).send()).status).toBe(303);
-    expect(await read(path)).toEqual({ ...moved, capacity: 35 });
+    expect(await read(path)).toEqual({ ...moved, capacity: 35, version: 3 });
   });
 
   test('a form that came back with an error, or with more rows, is still checked', async () => {
@@ -140,6 +140,15 @@ describe('when a colleague was first', () => {
       'Mine',
       'Added',
     ]);
+  });
+
+  test('her move of a session and another’s change of its venue are both kept', async () => {
+    const path = `/courses/${await server.staff.course()}`;
+    const [first, second] = [await server.staff.form(path), await server.staff.form(path)];
+    await first.send(server.courseForm({ startsIn: 4 * DAY }));
+    const [moved] = (await read(path)).sessions;
+    await server.staff.formIn(await second.send({ sessionVenue: ['Park', 'Room 2'] }), path).send();
+    expect((await read(path)).sessions[0]).toEqual({ ...moved, venue: 'Park' });
   });
 
   test('a booking that arrives meanwhile does not hold up an edit', async () => {

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, use } from 'react';
 
+import { sha256 } from '../platform/secrets';
 import { Hidden } from './fields';
 import { CurrentForm, HIDDEN, type ReturnedForm } from './form-state';
 import { ReturnedNotice } from './returned';
@@ -30,7 +31,7 @@ export function Form({
   otherButtons,
   children,
 }: FormProps): ReactElement {
-  const { url, formKey } = use(Viewer);
+  const { url, formKey, staff } = use(Viewer);
   const returned = useReturned(action);
   const hidden = {
     [HIDDEN.action]: action,
@@ -42,6 +43,13 @@ export function Form({
   const values = { ...hidden, ...(returned?.values ?? valuesOf(shown)) };
   return (
     <form method="post" action={action}>
+      {/* After Back, a browser refills a fresh page with what was typed in the old one, if the
+          form's first names match. That must not happen once it was sent, or the record changed. */}
+      <input
+        type="hidden"
+        disabled
+        name={`_${sha256(`${hidden[HIDDEN.shown]} ${staff?.lastActedAt}`).slice(0, 8)}`}
+      />
       {returned && <ReturnedNotice returned={returned} />}
       <CurrentForm value={{ values, errors: returned?.errors ?? {} }}>
         {Object.keys(hidden).map((name) => (

@@ -30,14 +30,15 @@ export function editable(name: string, label: string, text: string, value = text
   return { [name]: { label, text, fields: { [name]: value } } };
 }
 
-function digest(content: string | FormValues): string {
-  const parts =
-    typeof content === 'string' ? content : Object.values(content).flatMap((value) => value ?? []);
-  return sha256(JSON.stringify(parts)).slice(0, 12);
+function digest(value: FormValues[string]): string {
+  return sha256(JSON.stringify([value ?? []].flat())).slice(0, 8);
 }
 
-function digestOf({ fields, row, text }: Fact): string {
-  return digest(fields ?? row ?? text);
+/** One for each field, so that it can be told which of them she edited. */
+function digestOf({ fields, row, text }: Partial<Fact>): string {
+  return Object.values(fields ?? row ?? { text })
+    .map(digest)
+    .join('.');
 }
 
 export function fingerprint(shown: Shown): string {
@@ -60,20 +61,30 @@ export function valuesOf(shown: Shown): FormValues {
 
 /** Keeps what she edited and brings the rest up to date, so that sending again undoes nothing. */
 function merge(values: FormValues, now: Shown, before: Map<string, string>): FormValues {
-  const merged = { ...values };
-  for (const [key, { fields = {} }] of Object.entries(now)) {
-    const typed = Object.fromEntries(Object.keys(fields).map((name) => [name, values[name]]));
-    if (digest(typed) === before.get(key)) Object.assign(merged, fields);
+  function update<Values extends FormValues>(
+    key: string,
+    typed: FormValues,
+    present: Values,
+  ): Values {
+    const digests = before.get(key)?.split('.') ?? [];
+    return Object.fromEntries(
+      Object.keys(present).map((name, index) => [
+        name,
+        digest(typed[name]) === digests[index] ? present[name] : typed[name],
+      ]),
+    ) as Values;
   }
+  const fields = Object.entries(now).map(([key, fact]) => update(key, values, fact.fields ?? {}));
 
   const keyOf = (row: FormRow): string => Object.values(row)[0] ?? '';
-  const typedRows = rowsOf(values, Object.keys(rowsIn(now)[0] ?? {}));
-  if (typedRows.length === 0) return merged;
-  const kept = typedRows.flatMap<FormRow>((row) =>
-    digest(row) === before.get(keyOf(row)) ? (now[keyOf(row)]?.row ?? []) : row,
-  );
+  const kept = rowsOf(values, Object.keys(rowsIn(now)[0] ?? {})).flatMap<FormRow>((row) => {
+    const present = now[keyOf(row)]?.row;
+    if (present) return update(keyOf(row), row, present);
+    // Either she has added it, or a colleague has removed it. Then it stays only if she edited it.
+    return digestOf({ row }) === before.get(keyOf(row)) ? [] : row;
+  });
   const added = rowsIn(now).filter((row) => !before.has(keyOf(row)));
-  return { ...merged, ...columnsOf([...kept, ...added]) };
+  return Object.assign({}, values, ...fields, columnsOf([...kept, ...added]));
 }
 
 export class StaleForm extends Refusal {

@@ -1,6 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import { createContext } from 'react';
 
+import type { Instant } from '@contract/dates';
+
 import type { StaffRole } from '../platform/db/tables';
 import { firstValue, HIDDEN, ifStaffPage, type ReturnedForm } from './form-state';
 
@@ -26,7 +28,7 @@ declare module 'fastify' {
     staffMenu: MenuItem[];
   }
   interface FastifyRequest {
-    staff: StaffMember | null;
+    staff: (StaffMember & { lastActedAt: Instant | null }) | null;
     /** Set it, and the next page shown has this form as it was typed. */
     returned: ReturnedForm | null;
     /** What the action that led here did. */

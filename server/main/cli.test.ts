@@ -110,6 +110,15 @@ test.each([
   },
 );
 
+test('a damaged database is named, with what to do', async () => {
+  const env = await serveSettings();
+  writeFileSync(databaseFile(env.DATA_DIR), 'not a database'.repeat(100));
+  expect(await command(['serve'], env)).toEqual({
+    code: 1,
+    output: expect.stringMatching(/charity.db is damaged.*"restore"/),
+  });
+});
+
 test('a mail setting that cannot work is reported at start, and the hub still serves', async () => {
   server = await startCharity();
   await server.printed(/Mail cannot be sent.*SMTP_URL/);

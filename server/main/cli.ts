@@ -12,7 +12,7 @@ import { systemClock } from '../platform/context';
 import { backUp } from '../platform/db/backup';
 import { hasDatabase } from '../platform/db/connection';
 import { openDatabase } from '../platform/db/database';
-import { DiskFull } from '../platform/db/disk';
+import { blameDisk, DiskFull } from '../platform/db/disk';
 import { STAFF_ROLES, type StaffRole } from '../platform/db/tables';
 import { SetupError } from '../platform/errors';
 import { smtpMailer } from '../platform/mail';
@@ -134,7 +134,8 @@ program
     console.log(await restore(readEnvironment(newFolderSettings).DATA_DIR, backup)),
   );
 
-program.parseAsync().catch((error: Error) => {
+program.parseAsync().catch((cause: unknown) => {
+  const error = blameDisk(cause) as Error;
   // A system error (no such folder, no permission, disk full) explains itself too.
   const isPlain = error instanceof SetupError || error instanceof DiskFull || 'code' in error;
   console.error(isPlain ? error.message : error);

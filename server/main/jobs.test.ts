@@ -43,6 +43,19 @@ test('mail refused with 451 is logged and shown, and arrives after recovery, ale
   expect(await overview()).not.toContain('Mail is not going out');
 });
 
+test('an alert does not wait out its pause behind a long run of resets', async () => {
+  server = await startServer();
+  const her = await server.worker();
+  server.inbox.answer = () => 451;
+  await raiseUrgent(her);
+  for (let count = 0; count < 6; count++) await askForReset(her);
+  await after(0);
+  let refused = 0;
+  server.inbox.answer = () => (++refused <= 3 ? 451 : undefined);
+  await after(MINUTE);
+  expect(recipients().slice(0, 2)).toContain(DUTY);
+});
+
 test('pauses grow to a minute, and an alert is never given up', async () => {
   server = await startServer();
   server.inbox.answer = () => 550;

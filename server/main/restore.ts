@@ -21,6 +21,7 @@ export function restore(dataDir: string, backup: string): Promise<string> {
       `New member numbers start at ${formatMemberNo(skippedTo + 1)}.`,
       'These staff can sign in, with the passwords they had then. Use "staff remove" for anyone who has left:',
       ...accounts,
+      'Workers stay signed in as they were then: a later sign-out or new password is undone. Tell them.',
       'Erase again whoever was erased since the backup. Then take a new backup.',
     ].join('\n');
   });

@@ -13,7 +13,7 @@ export function fieldsOf(html, action) {
   for (const [, input, tag, opening, content] of form.split('</form>')[0].matchAll(controls)) {
     const attribute = (name) => new RegExp(` ${name}="(.*?)"`, 's').exec(input ?? opening)?.[1];
     const isBox = attribute('type') === 'checkbox';
-    if (isBox && attribute('checked') === undefined) continue;
+    if ((isBox && attribute('checked') === undefined) || attribute('disabled') === '') continue;
     const option =
       tag === 'select' && (/ selected="">(.*?)</.exec(content) ?? /<option>(.*?)</.exec(content));
     const value = decode(isBox ? 'on' : option ? option[1] : (content ?? attribute('value') ?? ''));

@@ -58,6 +58,7 @@ test.each([
   [{ startAt: '2207-06-15T12:00' }, 'over 3 years ahead'],
   [{ endAt: '2028-06-15T14:00' }, 'a year or more after'],
   [{ bookingClosesAt: '2026-06-14T10:00' }, 'over a month ago'],
+  [{ startsIn: 360 * DAY, bookingClosesAt: '2027-06-01T10:00' }, 'a year or more before'],
   [{ bookingClosesAt: '2028-01-01T10:00' }, 'later than the start'],
 ])('the form %j comes back with what was typed', async (fields, message) => {
   const { status, text } = await server.staff.post(
@@ -82,6 +83,13 @@ test('all of a form’s errors show at once', async () => {
   };
   const { text } = await server.staff.post(`/activities/${id}`, server.activityForm(bad));
   expect(text).toMatch(/Fill this in.*after the start.*later than the start.*seats taken \(2\)/s);
+  const lastYear = server.activityForm({
+    startsIn: -360 * DAY,
+    bookingClosesAt: server.typed(-361 * DAY),
+  });
+  expect(
+    (await server.staff.post('/activities', lastYear)).text.match(/Check the year/g),
+  ).toHaveLength(3);
 });
 
 test('an activity may start earlier today, and one that is over can still be corrected', async () => {

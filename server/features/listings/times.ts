@@ -22,8 +22,8 @@ interface SpanFields {
   typed?: [start: string | undefined, end: string | undefined];
 }
 
-function unlikelyStart(ctx: Context, startAt: Instant): string | undefined {
-  const day = dateInZone(startAt, ctx.charity.timeZone);
+function unlikely(ctx: Context, time: Instant): string | undefined {
+  const day = dateInZone(time, ctx.charity.timeZone);
   if (day < today(ctx)) return 'This is before today. Check the year.';
   if (day > addYears(today(ctx), YEARS_AHEAD))
     return `This is over ${YEARS_AHEAD} years ahead. Check the year.`;
@@ -41,10 +41,13 @@ export function readSpan(
   const startAt = form.read(start, time, typed?.[0]);
   const endAt = form.read(end, time, typed?.[1]);
   const sameStart = stored.filter((span) => span.startAt === startAt);
-  const problem = startAt && sameStart.length === 0 && unlikelyStart(ctx, startAt);
+  const problem = startAt && sameStart.length === 0 && unlikely(ctx, startAt);
   if (problem) {
     form.refuse(start, problem);
-    // So that the times which hang on it are not blamed too.
+    // The times that hang on it are then judged alone.
+    const endProblem =
+      endAt && !stored.some((span) => span.endAt === endAt) && unlikely(ctx, endAt);
+    if (endProblem) form.refuse(end, endProblem);
     return { startAt: undefined, endAt };
   }
   if (startAt && endAt && !sameStart.some((span) => span.endAt === endAt)) {
@@ -69,12 +72,15 @@ export function readClosing(
   stored?: Closing,
 ): Instant | undefined {
   const closesAt = form.read(name, optional(localTime(ctx.charity.timeZone)));
-  if (!closesAt || !startAt) return startAt;
-  if (closesAt === stored?.closesAt)
-    return addMs(closesAt, Date.parse(startAt) - Date.parse(stored.startAt));
-  if (closesAt > startAt) form.refuse(name, 'This cannot be later than the start.');
+  if (!closesAt) return startAt;
+  if (closesAt === stored?.closesAt) {
+    return startAt && addMs(closesAt, Date.parse(startAt) - Date.parse(stored.startAt));
+  }
   if (closesAt < addMs(ctx.now(), -CLOSED_AT_MOST_DAYS_AGO * DAY_MS))
     form.refuse(name, 'This is over a month ago. Check the year.');
+  if (startAt && closesAt > startAt) form.refuse(name, 'This cannot be later than the start.');
+  if (startAt && startAt > addMs(closesAt, LONGEST_MS))
+    form.refuse(name, 'This is a year or more before the start. Check the year.');
   return closesAt;
 }
 

@@ -1,5 +1,5 @@
 import type { Credentials } from '@contract/accounts';
-import { addMs, HOUR_MS } from '@contract/dates';
+import { addMs, HOUR_MS, type Instant } from '@contract/dates';
 
 import { log } from '../../backoffice/log';
 import type { StaffMember } from '../../backoffice/viewer';
@@ -16,6 +16,7 @@ export const SESSION_COOKIE = 'staff_session';
 
 export interface StaffSession extends StaffMember {
   keptForm: string | null;
+  lastActedAt: Instant | null;
 }
 
 /** Gives the session's token. */
@@ -66,6 +67,13 @@ export function findStaffSession(ctx: Context, token: string): Promise<StaffSess
     .selectFrom('staffSessions')
     .innerJoin('staff', 'staff.id', 'staffId')
     .select(['id', 'email', 'name', 'role', 'keptForm'])
+    .select((eb) =>
+      eb
+        .selectFrom('staffLog')
+        .select((lines) => lines.fn.max('at').as('at'))
+        .whereRef('staffLog.staffId', '=', 'staff.id')
+        .as('lastActedAt'),
+    )
     .where('hash', '=', sha256(token))
     .where('expiresAt', '>', ctx.now())
     .executeTakeFirst();

@@ -25,6 +25,11 @@ export function hasDatabase(dataDir: string): boolean {
   const sqlite = open(dataDir);
   try {
     return sqlite.prepare('select 1 from sqlite_schema').get() !== undefined;
+  } catch (error) {
+    if (!/^SQLITE_(NOTADB|CORRUPT)/.test((error as { code: string }).code)) throw error;
+    throw new SetupError(
+      `DATA_DIR: ${databaseFile(dataDir)} is damaged. Move it out of the folder, and bring a backup back with "restore".`,
+    );
   } finally {
     sqlite.close();
   }

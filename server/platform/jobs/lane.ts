@@ -48,12 +48,13 @@ function claim(ctx: Context, lane: Lane): Promise<Due | undefined> {
   });
 }
 
+/** False if it is to be tried again. */
 async function attempt(
   ctx: Context,
   lane: Lane,
   { kind, job }: Due,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<boolean> {
   const change = (changes: Partial<JobRow>): Promise<unknown> =>
     ctx.db.write((trx) =>
       trx
@@ -80,12 +81,13 @@ async function attempt(
       const pause = Math.min(lane.firstPauseMs * 2 ** job.failures, lane.longestPauseMs);
       const runAt = addMs(ctx.now(), pause);
       await change({ runAt, lease: null, failures: job.failures + 1, lastError: error.message });
-      return;
+      return false;
     }
   } finally {
     clearInterval(renewal);
   }
   await ctx.db.write((trx) => trx.deleteFrom('jobs').where('id', '=', job.id).execute());
+  return true;
 }
 
 export interface Stopping {
@@ -100,9 +102,14 @@ export async function drain(ctx: Context, lane: Lane, stopping: Stopping): Promi
   const first = await mostPressing(ctx.db.read, lane, ctx.now());
   if (!first) return;
   await hurryKindsBefore(ctx, lane, first.kind);
+  const working = new Set<JobKind>();
   while (!stopping.soon.aborted) {
     const due = await claim(ctx, lane);
     if (!due) return;
-    await attempt(ctx, lane, due, stopping.now);
+    if (!(await attempt(ctx, lane, due, stopping.now))) working.delete(due.kind);
+    else if (working.has(due.kind)) continue;
+    else working.add(due.kind);
+    // The service may come back at any moment, or has just done so.
+    await hurryKindsBefore(ctx, lane, due.kind);
   }
 }

@@ -40,6 +40,7 @@ create table "staffLog" (
   "requestHash" text unique,
   "at" text not null
 );
+create index "staffLogByStaff" on "staffLog" ("staffId", "at");
 create index "staffLogByProfile" on "staffLog" ("profileId");
 
 create table "applications" (

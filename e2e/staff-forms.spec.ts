@@ -1,0 +1,54 @@
+import { DAY, HOUR, TICKET } from '../server/testing/client';
+import { expect, test } from './fixtures';
+
+test('Back keeps a half-typed reply, and does not bring back one that was sent', async ({
+  server,
+  office,
+}) => {
+  const { page } = office;
+  await (await server.worker()).post('/me/tickets', TICKET);
+  await page.reload();
+  await office.follow(TICKET.subject);
+  await office.fill({ Reply: 'Half typed' });
+  await office.follow('Sample Worker');
+  await page.goBack();
+  await expect(page.getByLabel('Reply')).toHaveValue('Half typed');
+  await office.press('Send reply');
+  await expect(page.getByRole('status')).toBeVisible();
+  await page.goBack();
+  await office.press('Mark resolved');
+  await expect(page.getByRole('status')).toHaveText('The ticket is marked resolved.');
+});
+
+test('Back after saving neither publishes twice nor undoes a colleague’s change', async ({
+  server,
+  office,
+}) => {
+  const { page } = office;
+  await office.follow('Activities');
+  await office.follow('New activity');
+  await office.fill({
+    Title: 'Picnic',
+    Venue: 'Hall',
+    Capacity: '5',
+    Starts: server.typed(DAY),
+    Ends: server.typed(DAY + HOUR),
+  });
+  await office.press('Publish');
+  await expect(page.getByRole('status')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByLabel('Title')).toHaveValue('');
+
+  await page.goForward();
+  const path = new URL(page.url()).pathname.replace('/staff', '');
+  await office.fill({ Venue: 'Mine' });
+  await office.follow('Courses');
+  await (await server.staff.form(path)).send({ venue: 'Theirs' });
+  await page.goBack();
+  await office.fill({ Capacity: '9' });
+  await office.press('Save changes');
+  await expect(page.getByRole('status')).toBeVisible();
+  expect((await server.guest.get('/activities')).body).toMatchObject([
+    { venue: 'Theirs', capacity: 9 },
+  ]);
+});
