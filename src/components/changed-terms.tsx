@@ -21,9 +21,13 @@ function Side({
   currency: string | undefined;
 }): ReactElement | null {
   const format = useFormat();
-  const lines = meetingsOnlyIn(terms, other).map(
-    (meeting) => `${format.span(meeting)}\n${meeting.venue}`,
-  );
+  const linesOf = ({ meetings }: Pick<Terms, 'meetings'>): string[] =>
+    meetings.flatMap((meeting) => [format.span(meeting), meeting.venue]);
+  // Among several sessions, the day is needed to tell which one has another venue.
+  const lines =
+    terms.meetings.length === 1
+      ? linesOf(terms).filter((line) => !linesOf(other).includes(line))
+      : linesOf({ meetings: meetingsOnlyIn(terms, other) });
   if (terms.fee !== other.fee) lines.unshift(format.fee(terms.fee, currency));
   if (lines.length === 0) return null;
   return (

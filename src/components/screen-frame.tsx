@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +17,7 @@ export interface FrameProps {
   hasBack?: boolean;
   /** Stays in view at the top while the screen scrolls. */
   besideBack?: ReactNode;
-  /** Stays in view under that, across the screen. */
+  /** Stays in view under that, across the screen. Short of room, it gives way and shows its end. */
   pinned?: ReactNode;
   /** The main action. It stays in reach of the thumb, and above the keyboard. */
   footer?: ReactNode;
@@ -38,6 +38,7 @@ export function ScreenFrame({
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const pinnedScroll = useRef<ScrollView>(null);
   const standIn = use(StandIn);
   if (standIn) return <StandIn value={null}>{standIn}</StandIn>;
   const safeArea = {
@@ -59,7 +60,12 @@ export function ScreenFrame({
           </Row>
         )}
         {pinned && (
-          <ScrollView style={styles.pinned} alwaysBounceVertical={false}>
+          <ScrollView
+            ref={pinnedScroll}
+            onLayout={() => pinnedScroll.current?.scrollToEnd({ animated: false })}
+            style={styles.pinned}
+            alwaysBounceVertical={false}
+          >
             {pinned}
           </ScrollView>
         )}
@@ -85,7 +91,8 @@ const styles = StyleSheet.create({
   back: { flexGrow: 1, alignItems: 'flex-start', marginLeft: -SPACE.sm },
   pinned: {
     flexGrow: 0,
-    flexShrink: 1,
+    flexShrink: 100,
+    minHeight: SIZE.button + 2 * SPACE.md,
     maxHeight: SIZE.pinnedHeight,
     marginHorizontal: SPACE.lg,
     marginVertical: SPACE.xs,
