@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Instant } from './dates';
 
-export const courseRecord = z.object({
+const courseRecord = z.object({
   id: z.string(),
   title: z.string(),
   description: z.string(),
@@ -38,7 +38,7 @@ export const enrollmentRecord = z.object({
 });
 export type Enrollment = z.infer<typeof enrollmentRecord>;
 
-export const fullCourseRecord = courseRecord.extend({ sessions: z.array(sessionRecord) });
+const fullCourseRecord = courseRecord.extend({ sessions: z.array(sessionRecord) });
 export type FullCourse = z.infer<typeof fullCourseRecord>;
 
 /** A list gives the sessions only when it is asked to. */

@@ -25,6 +25,8 @@ export const ticketRecord = z.object({
   createdAt: z.string(),
   updatedAt: z.string(),
   unreadForUser: z.number(),
+  /** The Idempotency-Key, of one that was sent with `amend`. */
+  requestKey: z.string().optional(),
 });
 export type Ticket = z.infer<typeof ticketRecord>;
 

@@ -83,6 +83,14 @@ export function phoneOn(page, url) {
           .toHaveLength(1)
           .then(() => held[0]);
     },
+    /** Her next places hold a course with no sessions, which no screen can draw. */
+    crashNext() {
+      const json = {
+        activities: [],
+        courses: [{ id: 'bad', myEnrollment: { status: 'Enrolled' } }],
+      };
+      return page.route('**/api/me/places', (route) => route.fulfill({ json }), { times: 1 });
+    },
     words: () => page.getByRole('main').innerText(),
     storage: () => page.evaluate(() => JSON.stringify({ ...localStorage })),
   };

@@ -174,7 +174,7 @@ for (const language of LANGUAGES) {
         phone.open('/profile/emergency-contact'),
         t.emergencyContactBody,
       );
-      await page.route('**/api/me/tickets', (route) => route.fulfill({ json: {} }), { times: 1 });
+      await phone.crashNext();
       await visit('crash', phone.open('/home'), t.crashTitle);
       await visit('tickets', phone.open('/support'), t.ticketAwaitingUser);
       await visit('ticket', phone.card('My salary').click(), t.markResolved);

@@ -81,13 +81,15 @@ test('unsent tickets are listed, to finish or discard, and a send takes only its
 
   // She leaves a slow send, and writes on in the same draft.
   await phone.button('Finish').first().click();
-  const answered = await phone.delayAnswerFrom('me/tickets');
+  const held = [];
+  await page.route('**/api/me/tickets', (route) => void held.push(route), { times: 1 });
   await phone.tap('Send');
-  const letThrough = await answered();
+  await expect.poll(() => held).toHaveLength(1);
   await phone.tap('Back');
   await phone.button('Finish').first().click();
   await phone.fill({ Description: 'And my passport was taken.' });
-  await letThrough();
+  await held[0].continue();
+  await expect.poll(async () => (await her.get('/me/tickets')).body).toHaveLength(1);
   await phone.tap('Back');
   await expect(phone.card('Second draft')).toContainText('Open');
   await phone.button('Finish').first().click();

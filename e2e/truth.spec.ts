@@ -3,14 +3,6 @@ import fc from 'fast-check';
 import { APPLICATION, DAY, HOUR } from '../server/testing/client';
 import { expect, test } from './fixtures';
 
-const comeBack = (page) =>
-  page.evaluate(() => {
-    for (const value of ['hidden', 'visible']) {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange'));
-    }
-  });
-
 for (const seed of [20270612, 20270613]) {
   test(`every screen shows the newest that the phone knows, whatever happens (seed ${seed})`, async ({
     phone,
@@ -213,7 +205,6 @@ test.describe('a message goes with its cause', () => {
     await phone.tap('Yes, book');
     await phone.sees('This activity just filled up.');
     await other.delete(`/bookings/${id}`);
-    await comeBack(page);
     await expect(phone.button('Book')).toBeEnabled();
     await expect(page.getByRole('alert')).toHaveCount(0);
   });
@@ -221,7 +212,6 @@ test.describe('a message goes with its cause', () => {
   test('“Members only”, which tells an applicant that she is waiting, once the rule is lifted', async ({
     phone,
     server,
-    page,
   }) => {
     await her.post('/me/membership', APPLICATION);
     const path = `/activities/${await server.staff.activity({ membersOnly: 'on' })}`;
@@ -230,7 +220,6 @@ test.describe('a message goes with its cause', () => {
     await phone.sees('Members only — apply for membership');
     await phone.sees('Your application is waiting for staff. You can join when they approve it.');
     await server.staff.must(path, server.activityForm());
-    await comeBack(page);
     await phone.book();
     await phone.sees('You are booked');
   });

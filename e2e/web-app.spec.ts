@@ -28,11 +28,12 @@ test('with the server stopped, a reload shows her card and schedule, in her lang
   await expect.poll(() => keptFiles(page)).toContain('id');
   await page.goto(`${server.url}/staff/login`);
   await expect(page.getByRole('heading', { name: 'Staff sign-in' })).toBeVisible();
-  // No answer of the API, no staff page, and no language or screen that she has not used.
+  // No answer of the API, no staff page, and no language that she has not used.
   expect((await keptFiles(page)).filter((name) => !name.startsWith('__')).sort()).toEqual([
     '/',
     'id',
     'index',
+    'rare-screens',
   ]);
 
   await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
@@ -41,8 +42,46 @@ test('with the server stopped, a reload shows her card and schedule, in her lang
   for (const text of ['M00001', TEXTS.id.offlineBanner]) await phone.sees(text);
   await phone.open('/schedule');
   await phone.sees('Sample activity');
-  await phone.open('/profile/password');
-  await phone.sees(TEXTS.id.errorNO_CONNECTION);
+});
+
+test.describe('with no service worker to keep them', () => {
+  test.use({ serviceWorkers: 'block' });
+
+  test('a language or screen that cannot be fetched says so, and then comes', async ({
+    phone,
+    page,
+  }) => {
+    await phone.open();
+    await page.route(/\/(ta|rare-screens)-/, (route) => route.abort());
+    await phone.tap('Create account');
+    await phone.sees('No connection, try again');
+    await phone.tap('Back');
+    await phone.choose('தமிழ்');
+    await phone.sees('You need a connection to do this.');
+    await page.unrouteAll();
+    await phone.tap(TEXTS.ta.createAccount);
+    await phone.sees(TEXTS.ta.fullName);
+  });
+});
+
+test('two tabs share her session and her drafts', async ({ phone, server, context }) => {
+  await phone.signIn(await server.worker());
+  await phone.open('/support/new');
+  await phone.writeTicket('First words');
+  await phone.open('/support');
+  await phone.sees('First words');
+  const other = phoneOn(await context.newPage(), server.url);
+  // Twice, which ends the token that the idle tab holds.
+  for (let round = 0; round < 2; round++) {
+    server.expireAccessTokens();
+    await other.page.goto(`${server.url}/support`, { waitUntil: 'networkidle' });
+  }
+  await other.tap('Finish');
+  await other.fill({ Subject: 'Later words' });
+  await phone.sees('Later words');
+  await phone.tap('Finish');
+  await phone.tap('Send');
+  await phone.sees('Open');
 });
 
 test('Chromium finds nothing against installing it', async ({ phone, page }) => {
@@ -90,6 +129,9 @@ test('a new release waits until nothing is being typed, and brings her language 
     });
     await page.clock.runFor(10_000);
     await expect(phone.field('Email')).toHaveValue('half@typed');
+    await phone.tap(TEXTS.tl.forgotPassword);
+    await phone.sees(TEXTS.tl.sendLink);
+    await phone.tap(TEXTS.tl.back);
   } finally {
     await server.stop();
   }
@@ -105,7 +147,7 @@ test('after a crash she has the emergency number, and can start again', async ({
   page,
 }) => {
   await phone.signIn(await server.worker());
-  await page.route('**/api/me/tickets', (route) => route.fulfill({ json: {} }), { times: 1 });
+  await phone.crashNext();
   await page.reload();
   await phone.sees('Sorry, something went wrong');
   await expect(phone.button('Call 999')).toBeEnabled();

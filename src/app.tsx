@@ -55,7 +55,7 @@ function Started({ first }: { first: Languages }): ReactElement {
   const [wanted, setWanted] = useState(first.wanted);
   const profileLanguage = useProfileLanguage();
   if (profileLanguage && profileLanguage !== wanted) setWanted(profileLanguage);
-  const language = useLoadedLanguage(wanted, first.shown);
+  const { language, isMissing } = useLoadedLanguage(wanted, first.shown);
   useEffect(() => declareLanguage(language), [language]);
   useEffect(() => profileLanguage && saveLanguage(profileLanguage), [profileLanguage]);
   const choose = useCallback((chosen: Language) => {
@@ -66,7 +66,7 @@ function Started({ first }: { first: Languages }): ReactElement {
   return (
     <CurrentLanguage value={language}>
       <ChooseLanguage value={choose}>
-        <LanguageIsMissing value={language !== wanted}>
+        <LanguageIsMissing value={isMissing}>
           <View role="main" style={{ flex: 1 }}>
             <ErrorBoundary fallback={<CrashScreen emergencyNumber={charity?.emergencyNumber} />}>
               <Navigation />

@@ -55,7 +55,7 @@ const GOOD = {
   },
   'POST /api/auth/check-reset': (her) => GOOD['POST /api/auth/reset-password'](her),
   'POST /api/me/password': () => ({ currentPassword: PASSWORD, password: PASSWORD }),
-  'PUT /api/me/emergency-contact': () => ({
+  'PATCH /api/me/emergency-contact': () => ({
     emergencyName: 'Sample',
     emergencyPhone: '+6500000002',
   }),
@@ -168,7 +168,7 @@ test('no id, and no body that is not an object, gives a 500', async () => {
       const { status } = await send(good, route.url.replace(':id', id));
       expect(`${name} ${id} ${status}`).toMatch(/ 40[04]$/);
     }
-    for (const body of /^(POST|PUT|PATCH|DELETE) \/api/.test(name)
+    for (const body of /^(POST|PATCH|DELETE) \/api/.test(name)
       ? ['', '{', 'null', '[]', '"text"', '{"__proto__":{}}']
       : []) {
       expect([name, body, (await send(body)).status < 500]).toEqual([name, body, true]);

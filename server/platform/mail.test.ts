@@ -15,10 +15,10 @@ async function connectTo(start, options?) {
 }
 const send = () => mailer.send(MAIL, new AbortController().signal);
 
-// 0.0.0.0 reaches this machine, and stands for a server that is not on loopback.
+// The mailer does not know this spelling of loopback, so it stands for a server elsewhere.
 test.each([
-  ['smtp://user:secret@0.0.0.0', {}, 'offers no STARTTLS'],
-  ['smtp://user:secret@0.0.0.0', { disabledCommands: [] }, 'Check its certificate'],
+  ['smtp://user:secret@[::ffff:127.0.0.1]', {}, 'offers no STARTTLS'],
+  ['smtp://user:secret@[::ffff:127.0.0.1]', { disabledCommands: [] }, 'Check its certificate'],
   ['smtps://user:secret@127.0.0.1', {}, 'No safe connection'],
 ])('%s with %j gets neither password nor mail', async (start, options, cause) => {
   await connectTo(start, options);

@@ -11,6 +11,7 @@ import {
   getTokens,
   readTokensAgain,
   replaceTokens,
+  storedTokensOtherThan,
 } from '@/session/store';
 import type { Tokens } from '@contract/accounts';
 
@@ -60,7 +61,11 @@ async function refresh(session: Session, refreshToken: string): Promise<void> {
     await replaceTokens(data);
   } catch (error) {
     // Only the server's refusal ends a session. A weak signal must not lock her out.
-    if (toApiError(error).code === 'UNAUTHORIZED' && session === getSession()) expireSession();
+    if (toApiError(error).code !== 'UNAUTHORIZED') throw error;
+    const newer = await storedTokensOtherThan(refreshToken);
+    requireSameSession(session);
+    if (newer) return refresh(session, newer.refreshToken);
+    expireSession();
     throw error;
   }
 }

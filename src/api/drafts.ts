@@ -2,7 +2,13 @@ import type { QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
 
 import { getSession } from '@/session/store';
-import { CONTACT_METHODS, TICKET_CATEGORIES, URGENCIES } from '@contract/support';
+import {
+  CONTACT_METHODS,
+  type Ticket,
+  TICKET_CATEGORIES,
+  ticketInput,
+  URGENCIES,
+} from '@contract/support';
 
 import { ownKey } from './keys';
 import { useCached } from './queries';
@@ -71,4 +77,13 @@ export function saveDraft(draft: Draft): void {
   if (getSession().status !== 'signedIn') return;
   if (hasText(draft)) queryClient.setQueryData(keyOf(draft.requestKey), draft);
   else discardDraft(draft.requestKey);
+}
+
+/** Drops drafts that staff turn out to have, word for word, from a send whose answer was lost. */
+export function discardArrived(tickets: Ticket[]): void {
+  for (const { requestKey, ...ticket } of tickets) {
+    const draft = requestKey && ticketInput.safeParse(findDraft(requestKey)).data;
+    if (draft && JSON.stringify(draft) === JSON.stringify(ticketInput.parse(ticket)))
+      discardDraft(requestKey);
+  }
 }

@@ -1,6 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { RECHECK_MS } from '@/constants/timing';
+import { useAppInView } from '@/device/status';
 import { useSession } from '@/session/store';
 import type { PagedRemote, Remote } from '@/types/remote';
 import { PAGE_SIZE } from '@contract/limits';
@@ -94,4 +97,17 @@ export function usePlaceWrite<Input>(
       if (error && error.code !== 'NO_CONNECTION') await fetching;
     },
   });
+}
+
+/** While she is being turned away, keeps asking whether that is still so. */
+export function useRechecking(kind: ListingKind, id: string, isTurnedAway: boolean): void {
+  const isFocused = useIsFocused();
+  const isWatching = useAppInView() && isFocused && isTurnedAway;
+  useEffect(() => {
+    if (!isWatching) return undefined;
+    const check = (): void => void refetch(ownKey(kind, id), ownKey('membership'));
+    check();
+    const timer = setInterval(check, RECHECK_MS);
+    return () => clearInterval(timer);
+  }, [kind, id, isWatching]);
 }

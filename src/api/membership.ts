@@ -30,7 +30,7 @@ export function useMembership(): Remote<KnownMembership> {
   return { ...rest, data: data && { ...data, status: statusOn(data, today) } };
 }
 
-function useMembershipWrite<Input>(method: 'post' | 'put', path: string): Write<Input> {
+function useMembershipWrite<Input>(method: 'post' | 'patch', path: string): Write<Input> {
   return useMutation({
     mutationFn: async (input) => {
       const { data } = await api[method]<Membership>(path, input);
@@ -44,6 +44,6 @@ export function useApply(): Write<Application> {
   return useMembershipWrite('post', '/me/membership');
 }
 
-export function useChangeEmergencyContact(): Write<EmergencyContact> {
-  return useMembershipWrite('put', '/me/emergency-contact');
+export function useChangeEmergencyContact(): Write<Partial<EmergencyContact>> {
+  return useMembershipWrite('patch', '/me/emergency-contact');
 }

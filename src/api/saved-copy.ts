@@ -4,6 +4,7 @@ import type { Query, QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-que
 import { OWNERS, type QueryName, STORAGE_KEYS } from '@/constants/storage';
 import { SAVED_DATA_MS } from '@/constants/timing';
 import { now } from '@/device/clock';
+import { onSavedElsewhere } from '@/device/platform';
 import { ifStorageWorks, parseStored } from '@/device/stored-json';
 import { getSession, onSessionChange, viewerOf } from '@/session/store';
 import { addDays } from '@contract/dates';
@@ -34,7 +35,11 @@ function save({ queryKey: key, state }: Query): void {
   void ifStorageWorks(AsyncStorage.setItem(storageKey(key), entry));
 }
 
+// What came from storage is not written back: by then the other tab may have typed on.
+let isFollowing = false;
+
 function mirrorToStorage(event: QueryCacheNotifyEvent): void {
+  if (isFollowing) return;
   const isNewData = event.type === 'updated' && event.action.type === 'success';
   // Null stands for a record that the server no longer has.
   if (event.type === 'removed' || (isNewData && event.query.state.data === null)) {
@@ -83,13 +88,27 @@ export async function restoreSavedCopy(mayDelete: boolean): Promise<void> {
   if (mayDelete && unwanted.length > 0) await ifStorageWorks(AsyncStorage.multiRemove(unwanted));
 }
 
+/** Or this tab would save its older text over the other's. The server settles everything else. */
+function followDraft(name: string, text: string | null): void {
+  const key = name.slice(STORAGE_KEYS.savedPrefix.length).split('/');
+  if (key[1] !== 'draft') return;
+  const entry = parseStored(entryRecord, text);
+  const data = entry && savablePart(key, entry.data);
+  isFollowing = true;
+  if (data) queryClient.setQueryData(key, data);
+  else if (text === null) queryClient.removeQueries({ queryKey: key, exact: true });
+  isFollowing = false;
+}
+
 /** Keeps storage in step with the cache, and both in step with who is signed in. */
 export function keepSavedCopy(): () => void {
   const stopMirroring = queryClient.getQueryCache().subscribe(mirrorToStorage);
   const stopWiping = onSessionChange(() =>
     queryClient.removeQueries({ predicate: ({ queryKey }) => !mayKeep(queryKey) }),
   );
+  const stopFollowing = onSavedElsewhere(followDraft);
   return () => {
+    stopFollowing();
     stopMirroring();
     stopWiping();
   };

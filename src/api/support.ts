@@ -10,7 +10,7 @@ import type { Remote } from '@/types/remote';
 import type { NewTicket, Ticket, TicketMessage, TicketSummary } from '@contract/support';
 
 import { api } from './client';
-import { discardDraft, findDraft, newRequestKey } from './drafts';
+import { discardArrived, discardDraft, findDraft, newRequestKey } from './drafts';
 import { ownKey } from './keys';
 import { refetch, updateCached, useOwnQuery, type Write } from './queries';
 import { queryClient } from './query-client';
@@ -37,7 +37,11 @@ function recordInList(ticket: TicketSummary): void {
 }
 
 export function useTickets(): Remote<TicketSummary[]> {
-  return useOwnQuery('tickets', '/me/tickets');
+  return useOwnQuery<TicketSummary[]>('tickets', async () => {
+    const { data } = await api.get<Ticket[]>('/me/tickets');
+    discardArrived(data);
+    return data;
+  });
 }
 
 export function listedTicket(id: string): TicketSummary | undefined {
@@ -110,15 +114,32 @@ export function useCreateTicket(requestKey: string): Write<NewTicket, Ticket> {
   });
 }
 
-export function useReply(id: string): Write<{ body: string }> {
-  // Kept until a send succeeds, so that trying again after a lost answer stores one reply.
-  const requestKey = useRef<string>(undefined);
-  return useMutation({
-    mutationFn: async (reply) => {
-      requestKey.current ??= newRequestKey();
+interface Unconfirmed {
+  requestKey: string;
+  body: string;
+  /** Undefined if the thread had not loaded. */
+  messagesBefore: number | undefined;
+}
+
+/** `onSent` also runs when a reply whose answer was lost shows up in the thread. */
+export function useReply(
+  id: string,
+  messages: TicketMessage[] | undefined,
+  onSent: (body: string) => void,
+): Write<{ body: string }> {
+  // Kept until a send is known to have arrived, so that trying again stores one reply.
+  const unconfirmed = useRef<Unconfirmed>(undefined);
+  const confirm = (body: string): void => {
+    unconfirmed.current = undefined;
+    onSent(body);
+  };
+  const write: Write<{ body: string }> = useMutation({
+    mutationFn: async ({ body }) => {
+      const requestKey = unconfirmed.current?.requestKey ?? newRequestKey();
+      unconfirmed.current = { requestKey, body, messagesBefore: messages?.length };
       const path = `${ticketPath(id)}/messages`;
-      const { data } = await api.post<TicketMessage>(path, reply, once(requestKey.current));
-      requestKey.current = undefined;
+      const { data } = await api.post<TicketMessage>(path, { body }, once(requestKey));
+      confirm(body);
       updateCached<Thread>(
         ownKey('thread', id),
         (thread) =>
@@ -130,6 +151,15 @@ export function useReply(id: string): Write<{ body: string }> {
     },
     onSettled: () => void refetch(ownKey('thread', id)),
   });
+  useEffect(() => {
+    const sent = unconfirmed.current;
+    if (!write.isError || !sent) return;
+    const since = messages?.slice(sent.messagesBefore ?? Infinity) ?? [];
+    if (!since.some(({ author, body }) => author === 'User' && body === sent.body)) return;
+    write.reset();
+    confirm(sent.body);
+  });
+  return write;
 }
 
 export function useResolve(id: string): Write<void> {

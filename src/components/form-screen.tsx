@@ -43,7 +43,9 @@ export function FormScreen<Values extends FieldValues, Output>(
       <CurrentForm value={{ isSending: write.isPending, tries: submitCount }}>
         {props.children}
       </CurrentForm>
-      {guardsLeaving && <LeaveGuard when={Object.keys(dirtyFields).length > 0} />}
+      {guardsLeaving && (
+        <LeaveGuard when={!write.isPending && Object.keys(dirtyFields).length > 0} />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { type ReactElement, use } from 'react';
 
 import { LANGUAGE_NAMES } from '@/constants/languages';
 import { COLORS } from '@/constants/theme';
-import { useOnline } from '@/device/status';
 import { LanguageIsMissing } from '@/i18n/chosen-language';
 import { useLanguage, useT } from '@/i18n/translate';
 import { type Language, LANGUAGES } from '@contract/languages';
@@ -19,7 +18,7 @@ interface Props {
 /** Each language is in its own script, so she can find hers whichever one is showing. */
 export function LanguagePicker(props: Props): ReactElement {
   const t = useT();
-  const [isMissing, isOnline] = [use(LanguageIsMissing), useOnline()];
+  const isMissing = use(LanguageIsMissing);
   return (
     <Column gap="xs">
       <Choices
@@ -29,9 +28,7 @@ export function LanguagePicker(props: Props): ReactElement {
         labelOf={(language) => LANGUAGE_NAMES[language]}
         value={useLanguage()}
       />
-      {!isOnline && (isMissing || props.disabled) && (
-        <Text color={COLORS.quiet}>{t('needsConnection')}</Text>
-      )}
+      {(isMissing || props.disabled) && <Text color={COLORS.quiet}>{t('needsConnection')}</Text>}
     </Column>
   );
 }

@@ -12,3 +12,6 @@ export const TAP_GUARD_MS = 450;
 /** "No connection" stays at least this long, even if the connection is back at once. */
 export const READING_TIME_MS = 4_000;
 export const RELEASE_CHECK_MS = 1_000;
+
+/** As long as a request may take, so that on a slow line one check does not cut off the last. */
+export const RECHECK_MS = REQUEST_TIMEOUT_MS;

@@ -48,3 +48,9 @@ export const TAB_BAR_ROLE: ViewProps =
 export function useLinkFragment(): string {
   return '';
 }
+
+export function onSavedElsewhere(
+  _listener: (name: string, text: string | null) => void,
+): () => void {
+  return () => undefined;
+}

@@ -49,3 +49,12 @@ function onFragmentChange(listener: () => void): () => void {
 export function useLinkFragment(): string {
   return useSyncExternalStore(onFragmentChange, () => location.hash.slice(1));
 }
+
+/** Tells of what another tab saves or deletes. */
+export function onSavedElsewhere(
+  listener: (name: string, text: string | null) => void,
+): () => void {
+  const tell = ({ key, newValue }: StorageEvent): void => listener(key ?? '', newValue);
+  addEventListener('storage', tell);
+  return () => removeEventListener('storage', tell);
+}

@@ -4,7 +4,7 @@ import { createContext, useEffect, useState } from 'react';
 
 import { DEFAULT_LANGUAGE, LANGUAGE_ALIASES } from '@/constants/languages';
 import { STORAGE_KEYS } from '@/constants/storage';
-import { useOnline } from '@/device/status';
+import { RECONNECT_MS } from '@/constants/timing';
 import { ifStorageWorks } from '@/device/stored-json';
 import { type Language, LANGUAGES } from '@contract/languages';
 
@@ -29,19 +29,27 @@ export function saveLanguage(language: Language): void {
   void ifStorageWorks(AsyncStorage.setItem(STORAGE_KEYS.language, language));
 }
 
-/** True while the language that she chose is still to be fetched. */
+/** True while the language that she chose could not be fetched. */
 export const LanguageIsMissing = createContext(false);
 
 /** Gives `wanted` once its texts are here, and until then the language that was showing. */
-export function useLoadedLanguage(wanted: Language, first: Language): Language {
+export function useLoadedLanguage(
+  wanted: Language,
+  first: Language,
+): { language: Language; isMissing: boolean } {
   const [language, setLanguage] = useState(first);
-  const isOnline = useOnline();
+  const [missing, setMissing] = useState<Language>();
   useEffect(() => {
     let isWanted = true;
-    void loadLanguage(wanted).then((isLoaded) => {
-      if (isLoaded && isWanted) setLanguage(wanted);
-    });
+    async function load(): Promise<void> {
+      const isLoaded = await loadLanguage(wanted);
+      if (!isWanted) return;
+      if (isLoaded) setLanguage(wanted);
+      else setTimeout(() => isWanted && void load(), RECONNECT_MS);
+      setMissing(isLoaded ? undefined : wanted);
+    }
+    void load();
     return () => void (isWanted = false);
-  }, [wanted, isOnline]);
-  return language;
+  }, [wanted]);
+  return { language, isMissing: missing === wanted };
 }

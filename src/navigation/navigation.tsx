@@ -18,11 +18,21 @@ import { getSession, onSessionChange } from '@/session/store';
 import { signedIn } from './gates';
 import { linking } from './links';
 import { navigator } from './moves';
-import * as rare from './rare-screens';
+import { loadRareScreens, onDemand } from './on-demand';
 import type { RootRoutes } from './routes';
 import { Tabs } from './tabs';
 
 const Stack = createStackNavigator<RootRoutes>();
+
+const ChangePasswordScreen = onDemand('ChangePasswordScreen');
+const CreateAccountScreen = onDemand('CreateAccountScreen');
+const EditProfileScreen = onDemand('EditProfileScreen');
+const ForgotPasswordScreen = onDemand('ForgotPasswordScreen');
+const ResetPasswordScreen = onDemand('ResetPasswordScreen');
+const EmergencyContactScreen = onDemand('EmergencyContactScreen');
+
+// Fetched before she types, since fetching them after a new release would take a reload.
+const LEADS_TO_RARE_SCREENS = { focus: () => void loadRareScreens() };
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.page } };
 
@@ -59,10 +69,10 @@ export function Navigation(): ReactElement {
         screenOptions={STACK_OPTIONS}
       >
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="CreateAccount" component={rare.CreateAccountScreen} />
-        <Stack.Screen name="ForgotPassword" component={rare.ForgotPasswordScreen} />
-        <Stack.Screen name="ResetPassword" component={rare.ResetPasswordScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} listeners={LEADS_TO_RARE_SCREENS} />
+        <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Activity" component={ActivityScreen} getId={byRecord} />
         <Stack.Screen name="Course" component={CourseScreen} getId={byRecord} />
@@ -80,17 +90,17 @@ export function Navigation(): ReactElement {
         />
         <Stack.Screen
           name="EditProfile"
-          component={rare.EditProfileScreen}
+          component={EditProfileScreen}
           layout={signedIn('editDetails')}
         />
         <Stack.Screen
           name="ChangePassword"
-          component={rare.ChangePasswordScreen}
+          component={ChangePasswordScreen}
           layout={signedIn('changePassword')}
         />
         <Stack.Screen
           name="EmergencyContact"
-          component={rare.EmergencyContactScreen}
+          component={EmergencyContactScreen}
           layout={signedIn('emergencyContact')}
         />
       </Stack.Navigator>

@@ -1,39 +1,49 @@
-import { type ComponentType, useEffect, useState } from 'react';
+import { type ComponentType, createElement, useCallback, useEffect, useState } from 'react';
 
 import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
 import { reloadIfOutdated } from '@/device/releases';
 import { useOnline } from '@/device/status';
-import type { Failure } from '@/types/remote';
 
-/** A screen that is rarely used. On the web it is fetched when first opened, and then kept. */
-export function onDemand<Props extends object>(
-  load: () => Promise<ComponentType<Props>>,
-): ComponentType<Props> {
-  let loaded: ComponentType<Props> | undefined;
+type RareScreens = typeof import('./rare-screens');
+
+let loaded: RareScreens | undefined;
+
+/** False if they could not be fetched. */
+export async function loadRareScreens(): Promise<boolean> {
+  loaded ??= await import('./rare-screens').catch(() => undefined);
+  return loaded !== undefined;
+}
+
+export function onDemand(name: keyof RareScreens): ComponentType<object> {
   return function OnDemand(props) {
     const isOnline = useOnline();
-    const [{ Component, error }, setResult] = useState<{
-      Component?: ComponentType<Props>;
-      error?: Failure;
-    }>({ Component: loaded });
-    const [tries, setTries] = useState(0);
-    useEffect(() => {
-      if (Component) return;
-      load().then(
-        (screen) => setResult({ Component: (loaded = screen) }),
-        () => setResult({ error: { code: 'NO_CONNECTION' } }),
-      );
-    }, [Component, isOnline, tries]);
-    if (Component) return <Component {...props} />;
+    const [screens, setScreens] = useState(loaded);
+    const [hasFailed, setFailed] = useState(false);
+    const load = useCallback(
+      () =>
+        loadRareScreens().then((isLoaded) => {
+          setScreens(loaded);
+          setFailed(!isLoaded);
+        }),
+      [],
+    );
+    useEffect(() => void load(), [load, isOnline]);
+    if (screens) return createElement(screens[name] as ComponentType<object>, props);
 
-    const tryAgain = async (): Promise<void> => {
+    const tryAgain = (): Promise<void> => {
       reloadIfOutdated();
-      setTries(tries + 1);
+      return load();
     };
     return (
       <Screen hasBack>
-        <Loaded remote={{ data: undefined, error: error ?? null, refetch: tryAgain }} />
+        <Loaded
+          remote={{
+            data: undefined,
+            error: hasFailed ? { code: 'NO_CONNECTION' } : null,
+            refetch: tryAgain,
+          }}
+        />
       </Screen>
     );
   };

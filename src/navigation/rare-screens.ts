@@ -1,20 +1,7 @@
-import { onDemand } from './on-demand';
-
-export const CreateAccountScreen = onDemand(
-  async () => (await import('@/screens/accounts/create-account')).CreateAccountScreen,
-);
-export const ForgotPasswordScreen = onDemand(
-  async () => (await import('@/screens/accounts/forgot-password')).ForgotPasswordScreen,
-);
-export const ResetPasswordScreen = onDemand(
-  async () => (await import('@/screens/accounts/reset-password')).ResetPasswordScreen,
-);
-export const EditProfileScreen = onDemand(
-  async () => (await import('@/screens/accounts/edit-profile')).EditProfileScreen,
-);
-export const ChangePasswordScreen = onDemand(
-  async () => (await import('@/screens/accounts/change-password')).ChangePasswordScreen,
-);
-export const EmergencyContactScreen = onDemand(
-  async () => (await import('@/screens/membership/emergency-contact')).EmergencyContactScreen,
-);
+// On the web these are one file, fetched when first needed and then kept.
+export { ChangePasswordScreen } from '@/screens/accounts/change-password';
+export { CreateAccountScreen } from '@/screens/accounts/create-account';
+export { EditProfileScreen } from '@/screens/accounts/edit-profile';
+export { ForgotPasswordScreen } from '@/screens/accounts/forgot-password';
+export { ResetPasswordScreen } from '@/screens/accounts/reset-password';
+export { EmergencyContactScreen } from '@/screens/membership/emergency-contact';

@@ -82,6 +82,12 @@ export async function readTokensAgain(): Promise<boolean> {
   return true;
 }
 
+/** Another tab of this browser may have replaced a token that the server now rejects. */
+export async function storedTokensOtherThan(refreshToken: string): Promise<Tokens | undefined> {
+  const stored = parseStored(tokensRecord, await inTurn(() => readSecret(STORAGE_KEYS.tokens)));
+  return stored?.refreshToken === refreshToken ? undefined : stored;
+}
+
 function leave(): void {
   if (tokens) void noteLeftSession(tokens.refreshToken);
 }

@@ -57,7 +57,7 @@ test('she sees why she was rejected, and applying again clears it for her but no
 
 test('she changes her emergency contact once she has applied, and an approval keeps it', async () => {
   const change = () =>
-    her.put('/me/emergency-contact', {
+    her.patch('/me/emergency-contact', {
       emergencyName: 'Other Contact',
       emergencyPhone: '+65 0000 0002',
     });

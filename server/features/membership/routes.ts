@@ -11,9 +11,9 @@ export function membershipRoutes(api: Api, ctx: Context): void {
     async ({ profileId }) => getMembership(ctx, ctx.db.read, profileId),
   );
 
-  api.put(
+  api.patch(
     '/me/emergency-contact',
-    { schema: { body: emergencyContactInput, response: { 200: membershipRecord } } },
+    { schema: { body: emergencyContactInput.partial(), response: { 200: membershipRecord } } },
     async ({ profileId, body }) => changeEmergencyContact(ctx, profileId, body),
   );
 

@@ -95,14 +95,19 @@ export function apply(
 export function changeEmergencyContact(
   ctx: Context,
   profileId: string,
-  contact: EmergencyContact,
+  changes: Partial<EmergencyContact>,
 ): Promise<Membership> {
   return ctx.db.write(async (trx) => {
+    const membership = { ...(await getMembership(ctx, trx, profileId)), ...changes };
+    const { id, emergencyName, emergencyPhone } = membership;
+    if (!id || !emergencyName || !emergencyPhone) throw new Refusal('NOT_ALLOWED');
     for (const table of ['memberships', 'applications'] as const) {
-      await trx.updateTable(table).set(contact).where('profileId', '=', profileId).execute();
+      await trx
+        .updateTable(table)
+        .set({ emergencyName, emergencyPhone })
+        .where('profileId', '=', profileId)
+        .execute();
     }
-    const membership = await getMembership(ctx, trx, profileId);
-    if (membership.status === 'None') throw new Refusal('NOT_ALLOWED');
     return membership;
   });
 }

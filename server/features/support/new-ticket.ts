@@ -10,6 +10,8 @@ import { countAttempt } from '../../platform/rate-limits';
 import { addHerMessage, alertDuty, hashRequest } from './her-messages';
 import { getTicketRow, statusAt, toTicket } from './tickets';
 
+const LONGEST_KEY = 200;
+
 interface Sending {
   idempotencyKey?: string;
   /** Other content under a key that was used before adds to that ticket. */
@@ -44,20 +46,20 @@ export function createTicket(
   { idempotencyKey, amend }: Sending = {},
 ): Promise<Ticket> {
   const requestHash = hashRequest(idempotencyKey, ticket);
-  const keyHash = hashRequest(idempotencyKey, null);
+  const requestKey = (amend && idempotencyKey?.slice(0, LONGEST_KEY)) || null;
   return ctx.db.write(async (trx) => {
     const now = ctx.now();
-    const earlier = keyHash
+    const earlier = requestHash
       ? await trx
           .selectFrom('tickets')
           .selectAll()
           .where('profileId', '=', profileId)
-          .where((eb) => eb.or({ requestHash, keyHash }))
+          .where((eb) => eb.or({ requestHash, requestKey }))
           .execute()
       : [];
     const same = earlier.find((row) => row.requestHash === requestHash);
     if (same) return toTicket(same, now);
-    const open = amend && earlier.find((row) => statusAt(row, now) !== 'Closed');
+    const open = requestKey && earlier.find((row) => statusAt(row, now) !== 'Closed');
     if (open) return toTicket(await followUp(trx, open, ticket, requestHash, now), now);
 
     await countAttempt(trx, 'ticket', profileId, now);
@@ -68,7 +70,7 @@ export function createTicket(
       status: 'Open',
       unreadForUser: 0,
       requestHash,
-      keyHash,
+      requestKey,
       waitingSince: now,
       unreadForStaff: 1,
       dutyAlerted: 0,

@@ -14,7 +14,7 @@ import { Refusal } from '../../platform/errors';
 const CLOSES_AFTER_MS = 14 * DAY_MS;
 
 /** With the columns that only staff see. A route's record keeps them from her. */
-export type FullTicket = Ticket & Omit<TicketRow, 'status'>;
+export type FullTicket = Ticket & Omit<TicketRow, 'status' | 'requestKey'>;
 
 export function statusAt(
   { status, resolvedAt }: Pick<TicketRow, 'status' | 'resolvedAt'>,
@@ -25,7 +25,7 @@ export function statusAt(
 }
 
 export function toTicket(row: TicketRow, now: Instant): FullTicket {
-  return { ...row, status: statusAt(row, now) };
+  return { ...row, status: statusAt(row, now), requestKey: row.requestKey ?? undefined };
 }
 
 /** Whatever its status: someone else may have marked it resolved, on her phone. */

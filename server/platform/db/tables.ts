@@ -138,8 +138,8 @@ export interface TicketRow extends NewTicket {
   status: 'Open' | 'InProgress' | 'AwaitingUser' | 'Resolved';
   unreadForUser: number;
   requestHash: string | null;
-  /** Of the Idempotency-Key alone, whatever was sent with it. */
-  keyHash: string | null;
+  /** The Idempotency-Key of one that may be amended. */
+  requestKey: string | null;
   waitingSince: Instant;
   /** How many of her last messages no caseworker has been shown. The description is her first. */
   unreadForStaff: number;

@@ -8,7 +8,7 @@ import type { JobRow } from '../db/tables';
 import { type JobKind, type Lane, nextJob } from './jobs';
 
 /** How long a crash can keep a job from being tried again. A live runner keeps renewing it. */
-export const LEASE_MS = 9_000;
+const LEASE_MS = 9_000;
 
 interface Due {
   kind: JobKind;

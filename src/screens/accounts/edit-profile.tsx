@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useChangeProfile, useProfile } from '@/api/accounts';
-import { submitWith } from '@/api/forms';
+import { submitWith, useEditing } from '@/api/forms';
 import { Field } from '@/components/field';
 import { FormScreen } from '@/components/form-screen';
 import { Loaded } from '@/components/loaded';
@@ -23,22 +23,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const t = useT();
   const profile = useProfile();
   const change = useChangeProfile();
-  const form = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: EMPTY,
-    values: profile.data && { ...EMPTY, ...profile.data },
-    resetOptions: { keepDirtyValues: true },
-  });
+  const stored = useMemo(() => profile.data && { ...EMPTY, ...profile.data }, [profile.data]);
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: stored ?? EMPTY });
   const { control } = form;
-  const { dirtyFields } = form.formState;
   const typedEmail = email.safeParse(useWatch({ control, name: 'email' })).data;
-  // The rest may have been changed on another phone, and sending it would undo that.
-  const sendEdited: typeof change.mutate = (details, options) =>
-    change.mutate(
-      Object.fromEntries(Object.entries(details).filter(([name]) => name in dirtyFields)),
-      options,
-    );
-  const submit = submitWith(form, { ...change, mutate: sendEdited }, () =>
+  const submit = submitWith(form, useEditing(form, stored, change), () =>
     navigation.popTo('Tabs', { screen: 'Profile' }),
   );
 

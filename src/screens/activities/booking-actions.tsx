@@ -35,6 +35,7 @@ function Book({ activity, schedule }: Props & { schedule: ScheduleItem[] }): Rea
   const isFull = activity.status === 'Full';
   return (
     <JoinAction
+      kind="activity"
       listing={activity}
       write={useBook(activity)}
       button={{

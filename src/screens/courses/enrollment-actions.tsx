@@ -34,6 +34,7 @@ function Enroll({ course, schedule }: Props & { schedule: ScheduleItem[] }): Rea
   const isClosed = status === 'Closed';
   return (
     <JoinAction
+      kind="course"
       listing={course}
       write={useEnroll(course)}
       button={{

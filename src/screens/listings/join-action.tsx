@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useCharity } from '@/api/charity';
 import { ApiError } from '@/api/errors';
+import { type ListingKind, useRechecking } from '@/api/listings';
 import { useMembership } from '@/api/membership';
 import type { Listing } from '@/api/newest';
 import type { Write } from '@/api/queries';
@@ -16,6 +17,7 @@ import { useSession } from '@/session/store';
 import { termsDiffer, termsOf } from '@contract/listings';
 
 interface Props {
+  kind: ListingKind;
   listing: Listing;
   write: Write<number>;
   button: Pick<ButtonProps, 'label' | 'disabled'>;
@@ -47,7 +49,14 @@ function currentError(
 }
 
 /** Book or Enroll: past sign-in and membership, and only on the terms that she has been shown. */
-export function JoinAction({ listing, write, button, children, ...dialog }: Props): ReactElement {
+export function JoinAction({
+  kind,
+  listing,
+  write,
+  button,
+  children,
+  ...dialog
+}: Props): ReactElement {
   const navigation = useNavigation();
   const { status } = useSession();
   const isOnline = useOnline();
@@ -58,6 +67,8 @@ export function JoinAction({ listing, write, button, children, ...dialog }: Prop
   const terms = termsOf(listing);
   const standing = membership.data;
   const isShutOut = listing.membersOnly && standing?.status !== 'Active';
+  const error = currentError(write, listing, isOnline);
+  useRechecking(kind, listing.id, (wasTurnedAway && isShutOut) || error?.code === 'FULL');
 
   if (wasTurnedAway && isShutOut) {
     return (
@@ -69,11 +80,8 @@ export function JoinAction({ listing, write, button, children, ...dialog }: Prop
 
   const start = (ask: () => void): void => {
     if (status !== 'signedIn') navigation.navigate('SignIn');
-    else if (standing && isShutOut) {
-      setTurnedAway(true);
-      // Staff may have decided since; an approval takes the message away again.
-      void membership.refetch();
-    } else {
+    else if (standing && isShutOut) setTurnedAway(true);
+    else {
       write.reset();
       setTermsSeen(terms);
       ask();
@@ -90,7 +98,7 @@ export function JoinAction({ listing, write, button, children, ...dialog }: Prop
   };
   return (
     <>
-      <ErrorCallout error={currentError(write, listing, isOnline)} />
+      <ErrorCallout error={error} />
       <ConfirmedAction
         {...dialog}
         trigger={(ask) => (

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { submitWith } from '@/api/forms';
+import { submitWith, useEditing } from '@/api/forms';
 import { useChangeEmergencyContact, useMembership } from '@/api/membership';
 import { Callout } from '@/components/callout';
 import { EmergencyFields } from '@/components/emergency-fields';
@@ -22,15 +22,13 @@ export function EmergencyContactScreen(): ReactElement {
   const membership = useMembership();
   const change = useChangeEmergencyContact();
   const { emergencyName, emergencyPhone } = membership.data ?? {};
-  const form = useForm({
-    resolver: zodResolver(emergencyContactInput),
-    values: { emergencyName: emergencyName ?? '', emergencyPhone: emergencyPhone ?? '' },
-    resetOptions: { keepDirtyValues: true },
-  });
-  const { isDirty } = form.formState;
-  const submit = submitWith(form, change, (_result, sent) =>
-    form.reset(sent, { keepDirtyValues: false }),
+  const stored = useMemo(
+    () => ({ emergencyName: emergencyName ?? '', emergencyPhone: emergencyPhone ?? '' }),
+    [emergencyName, emergencyPhone],
   );
+  const form = useForm({ resolver: zodResolver(emergencyContactInput), defaultValues: stored });
+  const { isDirty } = form.formState;
+  const submit = submitWith(form, useEditing(form, stored, change));
 
   const title = t('emergencyContact');
   // The saved copy has only her card.

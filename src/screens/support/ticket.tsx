@@ -56,15 +56,15 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   const isOnline = useOnline();
   const charity = useCharity();
   const thread = useThread(id);
-  const reply = useReply(id);
   const form = useForm({ resolver: zodResolver(replyInput), defaultValues: { body: '' } });
   const { isDirty } = form.formState;
-  const send = submitWith(form, reply, (_result, sent) => {
+  const reply = useReply(id, thread.data?.messages, (sent) => {
     // On a slow connection she may have typed on; that part is not yet sent.
     const typed = form.getValues('body').trimStart();
-    const unsent = typed.startsWith(sent.body) ? typed.slice(sent.body.length).trim() : typed;
+    const unsent = typed.startsWith(sent) ? typed.slice(sent.length).trim() : typed;
     form.reset({ body: unsent }, { keepDefaultValues: true });
   });
+  const send = submitWith(form, reply);
 
   const scroll = useRef<ScrollView>(null);
   const replies = thread.data?.messages.length;
