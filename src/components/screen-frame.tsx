@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArrowLeft } from '@/constants/icons';
 import { COLORS, SIZE, SPACE } from '@/constants/theme';
-import { coveredStyle } from '@/device/platform';
+import { coveredStyle, scalable } from '@/device/platform';
 import { useT } from '@/i18n/translate';
 
 import { Button } from './button';
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   pinned: {
     flexGrow: 0,
     flexShrink: 100,
-    minHeight: SIZE.button + 2 * SPACE.md,
+    minHeight: scalable(SIZE.button + 2 * SPACE.md),
     maxHeight: SIZE.pinnedHeight,
     marginHorizontal: SPACE.lg,
     marginVertical: SPACE.xs,

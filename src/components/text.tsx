@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps, type TextStyle } from 'react-native
 
 import { LINE_HEIGHTS, SCRIPTS } from '@/constants/languages';
 import { COLORS, TYPE, type TypeStyle } from '@/constants/theme';
-import { scalable } from '@/device/platform';
+import { FONT_FAMILY, scalable } from '@/device/platform';
 
 // By the text's own script, since a Burmese name or message can appear in any language.
 function lineHeightOf(text: string): number {
@@ -17,6 +17,7 @@ export function typeStyle(type: TypeStyle, text: string): TextStyle {
     fontSize: scalable(size),
     lineHeight: scalable(Math.ceil(size * lineHeightOf(text))),
     fontWeight: weight,
+    fontFamily: FONT_FAMILY,
   };
 }
 

@@ -15,6 +15,9 @@ import type { Language } from '@contract/languages';
 /** On a phone the navigator hides a covered screen, once it has slid away. */
 export const coveredStyle: ViewStyle = {};
 
+/** The phone's own. */
+export const FONT_FAMILY: string | undefined = undefined;
+
 /** A phone scales text with its font setting by itself. */
 export function scalable(size: number): number {
   return size;

@@ -2,11 +2,13 @@ import { useSyncExternalStore } from 'react';
 import type { Role, ViewProps, ViewStyle } from 'react-native';
 
 import { STORAGE_KEYS } from '@/constants/storage';
-import { WEB_BASE_FONT_SIZE } from '@/constants/theme';
+import { WEB_BASE_FONT_SIZE, WEB_FONT_FAMILY } from '@/constants/theme';
 import type { Language } from '@contract/languages';
 
 /** Keeps the Tab key off a covered screen. */
 export const coveredStyle = { visibility: 'hidden' } as ViewStyle;
+
+export const FONT_FAMILY = WEB_FONT_FAMILY;
 
 /** Only rem follows the browser's font size. React Native's types know no units. */
 export function scalable(size: number): number {
