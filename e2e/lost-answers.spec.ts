@@ -47,10 +47,12 @@ test.describe('signed in', () => {
         ([action, yes]) =>
         () =>
           phone.tap(action).then(() => phone.tap(yes));
-      await phone.open(path);
+      // Or a read that is still on its way could bring her the write's result.
+      await phone.page.goto(server.url + path, { waitUntil: 'networkidle' });
       await losingAnswer(phone, places, confirming(join));
       await phone.sees(joined);
       expect((await read(path))[count]).toBe(1);
+      await phone.page.reload({ waitUntil: 'networkidle' });
       await losingAnswer(phone, places, confirming(leave));
       await expect(phone.button(join[0])).toBeEnabled();
       await expect(phone.text(NO_CONNECTION)).toHaveCount(0);

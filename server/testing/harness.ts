@@ -42,6 +42,8 @@ export async function startServer({
       }),
   });
   app.addHook('onRoute', (route) => routes.push(route));
+  // A browser's spare connection would keep a stop waiting.
+  app.addHook('preClose', async () => app.server.closeAllConnections());
   await app.listen({ port, host: '127.0.0.1' });
   const client = clientFor(url, () => time);
 
