@@ -68,6 +68,11 @@ export function statusOn(
   return status === 'Active' && expiresAt !== null && expiresAt < today ? 'Expired' : status;
 }
 
+/** Whether she has been a member, and so has a card, current or not. */
+export function hasTerm(status: MembershipStatus): boolean {
+  return status === 'Active' || status === 'Expired';
+}
+
 export function renewalOpensOn(expiresAt: PlainDate): PlainDate {
   return addDays(expiresAt, -RENEWAL_WINDOW_DAYS);
 }

@@ -13,7 +13,7 @@ interface Sender<Input, Result> {
 export function submitWith<Values extends FieldValues, Input, Checked extends Input, Result>(
   form: UseFormReturn<Values, unknown, Checked>,
   write: Sender<Input, Result>,
-  onSuccess?: (result: Result, sent: Input) => void,
+  onSuccess?: (result: Result) => void,
 ): () => void {
   const send = form.handleSubmit((input) =>
     write.mutate(input, {

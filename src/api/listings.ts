@@ -3,7 +3,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { RECHECK_MS } from '@/constants/timing';
-import { useAppInView } from '@/device/status';
+import { useScreenInView } from '@/device/status';
 import { useSession } from '@/session/store';
 import type { PagedRemote, Remote } from '@/types/remote';
 import { PAGE_SIZE } from '@contract/limits';
@@ -101,8 +101,7 @@ export function usePlaceWrite<Input>(
 
 /** While she is being turned away, keeps asking whether that is still so. */
 export function useRechecking(kind: ListingKind, id: string, isTurnedAway: boolean): void {
-  const isFocused = useIsFocused();
-  const isWatching = useAppInView() && isFocused && isTurnedAway;
+  const isWatching = useScreenInView() && isTurnedAway;
   useEffect(() => {
     if (!isWatching) return undefined;
     const check = (): void => void refetch(ownKey(kind, id), ownKey('membership'));

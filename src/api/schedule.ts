@@ -22,11 +22,6 @@ async function fetchPlaces(): Promise<KnownPlaces> {
   return data;
 }
 
-/** The one source of what she has booked, joined or waits for, on every screen. */
-function usePlaces(): Remote<KnownPlaces> {
-  return useOwnQuery('schedule', fetchPlaces);
-}
-
 function scheduleOf({ activities, courses, bare = [] }: KnownPlaces): ScheduleItem[] {
   const booked = activities.map(
     ({ id, title, startAt, endAt, venue, status, myBooking }): ScheduleItem => ({
@@ -54,8 +49,9 @@ function scheduleOf({ activities, courses, bare = [] }: KnownPlaces): ScheduleIt
   );
 }
 
+/** The one source of what she has booked, joined or waits for, on every screen. */
 export function useSchedule(): Remote<ScheduleItem[]> & { places: KnownPlaces } {
-  const { data, ...remote } = usePlaces();
+  const { data, ...remote } = useOwnQuery('schedule', fetchPlaces);
   return {
     ...remote,
     data: useMemo(() => data && scheduleOf(data), [data]),

@@ -1,10 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { AxiosRequestConfig } from 'axios';
 import { useEffect, useRef } from 'react';
 
 import { THREAD_POLL_MS } from '@/constants/timing';
-import { useAppInView } from '@/device/status';
+import { useScreenInView } from '@/device/status';
 import { useSession } from '@/session/store';
 import type { Remote } from '@/types/remote';
 import type { NewTicket, Ticket, TicketMessage, TicketSummary } from '@contract/support';
@@ -65,8 +64,7 @@ async function markRead({ ticket, messages }: Thread): Promise<void> {
 /** A reply is marked read once it has been drawn in front of her, and not by being fetched. */
 export function useThread(id: string): Remote<Thread> {
   const { status } = useSession();
-  const isFocused = useIsFocused();
-  const isInView = useAppInView() && isFocused && status === 'signedIn';
+  const isInView = useScreenInView() && status === 'signedIn';
   const {
     data,
     dataUpdatedAt,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
@@ -6,6 +7,8 @@ export function useOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
 
-export function useAppInView(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+/** True while the app is in front and this screen is on top. */
+export function useScreenInView(): boolean {
+  const isOnTop = useIsFocused();
+  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused()) && isOnTop;
 }

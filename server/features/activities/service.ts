@@ -158,8 +158,11 @@ export async function publishActivity(trx: Trx, fields: ActivityFields): Promise
   return id;
 }
 
-export async function editActivity(trx: Trx, id: string, fields: ActivityFields): Promise<void> {
-  const stored = await getActivity(trx, id);
+export async function editActivity(
+  trx: Trx,
+  stored: Activity & Versions,
+  fields: ActivityFields,
+): Promise<void> {
   const versions = nextVersion(
     stored,
     termsOf(stored),
@@ -168,7 +171,7 @@ export async function editActivity(trx: Trx, id: string, fields: ActivityFields)
   await trx
     .updateTable('activities')
     .set({ ...withLength(fields), ...versions })
-    .where('id', '=', id)
+    .where('id', '=', stored.id)
     .execute();
 }
 

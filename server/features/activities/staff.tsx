@@ -84,8 +84,10 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
   staffAction(staff, ctx, '/activities/:id', {
     ...onItsPage,
     outcome: { name: 'activity.edit', says: 'Your changes are saved.' },
-    run: async (trx, { id, values }) =>
-      editActivity(trx, id, readActivityForm(ctx, values, await getLiveActivity(trx, id))),
+    async run(trx, { id, values }) {
+      const stored = await getLiveActivity(trx, id);
+      await editActivity(trx, stored, readActivityForm(ctx, values, stored));
+    },
   });
 
   staffAction(staff, ctx, '/activities/:id/cancel', {

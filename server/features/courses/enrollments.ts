@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
+import { nextSequence } from '../../platform/db/sequence';
 import type { EnrollmentRow } from '../../platform/db/tables';
 import { noLongerApplies, Refusal } from '../../platform/errors';
 import type { Slice } from '../../platform/paging';
@@ -77,16 +78,12 @@ export function enroll(
     if (course.status === 'Closed') throw new Refusal('CLOSED');
     refuseIfChanged(course, versionSeen);
     const hasSeat = await takeSeat(trx, course.id, now);
-    const last = await trx
-      .selectFrom('enrollments')
-      .select((eb) => eb.fn.max('sequence').as('sequence'))
-      .where('courseId', '=', course.id)
-      .executeTakeFirst();
+    const sequence = await nextSequence(trx, 'enrollments', course.id);
     const row: EnrollmentRow = {
       id: randomUUID(),
       ...place,
       status: hasSeat ? 'Enrolled' : 'Waitlisted',
-      sequence: (last?.sequence ?? 0) + 1,
+      sequence,
       promotedAt: null,
       createdAt: now,
     };

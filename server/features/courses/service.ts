@@ -127,11 +127,11 @@ export async function publishCourse(
 
 export async function editCourse(
   trx: Trx,
-  id: string,
+  stored: FullCourse & Versions,
   { sessions, ...fields }: CourseFields,
   now: Instant,
 ): Promise<void> {
-  const stored = await getFullCourse(trx, id, now);
+  const { id } = stored;
   const versions = nextVersion(
     stored,
     termsOf(stored),

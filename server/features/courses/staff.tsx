@@ -82,7 +82,7 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
     isRedraw: wantsMoreSessions,
     async run(trx, { id, values }) {
       const stored = await getFullCourse(trx, id, ctx.now());
-      await editCourse(trx, id, readCourseForm(ctx, values, stored), ctx.now());
+      await editCourse(trx, stored, readCourseForm(ctx, values, stored), ctx.now());
     },
   });
 

@@ -1,10 +1,11 @@
 import { addDays, addYears, type PlainDate } from '@contract/dates';
-import { type Membership, nextTerm } from '@contract/membership';
+import { hasTerm, type Membership, nextTerm } from '@contract/membership';
 
 import { showDate } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import { increment } from '../../platform/db/counters';
 import type { Reader, Trx } from '../../platform/db/database';
+import { nextSequence } from '../../platform/db/sequence';
 import type { ApplicationRow, DecisionRow, MembershipRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
 import { getProfile } from '../accounts/service';
@@ -61,11 +62,7 @@ async function record(
   changes: Partial<MembershipRow>,
 ): Promise<void> {
   await trx.updateTable('memberships').set(changes).where('profileId', '=', profileId).execute();
-  const last = await trx
-    .selectFrom('membershipDecisions')
-    .select((eb) => eb.fn.max('sequence').as('sequence'))
-    .where('profileId', '=', profileId)
-    .executeTakeFirst();
+  const sequence = await nextSequence(trx, 'membershipDecisions', profileId);
   const { rejectReason: reason, startsAt, expiresAt } = changes;
   await trx
     .insertInto('membershipDecisions')
@@ -76,7 +73,7 @@ async function record(
       reason,
       startsAt,
       expiresAt,
-      sequence: (last?.sequence ?? 0) + 1,
+      sequence,
       decidedAt: ctx.now(),
     })
     .execute();
@@ -139,10 +136,6 @@ export async function reject(
   });
 }
 
-export function hasTerm({ status }: Membership): boolean {
-  return status === 'Active' || status === 'Expired';
-}
-
 /** Also takes back an ending, or a renewal that was approved by mistake. */
 export async function correctLastDay(
   ctx: Context,
@@ -151,7 +144,7 @@ export async function correctLastDay(
   expiresAt: PlainDate,
 ): Promise<void> {
   const { membership, decisions } = await getMembershipFile(ctx, trx, about.profileId);
-  if (!hasTerm(membership)) throw noLongerApplies('She has no term to correct.');
+  if (!hasTerm(membership.status)) throw noLongerApplies('She has no term to correct.');
   const start = membership.startsAt ?? today(ctx);
   const startsAt = expiresAt < start && start > today(ctx) ? today(ctx) : start;
   checkTerm(startsAt, expiresAt);

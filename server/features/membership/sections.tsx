@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { PlainDate } from '@contract/dates';
 import {
+  hasTerm,
   type MemberDetails,
   type Membership,
   type MembershipStatus,
@@ -13,7 +14,7 @@ import { Confirm, Form } from '../../backoffice/form';
 import { Facts, Phone, Section, Tag, type Tone } from '../../backoffice/parts';
 import type { Shown } from '../../backoffice/shown';
 import { showDate, showTime } from '../../backoffice/times';
-import { hasTerm, type MembershipFile } from './decisions';
+import type { MembershipFile } from './decisions';
 import { describeDecision, describeDetails, membershipFacts, whoDecided } from './facts';
 
 export const MAX_REASON = 500;
@@ -117,7 +118,7 @@ function Standing({ file: { membership, application }, person, shown }: PartProp
           ...((memberNo || !application) && detailFacts(membership)),
         }}
       />
-      {hasTerm(membership) && (
+      {hasTerm(membership.status) && (
         <Confirm
           summary="Correct her last day"
           action={`${person}/last-day`}

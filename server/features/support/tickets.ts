@@ -8,6 +8,7 @@ import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import { DiskFull } from '../../platform/db/disk';
 import { rowById } from '../../platform/db/row-by-id';
+import { nextSequence } from '../../platform/db/sequence';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
 
@@ -76,12 +77,8 @@ export async function appendMessage(
   trx: Trx,
   message: Omit<MessageRow, 'id' | 'sequence'>,
 ): Promise<TicketMessage> {
-  const last = await trx
-    .selectFrom('ticketMessages')
-    .select((eb) => eb.fn.max('sequence').as('sequence'))
-    .where('ticketId', '=', message.ticketId)
-    .executeTakeFirst();
-  const row = { ...message, id: randomUUID(), sequence: (last?.sequence ?? 0) + 1 };
+  const sequence = await nextSequence(trx, 'ticketMessages', message.ticketId);
+  const row = { ...message, id: randomUUID(), sequence };
   await trx.insertInto('ticketMessages').values(row).execute();
   return row;
 }

@@ -20,7 +20,7 @@ import { Check, Hourglass } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
-import { canApply, type MembershipStatus, renewalOpensOn } from '@contract/membership';
+import { canApply, hasTerm, type MembershipStatus, renewalOpensOn } from '@contract/membership';
 
 import { ApplicationFields, startingValues, useApplicationForm } from './application-form';
 
@@ -46,7 +46,7 @@ function Benefits(): ReactElement | null {
 /** Beside an expired card, the reason is that of a rejected renewal or of an ending. */
 function Reason({ status, reason }: { status: MembershipStatus; reason: string }): ReactElement {
   const t = useT();
-  const hasCard = status === 'Active' || status === 'Expired';
+  const hasCard = hasTerm(status);
   const heading = status === 'Active' ? 'renewalRejected' : 'staffNote';
   return (
     <Callout tone={hasCard ? 'waiting' : 'danger'} text={t(hasCard ? heading : 'rejectedBecause')}>
@@ -68,7 +68,7 @@ function Standing({ membership }: { membership: KnownMembership }): ReactElement
       <Row>
         <MembershipChip status={status} />
       </Row>
-      {(status === 'Active' || status === 'Expired') && memberNo && expiresAt && (
+      {hasTerm(status) && memberNo && expiresAt && (
         <MembershipCard
           charityName={charity?.name ?? APP_NAME}
           holder={profile.data?.fullName ?? ''}
@@ -104,7 +104,7 @@ export function MembershipScreen(): ReactElement {
   const membership = remote.data;
   const mayApply = membership !== undefined && canApply(membership, today);
   const showsForm = mayApply && (membership.status === 'None' || hasOpenedForm);
-  const isRenewal = membership?.status === 'Active' || membership?.status === 'Expired';
+  const isRenewal = membership !== undefined && hasTerm(membership.status);
   const openForm = (): void => {
     apply.reset();
     form.reset(startingValues(membership));
