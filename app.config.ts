@@ -26,6 +26,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: ACCENT },
     allowBackup: false,
     blockedPermissions: [
@@ -33,6 +34,8 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
+      // Only for notifications that an app schedules itself.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.ACCESS_WIFI_STATE',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
@@ -41,6 +44,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   extra: EAS_PROJECT_ID ? { eas: { projectId: EAS_PROJECT_ID } } : {},
   plugins: [
+    ['expo-notifications', { icon: './assets/icon-foreground.png', color: ACCENT }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',

@@ -35,9 +35,12 @@ module.exports = {
     {
       ...shared,
       displayName: 'node',
+      setupFiles: ['<rootDir>/server/testing/import-meta.ts'],
       testMatch: ['<rootDir>/{contract,server,src}/**/*.test.ts'],
-      // p-limit and its queue are published only as ES modules.
-      transformIgnorePatterns: ['/node_modules/(?!(p-limit|yocto-queue)/)'],
+      // These are published only as ES modules.
+      transformIgnorePatterns: [
+        '/node_modules/(?!(p-limit|yocto-queue|expo-server-sdk|web-push|https-proxy-agent|agent-base|proxy-agent-negotiate)/)',
+      ],
     },
     phone('ios'),
     phone('android'),

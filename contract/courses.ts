@@ -13,18 +13,21 @@ const courseRecord = z.object({
   prerequisites: z.string(),
   enrollClosesAt: z.string(),
   status: z.enum(['Open', 'Full', 'Closed']),
+  cancelled: z.boolean(),
+  /** These two leave out sessions that were cancelled one by one. */
   sessionsCount: z.number(),
   startAt: z.string(),
   version: z.number(),
 });
 export type Course = z.infer<typeof courseRecord>;
 
-const sessionRecord = z.object({
+export const sessionRecord = z.object({
   id: z.string(),
   courseId: z.string(),
   startAt: z.string(),
   endAt: z.string(),
   venue: z.string(),
+  cancelled: z.boolean(),
 });
 export type CourseSession = z.infer<typeof sessionRecord>;
 
@@ -47,14 +50,18 @@ export type ListedCourse = z.infer<typeof listedCourseRecord>;
 
 export const courseDetailRecord = fullCourseRecord.extend({
   myEnrollment: enrollmentRecord.nullable(),
+  /** When staff took her seat away, if she has not enrolled again. */
+  removedAt: z.string().optional(),
 });
 export type CourseDetail = z.infer<typeof courseDetailRecord>;
 
 export function courseStatus(
-  course: Pick<Course, 'enrollClosesAt' | 'enrolledCount' | 'capacity'>,
+  course: Pick<Course, 'enrollClosesAt' | 'enrolledCount' | 'capacity'> & {
+    cancelled: boolean | number;
+  },
   now: Instant,
 ): Course['status'] {
-  if (now >= course.enrollClosesAt) return 'Closed';
+  if (course.cancelled || now >= course.enrollClosesAt) return 'Closed';
   return course.enrolledCount >= course.capacity ? 'Full' : 'Open';
 }
 

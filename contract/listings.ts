@@ -1,41 +1,66 @@
 import { z } from 'zod';
 
-import type { Activity } from './activities';
 import { problem } from './fields';
 import type { TimeSpan } from './schedule';
 
 /** `version` is the activity's or course's, as she saw it. */
 export const joiningInput = z.object({ version: z.int(problem('INVALID')).optional() });
 
+export const meetingRecord = z.object({
+  startAt: z.string(),
+  endAt: z.string(),
+  venue: z.string(),
+});
+/** An activity, or one session of a course. */
+export type Meeting = z.infer<typeof meetingRecord>;
+
 /** What she agrees to by booking or enrolling. */
 export interface Terms {
   fee: number;
-  meetings: (TimeSpan & { venue: string })[];
+  meetings: Meeting[];
+}
+
+export function toMeeting({ startAt, endAt, venue }: Meeting): Meeting {
+  return { startAt, endAt, venue };
 }
 
 export function termsOf(
-  listing:
-    | Pick<Activity, 'fee' | 'startAt' | 'endAt' | 'venue'>
-    | { fee: number; sessions?: Terms['meetings'] },
+  listing: { fee: number } & (Meeting | { sessions?: (Meeting & { cancelled?: boolean })[] }),
 ): Terms {
-  const meetings = 'venue' in listing ? [listing] : (listing.sessions ?? []);
-  return {
-    fee: listing.fee,
-    meetings: meetings.map(({ startAt, endAt, venue }) => ({ startAt, endAt, venue })),
-  };
+  const meetings =
+    'venue' in listing ? [listing] : (listing.sessions ?? []).filter(({ cancelled }) => !cancelled);
+  return { fee: listing.fee, meetings: meetings.map(toMeeting) };
 }
 
-/** The meetings of `terms` that `other` lacks. */
-export function meetingsOnlyIn(terms: Terms, other: Terms): Terms['meetings'] {
-  const keyOf = ({ startAt, endAt, venue }: Terms['meetings'][number]): string =>
-    [startAt, endAt, venue].join();
-  const others = new Set(other.meetings.map(keyOf));
-  return terms.meetings.filter((meeting) => !others.has(keyOf(meeting)));
+/** `nameOf` gives what counts of a venue. */
+export function meetingsOnlyIn(
+  meetings: Meeting[],
+  others: Meeting[],
+  nameOf = (venue: string): string => venue,
+): Meeting[] {
+  const keyOf = ({ startAt, endAt, venue }: Meeting): string =>
+    [startAt, endAt, nameOf(venue)].join();
+  const otherKeys = new Set(others.map(keyOf));
+  return meetings.filter((meeting) => !otherKeys.has(keyOf(meeting)));
 }
 
-export function termsDiffer(before: Terms, after: Terms): boolean {
+/** Times and venues to read, less those that `sharedWith` has too. */
+export function meetingLines(
+  meetings: Meeting[],
+  span: (span: TimeSpan) => string,
+  sharedWith: Meeting[] = [],
+): string[] {
+  const linesOf = (all: Meeting[]): string[] =>
+    all.flatMap((meeting) => [span(meeting), meeting.venue]);
+  const shared = linesOf(sharedWith);
+  return linesOf(meetings).filter((line) => !shared.includes(line));
+}
+
+export function termsDiffer({ fee, meetings }: Terms, after: Terms): boolean {
   return (
-    before.fee !== after.fee ||
-    meetingsOnlyIn(before, after).length + meetingsOnlyIn(after, before).length > 0
+    fee !== after.fee ||
+    meetingsOnlyIn(meetings, after.meetings).length +
+      meetingsOnlyIn(after.meetings, meetings).length >
+      0
   );
 }

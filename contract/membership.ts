@@ -4,7 +4,7 @@ import { addDays, addYears, type PlainDate } from './dates';
 import { agreement, anyText, phone, plainCharacters, plainDate, problem, text } from './fields';
 import { LENGTHS } from './limits';
 
-const RENEWAL_WINDOW_DAYS = 30;
+export const RENEWAL_WINDOW_DAYS = 30;
 const MINIMUM_AGE = 16;
 
 /** The part of a membership that may be shown on, and saved to, the phone. */

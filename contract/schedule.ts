@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { activityDetailRecord } from './activities';
 import { courseDetailRecord } from './courses';
-import type { Instant } from './dates';
+import { addDays, dateInZone, type Instant, type PlainDate } from './dates';
 
 export const scheduleItemRecord = z.object({
   kind: z.enum(['Activity', 'CourseSession']),
@@ -16,7 +16,7 @@ export const scheduleItemRecord = z.object({
 });
 export type ScheduleItem = z.infer<typeof scheduleItemRecord>;
 
-/** All that she has booked, joined or waits for. An activity with no booking is one that staff took her off. */
+/** All that she has booked, joined or waits for. One with no booking or enrollment is one that staff took her off. */
 export const placesRecord = z.object({
   activities: activityDetailRecord.array(),
   courses: courseDetailRecord.array(),
@@ -47,5 +47,19 @@ export function isUpcoming(item: TimeSpan, now: Instant): boolean {
 export function hasSeat(schedule: ScheduleItem[] | undefined, id: string): boolean {
   return (schedule ?? []).some(
     (item) => (item.activityId ?? item.courseId) === id && !item.cancelledByOrganiser,
+  );
+}
+
+/** What she has that starts on this day, and is still on. */
+export function plansOn<Item extends ScheduleItem>(
+  schedule: Item[],
+  day: PlainDate,
+  zone: string,
+): Item[] {
+  // No zone is a day from UTC, so most of a long history is spared the costly look at its date.
+  const [from, to] = [addDays(day, -1), addDays(day, 2)];
+  return schedule.filter(
+    ({ startAt, cancelledByOrganiser }) =>
+      !cancelledByOrganiser && startAt > from && startAt < to && dateInZone(startAt, zone) === day,
   );
 }

@@ -5,6 +5,7 @@ import { PASSWORD } from '../server/testing/client';
 import { startCharity } from '../server/testing/command';
 import { startInbox } from '../server/testing/inbox';
 import { removeFolders } from '../server/testing/machine';
+import { startPushService } from '../server/testing/push-service';
 
 export { expect };
 
@@ -32,7 +33,7 @@ export function phoneOn(page, url) {
     async signIn(person) {
       await self.open('/sign-in');
       await self.enterAs(person);
-      for (const name of ['schedule', 'membership', 'tickets', 'charity']) {
+      for (const name of ['schedule', 'membership', 'tickets', 'notices', 'charity']) {
         await expect.poll(self.storage).toContain(`/${name}"`);
       }
     },
@@ -109,17 +110,20 @@ export async function signInAsStaff(page, url, password = PASSWORD) {
 export const test = base.extend({
   server: async ({}, provide) => {
     const inbox = await startInbox();
-    const server = await startCharity({ SMTP_URL: inbox.url });
+    const push = await startPushService();
+    const server = await startCharity({ SMTP_URL: inbox.url, ...push.env });
     const sql = (statement) => connect(server.env.DATA_DIR).exec(statement).close();
     await provide({
       ...server,
       inbox,
+      push,
       sql,
       expireAccessTokens: () => sql('delete from accessTokens'),
       expireSessions: () => sql('delete from accessTokens; delete from refreshTokens'),
     });
     await server.stop('SIGKILL');
     await inbox.stop();
+    push.stop();
     removeFolders();
   },
   phone: async ({ page, server }, provide) => {

@@ -88,6 +88,7 @@ for (const language of LANGUAGES) {
     test(`every screen in ${language}, text at ${scale}x`, async ({ page, demo, context }) => {
       const t = TEXTS[language];
       const phone = phoneOn(page, demo.url);
+      await context.grantPermissions(['notifications']);
       const check = inspector(page, { withAxe: language === 'en' && scale === 1 });
       const browser = await context.newCDPSession(page);
       await browser.send('Page.enable');
@@ -129,6 +130,8 @@ for (const language of LANGUAGES) {
         t.passwordHint,
       );
       await phone.open('/home');
+      await visit('no-updates', phone.tap(t.updates), t.noUpdates);
+      await phone.tap(t.back);
       await visit('apply', phone.card(t.membershipNone).click(), t.dateOfBirth);
       await visit('apply-errors', phone.tap(t.apply), t.fieldMUST_AGREE);
       await visit('no-tickets', phone.open('/support'), t.noTickets);
@@ -160,10 +163,12 @@ for (const language of LANGUAGES) {
         await staff.form(new URL(page.url()).pathname)
       ).send({ fee: '30', venue: 'Sports field' });
       await visit('changed', phone.tap(t.bookConfirm), t.errorCHANGED);
-      await visit('booked', phone.tap(t.bookConfirm), t.youAreBooked);
+      await visit('booked', phone.tap(t.bookConfirm), t.pushTitle);
 
       await visit('home', signIn('member@example.org'), t.newReply);
       await visit('schedule', phone.tap(t.mySchedule), t.past);
+      await visit('updates', phone.open('/updates'), t.markAllRead);
+      await visit('changed-activity', phone.card('Morning dance').first().click(), t.youAreBooked);
       await visit('membership', phone.open('/membership'), 'M00001');
       await visit('profile', phone.open('/profile'), t.deleteAccount);
       await visit('sign-out', phone.tap(t.signOut), t.signOutBody);

@@ -84,6 +84,7 @@ test('every screen renders, with no text outside a Text', async () => {
   await visit(inTabs('Profile'), 'Emergency contact');
   await visit(['Activity', { id: booked }], 'You are booked');
   await visit(['Course', { id: course }], 'Room 2');
+  await visit(['Updates'], 'Your membership is approved');
   await visit(['Membership'], 'Member number');
   await visit(['EditProfile'], 'Nationality');
   await visit(['ChangePassword'], 'New password');

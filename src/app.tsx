@@ -10,6 +10,7 @@ import type { Language } from '@contract/languages';
 import { useProfileLanguage } from './api/accounts';
 import { useCharity } from './api/charity';
 import { watchConnection } from './api/connection';
+import { keepPushRegistered } from './api/push';
 import { queryClient } from './api/query-client';
 import { keepSavedCopy, restoreSavedCopy } from './api/saved-copy';
 import { CrashScreen } from './components/crash-screen';
@@ -49,6 +50,7 @@ async function restore(): Promise<Languages> {
 function Started({ first }: { first: Languages }): ReactElement {
   useEffect(() => keepSavedCopy(), []);
   useEffect(() => watchConnection(), []);
+  useEffect(() => keepPushRegistered(), []);
   // Fetched at every start, so that the emergency number is there when the signal is not.
   const charity = useCharity();
 

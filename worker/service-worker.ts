@@ -1,3 +1,5 @@
+import { openTapped, showPush } from './push';
+
 // Keeps the web app's own files, so that it opens with no connection. It stores only files that
 // the build lists, and so never an API answer or a staff page.
 
@@ -72,4 +74,7 @@ self.addEventListener('message', (event) => {
   event.waitUntil(Promise.allSettled(paths.map(keep)));
 });
 
-export {};
+self.addEventListener('push', (event) => event.waitUntil(showPush(event.data?.json())));
+self.addEventListener('notificationclick', (event) =>
+  event.waitUntil(openTapped(event.notification)),
+);

@@ -44,7 +44,10 @@ interface Posted {
 }
 
 /** For the log. The record is the path's unless it is given; `profileId` is whom it is about. */
-type Touched = Pick<LogLine, 'recordId' | 'profileId'>;
+type Touched = Pick<LogLine, 'recordId' | 'profileId'> & {
+  /** For the next page, where the work knows more than `outcome` does. */
+  says?: string;
+};
 
 export interface StaffAction {
   access?: 'caseworker';
@@ -66,19 +69,19 @@ function carryOut(
   action: StaffAction,
   name: string,
   posted: Posted,
-): Promise<string> {
+): Promise<{ recordId: string; says?: string }> {
   const { id, values, staff } = posted;
   const isFromOurPage = HIDDEN.key in values;
   // The key is random and is not stored, so the hash gives away nothing that was typed.
   const requestHash = isFromOurPage ? sha256(JSON.stringify([name, id, values])) : null;
   return ctx.db.write(async (trx) => {
     const earlier = requestHash && (await findLogged(trx, requestHash));
-    if (earlier) return earlier.recordId ?? id;
+    if (earlier) return { recordId: earlier.recordId ?? id };
     if (isFromOurPage && action.shown) refuseIfStale(values, await action.shown(trx, id));
 
-    const touched = { recordId: id, ...(await action.run(trx, posted)) };
+    const { says, ...touched }: Touched = { recordId: id, ...(await action.run(trx, posted)) };
     await log(trx, { ...touched, staffId: staff.id, action: name, at: ctx.now(), requestHash });
-    return touched.recordId ?? id;
+    return { recordId: touched.recordId ?? id, says };
   });
 }
 
@@ -104,18 +107,18 @@ export function staffAction(
 
     const { name, says } =
       typeof action.outcome === 'function' ? action.outcome(values) : action.outcome;
-    let recordId: string;
+    let done: Awaited<ReturnType<typeof carryOut>>;
     try {
-      recordId = await carryOut(ctx, action, name, { id, values, staff });
+      done = await carryOut(ctx, action, name, { id, values, staff });
     } catch (error) {
       return sendBack(reply, error, () => action.page(id, request));
     }
-    const next = await action.next(recordId);
+    const [next = '', anchor] = (await action.next(done.recordId)).split(/(?=#)/);
     // Back to the same page of a long list, if that is where she was.
     const from = ifStaffPage(firstValue(values, HIDDEN.page));
     return reply
-      .setCookie(DONE_COOKIE, says, cookieOptions(ctx, '/staff', MINUTE_MS))
-      .redirect(from?.startsWith(`${next}?`) ? from : next, 303);
+      .setCookie(DONE_COOKIE, done.says ?? says, cookieOptions(ctx, '/staff', MINUTE_MS))
+      .redirect((from?.startsWith(`${next}?`) ? from : next) + (anchor ?? ''), 303);
   });
 }
 

@@ -72,14 +72,23 @@ export function TextArea(props: FieldProps & { rows: number; required?: boolean 
   );
 }
 
-export function Select(props: FieldProps & { options: string[] }): ReactElement {
+/** `options` are values that name themselves, or names by value. */
+export function Select(
+  props: FieldProps & { options: string[] | Record<string, string> },
+): ReactElement {
+  const { options } = props;
+  const named = Array.isArray(options)
+    ? options.map((option) => [option, option])
+    : Object.entries(options);
   return (
     <Field
       {...props}
       control={(control) => (
         <select {...control}>
-          {props.options.map((option) => (
-            <option key={option}>{option}</option>
+          {named.map(([value, name]) => (
+            <option key={value} value={value}>
+              {name}
+            </option>
           ))}
         </select>
       )}

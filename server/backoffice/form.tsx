@@ -10,7 +10,7 @@ import { Viewer } from './viewer';
 interface FormProps {
   action: string;
   button: string;
-  tone?: 'danger' | 'outline';
+  tone?: 'danger' | 'outline' | 'ticked' | 'unticked';
   /** What the page shows of the record. An edit form starts from it too. */
   shown?: Shown;
   /** They follow the main button, which must come first to be the one that Enter presses. */

@@ -14,12 +14,16 @@ const listQuery = z.object({
   view: z.string().catch(''),
   q: z.string().trim().catch(''),
 });
-export type ListQuery = z.infer<typeof listQuery>;
+export type ListQuery = z.infer<typeof listQuery> & { pageName: string };
 
-export function readListQuery(request: FastifyRequest): ListQuery {
-  return listQuery.parse(
-    Object.fromEntries(new URL(pageAddress(request), 'http://staff').searchParams),
-  );
+function searchOf(address: string): URLSearchParams {
+  return new URL(address, 'http://staff').searchParams;
+}
+
+/** A second list on a page needs a `pageName` of its own. */
+export function readListQuery(request: FastifyRequest, pageName = 'page'): ListQuery {
+  const given = Object.fromEntries(searchOf(pageAddress(request)));
+  return { ...listQuery.parse({ ...given, page: given[pageName] }), pageName };
 }
 
 export interface Paged<Row> {
@@ -43,10 +47,11 @@ export function Pager({
   query: ListQuery;
   hasMore: boolean;
 }): ReactElement | null {
-  const [path] = use(Viewer).url.split('?');
+  const { url } = use(Viewer);
   const linkTo = (page: number): string => {
-    const given = Object.entries({ ...query, page: String(page) }).filter(([, value]) => value);
-    return `${path}?${new URLSearchParams(given)}`;
+    const search = searchOf(url);
+    search.set(query.pageName, String(page));
+    return `${url.split('?')[0]}?${search}`;
   };
   if (query.page === 1 && !hasMore) return null;
   return (

@@ -47,15 +47,16 @@ export function List({ empty, children }: { empty: string; children: ReactNode }
 }
 
 interface RowProps {
+  id?: string;
   href: string;
   title: string;
   detail: ReactNode;
   children?: ReactNode;
 }
 
-export function Row({ href, title, detail, children }: RowProps): ReactElement {
+export function Row({ id, href, title, detail, children }: RowProps): ReactElement {
   return (
-    <li>
+    <li id={id}>
       <div>
         <a href={href}>{title}</a>
         <small>{detail}</small>

@@ -125,6 +125,46 @@ form + .quiet {
   color: #fff;
   text-decoration: none;
 }
+.button.outline,
+button.ticked,
+button.unticked {
+  padding: 0.6rem 0.75rem;
+  border: 1px solid var(--accent);
+  background: #fff;
+  color: var(--accent);
+}
+
+button.ticked {
+  border-color: #1c5b2e;
+  background: #e1f1e4;
+  color: #1c5b2e;
+}
+
+button.ticked::before,
+button.unticked::before {
+  content: '' / '';
+  display: inline-block;
+  width: 1.1em;
+  height: 1.1em;
+  margin-right: 0.4em;
+  border: 2px solid;
+  border-radius: 0.25rem;
+  vertical-align: -0.2em;
+}
+
+button.ticked::before {
+  background: var(--pico-icon-checkbox) center / 0.75em no-repeat #1c5b2e;
+}
+
+.rows > li[id] {
+  scroll-margin-top: 35vh;
+}
+
+form + .rows {
+  margin-top: 1rem;
+  border-top: 1px solid var(--line);
+}
+
 button.danger {
   border-color: var(--pico-del-color);
   background: var(--pico-del-color);

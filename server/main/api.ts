@@ -8,6 +8,7 @@ import { authenticate } from '../features/accounts/sessions';
 import { activityRoutes } from '../features/activities/routes';
 import { courseRoutes } from '../features/courses/routes';
 import { membershipRoutes } from '../features/membership/routes';
+import { noticeRoutes } from '../features/notices/routes';
 import { scheduleRoutes } from '../features/schedule/routes';
 import { supportRoutes } from '../features/support/routes';
 import type { Context } from '../platform/context';
@@ -65,6 +66,7 @@ export async function apiRoutes(scope: FastifyInstance, ctx: Context): Promise<v
   activityRoutes(api, ctx);
   courseRoutes(api, ctx);
   membershipRoutes(api, ctx);
+  noticeRoutes(api, ctx);
   scheduleRoutes(api, ctx);
   supportRoutes(api, ctx);
 }

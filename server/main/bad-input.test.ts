@@ -1,5 +1,6 @@
 import { APPLICATION, DAY, PASSWORD, registration, TICKET } from '../testing/client';
 import { serverForEachTest, START } from '../testing/harness';
+import { newSubscription } from '../testing/push-service';
 import { oneOfEach, routeTable } from '../testing/route-table';
 
 // Spoiling every field at once proves little, since the first check stops the request.
@@ -23,7 +24,7 @@ const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.rep
 
 // The rest need new records after each success.
 const REPEATABLE =
-  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|messages|reply|status|last-day/;
+  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day/;
 
 const QUERY = {
   from: START,
@@ -33,10 +34,13 @@ const QUERY = {
   after: '',
   q: 'sample',
   page: '1',
+  tellPage: '1',
   view: '',
   with: 'sessions',
   markRead: 'false',
 };
+
+const REASON = { reason: 'Weather', reasonText: 'Rain' };
 
 /** Input that each route accepts, given her and her records. */
 const GOOD = {
@@ -69,6 +73,17 @@ const GOOD = {
   },
   'POST /api/me/tickets': () => ({ ...TICKET, contactMethod: 'App', amend: true }),
   'POST /api/tickets/:id/messages': () => ({ body: 'Hello' }),
+  'POST /api/me/notices/read': (_, ids) => ({ ids: [ids.notices] }),
+  'POST /api/me/push-token': () => newSubscription().address,
+  async 'POST /staff/activities/:id/delete'(her, ids) {
+    await her.delete(`/bookings/${ids.bookings}`);
+    return {};
+  },
+  'POST /staff/activities/:id/cancel': () => REASON,
+  'POST /staff/courses/:id/cancel': () => REASON,
+  'POST /staff/sessions/:id/cancel': () => REASON,
+  'POST /staff/activities/:id/message': () => ({ body: 'Hello' }),
+  'POST /staff/courses/:id/message': () => ({ body: 'Hello' }),
   'POST /staff/login': () => ({ email: 'caseworker@example.org', password: PASSWORD, kept: '' }),
   'POST /staff/activities': () =>
     server.activityForm({ membersOnly: 'on', bookingClosesAt: server.typed(DAY) }),

@@ -16,6 +16,8 @@ import { blameDisk, DiskFull } from '../platform/db/disk';
 import { STAFF_ROLES, type StaffRole } from '../platform/db/tables';
 import { SetupError } from '../platform/errors';
 import { smtpMailer } from '../platform/mail';
+import { expoCarrier } from '../platform/push/expo';
+import { webCarrier } from '../platform/push/web';
 import {
   folderSettings,
   newFolderSettings,
@@ -69,14 +71,21 @@ async function serve(): Promise<void> {
     trustProxy:
       settings.TRUST_PROXY ?? (settings.PUBLIC_URL.startsWith('https:') ? ['loopback'] : []),
     logLevel: 'info',
-    makeContext: (log) => ({
-      db: openDatabase(settings.DATA_DIR, { report: (message) => log.info(message) }),
-      charity,
-      publicUrl: settings.PUBLIC_URL,
-      mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-      log,
-      now: systemClock,
-    }),
+    makeContext(log) {
+      const db = openDatabase(settings.DATA_DIR, { report: (message) => log.info(message) });
+      return {
+        db,
+        charity,
+        publicUrl: settings.PUBLIC_URL,
+        mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+        carriers: {
+          expo: expoCarrier(settings.EXPO_ACCESS_TOKEN),
+          web: webCarrier(db, settings.PUBLIC_URL, settings.WEB_PUSH_BASE_URL),
+        },
+        log,
+        now: systemClock,
+      };
+    },
   });
 }
 

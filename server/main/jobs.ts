@@ -1,10 +1,16 @@
 import { HOUR_MS, MINUTE_MS } from '@contract/dates';
 
 import { resetMailJob } from '../features/accounts/jobs';
+import { announceRenewals } from '../features/membership/jobs';
+import { receiptsJob } from '../features/notices/receipts';
+import { pushJob } from '../features/notices/sender';
 import { scrubJob } from '../features/people/jobs';
+import { plansToRemindOf, remindOfTomorrow } from '../features/schedule/jobs';
 import { dutyMailJob } from '../features/support/jobs';
 import { deleteExpired } from '../platform/db/expired';
 import type { Lane, Sweep } from '../platform/jobs/jobs';
+
+const PUSHES_WAIT = 'They are tried again, and she still sees her updates in the app.';
 
 export const LANES: Lane[] = [
   {
@@ -13,6 +19,24 @@ export const LANES: Lane[] = [
     kinds: [dutyMailJob, resetMailJob],
     firstPauseMs: 1000,
     longestPauseMs: MINUTE_MS,
+  },
+  {
+    trouble: `Pushes are not reaching phones. ${PUSHES_WAIT}`,
+    kinds: [pushJob('expo', plansToRemindOf)],
+    firstPauseMs: 1000,
+    longestPauseMs: MINUTE_MS,
+  },
+  {
+    trouble: `Pushes are not reaching some browsers. ${PUSHES_WAIT}`,
+    kinds: [pushJob('web', plansToRemindOf)],
+    firstPauseMs: 1000,
+    longestPauseMs: MINUTE_MS,
+  },
+  {
+    trouble: 'Pushes of the last day may not have reached phones.',
+    kinds: [receiptsJob],
+    firstPauseMs: MINUTE_MS,
+    longestPauseMs: HOUR_MS,
   },
   {
     trouble: 'Traces of erased records could not yet be removed from the disk. It is tried again.',
@@ -25,4 +49,6 @@ export const LANES: Lane[] = [
 export const SWEEPS: Sweep[] = [
   (ctx) => ctx.db.checkRoom(),
   (ctx) => deleteExpired(ctx.db, ctx.now()),
+  remindOfTomorrow,
+  announceRenewals,
 ];

@@ -4,8 +4,11 @@ import type { FastifyInstance } from 'fastify';
 
 import { reportOutcomes } from '../backoffice/action';
 import type { MenuItem } from '../backoffice/viewer';
+import { activityPage } from '../features/activities/activity-page';
 import { activityPages } from '../features/activities/staff';
+import { coursePage } from '../features/courses/course-page';
 import { coursePages } from '../features/courses/staff';
+import { toldForms } from '../features/listings/staff';
 import { membershipForms } from '../features/membership/staff';
 import { personPage } from '../features/people/person-page';
 import { peoplePages } from '../features/people/staff';
@@ -46,6 +49,10 @@ export async function staffPages(
   overviewPage(staff, ctx);
   activityPages(staff, ctx);
   coursePages(staff, ctx);
+  toldForms(staff, ctx, {
+    activity: (id, request) => activityPage(ctx, id, request),
+    course: (id, request) => coursePage(ctx, id, request),
+  });
   peoplePages(staff, ctx);
   membershipForms(staff, ctx, (id, request) => personPage(ctx, id, request));
   ticketPages(staff, ctx);

@@ -1,7 +1,10 @@
+import { DateTime } from 'luxon';
+
 import { dateInZone, type Instant, type PlainDate } from '@contract/dates';
 
 import type { Database } from './db/database';
 import type { Mailer } from './mail';
+import type { Carriers } from './push/carrier';
 import type { CharitySettings } from './settings';
 
 export type Log = Record<'info' | 'error', (message: string) => void>;
@@ -12,6 +15,7 @@ export interface Context {
   charity: CharitySettings;
   publicUrl: string;
   mailer: Mailer;
+  carriers: Carriers;
   log: Log;
   now(): Instant;
 }
@@ -22,4 +26,9 @@ export function systemClock(): Instant {
 
 export function today(ctx: Context): PlainDate {
   return dateInZone(ctx.now(), ctx.charity.timeZone);
+}
+
+/** The time on the charity's clocks. */
+export function localNow(ctx: Context): DateTime {
+  return DateTime.fromISO(ctx.now(), { zone: ctx.charity.timeZone });
 }

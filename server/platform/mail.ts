@@ -1,5 +1,6 @@
 import { createTransport } from 'nodemailer';
 
+import { withDeadline } from './deadline';
 import { isLoopback } from './loopback';
 
 export interface Mail {
@@ -74,15 +75,10 @@ export function smtpMailer(url: string, from: string): Mailer {
     throw new MailFailure(error);
   };
   return {
-    async send(mail, stop) {
-      const timeout = new AbortController();
-      const timer = setTimeout(() => timeout.abort(), WHOLE_MAIL_MS);
-      const signal = AbortSignal.any([stop, timeout.signal]);
-      await transport
-        .sendMail({ ...mail, signal })
-        .catch(fail)
-        .finally(() => clearTimeout(timer));
-    },
+    send: (mail, stop) =>
+      withDeadline(WHOLE_MAIL_MS, stop, async (signal) => {
+        await transport.sendMail({ ...mail, signal }).catch(fail);
+      }),
     check: async () => void (await transport.verify().catch(fail)),
     close: () => transport.close(),
   };

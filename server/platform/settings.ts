@@ -69,6 +69,8 @@ export const serveSettings = z.object({
     /^([^<>\n]*<[^\s@<>]+@[^\s@<>]+>|[^\s@<>]+@[^\s@<>]+)$/,
     'must be an email address, or Name <address>',
   ),
+  EXPO_ACCESS_TOKEN: words.optional(),
+  WEB_PUSH_BASE_URL: webAddress.optional(),
   TRUST_PROXY: words
     .transform((list) => list.split(/[\s,]+/).filter(Boolean))
     .pipe(

@@ -97,6 +97,13 @@ export function clientFor(url, now = Date.now) {
       accessToken: body.accessToken,
       refreshToken: body.refreshToken,
       ...caller(() => self.accessToken),
+      notices: async () => (await self.get('/me/notices')).body,
+      /** Registers a phone of hers for pushes. */
+      async allowPush(token = `ExponentPushToken[${randomUUID()}]`) {
+        const answer = await self.post('/me/push-token', { token });
+        if (answer.status !== 204) throw new Error(`Could not register: ${answer.text}`);
+        return Object.assign(self, { token });
+      },
       /** For after the clock has moved past her tokens' life. */
       async signInAgain() {
         const again = await guest.post('/auth/login', { email: self.email, password: PASSWORD });

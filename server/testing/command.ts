@@ -24,11 +24,15 @@ export async function command(args, env = {}, input = '') {
 
 export async function serveSettings(overrides = {}) {
   const PORT = String(await freePort());
+  const nowhere = `http://127.0.0.1:${await freePort()}`;
   return {
     PORT,
     DATA_DIR: dataFolder(),
     PUBLIC_URL: `http://127.0.0.1:${PORT}`,
     SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
+    // Closed too, so that no test can reach a real push service.
+    EXPO_BASE_URL: nowhere,
+    WEB_PUSH_BASE_URL: nowhere,
     MAIL_FROM: 'hub@example.org',
     ...overrides,
   };

@@ -15,7 +15,8 @@ export function fieldsOf(html, action) {
     const isBox = attribute('type') === 'checkbox';
     if ((isBox && attribute('checked') === undefined) || attribute('disabled') === '') continue;
     const option =
-      tag === 'select' && (/ selected="">(.*?)</.exec(content) ?? /<option>(.*?)</.exec(content));
+      tag === 'select' &&
+      (/value="([^"]*)" selected/.exec(content) ?? /value="(.*?)"/.exec(content));
     const value = decode(isBox ? 'on' : option ? option[1] : (content ?? attribute('value') ?? ''));
     const name = attribute('name');
     fields[name] = name in fields ? [fields[name], value].flat() : value;

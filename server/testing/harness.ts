@@ -2,9 +2,12 @@ import { addStaff } from '../features/staff/accounts';
 import { buildApp } from '../main/app';
 import { openDatabase } from '../platform/db/database';
 import { smtpMailer } from '../platform/mail';
+import { expoCarrier } from '../platform/push/expo';
+import { webCarrier } from '../platform/push/web';
 import { CHARITY, clientFor, PASSWORD } from './client';
 import { startInbox } from './inbox';
 import { dataFolder, freePort, removeFolders } from './machine';
+import { sharedPushService } from './push-service';
 
 /** Noon in Singapore. */
 export const START = '2027-06-12T04:00:00.000Z';
@@ -17,13 +20,16 @@ export async function startServer({
   smtp = {},
   webFolder = `${process.cwd()}/dist/web`,
   smtpUrl = undefined,
+  at = START,
 } = {}) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const inbox = await startInbox(smtp);
+  const push = await sharedPushService();
+  const db = openDatabase(folder, { create: true });
   const logs = [];
   const routes = [];
-  let time = Date.parse(START);
+  let time = Date.parse(at);
   let ctx;
 
   const { app, jobs } = buildApp({
@@ -33,10 +39,11 @@ export async function startServer({
     logger: { stream: { write: (line) => logs.push(line) } },
     makeContext: (log) =>
       (ctx = {
-        db: openDatabase(folder, { create: true }),
+        db,
         charity: { ...CHARITY, timeZone },
         publicUrl: url,
         mailer: smtpMailer(smtpUrl ?? inbox.url, 'hub@example.org'),
+        carriers: { expo: expoCarrier(undefined), web: webCarrier(db, url, push.url) },
         log,
         now: () => new Date(time).toISOString(),
       }),
@@ -60,6 +67,7 @@ export async function startServer({
     ctx,
     folder,
     inbox,
+    push,
     logs,
     routes,
     catchUp: jobs.catchUp,

@@ -15,6 +15,9 @@ export async function oneOfEach(server) {
     tickets: (await owner.post('/me/tickets', TICKET)).body.id,
   };
   ids.messages = (await owner.post(`/tickets/${ids.tickets}/messages`, { body: 'Hello' })).body.id;
+  await server.staff.must(`/activities/${activities}/message`, { body: 'Hello' });
+  ids.notices = (await owner.get('/me/notices')).body[0].id;
+  ids.sessions = (await owner.get(`/courses/${courses}`)).body.sessions[1].id;
   return { owner, ids };
 }
 

@@ -1,18 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { RECHECK_MS } from '@/constants/timing';
 import { useScreenInView } from '@/device/status';
 import { useSession } from '@/session/store';
 import type { PagedRemote, Remote } from '@/types/remote';
-import { PAGE_SIZE } from '@contract/limits';
 
 import { publicApi } from './client';
 import { toApiError } from './errors';
 import { type Key, ownKey } from './keys';
 import { keptUpToDate, learn, learnGone, type Listing, nextTurn, useNewest } from './newest';
-import { refetch, type Write } from './queries';
+import { refetch, usePages, type Write } from './queries';
 
 // What activities and courses share.
 
@@ -33,23 +32,13 @@ export function useListings<Item extends Listing>(
   queryKey: Key,
   params: () => object,
 ): PagedRemote<Item> {
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...keptUpToDate(queryKey[1]),
-    queryKey,
-    queryFn: async ({ pageParam }) => {
-      const turn = nextTurn();
-      const page = await publicApi.get<Item[]>(PATHS[kind], {
-        params: { ...params(), after: pageParam || undefined },
-      });
-      learn(page.data, turn);
-      return page.data;
-    },
-    initialPageParam: '',
-    getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1)?.id : undefined),
-    subscribed: useIsFocused(),
+  const { pages, ...remote } = usePages(queryKey, async (after) => {
+    const turn = nextTurn();
+    const page = await publicApi.get<Item[]>(PATHS[kind], { params: { ...params(), after } });
+    learn(page.data, turn);
+    return page.data;
   });
-  const loadMore = hasNextPage ? () => fetchNextPage({ cancelRefetch: false }) : undefined;
-  return { data: data && inOrder(data.pages), error, refetch, loadMore };
+  return { ...remote, data: pages && inOrder(pages) };
 }
 
 async function fetchListing(kind: ListingKind, id: string): Promise<Listing> {

@@ -75,8 +75,10 @@ function updateEveryCopy(): void {
   for (const listener of listeners) listener();
 }
 
-function forEveryone(copy: Listing & { myBooking?: unknown; myEnrollment?: unknown }): Listing {
-  const { myBooking, myEnrollment, ...listing } = copy;
+function forEveryone(
+  copy: Listing & { myBooking?: unknown; myEnrollment?: unknown; removedAt?: unknown },
+): Listing {
+  const { myBooking, myEnrollment, removedAt, ...listing } = copy;
   return listing;
 }
 

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   notifyManager,
   replaceEqualDeep,
+  useInfiniteQuery,
   type UseMutationResult,
   useQuery,
 } from '@tanstack/react-query';
@@ -9,7 +10,8 @@ import { useRef, useSyncExternalStore } from 'react';
 
 import type { QueryName } from '@/constants/storage';
 import { useSession } from '@/session/store';
-import type { Remote } from '@/types/remote';
+import type { PagedRemote, Remote } from '@/types/remote';
+import { PAGE_SIZE } from '@contract/limits';
 
 import { api } from './client';
 import type { ApiError } from './errors';
@@ -37,6 +39,25 @@ export function useOwnQuery<Data>(
     subscribed: useIsFocused(),
   });
   return { data, error, refetch };
+}
+
+/** A list that comes in pages, each after the last id of the one before. */
+export function usePages<Item extends { id: string }>(
+  queryKey: Key,
+  fetchPage: (after: string | undefined) => Promise<Item[]>,
+  enabled = true,
+): Omit<PagedRemote<Item>, 'data'> & { pages: Item[][] | undefined } {
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    ...keptUpToDate(queryKey[1]),
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
+    initialPageParam: '',
+    getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1)?.id : undefined),
+    enabled,
+    subscribed: useIsFocused(),
+  });
+  const loadMore = hasNextPage ? () => fetchNextPage({ cancelRefetch: false }) : undefined;
+  return { pages: data?.pages, error, refetch, loadMore };
 }
 
 /** Reads the cache without fetching, also from outside any screen. */

@@ -4,8 +4,9 @@ import type { QueryName } from '@/constants/storage';
 import { profileRecord } from '@contract/accounts';
 import { activityRecord } from '@contract/activities';
 import { charityRecord } from '@contract/charity';
-import { courseDetailRecord, listedCourseRecord } from '@contract/courses';
+import { courseDetailRecord, listedCourseRecord, sessionRecord } from '@contract/courses';
 import { membershipCardRecord } from '@contract/membership';
+import { noticeRecord } from '@contract/notices';
 import { hasSeat, placesRecord, scheduleItemRecord } from '@contract/schedule';
 import { ticketSummaryRecord } from '@contract/support';
 
@@ -15,8 +16,15 @@ import { draftRecord } from './drafts';
 const VERSION = { version: z.number().default(0) };
 
 const savedActivity = activityRecord.extend(VERSION);
-const savedCourse = listedCourseRecord.extend(VERSION);
-const savedEnrollment = courseDetailRecord.extend(VERSION);
+// Nor could a course or session be cancelled.
+const CANCELLED = { cancelled: z.boolean().default(false) };
+const sessions = sessionRecord.extend(CANCELLED).array();
+const savedCourse = listedCourseRecord.extend({
+  ...VERSION,
+  ...CANCELLED,
+  sessions: sessions.optional(),
+});
+const savedEnrollment = courseDetailRecord.extend({ ...VERSION, ...CANCELLED, sessions });
 
 function pagesOf(record: z.ZodType): z.ZodType {
   return z.object({ pages: record.array().array(), pageParams: z.string().array() });
@@ -33,6 +41,7 @@ export const SAVED: Record<string, z.ZodType> = {
     courses: savedEnrollment.array(),
     bare: scheduleItemRecord.array().optional(),
   }),
+  notices: pagesOf(noticeRecord.extend({ kind: z.string() })),
   profile: profileRecord,
   membership: membershipCardRecord,
   tickets: ticketSummaryRecord.array(),

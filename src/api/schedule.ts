@@ -1,7 +1,9 @@
 import { useMemo } from 'react';
 
 import type { Remote } from '@/types/remote';
-import type { Places, ScheduleItem } from '@contract/schedule';
+import type { Plan } from '@/types/updates';
+import type { CourseDetail } from '@contract/courses';
+import { isUpcoming, type Places, type ScheduleItem } from '@contract/schedule';
 
 import { api } from './client';
 import { ownKey } from './keys';
@@ -22,9 +24,22 @@ async function fetchPlaces(): Promise<KnownPlaces> {
   return data;
 }
 
-function scheduleOf({ activities, courses, bare = [] }: KnownPlaces): ScheduleItem[] {
+function sessionsOf({ title, sessions, myEnrollment, removedAt, cancelled }: CourseDetail): Plan[] {
+  if (myEnrollment?.status !== 'Enrolled' && !removedAt) return [];
+  return sessions
+    .filter((session) => !removedAt || isUpcoming(session, removedAt))
+    .map((session) => ({
+      ...session,
+      kind: 'CourseSession',
+      title,
+      cancelledByOrganiser: session.cancelled || removedAt !== undefined,
+      isPlaceOnly: removedAt !== undefined && !cancelled,
+    }));
+}
+
+function scheduleOf({ activities, courses, bare = [] }: KnownPlaces): Plan[] {
   const booked = activities.map(
-    ({ id, title, startAt, endAt, venue, status, myBooking }): ScheduleItem => ({
+    ({ id, title, startAt, endAt, venue, status, myBooking }): Plan => ({
       kind: 'Activity',
       activityId: id,
       title,
@@ -32,25 +47,16 @@ function scheduleOf({ activities, courses, bare = [] }: KnownPlaces): ScheduleIt
       endAt,
       venue,
       cancelledByOrganiser: status === 'Cancelled' || !myBooking,
+      isPlaceOnly: status !== 'Cancelled' && !myBooking,
     }),
   );
-  const enrolled = courses
-    .filter(({ myEnrollment }) => myEnrollment?.status === 'Enrolled')
-    .flatMap(({ title, sessions }) =>
-      sessions.map((session): ScheduleItem => ({
-        ...session,
-        kind: 'CourseSession',
-        title,
-        cancelledByOrganiser: false,
-      })),
-    );
-  return [...booked, ...enrolled, ...bare].sort(
+  return [...booked, ...courses.flatMap(sessionsOf), ...bare].sort(
     (a, b) => Date.parse(a.startAt) - Date.parse(b.startAt),
   );
 }
 
 /** The one source of what she has booked, joined or waits for, on every screen. */
-export function useSchedule(): Remote<ScheduleItem[]> & { places: KnownPlaces } {
+export function useSchedule(): Remote<Plan[]> & { places: KnownPlaces } {
   const { data, ...remote } = useOwnQuery('schedule', fetchPlaces);
   return {
     ...remote,

@@ -58,7 +58,7 @@ async function markRead({ ticket, messages }: Thread): Promise<void> {
   );
   await api.post(`${ticketPath(ticket.id)}/read`, { messageId: messages.at(-1)?.id });
   // A list that was fetched meanwhile still had it unread.
-  await refetch(ownKey('tickets'));
+  await refetch(ownKey('tickets'), ownKey('notices'));
 }
 
 /** A reply is marked read once it has been drawn in front of her, and not by being fetched. */

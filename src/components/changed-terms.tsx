@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { TONES } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
-import { meetingsOnlyIn, type Terms } from '@contract/listings';
+import { meetingLines, meetingsOnlyIn, type Terms } from '@contract/listings';
 
 import { Callout } from './callout';
 import { Column } from './layout';
@@ -21,13 +21,11 @@ function Side({
   currency: string | undefined;
 }): ReactElement | null {
   const format = useFormat();
-  const linesOf = ({ meetings }: Pick<Terms, 'meetings'>): string[] =>
-    meetings.flatMap((meeting) => [format.span(meeting), meeting.venue]);
   // Among several sessions, the day is needed to tell which one has another venue.
   const lines =
     terms.meetings.length === 1
-      ? linesOf(terms).filter((line) => !linesOf(other).includes(line))
-      : linesOf({ meetings: meetingsOnlyIn(terms, other) });
+      ? meetingLines(terms.meetings, format.span, other.meetings)
+      : meetingLines(meetingsOnlyIn(terms.meetings, other.meetings), format.span);
   if (terms.fee !== other.fee) lines.unshift(format.fee(terms.fee, currency));
   if (lines.length === 0) return null;
   return (

@@ -24,12 +24,15 @@ export function CourseCard({ course, isEnrolled, waitlistPos }: Props): ReactEle
     <DatedCard
       day={course.startAt}
       title={course.title}
+      faded={course.cancelled}
       onPress={() => navigation.navigate('Course', { id: course.id })}
     >
       <BriefFact icon={BookOpen}>{t('sessionsCount', { count: course.sessionsCount })}</BriefFact>
       <Row wrap gap="xs">
-        {isEnrolled && <Chip icon={CircleCheck} tone="good" label={t('enrolled')} />}
-        {waitlistPos ? (
+        {isEnrolled && !course.cancelled && (
+          <Chip icon={CircleCheck} tone="good" label={t('enrolled')} />
+        )}
+        {waitlistPos && !course.cancelled ? (
           <Chip
             icon={Hourglass}
             tone="waiting"

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { CalendarDays, Clock, MapPin } from '@/constants/icons';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
+import type { Plan } from '@/types/updates';
 import type { ScheduleItem } from '@contract/schedule';
 
 import { Button } from './button';
@@ -11,7 +12,8 @@ import { DatedCard } from './dated-card';
 import { EmptyState } from './empty-state';
 import { BriefFact } from './fact';
 import { Row } from './layout';
-import { CancelledChip } from './status-chips';
+import { CancelledChip, ChangedChip } from './status-chips';
+import { Text } from './text';
 
 export function scheduleKey({ activityId, courseId, startAt, venue }: ScheduleItem): string {
   return [activityId, courseId, startAt, venue].join();
@@ -20,10 +22,13 @@ export function scheduleKey({ activityId, courseId, startAt, venue }: ScheduleIt
 export function ScheduleCard({
   item,
   showsDay,
+  isChanged,
 }: {
-  item: ScheduleItem;
+  item: Plan;
+  isChanged: boolean;
   showsDay?: boolean;
 }): ReactElement {
+  const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
   const open = (): void => {
@@ -37,10 +42,11 @@ export function ScheduleCard({
       faded={item.cancelledByOrganiser}
       onPress={open}
     >
-      {item.cancelledByOrganiser && (
-        <Row>
-          <CancelledChip />
-        </Row>
+      {(item.cancelledByOrganiser || isChanged) && (
+        <Row>{item.cancelledByOrganiser ? <CancelledChip /> : <ChangedChip />}</Row>
+      )}
+      {item.isPlaceOnly && (
+        <Text>{t(item.activityId ? 'placeCancelledActivity' : 'placeCancelledCourse')}</Text>
       )}
       <BriefFact icon={Clock}>{format.hours(item)}</BriefFact>
       <BriefFact icon={MapPin}>{item.venue}</BriefFact>

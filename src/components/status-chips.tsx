@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import {
   Ban,
+  CalendarClock,
   CircleAlert,
   CircleCheck,
   CircleDashed,
@@ -62,6 +63,10 @@ export function CancelledChip(): ReactElement {
   return <Chip icon={Ban} tone="danger" label={useT()('cancelledByOrganiser')} />;
 }
 
+export function ChangedChip(): ReactElement {
+  return <Chip icon={CalendarClock} tone="waiting" label={useT()('noticeChanged')} />;
+}
+
 function SeatsChip({ left }: { left: number }): ReactElement {
   const t = useT();
   if (left <= 0) return <Chip icon={Users} tone="waiting" label={t('full')} />;
@@ -78,6 +83,7 @@ export function ActivityChip({ activity }: { activity: Activity }): ReactElement
 
 export function CourseChip({ course }: { course: Course }): ReactElement {
   const t = useT();
+  if (course.cancelled) return <CancelledChip />;
   if (courseStatus(course, now()) === 'Closed') {
     return <Chip icon={Lock} tone="plain" label={t('enrollmentClosed')} />;
   }

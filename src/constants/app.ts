@@ -12,6 +12,7 @@ export const GATEWAY_STATUSES = [502, 503, 504];
 export const SERVICE_WORKER_PATH = '/service-worker.js';
 
 export const HOME_SCHEDULE_ITEMS = 3;
+export const HOME_UPDATES = 3;
 
 export const DATE_RANGES = [
   'anyDate',

@@ -4,6 +4,7 @@ export const STORAGE_KEYS = {
   leftSessions: 'left',
   account: 'account',
   language: 'language',
+  push: 'push',
   savedPrefix: 'saved:',
 } as const;
 
@@ -16,6 +17,7 @@ export type QueryName =
   | 'profile'
   | 'membership'
   | 'schedule'
+  | 'notices'
   | 'activities'
   | 'filteredActivities'
   | 'activity'

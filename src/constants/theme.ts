@@ -39,6 +39,7 @@ export const TYPE = {
   strong: { size: 16, weight: '600' },
   body: { size: 16, weight: '400' },
   label: { size: 14, weight: '600' },
+  small: { size: 14, weight: '400' },
   tab: { size: 12, weight: '600' },
 } as const;
 export type TypeStyle = keyof typeof TYPE;
@@ -72,6 +73,8 @@ export const SIZE = {
   textAreaTallest: 180,
   composer: 120,
   logo: 32,
+  badge: 40,
+  switchWidth: 48,
   cardFlower: 220,
   membershipCard: 190,
   dialog: 480,

@@ -1,4 +1,7 @@
+import { noticesEn } from '@contract/notice-texts/en';
+
 export const en = {
+  ...noticesEn,
   // Dates
   weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
   months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
@@ -83,7 +86,6 @@ export const en = {
   // Home and schedule
   greeting: 'Hello, %{name}',
   greetingGuest: 'Hello',
-  newReply: 'New reply',
   comingUp: 'Coming up',
   waitingFor: 'On the waitlist',
   mySchedule: 'My Schedule',
@@ -92,7 +94,18 @@ export const en = {
   nothingBooked: 'Nothing booked yet',
   nothingPast: 'Nothing in the past yet',
   findActivities: 'Find activities',
-  cancelledByOrganiser: 'Cancelled by organiser',
+  updates: 'Updates',
+  noUpdates: 'Nothing new. If something that you booked changes, you will see it here.',
+  isNew: 'New',
+  markAllRead: 'Mark all as read',
+  notifications: 'Notifications',
+  pushTitle: 'Shall we tell you if it is cancelled or moved?',
+  pushBody: 'Changes and reminders show on your lock screen. What you write to Support never does.',
+  pushYes: 'Yes, tell me',
+  pushNo: 'Not now',
+  pushBlocked: 'This phone blocks them. Allow notifications for this app in its settings.',
+  pushUnavailable: 'To get them, first add this app to your home screen.',
+  pushNotReady: 'This is not working yet. We will try again. Until then, look in Updates.',
 
   // Activities
   activity: 'Activity',
@@ -129,8 +142,6 @@ export const en = {
   lateBookingWarning: 'This starts within 24 hours. You cannot cancel after you book.',
   cancelUntil: 'You can cancel until %{time}.',
   isOver: 'This is over.',
-  before: 'Before',
-  now: 'Now',
   cancelBooking: 'Cancel booking',
   cancelTitle: 'Cancel this booking?',
   cancelConfirm: 'Yes, cancel',

@@ -14,6 +14,7 @@ export interface Format {
   hours(span: TimeSpan): string;
   span(span: TimeSpan): string;
   date(date: PlainDate): string;
+  weekday(date: PlainDate): string;
   fee(amount: number, currency?: string): string;
 }
 
@@ -66,6 +67,8 @@ export function formatter(language: Language): Format {
       const [year = 0, month = 0, dayOfMonth = 0] = date.split('-').map(Number);
       return t('formatDate', { year, month: months[month - 1] ?? '', day: dayOfMonth });
     },
+    // With no Z, it is read in the phone's zone.
+    weekday: (date) => day(`${date}T12:00:00`),
     fee: (amount, currency = '') =>
       amount === 0
         ? t('free')

@@ -1,7 +1,10 @@
+import { noticesId } from '@contract/notice-texts/id';
+
 import type { Texts } from './en';
 
 /** Model-written. No native speaker has read it yet. */
 export const id: Texts = {
+  ...noticesId,
   weekdays: ['Min', 'Sen', 'Sel', 'Rab', 'Kam', 'Jum', 'Sab'],
   months: ['Jan', 'Feb', 'Mar', 'Apr', 'Mei', 'Jun', 'Jul', 'Agu', 'Sep', 'Okt', 'Nov', 'Des'],
   formatDay: '%{weekday}, %{day} %{month}',
@@ -79,7 +82,6 @@ export const id: Texts = {
   deleteAccountBody: 'Ajukan di situs yayasan. Situsnya terbuka di peramban Anda.',
   greeting: 'Halo, %{name}',
   greetingGuest: 'Halo',
-  newReply: 'Balasan baru',
   comingUp: 'Berikutnya',
   waitingFor: 'Dalam daftar tunggu',
   mySchedule: 'Jadwal Saya',
@@ -88,7 +90,19 @@ export const id: Texts = {
   nothingBooked: 'Belum ada yang dipesan',
   nothingPast: 'Belum ada yang lewat',
   findActivities: 'Cari kegiatan',
-  cancelledByOrganiser: 'Dibatalkan penyelenggara',
+  updates: 'Kabar terbaru',
+  noUpdates: 'Belum ada kabar. Jika pesanan Anda berubah, kabarnya ada di sini.',
+  isNew: 'Baru',
+  markAllRead: 'Tandai semua sudah dibaca',
+  notifications: 'Notifikasi',
+  pushTitle: 'Mau kami kabari jika batal atau berubah?',
+  pushBody:
+    'Perubahan dan pengingat tampil di layar kunci. Pesan Anda ke Bantuan tidak pernah tampil.',
+  pushYes: 'Ya, kabari saya',
+  pushNo: 'Nanti saja',
+  pushBlocked: 'Ponsel ini memblokirnya. Izinkan notifikasi aplikasi ini di pengaturan.',
+  pushUnavailable: 'Untuk menerimanya, tambahkan dulu aplikasi ini ke layar utama.',
+  pushNotReady: 'Belum berfungsi. Kami akan coba lagi. Sementara itu, lihat Kabar terbaru.',
   activity: 'Kegiatan',
   date: 'Tanggal',
   anyDate: 'Kapan saja',
@@ -123,8 +137,6 @@ export const id: Texts = {
   lateBookingWarning: 'Kegiatan mulai dalam 24 jam. Setelah dipesan, tidak bisa dibatalkan.',
   cancelUntil: 'Bisa dibatalkan sampai %{time}.',
   isOver: 'Ini sudah selesai.',
-  before: 'Sebelumnya',
-  now: 'Sekarang',
   cancelBooking: 'Batalkan pesanan',
   cancelTitle: 'Batalkan pesanan ini?',
   cancelConfirm: 'Ya, batalkan',

@@ -1,7 +1,10 @@
+import { noticesMy } from '@contract/notice-texts/my';
+
 import type { Texts } from './en';
 
 /** Model-written. No native speaker has read it yet. */
 export const my: Texts = {
+  ...noticesMy,
   weekdays: ['တနင်္ဂနွေ', 'တနင်္လာ', 'အင်္ဂါ', 'ဗုဒ္ဓဟူး', 'ကြာသပတေး', 'သောကြာ', 'စနေ'],
   months: ['ဇန်', 'ဖေ', 'မတ်', 'ဧပြီ', 'မေ', 'ဇွန်', 'ဇူလိုင်', 'ဩဂုတ်', 'စက်', 'အောက်', 'နို', 'ဒီ'],
   formatDay: '%{month} %{day} ရက် %{weekday}',
@@ -78,7 +81,6 @@ export const my: Texts = {
   deleteAccountBody: 'အဖွဲ့၏ ဝက်ဘ်ဆိုက်တွင် တောင်းဆိုရပါမည်။ ဘရောက်ဇာတွင် ပွင့်ပါမည်။',
   greeting: 'မင်္ဂလာပါ %{name}',
   greetingGuest: 'မင်္ဂလာပါ',
-  newReply: 'ပြန်စာအသစ်',
   comingUp: 'လာမည့်အစီအစဉ်',
   waitingFor: 'စောင့်ဆိုင်းစာရင်းတွင်',
   mySchedule: 'ကျွန်ုပ်အချိန်ဇယား',
@@ -87,7 +89,18 @@ export const my: Texts = {
   nothingBooked: 'စာရင်းပေးထားတာ မရှိသေးပါ',
   nothingPast: 'ပြီးခဲ့တာ မရှိသေးပါ',
   findActivities: 'ပွဲများ ရှာမည်',
-  cancelledByOrganiser: 'စီစဉ်သူက ဖျက်သိမ်းသည်',
+  updates: 'အသိပေးချက်များ',
+  noUpdates: 'အသစ် မရှိပါ။ စာရင်းပေးထားတာ ပြောင်းလဲလျှင် ဒီမှာ မြင်ရပါမည်။',
+  isNew: 'အသစ်',
+  markAllRead: 'အားလုံး ဖတ်ပြီးဟု မှတ်မည်',
+  notifications: 'ဖုန်းပေါ် အသိပေးရန်',
+  pushTitle: 'ပျက်လျှင် သို့မဟုတ် ရွှေ့လျှင် အကြောင်းကြားရမလား။',
+  pushBody: 'ပြောင်းလဲမှုနှင့် သတိပေးချက်များ ဖုန်းမျက်နှာပြင်တွင် ပေါ်ပါမည်။ အကူအညီတောင်းသည့်စာ လုံးဝ မပေါ်ပါ။',
+  pushYes: 'ဟုတ်ကဲ့၊ အကြောင်းကြားပါ',
+  pushNo: 'အခု မလိုပါ',
+  pushBlocked: 'ဤဖုန်းက ပိတ်ထားသည်။ ဖုန်းဆက်တင်တွင် ဤအက်ပ်ကို ခွင့်ပြုပါ။',
+  pushUnavailable: 'လက်ခံရန် ဤအက်ပ်ကို ပင်မမျက်နှာပြင်သို့ အရင်ထည့်ပါ။',
+  pushNotReady: 'အလုပ်မလုပ်သေးပါ။ ထပ်ကြိုးစားပါမည်။ လောလောဆယ် အသိပေးချက်များတွင် ကြည့်ပါ။',
   activity: 'ပွဲ',
   date: 'ရက်စွဲ',
   anyDate: 'ရက်အားလုံး',
@@ -122,8 +135,6 @@ export const my: Texts = {
   lateBookingWarning: '24 နာရီအတွင်း စပါမည်။ စာရင်းပေးပြီးလျှင် ပြန်ဖျက်၍ မရပါ။',
   cancelUntil: '%{time} အထိ ပြန်ဖျက်နိုင်သည်။',
   isOver: 'ပြီးသွားပါပြီ။',
-  before: 'အရင်က',
-  now: 'ယခု',
   cancelBooking: 'စာရင်း ပြန်ဖျက်မည်',
   cancelTitle: 'စာရင်း ပြန်ဖျက်မလား။',
   cancelConfirm: 'ဟုတ်ကဲ့၊ ဖျက်မည်',

@@ -1,7 +1,10 @@
+import { noticesTa } from '@contract/notice-texts/ta';
+
 import type { Texts } from './en';
 
 /** Model-written. No native speaker has read it yet. */
 export const ta: Texts = {
+  ...noticesTa,
   weekdays: ['ஞாயிறு', 'திங்கள்', 'செவ்வாய்', 'புதன்', 'வியாழன்', 'வெள்ளி', 'சனி'],
   months: ['ஜன.', 'பிப்.', 'மார்.', 'ஏப்.', 'மே', 'ஜூன்', 'ஜூலை', 'ஆக.', 'செப்.', 'அக்.', 'நவ.', 'டிச.'],
   formatDay: '%{weekday}, %{day} %{month}',
@@ -79,7 +82,6 @@ export const ta: Texts = {
   deleteAccountBody: 'இதை அமைப்பின் இணையதளத்தில் கேட்க வேண்டும். அது உலாவியில் திறக்கும்.',
   greeting: 'வணக்கம், %{name}',
   greetingGuest: 'வணக்கம்',
-  newReply: 'புதிய பதில்',
   comingUp: 'அடுத்து',
   waitingFor: 'காத்திருப்புப் பட்டியலில்',
   mySchedule: 'என் அட்டவணை',
@@ -88,7 +90,19 @@ export const ta: Texts = {
   nothingBooked: 'இன்னும் எதுவும் பதிவு செய்யவில்லை',
   nothingPast: 'முடிந்தவை எதுவும் இல்லை',
   findActivities: 'நிகழ்வுகளைப் பார்',
-  cancelledByOrganiser: 'ஏற்பாட்டாளர் ரத்து செய்தார்',
+  updates: 'அறிவிப்புகள்',
+  noUpdates: 'புதிதாக எதுவும் இல்லை. நீங்கள் பதிவு செய்தது மாறினால் இங்கே தெரியும்.',
+  isNew: 'புதியது',
+  markAllRead: 'அனைத்தையும் படித்துவிட்டேன்',
+  notifications: 'கைப்பேசி அறிவிப்புகள்',
+  pushTitle: 'ரத்தானாலோ மாறினாலோ உங்களுக்குச் சொல்லட்டுமா?',
+  pushBody:
+    'மாற்றங்களும் நினைவூட்டல்களும் பூட்டுத் திரையில் தெரியும். உதவி கேட்டு எழுதியது ஒருபோதும் தெரியாது.',
+  pushYes: 'ஆம், சொல்லுங்கள்',
+  pushNo: 'இப்போது வேண்டாம்',
+  pushBlocked: 'இந்தக் கைப்பேசி தடுக்கிறது. அமைப்புகளில் இந்தச் செயலிக்கு அனுமதி கொடுங்கள்.',
+  pushUnavailable: 'இவற்றைப் பெற, முதலில் இந்தச் செயலியை முகப்புத் திரையில் சேர்க்கவும்.',
+  pushNotReady: 'இது இன்னும் வேலை செய்யவில்லை. மீண்டும் முயல்வோம். அதுவரை அறிவிப்புகளைப் பாருங்கள்.',
   activity: 'நிகழ்வு',
   date: 'தேதி',
   anyDate: 'எந்த நாளும்',
@@ -123,8 +137,6 @@ export const ta: Texts = {
   lateBookingWarning: 'இது 24 மணி நேரத்திற்குள் தொடங்கும். பதிவு செய்தபின் ரத்து செய்ய முடியாது.',
   cancelUntil: '%{time} வரை ரத்து செய்யலாம்.',
   isOver: 'இது முடிந்துவிட்டது.',
-  before: 'முன்பு',
-  now: 'இப்போது',
   cancelBooking: 'பதிவை ரத்து செய்',
   cancelTitle: 'இந்தப் பதிவை ரத்து செய்யவா?',
   cancelConfirm: 'ஆம், ரத்து செய்',

@@ -1,7 +1,10 @@
+import { noticesTl } from '@contract/notice-texts/tl';
+
 import type { Texts } from './en';
 
 /** Model-written. No native speaker has read it yet. */
 export const tl: Texts = {
+  ...noticesTl,
   weekdays: ['Linggo', 'Lunes', 'Martes', 'Miyerkules', 'Huwebes', 'Biyernes', 'Sabado'],
   months: ['Ene', 'Peb', 'Mar', 'Abr', 'May', 'Hun', 'Hul', 'Ago', 'Set', 'Okt', 'Nob', 'Dis'],
   formatDay: '%{weekday}, %{month} %{day}',
@@ -80,7 +83,6 @@ export const tl: Texts = {
   deleteAccountBody: 'Hilingin ito sa website ng samahan. Bubukas ito sa labas ng app.',
   greeting: 'Kumusta, %{name}',
   greetingGuest: 'Kumusta',
-  newReply: 'Bagong sagot',
   comingUp: 'Susunod',
   waitingFor: 'Mga pinipilahan mo',
   mySchedule: 'Iskedyul Ko',
@@ -89,7 +91,19 @@ export const tl: Texts = {
   nothingBooked: 'Wala ka pang reserba',
   nothingPast: 'Wala pang natapos',
   findActivities: 'Maghanap ng aktibidad',
-  cancelledByOrganiser: 'Kinansela ng nag-organisa',
+  updates: 'Mga update',
+  noUpdates: 'Wala pang bago. Kapag may nagbago sa na-book mo, makikita mo rito.',
+  isNew: 'Bago',
+  markAllRead: 'Markahang nabasa lahat',
+  notifications: 'Mga abiso',
+  pushTitle: 'Gusto mo bang sabihan ka kapag nakansela o nalipat ito?',
+  pushBody:
+    'Lalabas sa lock screen ang mga pagbabago at paalala. Hindi kailanman lalabas ang isinulat mo sa Tulong.',
+  pushYes: 'Oo, sabihan ako',
+  pushNo: 'Hindi muna',
+  pushBlocked: 'Hinaharang ito ng teleponong ito. Payagan ang abiso ng app na ito sa settings.',
+  pushUnavailable: 'Para makatanggap, ilagay muna ang app na ito sa home screen.',
+  pushNotReady: 'Hindi pa ito gumagana. Susubukan namin ulit. Sa ngayon, tingnan ang Mga update.',
   activity: 'Aktibidad',
   date: 'Petsa',
   anyDate: 'Kahit kailan',
@@ -124,8 +138,6 @@ export const tl: Texts = {
   lateBookingWarning: 'Magsisimula ito sa loob ng 24 oras. Hindi mo na ito makakansela.',
   cancelUntil: 'Puwedeng kanselahin hanggang %{time}',
   isOver: 'Tapos na ito.',
-  before: 'Dati',
-  now: 'Ngayon',
   cancelBooking: 'Kanselahin ang reserba',
   cancelTitle: 'Kakanselahin ang reserbang ito?',
   cancelConfirm: 'Oo, kanselahin',

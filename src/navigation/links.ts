@@ -26,6 +26,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Activity: 'activities/:id',
       Course: 'courses/:id',
       Membership: 'membership',
+      Updates: 'updates',
       NewTicket: 'support/new',
       Ticket: 'tickets/:id',
       EditProfile: 'profile/edit',

@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { queryClient } from '@/api/query-client';
 import { APP_NAME, STACK_OPTIONS } from '@/constants/app';
@@ -11,6 +11,7 @@ import { WelcomeScreen } from '@/screens/accounts/welcome';
 import { ActivityScreen } from '@/screens/activities/activity';
 import { CourseScreen } from '@/screens/courses/course';
 import { MembershipScreen } from '@/screens/membership/membership';
+import { UpdatesScreen } from '@/screens/notices/updates';
 import { NewTicketScreen } from '@/screens/support/new-ticket';
 import { TicketScreen } from '@/screens/support/ticket';
 import { getSession, onSessionChange } from '@/session/store';
@@ -21,6 +22,7 @@ import { navigator } from './moves';
 import { loadRareScreens, onDemand } from './on-demand';
 import type { RootRoutes } from './routes';
 import { Tabs } from './tabs';
+import { followPushes } from './updates';
 
 const Stack = createStackNavigator<RootRoutes>();
 
@@ -57,11 +59,14 @@ function byRecord({ params }: { params: { id: string } }): string {
 export function Navigation(): ReactElement {
   useEffect(() => onSessionChange(askToSignInAgain), []);
   useEffect(() => watchReleases(isAtRest), []);
+  const [isReady, setReady] = useState(false);
+  useEffect(() => (isReady ? followPushes() : undefined), [isReady]);
   return (
     <NavigationContainer
       ref={navigator}
       linking={linking}
       theme={THEME}
+      onReady={() => setReady(true)}
       documentTitle={DOCUMENT_TITLE}
     >
       <Stack.Navigator
@@ -81,6 +86,7 @@ export function Navigation(): ReactElement {
           component={MembershipScreen}
           layout={signedIn('membership')}
         />
+        <Stack.Screen name="Updates" component={UpdatesScreen} layout={signedIn('updates')} />
         <Stack.Screen name="NewTicket" component={NewTicketScreen} layout={signedIn('newTicket')} />
         <Stack.Screen
           name="Ticket"

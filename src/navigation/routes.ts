@@ -21,6 +21,8 @@ export type RootRoutes = {
   Activity: { id: string };
   Course: { id: string };
   Membership: undefined;
+  /** `open` names the notice of a push that she has tapped. */
+  Updates: { open?: string } | undefined;
   /** `draft` names an unsent ticket to go on with. */
   NewTicket: { draft?: string } | undefined;
   Ticket: { id: string };

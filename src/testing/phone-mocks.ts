@@ -25,3 +25,40 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void keychain.delete(key),
   };
 });
+
+jest.mock('expo-notifications', () => {
+  // `phone` is what a test sets and looks at: the permission, her answer when asked, and the token.
+  const phone = {};
+  const permission = async () => ({
+    granted: phone.permission === 'granted',
+    canAskAgain: phone.permission !== 'denied',
+  });
+  return {
+    phone,
+    AndroidImportance: {},
+    AndroidNotificationVisibility: {},
+    setNotificationChannelAsync: async (id) => void (phone.channel = id),
+    getPermissionsAsync: permission,
+    requestPermissionsAsync() {
+      phone.timesAsked++;
+      // Android asks nothing of an app that has no channel.
+      if (phone.channel && phone.permission === 'undetermined') phone.permission = phone.answer;
+      return permission();
+    },
+    async getExpoPushTokenAsync() {
+      phone.tokensAsked++;
+      if (!phone.token) throw new Error('No token could be fetched.');
+      phone.isListening = true;
+      return { data: phone.token };
+    },
+    unregisterForNotificationsAsync: async () => void (phone.isListening = false),
+    dismissAllNotificationsAsync: async () => undefined,
+    setNotificationHandler: (handler) => void (phone.handler = handler),
+    getLastNotificationResponse: () => phone.lastTap ?? null,
+    clearLastNotificationResponse: () => void (phone.lastTap = null),
+    addNotificationResponseReceivedListener(listener) {
+      phone.onTap = listener;
+      return { remove: () => void (phone.onTap = undefined) };
+    },
+  };
+});

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { phone } from 'expo-notifications';
 import { keychain } from 'expo-secure-store';
 
 import { PASSWORD } from '../../server/testing/client';
@@ -31,14 +32,27 @@ export function serverForPhone() {
         Object.assign(defaults, { baseURL: `${url}/api`, adapter: 'http' });
     },
   };
-  beforeAll(async () => void Object.assign(server, await startCharity()));
+  beforeAll(async () => {
+    const push = await startPushService();
+    Object.assign(server, await startCharity(push.env), { push });
+  });
   afterAll(async () => {
     await server.stop();
+    server.push.stop();
     removeFolders();
   });
   beforeEach(async () => {
     server.beReachable(true);
     keychain.clear();
+    const token = `ExponentPushToken[${Math.random()}]`;
+    Object.assign(phone, {
+      permission: 'undetermined',
+      answer: 'granted',
+      token,
+      timesAsked: 0,
+      tokensAsked: 0,
+      channel: undefined,
+    });
     await AsyncStorage.clear();
   });
   return server;

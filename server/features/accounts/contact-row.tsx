@@ -4,12 +4,13 @@ import { LANGUAGE_NAMES, Phone, Row } from '../../backoffice/parts';
 import type { Contact } from './contact';
 
 interface ContactRowProps {
+  id?: string;
   contact: Contact;
   note?: string;
   children?: ReactNode;
 }
 
-export function ContactRow({ contact, note, children }: ContactRowProps): ReactElement {
+export function ContactRow({ id, contact, note, children }: ContactRowProps): ReactElement {
   const detail = (
     <>
       <Phone number={contact.phone} />
@@ -17,7 +18,12 @@ export function ContactRow({ contact, note, children }: ContactRowProps): ReactE
     </>
   );
   return (
-    <Row href={`/staff/people/${contact.profileId}`} title={contact.fullName} detail={detail}>
+    <Row
+      id={id}
+      href={`/staff/people/${contact.profileId}`}
+      title={contact.fullName}
+      detail={detail}
+    >
       {children}
     </Row>
   );

@@ -11,7 +11,7 @@ import { newToken, sha256 } from '../../platform/secrets';
 
 const ACCESS_TOKEN_MS = HOUR_MS;
 const REFRESH_TOKEN_MS = 180 * DAY_MS;
-const SESSION_TABLES = ['accessTokens', 'refreshTokens'] as const;
+const SESSION_TABLES = ['accessTokens', 'refreshTokens', 'pushDevices'] as const;
 
 export interface Session {
   profileId: string;
@@ -66,6 +66,11 @@ export function refreshSession(ctx: Context, refreshToken: string): Promise<Toke
       .where((eb) => eb.and(session))
       .where('hash', '<>', hash)
       .where('parentHash', 'is distinct from', hash)
+      .execute();
+    await trx
+      .updateTable('pushDevices')
+      .set({ expiresAt: addMs(ctx.now(), REFRESH_TOKEN_MS) })
+      .where('sessionId', '=', session.sessionId)
       .execute();
     return issueTokens(trx, session, hash, ctx.now());
   });

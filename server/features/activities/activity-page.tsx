@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { type Activity, isBookingClosed } from '@contract/activities';
 import type { Instant } from '@contract/dates';
+import { isUpcoming } from '@contract/schedule';
 
 import { Confirm } from '../../backoffice/form';
 import { Pager, readListQuery, readPage } from '../../backoffice/lists';
@@ -12,9 +13,11 @@ import { showSpan, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
 import { showFee } from '../listings/form';
+import { ReasonFields } from '../listings/telling-forms';
+import { tellingSections } from '../listings/telling-sections';
 import { listAttendees } from './bookings';
 import { activityFacts, ActivityForm } from './form';
-import { getActivity } from './service';
+import { getActivity, wasBooked } from './service';
 
 export function ActivityTags({
   activity,
@@ -47,6 +50,9 @@ export async function activityPage(
   const activity = await getActivity(ctx.db.read, id);
   const attendees = await readPage(query.page, (slice) => listAttendees(ctx.db.read, id, slice));
   const isCancelled = activity.status === 'Cancelled';
+  const telling = await tellingSections(ctx, { activityId: id }, activity.bookedCount, request);
+  const toTell = isUpcoming(activity, ctx.now()) ? activity.bookedCount : 0;
+  const shown = activityFacts(activity, charity);
   return (
     <Page title={activity.title} intro={<ActivityTags activity={activity} now={ctx.now()} />}>
       <Section title="Details">
@@ -61,13 +67,8 @@ export async function activityPage(
           }}
         />
       </Section>
-      <Section title={isCancelled ? 'People to tell' : 'Who is coming'}>
-        {isCancelled && attendees.rows.length > 0 && (
-          <p className="notice waiting">
-            The app sends no notice. Call or message each person, so that nobody spends her rest day
-            coming for nothing.
-          </p>
-        )}
+      {telling.unseen}
+      <Section title={isCancelled ? 'Who had booked' : 'Who is coming'}>
         <List empty={activity.bookedCount ? 'Nobody more.' : 'Nobody has booked.'}>
           {attendees.rows.map((attendee) => (
             <ContactRow key={attendee.bookingId} contact={attendee}>
@@ -83,20 +84,31 @@ export async function activityPage(
         </List>
         <Pager query={query} hasMore={attendees.hasMore} />
       </Section>
+      {telling.messages}
       {isCancelled || (
         <>
           <Section title="Edit">
-            <ActivityForm charity={charity} activity={activity} />
+            <ActivityForm charity={charity} activity={activity} toTell={toTell} />
           </Section>
           <Confirm
             summary="Cancel this activity"
             action={`/staff/activities/${id}/cancel`}
             button="Yes, cancel the activity"
-            shown={activityFacts(activity, charity)}
+            shown={shown}
           >
-            <p>This cannot be undone. You will get the list of people to tell.</p>
+            <ReasonFields toTell={toTell} />
           </Confirm>
         </>
+      )}
+      {(await wasBooked(ctx.db.read, activity)) || (
+        <Confirm
+          summary="Delete this activity"
+          action={`/staff/activities/${id}/delete`}
+          button="Yes, delete the activity"
+          shown={shown}
+        >
+          <p>Nobody has booked it. This cannot be undone.</p>
+        </Confirm>
       )}
     </Page>
   );

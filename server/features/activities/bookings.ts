@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
-
 import {
   type ActivityDetail,
   type Booking,
@@ -9,6 +7,7 @@ import {
   isBookingClosed,
 } from '@contract/activities';
 import type { Instant } from '@contract/dates';
+import { toMeeting } from '@contract/listings';
 
 import type { Context } from '../../platform/context';
 import { compiled, compiledWrite } from '../../platform/db/compiled';
@@ -17,9 +16,11 @@ import type { ActivityRow } from '../../platform/db/tables';
 import { found, noLongerApplies, Refusal } from '../../platform/errors';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
+import { BOOKED, newsOf } from '../listings/news';
 import { refuseIfChanged } from '../listings/versions';
 import { requireMember } from '../membership/service';
-import { getActivity, getLiveActivity, toActivity } from './service';
+import { tell } from '../notices/tell';
+import { activitySubject, getActivity, getLiveActivity, toActivity } from './service';
 
 interface Seat {
   activityId: string;
@@ -27,9 +28,6 @@ interface Seat {
 }
 
 const BOOKING_COLUMNS = ['id', 'activityId', 'profileId', 'status', 'createdAt'] as const;
-
-// Written into the SQL, because a partial index is not used for a bound value.
-const BOOKED = sql.lit('Booked' as const);
 
 const liveBooking = compiled<Seat, Booking>((db, slot) =>
   db
@@ -150,10 +148,17 @@ export function cancelOwnBooking(ctx: Context, profileId: string, id: string): P
   });
 }
 
-export async function cancelBookingAsStaff(trx: Trx, id: string): Promise<Booking> {
+export async function cancelBookingAsStaff(trx: Trx, id: string, now: Instant): Promise<Booking> {
   const booking = await getBooking(trx, id);
   if (booking.status === 'Cancelled') throw noLongerApplies('This booking is already cancelled.');
   await release(trx, booking, 'organiser');
+  const activity = await getActivity(trx, booking.activityId);
+  if (activity.status !== 'Cancelled') {
+    const news = newsOf(activitySubject(activity), 'BookingCancelled', {
+      meetings: [toMeeting(activity)],
+    });
+    await tell(trx, booking.profileId, news, now);
+  }
   return booking;
 }
 

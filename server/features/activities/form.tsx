@@ -18,6 +18,7 @@ import {
   SeatFields,
   TitleFields,
 } from '../listings/form';
+import { WhoWillBeTold } from '../listings/telling-forms';
 import { closingFact, readClosing, readSpan, timeFact } from '../listings/times';
 import type { ActivityFields } from './service';
 
@@ -60,6 +61,7 @@ export function activityFacts(activity: Activity, charity: CharitySettings): Sho
 export function ActivityForm(props: {
   charity: CharitySettings;
   activity?: Activity;
+  toTell?: number;
 }): ReactElement {
   const { charity, activity } = props;
   return (
@@ -90,6 +92,7 @@ export function ActivityForm(props: {
         />
       </div>
       <SeatFields currency={charity.currency} />
+      <WhoWillBeTold count={props.toTell ?? 0} />
     </Form>
   );
 }

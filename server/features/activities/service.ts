@@ -1,19 +1,30 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import type { Activity } from '@contract/activities';
 import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
 import { PAGE_SIZE } from '@contract/limits';
-import { termsOf } from '@contract/listings';
+import { termsOf, toMeeting } from '@contract/listings';
 
 import type { Context } from '../../platform/context';
 import { compiled, type Query } from '../../platform/db/compiled';
 import type { Database, Reader, Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { ActivityRow, Versions } from '../../platform/db/tables';
-import { Refusal } from '../../platform/errors';
+import { noLongerApplies, Refusal } from '../../platform/errors';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
+import {
+  type Editing,
+  newsOf,
+  type Reason,
+  seatHolders,
+  type Subject,
+  tellOfChange,
+} from '../listings/news';
 import { FIRST_VERSION, nextVersion } from '../listings/versions';
+import { tellAll } from '../notices/tell';
 
 export type ActivityFields = Omit<
   ActivityRow,
@@ -26,6 +37,7 @@ export interface ActivityFilter extends PageQuery {
   category?: string;
 }
 
+const CANCELLED = sql.lit('Cancelled' as const);
 const END_OF_TIME = '9999-12-31T23:59:59.999Z';
 
 export function toActivity(row: ActivityRow): Activity & Versions {
@@ -158,29 +170,70 @@ export async function publishActivity(trx: Trx, fields: ActivityFields): Promise
   return id;
 }
 
+export function activitySubject({ id, title, endAt }: Activity): Subject {
+  return { ref: { activityId: id }, title, endAt };
+}
+
+/** Gives how many were told. */
 export async function editActivity(
   trx: Trx,
   stored: Activity & Versions,
   fields: ActivityFields,
-): Promise<void> {
-  const versions = nextVersion(
-    stored,
-    termsOf(stored),
-    termsOf({ ...fields, fee: fields.feeCents / 100 }),
-  );
+  { now, isSpelling }: Editing,
+): Promise<number> {
+  const [before, after] = [termsOf(stored), termsOf({ ...fields, fee: fields.feeCents / 100 })];
   await trx
     .updateTable('activities')
-    .set({ ...withLength(fields), ...versions })
+    .set({ ...withLength(fields), ...nextVersion(stored, before, after) })
     .where('id', '=', stored.id)
     .execute();
+  const subject = activitySubject(await getActivity(trx, stored.id));
+  return tellOfChange(
+    trx,
+    subject,
+    { before: before.meetings, after: after.meetings, isSpelling },
+    now,
+  );
 }
 
-/** Its bookings stay as they are: they are the list of people to tell. */
-export async function cancelActivity(trx: Trx, id: string): Promise<void> {
-  const { version } = await getLiveActivity(trx, id);
+/** Its bookings stay as they are, so that it keeps its place in her schedule. Gives how many were told. */
+export async function cancelActivity(
+  trx: Trx,
+  id: string,
+  reason: Reason,
+  now: Instant,
+): Promise<number> {
+  const activity = await getLiveActivity(trx, id);
   await trx
     .updateTable('activities')
-    .set({ cancelled: 1, version: version + 1 })
+    .set({ cancelled: 1, version: activity.version + 1 })
     .where('id', '=', id)
     .execute();
+  const subject = activitySubject(activity);
+  const news = newsOf(subject, 'ActivityCancelled', { ...reason, meetings: [toMeeting(activity)] });
+  return tellAll(trx, seatHolders(trx, subject.ref), news, now);
+}
+
+/** Someone whose booking staff cancelled counts too: her schedule must go on saying so. */
+export async function wasBooked(db: Reader, { id, bookedCount }: Activity): Promise<boolean> {
+  const takenOff = db
+    .selectFrom('bookings')
+    .select('id')
+    .where('activityId', '=', id)
+    .where('status', '=', CANCELLED)
+    .where('cancelledByOrganiser', '=', 1)
+    .limit(1);
+  return bookedCount > 0 || (await takenOff.executeTakeFirst()) !== undefined;
+}
+
+export async function deleteActivity(trx: Trx, id: string): Promise<void> {
+  if (await wasBooked(trx, await getActivity(trx, id))) {
+    throw noLongerApplies('Someone has booked this. Cancel it instead, so that she is told.');
+  }
+  await trx
+    .deleteFrom('bookings')
+    .where('activityId', '=', id)
+    .where('status', '=', CANCELLED)
+    .execute();
+  await trx.deleteFrom('activities').where('id', '=', id).execute();
 }

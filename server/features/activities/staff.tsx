@@ -9,16 +9,23 @@ import { show } from '../../backoffice/render';
 import { showSpan } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import type { ById } from '../../platform/http/route-options';
+import { messageAction } from '../listings/staff';
+import { isSpellingOnly, readReason, SAVED, toldOf } from '../listings/telling-forms';
 import { activityPage, ActivityTags } from './activity-page';
 import { cancelBookingAsStaff, getBooking } from './bookings';
 import { activityFacts, ActivityForm, readActivityForm } from './form';
 import {
   activitiesForStaff,
+  activitySubject,
   cancelActivity,
+  deleteActivity,
   editActivity,
+  getActivity,
   getLiveActivity,
   publishActivity,
 } from './service';
+
+const CANCELLED = 'The activity is cancelled.';
 
 export function activityPages(staff: FastifyInstance, ctx: Context): void {
   const { charity } = ctx;
@@ -83,17 +90,37 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/activities/:id', {
     ...onItsPage,
-    outcome: { name: 'activity.edit', says: 'Your changes are saved.' },
+    outcome: { name: 'activity.edit', says: SAVED },
     async run(trx, { id, values }) {
       const stored = await getLiveActivity(trx, id);
-      await editActivity(trx, stored, readActivityForm(ctx, values, stored));
+      const editing = { now: ctx.now(), isSpelling: isSpellingOnly(values) };
+      return toldOf(
+        SAVED,
+        await editActivity(trx, stored, readActivityForm(ctx, values, stored), editing),
+      );
     },
   });
 
   staffAction(staff, ctx, '/activities/:id/cancel', {
     ...onItsPage,
-    outcome: { name: 'activity.cancel', says: 'The activity is cancelled.' },
-    run: (trx, { id }) => cancelActivity(trx, id),
+    outcome: { name: 'activity.cancel', says: CANCELLED },
+    run: async (trx, { id, values }) =>
+      toldOf(CANCELLED, await cancelActivity(trx, id, readReason(values), ctx.now())),
+  });
+
+  staffAction(staff, ctx, '/activities/:id/delete', {
+    ...onItsPage,
+    outcome: { name: 'activity.delete', says: 'The activity is deleted.' },
+    shown: async (db, id) => activityFacts(await getActivity(db, id), charity),
+    run: (trx, { id }) => deleteActivity(trx, id),
+    next: () => '/staff/activities',
+  });
+
+  staffAction(staff, ctx, '/activities/:id/message', {
+    ...onItsPage,
+    ...messageAction(ctx, 'activity.message', async (db, id) =>
+      activitySubject(await getActivity(db, id)),
+    ),
   });
 
   const activityOf = async (id: string): Promise<string> =>
@@ -101,7 +128,9 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/bookings/:id/cancel', {
     outcome: { name: 'booking.cancel', says: 'Her booking is cancelled, and the seat is free.' },
-    run: async (trx, { id }) => ({ profileId: (await cancelBookingAsStaff(trx, id)).profileId }),
+    run: async (trx, { id }) => ({
+      profileId: (await cancelBookingAsStaff(trx, id, ctx.now())).profileId,
+    }),
     next: async (id) => onItsPage.next(await activityOf(id)),
     page: async (id, request) => onItsPage.page(await activityOf(id), request),
   });

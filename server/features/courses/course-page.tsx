@@ -1,17 +1,22 @@
 import type { FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
-import type { Course } from '@contract/courses';
+import { type Course, type FullCourse, isCourseOver } from '@contract/courses';
+import type { Instant } from '@contract/dates';
+import type { Meeting } from '@contract/listings';
+import { isUpcoming } from '@contract/schedule';
 
 import { Confirm } from '../../backoffice/form';
 import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { Facts, List, Section, Tag, type Tone } from '../../backoffice/parts';
 import type { Shown } from '../../backoffice/shown';
-import { showTime } from '../../backoffice/times';
+import { showSpan, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
 import { showFee } from '../listings/form';
+import { ReasonFields } from '../listings/telling-forms';
+import { tellingSections } from '../listings/telling-sections';
 import { listStudents, type Student } from './enrollments';
 import { CourseForm } from './form';
 import { courseFacts } from './read-form';
@@ -28,7 +33,11 @@ export function CourseTags({ course }: { course: Course }): ReactElement {
   return (
     <>
       {course.membersOnly && <Tag tone="plain">Members only</Tag>}{' '}
-      <Tag tone={STATUS_TONES[course.status]}>{course.status}</Tag>
+      {course.cancelled ? (
+        <Tag tone="danger">Cancelled</Tag>
+      ) : (
+        <Tag tone={STATUS_TONES[course.status]}>{course.status}</Tag>
+      )}
     </>
   );
 }
@@ -54,9 +63,6 @@ function StudentRow({ student, note }: { student: Student; note?: string }): Rea
 function Enrolled({ students, zone }: { students: Student[]; zone: string }): ReactElement {
   return (
     <Section title="Enrolled">
-      {students.some(({ promotedAt }) => promotedAt) && (
-        <p className="notice waiting">The app sends no notice. Tell anyone who was promoted.</p>
-      )}
       <List empty="Nobody is enrolled.">
         {students.map((student) => (
           <StudentRow
@@ -92,6 +98,50 @@ function Waitlist({
   );
 }
 
+export function sessionFacts(session: Meeting, zone: string): Shown {
+  return { session: { label: 'Session', text: `${showSpan(session, zone)}, ${session.venue}` } };
+}
+
+function Sessions({
+  course,
+  zone,
+  now,
+}: {
+  course: FullCourse;
+  zone: string;
+  now: Instant;
+}): ReactElement {
+  return (
+    <Section title="Sessions">
+      <ul className="rows">
+        {course.sessions.map((session) => (
+          <li key={session.id}>
+            <div>
+              {showSpan(session, zone)}
+              <small>{session.venue}</small>
+            </div>
+            {session.cancelled ? (
+              <Tag tone="danger">Cancelled</Tag>
+            ) : (
+              isUpcoming(session, now) &&
+              course.sessionsCount > 1 && (
+                <Confirm
+                  summary="Cancel session"
+                  action={`/staff/sessions/${session.id}/cancel`}
+                  button="Yes, cancel this session"
+                  shown={sessionFacts(session, zone)}
+                >
+                  <ReasonFields toTell={course.enrolledCount} />
+                </Confirm>
+              )
+            )}
+          </li>
+        ))}
+      </ul>
+    </Section>
+  );
+}
+
 export async function coursePage(
   ctx: Context,
   id: string,
@@ -105,6 +155,9 @@ export async function coursePage(
   const waiting = rows.filter(({ status }) => status === 'Waitlisted');
   const waitingCount = await countWaiting(db.read, id);
   const firstPosition = await countWaiting(db.read, id, waiting[0]?.sequence ?? 0);
+  const telling = await tellingSections(ctx, { courseId: id }, course.enrolledCount, request);
+  const isOver = isCourseOver(course, ctx.now());
+  const shown = courseFacts(course, charity);
   return (
     <Page title={course.title} intro={<CourseTags course={course} />}>
       <Section title="Details">
@@ -119,6 +172,7 @@ export async function coursePage(
           }}
         />
       </Section>
+      {telling.unseen}
       {(enrolled.length > 0 || query.page === 1) && (
         <Enrolled students={enrolled} zone={charity.timeZone} />
       )}
@@ -126,15 +180,33 @@ export async function coursePage(
         <Waitlist students={waiting} firstPosition={firstPosition} />
       )}
       <Pager query={query} hasMore={hasMore} />
-      <Section title="Edit">
-        <CourseForm charity={charity} course={course} />
-      </Section>
-      {course.enrolledCount + waitingCount === 0 && (
+      {telling.messages}
+      <Sessions course={course} zone={charity.timeZone} now={ctx.now()} />
+      {course.cancelled || (
+        <Section title="Edit">
+          <CourseForm
+            charity={charity}
+            course={course}
+            toTell={isOver ? 0 : course.enrolledCount}
+          />
+        </Section>
+      )}
+      {course.cancelled || isOver || (
+        <Confirm
+          summary="Cancel this course"
+          action={`/staff/courses/${id}/cancel`}
+          button="Yes, cancel the course"
+          shown={shown}
+        >
+          <ReasonFields toTell={course.enrolledCount + waitingCount} />
+        </Confirm>
+      )}
+      {course.enrolledCount + waitingCount + telling.untold === 0 && (
         <Confirm
           summary="Delete this course"
           action={`/staff/courses/${id}/delete`}
           button="Yes, delete the course"
-          shown={courseFacts(course, charity)}
+          shown={shown}
         >
           <p>This cannot be undone.</p>
         </Confirm>

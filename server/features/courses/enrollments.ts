@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
+
 import { canWithdraw, type CourseDetail, type Enrollment } from '@contract/courses';
 import type { Instant } from '@contract/dates';
 
@@ -12,10 +14,13 @@ import type { EnrollmentRow } from '../../platform/db/tables';
 import { noLongerApplies, Refusal } from '../../platform/errors';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
+import { LIVE, newsOf } from '../listings/news';
 import { refuseIfChanged } from '../listings/versions';
 import { requireMember } from '../membership/service';
+import { tell } from '../notices/tell';
 import { getCourse, getFullCourse } from './service';
-import { countWaiting, fillSeats, LIVE, takeSeat } from './waitlist';
+import { courseSubject, getCourseRow } from './subject';
+import { countWaiting, fillSeats, takeSeat } from './waitlist';
 
 interface Place {
   courseId: string;
@@ -45,11 +50,22 @@ export async function getCourseDetail(ctx: Context, place: Place): Promise<Cours
   return { ...course, myEnrollment: mine ? await toEnrollment(db, mine) : null };
 }
 
+/** Staff took her seat away, and she has not enrolled since. */
+export const WAS_REMOVED = sql<boolean>`"enrollments"."removedAt" is not null and not exists (
+  select 1 from "enrollments" as "later"
+  where "later"."profileId" = "enrollments"."profileId" and "later"."courseId" = "enrollments"."courseId"
+    and "later"."sequence" > "enrollments"."sequence"
+)`;
+
 const enrollmentsOf = compiled<{ profileId: string }, EnrollmentRow>((db, slot) =>
-  db.selectFrom('enrollments').selectAll().where('profileId', '=', slot('profileId')).where(LIVE),
+  db
+    .selectFrom('enrollments')
+    .selectAll()
+    .where('profileId', '=', slot('profileId'))
+    .where((eb) => eb.or([LIVE, WAS_REMOVED])),
 );
 
-/** Those that she has a seat in, or waits for. */
+/** Those that she has a seat in or waits for, and those that staff took her off. */
 export async function listHerCourses(
   db: Reader,
   profileId: string,
@@ -58,7 +74,8 @@ export async function listHerCourses(
   return Promise.all(
     (await enrollmentsOf(db, { profileId })).map(async (row) => ({
       ...(await getFullCourse(db, row.courseId, now)),
-      myEnrollment: await toEnrollment(db, row),
+      myEnrollment: row.removedAt ? null : await toEnrollment(db, row),
+      removedAt: row.removedAt ?? undefined,
     })),
   );
 }
@@ -71,6 +88,7 @@ export function enroll(
   return ctx.db.write(async (trx) => {
     const now = ctx.now();
     const course = await getCourse(trx, place.courseId, now);
+    if (course.cancelled) throw new Refusal('CLOSED');
     const [existing] = await liveEnrollment(trx, place);
     if (existing) return { enrollment: await toEnrollment(trx, existing), isNew: false };
 
@@ -85,6 +103,7 @@ export function enroll(
       status: hasSeat ? 'Enrolled' : 'Waitlisted',
       sequence,
       promotedAt: null,
+      removedAt: null,
       createdAt: now,
     };
     await trx.insertInto('enrollments').values(row).execute();
@@ -116,6 +135,7 @@ export function withdraw(ctx: Context, profileId: string, id: string): Promise<v
     if (enrollment.profileId !== profileId) throw new Refusal('NOT_FOUND');
     if (enrollment.status === 'Withdrawn') return;
     const course = await getCourse(trx, enrollment.courseId, now);
+    if (course.cancelled) return;
     if (!canWithdraw(enrollment, course, now)) throw new Refusal('TOO_LATE');
     await release(trx, enrollment, now);
   });
@@ -124,7 +144,18 @@ export function withdraw(ctx: Context, profileId: string, id: string): Promise<v
 export async function removeEnrollment(trx: Trx, id: string, now: Instant): Promise<EnrollmentRow> {
   const enrollment = await getEnrollment(trx, id);
   if (enrollment.status === 'Withdrawn') throw noLongerApplies('She has already left.');
+  const { courseId, profileId, status } = enrollment;
+  if (status === 'Enrolled')
+    await trx.updateTable('enrollments').set({ removedAt: now }).where('id', '=', id).execute();
   await release(trx, enrollment, now);
+  if (!(await getCourseRow(trx, courseId)).cancelled) {
+    await tell(
+      trx,
+      profileId,
+      newsOf(await courseSubject(trx, courseId), 'EnrollmentRemoved'),
+      now,
+    );
+  }
   return enrollment;
 }
 

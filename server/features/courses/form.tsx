@@ -7,6 +7,7 @@ import { Form } from '../../backoffice/form';
 import { CurrentForm } from '../../backoffice/form-state';
 import type { CharitySettings } from '../../platform/settings';
 import { SeatFields, TitleFields } from '../listings/form';
+import { WhoWillBeTold } from '../listings/telling-forms';
 import { courseFacts, MAX_PREREQUISITES, sessionRows, wantsMoreSessions } from './read-form';
 
 const ROWS_ADDED = 3;
@@ -35,7 +36,11 @@ function SessionRows(): ReactElement[] {
   ));
 }
 
-export function CourseForm(props: { charity: CharitySettings; course?: FullCourse }): ReactElement {
+export function CourseForm(props: {
+  charity: CharitySettings;
+  course?: FullCourse;
+  toTell?: number;
+}): ReactElement {
   const { charity, course } = props;
   const action = course ? `/staff/courses/${course.id}` : '/staff/courses';
   return (
@@ -71,6 +76,7 @@ export function CourseForm(props: { charity: CharitySettings; course?: FullCours
       />
       <p id="sessions">Times are in {charity.timeZone}. To remove a session, empty its fields.</p>
       <SessionRows />
+      <WhoWillBeTold count={props.toTell ?? 0} />
     </Form>
   );
 }

@@ -84,19 +84,21 @@ export function readCourseForm(
 export function courseFacts(course: FullCourse, charity: CharitySettings): Shown {
   const { startAt, enrollClosesAt: closesAt } = course;
   const zone = charity.timeZone;
-  const sessions = course.sessions.map((session, index): [string, Fact] => [
-    session.id,
-    {
-      label: `Session ${index + 1}`,
-      text: `${showSpan(session, zone)}, ${session.venue}`,
-      row: {
-        sessionId: session.id,
-        sessionStartAt: toInputValue(session.startAt, zone),
-        sessionEndAt: toInputValue(session.endAt, zone),
-        sessionVenue: session.venue,
+  const sessions = course.sessions
+    .filter(({ cancelled }) => !cancelled)
+    .map((session, index): [string, Fact] => [
+      session.id,
+      {
+        label: `Session ${index + 1}`,
+        text: `${showSpan(session, zone)}, ${session.venue}`,
+        row: {
+          sessionId: session.id,
+          sessionStartAt: toInputValue(session.startAt, zone),
+          sessionEndAt: toInputValue(session.endAt, zone),
+          sessionVenue: session.venue,
+        },
       },
-    },
-  ]);
+    ]);
   return {
     ...listingFacts(course, charity),
     ...editable('prerequisites', 'Prerequisites', course.prerequisites),

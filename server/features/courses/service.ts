@@ -7,25 +7,26 @@ import { termsOf } from '@contract/listings';
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
-import { rowById } from '../../platform/db/row-by-id';
 import type { CourseRow, Versions } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
+import { type Editing, tellOfChange } from '../listings/news';
 import { FIRST_VERSION, nextVersion } from '../listings/versions';
 import { listSessions, saveSessions, type SessionFields } from './sessions';
+import { courseSubject, getCourseRow } from './subject';
 import { countWaiting, fillSeats } from './waitlist';
 
 export interface CourseFields extends Omit<
   CourseRow,
-  'id' | 'enrolledCount' | keyof Summary | keyof Versions
+  'id' | 'enrolledCount' | 'cancelled' | keyof Summary | keyof Versions
 > {
   sessions: SessionFields[];
 }
 
 type Summary = Pick<CourseRow, 'startAt' | 'endAt' | 'sessionsCount'>;
 
-function summarise(sessions: SessionFields[]): Summary {
+export function summarise(sessions: SessionFields[]): Summary {
   return {
     startAt: sessions.map(({ startAt }) => startAt).reduce((a, b) => (a < b ? a : b)),
     endAt: sessions.map(({ endAt }) => endAt).reduce((a, b) => (a > b ? a : b)),
@@ -45,6 +46,7 @@ function toCourse(row: CourseRow, now: Instant): Course & Versions {
     prerequisites: row.prerequisites,
     enrollClosesAt: row.enrollClosesAt,
     status: courseStatus(row, now),
+    cancelled: row.cancelled === 1,
     sessionsCount: row.sessionsCount,
     startAt: row.startAt,
     version: row.version,
@@ -91,8 +93,6 @@ export async function coursesForStaff(
   return rows.map((row) => toCourse(row, now));
 }
 
-const getCourseRow = rowById('courses');
-
 export async function getCourse(db: Reader, id: string, now: Instant): Promise<Course & Versions> {
   return toCourse(await getCourseRow(db, id), now);
 }
@@ -101,7 +101,7 @@ export async function withSessions<Known extends Course>(
   db: Reader,
   course: Known,
 ): Promise<Known & FullCourse> {
-  return { ...course, sessions: await listSessions(db, { courseId: course.id }) };
+  return { ...course, sessions: await listSessions(db, course.id) };
 }
 
 export async function getFullCourse(
@@ -112,6 +112,16 @@ export async function getFullCourse(
   return withSessions(db, await getCourse(db, id, now));
 }
 
+export async function getLiveCourse(
+  db: Reader,
+  id: string,
+  now: Instant,
+): Promise<FullCourse & Versions> {
+  const course = await getFullCourse(db, id, now);
+  if (course.cancelled) throw noLongerApplies('This course has been cancelled.');
+  return course;
+}
+
 export async function publishCourse(
   trx: Trx,
   { sessions, ...fields }: CourseFields,
@@ -119,31 +129,38 @@ export async function publishCourse(
   const id = randomUUID();
   await trx
     .insertInto('courses')
-    .values({ ...fields, ...summarise(sessions), ...FIRST_VERSION, id, enrolledCount: 0 })
+    .values({
+      ...fields,
+      ...summarise(sessions),
+      ...FIRST_VERSION,
+      id,
+      enrolledCount: 0,
+      cancelled: 0,
+    })
     .execute();
   await saveSessions(trx, id, sessions);
   return id;
 }
 
+/** Gives how many were told of a change. */
 export async function editCourse(
   trx: Trx,
   stored: FullCourse & Versions,
   { sessions, ...fields }: CourseFields,
-  now: Instant,
-): Promise<void> {
+  { now, isSpelling }: Editing,
+): Promise<number> {
   const { id } = stored;
-  const versions = nextVersion(
-    stored,
-    termsOf(stored),
-    termsOf({ sessions, fee: fields.feeCents / 100 }),
-  );
+  const [before, after] = [termsOf(stored), termsOf({ sessions, fee: fields.feeCents / 100 })];
   await trx
     .updateTable('courses')
-    .set({ ...fields, ...summarise(sessions), ...versions })
+    .set({ ...fields, ...summarise(sessions), ...nextVersion(stored, before, after) })
     .where('id', '=', id)
     .execute();
   await saveSessions(trx, id, sessions);
+  const change = { before: before.meetings, after: after.meetings, isSpelling };
+  const told = await tellOfChange(trx, await courseSubject(trx, id), change, now);
   await fillSeats(trx, id, now);
+  return told;
 }
 
 /** Someone who was erased after a course ended still counts, so that its total stands. */

@@ -1,16 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CourseSession } from '@contract/courses';
+import { type Meeting, toMeeting } from '@contract/listings';
 
 import { compiled } from '../../platform/db/compiled';
-import type { Trx } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
+import { rowById } from '../../platform/db/row-by-id';
+import type { SessionRow } from '../../platform/db/tables';
 
-export interface SessionFields extends Omit<CourseSession, 'id' | 'courseId'> {
+export interface SessionFields extends Meeting {
   /** The session that this edits, or empty for a new one. Left out, it is worked out. */
   id?: string;
 }
 
-export const listSessions = compiled<{ courseId: string }, CourseSession>((db, slot) =>
+const sessionsOf = compiled<{ courseId: string }, SessionRow>((db, slot) =>
   db
     .selectFrom('courseSessions')
     .selectAll()
@@ -19,6 +22,15 @@ export const listSessions = compiled<{ courseId: string }, CourseSession>((db, s
     .orderBy('id'),
 );
 
+export async function listSessions(db: Reader, courseId: string): Promise<CourseSession[]> {
+  return (await sessionsOf(db, { courseId })).map((row) => ({
+    ...row,
+    cancelled: row.cancelled === 1,
+  }));
+}
+
+export const getSessionRow = rowById('courseSessions');
+
 /** Tried in this order, each on what is left. */
 const SAME_SESSION: ((typed: SessionFields, stored: CourseSession) => boolean)[] = [
   (typed, stored) => typed.id === stored.id,
@@ -26,13 +38,16 @@ const SAME_SESSION: ((typed: SessionFields, stored: CourseSession) => boolean)[]
   (typed) => typed.id === undefined,
 ];
 
-/** Updates sessions in place, so that each keeps its id. */
+/** Updates sessions in place, so that each keeps its id. A cancelled one stays, unless another takes its time. */
 export async function saveSessions(
   trx: Trx,
   courseId: string,
   sessions: SessionFields[],
 ): Promise<void> {
-  const left = await listSessions(trx, { courseId });
+  const starts = new Set(sessions.map(({ startAt }) => startAt));
+  const left = (await listSessions(trx, courseId)).filter(
+    ({ cancelled, startAt }) => !cancelled || starts.has(startAt),
+  );
   const ids = new Map<SessionFields, string | undefined>();
   for (const isSame of SAME_SESSION) {
     for (const typed of sessions.filter((session) => !ids.has(session))) {
@@ -42,11 +57,11 @@ export async function saveSessions(
   }
   for (const { id } of left) await trx.deleteFrom('courseSessions').where('id', '=', id).execute();
   for (const session of sessions) {
-    const { startAt, endAt, venue } = session;
+    const changes = { ...toMeeting(session), cancelled: 0 } as const;
     await trx
       .insertInto('courseSessions')
-      .values({ id: ids.get(session) ?? randomUUID(), courseId, startAt, endAt, venue })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet({ startAt, endAt, venue }))
+      .values({ id: ids.get(session) ?? randomUUID(), courseId, ...changes })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(changes))
       .execute();
   }
 }

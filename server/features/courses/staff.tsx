@@ -8,12 +8,28 @@ import { List, Row } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import { showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
+import type { Reader } from '../../platform/db/database';
 import type { ById } from '../../platform/http/route-options';
-import { coursePage, CourseTags, placeFacts } from './course-page';
+import { messageAction } from '../listings/staff';
+import { isSpellingOnly, readReason, SAVED, toldOf } from '../listings/telling-forms';
+import { cancelCourse, cancelSession } from './cancelling';
+import { coursePage, CourseTags, placeFacts, sessionFacts } from './course-page';
 import { getEnrollment, removeEnrollment } from './enrollments';
 import { CourseForm } from './form';
 import { courseFacts, readCourseForm, wantsMoreSessions } from './read-form';
-import { coursesForStaff, deleteCourse, editCourse, getFullCourse, publishCourse } from './service';
+import {
+  coursesForStaff,
+  deleteCourse,
+  editCourse,
+  getFullCourse,
+  getLiveCourse,
+  publishCourse,
+} from './service';
+import { getSessionRow } from './sessions';
+import { courseSubject } from './subject';
+
+const CANCELLED = 'The course is cancelled.';
+const SESSION_CANCELLED = 'The session is cancelled.';
 
 export function coursePages(staff: FastifyInstance, ctx: Context): void {
   const zone = ctx.charity.timeZone;
@@ -61,7 +77,7 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
   );
 
   const onItsPage = {
-    shown: async (db, id) => courseFacts(await getFullCourse(db, id, ctx.now()), ctx.charity),
+    shown: async (db, id) => courseFacts(await getLiveCourse(db, id, ctx.now()), ctx.charity),
     next: (id) => `/staff/courses/${id}`,
     page: (id, request) => coursePage(ctx, id, request),
   } satisfies Partial<StaffAction>;
@@ -78,31 +94,59 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/courses/:id', {
     ...onItsPage,
-    outcome: { name: 'course.edit', says: 'Your changes are saved.' },
+    outcome: { name: 'course.edit', says: SAVED },
     isRedraw: wantsMoreSessions,
     async run(trx, { id, values }) {
-      const stored = await getFullCourse(trx, id, ctx.now());
-      await editCourse(trx, stored, readCourseForm(ctx, values, stored), ctx.now());
+      const stored = await getLiveCourse(trx, id, ctx.now());
+      const editing = { now: ctx.now(), isSpelling: isSpellingOnly(values) };
+      return toldOf(
+        SAVED,
+        await editCourse(trx, stored, readCourseForm(ctx, values, stored), editing),
+      );
     },
+  });
+
+  staffAction(staff, ctx, '/courses/:id/cancel', {
+    ...onItsPage,
+    outcome: { name: 'course.cancel', says: CANCELLED },
+    run: async (trx, { id, values }) =>
+      toldOf(CANCELLED, await cancelCourse(trx, id, readReason(values), ctx.now())),
+  });
+
+  staffAction(staff, ctx, '/courses/:id/message', {
+    ...onItsPage,
+    ...messageAction(ctx, 'course.message', courseSubject),
   });
 
   staffAction(staff, ctx, '/courses/:id/delete', {
     ...onItsPage,
     outcome: { name: 'course.delete', says: 'The course is deleted.' },
+    shown: async (db, id) => courseFacts(await getFullCourse(db, id, ctx.now()), ctx.charity),
     run: (trx, { id }) => deleteCourse(trx, id),
     next: () => '/staff/courses',
   });
 
-  const courseOf = async (id: string): Promise<string> =>
-    (await getEnrollment(ctx.db.read, id)).courseId;
+  const onPageOf = (
+    getPart: (db: Reader, id: string) => Promise<{ courseId: string }>,
+  ): Pick<StaffAction, 'next' | 'page'> => ({
+    next: async (id) => onItsPage.next((await getPart(ctx.db.read, id)).courseId),
+    page: async (id, request) => onItsPage.page((await getPart(ctx.db.read, id)).courseId, request),
+  });
+
+  staffAction(staff, ctx, '/sessions/:id/cancel', {
+    ...onPageOf(getSessionRow),
+    outcome: { name: 'session.cancel', says: SESSION_CANCELLED },
+    shown: async (db, id) => sessionFacts(await getSessionRow(db, id), zone),
+    run: async (trx, { id, values }) =>
+      toldOf(SESSION_CANCELLED, await cancelSession(trx, id, readReason(values), ctx.now())),
+  });
 
   staffAction(staff, ctx, '/enrollments/:id/remove', {
+    ...onPageOf(getEnrollment),
     outcome: { name: 'enrollment.remove', says: 'She is removed from the course.' },
     shown: async (db, id) => placeFacts(await getEnrollment(db, id)),
     run: async (trx, { id }) => ({
       profileId: (await removeEnrollment(trx, id, ctx.now())).profileId,
     }),
-    next: async (id) => onItsPage.next(await courseOf(id)),
-    page: async (id, request) => onItsPage.page(await courseOf(id), request),
   });
 }

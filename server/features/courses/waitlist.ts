@@ -1,12 +1,12 @@
-import { sql } from 'kysely';
-
 import type { Instant } from '@contract/dates';
+import { toMeeting } from '@contract/listings';
 
 import { compiled, compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
-
-// Written into the SQL, because a partial index is not used for a bound value.
-export const LIVE = sql<boolean>`"enrollments"."status" <> 'Withdrawn'`;
+import { newsOf } from '../listings/news';
+import { tell } from '../notices/tell';
+import { listSessions } from './sessions';
+import { courseSubject } from './subject';
 
 const seatIfFree = compiledWrite<{ courseId: string; now: Instant }>((db, slot) =>
   db
@@ -14,11 +14,12 @@ const seatIfFree = compiledWrite<{ courseId: string; now: Instant }>((db, slot) 
     .set((eb) => ({ enrolledCount: eb('enrolledCount', '+', 1) }))
     .where('id', '=', slot('courseId'))
     .where('startAt', '>', slot('now'))
+    .where('cancelled', '=', 0)
     .whereRef('enrolledCount', '<', 'capacity')
     .returning('enrolledCount'),
 );
 
-/** False when the course is full or has started. */
+/** False when the course is full, cancelled or has started. */
 export async function takeSeat(trx: Trx, courseId: string, now: Instant): Promise<boolean> {
   return (await seatIfFree(trx, { courseId, now })).length > 0;
 }
@@ -27,18 +28,28 @@ export async function takeSeat(trx: Trx, courseId: string, now: Instant): Promis
 export async function fillSeats(trx: Trx, courseId: string, now: Instant): Promise<void> {
   const waiting = await trx
     .selectFrom('enrollments')
-    .select('id')
+    .select(['id', 'profileId'])
     .where('courseId', '=', courseId)
     .where('status', '=', 'Waitlisted')
     .orderBy('sequence')
     .execute();
-  for (const { id } of waiting) {
+  for (const { id, profileId } of waiting) {
     if (!(await takeSeat(trx, courseId, now))) return;
     await trx
       .updateTable('enrollments')
       .set({ status: 'Enrolled', promotedAt: now })
       .where('id', '=', id)
       .execute();
+    const meetings = (await listSessions(trx, courseId))
+      .filter(({ cancelled }) => !cancelled)
+      .slice(0, 1)
+      .map(toMeeting);
+    await tell(
+      trx,
+      profileId,
+      newsOf(await courseSubject(trx, courseId), 'Promoted', { meetings }),
+      now,
+    );
   }
 }
 

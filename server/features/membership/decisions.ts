@@ -9,6 +9,7 @@ import { nextSequence } from '../../platform/db/sequence';
 import type { ApplicationRow, DecisionRow, MembershipRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
 import { getProfile } from '../accounts/service';
+import { tell } from '../notices/tell';
 import { formatMemberNo, getMembership } from './service';
 
 const LONGEST_TERM_YEARS = 5;
@@ -119,6 +120,7 @@ export async function approve(
     expiresAt,
     rejectReason: null,
   });
+  await tell(trx, about.profileId, { kind: 'MembershipApproved' }, ctx.now());
 }
 
 /** A rejected renewal leaves the running term, and the approved details, alone. */
@@ -134,6 +136,7 @@ export async function reject(
     rejectReason,
     ...(status === 'Pending' && { status: 'Rejected' }),
   });
+  await tell(trx, about.profileId, { kind: 'MembershipRejected' }, ctx.now());
 }
 
 /** Also takes back an ending, or a renewal that was approved by mistake. */

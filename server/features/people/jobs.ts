@@ -1,6 +1,4 @@
-import { DateTime } from 'luxon';
-
-import type { Context } from '../../platform/context';
+import { type Context, localNow } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import { addJob, type JobKind } from '../../platform/jobs/jobs';
 
@@ -10,7 +8,7 @@ export const scrubJob: JobKind = { name: 'scrub', run: (ctx) => ctx.db.scrub() }
 
 /** Writes wait for a scrub, so one at night serves all of a day's erasures. */
 export function scheduleScrub(ctx: Context, trx: Trx): Promise<void> {
-  const now = DateTime.fromISO(ctx.now(), { zone: ctx.charity.timeZone });
+  const now = localNow(ctx);
   const day = now.hour < SCRUB_HOUR ? now : now.plus({ days: 1 });
   const runAt = day.set({ hour: SCRUB_HOUR }).startOf('hour').toJSDate().toISOString();
   return addJob(trx, scrubJob, ctx.now(), { runAt, key: `scrub ${runAt}` });

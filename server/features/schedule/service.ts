@@ -4,6 +4,8 @@ import type { ScheduleItem } from '@contract/schedule';
 
 import { compiled } from '../../platform/db/compiled';
 import type { Reader } from '../../platform/db/database';
+import { WAS_REMOVED } from '../courses/enrollments';
+import { BOOKED } from '../listings/news';
 
 interface ScheduleRow extends Pick<ScheduleItem, 'kind' | 'title' | 'startAt' | 'endAt' | 'venue'> {
   id: string;
@@ -24,7 +26,7 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
       sql<number>`"cancelled" + "cancelledByOrganiser"`.as('cancelled'),
     ])
     .where('profileId', '=', slot('profileId'))
-    .where((eb) => eb('status', '=', sql.lit('Booked')).or('cancelledByOrganiser', '=', 1));
+    .where((eb) => eb('status', '=', BOOKED).or('cancelledByOrganiser', '=', 1));
   const enrolled = db
     .selectFrom('enrollments')
     .innerJoin('courses', 'courses.id', 'enrollments.courseId')
@@ -36,10 +38,16 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
       'session.startAt as startAt',
       'session.endAt as endAt',
       'venue',
-      sql.lit<number>(0).as('cancelled'),
+      sql<number>`case when "removedAt" is null then "session"."cancelled" else 1 end`.as(
+        'cancelled',
+      ),
     ])
     .where('profileId', '=', slot('profileId'))
-    .where('status', '=', sql.lit('Enrolled'));
+    .where((eb) =>
+      eb('status', '=', sql.lit('Enrolled')).or(
+        eb('session.endAt', '>', eb.ref('removedAt').$notNull()).and(WAS_REMOVED),
+      ),
+    );
   return booked.unionAll(enrolled).orderBy('startAt');
 });
 

@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
 import type { Slice } from '../../platform/paging';
+import { tell } from '../notices/tell';
 import {
   appendMessage,
   getTicketRow,
@@ -99,4 +100,5 @@ export async function replyAsStaff(
     updatedAt: now,
   });
   await appendMessage(trx, { ticketId, author: 'Staff', body, requestHash: null, sentAt: now });
+  await tell(trx, row.profileId, { kind: 'TicketReply', ticketId }, now);
 }

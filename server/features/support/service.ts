@@ -3,9 +3,10 @@ import type { Ticket, TicketMessage } from '@contract/support';
 
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
-import type { Reader } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
 import type { TicketRow } from '../../platform/db/tables';
 import { invalid, Refusal } from '../../platform/errors';
+import { markRepliesRead } from '../notices/service';
 import { addHerMessage, hashRequest } from './her-messages';
 import {
   type FullTicket,
@@ -48,6 +49,11 @@ export async function getTicket(ctx: Context, own: OwnTicket): Promise<Ticket> {
   return toTicket(await getOwnRow(ctx.db.read, own), ctx.now());
 }
 
+async function leaveUnread(trx: Trx, own: OwnTicket, unreadForUser: number): Promise<void> {
+  await updateTicket(trx, own.ticketId, { unreadForUser });
+  await markRepliesRead(trx, own, unreadForUser);
+}
+
 /** Unless `markRead` is false, its replies count as read from now on. */
 export async function readThread(
   ctx: Context,
@@ -57,7 +63,7 @@ export async function readThread(
   const { unreadForUser } = await getOwnRow(ctx.db.read, own);
   const read = (db: Reader): Promise<TicketMessage[]> => listMessages(db, own);
   if (unreadForUser === 0 || !markRead) return read(ctx.db.read);
-  return readAndMark(ctx, read, (trx) => updateTicket(trx, own.ticketId, { unreadForUser: 0 }));
+  return readAndMark(ctx, read, (trx) => leaveUnread(trx, own, 0));
 }
 
 /** A reply that came after this message stays unread. */
@@ -68,7 +74,7 @@ export function markReadUpTo(ctx: Context, own: OwnTicket, messageId: string): P
     const index = messages.findIndex(({ id }) => id === messageId);
     if (index < 0) throw invalid({ messageId: 'INVALID' });
     const later = messages.slice(index + 1).filter(({ author }) => author === 'Staff');
-    await updateTicket(trx, own.ticketId, { unreadForUser: Math.min(unreadForUser, later.length) });
+    await leaveUnread(trx, own, Math.min(unreadForUser, later.length));
   });
 }
 

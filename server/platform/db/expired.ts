@@ -6,6 +6,7 @@ const EXPIRING = [
   'accessTokens',
   'refreshTokens',
   'resetTokens',
+  'pushDevices',
   'staffSessions',
   'knownPlaces',
 ] as const;

@@ -4,6 +4,7 @@ import { SetupError } from '../errors';
 import { firstRelease } from './migrations/0001-first-release';
 import { staffActionsAndJobs } from './migrations/0002-staff-actions-and-jobs';
 import { listingVersions } from './migrations/0003-listing-versions';
+import { notices } from './migrations/0004-notices';
 
 export interface Migration {
   name: string;
@@ -20,6 +21,7 @@ export const MIGRATIONS: Migration[] = [
     release: '0.2.0',
     run: (sqlite) => sqlite.exec(listingVersions),
   },
+  { name: '0004-notices', release: '0.2.0', run: (sqlite) => sqlite.exec(notices) },
 ];
 
 /** Applies what is missing in one transaction, so a failure leaves the database as it was. */

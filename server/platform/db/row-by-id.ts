@@ -3,7 +3,7 @@ import { compiled } from './compiled';
 import type { Reader } from './database';
 import type { Tables } from './tables';
 
-type Table = 'profiles' | 'activities' | 'courses' | 'enrollments' | 'tickets';
+type Table = 'profiles' | 'activities' | 'courses' | 'courseSessions' | 'enrollments' | 'tickets';
 
 /** Makes a reader of whole rows that refuses an unknown id with NOT_FOUND. */
 export function rowById<Name extends Table>(

@@ -1,6 +1,8 @@
 import type { Instant, PlainDate } from '@contract/dates';
 import type { Language } from '@contract/languages';
+import type { Meeting } from '@contract/listings';
 import type { MemberDetails } from '@contract/membership';
+import type { NoticeKind } from '@contract/notices';
 import type { NewTicket } from '@contract/support';
 
 export type Flag = 0 | 1;
@@ -119,6 +121,13 @@ export interface CourseRow extends ListingRow {
   enrolledCount: number;
   enrollClosesAt: Instant;
   sessionsCount: number;
+  cancelled: Flag;
+}
+
+export interface SessionRow extends Meeting {
+  id: string;
+  courseId: string;
+  cancelled: Flag;
 }
 
 export interface EnrollmentRow {
@@ -129,6 +138,8 @@ export interface EnrollmentRow {
   /** Order of arrival in the course. Times can tie; this cannot. */
   sequence: number;
   promotedAt: Instant | null;
+  /** When staff took her seat away. */
+  removedAt: Instant | null;
   createdAt: Instant;
 }
 
@@ -176,7 +187,51 @@ export interface JobRow {
   createdAt: Instant;
 }
 
+/** Something that happened. It is stored once, however many are told. */
+export interface EventRow {
+  id: number;
+  kind: NoticeKind;
+  /** For what the clock makes due, so that nobody is told twice. */
+  key: string | null;
+  activityId: string | null;
+  courseId: string | null;
+  ticketId: string | null;
+  /** Set if it concerns one person alone. Her erasure removes it. */
+  aboutId: string | null;
+  /** `NoticeDetails`, as JSON. */
+  details: string;
+  /** After this, a push is of no use. */
+  expiresAt: Instant;
+}
+
+export interface NoticeRow {
+  /** Counted up, so that thousands are added at the end of the table and not all over it. */
+  id: number;
+  eventId: number;
+  profileId: string;
+  read: Flag;
+  /** Staff have reached her some other way. */
+  told: Flag;
+  createdAt: Instant;
+}
+
+export type CarrierName = 'expo' | 'web';
+
+export interface DeviceRow extends TokenRow {
+  sessionId: string;
+  carrier: CarrierName;
+  /** `PushAddress`, as JSON. */
+  address: string;
+}
+
 export interface Tables {
+  events: EventRow;
+  notices: NoticeRow;
+  pushDevices: DeviceRow;
+  /** Those not yet handed over. */
+  pushes: { carrier: CarrierName; noticeId: number; sessionId: string };
+  pushReceipts: { jobId: string; id: string; sessionId: string; hash: string };
+  webPushKeys: { publicKey: string; privateKey: string };
   jobs: JobRow;
   profiles: ProfileRow;
   accessTokens: TokenRow & { sessionId: string };
@@ -189,7 +244,7 @@ export interface Tables {
   /** `keptForm` is one that was posted after the last session ended, until its page is shown. */
   staffSessions: { hash: string; staffId: string; expiresAt: Instant; keptForm: string | null };
   staffLog: LogRow;
-  counters: { name: 'memberNo'; value: number };
+  counters: { name: 'memberNo' | 'event' | 'notice'; value: number };
   memberships: MembershipRow;
   /** Only those that wait for staff. */
   applications: ApplicationRow;
@@ -197,7 +252,7 @@ export interface Tables {
   activities: ActivityRow;
   bookings: BookingRow;
   courses: CourseRow;
-  courseSessions: { id: string; courseId: string; startAt: Instant; endAt: Instant; venue: string };
+  courseSessions: SessionRow;
   enrollments: EnrollmentRow;
   tickets: TicketRow;
   ticketMessages: MessageRow;

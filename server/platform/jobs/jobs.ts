@@ -28,12 +28,12 @@ export interface Lane {
 /** Looks for what the clock has made due. It writes only if it finds something. */
 export type Sweep = (ctx: Context) => Promise<void>;
 
-type JobDetails = Partial<Pick<JobRow, 'key' | 'recordId' | 'profileId' | 'runAt'>>;
+type JobDetails = Partial<Pick<JobRow, 'id' | 'key' | 'recordId' | 'profileId' | 'runAt'>>;
 
 /** Call it in the write that causes the job, so that neither is stored without the other. */
 export async function addJob(
   trx: Trx,
-  kind: JobKind,
+  kind: Pick<JobKind, 'name'>,
   now: Instant,
   details: JobDetails,
 ): Promise<void> {

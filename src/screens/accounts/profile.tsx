@@ -38,6 +38,8 @@ import { startOver } from '@/navigation/moves';
 import { useSession } from '@/session/store';
 import type { Profile } from '@contract/accounts';
 
+import { PushSwitch } from '../notices/push-switch';
+
 function Details({ profile }: { profile: Profile }): ReactElement {
   const t = useT();
   const navigation = useNavigation();
@@ -72,6 +74,7 @@ function Details({ profile }: { profile: Profile }): ReactElement {
       {changeLanguage.variables !== profile.language && (
         <ErrorCallout error={changeLanguage.error} />
       )}
+      <PushSwitch />
       <LinkRow
         icon={IdCard}
         label={t('membership')}

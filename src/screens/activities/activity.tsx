@@ -16,6 +16,7 @@ import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
 
+import { ListingUpdates } from '../notices/listing-updates';
 import { BookingActions } from './booking-actions';
 
 export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement {
@@ -34,6 +35,7 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement
       <Loaded remote={remote}>
         {(activity) => (
           <>
+            <ListingUpdates id={activity.id} />
             <Row wrap gap="xs">
               <ActivityChip activity={activity} />
               <Chip icon={Tag} tone="plain" label={activity.category} />

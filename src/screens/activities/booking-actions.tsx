@@ -5,7 +5,7 @@ import { useCharity } from '@/api/charity';
 import { useSchedule } from '@/api/schedule';
 import { Callout } from '@/components/callout';
 import { OverlapWarning } from '@/components/overlap-warning';
-import { CancelledChip } from '@/components/status-chips';
+import { PlaceCancelled } from '@/components/place-cancelled';
 import { Text } from '@/components/text';
 import { Clock } from '@/constants/icons';
 import { now } from '@/device/clock';
@@ -92,7 +92,9 @@ export function BookingActions({ activity }: Props): ReactElement {
   }
   return (
     <>
-      {schedule.some(({ activityId }) => activityId === activity.id) && <CancelledChip />}
+      {schedule.some(({ activityId }) => activityId === activity.id) && (
+        <PlaceCancelled kind="Activity" />
+      )}
       <Book activity={activity} schedule={schedule} />
     </>
   );

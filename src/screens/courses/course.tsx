@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/layout';
 import { ListingFacts } from '@/components/listing-facts';
 import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
-import { CourseChip } from '@/components/status-chips';
+import { CancelledChip, CourseChip } from '@/components/status-chips';
 import { Heading, Text } from '@/components/text';
 import { BookOpen, CalendarDays, Check, Hourglass, MapPin } from '@/constants/icons';
 import { useFormat } from '@/i18n/format';
@@ -17,6 +17,7 @@ import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
 import type { CourseSession } from '@contract/courses';
 
+import { ListingUpdates } from '../notices/listing-updates';
 import { EnrollmentActions } from './enrollment-actions';
 
 function Sessions({ sessions }: { sessions: CourseSession[] }): ReactElement {
@@ -26,7 +27,13 @@ function Sessions({ sessions }: { sessions: CourseSession[] }): ReactElement {
       {sessions.map((session) => (
         <Column key={session.id} gap="xxs">
           <Text type="strong">{format.span(session)}</Text>
-          <BriefFact icon={MapPin}>{session.venue}</BriefFact>
+          {session.cancelled ? (
+            <Row>
+              <CancelledChip />
+            </Row>
+          ) : (
+            <BriefFact icon={MapPin}>{session.venue}</BriefFact>
+          )}
         </Column>
       ))}
     </Card>
@@ -44,11 +51,12 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
       hasBack
       title={known?.title ?? t('course')}
       onRefresh={remote.refetch}
-      footer={known && <EnrollmentActions course={known} />}
+      footer={known && !known.cancelled && <EnrollmentActions course={known} />}
     >
       <Loaded remote={remote}>
         {(course) => (
           <>
+            <ListingUpdates id={course.id} />
             <Row wrap gap="xs">
               <CourseChip course={course} />
               <Chip

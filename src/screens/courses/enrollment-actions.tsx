@@ -5,6 +5,7 @@ import { enrollmentIn, useEnroll, useWithdraw } from '@/api/courses';
 import { useSchedule } from '@/api/schedule';
 import { Callout } from '@/components/callout';
 import { OverlapWarning } from '@/components/overlap-warning';
+import { PlaceCancelled } from '@/components/place-cancelled';
 import { Text } from '@/components/text';
 import { Clock, Hourglass } from '@/constants/icons';
 import { now } from '@/device/clock';
@@ -17,6 +18,7 @@ import {
   isCourseOver,
   type ListedCourse,
 } from '@contract/courses';
+import { termsOf } from '@contract/listings';
 import { findClashes, hasSeat, type ScheduleItem } from '@contract/schedule';
 
 import { JoinAction } from '../listings/join-action';
@@ -47,7 +49,7 @@ function Enroll({ course, schedule }: Props & { schedule: ScheduleItem[] }): Rea
       <Text type="strong">{course.title}</Text>
       <Text>{`${t('sessionsCount', { count: course.sessionsCount })}\n${format.fee(course.fee, charity?.currency)}`}</Text>
       {status === 'Full' && <Callout tone="waiting" icon={Hourglass} text={t('courseFull')} />}
-      <OverlapWarning clashes={findClashes(schedule, course.sessions ?? [])} />
+      <OverlapWarning clashes={findClashes(schedule, termsOf(course).meetings)} />
     </JoinAction>
   );
 }
@@ -94,6 +96,9 @@ export function EnrollmentActions({ course }: Props): ReactElement {
   return enrollment || hasSeat(schedule, course.id) ? (
     <Enrolled key={course.startAt} course={course} enrollment={enrollment} />
   ) : (
-    <Enroll course={course} schedule={schedule} />
+    <>
+      {places.courses.some(({ id }) => id === course.id) && <PlaceCancelled kind="Course" />}
+      <Enroll course={course} schedule={schedule} />
+    </>
   );
 }

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 
 import { useProfile } from '@/api/accounts';
 import { useMembership } from '@/api/membership';
+import { hasUnseenChange, useUpdates } from '@/api/notices';
 import { useSchedule } from '@/api/schedule';
 import { useTickets } from '@/api/support';
 import { Button } from '@/components/button';
+import { Chip } from '@/components/chip';
 import { CourseCard } from '@/components/course-card';
 import { Row } from '@/components/layout';
 import { LinkRow } from '@/components/link-row';
@@ -16,13 +18,16 @@ import { Shortcut } from '@/components/shortcut';
 import { SignInInvitation } from '@/components/sign-in-invitation';
 import { MembershipChip } from '@/components/status-chips';
 import { Heading } from '@/components/text';
-import { HOME_SCHEDULE_ITEMS } from '@/constants/app';
-import { BookOpen, CalendarDays, IdCard, Mail, MessageCircle } from '@/constants/icons';
+import { UpdateRow } from '@/components/update-row';
+import { HOME_SCHEDULE_ITEMS, HOME_UPDATES } from '@/constants/app';
+import { Bell, BookOpen, CalendarDays, IdCard, Mail, MessageCircle } from '@/constants/icons';
 import { now } from '@/device/clock';
 import { useT } from '@/i18n/translate';
+import { openUpdate } from '@/navigation/updates';
 import { useSession } from '@/session/store';
+import type { Plan, Update } from '@/types/updates';
 import { type CourseDetail, isCourseOver } from '@contract/courses';
-import { isUpcoming, type ScheduleItem } from '@contract/schedule';
+import { isUpcoming } from '@contract/schedule';
 
 function Shortcuts(): ReactElement {
   const t = useT();
@@ -38,16 +43,30 @@ function Shortcuts(): ReactElement {
   );
 }
 
-function nextItems(schedule: ScheduleItem[]): ReactElement | ReactElement[] {
-  const next = schedule.filter((item) => isUpcoming(item, now())).slice(0, HOME_SCHEDULE_ITEMS);
-  if (next.length === 0) return <NothingBooked />;
-  return next.map((item) => <ScheduleCard key={scheduleKey(item)} item={item} showsDay />);
+/** A cancelled one is shown only in a place that no real booking needs. */
+function nextItems(schedule: Plan[], updates: Update[] | undefined): ReactElement | ReactElement[] {
+  const upcoming = schedule.filter((item) => isUpcoming(item, now()));
+  const chosen = [...upcoming]
+    .sort((a, b) => Number(a.cancelledByOrganiser) - Number(b.cancelledByOrganiser))
+    .slice(0, HOME_SCHEDULE_ITEMS);
+  if (chosen.length === 0) return <NothingBooked />;
+  return upcoming
+    .filter((item) => chosen.includes(item))
+    .map((item) => (
+      <ScheduleCard
+        key={scheduleKey(item)}
+        item={item}
+        isChanged={hasUnseenChange(updates, item)}
+        showsDay
+      />
+    ));
 }
 
 function Waitlists({ courses }: { courses: CourseDetail[] }): ReactElement | null {
   const t = useT();
   const waiting = courses.filter(
-    (course) => course.myEnrollment?.waitlistPos && !isCourseOver(course, now()),
+    (course) =>
+      course.myEnrollment?.waitlistPos && !course.cancelled && !isCourseOver(course, now()),
   );
   if (waiting.length === 0) return null;
   return (
@@ -72,6 +91,9 @@ export function HomeScreen(): ReactElement {
   const membership = useMembership();
   const schedule = useSchedule();
   const tickets = useTickets();
+  const updates = useUpdates();
+  // A reply has its row from her tickets, once however many came.
+  const unread = updates.data?.filter(({ read, kind }) => !read && kind !== 'TicketReply') ?? [];
   const title = profile.data ? t('greeting', { name: profile.data.fullName }) : t('greetingGuest');
 
   if (status !== 'signedIn') {
@@ -86,9 +108,17 @@ export function HomeScreen(): ReactElement {
     <Screen
       title={title}
       onRefresh={() =>
-        Promise.all([profile, membership, schedule, tickets].map(({ refetch }) => refetch()))
+        Promise.all([profile, membership, updates, tickets].map(({ refetch }) => refetch()))
       }
     >
+      {unread.slice(0, HOME_UPDATES).map((update) => (
+        <UpdateRow key={update.id} update={update} onPress={() => openUpdate(update)} />
+      ))}
+      <LinkRow icon={Bell} label={t('updates')} onPress={() => navigation.navigate('Updates')}>
+        {unread.length > 0 && (
+          <Chip icon={Mail} tone="accent" label={t('unread', { count: unread.length })} />
+        )}
+      </LinkRow>
       <LinkRow
         icon={IdCard}
         label={t('membership')}
@@ -120,7 +150,7 @@ export function HomeScreen(): ReactElement {
           }
         />
       </Row>
-      <Loaded remote={schedule}>{nextItems}</Loaded>
+      <Loaded remote={schedule}>{(items) => nextItems(items, updates.data)}</Loaded>
       <Waitlists courses={schedule.places.courses} />
     </Screen>
   );

@@ -21,7 +21,9 @@ import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import { canApply, hasTerm, type MembershipStatus, renewalOpensOn } from '@contract/membership';
+import type { NoticeKind } from '@contract/notices';
 
+import { useSeen } from '../notices/use-seen';
 import { ApplicationFields, startingValues, useApplicationForm } from './application-form';
 
 function Benefits(): ReactElement | null {
@@ -55,7 +57,10 @@ function Reason({ status, reason }: { status: MembershipStatus; reason: string }
   );
 }
 
+const ANNOUNCED: NoticeKind[] = ['MembershipApproved', 'MembershipRejected', 'RenewalOpen'];
+
 function Standing({ membership }: { membership: KnownMembership }): ReactElement {
+  useSeen(({ kind }) => ANNOUNCED.includes(kind));
   const t = useT();
   const format = useFormat();
   const charity = useCharity();

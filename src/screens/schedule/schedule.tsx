@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { hasUnseenChange, useNotices } from '@/api/notices';
 import { useSchedule } from '@/api/schedule';
 import { Choices } from '@/components/choices';
 import { EmptyState } from '@/components/empty-state';
@@ -20,6 +21,7 @@ export function ScheduleScreen(): ReactElement {
   const t = useT();
   const format = useFormat();
   const schedule = useSchedule();
+  const notices = useNotices().data;
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
 
   const moment = now();
@@ -51,7 +53,7 @@ export function ScheduleScreen(): ReactElement {
             {(!previous || format.day(previous.startAt) !== day) && (
               <Heading color={COLORS.accent}>{day}</Heading>
             )}
-            <ScheduleCard item={item} />
+            <ScheduleCard item={item} isChanged={hasUnseenChange(notices, item)} />
           </Column>
         );
       }}

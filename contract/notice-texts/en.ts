@@ -1,0 +1,23 @@
+// What the app and a push both say. A file for each language, so that she downloads only hers.
+export const noticesEn = {
+  cancelledByOrganiser: 'Cancelled by organiser',
+  now: 'Now',
+  before: 'Before',
+  newReply: 'New reply',
+  noticeChanged: 'Changed',
+  sessionCancelled: 'A session is cancelled',
+  placeCancelledActivity: 'Your booking was cancelled, not the activity.',
+  placeCancelledCourse: 'Your place was cancelled, not the course.',
+  noticePromoted: 'You have a seat now',
+  noticeApproved: 'Your membership is approved',
+  noticeRejected: 'Staff have answered your application',
+  noticeRenewal: 'You can renew your membership now',
+  noticeReminder: 'Reminder',
+  noticeMessage: 'Message from staff',
+  somethingNew: 'There is something new in the app.',
+  reasonWeather: 'Because of the weather.',
+  reasonTooFew: 'Too few people joined.',
+  reasonTrainerAway: 'The trainer is away.',
+};
+
+export type NoticeTexts = typeof noticesEn;

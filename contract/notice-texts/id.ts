@@ -1,0 +1,23 @@
+import type { NoticeTexts } from './en';
+
+// Model-written.
+export const noticesId: NoticeTexts = {
+  cancelledByOrganiser: 'Dibatalkan penyelenggara',
+  now: 'Sekarang',
+  before: 'Sebelumnya',
+  newReply: 'Balasan baru',
+  noticeChanged: 'Berubah',
+  sessionCancelled: 'Satu pertemuan dibatalkan',
+  placeCancelledActivity: 'Pesanan Anda yang dibatalkan, bukan kegiatannya.',
+  placeCancelledCourse: 'Tempat Anda yang dibatalkan, bukan kursusnya.',
+  noticePromoted: 'Anda sudah dapat tempat',
+  noticeApproved: 'Keanggotaan Anda disetujui',
+  noticeRejected: 'Staf sudah menjawab permohonan Anda',
+  noticeRenewal: 'Keanggotaan Anda sudah bisa diperpanjang',
+  noticeReminder: 'Pengingat',
+  noticeMessage: 'Pesan dari staf',
+  somethingNew: 'Ada yang baru di aplikasi.',
+  reasonWeather: 'Karena cuaca.',
+  reasonTooFew: 'Pesertanya terlalu sedikit.',
+  reasonTrainerAway: 'Pengajar berhalangan.',
+};

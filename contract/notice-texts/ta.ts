@@ -1,0 +1,23 @@
+import type { NoticeTexts } from './en';
+
+// Model-written.
+export const noticesTa: NoticeTexts = {
+  cancelledByOrganiser: 'ஏற்பாட்டாளர் ரத்து செய்தார்',
+  now: 'இப்போது',
+  before: 'முன்பு',
+  newReply: 'புதிய பதில்',
+  noticeChanged: 'மாறியுள்ளது',
+  sessionCancelled: 'ஒரு வகுப்பு ரத்து',
+  placeCancelledActivity: 'உங்கள் பதிவு மட்டுமே ரத்து, நிகழ்ச்சி அல்ல.',
+  placeCancelledCourse: 'உங்கள் இடம் மட்டுமே ரத்து, பயிற்சி அல்ல.',
+  noticePromoted: 'உங்களுக்கு இடம் கிடைத்துவிட்டது',
+  noticeApproved: 'உங்கள் உறுப்பினர் விண்ணப்பம் ஏற்கப்பட்டது',
+  noticeRejected: 'உங்கள் விண்ணப்பத்திற்குப் பதில் வந்துள்ளது',
+  noticeRenewal: 'உறுப்பினர் அட்டையை இப்போது புதுப்பிக்கலாம்',
+  noticeReminder: 'நினைவூட்டல்',
+  noticeMessage: 'பணியாளரின் செய்தி',
+  somethingNew: 'செயலியில் புதிதாக ஒன்று உள்ளது.',
+  reasonWeather: 'வானிலை காரணமாக.',
+  reasonTooFew: 'போதுமான பேர் சேரவில்லை.',
+  reasonTrainerAway: 'பயிற்சியாளர் வர இயலவில்லை.',
+};

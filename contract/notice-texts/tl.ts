@@ -1,0 +1,23 @@
+import type { NoticeTexts } from './en';
+
+// Model-written.
+export const noticesTl: NoticeTexts = {
+  cancelledByOrganiser: 'Kinansela ng nag-organisa',
+  now: 'Ngayon',
+  before: 'Dati',
+  newReply: 'Bagong sagot',
+  noticeChanged: 'Nagbago',
+  sessionCancelled: 'Kanselado ang isang klase',
+  placeCancelledActivity: 'Ang booking mo ang kinansela, hindi ang aktibidad.',
+  placeCancelledCourse: 'Ang puwesto mo ang kinansela, hindi ang kurso.',
+  noticePromoted: 'May puwesto ka na',
+  noticeApproved: 'Aprubado na ang pagiging miyembro mo',
+  noticeRejected: 'May sagot na ang staff sa aplikasyon mo',
+  noticeRenewal: 'Puwede mo nang i-renew ang pagiging miyembro',
+  noticeReminder: 'Paalala',
+  noticeMessage: 'Mensahe mula sa staff',
+  somethingNew: 'May bago sa app.',
+  reasonWeather: 'Dahil sa panahon.',
+  reasonTooFew: 'Kulang ang sumali.',
+  reasonTrainerAway: 'Wala ang tagapagturo.',
+};

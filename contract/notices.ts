@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { problem } from './fields';
+import { MAX_PAGE_SIZE } from './limits';
+import { meetingRecord } from './listings';
+
+export const NOTICE_KINDS = [
+  'ActivityCancelled',
+  'ActivityChanged',
+  'BookingCancelled',
+  'CourseCancelled',
+  'CourseChanged',
+  'EnrollmentRemoved',
+  'Promoted',
+  'MembershipApproved',
+  'MembershipRejected',
+  'RenewalOpen',
+  'Reminder',
+  'Message',
+  'TicketReply',
+] as const;
+export type NoticeKind = (typeof NOTICE_KINDS)[number];
+
+export const REASONS = ['Weather', 'TooFew', 'TrainerAway'] as const;
+
+/** The Android channel that the app makes and every push names. */
+export const PUSH_CHANNEL = 'updates';
+
+/** As things were when it happened, so that a notice outlasts a later edit or a deletion. */
+const detailsRecord = z.object({
+  title: z.string().optional(),
+  /** What it is about. After a change, what holds now. */
+  meetings: meetingRecord.array().optional(),
+  /** What a change replaced. */
+  before: meetingRecord.array().optional(),
+  reason: z.enum(REASONS).optional(),
+  /** The staff's own words: a message, or a reason. */
+  text: z.string().optional(),
+  /** A reminder's day, in the charity's zone. */
+  day: z.string().optional(),
+});
+export type NoticeDetails = z.infer<typeof detailsRecord>;
+
+export const noticeRecord = detailsRecord.extend({
+  id: z.string(),
+  kind: z.enum(NOTICE_KINDS),
+  read: z.boolean(),
+  createdAt: z.string(),
+  activityId: z.string().optional(),
+  courseId: z.string().optional(),
+  ticketId: z.string().optional(),
+});
+export type Notice = z.infer<typeof noticeRecord>;
+
+export const readNoticesInput = z.object({
+  ids: z
+    .array(z.string(problem('INVALID')), problem('INVALID'))
+    .max(MAX_PAGE_SIZE, problem('TOO_LONG')),
+});
+
+/** A phone's Expo push token, or a browser's push address with its keys. */
+export interface PushAddress {
+  token: string;
+  keys?: { p256dh: string; auth: string };
+}
+
+/** What a web push holds, once decrypted. */
+export interface WebPushContent {
+  title: string;
+  body: string;
+  data: { noticeId: string };
+}
+
+/** What the service worker tells an open app. */
+export interface WorkerMessage {
+  type: 'arrived' | 'tapped';
+  noticeId: string;
+}

@@ -1,0 +1,72 @@
+import type { Instant } from '@contract/dates';
+import { termsOf } from '@contract/listings';
+
+import type { Trx } from '../../platform/db/database';
+import { noLongerApplies } from '../../platform/errors';
+import { LIVE, newsOf, type Reason, tellOfChange } from '../listings/news';
+import { nextVersion } from '../listings/versions';
+import { tellAll } from '../notices/tell';
+import { getLiveCourse, summarise } from './service';
+import { getSessionRow } from './sessions';
+import { courseSubject } from './subject';
+import { fillSeats } from './waitlist';
+
+// Each gives how many were told.
+
+/** Enrollments stay as they are, and so do the sessions that have been held. */
+export async function cancelCourse(
+  trx: Trx,
+  id: string,
+  reason: Reason,
+  now: Instant,
+): Promise<number> {
+  const { version } = await getLiveCourse(trx, id, now);
+  await trx
+    .updateTable('courses')
+    .set({ cancelled: 1, version: version + 1 })
+    .where('id', '=', id)
+    .execute();
+  await trx
+    .updateTable('courseSessions')
+    .set({ cancelled: 1 })
+    .where('courseId', '=', id)
+    .where('endAt', '>', now)
+    .execute();
+  const withWaitlist = trx
+    .selectFrom('enrollments')
+    .select('profileId')
+    .where('courseId', '=', id)
+    .where(LIVE);
+  return tellAll(
+    trx,
+    withWaitlist,
+    newsOf(await courseSubject(trx, id), 'CourseCancelled', reason),
+    now,
+  );
+}
+
+export async function cancelSession(
+  trx: Trx,
+  id: string,
+  reason: Reason,
+  now: Instant,
+): Promise<number> {
+  const session = await getSessionRow(trx, id);
+  const course = await getLiveCourse(trx, session.courseId, now);
+  if (session.cancelled) throw noLongerApplies('This session is already cancelled.');
+  const sessions = course.sessions.filter((other) => other.id !== id);
+  const after = termsOf({ ...course, sessions });
+  if (after.meetings.length === 0)
+    throw noLongerApplies('This is its only session. Cancel the course instead.');
+  await trx.updateTable('courseSessions').set({ cancelled: 1 }).where('id', '=', id).execute();
+  await trx
+    .updateTable('courses')
+    .set({ ...summarise(after.meetings), ...nextVersion(course, termsOf(course), after) })
+    .where('id', '=', course.id)
+    .execute();
+  const change = { ...reason, before: [session], after: [] };
+  const told = await tellOfChange(trx, await courseSubject(trx, course.id), change, now);
+  // If it was the first, the course has not started after all.
+  await fillSeats(trx, course.id, now);
+  return told;
+}

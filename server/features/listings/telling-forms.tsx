@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { oneOf, text } from '@contract/fields';
+import { LENGTHS } from '@contract/limits';
+import { REASONS } from '@contract/notices';
+
+import { Checkbox, Select, TextArea } from '../../backoffice/fields';
+import { Form } from '../../backoffice/form';
+import type { FormValues } from '../../backoffice/form-state';
+import { parseInput } from '../../platform/errors';
+import { optional } from '../../platform/optional-field';
+import type { Reason } from './news';
+
+const MAX_REASON = 500;
+
+const REASON_NAMES: Record<'' | (typeof REASONS)[number], string> = {
+  '': 'None of these',
+  Weather: 'Weather',
+  TooFew: 'Too few people',
+  TrainerAway: 'Trainer away',
+};
+
+const reasonForm = z.object({
+  reason: optional(oneOf(REASONS)),
+  reasonText: text({ min: 0, max: MAX_REASON }).optional(),
+});
+
+export function readReason(values: FormValues): Reason {
+  const { reason, reasonText } = parseInput(reasonForm, values);
+  return { reason, text: reasonText || undefined };
+}
+
+export function headcount(count: number): string {
+  return count === 1 ? '1 person' : `${count} people`;
+}
+
+export const SAVED = 'Your changes are saved.';
+
+/** For the page after an action. */
+export function toldOf(done: string, count: number): { says: string } {
+  return { says: count === 0 ? done : `${done} The app is telling ${headcount(count)}.` };
+}
+
+export function ReasonFields({ toTell }: { toTell: number }): ReactElement {
+  return (
+    <>
+      <p>
+        This cannot be undone. {toTell > 0 && <strong>{headcount(toTell)} will be told.</strong>}
+      </p>
+      <Select
+        name="reason"
+        label="Reason"
+        options={REASON_NAMES}
+        hint="She reads these in her own language."
+      />
+      <TextArea
+        name="reasonText"
+        label="In your own words"
+        rows={2}
+        hint={`Optional, and not translated. Up to ${MAX_REASON} characters.`}
+      />
+    </>
+  );
+}
+
+/** Ends an edit form. */
+export function WhoWillBeTold({ count }: { count: number }): ReactElement | null {
+  if (count === 0) return null;
+  return (
+    <div className="notice waiting">
+      <p>
+        If you change a time or venue, <strong>{headcount(count)} will be told</strong>. Other edits
+        tell nobody.
+      </p>
+      <Checkbox
+        name="sameVenue"
+        label="The place is the same. I am only mending how its name is written."
+      />
+    </div>
+  );
+}
+
+export function isSpellingOnly(values: FormValues): boolean {
+  return values.sameVenue === 'on';
+}
+
+export function MessageForm({ page, count }: { page: string; count: number }): ReactElement | null {
+  if (count === 0) return null;
+  return (
+    <Form action={`${page}/message`} button={`Send to ${headcount(count)}`}>
+      <TextArea
+        name="body"
+        label="Message to everyone with a seat"
+        rows={3}
+        hint={`Not translated, and it may show on her lock screen. Up to ${LENGTHS.body.max} characters.`}
+        required
+      />
+    </Form>
+  );
+}

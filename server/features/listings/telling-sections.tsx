@@ -1,0 +1,115 @@
+import type { FastifyRequest } from 'fastify';
+import type { ReactElement } from 'react';
+
+import { wordNotice } from '@contract/notice-wording';
+
+import { Form } from '../../backoffice/form';
+import { Pager, readListQuery, readPage } from '../../backoffice/lists';
+import { List, Section, Tag } from '../../backoffice/parts';
+import { showTime } from '../../backoffice/times';
+import type { Context } from '../../platform/context';
+import { ContactRow } from '../accounts/contact-row';
+import { pushText, voiceOf } from '../notices/push-text';
+import type { ListingRef } from './news';
+import { headcount, MessageForm } from './telling-forms';
+import { countUntold, listSent, listUnseen, type Sent, type Unseen } from './unseen';
+
+export function pageOf({ activityId, courseId }: ListingRef): string {
+  return activityId ? `/staff/activities/${activityId}` : `/staff/courses/${courseId}`;
+}
+
+function UnseenRow({ person, zone }: { person: Unseen; zone: string }): ReactElement {
+  const { notices, isTold, phone, language, profileId } = person;
+  const headlines = notices.map((notice) => wordNotice(notice, voiceOf('en', zone)).headline);
+  const inHerLanguage = notices
+    .map((notice) => Object.values(pushText(notice, voiceOf(language, zone))).join('\n'))
+    .join('\n\n');
+  return (
+    <ContactRow contact={person} note={[...new Set(headlines)].join(', ')} id={`tell-${profileId}`}>
+      <a className="button outline" href={`tel:${phone}`}>
+        Call
+      </a>
+      <a
+        className="button outline"
+        href={`https://wa.me/${phone.slice(1)}?text=${encodeURIComponent(inHerLanguage)}`}
+        target="_blank"
+        rel="noreferrer"
+      >
+        WhatsApp
+      </a>
+      <Form
+        action={`/staff/notices/${notices.at(-1)?.id}/${isTold ? 'untold' : 'told'}`}
+        button={isTold ? 'Told (undo)' : 'Told'}
+        tone={isTold ? 'ticked' : 'unticked'}
+      />
+    </ContactRow>
+  );
+}
+
+function SentRow({ sent, zone }: { sent: Sent; zone: string }): ReactElement {
+  const { headline, lines } = wordNotice(sent, voiceOf('en', zone));
+  return (
+    <li>
+      <div className="prose">
+        <strong>{headline}</strong>
+        {lines.map((line) => `\n${line}`)}
+        <small>{showTime(sent.createdAt, zone)}</small>
+      </div>
+      <Tag
+        tone={sent.seenBy === sent.people ? 'good' : 'plain'}
+      >{`Seen by ${sent.seenBy} of ${sent.people}`}</Tag>
+    </li>
+  );
+}
+
+export interface Telling {
+  untold: number;
+  /** Who has not yet seen her news. Null if there is nobody. */
+  unseen: ReactElement | null;
+  /** The message form, and what was sent. */
+  messages: ReactElement | null;
+}
+
+export async function tellingSections(
+  ctx: Context,
+  ref: ListingRef,
+  seats: number,
+  request: FastifyRequest,
+): Promise<Telling> {
+  const [db, zone] = [ctx.db.read, ctx.charity.timeZone];
+  const query = readListQuery(request, 'tellPage');
+  const { rows, hasMore } = await readPage(query.page, (slice) => listUnseen(db, ref, slice));
+  const [untold, sent] = [await countUntold(db, ref), await listSent(db, ref)];
+  return {
+    untold,
+    unseen:
+      rows.length === 0 && query.page === 1 ? null : (
+        <Section title="People to tell">
+          <p className={`notice ${untold > 0 ? 'waiting' : 'good'}`}>
+            {untold > 0
+              ? `Not yet seen or told: ${headcount(untold)}. Call or message, so that nobody spends her rest day coming for nothing. She leaves this list once she opens it in the app.`
+              : 'Everyone has seen it, or has been told.'}
+          </p>
+          <List empty="Nobody more.">
+            {rows.map((person) => (
+              <UnseenRow key={person.profileId} person={person} zone={zone} />
+            ))}
+          </List>
+          <Pager query={query} hasMore={hasMore} />
+        </Section>
+      ),
+    messages:
+      seats + sent.length === 0 ? null : (
+        <Section title="Messages">
+          <MessageForm page={pageOf(ref)} count={seats} />
+          {sent.length > 0 && (
+            <ul className="rows sent">
+              {sent.map((each) => (
+                <SentRow key={each.id} sent={each} zone={zone} />
+              ))}
+            </ul>
+          )}
+        </Section>
+      ),
+  };
+}

@@ -1,0 +1,28 @@
+import { addDays } from '@contract/dates';
+import { RENEWAL_WINDOW_DAYS } from '@contract/membership';
+
+import { localNow, today } from '../../platform/context';
+import type { Sweep } from '../../platform/jobs/jobs';
+import { tellOnce } from '../notices/tell';
+
+// It is no reason to wake her.
+const DAYTIME = { fromHour: 9, untilHour: 20 };
+
+/** Once for each last day, to a member who has not yet renewed. */
+export const announceRenewals: Sweep = async (ctx) => {
+  const { hour } = localNow(ctx);
+  if (hour < DAYTIME.fromHour || hour >= DAYTIME.untilHour) return;
+  const active = ctx.db.read.selectFrom('memberships').where('status', '=', 'Active');
+  const lastDays = await active
+    .select('expiresAt')
+    .distinct()
+    .where((eb) => eb.between('expiresAt', today(ctx), addDays(today(ctx), RENEWAL_WINDOW_DAYS)))
+    .execute();
+  for (const { expiresAt } of lastDays) {
+    const members = active
+      .select('profileId')
+      .where('expiresAt', '=', expiresAt)
+      .where('profileId', 'not in', (eb) => eb.selectFrom('applications').select('profileId'));
+    await tellOnce(ctx, members, { kind: 'RenewalOpen', key: `RenewalOpen ${expiresAt}` });
+  }
+};

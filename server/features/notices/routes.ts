@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { noticeRecord, readNoticesInput } from '@contract/notices';
+
+import type { Context } from '../../platform/context';
+import type { Api } from '../../platform/http/typed-routes';
+import { pageQuery } from '../../platform/paging';
+import { webPushKeys } from '../../platform/push/web';
+import { dropDevice, pushAddressInput, registerDevice } from './devices';
+import { listNotices, markNoticesRead } from './service';
+
+export function noticeRoutes(api: Api, ctx: Context): void {
+  api.get(
+    '/me/notices',
+    { schema: { querystring: pageQuery, response: { 200: noticeRecord.array() } } },
+    async ({ profileId, query }) => listNotices(ctx.db.read, profileId, query),
+  );
+
+  api.post(
+    '/me/notices/read',
+    { schema: { body: readNoticesInput } },
+    async ({ profileId, body }, reply) => {
+      await markNoticesRead(ctx, profileId, body.ids);
+      reply.code(204);
+    },
+  );
+
+  api.get(
+    '/me/push-key',
+    { schema: { response: { 200: z.object({ publicKey: z.string() }) } } },
+    async () => {
+      const { publicKey } = await webPushKeys(ctx.db);
+      return { publicKey };
+    },
+  );
+
+  api.post(
+    '/me/push-token',
+    { schema: { body: pushAddressInput } },
+    async ({ profileId, sessionId, body }, reply) => {
+      await registerDevice(ctx, { profileId, sessionId }, body);
+      reply.code(204);
+    },
+  );
+
+  api.delete('/me/push-token', async ({ sessionId }, reply) => {
+    await ctx.db.write((trx) => dropDevice(trx, { sessionId }));
+    reply.code(204);
+  });
+}

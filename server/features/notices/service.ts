@@ -1,0 +1,98 @@
+import type { Notice, NoticeDetails } from '@contract/notices';
+
+import type { Context } from '../../platform/context';
+import { compiled } from '../../platform/db/compiled';
+import type { Reader, Trx } from '../../platform/db/database';
+import type { EventRow, NoticeRow } from '../../platform/db/tables';
+import { invalid } from '../../platform/errors';
+import type { PageQuery } from '../../platform/paging';
+
+export const NOTICE_COLUMNS = [
+  'notices.id',
+  'notices.read',
+  'events.kind',
+  'events.activityId',
+  'events.courseId',
+  'events.ticketId',
+  'events.details',
+  'notices.createdAt',
+] as const;
+
+type StoredNotice = Pick<NoticeRow, 'id' | 'read' | 'createdAt'> &
+  Pick<EventRow, 'kind' | 'activityId' | 'courseId' | 'ticketId' | 'details'>;
+
+export function toNotice(row: StoredNotice): Notice {
+  return {
+    id: String(row.id),
+    kind: row.kind,
+    read: row.read === 1,
+    createdAt: row.createdAt,
+    activityId: row.activityId ?? undefined,
+    courseId: row.courseId ?? undefined,
+    ticketId: row.ticketId ?? undefined,
+    ...(JSON.parse(row.details) as NoticeDetails),
+  };
+}
+
+/** Zero, which no notice has, for anything that is not an id. */
+export function noticeNumber(id: string): number {
+  return /^\d{1,15}$/.test(id) ? Number(id) : 0;
+}
+
+const noticesBefore = compiled<{ profileId: string; id: number; limit: number }, StoredNotice>(
+  (db, slot) =>
+    db
+      .selectFrom('notices')
+      .innerJoin('events', 'events.id', 'eventId')
+      .select(NOTICE_COLUMNS)
+      .where('profileId', '=', slot('profileId'))
+      .where('notices.id', '<', slot('id'))
+      .orderBy('notices.id', 'desc')
+      .limit(slot('limit')),
+);
+
+export async function listNotices(
+  db: Reader,
+  profileId: string,
+  { after, limit }: PageQuery,
+): Promise<Notice[]> {
+  const id = after === undefined ? Number.MAX_SAFE_INTEGER : noticeNumber(after);
+  if (id === 0) throw invalid({ after: 'INVALID' });
+  return (await noticesBefore(db, { profileId, id, limit })).map(toNotice);
+}
+
+/** Ids that are not hers are passed over. */
+export async function markNoticesRead(
+  ctx: Context,
+  profileId: string,
+  ids: string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  await ctx.db.write((trx) =>
+    trx
+      .updateTable('notices')
+      .set({ read: 1 })
+      .where('profileId', '=', profileId)
+      .where('id', 'in', ids.map(noticeNumber))
+      .execute(),
+  );
+}
+
+/** All but the last `unread` replies of a ticket have been shown to her. */
+export async function markRepliesRead(
+  trx: Trx,
+  { profileId, ticketId }: { profileId: string; ticketId: string },
+  unread: number,
+): Promise<void> {
+  const replies = trx
+    .selectFrom('events')
+    .select('id')
+    .where('aboutId', '=', profileId)
+    .where('ticketId', '=', ticketId);
+  await trx
+    .updateTable('notices')
+    .set({ read: 1 })
+    .where('eventId', 'in', replies)
+    .where('eventId', 'not in', replies.orderBy('id', 'desc').limit(unread))
+    .execute();
+}

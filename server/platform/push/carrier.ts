@@ -1,0 +1,36 @@
+import type { PushAddress, WebPushContent } from '@contract/notices';
+
+import type { CarrierName } from '../db/tables';
+
+export interface Push extends WebPushContent {
+  to: PushAddress;
+  /** How long the service may keep it for a phone that is off. */
+  ttlSeconds: number;
+}
+
+/** A `cause` is in our words and the service's codes. Its own words may quote a token. */
+export type Outcome =
+  | { status: 'sent'; receiptId?: string }
+  | { status: 'dead' }
+  /** Trying again would not help. */
+  | { status: 'refused'; cause: string }
+  | { status: 'failed'; cause: string };
+
+/** For jobs alone. Each gives outcomes in the order asked, and throws if the whole service fails. */
+export interface Carrier {
+  send(pushes: Push[], signal: AbortSignal): Promise<Outcome[]>;
+  /** What became of pushes later. Only for a service that gives receipt ids. */
+  receipts?(ids: string[], signal: AbortSignal): Promise<Outcome[]>;
+}
+
+export type Carriers = Record<CarrierName, Carrier>;
+
+/** The most that Expo takes in one request. */
+export const PUSHES_AT_ONCE = 100;
+
+export const ANSWER_WITHIN_MS = 10_000;
+
+/** Why the first of those that are worth another try failed. */
+export function failureAmong(outcomes: Outcome[]): string | undefined {
+  return outcomes.find((outcome) => outcome.status === 'failed')?.cause;
+}

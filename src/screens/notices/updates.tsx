@@ -1,0 +1,48 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { markNoticesRead, useNotices, useUpdates } from '@/api/notices';
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { Row } from '@/components/layout';
+import { ListScreen } from '@/components/list-screen';
+import { UpdateRow } from '@/components/update-row';
+import { Bell, Check } from '@/constants/icons';
+import { useScreenInView } from '@/device/status';
+import { useT } from '@/i18n/translate';
+import type { ScreenProps } from '@/navigation/routes';
+import { openUpdate } from '@/navigation/updates';
+
+export function UpdatesScreen({ route, navigation }: ScreenProps<'Updates'>): ReactElement {
+  const t = useT();
+  const updates = useUpdates();
+  const notices = useNotices().data;
+  const tapped = notices?.find(({ id }) => id === route.params?.open);
+  const isInView = useScreenInView();
+  useEffect(() => {
+    if (!tapped || !isInView) return;
+    navigation.setParams({ open: undefined });
+    openUpdate(tapped);
+  }, [tapped, isInView, navigation]);
+  return (
+    <ListScreen
+      hasBack
+      title={t('updates')}
+      list={updates}
+      controls={
+        updates.data?.some(({ read }) => !read) && (
+          <Row>
+            <Button
+              look="link"
+              icon={Check}
+              label={t('markAllRead')}
+              onPress={() => markNoticesRead(notices ?? [])}
+            />
+          </Row>
+        )
+      }
+      empty={<EmptyState icon={Bell} text={t('noUpdates')} />}
+      keyOf={({ id }) => id}
+      renderItem={(update) => <UpdateRow update={update} onPress={() => openUpdate(update)} />}
+    />
+  );
+}
