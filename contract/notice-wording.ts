@@ -65,7 +65,12 @@ function timeLines(notice: Wordable, { t, span }: Voice): string[] {
     const lines = [...meetingLines(these.slice(0, MEETINGS_NAMED), span, shared), ...rest(these)];
     return lines.length > 0 ? [`${label}: ${lines.join(' · ')}`] : [];
   };
-  return [...side(t('now'), meetings, before), ...side(t('before'), before, meetings)];
+  // If only its venue differs, its time says which week's is meant.
+  const sameTime =
+    notice.kind === 'ActivityChanged'
+      ? meetings.map(span).filter((time) => before.map(span).includes(time))
+      : [];
+  return [...sameTime, ...side(t('now'), meetings, before), ...side(t('before'), before, meetings)];
 }
 
 /** The one wording of a notice, for the app, a push and the staff's pages. */

@@ -119,6 +119,7 @@ test('with no pushes, Home, My Schedule and Updates tell her everything, offline
   await phone.open('/updates');
   await phone.tap('Mark all as read');
   await expect.poll(unread).toBe(0);
+  await phone.tap('Back');
   await phone.signOut();
   expect(await phone.storage()).not.toContain('notices');
 });

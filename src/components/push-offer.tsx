@@ -1,5 +1,4 @@
-import { type ReactElement, use, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Bell } from '@/constants/icons';
 import { useT } from '@/i18n/translate';
@@ -7,7 +6,6 @@ import { useT } from '@/i18n/translate';
 import { Button } from './button';
 import { Callout } from './callout';
 import { Row } from './layout';
-import { RevealOnScreen } from './reveal';
 import { Text } from './text';
 
 interface Props {
@@ -18,18 +16,13 @@ interface Props {
 /** Gives the reason before the phone asks, since the phone asks only once. */
 export function PushOffer({ onYes, onNo }: Props): ReactElement {
   const t = useT();
-  const view = useRef<View>(null);
-  const reveal = use(RevealOnScreen);
-  useEffect(() => reveal(view.current), [reveal]);
   return (
-    <View ref={view}>
-      <Callout tone="accent" icon={Bell} text={t('pushTitle')}>
-        <Text>{t('pushBody')}</Text>
-        <Row wrap gap="lg">
-          <Button label={t('pushYes')} onPress={onYes} />
-          <Button look="link" label={t('pushNo')} onPress={onNo} />
-        </Row>
-      </Callout>
-    </View>
+    <Callout tone="accent" icon={Bell} text={t('pushTitle')}>
+      <Text>{t('pushBody')}</Text>
+      <Row wrap gap="lg">
+        <Button label={t('pushYes')} onPress={onYes} />
+        <Button look="link" label={t('pushNo')} onPress={onNo} />
+      </Row>
+    </Callout>
   );
 }

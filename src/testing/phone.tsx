@@ -6,6 +6,7 @@ import { keychain } from 'expo-secure-store';
 import { PASSWORD } from '../../server/testing/client';
 import { startCharity } from '../../server/testing/command';
 import { removeFolders } from '../../server/testing/machine';
+import { startPushService } from '../../server/testing/push-service';
 import { api, publicApi } from '../api/client';
 import { queryClient } from '../api/query-client';
 import { App } from '../app';

@@ -112,7 +112,7 @@ export function HomeScreen(): ReactElement {
       }
     >
       {unread.slice(0, HOME_UPDATES).map((update) => (
-        <UpdateRow key={update.id} update={update} onPress={() => openUpdate(update)} />
+        <UpdateRow key={update.id} update={update} onPress={() => openUpdate(navigation, update)} />
       ))}
       <LinkRow icon={Bell} label={t('updates')} onPress={() => navigation.navigate('Updates')}>
         {unread.length > 0 && (

@@ -32,7 +32,7 @@ export function ListingUpdates({ id }: { id: string }): ReactElement {
         .map((notice) => (
           <UpdateCallout key={notice.id} update={notice} />
         ))}
-      {hasPlace && mayOfferPush(push) && (
+      {hasPlace && notices.every(({ read }) => read) && mayOfferPush(push) && (
         <PushOffer onYes={() => void turnPushOn(t('updates'))} onNo={turnPushOff} />
       )}
     </>

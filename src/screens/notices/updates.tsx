@@ -21,7 +21,7 @@ export function UpdatesScreen({ route, navigation }: ScreenProps<'Updates'>): Re
   useEffect(() => {
     if (!tapped || !isInView) return;
     navigation.setParams({ open: undefined });
-    openUpdate(tapped);
+    openUpdate(navigation, tapped);
   }, [tapped, isInView, navigation]);
   return (
     <ListScreen
@@ -42,7 +42,9 @@ export function UpdatesScreen({ route, navigation }: ScreenProps<'Updates'>): Re
       }
       empty={<EmptyState icon={Bell} text={t('noUpdates')} />}
       keyOf={({ id }) => id}
-      renderItem={(update) => <UpdateRow update={update} onPress={() => openUpdate(update)} />}
+      renderItem={(update) => (
+        <UpdateRow update={update} onPress={() => openUpdate(navigation, update)} />
+      )}
     />
   );
 }
