@@ -1,5 +1,3 @@
-import { PUSH_CHANNEL } from '@contract/notices';
-
 export { PUSH_CHANNEL } from '@contract/notices';
 
 /** What she has answered on this phone. Until she has, no token is made. */
