@@ -41,7 +41,7 @@ const config: ExpoConfig = {
       'android.permission.USE_FINGERPRINT',
     ],
   },
-  web: { output: 'single', favicon: './assets/favicon.png' },
+  web: { output: 'single' },
   extra: EAS_PROJECT_ID ? { eas: { projectId: EAS_PROJECT_ID } } : {},
   plugins: [
     ['expo-notifications', { icon: './assets/icon-foreground.png', color: ACCENT }],

@@ -9,7 +9,7 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'bench/**'];
 
 /** From the bottom. A feature imports only those in earlier rows. */
 const FEATURES = [
-  ['staff', 'accounts', 'notices'],
+  ['staff', 'accounts', 'notices', 'pictures'],
   ['membership'],
   ['listings'],
   ['activities', 'courses', 'support'],

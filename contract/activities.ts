@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { addMs, DAY_MS, type Instant } from './dates';
+import { presentationFields } from './translations';
 
 export const activityRecord = z.object({
   id: z.string(),
@@ -17,6 +18,7 @@ export const activityRecord = z.object({
   bookingClosesAt: z.string(),
   status: z.enum(['Open', 'Full', 'Cancelled']),
   version: z.number(),
+  ...presentationFields,
 });
 export type Activity = z.infer<typeof activityRecord>;
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Instant } from './dates';
+import { presentationFields } from './translations';
 
 const courseRecord = z.object({
   id: z.string(),
@@ -18,6 +19,7 @@ const courseRecord = z.object({
   sessionsCount: z.number(),
   startAt: z.string(),
   version: z.number(),
+  ...presentationFields,
 });
 export type Course = z.infer<typeof courseRecord>;
 
@@ -76,4 +78,18 @@ export function canWithdraw(
 
 export function isCourseOver({ sessions }: ListedCourse, now: Instant): boolean {
   return sessions?.every(({ endAt }) => endAt <= now) ?? false;
+}
+
+/**
+ * The first session that is on, if they all share its weekday and hours. `slotOf` gives those, in
+ * whichever zone they are to be read.
+ */
+export function weeklySession<Session extends Pick<CourseSession, 'cancelled'>>(
+  sessions: Session[],
+  slotOf: (session: Session) => string,
+): Session | undefined {
+  const [first, ...rest] = sessions.filter(({ cancelled }) => !cancelled);
+  return first && rest.length > 0 && rest.every((session) => slotOf(session) === slotOf(first))
+    ? first
+    : undefined;
 }

@@ -16,6 +16,10 @@ export function addDays(date: PlainDate, days: number): PlainDate {
   return addMs(date, days * DAY_MS).slice(0, 10);
 }
 
+export function daysBetween(from: PlainDate, to: PlainDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
 /** 29 February becomes 1 March in a year that lacks it. */
 export function addYears(date: PlainDate, years: number): PlainDate {
   const later = new Date(date);

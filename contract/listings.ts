@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+import type { Activity } from './activities';
+import { isCourseOver, type ListedCourse } from './courses';
+import type { Instant } from './dates';
 import { problem } from './fields';
-import type { TimeSpan } from './schedule';
+import { isUpcoming, type TimeSpan } from './schedule';
 
 /** `version` is the activity's or course's, as she saw it. */
 export const joiningInput = z.object({ version: z.int(problem('INVALID')).optional() });
@@ -63,4 +66,12 @@ export function termsDiffer({ fee, meetings }: Terms, after: Terms): boolean {
       meetingsOnlyIn(after.meetings, meetings).length >
       0
   );
+}
+
+export function isCancelled(listing: Activity | ListedCourse): boolean {
+  return 'cancelled' in listing ? listing.cancelled : listing.status === 'Cancelled';
+}
+
+export function isOver(listing: Activity | ListedCourse, now: Instant): boolean {
+  return 'endAt' in listing ? !isUpcoming(listing, now) : isCourseOver(listing, now);
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { problem } from './fields';
 import { MAX_PAGE_SIZE } from './limits';
 import { meetingRecord } from './listings';
+import { translationsRecord } from './translations';
 
 export const NOTICE_KINDS = [
   'ActivityCancelled',
@@ -29,6 +30,8 @@ export const PUSH_CHANNEL = 'updates';
 /** As things were when it happened, so that a notice outlasts a later edit or a deletion. */
 const detailsRecord = z.object({
   title: z.string().optional(),
+  /** Of the title alone. */
+  translations: translationsRecord.optional(),
   /** What it is about. After a change, what holds now. */
   meetings: meetingRecord.array().optional(),
   /** What a change replaced. */

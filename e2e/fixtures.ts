@@ -90,7 +90,7 @@ export function phoneOn(page, url) {
         activities: [],
         courses: [{ id: 'bad', myEnrollment: { status: 'Enrolled' } }],
       };
-      return page.route('**/api/me/places', (route) => route.fulfill({ json }), { times: 1 });
+      return page.route('**/api/me/places*', (route) => route.fulfill({ json }), { times: 1 });
     },
     words: () => page.getByRole('main').innerText(),
     storage: () => page.evaluate(() => JSON.stringify({ ...localStorage })),

@@ -2,6 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test as base } from '@playwright/test';
 
 import { LANGUAGES } from '../contract/languages';
+import { TRANSLATED } from '../contract/translations';
+import { SAMPLE_CHARITY } from '../server/main/demo/sample-charity';
+import { SAMPLE_ACTIVITIES, SAMPLE_COURSES } from '../server/main/demo/sample-programme';
+import { DAY } from '../server/testing/client';
 import { serveSettings, startCommand } from '../server/testing/command';
 import { emptyFolder, removeFolders } from '../server/testing/machine';
 import { LANGUAGE_NAMES } from '../src/constants/languages';
@@ -18,7 +22,8 @@ const test = base.extend({
     removeFolders();
   },
 });
-test.use({ viewport: { width: 320, height: 640 } });
+const { WALK_WIDTH = 320, WALK_HEIGHT = 640 } = process.env;
+test.use({ viewport: { width: Number(WALK_WIDTH), height: Number(WALK_HEIGHT) } });
 test.setTimeout(240_000);
 
 /** Runs in the page. Gives each text that leaves the screen, or the box that it is drawn in. */
@@ -43,12 +48,17 @@ function textsCutOff() {
     const left = Math.min(...words.map((word) => word.left));
     const right = Math.max(...words.map((word) => word.right));
     const box = (
-      parent.closest('[role=button], [role=radio], [role=tab]') ?? document.body
+      parent.closest('[role=button], [role=radio], [role=tab], nav a') ?? document.body
     ).getBoundingClientRect();
+    let isInStrip = false;
+    for (let part = parent; part; part = part.parentElement) {
+      const { overflowX, overflowY } = getComputedStyle(part);
+      isInStrip ||= overflowX === 'auto' && overflowY === 'hidden';
+    }
     const overflows = parent.clientHeight > 0 && parent.scrollHeight > parent.clientHeight * 1.25;
     if (
-      left < Math.max(box.left, 0) - 1 ||
-      right > Math.min(box.right, innerWidth) + 1 ||
+      left < Math.max(box.left, isInStrip ? -Infinity : 0) - 1 ||
+      right > Math.min(box.right, isInStrip ? Infinity : innerWidth) + 1 ||
       overflows
     )
       cut.push(text);
@@ -88,6 +98,8 @@ for (const language of LANGUAGES) {
     test(`every screen in ${language}, text at ${scale}x`, async ({ page, demo, context }) => {
       const t = TEXTS[language];
       const phone = phoneOn(page, demo.url);
+      const titleOf = ({ title, titles }) => titles?.[TRANSLATED.indexOf(language)] ?? title;
+      const [dance, picnic] = [SAMPLE_ACTIVITIES.dance, SAMPLE_ACTIVITIES.outing].map(titleOf);
       await context.grantPermissions(['notifications']);
       const check = inspector(page, { withAxe: language === 'en' && scale === 1 });
       const browser = await context.newCDPSession(page);
@@ -149,13 +161,15 @@ for (const language of LANGUAGES) {
       await visit('enroll', phone.tap(t.enroll), t.courseFull);
       await visit('waitlisted', phone.tap(t.enrollConfirm), t.waitlistNote);
       await visit('waitlist-on-home', phone.open('/home'), t.waitingFor);
-      await visit('activities', phone.open('/activities'), 'Morning dance class');
+      await visit('activities', phone.open('/activities'), dance);
       await visit('filter', phone.card(t.anyDate).click(), t.nextMonth);
       await phone.tap(t.close);
-      await phone.card('Picnic').click();
+      await phone.card(picnic).click();
       await visit('members-only', phone.tap(t.book), t.errorMEMBERS_ONLY);
       await phone.tap(t.back);
-      await visit('activity', phone.card('Batik').click(), t.whoCanJoin);
+      const arts = SAMPLE_CHARITY.categoryDetails.Arts.name[language] ?? 'Arts';
+      await visit('one-category', phone.choose(arts), 'Batik painting');
+      await visit('activity', phone.card('Batik').click(), t.everyone);
       await visit('book', phone.tap(t.book), t.bookTitle);
       const staff = demo.browser();
       await staff.signIn('coordinator@example.org', 'sample123');
@@ -168,11 +182,17 @@ for (const language of LANGUAGES) {
       await visit('home', signIn('member@example.org'), t.newReply);
       await visit('schedule', phone.tap(t.mySchedule), t.past);
       await visit('updates', phone.open('/updates'), t.markAllRead);
-      await visit('changed-activity', phone.card('Morning dance').first().click(), t.youAreBooked);
+      await visit('changed-activity', phone.card(dance).first().click(), t.youAreBooked);
+      await phone.open('/courses');
+      await visit(
+        'course-under-way',
+        phone.card(titleOf(SAMPLE_COURSES.computer)).click(),
+        t.addToCalendar,
+      );
       await visit('membership', phone.open('/membership'), 'M00001');
       await visit('profile', phone.open('/profile'), t.deleteAccount);
       await visit('sign-out', phone.tap(t.signOut), t.signOutBody);
-      await visit('edit-profile', phone.open('/profile/edit'), t.phoneHint);
+      await visit('edit-profile', phone.open('/profile/edit'), t.nationalityOther);
       await visit('change-password', phone.open('/profile/password'), t.repeatPassword);
       await visit(
         'emergency-contact',
@@ -194,6 +214,7 @@ test('every staff page', async ({ page, demo }) => {
   const visit = async (name, ...links) => {
     for (const link of links) await page.getByRole('link', { name: link }).first().click();
     await page.waitForLoadState();
+    await page.screenshot({ path: test.info().outputPath(`closed-${name}.png`), fullPage: true });
     await page.evaluate(() =>
       document.querySelectorAll('details').forEach((part) => (part.open = true)),
     );
@@ -239,6 +260,7 @@ test('every staff page', async ({ page, demo }) => {
   await visit('search');
   await visit('activities', 'Activities');
   await visit('activity', 'Morning dance');
+  for (const tab of ['Booked', 'Messages', 'Series', 'Edit']) await visit(`activity-${tab}`, tab);
   await page.getByLabel('Capacity').fill('1');
   await press('Save changes');
   await visit('activity-error');
@@ -256,8 +278,14 @@ test('every staff page', async ({ page, demo }) => {
   await visit('form-gone');
   await visit('cancelled-activity', 'Activities', 'Volleyball');
   await visit('new-activity', 'Activities', 'New activity');
+  await page.getByLabel('Starts').fill(demo.typed(3 * DAY));
+  await page.getByLabel('Repeat weekly until').fill(demo.typed(90 * DAY).slice(0, 10));
+  await expect(page.locator('.days').getByRole('checkbox')).toHaveCount(12);
+  await visit('new-series');
   await visit('courses', 'Courses');
   await visit('course', 'Caring for');
+  for (const tab of ['Sessions', 'Edit']) await visit(`course-${tab}`, tab);
+  await visit('course-copy', 'Copy');
   await visit('new-course', 'Courses', 'New course');
   await page.goto(`${demo.url}/staff/nothing`);
   await visit('not-found');

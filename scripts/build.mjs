@@ -7,13 +7,14 @@ import { buildServiceWorker } from './service-worker.mjs';
 import { filesIn, run, whenChanged } from './steps.mjs';
 
 const SHARED_INPUTS = ['contract', 'scripts', 'package.json', 'package-lock.json', 'tsconfig.json'];
+const BACK_OFFICE = ['server/backoffice/style.css', 'server/backoffice/script.ts'];
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 async function buildWeb() {
   rmSync('dist/web', { recursive: true, force: true });
   run('npx expo export --platform web --output-dir dist/web');
   await build({
-    entryPoints: { 'back-office': 'server/backoffice/style.css' },
+    entryPoints: BACK_OFFICE.map((file) => ({ in: file, out: 'back-office' })),
     outdir: 'dist/web',
     bundle: true,
     minify: true,
@@ -45,7 +46,7 @@ await whenChanged(
     stamp: 'dist/web/.built',
     inputs: [
       ...SHARED_INPUTS,
-      ...['src', 'worker', 'assets', 'public', 'server/backoffice/style.css'],
+      ...['src', 'worker', 'assets', 'public', 'server/backoffice/frame.css', ...BACK_OFFICE],
       ...['app.config.ts', 'babel.config.js', 'metro.config.js'],
     ],
     output: 'dist/web/index.html',

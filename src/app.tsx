@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -10,10 +10,12 @@ import type { Language } from '@contract/languages';
 import { useProfileLanguage } from './api/accounts';
 import { useCharity } from './api/charity';
 import { watchConnection } from './api/connection';
+import { refetchInNewLanguage } from './api/listings';
 import { keepPushRegistered } from './api/push';
 import { queryClient } from './api/query-client';
 import { keepSavedCopy, restoreSavedCopy } from './api/saved-copy';
 import { CrashScreen } from './components/crash-screen';
+import { CurrentCharity } from './components/current-charity';
 import { DEFAULT_LANGUAGE } from './constants/languages';
 import { declareLanguage } from './device/platform';
 import {
@@ -59,6 +61,11 @@ function Started({ first }: { first: Languages }): ReactElement {
   if (profileLanguage && profileLanguage !== wanted) setWanted(profileLanguage);
   const { language, isMissing } = useLoadedLanguage(wanted, first.shown);
   useEffect(() => declareLanguage(language), [language]);
+  const fetchedIn = useRef(language);
+  useEffect(() => {
+    if (fetchedIn.current !== language) void refetchInNewLanguage();
+    fetchedIn.current = language;
+  }, [language]);
   useEffect(() => profileLanguage && saveLanguage(profileLanguage), [profileLanguage]);
   const choose = useCallback((chosen: Language) => {
     setWanted(chosen);
@@ -71,7 +78,9 @@ function Started({ first }: { first: Languages }): ReactElement {
         <LanguageIsMissing value={isMissing}>
           <View role="main" style={{ flex: 1 }}>
             <ErrorBoundary fallback={<CrashScreen emergencyNumber={charity?.emergencyNumber} />}>
-              <Navigation />
+              <CurrentCharity value={charity}>
+                <Navigation />
+              </CurrentCharity>
             </ErrorBoundary>
           </View>
         </LanguageIsMissing>

@@ -19,6 +19,7 @@ import {
 import { findLogged, log, type LogLine } from './log';
 import { sendBack, show } from './render';
 import { refuseIfStale, type Shown } from './shown';
+import type { Upload } from './uploads';
 import type { StaffMember } from './viewer';
 
 const DONE_COOKIE = 'staff_done';
@@ -56,6 +57,8 @@ export interface StaffAction {
   shown?(db: Reader, id: string): Promise<Shown>;
   /** True for a button that only draws the form again, such as one that adds rows. */
   isRedraw?(values: FormValues): boolean;
+  /** Deals with the form's file, outside any write. Gives the values that take its place. */
+  upload?(file: Upload): Promise<FormValues>;
   run(trx: Trx, posted: Posted): Promise<Touched | void>;
   /** Where success leads. */
   next(recordId: string): string | Promise<string>;
@@ -67,19 +70,23 @@ export interface StaffAction {
 function carryOut(
   ctx: Context,
   action: StaffAction,
-  name: string,
   posted: Posted,
-): Promise<{ recordId: string; says?: string }> {
+): Promise<{ recordId: string; says: string }> {
   const { id, values, staff } = posted;
+  const { name, ...outcome } =
+    typeof action.outcome === 'function' ? action.outcome(values) : action.outcome;
   const isFromOurPage = HIDDEN.key in values;
   // The key is random and is not stored, so the hash gives away nothing that was typed.
   const requestHash = isFromOurPage ? sha256(JSON.stringify([name, id, values])) : null;
   return ctx.db.write(async (trx) => {
     const earlier = requestHash && (await findLogged(trx, requestHash));
-    if (earlier) return { recordId: earlier.recordId ?? id };
+    if (earlier) return { ...outcome, recordId: earlier.recordId ?? id };
     if (isFromOurPage && action.shown) refuseIfStale(values, await action.shown(trx, id));
 
-    const { says, ...touched }: Touched = { recordId: id, ...(await action.run(trx, posted)) };
+    const { says = outcome.says, ...touched }: Touched = {
+      recordId: id,
+      ...(await action.run(trx, posted)),
+    };
     await log(trx, { ...touched, staffId: staff.id, action: name, at: ctx.now(), requestHash });
     return { recordId: touched.recordId ?? id, says };
   });
@@ -99,25 +106,24 @@ export function staffAction(
       params: { id = '' },
     } = request;
     if (!staff) throw new Refusal('UNAUTHORIZED');
-    const values = readForm(request.body);
-    if (action.isRedraw?.(values)) {
-      request.returned = returnedForm(request);
-      return show(reply, await action.page(id, request));
-    }
-
-    const { name, says } =
-      typeof action.outcome === 'function' ? action.outcome(values) : action.outcome;
-    let done: Awaited<ReturnType<typeof carryOut>>;
+    let done: { recordId: string; says: string };
     try {
-      done = await carryOut(ctx, action, name, { id, values, staff });
+      if (request.upload)
+        request.body = { ...(request.body as object), ...(await action.upload?.(request.upload)) };
+      const values = readForm(request.body);
+      if (action.isRedraw?.(values)) {
+        request.returned = returnedForm(request);
+        return show(reply, await action.page(id, request));
+      }
+      done = await carryOut(ctx, action, { id, values, staff });
     } catch (error) {
       return sendBack(reply, error, () => action.page(id, request));
     }
     const [next = '', anchor] = (await action.next(done.recordId)).split(/(?=#)/);
     // Back to the same page of a long list, if that is where she was.
-    const from = ifStaffPage(firstValue(values, HIDDEN.page));
+    const from = ifStaffPage(firstValue(readForm(request.body), HIDDEN.page));
     return reply
-      .setCookie(DONE_COOKIE, done.says ?? says, cookieOptions(ctx, '/staff', MINUTE_MS))
+      .setCookie(DONE_COOKIE, done.says, cookieOptions(ctx, '/staff', MINUTE_MS))
       .redirect((from?.startsWith(`${next}?`) ? from : next) + (anchor ?? ''), 303);
   });
 }

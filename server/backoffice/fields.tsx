@@ -2,7 +2,7 @@ import { type InputHTMLAttributes, type ReactElement, use, useId } from 'react';
 
 import { type FieldCode, isFieldCode } from '@contract/errors';
 
-import { allValues, CurrentForm } from './form-state';
+import { allValues, CurrentForm, firstValue } from './form-state';
 
 const PROBLEMS: Partial<Record<FieldCode, string>> = {
   REQUIRED: 'Fill this in.',
@@ -65,10 +65,15 @@ export function Input(props: FieldProps & InputHTMLAttributes<HTMLInputElement>)
   );
 }
 
-export function TextArea(props: FieldProps & { rows: number; required?: boolean }): ReactElement {
-  const { rows, required } = props;
+export function TextArea(
+  props: FieldProps & { rows: number; required?: boolean; lang?: string },
+): ReactElement {
+  const { rows, required, lang } = props;
   return (
-    <Field {...props} control={(control) => <textarea {...control} {...{ rows, required }} />} />
+    <Field
+      {...props}
+      control={(control) => <textarea {...control} {...{ rows, required, lang }} />}
+    />
   );
 }
 
@@ -103,6 +108,29 @@ export function Checkbox({ name, label }: FieldProps): ReactElement {
       <input type="checkbox" name={name} defaultChecked={values[name] === 'on'} />
       {label}
     </label>
+  );
+}
+
+/** `options` are names by value. The first is chosen until another is. */
+export function Radios({
+  name,
+  label,
+  hint,
+  options,
+}: FieldProps & { options: Record<string, string> }): ReactElement {
+  const { values, errors } = use(CurrentForm);
+  const chosen = firstValue(values, name) ?? Object.keys(options)[0];
+  return (
+    <fieldset>
+      <legend>{label}</legend>
+      {Object.entries(options).map(([value, text]) => (
+        <label key={value} className="radio">
+          <input type="radio" name={name} value={value} defaultChecked={value === chosen} />
+          {text}
+        </label>
+      ))}
+      <small>{errors[name] ?? hint}</small>
+    </fieldset>
   );
 }
 

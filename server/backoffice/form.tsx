@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, use } from 'react';
 
 import { sha256 } from '../platform/secrets';
 import { Hidden } from './fields';
-import { CurrentForm, HIDDEN, type ReturnedForm } from './form-state';
+import { CurrentForm, type FormValues, HIDDEN, type ReturnedForm } from './form-state';
 import { ReturnedNotice } from './returned';
 import { fingerprint, type Shown, valuesOf } from './shown';
 import { Viewer } from './viewer';
@@ -13,6 +13,9 @@ interface FormProps {
   tone?: 'danger' | 'outline' | 'ticked' | 'unticked';
   /** What the page shows of the record. An edit form starts from it too. */
   shown?: Shown;
+  /** What a new record's form starts from. */
+  initial?: FormValues;
+  hasFile?: boolean;
   /** They follow the main button, which must come first to be the one that Enter presses. */
   otherButtons?: ReactNode;
   children?: ReactNode;
@@ -28,6 +31,8 @@ export function Form({
   button,
   tone,
   shown = {},
+  initial,
+  hasFile,
   otherButtons,
   children,
 }: FormProps): ReactElement {
@@ -40,9 +45,14 @@ export function Form({
     [HIDDEN.shown]: fingerprint(shown),
   };
   // A form that comes back keeps its own, since its fields still rest on what it first showed.
-  const values = { ...hidden, ...(returned?.values ?? valuesOf(shown)) };
+  const values = { ...hidden, ...(returned?.values ?? initial ?? valuesOf(shown)) };
   return (
-    <form method="post" action={action}>
+    <form
+      method="post"
+      action={action}
+      encType={hasFile ? 'multipart/form-data' : undefined}
+      data-returned={returned && true}
+    >
       {/* After Back, a browser refills a fresh page with what was typed in the old one, if the
           form's first names match. That must not happen once it was sent, or the record changed. */}
       <input

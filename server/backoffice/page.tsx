@@ -1,50 +1,24 @@
 import { type ReactElement, type ReactNode, use } from 'react';
 
 import { ReturnedNotice, TypedText } from './returned';
-import { nameOf, Viewer } from './viewer';
-
-function Masthead(): ReactElement | null {
-  const { staff, menu, url } = use(Viewer);
-  if (!staff) return null;
-  const current = menu.findLast(({ href }) => url.startsWith(href));
-  return (
-    <header className="masthead">
-      <div className="container">
-        <nav aria-label="Sections">
-          {menu
-            .filter(({ onlyFor }) => !onlyFor || onlyFor === staff.role)
-            .map((section) => (
-              <a
-                key={section.href}
-                href={section.href}
-                aria-current={section === current && 'page'}
-              >
-                {section.name}
-              </a>
-            ))}
-        </nav>
-        <form method="post" action="/staff/logout">
-          <span>{nameOf(staff)}</span>
-          <button>Sign out</button>
-        </form>
-      </div>
-    </header>
-  );
-}
+import { Account, Sidebar } from './sidebar';
+import { Viewer } from './viewer';
 
 interface PageProps {
   title: string;
   /** For the browser's tab and history, where `title` is too private to be kept. */
   tabTitle?: string;
   intro?: ReactNode;
-  action?: { label: string; href: string };
+  /** The list that a record belongs to. */
+  back?: { label: string; href: string };
+  actions?: ReactNode;
   narrow?: boolean;
   children: ReactNode;
 }
 
 export function Page(props: PageProps): ReactElement {
-  const { title, tabTitle = title, intro, action, narrow, children } = props;
-  const { done, returned, isFormGone } = use(Viewer);
+  const { title, tabTitle = title, intro, back, actions, narrow, children } = props;
+  const { staff, frame, done, returned, isFormGone } = use(Viewer);
   return (
     <html lang="en" data-theme="light">
       <head>
@@ -52,20 +26,23 @@ export function Page(props: PageProps): ReactElement {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${tabTitle} · Back office`}</title>
         <link rel="stylesheet" href="/back-office.css" />
+        <script type="module" src="/back-office.js" blocking="render" />
       </head>
-      <body>
-        <Masthead />
+      <body className={staff && frame ? 'framed' : undefined}>
+        {staff && frame && <Sidebar frame={frame} />}
         <main className={narrow ? 'container narrow' : 'container'}>
+          {!staff && frame?.logo && <img className="logo" src={frame.logo} alt="" />}
+          {back && (
+            <a className="back" href={back.href}>
+              ← {back.label}
+            </a>
+          )}
           <div className="heading">
             <div>
               <h1>{title}</h1>
               {intro && <p>{intro}</p>}
             </div>
-            {action && (
-              <a className="button" href={action.href}>
-                {action.label}
-              </a>
-            )}
+            {actions && <div className="actions">{actions}</div>}
           </div>
           {done && (
             <p className="notice good" role="status">
@@ -80,6 +57,7 @@ export function Page(props: PageProps): ReactElement {
           )}
           {children}
         </main>
+        {staff && <Account staff={staff} />}
       </body>
     </html>
   );

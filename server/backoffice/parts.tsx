@@ -69,3 +69,13 @@ export function Row({ id, href, title, detail, children }: RowProps): ReactEleme
 export function Phone({ number }: { number: string }): ReactElement {
   return <a href={`tel:${number}`}>{number}</a>;
 }
+
+/** How full something is, in words and as a bar. */
+export function Fullness({ taken, of }: { taken: number; of: number }): ReactElement {
+  return (
+    <span className="fullness">
+      {`${taken} of ${of}`}
+      <progress value={taken} max={of} aria-hidden />
+    </span>
+  );
+}

@@ -11,12 +11,12 @@ import { StaleForm } from './shown';
 import { pageAddress, Viewer } from './viewer';
 
 export function show(reply: FastifyReply, page: ReactElement): FastifyReply {
-  const { staff, returned, done, server } = reply.request;
+  const { staff, returned, done, frame } = reply.request;
   const visit = {
     staff,
     returned,
     done,
-    menu: server.staffMenu,
+    frame,
     url: pageAddress(reply.request),
     formKey: newToken(),
   };

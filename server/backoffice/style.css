@@ -1,4 +1,5 @@
 @import '@picocss/pico/css/pico.css';
+@import './frame.css';
 
 :root[data-theme='light'] {
   --accent: #5b2a6b;
@@ -19,6 +20,8 @@
   --pico-form-element-background-color: #fff;
   --pico-form-element-border-color: #8a7f90;
   --pico-form-element-spacing-vertical: 0.6rem;
+  --pico-progress-color: var(--accent);
+  --pico-progress-background-color: #e9e3e6;
   --pico-del-color: #a3201a;
 }
 
@@ -44,15 +47,8 @@ body > main {
   padding-block: 1.5rem 3rem;
 }
 
-body > .masthead {
-  padding-block: 0;
-  background: var(--accent);
-  color: #fff;
-}
-.masthead .container,
-.masthead nav,
-.masthead form,
 .heading,
+.actions,
 .buttons,
 .views,
 .side {
@@ -61,39 +57,168 @@ body > .masthead {
   align-items: center;
   gap: 0 1rem;
 }
-.masthead .container,
+
 .heading {
   justify-content: space-between;
 }
-.masthead nav,
+
 .views {
   justify-content: flex-start;
+  border-bottom: 1px solid var(--line);
 }
-.masthead a,
+
 .views a {
+  margin-bottom: -1px;
   padding-block: 0.75rem;
   border-bottom: 3px solid transparent;
   color: inherit;
   text-decoration: none;
+  white-space: nowrap;
 }
-.masthead a[aria-current='page'],
+
 .views a[aria-current='page'] {
   border-color: currentcolor;
+  color: var(--accent);
   font-weight: 700;
 }
-.masthead a:focus-visible,
-.masthead button:focus-visible {
-  outline: 2px solid #fff;
+
+.tabs {
+  flex-wrap: nowrap;
+  overflow: auto hidden;
 }
-.masthead form {
+
+.panel {
+  scroll-margin-top: 100vh;
+}
+
+.back {
+  display: inline-block;
+  margin-top: -0.75rem;
+  padding-block: 0.6rem;
+  text-decoration: none;
+}
+
+.logo {
+  display: block;
+  height: 4rem;
+  margin-bottom: 1rem;
+}
+
+.actions {
+  gap: 0.5rem;
+}
+
+.actions > details.confirm > summary:not([role]) {
+  padding: 0.6rem 0.75rem;
+  border: 1px solid;
+  border-radius: var(--pico-border-radius);
+  background: #fff;
+  line-height: 1.5;
+}
+
+.actions > details > summary::after {
+  display: none;
+}
+
+.actions:has(details[open]),
+.actions > details[open] {
+  flex-basis: 100%;
+}
+
+.actions > details[open] {
+  order: 1;
+}
+
+.actions > details[open] > form {
+  padding: 1.25rem;
+  border: 1px solid var(--pico-del-color);
+  border-radius: 0.75rem;
+  background: #fff;
+}
+
+.summary {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: 1rem;
+}
+
+.summary > img,
+.photo > img {
+  border-radius: var(--pico-border-radius);
+}
+
+.summary > .facts {
+  flex: 1 1 14rem;
+  grid-template-columns: repeat(auto-fill, minmax(min(7rem, 100%), 1fr));
+}
+
+.summary > .facts > :nth-child(-n + 2) {
+  grid-column: span 2;
+}
+
+.photo > img {
+  margin-bottom: 0.5rem;
+}
+
+.fullness {
+  display: inline-block;
+  width: 5.5rem;
   font-size: 0.875rem;
+  font-variant-numeric: tabular-nums;
 }
-.masthead button {
-  padding-inline: 0;
-  border: 0;
-  background: none;
-  font-size: inherit;
-  text-decoration: underline;
+
+.fullness > progress {
+  display: block;
+  height: 0.375rem;
+  margin: 0.15rem 0 0;
+}
+
+.days {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(12rem, 100%), 1fr));
+}
+
+.days label,
+.radio {
+  margin: 0;
+  padding-block: 0.6rem;
+}
+
+.days input {
+  border-radius: 0.25rem;
+}
+
+fieldset > small {
+  color: var(--pico-muted-color);
+}
+
+details.more {
+  border-block: 1px solid var(--line);
+}
+
+details.more > summary:not([role]) {
+  margin: 0;
+  padding-block: 1rem;
+  color: inherit;
+  font-weight: 600;
+}
+
+details.more > summary > small {
+  color: var(--pico-muted-color);
+  font-weight: 400;
+}
+
+form .quiet {
+  margin-bottom: 1rem;
+}
+
+[lang='my'] {
+  line-height: 1.8;
+}
+
+.steps li {
+  margin-bottom: 0.75rem;
 }
 
 .heading {
@@ -128,7 +253,7 @@ form + .quiet {
 .button.outline,
 button.ticked,
 button.unticked {
-  padding: 0.6rem 0.75rem;
+  padding: 0.6rem;
   border: 1px solid var(--accent);
   background: #fff;
   color: var(--accent);
@@ -196,7 +321,7 @@ legend {
 
 section {
   margin-bottom: 1.25rem;
-  padding: 1.25rem;
+  padding: clamp(0.75rem, 3.5vw, 1.25rem);
   border: 1px solid var(--line);
   border-radius: 0.75rem;
   background: #fff;

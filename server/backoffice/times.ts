@@ -9,7 +9,7 @@ const INPUT_FORMAT = "yyyy-MM-dd'T'HH:mm";
 const DAY_FORMAT = 'ccc d LLL yyyy';
 const TYPED_TIME = /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d)(:00(\.0+)?)?$/;
 
-function inZone(instant: Instant, zone: string): DateTime {
+export function inZone(instant: Instant, zone: string): DateTime {
   return DateTime.fromMillis(Date.parse(instant), { zone, locale: 'en-US' });
 }
 
@@ -21,10 +21,19 @@ export function showTime(instant: Instant, zone: string): string {
   return inZone(instant, zone).toFormat(`${DAY_FORMAT}, HH:mm`);
 }
 
+export function showDay(instant: Instant, zone: string): string {
+  return inZone(instant, zone).toFormat(DAY_FORMAT);
+}
+
 export function showSpan({ startAt, endAt }: TimeSpan, zone: string): string {
   const [startDay, startTime] = showTime(startAt, zone).split(', ');
   const [endDay, endTime] = showTime(endAt, zone).split(', ');
   return `${startDay}, ${startTime} – ${endDay === startDay ? '' : `${endDay}, `}${endTime}`;
+}
+
+/** A span, for under a heading that gives its day. */
+export function showHours(span: TimeSpan, zone: string): string {
+  return showSpan(span, zone).replace(/^.*?, /, '');
 }
 
 export function showDate(date: PlainDate | null): string | null {

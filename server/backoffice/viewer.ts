@@ -17,18 +17,31 @@ export function nameOf({ name, email }: Pick<StaffMember, 'name' | 'email'>): st
   return name ?? email;
 }
 
+export interface StaffSession extends StaffMember {
+  keptForm: string | null;
+  lastActedAt: Instant | null;
+}
+
 export interface MenuItem {
   name: string;
   href: string;
-  onlyFor?: StaffRole;
+  /** An SVG path on a 24 by 24 grid. */
+  icon: string;
+  /** How many things there wait for staff. */
+  waiting?: number;
+}
+
+/** What is around every page. */
+export interface Frame {
+  charity: string;
+  logo: string | undefined;
+  menu: MenuItem[];
 }
 
 declare module 'fastify' {
-  interface FastifyInstance {
-    staffMenu: MenuItem[];
-  }
   interface FastifyRequest {
-    staff: (StaffMember & { lastActedAt: Instant | null }) | null;
+    staff: StaffSession | null;
+    frame: Frame | null;
     /** Set it, and the next page shown has this form as it was typed. */
     returned: ReturnedForm | null;
     /** What the action that led here did. */
@@ -37,8 +50,7 @@ declare module 'fastify' {
 }
 
 /** Who a page is shown to, and what led there. */
-export interface Visit extends Pick<FastifyRequest, 'staff' | 'returned' | 'done'> {
-  menu: MenuItem[];
+export interface Visit extends Pick<FastifyRequest, 'staff' | 'frame' | 'returned' | 'done'> {
   /** The page's own address, also when it answers a post. */
   url: string;
   formKey: string;
@@ -50,7 +62,7 @@ export const Viewer = createContext<Visit>({
   staff: null,
   returned: null,
   done: null,
-  menu: [],
+  frame: null,
   url: '',
   formKey: '',
   isFormGone: false,

@@ -9,6 +9,7 @@ import { activityRoutes } from '../features/activities/routes';
 import { courseRoutes } from '../features/courses/routes';
 import { membershipRoutes } from '../features/membership/routes';
 import { noticeRoutes } from '../features/notices/routes';
+import { pictureRoutes } from '../features/pictures/routes';
 import { scheduleRoutes } from '../features/schedule/routes';
 import { supportRoutes } from '../features/support/routes';
 import type { Context } from '../platform/context';
@@ -56,17 +57,17 @@ export async function apiRoutes(scope: FastifyInstance, ctx: Context): Promise<v
     await ctx.db.checkRoom();
     return { status: 'ok' };
   });
-  api.get(
-    '/charity',
-    { ...PUBLIC, schema: { response: { 200: charityRecord } } },
-    async () => ctx.charity,
-  );
+  api.get('/charity', { ...PUBLIC, schema: { response: { 200: charityRecord } } }, async () => ({
+    ...ctx.charity,
+    logoId: ctx.logo?.id,
+  }));
 
   accountRoutes(api, ctx);
   activityRoutes(api, ctx);
   courseRoutes(api, ctx);
   membershipRoutes(api, ctx);
   noticeRoutes(api, ctx);
+  pictureRoutes(api, ctx);
   scheduleRoutes(api, ctx);
   supportRoutes(api, ctx);
 }

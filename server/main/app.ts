@@ -39,7 +39,8 @@ export function buildApp(options: AppOptions): { app: FastifyInstance; jobs: Run
   const ctx = options.makeContext(app.log);
 
   for (const name of ['profileId', 'sessionId'] as const) app.decorateRequest(name, '');
-  for (const name of ['staff', 'returned', 'done'] as const) app.decorateRequest(name, null);
+  for (const name of ['staff', 'frame', 'returned', 'done'] as const)
+    app.decorateRequest(name, null);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(refuseUnknown);
 

@@ -15,6 +15,7 @@ import { openDatabase } from '../platform/db/database';
 import { blameDisk, DiskFull } from '../platform/db/disk';
 import { STAFF_ROLES, type StaffRole } from '../platform/db/tables';
 import { SetupError } from '../platform/errors';
+import { readLogo } from '../platform/images';
 import { smtpMailer } from '../platform/mail';
 import { expoCarrier } from '../platform/push/expo';
 import { webCarrier } from '../platform/push/web';
@@ -65,6 +66,7 @@ async function readPassword(): Promise<string> {
 async function serve(): Promise<void> {
   const settings = readEnvironment(serveSettings);
   const charity = readCharity(settings.DATA_DIR);
+  const logo = await readLogo(settings.DATA_DIR, charity);
   await listen(settings.HOST, settings.PORT, {
     staffOrigins: [settings.PUBLIC_URL],
     // An https address means a proxy in front, which is most often on this machine.
@@ -76,6 +78,7 @@ async function serve(): Promise<void> {
       return {
         db,
         charity,
+        logo,
         publicUrl: settings.PUBLIC_URL,
         mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
         carriers: {

@@ -5,6 +5,7 @@ import { announceRenewals } from '../features/membership/jobs';
 import { receiptsJob } from '../features/notices/receipts';
 import { pushJob } from '../features/notices/sender';
 import { scrubJob } from '../features/people/jobs';
+import { deleteUnusedPictures } from '../features/pictures/service';
 import { plansToRemindOf, remindOfTomorrow } from '../features/schedule/jobs';
 import { dutyMailJob } from '../features/support/jobs';
 import { deleteExpired } from '../platform/db/expired';
@@ -51,4 +52,5 @@ export const SWEEPS: Sweep[] = [
   (ctx) => deleteExpired(ctx.db, ctx.now()),
   remindOfTomorrow,
   announceRenewals,
+  deleteUnusedPictures,
 ];

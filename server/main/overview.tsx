@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { ReactElement } from 'react';
 
 import { readPage } from '../backoffice/lists';
 import { Page } from '../backoffice/page';
@@ -28,6 +29,26 @@ async function listTroubles(ctx: Context): Promise<string[]> {
   return troubles.map((trouble) => `${trouble} Tell whoever runs the server.`);
 }
 
+function FirstSteps({ publicUrl }: { publicUrl: string }): ReactElement {
+  return (
+    <Section title="First steps">
+      <ol className="steps">
+        <li>
+          <a href="/staff/activities/new">Publish an activity</a>. One form makes a whole weekly
+          series.
+        </li>
+        <li>
+          <a href="/staff/courses/new">Publish a course</a>, if you run any.
+        </li>
+        <li>
+          Open <a href={publicUrl}>the app</a> on your phone, to see what she sees. Then share its
+          address.
+        </li>
+      </ol>
+    </Section>
+  );
+}
+
 export function overviewPage(staff: FastifyInstance, ctx: Context): void {
   staff.get('/', async (request, reply) => {
     const queue =
@@ -36,6 +57,11 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
     const applicants = await readPage(1, (slice) => listApplicants(ctx.db.read, slice), SHOWN);
     const troubles = await listTroubles(ctx);
     const scrub = await nextJob(ctx.db.read, scrubJob);
+    const isNew = !(await ctx.db.read
+      .selectFrom('activities')
+      .select('id')
+      .limit(1)
+      .executeTakeFirst());
     const { name, timeZone } = ctx.charity;
     return show(
       reply,
@@ -51,6 +77,7 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
             {showTime(scrub.runAt, timeZone)}.
           </p>
         )}
+        {isNew && <FirstSteps publicUrl={ctx.publicUrl} />}
         {queue && (
           <Section title="Tickets">
             <TicketList tickets={queue.rows} zone={timeZone} empty="No ticket is waiting." />

@@ -3,12 +3,13 @@ import formBody from '@fastify/formbody';
 import type { FastifyInstance } from 'fastify';
 
 import { reportOutcomes } from '../backoffice/action';
-import type { MenuItem } from '../backoffice/viewer';
+import { acceptUploads, FORM_LIMIT_BYTES } from '../backoffice/uploads';
 import { activityPage } from '../features/activities/activity-page';
 import { activityPages } from '../features/activities/staff';
 import { coursePage } from '../features/courses/course-page';
 import { coursePages } from '../features/courses/staff';
 import { toldForms } from '../features/listings/staff';
+import { weekLists } from '../features/listings/weekly-fields';
 import { membershipForms } from '../features/membership/staff';
 import { personPage } from '../features/people/person-page';
 import { peoplePages } from '../features/people/staff';
@@ -18,18 +19,8 @@ import { ticketPages } from '../features/support/staff';
 import type { Context } from '../platform/context';
 import { refuseUnknown } from '../platform/errors';
 import { secureHeaders } from '../platform/http/secure-headers';
+import { frameFor } from './frame';
 import { overviewPage } from './overview';
-
-// Room for a course with hundreds of sessions, in a script that takes nine bytes a letter here.
-const FORM_LIMIT_BYTES = 1024 * 1024;
-
-const MENU: MenuItem[] = [
-  { name: 'Overview', href: '/staff' },
-  { name: 'Tickets', href: '/staff/tickets', onlyFor: 'caseworker' },
-  { name: 'People', href: '/staff/people' },
-  { name: 'Activities', href: '/staff/activities' },
-  { name: 'Courses', href: '/staff/courses' },
-];
 
 export async function staffPages(
   staff: FastifyInstance,
@@ -38,11 +29,19 @@ export async function staffPages(
 ): Promise<void> {
   staff.removeAllContentTypeParsers();
   await staff.register(formBody, { bodyLimit: FORM_LIMIT_BYTES });
+  await acceptUploads(staff);
   await staff.register(cookie);
-  await secureHeaders(staff, { styleSrc: ["'self'"], imgSrc: ["'self'", 'data:'] });
+  await secureHeaders(staff, {
+    scriptSrc: ["'self'"],
+    connectSrc: ["'self'"],
+    styleSrc: ["'self'"],
+    imgSrc: ["'self'", 'data:'],
+  });
   staff.setNotFoundHandler(refuseUnknown);
-  staff.decorate('staffMenu', MENU);
   guardStaffPages(staff, ctx, origins);
+  staff.addHook('preValidation', async (request) => {
+    request.frame = await frameFor(ctx, request.staff);
+  });
   reportOutcomes(staff, ctx);
 
   signInPages(staff, ctx);
@@ -53,6 +52,7 @@ export async function staffPages(
     activity: (id, request) => activityPage(ctx, id, request),
     course: (id, request) => coursePage(ctx, id, request),
   });
+  weekLists(staff, ctx);
   peoplePages(staff, ctx);
   membershipForms(staff, ctx, (id, request) => personPage(ctx, id, request));
   ticketPages(staff, ctx);

@@ -3,6 +3,7 @@ import { DateTime } from 'luxon';
 import { dateInZone, type Instant, type PlainDate } from '@contract/dates';
 
 import type { Database } from './db/database';
+import type { Logo } from './images';
 import type { Mailer } from './mail';
 import type { Carriers } from './push/carrier';
 import type { CharitySettings } from './settings';
@@ -13,6 +14,7 @@ export type Log = Record<'info' | 'error', (message: string) => void>;
 export interface Context {
   db: Database;
   charity: CharitySettings;
+  logo?: Logo;
   publicUrl: string;
   mailer: Mailer;
   carriers: Carriers;

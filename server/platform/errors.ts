@@ -15,7 +15,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   CLOSED: 'This is closed.',
   TOO_LATE: 'It is too late for this.',
   NOT_ALLOWED: 'This is not possible now.',
-  TOO_LARGE: 'This is too large: the limit is 64 KiB, or 1 MiB for a staff form.',
+  TOO_LARGE: 'This is too large: the limit is 64 KiB, or 1 MiB for a staff form’s text.',
   VALIDATION: 'Some fields need correcting.',
   RATE_LIMITED: 'Too many tries. Wait a while and try again.',
   INTERNAL: 'Something went wrong on our side.',

@@ -4,6 +4,6 @@ export function newToken(): string {
   return randomBytes(32).toString('base64url');
 }
 
-export function sha256(text: string): string {
-  return digest('sha256', text, 'base64url');
+export function sha256(content: string | Buffer): string {
+  return digest('sha256', content, 'base64url');
 }

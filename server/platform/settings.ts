@@ -6,6 +6,7 @@ import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
 import { LANGUAGES } from '@contract/languages';
+import { CATEGORY_PICTURES } from '@contract/pictures';
 
 import { SetupError } from './errors';
 import { isLoopback } from './loopback';
@@ -18,7 +19,10 @@ function isZoneName(name: string): boolean {
   return IANAZone.isValidZone(name) && !/^(?!GMT|UCT)[A-Z]{2}T$/i.test(name);
 }
 
-const charitySettings = z.strictObject({
+export const LOGO_FILE = /^[^/\\]+\.(png|jpe?g|webp|svg)$/i;
+const BAD_CALLING_CODE = 'must be a country code in quotes, such as "+65"';
+
+const charityFields = z.strictObject({
   name: words,
   timeZone: words.refine(isZoneName, 'must be a zone such as Asia/Singapore'),
   currency: words.regex(/^[A-Z]{3}$/, 'must be a code such as SGD'),
@@ -31,7 +35,38 @@ const charitySettings = z.strictObject({
   benefits: z
     .partialRecord(z.enum(LANGUAGES), z.array(words))
     .and(z.object({ en: z.array(words) })),
+  callingCode: z
+    .string(BAD_CALLING_CODE)
+    .trim()
+    .regex(/^\+[1-9]\d{0,2}$/, BAD_CALLING_CODE)
+    .optional(),
+  logo: words
+    .regex(LOGO_FILE, 'must name a PNG, JPEG, WebP or SVG file in DATA_DIR itself')
+    .optional(),
+  categoryDetails: z
+    .record(
+      words,
+      z.strictObject({
+        picture: words
+          .toLowerCase()
+          .pipe(z.enum(CATEGORY_PICTURES, `must be one of ${CATEGORY_PICTURES.join(', ')}`))
+          .optional(),
+        name: z.partialRecord(z.enum(LANGUAGES), words).optional(),
+      }),
+    )
+    .optional(),
 });
+
+// Details may outlast their category, for its old activities. One that differs only in case is a slip.
+const charitySettings = charityFields.superRefine(
+  ({ categories, categoryDetails = {} }, problems) => {
+    for (const name of Object.keys(categoryDetails).filter((each) => !categories.includes(each))) {
+      const meant = categories.find((category) => category.toLowerCase() === name.toLowerCase());
+      const message = `must be written "${meant}", as in categories`;
+      if (meant) problems.addIssue({ code: 'custom', path: ['categoryDetails', name], message });
+    }
+  },
+);
 export type CharitySettings = z.infer<typeof charitySettings>;
 
 function isSafeOrigin(address: string): boolean {

@@ -12,12 +12,12 @@ export function fieldsOf(html, action) {
   const controls = /<input([^>]*)>|<(textarea|select)([^>]*)>(.*?)<\/\2>/gs;
   for (const [, input, tag, opening, content] of form.split('</form>')[0].matchAll(controls)) {
     const attribute = (name) => new RegExp(` ${name}="(.*?)"`, 's').exec(input ?? opening)?.[1];
-    const isBox = attribute('type') === 'checkbox';
+    const isBox = /checkbox|radio/.test(attribute('type'));
     if ((isBox && attribute('checked') === undefined) || attribute('disabled') === '') continue;
     const option =
       tag === 'select' &&
       (/value="([^"]*)" selected/.exec(content) ?? /value="(.*?)"/.exec(content));
-    const value = decode(isBox ? 'on' : option ? option[1] : (content ?? attribute('value') ?? ''));
+    const value = decode(isBox ? (attribute('value') ?? 'on') : option ? option[1] : (content ?? attribute('value') ?? ''));
     const name = attribute('name');
     fields[name] = name in fields ? [fields[name], value].flat() : value;
   }

@@ -1,12 +1,14 @@
-import type { InfiniteData } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { type InfiniteData, useQuery } from '@tanstack/react-query';
 
 import type { DateRange } from '@/constants/app';
-import { now } from '@/device/clock';
+import { localDate, now } from '@/device/clock';
 import type { PagedRemote, Remote } from '@/types/remote';
 import type { Activity, Booking } from '@contract/activities';
+import type { PlainDate } from '@contract/dates';
 import { isUpcoming } from '@contract/schedule';
 
-import { api } from './client';
+import { api, publicApi } from './client';
 import { periodOf } from './date-ranges';
 import { sharedKey } from './keys';
 import { inOrder, useListing, useListings, usePlaceWrite } from './listings';
@@ -15,7 +17,8 @@ import { queryClient } from './query-client';
 import { replacePlace } from './schedule';
 
 export interface ActivityFilter {
-  range: DateRange;
+  /** A range, or one day. */
+  range: DateRange | PlainDate;
   /** Empty for all categories. */
   category: string;
 }
@@ -31,18 +34,39 @@ function matching(activities: Activity[], { range, category }: ActivityFilter): 
     .filter((activity) => !category || activity.category === category);
 }
 
+export const ALL_ACTIVITIES: ActivityFilter = { range: 'anyDate', category: '' };
+
+export function isFiltered({ range, category }: ActivityFilter): boolean {
+  return range !== 'anyDate' || category !== '';
+}
+
+function savedActivities(): Activity[] | undefined {
+  const saved = queryClient.getQueryData<InfiniteData<Activity[]>>(sharedKey('activities'));
+  return saved && inOrder(saved.pages);
+}
+
 /** Filtered here too: saved ones end, and one may have moved since the server picked it. */
 export function useActivities(filter: ActivityFilter): PagedRemote<Activity> {
   const { range, category } = filter;
-  const isFiltered = range !== 'anyDate' || category !== '';
   const list = useListings<Activity>(
     'activity',
-    isFiltered ? sharedKey('filteredActivities', range, category) : sharedKey('activities'),
+    isFiltered(filter) ? sharedKey('filteredActivities', range, category) : sharedKey('activities'),
     () => ({ ...periodOf(range, now()), category: category || undefined }),
   );
-  const saved = queryClient.getQueryData<InfiniteData<Activity[]>>(sharedKey('activities'));
-  const known = list.data ?? (saved && inOrder(saved.pages));
+  const known = list.data ?? savedActivities();
   return { ...list, data: known && matching(known, filter) };
+}
+
+/** The days that have something on. Those of the saved list stand in while the server cannot say. */
+export function useActivityDays(): PlainDate[] {
+  const { data = [] } = useQuery({
+    queryKey: sharedKey('activityDays'),
+    queryFn: async () => (await publicApi.get<PlainDate[]>('/activity-days')).data,
+    subscribed: useIsFocused(),
+  });
+  const saved = savedActivities()?.filter((activity) => isUpcoming(activity, now())) ?? [];
+  const days = [...data, ...saved.map(({ startAt }) => localDate(startAt))];
+  return [...new Set(days)].filter((day) => day >= localDate(now())).sort();
 }
 
 export function useActivity(id: string): Remote<Activity> {

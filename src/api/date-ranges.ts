@@ -1,5 +1,6 @@
 import type { DateRange } from '@/constants/app';
-import type { Instant } from '@contract/dates';
+import { localDate, startOfDay } from '@/device/clock';
+import { addDays, type Instant, type PlainDate } from '@contract/dates';
 
 export interface Period {
   from?: Instant;
@@ -7,7 +8,7 @@ export interface Period {
 }
 
 /** In the phone's zone. Weeks end on Sunday, the usual rest day. No `from` means from now. */
-export function periodOf(range: DateRange, now: Instant): Period {
+export function periodOf(range: DateRange | PlainDate, now: Instant): Period {
   const today = new Date(now);
   const midnight = (day: number, monthsAhead = 0): Date =>
     new Date(today.getFullYear(), today.getMonth() + monthsAhead, day);
@@ -30,5 +31,11 @@ export function periodOf(range: DateRange, now: Instant): Period {
       return between(undefined, midnight(1, 1));
     case 'nextMonth':
       return between(midnight(1, 1), midnight(1, 2));
+    default:
+      // Today is from now, so that it takes in what is under way.
+      return between(
+        range > localDate(now) ? new Date(startOfDay(range)) : undefined,
+        new Date(startOfDay(addDays(range, 1))),
+      );
   }
 }

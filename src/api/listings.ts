@@ -1,9 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { type Query, useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import type { QueryName } from '@/constants/storage';
 import { RECHECK_MS } from '@/constants/timing';
 import { useScreenInView } from '@/device/status';
+import { useLanguage } from '@/i18n/translate';
 import { useSession } from '@/session/store';
 import type { PagedRemote, Remote } from '@/types/remote';
 
@@ -12,12 +14,18 @@ import { toApiError } from './errors';
 import { type Key, ownKey } from './keys';
 import { keptUpToDate, learn, learnGone, type Listing, nextTurn, useNewest } from './newest';
 import { refetch, usePages, type Write } from './queries';
+import { queryClient } from './query-client';
 
 // What activities and courses share.
 
 const PATHS = { activity: '/activities', course: '/courses' } as const;
 
 export type ListingKind = keyof typeof PATHS;
+
+/** In the API and in the app alike. */
+export function listingPath(kind: ListingKind, id: string): string {
+  return `${PATHS[kind]}/${encodeURIComponent(id)}`;
+}
 
 /** A listing may have moved since its page was fetched, and may then be on two. */
 export function inOrder<Item extends Listing>(pages: Item[][]): Item[] {
@@ -32,9 +40,12 @@ export function useListings<Item extends Listing>(
   queryKey: Key,
   params: () => object,
 ): PagedRemote<Item> {
+  const language = useLanguage();
   const { pages, ...remote } = usePages(queryKey, async (after) => {
     const turn = nextTurn();
-    const page = await publicApi.get<Item[]>(PATHS[kind], { params: { ...params(), after } });
+    const page = await publicApi.get<Item[]>(PATHS[kind], {
+      params: { ...params(), language, after },
+    });
     learn(page.data, turn);
     return page.data;
   });
@@ -44,7 +55,7 @@ export function useListings<Item extends Listing>(
 async function fetchListing(kind: ListingKind, id: string): Promise<Listing> {
   const turn = nextTurn();
   try {
-    const { data } = await publicApi.get<Listing>(`${PATHS[kind]}/${encodeURIComponent(id)}`);
+    const { data } = await publicApi.get<Listing>(listingPath(kind, id));
     learn([data], turn);
     return data;
   } catch (error) {
@@ -98,4 +109,18 @@ export function useRechecking(kind: ListingKind, id: string, isTurnedAway: boole
     const timer = setInterval(check, RECHECK_MS);
     return () => clearInterval(timer);
   }, [kind, id, isWatching]);
+}
+
+const TRANSLATED_QUERIES: unknown[] = [
+  'activities',
+  'filteredActivities',
+  'courses',
+  'schedule',
+] satisfies QueryName[];
+
+/** Lists come in one language, so a new one needs them again. */
+export async function refetchInNewLanguage(): Promise<void> {
+  const lists = { predicate: ({ queryKey }: Query) => TRANSLATED_QUERIES.includes(queryKey[1]) };
+  await queryClient.cancelQueries(lists);
+  await queryClient.invalidateQueries(lists);
 }

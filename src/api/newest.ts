@@ -79,7 +79,8 @@ function forEveryone(
   copy: Listing & { myBooking?: unknown; myEnrollment?: unknown; removedAt?: unknown },
 ): Listing {
   const { myBooking, myEnrollment, removedAt, ...listing } = copy;
-  return listing;
+  // An answer leaves these out when there are none, and that must replace one that staff removed.
+  return { pictureId: undefined, translations: undefined, ...listing };
 }
 
 function note(id: string, copy: Listing | null, turn: number): void {

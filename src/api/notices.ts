@@ -4,6 +4,7 @@ import { now } from '@/device/clock';
 import { useSession } from '@/session/store';
 import type { PagedRemote } from '@/types/remote';
 import type { Update } from '@/types/updates';
+import { currentNews, listingOf } from '@contract/current-news';
 import { MAX_PAGE_SIZE } from '@contract/limits';
 import { type Notice, NOTICE_KINDS } from '@contract/notices';
 import { isUpcoming, plansOn, type ScheduleItem } from '@contract/schedule';
@@ -42,7 +43,8 @@ export function useUpdates(): PagedRemote<Update> {
       ?.map((notice): Update =>
         notice.day ? { ...notice, plans: plansOn(upcoming, notice.day, zone) } : notice,
       )
-      .filter(({ plans }) => plans?.length !== 0),
+      // A reply that she has read leaves no trace outside Support.
+      .filter(({ plans, kind, read }) => plans?.length !== 0 && !(kind === 'TicketReply' && read)),
     refetch: () => Promise.all([notices.refetch(), schedule.refetch()]),
   };
 }
@@ -66,8 +68,13 @@ export function markNoticesRead(notices: Notice[]): void {
   }
 }
 
-export function isAbout(notice: Notice, listingId: string | undefined): boolean {
-  return (notice.activityId ?? notice.courseId) === listingId;
+/** What leads Home. News that could cost her a journey comes first, and a reply has its row from her tickets. */
+export function mostPressing(updates: Update[]): Update[] {
+  const rank = (update: Update): number =>
+    Number(update.kind === 'Message' || update.title === undefined);
+  return currentNews(updates.filter(({ read, kind }) => !read && kind !== 'TicketReply')).sort(
+    (a, b) => rank(a) - rank(b),
+  );
 }
 
 /** Whether it has moved, and she has not yet seen that. */
@@ -76,7 +83,7 @@ export function hasUnseenChange(notices: Notice[] | undefined, item: ScheduleIte
     (notice) =>
       !notice.read &&
       notice.before &&
-      isAbout(notice, item.activityId ?? item.courseId) &&
+      listingOf(notice) === (item.activityId ?? item.courseId) &&
       (item.activityId || notice.meetings?.some(({ startAt }) => startAt === item.startAt)),
   );
 }

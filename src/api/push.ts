@@ -54,6 +54,9 @@ async function serverKey(): Promise<string> {
 
 /** Brings the server in line with her choice and the phone's permission, whichever has changed. */
 async function settle(): Promise<void> {
+  // Read each time, since another tab may have changed it.
+  const stored = await ifStorageWorks(AsyncStorage.getItem(STORAGE_KEYS.push));
+  if (stored !== undefined) update({ choice: PUSH_CHOICES.find((choice) => choice === stored) });
   update({ permission: await readPushPermission() });
   const [session, isOn] = [getSession(), isPushOn(state)];
   if (session.status !== 'signedIn' || !state.choice) return;
@@ -77,10 +80,18 @@ export function mayOfferPush({ choice, permission }: PushState): boolean {
   return !choice && (permission === 'askable' || permission === 'granted');
 }
 
-function choose(choice: PushChoice, permission = state.permission): void {
+function choose(choice: PushChoice | undefined, permission = state.permission): void {
   update({ choice, permission, hasFailed: false });
-  void ifStorageWorks(AsyncStorage.setItem(STORAGE_KEYS.push, choice));
+  const { push } = STORAGE_KEYS;
+  void ifStorageWorks(choice ? AsyncStorage.setItem(push, choice) : AsyncStorage.removeItem(push));
   step(settle);
+}
+
+/** The server may not be in reach for days, so the phone stops listening by itself. */
+function stopListening(): void {
+  if (state.choice !== 'on') return;
+  settled = undefined;
+  step(() => unsubscribeFromPush().catch(() => undefined));
 }
 
 /** Her yes stands if the phone says no, and takes effect once she allows it in its settings. */
@@ -89,22 +100,20 @@ export async function turnPushOn(channelName: string): Promise<void> {
 }
 
 export function turnPushOff(): void {
+  stopListening();
   choose('off');
 }
 
 /** Tries at each launch and sign-in, on coming back to the app, and when the signal returns. */
 export function keepPushRegistered(): () => void {
   [state, settled] = [{}, undefined];
-  step(async () => {
-    const stored = await ifStorageWorks(AsyncStorage.getItem(STORAGE_KEYS.push));
-    update({ choice: PUSH_CHOICES.find((choice) => choice === stored) });
-    await settle();
-  });
+  step(settle);
   const stops = [
-    // The server may not hear of a sign-out for days, so the phone stops listening by itself.
     onSessionChange(() => {
-      if (state.choice) step(() => unsubscribeFromPush().catch(() => undefined));
-      step(settle);
+      stopListening();
+      // One person's no is not the next one's, who is asked for herself.
+      if (state.choice === 'off' && getSession().status === 'guest') choose(undefined);
+      else step(settle);
     }),
     ...[focusManager, onlineManager].map((manager) =>
       manager.subscribe((isBack) => isBack && step(settle)),

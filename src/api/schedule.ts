@@ -1,9 +1,12 @@
 import { useMemo } from 'react';
 
+import { useLanguage } from '@/i18n/translate';
 import type { Remote } from '@/types/remote';
 import type { Plan } from '@/types/updates';
 import type { CourseDetail } from '@contract/courses';
+import type { Language } from '@contract/languages';
 import { isUpcoming, type Places, type ScheduleItem } from '@contract/schedule';
+import { translated } from '@contract/translations';
 
 import { api } from './client';
 import { ownKey } from './keys';
@@ -17,14 +20,15 @@ export interface KnownPlaces extends Places {
 
 const NO_PLACES: KnownPlaces = { activities: [], courses: [] };
 
-async function fetchPlaces(): Promise<KnownPlaces> {
+async function fetchPlaces(language: Language): Promise<KnownPlaces> {
   const turn = nextTurn();
-  const { data } = await api.get<Places>('/me/places');
+  const { data } = await api.get<Places>('/me/places', { params: { language } });
   learn([...data.activities, ...data.courses], turn);
   return data;
 }
 
-function sessionsOf({ title, sessions, myEnrollment, removedAt, cancelled }: CourseDetail): Plan[] {
+function sessionsOf(course: CourseDetail): Plan[] {
+  const { title, sessions, myEnrollment, removedAt, cancelled } = course;
   if (myEnrollment?.status !== 'Enrolled' && !removedAt) return [];
   return sessions
     .filter((session) => !removedAt || isUpcoming(session, removedAt))
@@ -34,12 +38,14 @@ function sessionsOf({ title, sessions, myEnrollment, removedAt, cancelled }: Cou
       title,
       cancelledByOrganiser: session.cancelled || removedAt !== undefined,
       isPlaceOnly: removedAt !== undefined && !cancelled,
+      pictured: course,
     }));
 }
 
-function scheduleOf({ activities, courses, bare = [] }: KnownPlaces): Plan[] {
-  const booked = activities.map(
-    ({ id, title, startAt, endAt, venue, status, myBooking }): Plan => ({
+function scheduleOf({ activities, courses, bare = [] }: KnownPlaces, language: Language): Plan[] {
+  const booked = activities.map((activity): Plan => {
+    const { id, title, startAt, endAt, venue, status, myBooking } = translated(activity, language);
+    return {
       kind: 'Activity',
       activityId: id,
       title,
@@ -48,19 +54,23 @@ function scheduleOf({ activities, courses, bare = [] }: KnownPlaces): Plan[] {
       venue,
       cancelledByOrganiser: status === 'Cancelled' || !myBooking,
       isPlaceOnly: status !== 'Cancelled' && !myBooking,
-    }),
-  );
-  return [...booked, ...courses.flatMap(sessionsOf), ...bare].sort(
-    (a, b) => Date.parse(a.startAt) - Date.parse(b.startAt),
-  );
+      pictured: activity,
+    };
+  });
+  return [
+    ...booked,
+    ...courses.flatMap((course) => sessionsOf(translated(course, language))),
+    ...bare,
+  ].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
 }
 
 /** The one source of what she has booked, joined or waits for, on every screen. */
 export function useSchedule(): Remote<Plan[]> & { places: KnownPlaces } {
-  const { data, ...remote } = useOwnQuery('schedule', fetchPlaces);
+  const language = useLanguage();
+  const { data, ...remote } = useOwnQuery('schedule', () => fetchPlaces(language));
   return {
     ...remote,
-    data: useMemo(() => data && scheduleOf(data), [data]),
+    data: useMemo(() => data && scheduleOf(data, language), [data, language]),
     places: data ?? NO_PLACES,
   };
 }

@@ -52,7 +52,7 @@ export function Button({
   );
 }
 
-/** For an action that writes: offline it is disabled, and says why. */
+/** For an action that needs the server: offline it is disabled, and says why. */
 export function WriteButton(props: ButtonProps): ReactElement {
   const t = useT();
   const isOnline = useOnline();

@@ -4,7 +4,7 @@ import type { Control, Path } from 'react-hook-form';
 import { useT } from '@/i18n/translate';
 import type { EmergencyContact } from '@contract/membership';
 
-import { Field } from './field';
+import { Field, PhoneField } from './field';
 import type { Bound } from './use-bound-field';
 
 export function EmergencyFields<Values extends EmergencyContact, Output>({
@@ -21,7 +21,7 @@ export function EmergencyFields<Values extends EmergencyContact, Output>({
   return (
     <>
       <Field {...bind('emergencyName')} kind="privateLine" />
-      <Field {...bind('emergencyPhone')} kind="phone" hint={t('phoneHint')} />
+      <PhoneField {...bind('emergencyPhone')} />
     </>
   );
 }

@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import type { Icon } from '@/constants/icons';
 import { COLORS, SIZE } from '@/constants/theme';
+import { scalable } from '@/device/platform';
 
 import { Glyph } from './glyph';
 import { Column, Row } from './layout';
@@ -23,6 +24,28 @@ export function Fact({ icon, label, children }: Props & { label: string }): Reac
         </Text>
         <Text>{children}</Text>
       </Column>
+    </Row>
+  );
+}
+
+interface LeadProps extends Props {
+  detail?: string;
+  /** Stands at its end. */
+  action?: ReactNode;
+}
+
+/** One of the facts that she decides by, which need no label. */
+export function LeadFact({ icon, detail, action, children }: LeadProps): ReactElement {
+  return (
+    <Row wrap gap="xs" style={{ justifyContent: 'flex-end' }}>
+      <Row gap="md" style={{ flexGrow: 1, flexShrink: 1, flexBasis: scalable(SIZE.textColumn) }}>
+        <Glyph icon={icon} size={SIZE.iconLarge} />
+        <Column gap="xxs">
+          <Text type="strong">{children}</Text>
+          {detail !== undefined && <Text color={COLORS.quiet}>{detail}</Text>}
+        </Column>
+      </Row>
+      {action}
     </Row>
   );
 }

@@ -12,10 +12,8 @@ import { Glyph } from './glyph';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-/** Its first option is the one that filters nothing out. */
-export function Filter<Value extends string>(
-  props: ChoicesProps<Value> & { value: Value },
-): ReactElement {
+/** Its first option is the one that filters nothing out. With no value, it shows its label. */
+export function Filter<Value extends string>(props: ChoicesProps<Value>): ReactElement {
   const { label, labelOf, options, value, onChange } = props;
   const t = useT();
   const [isOpen, setOpen] = useState(false);
@@ -27,12 +25,12 @@ export function Filter<Value extends string>(
   return (
     <>
       <Touchable
-        aria-label={`${label}: ${labelOf(value)}`}
+        aria-label={value ? `${label}: ${labelOf(value)}` : label}
         onPress={() => setOpen(true)}
-        style={[styles.filter, value !== options[0] && styles.active]}
+        style={[styles.filter, value !== undefined && value !== options[0] && styles.active]}
       >
-        <Text type="strong" color={COLORS.accent}>
-          {labelOf(value)}
+        <Text type="label" color={COLORS.accent}>
+          {value ? labelOf(value) : label}
         </Text>
         <Glyph icon={ChevronDown} size={SIZE.iconSmall} />
       </Touchable>
@@ -54,11 +52,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
-    maxWidth: '100%',
     paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.lg + SPACE.xs,
+    borderRadius: RADIUS.md,
     borderWidth: SIZE.line,
-    borderColor: COLORS.fieldLine,
+    borderColor: COLORS.line,
     backgroundColor: COLORS.card,
   },
   active: { borderColor: COLORS.accent, backgroundColor: COLORS.accentSoft },

@@ -1,31 +1,54 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 
-import { Star, Users, Wallet } from '@/constants/icons';
+import { MAP_SEARCH_URL } from '@/constants/app';
+import { ExternalLink, Hourglass, MapPin, Star, Users, Wallet } from '@/constants/icons';
+import { openOutside } from '@/device/platform';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
+import type { Activity } from '@contract/activities';
+import type { Course } from '@contract/courses';
 
-import { Fact } from './fact';
+import { Button } from './button';
+import { CurrentCharity } from './current-charity';
+import { LeadFact } from './fact';
 
-interface Props {
-  listing: { fee: number; capacity: number; membersOnly: boolean };
-  currency: string | undefined;
+export function VenueFact({ venue }: { venue: string }): ReactElement {
+  const t = useT();
+  const openMap = (): void => openOutside(MAP_SEARCH_URL + encodeURIComponent(venue));
+  return (
+    <LeadFact
+      icon={MapPin}
+      action={<Button look="link" label={t('map')} icon={ExternalLink} onPress={openMap} />}
+    >
+      {venue}
+    </LeadFact>
+  );
 }
 
-/** The facts that an activity and a course both have. */
-export function ListingFacts({ listing, currency }: Props): ReactElement {
+/** What it costs, and who may join. */
+export function ListingFacts({ listing }: { listing: Activity | Course }): ReactElement {
   const t = useT();
   const format = useFormat();
+  const [closesAt, closesLabel] =
+    'bookingClosesAt' in listing
+      ? [listing.bookingClosesAt, t('bookBy')]
+      : [listing.enrollClosesAt, t('enrollBy')];
   return (
     <>
-      <Fact icon={Wallet} label={t('fee')}>
-        {format.fee(listing.fee, currency)}
-      </Fact>
-      <Fact icon={Star} label={t('whoCanJoin')}>
+      <LeadFact icon={Wallet} detail={listing.fee > 0 ? t('payAtVenue') : undefined}>
+        {format.price(listing.fee, use(CurrentCharity)?.currency)}
+      </LeadFact>
+      <LeadFact
+        icon={listing.membersOnly ? Star : Users}
+        detail={`${t('capacity')}: ${listing.capacity}`}
+      >
         {t(listing.membersOnly ? 'membersOnly' : 'everyone')}
-      </Fact>
-      <Fact icon={Users} label={t('capacity')}>
-        {String(listing.capacity)}
-      </Fact>
+      </LeadFact>
+      {closesAt < listing.startAt && (
+        <LeadFact icon={Hourglass} detail={format.dayAndTime(closesAt)}>
+          {closesLabel}
+        </LeadFact>
+      )}
     </>
   );
 }

@@ -1,37 +1,44 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Ban } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 
 import { BrandPanel } from './brand-panel';
+import { Chip } from './chip';
 import { Row } from './layout';
 import { Text } from './text';
 
 interface Props {
-  charityName: string;
+  isExpired: boolean;
   holder: string;
   memberNo: string;
   expiresAt: string;
 }
 
-export function MembershipCard({ charityName, holder, memberNo, expiresAt }: Props): ReactElement {
+export function MembershipCard({ isExpired, holder, memberNo, expiresAt }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const entries = [
     { label: t('memberNo'), value: memberNo },
-    { label: t('validThrough'), value: format.date(expiresAt) },
+    { label: t(isExpired ? 'endedOn' : 'validThrough'), value: format.date(expiresAt) },
   ];
   return (
-    <BrandPanel name={charityName}>
+    <BrandPanel isLapsed={isExpired}>
       <Text type="title" color={COLORS.onAccent}>
         {holder}
       </Text>
+      {isExpired && (
+        <Row>
+          <Chip icon={Ban} tone="danger" label={t('membershipExpired')} />
+        </Row>
+      )}
       <Row wrap style={{ justifyContent: 'space-between' }}>
         {entries.map(({ label, value }) => (
           <View key={label} style={{ maxWidth: '100%' }}>
-            <Text type="label" color={COLORS.onAccentQuiet}>
+            <Text type="label" color={isExpired ? COLORS.onAccent : COLORS.onAccentQuiet}>
               {label}
             </Text>
             <Text type="heading" color={COLORS.onAccent}>

@@ -3,7 +3,8 @@ import type { Control, Path } from 'react-hook-form';
 
 import { useT } from '@/i18n/translate';
 
-import { Field } from './field';
+import { Field, PhoneField } from './field';
+import { NationalityField } from './nationality-field';
 import type { Bound } from './use-bound-field';
 
 type Detail = 'fullName' | 'phone' | 'nationality' | 'email';
@@ -22,8 +23,8 @@ export function ProfileFields<Values extends Record<Detail, string>, Output>({
   return (
     <>
       <Field {...bind('fullName')} kind="name" />
-      <Field {...bind('phone')} kind="phone" hint={t('phoneHint')} />
-      <Field {...bind('nationality')} />
+      <PhoneField {...bind('phone')} />
+      <NationalityField {...bind('nationality')} />
       <Field {...bind('email')} kind="email" />
     </>
   );

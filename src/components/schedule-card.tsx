@@ -1,17 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { CalendarDays, Clock, MapPin } from '@/constants/icons';
+import { COLORS, SPACE } from '@/constants/theme';
+import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
-import type { Plan } from '@/types/updates';
+import type { Pictured, Plan } from '@/types/updates';
 import type { ScheduleItem } from '@contract/schedule';
 
 import { Button } from './button';
-import { DatedCard } from './dated-card';
+import { Card } from './card';
+import { Chip } from './chip';
+import { Cover } from './cover';
 import { EmptyState } from './empty-state';
 import { BriefFact } from './fact';
-import { Row } from './layout';
+import { Column, Row } from './layout';
+import { PicturedCard } from './pictured-card';
 import { CancelledChip, ChangedChip } from './status-chips';
 import { Text } from './text';
 
@@ -19,38 +25,75 @@ export function scheduleKey({ activityId, courseId, startAt, venue }: ScheduleIt
   return [activityId, courseId, startAt, venue].join();
 }
 
-export function ScheduleCard({
-  item,
-  showsDay,
-  isChanged,
-}: {
+interface Props {
   item: Plan;
   isChanged: boolean;
   showsDay?: boolean;
-}): ReactElement {
+}
+
+function useOpener({ activityId, courseId }: Plan): () => void {
+  const navigation = useNavigation();
+  return () => {
+    if (activityId) navigation.navigate('Activity', { id: activityId });
+    else if (courseId) navigation.navigate('Course', { id: courseId });
+  };
+}
+
+/** A schedule that release 0.1.0 saved has no records to take a picture from. */
+function picturedOf({ pictured, title }: Plan): Pictured {
+  return pictured ?? { id: title, category: '' };
+}
+
+export function ScheduleCard({ item, showsDay, isChanged }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const navigation = useNavigation();
-  const open = (): void => {
-    if (item.activityId) navigation.navigate('Activity', { id: item.activityId });
-    else if (item.courseId) navigation.navigate('Course', { id: item.courseId });
-  };
+  const hours = format.hours(item);
   return (
-    <DatedCard
-      day={showsDay ? item.startAt : undefined}
+    <PicturedCard
+      listing={picturedOf(item)}
       title={item.title}
+      when={showsDay ? format.day(item.startAt) : hours}
       faded={item.cancelledByOrganiser}
-      onPress={open}
+      onPress={useOpener(item)}
+      lines={[[showsDay && hours, item.venue]]}
     >
-      {(item.cancelledByOrganiser || isChanged) && (
-        <Row>{item.cancelledByOrganiser ? <CancelledChip /> : <ChangedChip />}</Row>
-      )}
+      {item.cancelledByOrganiser ? <CancelledChip /> : isChanged && <ChangedChip />}
       {item.isPlaceOnly && (
-        <Text>{t(item.activityId ? 'placeCancelledActivity' : 'placeCancelledCourse')}</Text>
+        <Text type="small">
+          {t(item.activityId ? 'placeCancelledActivity' : 'placeCancelledCourse')}
+        </Text>
       )}
-      <BriefFact icon={Clock}>{format.hours(item)}</BriefFact>
-      <BriefFact icon={MapPin}>{item.venue}</BriefFact>
-    </DatedCard>
+    </PicturedCard>
+  );
+}
+
+export function NextDayOut({ item, isChanged }: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  return (
+    <Card onPress={useOpener(item)} style={styles.next}>
+      <Cover listing={picturedOf(item)} style={styles.cover} />
+      <Column gap="xs" style={styles.words}>
+        <Row wrap style={styles.spread}>
+          <Text type="title" color={COLORS.accent}>
+            {format.day(item.startAt)}
+          </Text>
+          <Chip
+            icon={CalendarDays}
+            tone="accent"
+            label={item.startAt <= now() ? t('underWay') : format.distance(item.startAt)}
+          />
+        </Row>
+        <Text type="heading">{item.title}</Text>
+        {isChanged && (
+          <Row>
+            <ChangedChip />
+          </Row>
+        )}
+        <BriefFact icon={Clock}>{format.hours(item)}</BriefFact>
+        <BriefFact icon={MapPin}>{item.venue}</BriefFact>
+      </Column>
+    </Card>
   );
 }
 
@@ -67,3 +110,10 @@ export function NothingBooked(): ReactElement {
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  next: { gap: 0, padding: 0, overflow: 'hidden' },
+  cover: { borderRadius: 0 },
+  words: { padding: SPACE.md },
+  spread: { justifyContent: 'space-between', rowGap: SPACE.xs },
+});

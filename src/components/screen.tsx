@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps, type View } from 'react-native';
 
@@ -59,6 +60,7 @@ export function Screen({ title, onRefresh, scrollRef, children, ...frame }: Prop
   const [ownScroll, content] = [useRef<ScrollView>(null), useRef<View>(null)];
   const scroll = scrollRef ?? ownScroll;
   const reveal = useReveal(scroll, content);
+  useScrollToTop(scroll as RefObject<ScrollView>);
   return (
     <ScreenFrame {...frame}>
       <ScrollView {...scrolling} ref={scroll}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Icon } from '@/constants/icons';
@@ -8,27 +8,40 @@ import { Glyph } from './glyph';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export function Shortcut(props: { icon: Icon; label: string; onPress(): void }): ReactElement {
+interface Props {
+  icon?: Icon;
+  label: string;
+  onPress(): void;
+  /** Stands after the label. */
+  children?: ReactNode;
+}
+
+export function Shortcut({ icon, label, onPress, children }: Props): ReactElement {
   return (
-    <Touchable onPress={props.onPress} style={styles.tile}>
-      <Glyph icon={props.icon} size={SIZE.iconLarge} />
-      <Text type="label" color={COLORS.accent} centered>
-        {props.label}
+    <Touchable onPress={onPress} style={styles.pill}>
+      {icon && <Glyph icon={icon} size={SIZE.iconSmall} />}
+      <Text type="label" color={COLORS.accent}>
+        {label}
       </Text>
+      {children}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
+  pill: {
     flexGrow: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'center',
     gap: SPACE.xs,
-    minWidth: SIZE.tile,
     maxWidth: '100%',
-    paddingHorizontal: SPACE.xs,
-    paddingVertical: SPACE.md,
+    padding: SPACE.xs,
     borderRadius: RADIUS.md,
-    backgroundColor: COLORS.accentSoft,
+    borderWidth: SIZE.line,
+    borderColor: COLORS.line,
+    backgroundColor: COLORS.card,
   },
 });

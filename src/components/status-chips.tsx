@@ -6,6 +6,7 @@ import {
   CircleAlert,
   CircleCheck,
   CircleDashed,
+  CirclePlay,
   Clock,
   Hourglass,
   Lock,
@@ -15,10 +16,12 @@ import {
   Users,
 } from '@/constants/icons';
 import { now } from '@/device/clock';
-import { useT } from '@/i18n/translate';
+import { type TextKey, useT } from '@/i18n/translate';
 import { type Activity, isBookingClosed } from '@contract/activities';
 import { type Course, courseStatus } from '@contract/courses';
+import { isCancelled } from '@contract/listings';
 import type { MembershipStatus } from '@contract/membership';
+import { isUpcoming } from '@contract/schedule';
 import type { TicketSummary } from '@contract/support';
 
 import { Chip, type ChipLook } from './chip';
@@ -67,25 +70,40 @@ export function ChangedChip(): ReactElement {
   return <Chip icon={CalendarClock} tone="waiting" label={useT()('noticeChanged')} />;
 }
 
-function SeatsChip({ left }: { left: number }): ReactElement {
-  const t = useT();
-  if (left <= 0) return <Chip icon={Users} tone="waiting" label={t('full')} />;
-  return <Chip icon={Users} tone="plain" label={t('seatsLeft', { count: left })} />;
+type Obstacle = ChipLook & { text: TextKey };
+
+const CANCELLED: Obstacle = { icon: Ban, tone: 'danger', text: 'cancelledByOrganiser' };
+const FULL: Obstacle = { icon: Users, tone: 'waiting', text: 'full' };
+const UNDER_WAY: Obstacle = { icon: CirclePlay, tone: 'good', text: 'underWay' };
+
+export interface Availability {
+  /** Why no seat can be taken now, if that is so. */
+  obstacle?: Obstacle;
+  seatsLeft: number;
 }
 
-export function ActivityChip({ activity }: { activity: Activity }): ReactElement {
-  const t = useT();
-  if (activity.status === 'Cancelled') return <CancelledChip />;
-  if (isBookingClosed(activity, now()))
-    return <Chip icon={Lock} tone="plain" label={t('bookingClosed')} />;
-  return <SeatsChip left={activity.capacity - activity.bookedCount} />;
+export function availabilityOf(listing: Activity | Course): Availability {
+  const moment = now();
+  const isActivity = 'bookedCount' in listing;
+  const seatsLeft = listing.capacity - (isActivity ? listing.bookedCount : listing.enrolledCount);
+  const obstacle = (): Obstacle | undefined => {
+    if (isCancelled(listing)) return CANCELLED;
+    if (isActivity && listing.startAt <= moment && isUpcoming(listing, moment)) return UNDER_WAY;
+    if (
+      isActivity ? isBookingClosed(listing, moment) : courseStatus(listing, moment) === 'Closed'
+    ) {
+      return { icon: Lock, tone: 'plain', text: isActivity ? 'bookingClosed' : 'enrollmentClosed' };
+    }
+    return seatsLeft > 0 ? undefined : FULL;
+  };
+  return { obstacle: obstacle(), seatsLeft };
 }
 
-export function CourseChip({ course }: { course: Course }): ReactElement {
+export function AvailabilityChip({ obstacle, seatsLeft }: Availability): ReactElement {
   const t = useT();
-  if (course.cancelled) return <CancelledChip />;
-  if (courseStatus(course, now()) === 'Closed') {
-    return <Chip icon={Lock} tone="plain" label={t('enrollmentClosed')} />;
-  }
-  return <SeatsChip left={course.capacity - course.enrolledCount} />;
+  return obstacle ? (
+    <Chip icon={obstacle.icon} tone={obstacle.tone} label={t(obstacle.text)} />
+  ) : (
+    <Chip icon={Users} tone="plain" label={t('seatsLeft', { count: seatsLeft })} />
+  );
 }

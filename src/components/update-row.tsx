@@ -13,16 +13,24 @@ import {
 } from '@/constants/icons';
 import { COLORS, RADIUS, SIZE, SPACE, TONES } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
-import { useT } from '@/i18n/translate';
+import { useLanguage, useT } from '@/i18n/translate';
 import type { Update } from '@/types/updates';
-import { isSessionCancelled, type Wording, wordNotice } from '@contract/notice-wording';
+import {
+  FEW_MEETINGS,
+  isSessionCancelled,
+  type Wordable,
+  type Wording,
+  wordNotice,
+} from '@contract/notice-wording';
 import type { NoticeKind } from '@contract/notices';
 
+import { Badge } from './badge';
 import { Callout } from './callout';
 import { Card } from './card';
 import type { ChipLook } from './chip';
 import { Glyph } from './glyph';
 import { Column, Row } from './layout';
+import { LinkedText } from './linked-text';
 import { Text } from './text';
 
 const CANCELLED: ChipLook = { icon: Ban, tone: 'danger' };
@@ -44,18 +52,28 @@ const LOOKS: Record<NoticeKind, ChipLook> = {
   TicketReply: { icon: Mail, tone: 'accent' },
 };
 
-function useWording(update: Update): Wording & ChipLook {
-  const voice = { ...useFormat(), t: useT() };
+function useWording(update: Wordable, most?: number): Wording & ChipLook {
+  const voice = { ...useFormat(), t: useT(), language: useLanguage() };
   return {
-    ...wordNotice(update, voice),
+    ...wordNotice(update, voice, most),
     ...(isSessionCancelled(update) ? CANCELLED : LOOKS[update.kind]),
   };
 }
 
-export function UpdateRow({ update, onPress }: { update: Update; onPress(): void }): ReactElement {
+interface Props {
+  update: Update;
+  /** For Home, where all are new and room is short. */
+  isBrief?: boolean;
+  onPress(): void;
+}
+
+export function UpdateRow({ update, isBrief, onPress }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { headline, subject, lines, icon, tone } = useWording(update);
+  const { headline, subject, lines, icon, tone } = useWording(
+    update,
+    isBrief ? FEW_MEETINGS : undefined,
+  );
   const { ink, fill } = TONES[tone];
   return (
     <Card onPress={onPress} style={[styles.row, !update.read && { borderColor: ink }]}>
@@ -71,29 +89,25 @@ export function UpdateRow({ update, onPress }: { update: Update; onPress(): void
         </Column>
         <Glyph icon={ChevronRight} color={COLORS.quiet} />
       </Row>
-      {lines.length > 0 && <Text>{lines.join('\n')}</Text>}
-      <Row wrap>
-        {!update.read && (
-          <View style={styles.new}>
-            <Text type="label" color={COLORS.onAccent}>
-              {t('isNew')}
-            </Text>
-          </View>
-        )}
-        <Text type="small" color={COLORS.quiet}>
-          {format.dayAndTime(update.createdAt)}
-        </Text>
-      </Row>
+      {lines.length > 0 && <Text type={isBrief ? 'small' : 'body'}>{lines.join('\n')}</Text>}
+      {!isBrief && (
+        <Row wrap>
+          {!update.read && <Badge>{t('isNew')}</Badge>}
+          <Text type="small" color={COLORS.quiet}>
+            {format.dayAndTime(update.createdAt)}
+          </Text>
+        </Row>
+      )}
     </Card>
   );
 }
 
 /** An update on the screen of the activity or course that it is about. */
-export function UpdateCallout({ update }: { update: Update }): ReactElement {
+export function UpdateCallout({ update }: { update: Wordable }): ReactElement {
   const { headline, lines, icon, tone } = useWording(update);
   return (
     <Callout tone={tone} icon={icon} text={headline}>
-      {lines.length > 0 && <Text selectable>{lines.join('\n')}</Text>}
+      {lines.length > 0 && <LinkedText>{lines.join('\n')}</LinkedText>}
     </Callout>
   );
 }
@@ -108,5 +122,4 @@ const styles = StyleSheet.create({
     height: SIZE.badge,
     borderRadius: RADIUS.round,
   },
-  new: { paddingHorizontal: SPACE.sm, borderRadius: RADIUS.sm, backgroundColor: COLORS.accent },
 });

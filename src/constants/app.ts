@@ -12,7 +12,23 @@ export const GATEWAY_STATUSES = [502, 503, 504];
 export const SERVICE_WORKER_PATH = '/service-worker.js';
 
 export const HOME_SCHEDULE_ITEMS = 3;
-export const HOME_UPDATES = 3;
+export const HOME_UPDATES = 2;
+export const HOME_SUGGESTIONS = 3;
+
+/** Followed by a venue. It opens the phone's map app if there is one, and otherwise a web page. */
+export const MAP_SEARCH_URL = 'https://www.google.com/maps/search/?api=1&query=';
+
+/** As they are stored, by the key of their text. */
+export const NATIONALITIES = {
+  nationalityFilipino: 'Filipino',
+  nationalityIndonesian: 'Indonesian',
+  nationalityMyanmar: 'Myanmar',
+  nationalityIndian: 'Indian',
+  nationalitySriLankan: 'Sri Lankan',
+} as const;
+
+/** A card counts as in view from its first pixel. */
+export const VIEWABILITY = { itemVisiblePercentThreshold: 0 } as const;
 
 export const DATE_RANGES = [
   'anyDate',

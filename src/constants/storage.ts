@@ -20,6 +20,7 @@ export type QueryName =
   | 'notices'
   | 'activities'
   | 'filteredActivities'
+  | 'activityDays'
   | 'activity'
   | 'courses'
   | 'course'

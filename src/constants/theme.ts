@@ -10,6 +10,8 @@ export const COLORS = {
   onAccent: '#FFFFFF',
   onAccentQuiet: '#E6D3EC',
   petalOnAccent: '#6C3A7C',
+  lapsed: '#625C66',
+  petalOnLapsed: '#6F6973',
   flowerHeart: '#F2B84B',
   danger: '#A3201A',
   disabled: '#E9E3E6',
@@ -66,7 +68,6 @@ export const SIZE = {
   dateLeaf: 56,
   /** Text beside an icon or a leaf moves under it when it would get less than this. */
   textColumn: 150,
-  tile: 88,
   tabPill: 52,
   textArea: 140,
   /** With its label, this fits above the keyboard of a small phone. Longer text scrolls inside. */
@@ -74,6 +75,8 @@ export const SIZE = {
   composer: 120,
   logo: 32,
   badge: 40,
+  bar: 6,
+  dot: 20,
   switchWidth: 48,
   cardFlower: 220,
   membershipCard: 190,
@@ -86,7 +89,7 @@ export const SIZE = {
   bubbleWidth: '88%',
 } as const;
 
-export const OPACITY = { pressed: 0.65, backdrop: 0.55 } as const;
+export const OPACITY = { pressed: 0.65, backdrop: 0.55, faded: 0.4 } as const;
 
 export const FLOWER = {
   viewBox: '-50 -50 100 100',

@@ -6,10 +6,12 @@ import {
   AccessibilityInfo,
   Platform,
   type Role,
+  Share,
   type ViewProps,
   type ViewStyle,
 } from 'react-native';
 
+import { API_URL } from '@/constants/app';
 import type { Language } from '@contract/languages';
 
 /** On a phone the navigator hides a covered screen, once it has slid away. */
@@ -56,4 +58,15 @@ export function onSavedElsewhere(
   _listener: (name: string, text: string | null) => void,
 ): () => void {
   return () => undefined;
+}
+
+/** Where the web app is, for a link that someone without this app can open. */
+export function webAddressOf(path: string): string {
+  return API_URL.replace(/\/api$/, '') + path;
+}
+
+/** True if it could only be copied, which she must then be told. */
+export async function shareLink(text: string, url: string): Promise<boolean> {
+  await Share.share({ message: `${text}\n${url}` });
+  return false;
 }

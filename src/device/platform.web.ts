@@ -60,3 +60,16 @@ export function onSavedElsewhere(
   addEventListener('storage', tell);
   return () => removeEventListener('storage', tell);
 }
+
+export function webAddressOf(path: string): string {
+  return location.origin + path;
+}
+
+/** True if it could only be copied, which she must then be told. */
+export async function shareLink(text: string, url: string): Promise<boolean> {
+  const canShare = Boolean(navigator.share);
+  await (canShare
+    ? navigator.share({ text, url })
+    : navigator.clipboard.writeText(`${text}\n${url}`));
+  return !canShare;
+}

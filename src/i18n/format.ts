@@ -1,5 +1,6 @@
-import { now } from '@/device/clock';
-import type { Instant, PlainDate } from '@contract/dates';
+import { localDate, now, startOfDay, twoDigits } from '@/device/clock';
+import { type CourseSession, weeklySession } from '@contract/courses';
+import { daysBetween, type Instant, type PlainDate } from '@contract/dates';
 import type { Language } from '@contract/languages';
 import type { TimeSpan } from '@contract/schedule';
 
@@ -15,19 +16,22 @@ export interface Format {
   span(span: TimeSpan): string;
   date(date: PlainDate): string;
   weekday(date: PlainDate): string;
+  /** Today, tomorrow, or in how many days. */
+  distance(instant: Instant): string;
+  /** Such as "Sundays", if the sessions share a weekday and hours. */
+  rhythm(sessions: CourseSession[] | undefined): { days: string; hours: string } | undefined;
+  /** "Starts" or "Started", with the day. */
+  start(instant: Instant): string;
+  price(amount: number, currency?: string): string;
   fee(amount: number, currency?: string): string;
 }
 
 const NO_BREAK_SPACE = '\u00a0';
 
-function twoDigits(value: number): string {
-  return String(value).padStart(2, '0');
-}
-
 /** Moments are shown in the phone's zone. Plain dates are shown as they are. */
 export function formatter(language: Language): Format {
   const t = translator(language);
-  const { weekdays, months } = textsIn(language);
+  const { weekdays, everyWeekday, months } = textsIn(language);
 
   const parts: Format['parts'] = (instant) => {
     const date = new Date(instant);
@@ -57,6 +61,11 @@ export function formatter(language: Language): Format {
   const hours = ({ startAt, endAt }: TimeSpan): string =>
     `${time(startAt)} – ${day(startAt) === day(endAt) ? time(endAt) : dayAndTime(endAt)}`;
 
+  const price: Format['price'] = (amount, currency = '') =>
+    amount === 0
+      ? t('free')
+      : `${currency} ${amount.toFixed(Number.isInteger(amount) ? 0 : 2)}`.trim();
+
   return {
     parts,
     day,
@@ -67,12 +76,20 @@ export function formatter(language: Language): Format {
       const [year = 0, month = 0, dayOfMonth = 0] = date.split('-').map(Number);
       return t('formatDate', { year, month: months[month - 1] ?? '', day: dayOfMonth });
     },
-    // With no Z, it is read in the phone's zone.
-    weekday: (date) => day(`${date}T12:00:00`),
-    fee: (amount, currency = '') =>
-      amount === 0
-        ? t('free')
-        : `${currency} ${amount.toFixed(Number.isInteger(amount) ? 0 : 2)} · ${t('payAtVenue')}`.trim(),
+    weekday: (date) => day(startOfDay(date)),
+    distance(instant) {
+      const days = daysBetween(localDate(now()), localDate(instant));
+      return days > 1 ? t('inDays', { days }) : t(days === 1 ? 'tomorrow' : 'today');
+    },
+    rhythm(sessions = []) {
+      const weekdayOf = ({ startAt }: TimeSpan): number => new Date(startAt).getDay();
+      const first = weeklySession(sessions, (session) => `${weekdayOf(session)} ${hours(session)}`);
+      return first && { days: everyWeekday[weekdayOf(first)] ?? '', hours: hours(first) };
+    },
+    start: (instant) => t(instant > now() ? 'startsOn' : 'startedOn', { day: day(instant) }),
+    price,
+    fee: (amount, currency) =>
+      price(amount, currency) + (amount === 0 ? '' : ` · ${t('payAtVenue')}`),
   };
 }
 

@@ -6,7 +6,7 @@ import type { Language } from '@contract/languages';
 
 import { en, type Texts } from './en';
 
-export type TextKey = Exclude<keyof Texts, 'weekdays' | 'months'>;
+export type TextKey = Exclude<keyof Texts, 'weekdays' | 'everyWeekday' | 'months'>;
 
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 

@@ -6,7 +6,15 @@ export interface Update extends Notice {
   plans?: ScheduleItem[];
 }
 
+/** What an activity's or course's picture is chosen by. A course has no category. */
+export interface Pictured {
+  id: string;
+  category?: string;
+  pictureId?: string;
+}
+
 export interface Plan extends ScheduleItem {
+  pictured?: Pictured;
   /** Staff cancelled her place, and it goes on without her. */
   isPlaceOnly?: boolean;
 }

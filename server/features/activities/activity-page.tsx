@@ -8,16 +8,22 @@ import { isUpcoming } from '@contract/schedule';
 import { Confirm } from '../../backoffice/form';
 import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { Facts, List, Section, Tag } from '../../backoffice/parts';
-import { showSpan, showTime } from '../../backoffice/times';
+import { Fullness, List, Row, Section, Tag } from '../../backoffice/parts';
+import { Tabs } from '../../backoffice/tabs';
+import { showDay, showHours, showSpan, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
 import { showFee } from '../listings/form';
-import { ReasonFields } from '../listings/telling-forms';
-import { tellingSections } from '../listings/telling-sections';
+import { Summary } from '../listings/summary';
+import { ReasonFields, WhoWillBeTold } from '../listings/telling-forms';
+import { tellingTabs } from '../listings/telling-sections';
 import { listAttendees } from './bookings';
-import { activityFacts, ActivityForm } from './form';
-import { getActivity, wasBooked } from './service';
+import { wasBooked } from './changes';
+import { activityFacts, ActivityForm, type Reaches, ReachField } from './form';
+import { countBookers, laterIn, listSeries } from './series';
+import { getActivityRow, toActivity } from './service';
+
+export const ACTIVITIES = { label: 'Activities', href: '/staff/activities' };
 
 export function ActivityTags({
   activity,
@@ -40,76 +46,161 @@ export function ActivityTags({
   );
 }
 
+/** Under a heading for its day, unless `title` gives that. */
+export function ActivityRowLink(props: {
+  activity: Activity;
+  zone: string;
+  now: Instant;
+  title?: string;
+}): ReactElement {
+  const { activity, zone, now, title = activity.title } = props;
+  return (
+    <Row
+      href={`/staff/activities/${activity.id}`}
+      title={title}
+      detail={`${showHours(activity, zone)} · ${activity.venue}`}
+    >
+      <ActivityTags activity={activity} now={now} />
+      <Fullness taken={activity.bookedCount} of={activity.capacity} />
+    </Row>
+  );
+}
+
+async function attendeeSection(
+  ctx: Context,
+  activity: Activity,
+  request: FastifyRequest,
+): Promise<ReactElement> {
+  const query = readListQuery(request);
+  const { rows, hasMore } = await readPage(query.page, (slice) =>
+    listAttendees(ctx.db.read, activity.id, slice),
+  );
+  const isCancelled = activity.status === 'Cancelled';
+  return (
+    <Section title={isCancelled ? 'Who had booked' : 'Who is coming'}>
+      <List empty={activity.bookedCount ? 'Nobody more.' : 'Nobody has booked.'}>
+        {rows.map((attendee) => (
+          <ContactRow key={attendee.bookingId} contact={attendee}>
+            {isCancelled || (
+              <Confirm
+                summary="Cancel booking"
+                action={`/staff/bookings/${attendee.bookingId}/cancel`}
+                button="Yes, cancel her booking"
+              />
+            )}
+          </ContactRow>
+        ))}
+      </List>
+      <Pager query={query} hasMore={hasMore} />
+    </Section>
+  );
+}
+
 export async function activityPage(
   ctx: Context,
   id: string,
   request: FastifyRequest,
 ): Promise<ReactElement> {
   const { charity } = ctx;
-  const query = readListQuery(request);
-  const activity = await getActivity(ctx.db.read, id);
-  const attendees = await readPage(query.page, (slice) => listAttendees(ctx.db.read, id, slice));
-  const isCancelled = activity.status === 'Cancelled';
-  const telling = await tellingSections(ctx, { activityId: id }, activity.bookedCount, request);
-  const toTell = isUpcoming(activity, ctx.now()) ? activity.bookedCount : 0;
+  const [db, zone, now] = [ctx.db.read, charity.timeZone, ctx.now()];
+  const row = await getActivityRow(db, id);
+  const activity = toActivity(row);
+  const series = await listSeries(db, row);
+  const later = laterIn(series, row);
+  const toTell = isUpcoming(row, now) ? row.bookedCount : 0;
+  const reaches: Reaches = {
+    later: later.length,
+    bookers: {
+      this: row.bookedCount,
+      later: later.length > 0 ? await countBookers(db, [row, ...later]) : 0,
+    },
+  };
+  // In a series the number depends on her choice, and stands beside it.
+  const told = later.length > 0 ? (reaches.bookers.later > 0 ? 'booked' : 0) : toTell;
+  const telling = await tellingTabs(ctx, { activityId: id }, row.bookedCount, request);
   const shown = activityFacts(activity, charity);
-  return (
-    <Page title={activity.title} intro={<ActivityTags activity={activity} now={ctx.now()} />}>
-      <Section title="Details">
-        <Facts
-          facts={{
-            When: showSpan(activity, charity.timeZone),
-            Venue: activity.venue,
-            Booked: `${activity.bookedCount} of ${activity.capacity}`,
-            Category: activity.category,
-            Fee: showFee(activity.fee, charity),
-            'Booking closes': showTime(activity.bookingClosesAt, charity.timeZone),
-          }}
-        />
-      </Section>
-      {telling.unseen}
-      <Section title={isCancelled ? 'Who had booked' : 'Who is coming'}>
-        <List empty={activity.bookedCount ? 'Nobody more.' : 'Nobody has booked.'}>
-          {attendees.rows.map((attendee) => (
-            <ContactRow key={attendee.bookingId} contact={attendee}>
-              {isCancelled || (
-                <Confirm
-                  summary="Cancel booking"
-                  action={`/staff/bookings/${attendee.bookingId}/cancel`}
-                  button="Yes, cancel her booking"
-                />
-              )}
-            </ContactRow>
-          ))}
-        </List>
-        <Pager query={query} hasMore={attendees.hasMore} />
-      </Section>
-      {telling.messages}
-      {isCancelled || (
-        <>
-          <Section title="Edit">
-            <ActivityForm charity={charity} activity={activity} toTell={toTell} />
-          </Section>
-          <Confirm
-            summary="Cancel this activity"
-            action={`/staff/activities/${id}/cancel`}
-            button="Yes, cancel the activity"
-            shown={shown}
-          >
-            <ReasonFields toTell={toTell} />
-          </Confirm>
-        </>
-      )}
-      {(await wasBooked(ctx.db.read, activity)) || (
+
+  const actions = (
+    <>
+      <a className="button outline" href={`/staff/activities/new?copy=${id}`}>
+        Copy
+      </a>
+      {!row.cancelled && (
         <Confirm
-          summary="Delete this activity"
+          summary="Cancel this activity"
+          action={`/staff/activities/${id}/cancel`}
+          button="Yes, cancel the activity"
+          shown={shown}
+        >
+          <ReasonFields toTell={told} />
+          <ReachField {...reaches} />
+        </Confirm>
+      )}
+      {(await wasBooked(db, row)) || (
+        <Confirm
+          summary="Delete"
           action={`/staff/activities/${id}/delete`}
           button="Yes, delete the activity"
           shown={shown}
         >
           <p>Nobody has booked it. This cannot be undone.</p>
+          <ReachField {...reaches} />
         </Confirm>
       )}
+    </>
+  );
+  const weeks = series.length > 1 && (
+    <Section title="The weekly series">
+      <List empty="">
+        {series.map((week) => (
+          <ActivityRowLink
+            key={week.id}
+            activity={toActivity(week)}
+            title={showDay(week.startAt, zone)}
+            zone={zone}
+            now={now}
+          />
+        ))}
+      </List>
+    </Section>
+  );
+  const edit = !row.cancelled && (
+    <Section title="Edit">
+      <ActivityForm charity={charity} activity={activity}>
+        <ReachField {...reaches} hint="Later ones get only what you change here." />
+        <WhoWillBeTold toTell={told} />
+      </ActivityForm>
+    </Section>
+  );
+
+  return (
+    <Page
+      title={activity.title}
+      back={ACTIVITIES}
+      intro={<ActivityTags activity={activity} now={now} />}
+      actions={actions}
+    >
+      <Summary
+        pictureId={activity.pictureId}
+        facts={{
+          When: showSpan(activity, zone),
+          Venue: activity.venue,
+          Booked: <Fullness taken={activity.bookedCount} of={activity.capacity} />,
+          Fee: showFee(activity.fee, charity),
+          Category: activity.category,
+          'Booking closes':
+            row.bookingClosesAt < row.startAt && showTime(row.bookingClosesAt, zone),
+        }}
+      />
+      <Tabs
+        first={telling.first}
+        tabs={[
+          { id: 'people', name: 'Booked', content: await attendeeSection(ctx, activity, request) },
+          ...telling.tabs,
+          { id: 'series', name: 'Series', content: weeks },
+          { id: 'edit', name: 'Edit', content: edit },
+        ]}
+      />
     </Page>
   );
 }

@@ -20,7 +20,8 @@ import { BOOKED, newsOf } from '../listings/news';
 import { refuseIfChanged } from '../listings/versions';
 import { requireMember } from '../membership/service';
 import { tell } from '../notices/tell';
-import { activitySubject, getActivity, getLiveActivity, toActivity } from './service';
+import { activitySubject } from './changes';
+import { getActivity, getLiveActivity, toActivity } from './service';
 
 interface Seat {
   activityId: string;

@@ -1,26 +1,28 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 
 import type { Activity } from '@contract/activities';
+import { dateInZone } from '@contract/dates';
 
-import { Input, Select } from '../../backoffice/fields';
+import { Input, Radios, Select } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
 import { FormCheck } from '../../backoffice/form-check';
 import type { FormValues } from '../../backoffice/form-state';
-import { editable, type Shown } from '../../backoffice/shown';
-import type { Context } from '../../platform/context';
+import { editable, type Shown, valuesOf } from '../../backoffice/shown';
+import { type Context, today } from '../../platform/context';
+import type { ActivityRow } from '../../platform/db/tables';
+import { parseInput } from '../../platform/errors';
+import { optional } from '../../platform/optional-field';
 import type { CharitySettings } from '../../platform/settings';
-import {
-  line,
-  LINE_HINT,
-  listingFacts,
-  readListing,
-  SeatFields,
-  TitleFields,
-} from '../listings/form';
-import { WhoWillBeTold } from '../listings/telling-forms';
+import { listingFacts, readListing, SeatFields } from '../listings/form';
+import { headcount } from '../listings/telling-forms';
 import { closingFact, readClosing, readSpan, timeFact } from '../listings/times';
-import type { ActivityFields } from './service';
+import { type Repeat, wholeWeeksPast } from '../listings/weekly';
+import { readRepeats, ShowDaysButton, WeeklyFields } from '../listings/weekly-fields';
+import { line, LINE_HINT, TitleFields, TranslationFields } from '../listings/words';
+import { PhotoField } from '../pictures/photo-field';
+import { type Reach, shiftActivity } from './series';
+import { type ActivityFields, toActivity } from './service';
 
 /** An activity keeps its category even after the charity stops offering it. */
 function categoriesFor(charity: CharitySettings, activity?: Activity): string[] {
@@ -31,18 +33,49 @@ export function readActivityForm(
   ctx: Context,
   values: FormValues,
   stored?: Activity,
-): ActivityFields {
+): { fields: ActivityFields; repeats: Repeat[] } {
   const form = new FormCheck(values);
   const category = z.enum(categoriesFor(ctx.charity, stored), 'Choose one of the categories.');
   const span = readSpan(ctx, form, { start: 'startAt', end: 'endAt' }, stored ? [stored] : []);
   const closing = stored && { ...stored, closesAt: stored.bookingClosesAt };
-  return form.finish<ActivityFields>({
-    ...readListing(form, stored?.bookedCount),
+  const repeats = stored ? [] : readRepeats(form, [span.startAt], ctx.charity.timeZone);
+  const fields = form.finish<ActivityFields>({
+    ...readListing(form, stored, stored?.bookedCount),
     ...span,
     category: form.read('category', line.pipe(category)),
     venue: form.read('venue', line),
     bookingClosesAt: readClosing(ctx, form, 'bookingClosesAt', span.startAt, closing),
   });
+  return { fields, repeats };
+}
+
+const reachForm = z.object({
+  applyTo: optional(z.enum(['this', 'later'], 'Choose one of these.')),
+});
+
+export function readReach(values: FormValues): Reach {
+  return parseInput(reachForm, values).applyTo ?? 'this';
+}
+
+/** How many activities a choice covers, and how many people have booked any of them. */
+export interface Reaches {
+  later: number;
+  bookers: Record<Reach, number>;
+}
+
+export function ReachField({
+  later,
+  bookers,
+  hint,
+}: Reaches & { hint?: string }): ReactElement | null {
+  if (later === 0) return null;
+  const booked = (reach: Reach): string =>
+    bookers[reach] > 0 ? ` (${headcount(bookers[reach])} booked)` : '';
+  const options = {
+    this: `Only this one${booked('this')}`,
+    later: `This and the ${later === 1 ? 'later one' : `${later} later ones`}${booked('later')}`,
+  };
+  return <Radios name="applyTo" label="Apply to" options={options} hint={hint} />;
 }
 
 export function activityFacts(activity: Activity, charity: CharitySettings): Shown {
@@ -58,22 +91,47 @@ export function activityFacts(activity: Activity, charity: CharitySettings): Sho
   };
 }
 
-export function ActivityForm(props: {
+/** On the same weekday, after the last of its series and after today. */
+export function activityCopy(ctx: Context, row: ActivityRow, series: ActivityRow[]): FormValues {
+  const zone = ctx.charity.timeZone;
+  const [day, last] = [
+    dateInZone(row.startAt, zone),
+    dateInZone((series.at(-1) ?? row).startAt, zone),
+  ];
+  const days = wholeWeeksPast(day, last > today(ctx) ? last : today(ctx));
+  return valuesOf(
+    activityFacts(toActivity({ ...row, ...shiftActivity(row, days, zone) }), ctx.charity),
+  );
+}
+
+interface Props {
   charity: CharitySettings;
+  initial?: FormValues;
   activity?: Activity;
-  toTell?: number;
-}): ReactElement {
-  const { charity, activity } = props;
+  /** Ends an edit form. */
+  children?: ReactNode;
+}
+
+export function ActivityForm({ charity, initial, activity, children }: Props): ReactElement {
+  const action = activity ? `/staff/activities/${activity.id}` : '/staff/activities';
   return (
     <Form
-      action={activity ? `/staff/activities/${activity.id}` : '/staff/activities'}
+      action={action}
       button={activity ? 'Save changes' : 'Publish'}
       shown={activity && activityFacts(activity, charity)}
+      initial={initial}
+      otherButtons={!activity && <ShowDaysButton action={action} />}
+      hasFile
     >
       <TitleFields />
       <div className="grid">
         <Select name="category" label="Category" options={categoriesFor(charity, activity)} />
-        <Input name="venue" label="Venue" hint={LINE_HINT} required />
+        <Input
+          name="venue"
+          label="Venue"
+          hint={`With the street or building, for her map. ${LINE_HINT}`}
+          required
+        />
       </div>
       <div className="grid">
         <Input
@@ -84,15 +142,18 @@ export function ActivityForm(props: {
           required
         />
         <Input name="endAt" label="Ends" type="datetime-local" required />
-        <Input
-          name="bookingClosesAt"
-          label="Booking closes"
-          type="datetime-local"
-          hint="Leave empty to close at the start. Unless you change it, it moves with the start."
-        />
       </div>
+      {!activity && <WeeklyFields zone={charity.timeZone} hint="Leave empty for a single day." />}
       <SeatFields currency={charity.currency} />
-      <WhoWillBeTold count={props.toTell ?? 0} />
+      <Input
+        name="bookingClosesAt"
+        label="Booking closes"
+        type="datetime-local"
+        hint="Leave empty to close at the start. Unless you change it, it moves with the start."
+      />
+      <PhotoField />
+      <TranslationFields />
+      {children}
     </Form>
   );
 }

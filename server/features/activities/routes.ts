@@ -3,14 +3,17 @@ import { z } from 'zod';
 import { activityDetailRecord, activityRecord, bookingRecord } from '@contract/activities';
 import { anyText, problem } from '@contract/fields';
 import { joiningInput } from '@contract/listings';
+import { onlyIn } from '@contract/translations';
 
 import type { Context } from '../../platform/context';
-import { GUESTS_TOO } from '../../platform/http/route-options';
+import { GUESTS_TOO, PUBLIC } from '../../platform/http/route-options';
 import { type Api, BY_ID } from '../../platform/http/typed-routes';
 import { optional } from '../../platform/optional-field';
 import { pageQuery } from '../../platform/paging';
+import { sendCalendar } from '../listings/calendar';
+import { languageQuery } from '../listings/words';
 import { book, cancelOwnBooking, getActivityDetail } from './bookings';
-import { listActivities } from './service';
+import { getActivity, listActivities, listActivityDays } from './service';
 
 const instant = z.iso
   .datetime({ offset: true, ...problem('INVALID_DATE') })
@@ -19,6 +22,7 @@ const instant = z.iso
   .refine((utc) => /^\d/.test(utc), problem('INVALID_DATE'));
 
 const activityQuery = pageQuery.extend({
+  ...languageQuery.shape,
   from: optional(instant),
   to: optional(instant),
   category: optional(anyText),
@@ -31,7 +35,25 @@ export function activityRoutes(api: Api, ctx: Context): void {
       ...GUESTS_TOO,
       schema: { querystring: activityQuery, response: { 200: activityRecord.array() } },
     },
-    async ({ query }) => listActivities(ctx, query),
+    async ({ query: { language, ...filter } }) =>
+      onlyIn(await listActivities(ctx, filter), language),
+  );
+
+  api.get(
+    '/activity-days',
+    { ...PUBLIC, schema: { response: { 200: z.string().array() } } },
+    async () => listActivityDays(ctx),
+  );
+
+  api.get(
+    '/activities/:id/calendar',
+    { ...PUBLIC, schema: { params: BY_ID, querystring: languageQuery } },
+    async ({ params, query }, reply) => {
+      const listing = await getActivity(ctx.db.read, params.id);
+      const entries = [{ ...listing, cancelled: listing.status === 'Cancelled' }];
+      const url = `${ctx.publicUrl}/activities/${listing.id}`;
+      return sendCalendar(reply, { ...query, listing, entries, url }, ctx.now());
+    },
   );
 
   api.get(

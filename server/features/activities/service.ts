@@ -1,34 +1,21 @@
-import { randomUUID } from 'node:crypto';
-
-import { sql } from 'kysely';
-
 import type { Activity } from '@contract/activities';
-import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
+import { addMs, dateInZone, type Instant, MINUTE_MS, type PlainDate } from '@contract/dates';
 import { PAGE_SIZE } from '@contract/limits';
-import { termsOf, toMeeting } from '@contract/listings';
 
-import type { Context } from '../../platform/context';
+import { inZone } from '../../backoffice/times';
+import { type Context, localNow } from '../../platform/context';
 import { compiled, type Query } from '../../platform/db/compiled';
-import type { Database, Reader, Trx } from '../../platform/db/database';
+import type { Database, Reader } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import type { ActivityRow, Versions } from '../../platform/db/tables';
-import { noLongerApplies, Refusal } from '../../platform/errors';
+import { Refusal } from '../../platform/errors';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
-import {
-  type Editing,
-  newsOf,
-  type Reason,
-  seatHolders,
-  type Subject,
-  tellOfChange,
-} from '../listings/news';
-import { FIRST_VERSION, nextVersion } from '../listings/versions';
-import { tellAll } from '../notices/tell';
+import { presentationOf } from '../listings/words';
 
 export type ActivityFields = Omit<
   ActivityRow,
-  'id' | 'bookedCount' | 'cancelled' | 'minutes' | keyof Versions
+  'id' | 'seriesId' | 'bookedCount' | 'cancelled' | 'minutes' | keyof Versions
 >;
 
 export interface ActivityFilter extends PageQuery {
@@ -37,7 +24,7 @@ export interface ActivityFilter extends PageQuery {
   category?: string;
 }
 
-const CANCELLED = sql.lit('Cancelled' as const);
+const DAYS_LISTED = 30;
 const END_OF_TIME = '9999-12-31T23:59:59.999Z';
 
 export function toActivity(row: ActivityRow): Activity & Versions {
@@ -58,6 +45,7 @@ export function toActivity(row: ActivityRow): Activity & Versions {
     status: row.cancelled ? 'Cancelled' : seatStatus,
     version: row.version,
     termsVersion: row.termsVersion,
+    ...presentationOf(row),
   };
 }
 
@@ -123,6 +111,31 @@ export function listActivities(ctx: Context, filter: ActivityFilter): Promise<Ac
   return isOpeningPage ? openingPage(ctx) : readList(ctx.db.read, filter, ctx.now());
 }
 
+const firstStartFrom = compiled<{ from: Instant; now: Instant }, { startAt: Instant }>((db, slot) =>
+  db
+    .selectFrom('activities')
+    .select('startAt')
+    .where('startAt', '>=', slot('from'))
+    .where('endAt', '>', slot('now'))
+    .orderBy('startAt')
+    .limit(1),
+);
+
+/** The next days, by the charity's calendar, on which something starts that is not over. */
+export async function listActivityDays(ctx: Context): Promise<PlainDate[]> {
+  const days: PlainDate[] = [];
+  for (let from = localNow(ctx).startOf('day'); days.length < DAYS_LISTED;) {
+    const [next] = await firstStartFrom(ctx.db.read, {
+      from: from.toJSDate().toISOString(),
+      now: ctx.now(),
+    });
+    if (!next) break;
+    days.push(dateInZone(next.startAt, ctx.charity.timeZone));
+    from = inZone(next.startAt, ctx.charity.timeZone).plus({ days: 1 }).startOf('day');
+  }
+  return days;
+}
+
 /** Those not yet over soonest first, or finished ones latest first. */
 export async function activitiesForStaff(
   ctx: Context,
@@ -144,7 +157,7 @@ export async function activitiesForStaff(
   return rows.map(toActivity);
 }
 
-const getActivityRow = rowById('activities');
+export const getActivityRow = rowById('activities');
 
 export async function getActivity(db: Reader, id: string): Promise<Activity & Versions> {
   return toActivity(await getActivityRow(db, id));
@@ -154,86 +167,4 @@ export async function getLiveActivity(db: Reader, id: string): Promise<Activity 
   const activity = await getActivity(db, id);
   if (activity.status === 'Cancelled') throw new Refusal('CANCELLED');
   return activity;
-}
-
-function withLength(fields: ActivityFields): ActivityFields & { minutes: number } {
-  const minutes = Math.ceil((Date.parse(fields.endAt) - Date.parse(fields.startAt)) / MINUTE_MS);
-  return { ...fields, minutes };
-}
-
-export async function publishActivity(trx: Trx, fields: ActivityFields): Promise<string> {
-  const id = randomUUID();
-  await trx
-    .insertInto('activities')
-    .values({ ...withLength(fields), ...FIRST_VERSION, id, bookedCount: 0, cancelled: 0 })
-    .execute();
-  return id;
-}
-
-export function activitySubject({ id, title, endAt }: Activity): Subject {
-  return { ref: { activityId: id }, title, endAt };
-}
-
-/** Gives how many were told. */
-export async function editActivity(
-  trx: Trx,
-  stored: Activity & Versions,
-  fields: ActivityFields,
-  { now, isSpelling }: Editing,
-): Promise<number> {
-  const [before, after] = [termsOf(stored), termsOf({ ...fields, fee: fields.feeCents / 100 })];
-  await trx
-    .updateTable('activities')
-    .set({ ...withLength(fields), ...nextVersion(stored, before, after) })
-    .where('id', '=', stored.id)
-    .execute();
-  const subject = activitySubject(await getActivity(trx, stored.id));
-  return tellOfChange(
-    trx,
-    subject,
-    { before: before.meetings, after: after.meetings, isSpelling },
-    now,
-  );
-}
-
-/** Its bookings stay as they are, so that it keeps its place in her schedule. Gives how many were told. */
-export async function cancelActivity(
-  trx: Trx,
-  id: string,
-  reason: Reason,
-  now: Instant,
-): Promise<number> {
-  const activity = await getLiveActivity(trx, id);
-  await trx
-    .updateTable('activities')
-    .set({ cancelled: 1, version: activity.version + 1 })
-    .where('id', '=', id)
-    .execute();
-  const subject = activitySubject(activity);
-  const news = newsOf(subject, 'ActivityCancelled', { ...reason, meetings: [toMeeting(activity)] });
-  return tellAll(trx, seatHolders(trx, subject.ref), news, now);
-}
-
-/** Someone whose booking staff cancelled counts too: her schedule must go on saying so. */
-export async function wasBooked(db: Reader, { id, bookedCount }: Activity): Promise<boolean> {
-  const takenOff = db
-    .selectFrom('bookings')
-    .select('id')
-    .where('activityId', '=', id)
-    .where('status', '=', CANCELLED)
-    .where('cancelledByOrganiser', '=', 1)
-    .limit(1);
-  return bookedCount > 0 || (await takenOff.executeTakeFirst()) !== undefined;
-}
-
-export async function deleteActivity(trx: Trx, id: string): Promise<void> {
-  if (await wasBooked(trx, await getActivity(trx, id))) {
-    throw noLongerApplies('Someone has booked this. Cancel it instead, so that she is told.');
-  }
-  await trx
-    .deleteFrom('bookings')
-    .where('activityId', '=', id)
-    .where('status', '=', CANCELLED)
-    .execute();
-  await trx.deleteFrom('activities').where('id', '=', id).execute();
 }

@@ -1,73 +1,99 @@
 import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
 
+import type { Activity } from '@contract/activities';
+import type { Instant } from '@contract/dates';
+
 import { type StaffAction, staffAction } from '../../backoffice/action';
+import type { FormValues } from '../../backoffice/form-state';
 import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { List, Row } from '../../backoffice/parts';
+import { List, Section } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
-import { showSpan } from '../../backoffice/times';
+import { showDay } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import type { ById } from '../../platform/http/route-options';
 import { messageAction } from '../listings/staff';
-import { isSpellingOnly, readReason, SAVED, toldOf } from '../listings/telling-forms';
-import { activityPage, ActivityTags } from './activity-page';
+import { copiedId, COPY_NOTE } from '../listings/summary';
+import { isSpellingOnly, readReason, telling } from '../listings/telling-forms';
+import { wantsDays } from '../listings/weekly-fields';
+import { photoUpload } from '../pictures/photo-field';
+import { ACTIVITIES, activityPage, ActivityRowLink } from './activity-page';
 import { cancelBookingAsStaff, getBooking } from './bookings';
-import { activityFacts, ActivityForm, readActivityForm } from './form';
-import {
-  activitiesForStaff,
-  activitySubject,
-  cancelActivity,
-  deleteActivity,
-  editActivity,
-  getActivity,
-  getLiveActivity,
-  publishActivity,
-} from './service';
+import { activitySubject } from './changes';
+import { activityCopy, activityFacts, ActivityForm, readActivityForm, readReach } from './form';
+import { cancelSeries, deleteSeries, editSeries, listSeries, publishSeries } from './series';
+import { activitiesForStaff, getActivity, getActivityRow, getLiveActivity } from './service';
 
-const CANCELLED = 'The activity is cancelled.';
+function Programme({
+  activities,
+  zone,
+  now,
+}: {
+  activities: Activity[];
+  zone: string;
+  now: Instant;
+}): ReactElement[] {
+  const dayOf = ({ startAt }: Activity): string => showDay(startAt, zone);
+  const days = new Map<string, Activity[]>();
+  for (const activity of activities)
+    days.set(dayOf(activity), [...(days.get(dayOf(activity)) ?? []), activity]);
+  return [...days].map(([day, onDay]) => (
+    <Section key={day} title={day}>
+      <List empty="">
+        {onDay.map((activity) => (
+          <ActivityRowLink key={activity.id} {...{ activity, zone, now }} />
+        ))}
+      </List>
+    </Section>
+  ));
+}
 
 export function activityPages(staff: FastifyInstance, ctx: Context): void {
   const { charity } = ctx;
 
-  const newPage = (): ReactElement => (
-    <Page title="New activity">
+  const newPage = (initial?: FormValues): ReactElement => (
+    <Page title="New activity" back={ACTIVITIES} intro={initial && COPY_NOTE}>
       <section>
-        <ActivityForm charity={charity} />
+        <ActivityForm charity={charity} initial={initial} />
       </section>
     </Page>
   );
 
   staff.get('/activities', async (request, reply) => {
     const query = readListQuery(request);
+    const isPast = query.view === 'past';
     const { rows, hasMore } = await readPage(query.page, (slice) =>
-      activitiesForStaff(ctx, query.view === 'past', slice),
+      activitiesForStaff(ctx, isPast, slice),
     );
-    const now = ctx.now();
     return show(
       reply,
-      <Page title="Activities" action={{ label: 'New activity', href: '/staff/activities/new' }}>
+      <Page
+        title="Activities"
+        actions={
+          <a className="button" href="/staff/activities/new">
+            New activity
+          </a>
+        }
+      >
         <Views views={{ '': 'Upcoming and under way', past: 'Past' }} current={query.view} />
-        <section>
-          <List empty="No activities here.">
-            {rows.map((activity) => (
-              <Row
-                key={activity.id}
-                href={`/staff/activities/${activity.id}`}
-                title={activity.title}
-                detail={`${showSpan(activity, charity.timeZone)} · ${activity.bookedCount} of ${activity.capacity} booked`}
-              >
-                <ActivityTags activity={activity} now={now} />
-              </Row>
-            ))}
-          </List>
-        </section>
+        <Programme activities={rows} zone={charity.timeZone} now={ctx.now()} />
+        {rows.length === 0 && (
+          <section className="quiet">
+            No activities here.{' '}
+            {!isPast && 'Start with New activity: one form makes a whole weekly series.'}
+          </section>
+        )}
         <Pager query={query} hasMore={hasMore} />
       </Page>,
     );
   });
 
-  staff.get('/activities/new', (_request, reply) => show(reply, newPage()));
+  staff.get('/activities/new', async (request, reply) => {
+    const id = copiedId(request);
+    const row = id ? await getActivityRow(ctx.db.read, id) : undefined;
+    return show(reply, newPage(row && activityCopy(ctx, row, await listSeries(ctx.db.read, row))));
+  });
 
   staff.get<ById>('/activities/:id', async (request, reply) =>
     show(reply, await activityPage(ctx, request.params.id, request)),
@@ -81,38 +107,51 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/activities', {
     outcome: { name: 'activity.publish', says: 'Published. It is in the app now.' },
-    run: async (trx, { values }) => ({
-      recordId: await publishActivity(trx, readActivityForm(ctx, values)),
-    }),
+    isRedraw: wantsDays,
+    upload: photoUpload(ctx),
+    async run(trx, { values }) {
+      const { fields, repeats } = readActivityForm(ctx, values);
+      return {
+        recordId: await publishSeries(trx, fields, repeats, charity.timeZone),
+        says:
+          repeats.length > 0
+            ? `Published on ${repeats.length + 1} days. They are in the app now.`
+            : undefined,
+      };
+    },
     next: onItsPage.next,
-    page: newPage,
+    page: () => newPage(),
   });
 
   staffAction(staff, ctx, '/activities/:id', {
     ...onItsPage,
-    outcome: { name: 'activity.edit', says: SAVED },
-    async run(trx, { id, values }) {
-      const stored = await getLiveActivity(trx, id);
-      const editing = { now: ctx.now(), isSpelling: isSpellingOnly(values) };
-      return toldOf(
-        SAVED,
-        await editActivity(trx, stored, readActivityForm(ctx, values, stored), editing),
-      );
-    },
+    upload: photoUpload(ctx),
+    ...telling(
+      { name: 'activity.edit', says: 'Your changes are saved.' },
+      async (trx, { id, values }) => {
+        const { fields } = readActivityForm(ctx, values, await getLiveActivity(trx, id));
+        await editSeries(ctx, trx, id, fields, {
+          now: ctx.now(),
+          isSpelling: isSpellingOnly(values),
+          reach: readReach(values),
+        });
+      },
+    ),
   });
 
   staffAction(staff, ctx, '/activities/:id/cancel', {
     ...onItsPage,
-    outcome: { name: 'activity.cancel', says: CANCELLED },
-    run: async (trx, { id, values }) =>
-      toldOf(CANCELLED, await cancelActivity(trx, id, readReason(values), ctx.now())),
+    ...telling(
+      { name: 'activity.cancel', says: 'The activity is cancelled.' },
+      (trx, { id, values }) => cancelSeries(ctx, trx, id, readReason(values), readReach(values)),
+    ),
   });
 
   staffAction(staff, ctx, '/activities/:id/delete', {
     ...onItsPage,
     outcome: { name: 'activity.delete', says: 'The activity is deleted.' },
     shown: async (db, id) => activityFacts(await getActivity(db, id), charity),
-    run: (trx, { id }) => deleteActivity(trx, id),
+    run: (trx, { id, values }) => deleteSeries(ctx, trx, id, readReach(values)),
     next: () => '/staff/activities',
   });
 

@@ -11,15 +11,13 @@ import { getSessionRow } from './sessions';
 import { courseSubject } from './subject';
 import { fillSeats } from './waitlist';
 
-// Each gives how many were told.
-
 /** Enrollments stay as they are, and so do the sessions that have been held. */
 export async function cancelCourse(
   trx: Trx,
   id: string,
   reason: Reason,
   now: Instant,
-): Promise<number> {
+): Promise<void> {
   const { version } = await getLiveCourse(trx, id, now);
   await trx
     .updateTable('courses')
@@ -37,7 +35,7 @@ export async function cancelCourse(
     .select('profileId')
     .where('courseId', '=', id)
     .where(LIVE);
-  return tellAll(
+  await tellAll(
     trx,
     withWaitlist,
     newsOf(await courseSubject(trx, id), 'CourseCancelled', reason),
@@ -50,7 +48,7 @@ export async function cancelSession(
   id: string,
   reason: Reason,
   now: Instant,
-): Promise<number> {
+): Promise<void> {
   const session = await getSessionRow(trx, id);
   const course = await getLiveCourse(trx, session.courseId, now);
   if (session.cancelled) throw noLongerApplies('This session is already cancelled.');
@@ -65,8 +63,7 @@ export async function cancelSession(
     .where('id', '=', course.id)
     .execute();
   const change = { ...reason, before: [session], after: [] };
-  const told = await tellOfChange(trx, await courseSubject(trx, course.id), change, now);
+  await tellOfChange(trx, await courseSubject(trx, course.id), change, now);
   // If it was the first, the course has not started after all.
   await fillSeats(trx, course.id, now);
-  return told;
 }

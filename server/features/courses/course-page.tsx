@@ -9,19 +9,23 @@ import { isUpcoming } from '@contract/schedule';
 import { Confirm } from '../../backoffice/form';
 import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { Facts, List, Section, Tag, type Tone } from '../../backoffice/parts';
+import { Fullness, List, Section, Tag, type Tone } from '../../backoffice/parts';
 import type { Shown } from '../../backoffice/shown';
+import { Tabs } from '../../backoffice/tabs';
 import { showSpan, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
 import { showFee } from '../listings/form';
+import { Summary } from '../listings/summary';
 import { ReasonFields } from '../listings/telling-forms';
-import { tellingSections } from '../listings/telling-sections';
+import { tellingTabs } from '../listings/telling-sections';
 import { listStudents, type Student } from './enrollments';
 import { CourseForm } from './form';
 import { courseFacts } from './read-form';
 import { getFullCourse } from './service';
 import { countWaiting } from './waitlist';
+
+export const COURSES = { label: 'Courses', href: '/staff/courses' };
 
 const STATUS_TONES: Record<Course['status'], Tone> = {
   Open: 'good',
@@ -155,42 +159,15 @@ export async function coursePage(
   const waiting = rows.filter(({ status }) => status === 'Waitlisted');
   const waitingCount = await countWaiting(db.read, id);
   const firstPosition = await countWaiting(db.read, id, waiting[0]?.sequence ?? 0);
-  const telling = await tellingSections(ctx, { courseId: id }, course.enrolledCount, request);
+  const telling = await tellingTabs(ctx, { courseId: id }, course.enrolledCount, request);
   const isOver = isCourseOver(course, ctx.now());
   const shown = courseFacts(course, charity);
-  return (
-    <Page title={course.title} intro={<CourseTags course={course} />}>
-      <Section title="Details">
-        <Facts
-          facts={{
-            Starts: showTime(course.startAt, charity.timeZone),
-            Sessions: course.sessionsCount,
-            Enrolled: `${course.enrolledCount} of ${course.capacity}`,
-            Waiting: String(waitingCount),
-            Fee: showFee(course.fee, charity),
-            'Enrollment closes': showTime(course.enrollClosesAt, charity.timeZone),
-          }}
-        />
-      </Section>
-      {telling.unseen}
-      {(enrolled.length > 0 || query.page === 1) && (
-        <Enrolled students={enrolled} zone={charity.timeZone} />
-      )}
-      {(waiting.length > 0 || waitingCount === 0) && (
-        <Waitlist students={waiting} firstPosition={firstPosition} />
-      )}
-      <Pager query={query} hasMore={hasMore} />
-      {telling.messages}
-      <Sessions course={course} zone={charity.timeZone} now={ctx.now()} />
-      {course.cancelled || (
-        <Section title="Edit">
-          <CourseForm
-            charity={charity}
-            course={course}
-            toTell={isOver ? 0 : course.enrolledCount}
-          />
-        </Section>
-      )}
+
+  const actions = (
+    <>
+      <a className="button outline" href={`/staff/courses/new?copy=${id}`}>
+        Copy
+      </a>
       {course.cancelled || isOver || (
         <Confirm
           summary="Cancel this course"
@@ -203,7 +180,7 @@ export async function coursePage(
       )}
       {course.enrolledCount + waitingCount + telling.untold === 0 && (
         <Confirm
-          summary="Delete this course"
+          summary="Delete"
           action={`/staff/courses/${id}/delete`}
           button="Yes, delete the course"
           shown={shown}
@@ -211,6 +188,58 @@ export async function coursePage(
           <p>This cannot be undone.</p>
         </Confirm>
       )}
+    </>
+  );
+  const students = (
+    <>
+      {(enrolled.length > 0 || query.page === 1) && (
+        <Enrolled students={enrolled} zone={charity.timeZone} />
+      )}
+      {(waiting.length > 0 || waitingCount === 0) && (
+        <Waitlist students={waiting} firstPosition={firstPosition} />
+      )}
+      <Pager query={query} hasMore={hasMore} />
+    </>
+  );
+  const edit = !course.cancelled && (
+    <Section title="Edit">
+      <CourseForm charity={charity} course={course} toTell={isOver ? 0 : course.enrolledCount} />
+    </Section>
+  );
+
+  return (
+    <Page
+      title={course.title}
+      back={COURSES}
+      intro={<CourseTags course={course} />}
+      actions={actions}
+    >
+      <Summary
+        pictureId={course.pictureId}
+        facts={{
+          Starts: showTime(course.startAt, charity.timeZone),
+          Sessions: course.sessionsCount,
+          Enrolled: <Fullness taken={course.enrolledCount} of={course.capacity} />,
+          Waiting: String(waitingCount),
+          Fee: showFee(course.fee, charity),
+          'Enrollment closes':
+            course.enrollClosesAt < course.startAt &&
+            showTime(course.enrollClosesAt, charity.timeZone),
+        }}
+      />
+      <Tabs
+        first={telling.first}
+        tabs={[
+          { id: 'people', name: 'Enrolled', content: students },
+          ...telling.tabs,
+          {
+            id: 'dates',
+            name: 'Sessions',
+            content: <Sessions course={course} zone={charity.timeZone} now={ctx.now()} />,
+          },
+          { id: 'edit', name: 'Edit', content: edit },
+        ]}
+      />
     </Page>
   );
 }

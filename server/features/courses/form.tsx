@@ -4,10 +4,13 @@ import type { FullCourse } from '@contract/courses';
 
 import { Hidden, Input, TextArea } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
-import { CurrentForm } from '../../backoffice/form-state';
+import { CurrentForm, type FormValues } from '../../backoffice/form-state';
 import type { CharitySettings } from '../../platform/settings';
-import { SeatFields, TitleFields } from '../listings/form';
+import { SeatFields } from '../listings/form';
 import { WhoWillBeTold } from '../listings/telling-forms';
+import { ShowDaysButton, WeeklyFields } from '../listings/weekly-fields';
+import { TitleFields, TranslationFields } from '../listings/words';
+import { PhotoField } from '../pictures/photo-field';
 import { courseFacts, MAX_PREREQUISITES, sessionRows, wantsMoreSessions } from './read-form';
 
 const ROWS_ADDED = 3;
@@ -15,7 +18,7 @@ const ROWS_ADDED = 3;
 function SessionRows(): ReactElement[] {
   const { values } = use(CurrentForm);
   const typed = sessionRows(values).length;
-  const rows = typed + (typed === 0 || wantsMoreSessions(values) ? ROWS_ADDED : 0);
+  const rows = Math.max(typed, 1) + (wantsMoreSessions(values) ? ROWS_ADDED : 0);
   return Array.from({ length: rows }, (_, index) => (
     <div className="grid" key={index}>
       <Hidden name="sessionId" index={index} />
@@ -36,29 +39,36 @@ function SessionRows(): ReactElement[] {
   ));
 }
 
-export function CourseForm(props: {
+interface Props {
   charity: CharitySettings;
+  initial?: FormValues;
   course?: FullCourse;
   toTell?: number;
-}): ReactElement {
-  const { charity, course } = props;
+}
+
+export function CourseForm({ charity, initial, course, toTell = 0 }: Props): ReactElement {
   const action = course ? `/staff/courses/${course.id}` : '/staff/courses';
   return (
     <Form
       action={action}
       button={course ? 'Save changes' : 'Publish'}
       shown={course && courseFacts(course, charity)}
+      initial={initial}
       otherButtons={
-        <button
-          className="outline"
-          name="moreSessions"
-          value="on"
-          formAction={`${action}#sessions`}
-          formNoValidate
-        >
-          Add more sessions
-        </button>
+        <>
+          <button
+            className="outline"
+            name="moreSessions"
+            value="on"
+            formAction={`${action}#sessions`}
+            formNoValidate
+          >
+            Add more sessions
+          </button>
+          <ShowDaysButton action={action} />
+        </>
       }
+      hasFile
     >
       <TitleFields />
       <TextArea
@@ -67,6 +77,14 @@ export function CourseForm(props: {
         rows={2}
         hint={`Leave empty if there are none. Up to ${MAX_PREREQUISITES} characters.`}
       />
+      <p id="sessions" className="quiet">
+        Times are in {charity.timeZone}. To remove a session, empty its fields.
+      </p>
+      <SessionRows />
+      <WeeklyFields
+        zone={charity.timeZone}
+        hint="Repeats the last week of sessions above. Leave empty to add none."
+      />
       <SeatFields currency={charity.currency} />
       <Input
         name="enrollClosesAt"
@@ -74,9 +92,9 @@ export function CourseForm(props: {
         type="datetime-local"
         hint="Leave empty to close when the first session starts. Unless you change it, it moves with that session."
       />
-      <p id="sessions">Times are in {charity.timeZone}. To remove a session, empty its fields.</p>
-      <SessionRows />
-      <WhoWillBeTold count={props.toTell ?? 0} />
+      <PhotoField />
+      <TranslationFields />
+      <WhoWillBeTold toTell={toTell} />
     </Form>
   );
 }

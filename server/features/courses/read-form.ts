@@ -1,24 +1,29 @@
-import type { CourseSession, FullCourse } from '@contract/courses';
+import { type CourseSession, type FullCourse, weeklySession } from '@contract/courses';
+import { addMs, dateInZone, type Instant, type PlainDate } from '@contract/dates';
 import { text } from '@contract/fields';
 
 import { FormCheck, type Unchecked } from '../../backoffice/form-check';
 import { type FormRow, type FormValues, rowsOf } from '../../backoffice/form-state';
-import { editable, type Fact, type Shown } from '../../backoffice/shown';
-import { showSpan, toInputValue } from '../../backoffice/times';
-import type { Context } from '../../platform/context';
+import { editable, type Fact, type Shown, valuesOf } from '../../backoffice/shown';
+import { inZone, showHours, showSpan, toInputValue } from '../../backoffice/times';
+import { type Context, today } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { CharitySettings } from '../../platform/settings';
-import { line, listingFacts, readListing } from '../listings/form';
+import { listingFacts, readListing } from '../listings/form';
 import { closingFact, readClosing, readSpan } from '../listings/times';
+import { shiftSpan, shiftTime, wholeWeeksPast } from '../listings/weekly';
+import { readRepeats } from '../listings/weekly-fields';
+import { line } from '../listings/words';
 import type { CourseFields } from './service';
 import type { SessionFields } from './sessions';
 
 export const MAX_PREREQUISITES = 1000;
 const MAX_SESSIONS = 1000;
 
+const TOO_MANY = `A course can have ${MAX_SESSIONS} sessions at most.`;
 const SESSION_FIELDS = ['sessionId', 'sessionStartAt', 'sessionEndAt', 'sessionVenue'];
 
-/** The pages have no script, so more rows come from posting the form without saving it. */
+/** More rows come from posting the form without saving it. */
 export function wantsMoreSessions(values: FormValues): boolean {
   return values.moreSessions !== undefined;
 }
@@ -28,7 +33,7 @@ export function sessionRows(values: FormValues): FormRow[] {
   // Refused for drawing as well as for saving, since both would take long.
   if (rows.length > MAX_SESSIONS)
     throw new Refusal('TOO_LARGE', {
-      message: `A course can have ${MAX_SESSIONS} sessions at most.`,
+      message: TOO_MANY,
     });
   return rows;
 }
@@ -61,7 +66,18 @@ function readSessions(
     },
   );
   if (sessions.length === 0) form.refuse('sessionStartAt.0', 'Add at least one session.');
-  return sessions;
+
+  const zone = ctx.charity.timeZone;
+  const repeats = readRepeats(
+    form,
+    sessions.map(({ startAt }) => startAt),
+    zone,
+  ).flatMap(({ index, days }) => {
+    const { startAt, endAt, venue } = sessions[index] ?? {};
+    return startAt && endAt ? { ...shiftSpan({ startAt, endAt }, days, zone), venue, id: '' } : [];
+  });
+  if (sessions.length + repeats.length > MAX_SESSIONS) form.refuse('repeatUntil', TOO_MANY);
+  return [...sessions, ...repeats];
 }
 
 export function readCourseForm(
@@ -74,7 +90,7 @@ export function readCourseForm(
   const [startAt] = sessions.map((session) => session.startAt).sort();
   const closing = stored && { ...stored, closesAt: stored.enrollClosesAt };
   return form.finish<CourseFields>({
-    ...readListing(form, stored?.enrolledCount),
+    ...readListing(form, stored, stored?.enrolledCount),
     prerequisites: form.read('prerequisites', text({ min: 0, max: MAX_PREREQUISITES }).default('')),
     enrollClosesAt: readClosing(ctx, form, 'enrollClosesAt', startAt, closing),
     sessions,
@@ -105,5 +121,40 @@ export function courseFacts(course: FullCourse, charity: CharitySettings): Shown
     ...closingFact('enrollClosesAt', 'Enrollment closes', { startAt, closesAt }, zone),
     sessionsCount: { label: 'Number of sessions', text: String(sessions.length) },
     ...Object.fromEntries(sessions),
+  };
+}
+
+/** Moved by whole weeks, to after its last session and after today. A weekly course becomes one row and its rule. */
+export function courseCopy(ctx: Context, course: FullCourse): FormValues {
+  const zone = ctx.charity.timeZone;
+  const dayOf = (instant: Instant = course.startAt): PlainDate => dateInZone(instant, zone);
+  const last = dayOf(course.sessions.at(-1)?.startAt);
+  const days = wholeWeeksPast(
+    dayOf(course.sessions[0]?.startAt),
+    last > today(ctx) ? last : today(ctx),
+  );
+  const sessions = course.sessions.map((session) => ({
+    ...session,
+    ...shiftSpan(session, days, zone),
+    cancelled: false,
+  }));
+  const weekly = weeklySession(
+    sessions,
+    (session) =>
+      `${inZone(session.startAt, zone).weekday} ${showHours(session, zone)} ${session.venue}`,
+  );
+  const startAt = sessions[0]?.startAt ?? course.startAt;
+  const lead = Date.parse(course.startAt) - Date.parse(course.enrollClosesAt);
+  const copy = {
+    ...course,
+    startAt,
+    enrollClosesAt: addMs(startAt, -lead),
+    sessions: weekly ? [weekly] : sessions,
+  };
+  return {
+    ...valuesOf(courseFacts(copy, ctx.charity)),
+    sessionId: [],
+    // The weeks that it skipped were that term's holidays, so as many sessions follow on without a gap.
+    repeatUntil: weekly && dayOf(shiftTime(startAt, 7 * (sessions.length - 1), zone)),
   };
 }

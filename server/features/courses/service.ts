@@ -13,6 +13,8 @@ import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
 import { type Editing, tellOfChange } from '../listings/news';
 import { FIRST_VERSION, nextVersion } from '../listings/versions';
+import { presentationOf } from '../listings/words';
+import { requirePicture } from '../pictures/service';
 import { listSessions, saveSessions, type SessionFields } from './sessions';
 import { courseSubject, getCourseRow } from './subject';
 import { countWaiting, fillSeats } from './waitlist';
@@ -51,6 +53,7 @@ function toCourse(row: CourseRow, now: Instant): Course & Versions {
     startAt: row.startAt,
     version: row.version,
     termsVersion: row.termsVersion,
+    ...presentationOf(row),
   };
 }
 
@@ -126,6 +129,7 @@ export async function publishCourse(
   trx: Trx,
   { sessions, ...fields }: CourseFields,
 ): Promise<string> {
+  await requirePicture(trx, fields.pictureId);
   const id = randomUUID();
   await trx
     .insertInto('courses')
@@ -142,13 +146,13 @@ export async function publishCourse(
   return id;
 }
 
-/** Gives how many were told of a change. */
 export async function editCourse(
   trx: Trx,
   stored: FullCourse & Versions,
   { sessions, ...fields }: CourseFields,
   { now, isSpelling }: Editing,
-): Promise<number> {
+): Promise<void> {
+  await requirePicture(trx, fields.pictureId);
   const { id } = stored;
   const [before, after] = [termsOf(stored), termsOf({ sessions, fee: fields.feeCents / 100 })];
   await trx
@@ -158,9 +162,8 @@ export async function editCourse(
     .execute();
   await saveSessions(trx, id, sessions);
   const change = { before: before.meetings, after: after.meetings, isSpelling };
-  const told = await tellOfChange(trx, await courseSubject(trx, id), change, now);
+  await tellOfChange(trx, await courseSubject(trx, id), change, now);
   await fillSeats(trx, id, now);
-  return told;
 }
 
 /** Someone who was erased after a course ended still counts, so that its total stands. */

@@ -2,21 +2,25 @@ import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
 
 import { type StaffAction, staffAction } from '../../backoffice/action';
+import type { FormValues } from '../../backoffice/form-state';
 import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { List, Row } from '../../backoffice/parts';
+import { Fullness, List, Row } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import { showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import type { ById } from '../../platform/http/route-options';
 import { messageAction } from '../listings/staff';
-import { isSpellingOnly, readReason, SAVED, toldOf } from '../listings/telling-forms';
+import { copiedId, COPY_NOTE } from '../listings/summary';
+import { isSpellingOnly, readReason, telling } from '../listings/telling-forms';
+import { wantsDays } from '../listings/weekly-fields';
+import { photoUpload } from '../pictures/photo-field';
 import { cancelCourse, cancelSession } from './cancelling';
-import { coursePage, CourseTags, placeFacts, sessionFacts } from './course-page';
+import { coursePage, COURSES, CourseTags, placeFacts, sessionFacts } from './course-page';
 import { getEnrollment, removeEnrollment } from './enrollments';
 import { CourseForm } from './form';
-import { courseFacts, readCourseForm, wantsMoreSessions } from './read-form';
+import { courseCopy, courseFacts, readCourseForm, wantsMoreSessions } from './read-form';
 import {
   coursesForStaff,
   deleteCourse,
@@ -28,16 +32,13 @@ import {
 import { getSessionRow } from './sessions';
 import { courseSubject } from './subject';
 
-const CANCELLED = 'The course is cancelled.';
-const SESSION_CANCELLED = 'The session is cancelled.';
-
 export function coursePages(staff: FastifyInstance, ctx: Context): void {
   const zone = ctx.charity.timeZone;
 
-  const newPage = (): ReactElement => (
-    <Page title="New course">
+  const newPage = (initial?: FormValues): ReactElement => (
+    <Page title="New course" back={COURSES} intro={initial && COPY_NOTE}>
       <section>
-        <CourseForm charity={ctx.charity} />
+        <CourseForm charity={ctx.charity} initial={initial} />
       </section>
     </Page>
   );
@@ -49,18 +50,28 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
     );
     return show(
       reply,
-      <Page title="Courses" action={{ label: 'New course', href: '/staff/courses/new' }}>
+      <Page
+        title="Courses"
+        actions={
+          <a className="button" href="/staff/courses/new">
+            New course
+          </a>
+        }
+      >
         <Views views={{ '': 'Upcoming and running', past: 'Finished' }} current={query.view} />
         <section>
-          <List empty="No courses here.">
+          <List
+            empty={`No courses here. ${query.view ? '' : 'Start with New course: give its first session, and repeat it weekly.'}`}
+          >
             {rows.map((course) => (
               <Row
                 key={course.id}
                 href={`/staff/courses/${course.id}`}
                 title={course.title}
-                detail={`From ${showTime(course.startAt, zone)} · ${course.enrolledCount} of ${course.capacity} enrolled`}
+                detail={`From ${showTime(course.startAt, zone)} · ${course.sessionsCount} ${course.sessionsCount === 1 ? 'session' : 'sessions'}`}
               >
                 <CourseTags course={course} />
+                <Fullness taken={course.enrolledCount} of={course.capacity} />
               </Row>
             ))}
           </List>
@@ -70,7 +81,13 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
     );
   });
 
-  staff.get('/courses/new', (_request, reply) => show(reply, newPage()));
+  staff.get('/courses/new', async (request, reply) => {
+    const id = copiedId(request);
+    return show(
+      reply,
+      newPage(id ? courseCopy(ctx, await getFullCourse(ctx.db.read, id, ctx.now())) : undefined),
+    );
+  });
 
   staff.get<ById>('/courses/:id', async (request, reply) =>
     show(reply, await coursePage(ctx, request.params.id, request)),
@@ -82,35 +99,39 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
     page: (id, request) => coursePage(ctx, id, request),
   } satisfies Partial<StaffAction>;
 
+  const courseForm = {
+    isRedraw: (values) => wantsMoreSessions(values) || wantsDays(values),
+    upload: photoUpload(ctx),
+  } satisfies Partial<StaffAction>;
+
   staffAction(staff, ctx, '/courses', {
     outcome: { name: 'course.publish', says: 'Published. It is in the app now.' },
-    isRedraw: wantsMoreSessions,
+    ...courseForm,
     run: async (trx, { values }) => ({
       recordId: await publishCourse(trx, readCourseForm(ctx, values)),
     }),
     next: onItsPage.next,
-    page: newPage,
+    page: () => newPage(),
   });
 
   staffAction(staff, ctx, '/courses/:id', {
     ...onItsPage,
-    outcome: { name: 'course.edit', says: SAVED },
-    isRedraw: wantsMoreSessions,
-    async run(trx, { id, values }) {
-      const stored = await getLiveCourse(trx, id, ctx.now());
-      const editing = { now: ctx.now(), isSpelling: isSpellingOnly(values) };
-      return toldOf(
-        SAVED,
-        await editCourse(trx, stored, readCourseForm(ctx, values, stored), editing),
-      );
-    },
+    ...courseForm,
+    ...telling(
+      { name: 'course.edit', says: 'Your changes are saved.' },
+      async (trx, { id, values }) => {
+        const stored = await getLiveCourse(trx, id, ctx.now());
+        const editing = { now: ctx.now(), isSpelling: isSpellingOnly(values) };
+        await editCourse(trx, stored, readCourseForm(ctx, values, stored), editing);
+      },
+    ),
   });
 
   staffAction(staff, ctx, '/courses/:id/cancel', {
     ...onItsPage,
-    outcome: { name: 'course.cancel', says: CANCELLED },
-    run: async (trx, { id, values }) =>
-      toldOf(CANCELLED, await cancelCourse(trx, id, readReason(values), ctx.now())),
+    ...telling({ name: 'course.cancel', says: 'The course is cancelled.' }, (trx, { id, values }) =>
+      cancelCourse(trx, id, readReason(values), ctx.now()),
+    ),
   });
 
   staffAction(staff, ctx, '/courses/:id/message', {
@@ -135,10 +156,11 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/sessions/:id/cancel', {
     ...onPageOf(getSessionRow),
-    outcome: { name: 'session.cancel', says: SESSION_CANCELLED },
     shown: async (db, id) => sessionFacts(await getSessionRow(db, id), zone),
-    run: async (trx, { id, values }) =>
-      toldOf(SESSION_CANCELLED, await cancelSession(trx, id, readReason(values), ctx.now())),
+    ...telling(
+      { name: 'session.cancel', says: 'The session is cancelled.' },
+      (trx, { id, values }) => cancelSession(trx, id, readReason(values), ctx.now()),
+    ),
   });
 
   staffAction(staff, ctx, '/enrollments/:id/remove', {

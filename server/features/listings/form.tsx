@@ -1,25 +1,19 @@
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { anyText, plainCharacters, text } from '@contract/fields';
+import { anyText, plainCharacters } from '@contract/fields';
 
-import { Checkbox, Input, TextArea } from '../../backoffice/fields';
+import { Checkbox, Input } from '../../backoffice/fields';
 import { FormCheck, type Unchecked } from '../../backoffice/form-check';
 import { editable, type Shown } from '../../backoffice/shown';
 import type { ActivityRow, Flag } from '../../platform/db/tables';
 import type { CharitySettings } from '../../platform/settings';
+import { photoFact, readPhoto } from '../pictures/photo-field';
+import { readWords, wordFacts, type Words } from './words';
 
 // The form fields that activities and courses share.
 
-const MAX_DESCRIPTION = 4000;
-const MAX_LINE = 200;
-
-export const line = text({ min: 1, max: MAX_LINE });
-export const LINE_HINT = `Up to ${MAX_LINE} characters.`;
-
 const FIELDS = {
-  title: line,
-  description: text({ min: 0, max: MAX_DESCRIPTION }).default(''),
   capacity: anyText
     .overwrite(plainCharacters)
     .regex(/^0*[1-9]\d{0,6}$/, 'Give a whole number of seats, from 1 to 9999999.')
@@ -37,36 +31,39 @@ const FIELDS = {
 
 type ListingFields = Pick<
   ActivityRow,
-  'title' | 'description' | 'capacity' | 'feeCents' | 'membersOnly'
+  keyof Words | 'pictureId' | 'capacity' | 'feeCents' | 'membersOnly'
 >;
 
-export function readListing(form: FormCheck, seatsTaken = 0): Unchecked<ListingFields> {
+export function readListing(
+  form: FormCheck,
+  stored?: Listing,
+  seatsTaken = 0,
+): Unchecked<ListingFields> {
   const capacity = form.read('capacity', FIELDS.capacity);
   if (capacity && capacity < seatsTaken) {
     form.refuse('capacity', `Capacity cannot be below the seats taken (${seatsTaken}).`);
   }
   return {
-    title: form.read('title', FIELDS.title),
-    description: form.read('description', FIELDS.description),
+    ...readWords(form, stored),
+    pictureId: readPhoto(form, stored?.pictureId),
     capacity,
     feeCents: form.read('fee', FIELDS.fee),
     membersOnly: form.read('membersOnly', FIELDS.membersOnly),
   };
 }
 
-interface Listing {
-  title: string;
-  description: string;
+interface Listing extends Words {
+  pictureId?: string;
   capacity: number;
   fee: number;
   membersOnly: boolean;
 }
 
 export function listingFacts(listing: Listing, charity: CharitySettings): Shown {
-  const { title, description, capacity, fee, membersOnly } = listing;
+  const { capacity, fee, membersOnly } = listing;
   return {
-    ...editable('title', 'Title', title),
-    ...editable('description', 'Description', description),
+    ...wordFacts(listing),
+    ...photoFact(listing.pictureId),
     ...editable('capacity', 'Capacity', String(capacity)),
     ...editable('fee', 'Fee', showFee(fee, charity), fee.toFixed(2)),
     membersOnly: {
@@ -79,20 +76,6 @@ export function listingFacts(listing: Listing, charity: CharitySettings): Shown 
 
 export function showFee(fee: number, { currency }: CharitySettings): string {
   return fee === 0 ? 'Free' : `${currency} ${fee.toFixed(2)}`;
-}
-
-export function TitleFields(): ReactElement {
-  return (
-    <>
-      <Input name="title" label="Title" hint={`Short, easy words. ${LINE_HINT}`} required />
-      <TextArea
-        name="description"
-        label="Description"
-        rows={4}
-        hint={`Up to ${MAX_DESCRIPTION} characters.`}
-      />
-    </>
-  );
 }
 
 export function SeatFields({ currency }: { currency: string }): ReactElement {

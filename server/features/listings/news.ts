@@ -4,6 +4,7 @@ import type { Instant } from '@contract/dates';
 import { plainCharacters } from '@contract/fields';
 import { type Meeting, meetingsOnlyIn, toMeeting } from '@contract/listings';
 import type { NoticeDetails, NoticeKind } from '@contract/notices';
+import type { Translations } from '@contract/translations';
 
 import type { Reader, Trx } from '../../platform/db/database';
 import { noLongerApplies } from '../../platform/errors';
@@ -24,6 +25,7 @@ export type Reason = Pick<NoticeDetails, 'reason' | 'text'>;
 export interface Subject {
   ref: ListingRef;
   title: string;
+  translations?: Translations;
   endAt: Instant;
 }
 
@@ -42,12 +44,13 @@ export function seatHolders(db: Reader, { activityId, courseId }: ListingRef): A
         .where('status', '=', BOOKED);
 }
 
-export function newsOf(
-  { ref, title, endAt }: Subject,
-  kind: NoticeKind,
-  details?: NoticeDetails,
-): News {
-  return { ...ref, kind, details: { title, ...details }, expiresAt: endAt };
+export function newsOf(subject: Subject, kind: NoticeKind, details?: NoticeDetails): News {
+  const { ref, title, endAt } = subject;
+  const titles = Object.entries(subject.translations ?? {}).flatMap(([language, words]) =>
+    words.title ? [[language, { title: words.title }]] : [],
+  );
+  const translations = titles.length > 0 ? Object.fromEntries(titles) : undefined;
+  return { ...ref, kind, details: { title, translations, ...details }, expiresAt: endAt };
 }
 
 /** Capitals, spaces and punctuation make no other place. */
@@ -70,13 +73,13 @@ interface Change extends Reason, Pick<Editing, 'isSpelling'> {
   after: Meeting[];
 }
 
-/** Tells of the times and venues that differ and are not over. Gives how many were told. */
+/** Tells of the times and venues that differ and are not over. */
 export async function tellOfChange(
   trx: Trx,
   subject: Subject,
   { before, after, isSpelling, ...reason }: Change,
   now: Instant,
-): Promise<number> {
+): Promise<void> {
   const nameOf = isSpelling ? (): string => '' : wordsOf;
   const [gone, added] = [
     meetingsOnlyIn(before, after, nameOf),
@@ -86,7 +89,7 @@ export async function tellOfChange(
     .map((meeting) => meeting.endAt)
     .sort()
     .at(-1);
-  if (!endAt) return 0;
+  if (!endAt) return;
   const inOrder = (meetings: Meeting[]): Meeting[] =>
     meetings.map(toMeeting).sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
   const kind = subject.ref.activityId ? 'ActivityChanged' : 'CourseChanged';
@@ -95,7 +98,7 @@ export async function tellOfChange(
     before: inOrder(gone),
     meetings: inOrder(added),
   });
-  return tellAll(trx, seatHolders(trx, subject.ref), news, now);
+  await tellAll(trx, seatHolders(trx, subject.ref), news, now);
 }
 
 export async function sendMessage(

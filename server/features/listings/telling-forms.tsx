@@ -5,11 +5,13 @@ import { oneOf, text } from '@contract/fields';
 import { LENGTHS } from '@contract/limits';
 import { REASONS } from '@contract/notices';
 
+import type { Outcome, StaffAction } from '../../backoffice/action';
 import { Checkbox, Select, TextArea } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
 import type { FormValues } from '../../backoffice/form-state';
 import { parseInput } from '../../platform/errors';
 import { optional } from '../../platform/optional-field';
+import { countTold } from '../notices/tell';
 import type { Reason } from './news';
 
 const MAX_REASON = 500;
@@ -35,18 +37,42 @@ export function headcount(count: number): string {
   return count === 1 ? '1 person' : `${count} people`;
 }
 
-export const SAVED = 'Your changes are saved.';
-
-/** For the page after an action. */
-export function toldOf(done: string, count: number): { says: string } {
-  return { says: count === 0 ? done : `${done} The app is telling ${headcount(count)}.` };
+/** For an action that may tell people. The next page says how many. */
+export function telling(
+  outcome: Outcome,
+  run: (...given: Parameters<StaffAction['run']>) => Promise<void>,
+): Pick<StaffAction, 'outcome' | 'run'> {
+  return {
+    outcome,
+    async run(trx, posted) {
+      const count = await countTold(trx, () => run(trx, posted));
+      return count > 0 ? { says: `${outcome.says} The app is telling ${headcount(count)}.` } : {};
+    },
+  };
 }
 
-export function ReasonFields({ toTell }: { toTell: number }): ReactElement {
+/** How many will be told, or all who have booked where another field gives their number. */
+type ToTell = number | 'booked';
+
+function WillBeTold({ toTell }: { toTell: ToTell }): ReactElement {
+  return (
+    <strong>
+      {toTell === 'booked' ? 'those who have booked' : headcount(toTell)} will be told
+    </strong>
+  );
+}
+
+export function ReasonFields({ toTell }: { toTell: ToTell }): ReactElement {
   return (
     <>
       <p>
-        This cannot be undone. {toTell > 0 && <strong>{headcount(toTell)} will be told.</strong>}
+        This cannot be undone
+        {toTell !== 0 && (
+          <>
+            , and <WillBeTold toTell={toTell} />
+          </>
+        )}
+        .
       </p>
       <Select
         name="reason"
@@ -65,13 +91,12 @@ export function ReasonFields({ toTell }: { toTell: number }): ReactElement {
 }
 
 /** Ends an edit form. */
-export function WhoWillBeTold({ count }: { count: number }): ReactElement | null {
-  if (count === 0) return null;
+export function WhoWillBeTold({ toTell }: { toTell: ToTell }): ReactElement | null {
+  if (toTell === 0) return null;
   return (
     <div className="notice waiting">
       <p>
-        If you change a time or venue, <strong>{headcount(count)} will be told</strong>. Other edits
-        tell nobody.
+        If you change a time or venue, <WillBeTold toTell={toTell} />. Other edits tell nobody.
       </p>
       <Checkbox
         name="sameVenue"

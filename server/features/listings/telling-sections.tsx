@@ -1,15 +1,17 @@
 import type { FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
+import { currentNews } from '@contract/current-news';
 import { wordNotice } from '@contract/notice-wording';
 
 import { Form } from '../../backoffice/form';
 import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { List, Section, Tag } from '../../backoffice/parts';
+import type { Tab } from '../../backoffice/tabs';
 import { showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
-import { pushText, voiceOf } from '../notices/push-text';
+import { voiceOf } from '../notices/push-text';
 import type { ListingRef } from './news';
 import { headcount, MessageForm } from './telling-forms';
 import { countUntold, listSent, listUnseen, type Sent, type Unseen } from './unseen';
@@ -20,9 +22,11 @@ export function pageOf({ activityId, courseId }: ListingRef): string {
 
 function UnseenRow({ person, zone }: { person: Unseen; zone: string }): ReactElement {
   const { notices, isTold, phone, language, profileId } = person;
-  const headlines = notices.map((notice) => wordNotice(notice, voiceOf('en', zone)).headline);
-  const inHerLanguage = notices
-    .map((notice) => Object.values(pushText(notice, voiceOf(language, zone))).join('\n'))
+  const news = currentNews(notices);
+  const headlines = news.map((notice) => wordNotice(notice, voiceOf('en', zone)).headline);
+  const inHerLanguage = news
+    .map((notice) => wordNotice(notice, voiceOf(language, zone)))
+    .map(({ headline, subject, lines }) => [`${headline}: ${subject}`, ...lines].join('\n'))
     .join('\n\n');
   return (
     <ContactRow contact={person} note={[...new Set(headlines)].join(', ')} id={`tell-${profileId}`}>
@@ -38,7 +42,7 @@ function UnseenRow({ person, zone }: { person: Unseen; zone: string }): ReactEle
         WhatsApp
       </a>
       <Form
-        action={`/staff/notices/${notices.at(-1)?.id}/${isTold ? 'untold' : 'told'}`}
+        action={`/staff/notices/${notices[0]?.id}/${isTold ? 'untold' : 'told'}`}
         button={isTold ? 'Told (undo)' : 'Told'}
         tone={isTold ? 'ticked' : 'unticked'}
       />
@@ -64,13 +68,13 @@ function SentRow({ sent, zone }: { sent: Sent; zone: string }): ReactElement {
 
 export interface Telling {
   untold: number;
-  /** Who has not yet seen her news. Null if there is nobody. */
-  unseen: ReactElement | null;
-  /** The message form, and what was sent. */
-  messages: ReactElement | null;
+  /** Who has not yet seen her news, and the message form with what was sent. */
+  tabs: Tab[];
+  /** The tab to open on, while anyone is still to be told. */
+  first: string | undefined;
 }
 
-export async function tellingSections(
+export async function tellingTabs(
   ctx: Context,
   ref: ListingRef,
   seats: number,
@@ -80,36 +84,41 @@ export async function tellingSections(
   const query = readListQuery(request, 'tellPage');
   const { rows, hasMore } = await readPage(query.page, (slice) => listUnseen(db, ref, slice));
   const [untold, sent] = [await countUntold(db, ref), await listSent(db, ref)];
+  const unseen =
+    rows.length === 0 && query.page === 1 ? null : (
+      <Section title="People to tell">
+        <p className={`notice ${untold > 0 ? 'waiting' : 'good'}`}>
+          {untold > 0
+            ? `Not yet seen or told: ${headcount(untold)}. Whoever opens it in the app leaves this list.`
+            : 'Everyone has seen it, or has been told.'}
+        </p>
+        <List empty="Nobody more.">
+          {rows.map((person) => (
+            <UnseenRow key={person.profileId} person={person} zone={zone} />
+          ))}
+        </List>
+        <Pager query={query} hasMore={hasMore} />
+      </Section>
+    );
+  const messages =
+    seats + sent.length === 0 ? null : (
+      <Section title="Messages">
+        <MessageForm page={pageOf(ref)} count={seats} />
+        {sent.length > 0 && (
+          <ul className="rows sent">
+            {sent.map((each) => (
+              <SentRow key={each.id} sent={each} zone={zone} />
+            ))}
+          </ul>
+        )}
+      </Section>
+    );
   return {
     untold,
-    unseen:
-      rows.length === 0 && query.page === 1 ? null : (
-        <Section title="People to tell">
-          <p className={`notice ${untold > 0 ? 'waiting' : 'good'}`}>
-            {untold > 0
-              ? `Not yet seen or told: ${headcount(untold)}. Call or message, so that nobody spends her rest day coming for nothing. She leaves this list once she opens it in the app.`
-              : 'Everyone has seen it, or has been told.'}
-          </p>
-          <List empty="Nobody more.">
-            {rows.map((person) => (
-              <UnseenRow key={person.profileId} person={person} zone={zone} />
-            ))}
-          </List>
-          <Pager query={query} hasMore={hasMore} />
-        </Section>
-      ),
-    messages:
-      seats + sent.length === 0 ? null : (
-        <Section title="Messages">
-          <MessageForm page={pageOf(ref)} count={seats} />
-          {sent.length > 0 && (
-            <ul className="rows sent">
-              {sent.map((each) => (
-                <SentRow key={each.id} sent={each} zone={zone} />
-              ))}
-            </ul>
-          )}
-        </Section>
-      ),
+    first: untold > 0 ? 'tell' : undefined,
+    tabs: [
+      { id: 'tell', name: 'To tell', count: untold, content: unseen },
+      { id: 'messages', name: 'Messages', content: messages },
+    ],
   };
 }

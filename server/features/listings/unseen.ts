@@ -14,7 +14,7 @@ import type { ListingRef } from './news';
 
 /** A person who has not opened something that she was told of this listing. */
 export interface Unseen extends Contact {
-  /** Oldest first. */
+  /** Newest first. */
   notices: Notice[];
   isTold: boolean;
 }
@@ -77,7 +77,7 @@ export async function listUnseen(
       'in',
       people.map(({ profileId }) => profileId),
     )
-    .orderBy('notices.id')
+    .orderBy('notices.id', 'desc')
     .execute();
   return people.map((person) => {
     const hers = rows.filter(({ profileId }) => profileId === person.profileId);

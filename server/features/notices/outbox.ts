@@ -18,7 +18,9 @@ export async function queuePushes(trx: Trx, lastId: number, now: Instant): Promi
       .expression(
         trx
           .selectFrom('notices')
-          .innerJoin('pushDevices', 'pushDevices.profileId', 'notices.profileId')
+          // With a plain join, SQLite reads every device to tell one person.
+          .crossJoin('pushDevices')
+          .whereRef('pushDevices.profileId', '=', 'notices.profileId')
           .select(['carrier', 'notices.id', 'sessionId'])
           .where('notices.id', '>', lastId)
           .where('carrier', '=', carrier as CarrierName),

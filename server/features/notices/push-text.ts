@@ -4,7 +4,7 @@ import { noticesId } from '@contract/notice-texts/id';
 import { noticesMy } from '@contract/notice-texts/my';
 import { noticesTa } from '@contract/notice-texts/ta';
 import { noticesTl } from '@contract/notice-texts/tl';
-import { type Voice, type Wordable, wordNotice } from '@contract/notice-wording';
+import { FEW_MEETINGS, type Voice, type Wordable, wordNotice } from '@contract/notice-wording';
 import type { NoticeKind } from '@contract/notices';
 
 import type { Push } from '../../platform/push/carrier';
@@ -45,6 +45,7 @@ function makeVoice(language: Language, timeZone: string): Voice {
     return `${time.format(start)} – ${endDay}${time.format(end)}`;
   };
   return {
+    language,
     t: (key) => TEXTS[language][key],
     hours,
     span: (span) => `${day.format(new Date(span.startAt))}, ${hours(span)}`,
@@ -68,7 +69,7 @@ function clip(text: string, longest: number): string {
 export function pushText(notice: Wordable, voice: Voice): Pick<Push, 'title' | 'body'> {
   if (DISCREET.includes(notice.kind))
     return { title: DISCREET_TITLE, body: voice.t('somethingNew') };
-  const { headline, subject, lines } = wordNotice(notice, voice);
+  const { headline, subject, lines } = wordNotice(notice, voice, FEW_MEETINGS);
   if (!subject) return { title: DISCREET_TITLE, body: headline };
   if (lines.length === 0) return { title: clip(subject, LONGEST_TITLE), body: headline };
   return {

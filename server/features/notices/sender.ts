@@ -1,6 +1,7 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import { DAY_MS, type PlainDate } from '@contract/dates';
+import type { Language } from '@contract/languages';
 import type { PushAddress } from '@contract/notices';
 import type { ScheduleItem } from '@contract/schedule';
 
@@ -21,7 +22,7 @@ const LONGEST_TTL_MS = 28 * DAY_MS;
 /** What a reminder for `day` should list now. Her schedule is read by a feature above this one. */
 export type Reminding = (
   ctx: Context,
-  profileId: string,
+  her: { profileId: string; language: Language },
   day: PlainDate,
 ) => Promise<ScheduleItem[]>;
 
@@ -75,7 +76,7 @@ async function stillDue(
   const ready: Ready[] = [];
   for (const row of rows) {
     const notice = toNotice(row);
-    const plans = notice.day ? await reminding(ctx, row.profileId, notice.day) : undefined;
+    const plans = notice.day ? await reminding(ctx, row, notice.day) : undefined;
     if (plans?.length === 0) continue;
     const ttlMs = Math.min(
       Date.parse(plans?.[0]?.startAt ?? row.expiresAt) - Date.parse(now),

@@ -101,3 +101,15 @@ export async function tellOnce(
     await ctx.db.write((trx) => tellAll(trx, untold as Audience, news, ctx.now()));
   }
 }
+
+/** How many people `work` tells, of however many things. */
+export async function countTold(trx: Trx, work: () => Promise<void>): Promise<number> {
+  const lastId = await increment(trx, 'notice', 0);
+  await work();
+  const { count } = await trx
+    .selectFrom('notices')
+    .select((eb) => eb.fn.count<number>('profileId').distinct().as('count'))
+    .where('id', '>', lastId)
+    .executeTakeFirstOrThrow();
+  return count;
+}

@@ -91,7 +91,11 @@ export async function personPage(
   const file = await getMembershipFile(ctx, ctx.db.read, id);
   const tickets = staff?.role === 'caseworker' && (await listTickets(ctx.db.read, id, ctx.now()));
   return (
-    <Page title={profile.fullName} tabTitle="Person">
+    <Page
+      title={profile.fullName}
+      tabTitle="Person"
+      back={{ label: 'People', href: '/staff/people' }}
+    >
       <Section title="Details">
         <Facts
           facts={{

@@ -44,7 +44,7 @@ export const remindOfTomorrow: Sweep = async (ctx) => {
   });
 };
 
-export const plansToRemindOf: Reminding = async (ctx, profileId, day) =>
+export const plansToRemindOf: Reminding = async (ctx, { profileId, language }, day) =>
   dayToRemindOf(ctx)?.toISODate() === day
-    ? plansOn(await getSchedule(ctx.db.read, profileId), day, ctx.charity.timeZone)
+    ? plansOn(await getSchedule(ctx.db.read, profileId, language), day, ctx.charity.timeZone)
     : [];

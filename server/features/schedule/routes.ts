@@ -1,9 +1,11 @@
 import { placesRecord, scheduleItemRecord } from '@contract/schedule';
+import { onlyIn } from '@contract/translations';
 
 import type { Context } from '../../platform/context';
 import type { Api } from '../../platform/http/typed-routes';
 import { listHerActivities } from '../activities/bookings';
 import { listHerCourses } from '../courses/enrollments';
+import { languageQuery } from '../listings/words';
 import { getSchedule } from './service';
 
 export function scheduleRoutes(api: Api, ctx: Context): void {
@@ -13,8 +15,12 @@ export function scheduleRoutes(api: Api, ctx: Context): void {
     async ({ profileId }) => getSchedule(ctx.db.read, profileId),
   );
 
-  api.get('/me/places', { schema: { response: { 200: placesRecord } } }, async ({ profileId }) => ({
-    activities: await listHerActivities(ctx.db.read, profileId),
-    courses: await listHerCourses(ctx.db.read, profileId, ctx.now()),
-  }));
+  api.get(
+    '/me/places',
+    { schema: { querystring: languageQuery, response: { 200: placesRecord } } },
+    async ({ profileId, query: { language } }) => ({
+      activities: onlyIn(await listHerActivities(ctx.db.read, profileId), language),
+      courses: onlyIn(await listHerCourses(ctx.db.read, profileId, ctx.now()), language),
+    }),
+  );
 }

@@ -1,15 +1,19 @@
 import { sql } from 'kysely';
 
+import type { Language } from '@contract/languages';
 import type { ScheduleItem } from '@contract/schedule';
+import { translated } from '@contract/translations';
 
 import { compiled } from '../../platform/db/compiled';
 import type { Reader } from '../../platform/db/database';
 import { WAS_REMOVED } from '../courses/enrollments';
 import { BOOKED } from '../listings/news';
+import { presentationOf } from '../listings/words';
 
 interface ScheduleRow extends Pick<ScheduleItem, 'kind' | 'title' | 'startAt' | 'endAt' | 'venue'> {
   id: string;
   cancelled: number;
+  translations: string | null;
 }
 
 const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => {
@@ -20,6 +24,7 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
       sql.lit<ScheduleItem['kind']>('Activity').as('kind'),
       'activityId as id',
       'title',
+      'translations',
       'startAt',
       'endAt',
       'venue',
@@ -35,6 +40,7 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
       sql.lit<ScheduleItem['kind']>('CourseSession').as('kind'),
       'courses.id as id',
       'title',
+      'translations',
       'session.startAt as startAt',
       'session.endAt as endAt',
       'venue',
@@ -51,12 +57,19 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
   return booked.unionAll(enrolled).orderBy('startAt');
 });
 
-export async function getSchedule(db: Reader, profileId: string): Promise<ScheduleItem[]> {
+export async function getSchedule(
+  db: Reader,
+  profileId: string,
+  language: Language = 'en',
+): Promise<ScheduleItem[]> {
   return (await scheduleRows(db, { profileId })).map((row) => ({
     kind: row.kind,
     activityId: row.kind === 'Activity' ? row.id : undefined,
     courseId: row.kind === 'CourseSession' ? row.id : undefined,
-    title: row.title,
+    title:
+      language === 'en'
+        ? row.title
+        : translated({ title: row.title, ...presentationOf(row) }, language).title,
     startAt: row.startAt,
     endAt: row.endAt,
     venue: row.venue,

@@ -12,22 +12,22 @@ export function guardStaffPages(staff: FastifyInstance, ctx: Context, origins: s
     if (request.method !== 'GET' && !origins.includes(request.headers.origin ?? '')) {
       throw new Refusal('FORBIDDEN', { message: `Send this form from ${ctx.publicUrl}/staff.` });
     }
+    if (request.routeOptions.config.access === 'public') return;
+    request.staff = (await findStaffSession(ctx, request.cookies[SESSION_COOKIE] ?? '')) ?? null;
   });
 
   // After the body is read, so that a form which is turned away can be given back.
   staff.addHook('preHandler', async (request, reply) => {
     const { access } = request.routeOptions.config;
     if (access === 'public') return;
-    const token = request.cookies[SESSION_COOKIE] ?? '';
-    const session = await findStaffSession(ctx, token);
-    if (!session) return askToSignIn(ctx, reply);
+    if (!request.staff) return askToSignIn(ctx, reply);
+    if (access === 'caseworker' && request.staff.role !== 'caseworker')
+      throw new Refusal('FORBIDDEN');
 
-    request.staff = session;
-    if (access === 'caseworker' && session.role !== 'caseworker') throw new Refusal('FORBIDDEN');
-    const kept = readKeptForm(session.keptForm);
+    const kept = readKeptForm(request.staff.keptForm);
     if (kept && request.method === 'GET' && request.url === kept.page) {
       request.returned = kept.form;
-      await dropKeptForm(ctx, token);
+      await dropKeptForm(ctx, request.cookies[SESSION_COOKIE] ?? '');
     }
   });
 }

@@ -1,8 +1,8 @@
 import type { Credentials } from '@contract/accounts';
-import { addMs, HOUR_MS, type Instant } from '@contract/dates';
+import { addMs, HOUR_MS } from '@contract/dates';
 
 import { log } from '../../backoffice/log';
-import type { StaffMember } from '../../backoffice/viewer';
+import type { StaffSession } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { rememberPlaces, type Visitor } from '../../platform/known-places';
@@ -13,11 +13,6 @@ import { findStaff } from './accounts';
 export const STAFF_SESSION_MS = 12 * HOUR_MS;
 
 export const SESSION_COOKIE = 'staff_session';
-
-export interface StaffSession extends StaffMember {
-  keptForm: string | null;
-  lastActedAt: Instant | null;
-}
 
 /** Gives the session's token. */
 export async function signInStaff(

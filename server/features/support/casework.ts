@@ -29,7 +29,7 @@ export interface TicketLine
 }
 
 // `isInQueue`, in the words of the ticketsQueue index, which is used only while they match.
-const IN_QUEUE = sql<boolean>`("status" in ('Open', 'InProgress') or "unreadForStaff" > 0)`;
+export const IN_QUEUE = sql<boolean>`("status" in ('Open', 'InProgress') or "unreadForStaff" > 0)`;
 
 export async function listTicketsForStaff(
   ctx: Context,

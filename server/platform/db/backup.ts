@@ -15,7 +15,7 @@ import {
 import { join } from 'node:path';
 
 import { SetupError } from '../errors';
-import { charityFile } from '../settings';
+import { charityFile, LOGO_FILE } from '../settings';
 import {
   connect,
   databaseFile,
@@ -42,6 +42,14 @@ function refuseDamaged(copy: string, backup: string): void {
   }
 }
 
+/** Replaces none. It takes every picture, so that a charity.json which cannot be read stops no backup. */
+function copySettings(from: string, to: string): void {
+  for (const name of readdirSync(from)) {
+    const isSetting = join(from, name) === charityFile(from) || LOGO_FILE.test(name);
+    if (isSetting && !existsSync(join(to, name))) copyPrivately(join(from, name), join(to, name));
+  }
+}
+
 export function backUp(dataDir: string, target: string): void {
   requireDatabase(dataDir);
   mkdirSync(target, { recursive: true, mode: PRIVATE_FOLDER });
@@ -61,7 +69,7 @@ export function backUp(dataDir: string, target: string): void {
     closeSync(descriptor);
   }
   renameSync(unfinished, databaseFile(target));
-  copyPrivately(charityFile(dataDir), charityFile(target));
+  copySettings(dataDir, target);
 }
 
 /** Copies a backup into `dataDir`, which gets it only once `prepare` has changed the copy. */
@@ -90,7 +98,7 @@ export async function restoreInto<Result>(
     const db = openDatabase(unfinished);
     const result = await db.write(prepare).finally(db.close);
 
-    if (!existsSync(charityFile(dataDir))) copyPrivately(charityFile(backup), charityFile(dataDir));
+    copySettings(backup, dataDir);
     // The lost database's log would be played into this one.
     for (const ending of ['-wal', '-shm']) rmSync(databaseFile(dataDir) + ending, { force: true });
     renameSync(databaseFile(unfinished), databaseFile(dataDir));

@@ -5,6 +5,7 @@ import { firstRelease } from './migrations/0001-first-release';
 import { staffActionsAndJobs } from './migrations/0002-staff-actions-and-jobs';
 import { listingVersions } from './migrations/0003-listing-versions';
 import { notices } from './migrations/0004-notices';
+import { seriesAndPictures } from './migrations/0005-series-and-pictures';
 
 export interface Migration {
   name: string;
@@ -22,6 +23,11 @@ export const MIGRATIONS: Migration[] = [
     run: (sqlite) => sqlite.exec(listingVersions),
   },
   { name: '0004-notices', release: '0.2.0', run: (sqlite) => sqlite.exec(notices) },
+  {
+    name: '0005-series-and-pictures',
+    release: '0.2.0',
+    run: (sqlite) => sqlite.exec(seriesAndPictures),
+  },
 ];
 
 /** Applies what is missing in one transaction, so a failure leaves the database as it was. */

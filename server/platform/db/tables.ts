@@ -94,9 +94,14 @@ interface ListingRow extends Versions {
   capacity: number;
   membersOnly: Flag;
   feeCents: number;
+  /** `Translations`, as JSON. */
+  translations: string | null;
+  pictureId: string | null;
 }
 
 export interface ActivityRow extends ListingRow {
+  /** Shared by those that were published together, as one weekly series. */
+  seriesId: string | null;
   category: string;
   venue: string;
   bookedCount: number;
@@ -249,6 +254,8 @@ export interface Tables {
   /** Only those that wait for staff. */
   applications: ApplicationRow;
   membershipDecisions: DecisionRow;
+  /** Named by their content, so that an address never changes what it shows. */
+  pictures: { id: string; uploadedAt: Instant; thumbnail: Buffer; cover: Buffer };
   activities: ActivityRow;
   bookings: BookingRow;
   courses: CourseRow;

@@ -13,6 +13,7 @@ import { FieldFrame } from '@/components/field-frame';
 import { LanguagePicker } from '@/components/language-picker';
 import { LinkRow } from '@/components/link-row';
 import { Loaded } from '@/components/loaded';
+import { commonNationality } from '@/components/nationality-field';
 import { Screen } from '@/components/screen';
 import { SignInInvitation } from '@/components/sign-in-invitation';
 import { Text } from '@/components/text';
@@ -46,6 +47,7 @@ function Details({ profile }: { profile: Profile }): ReactElement {
   const isOnline = useOnline();
   const changeLanguage = useChangeLanguage();
   const membership = useMembership().data;
+  const nationality = commonNationality(profile.nationality);
   return (
     <>
       <Card>
@@ -56,7 +58,7 @@ function Details({ profile }: { profile: Profile }): ReactElement {
           {profile.phone}
         </Fact>
         <Fact icon={Globe} label={t('nationality')}>
-          {profile.nationality}
+          {nationality ? t(nationality) : profile.nationality}
         </Fact>
         <Fact icon={Mail} label={t('email')}>
           {profile.email}

@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, use, useEffect } from 'react';
 
-import { useCharity } from '@/api/charity';
 import { BrandPanel } from '@/components/brand-panel';
 import { Button } from '@/components/button';
 import { LanguagePicker } from '@/components/language-picker';
 import { Column } from '@/components/layout';
+import { Mosaic } from '@/components/mosaic';
 import { Screen } from '@/components/screen';
 import { Heading, Text } from '@/components/text';
-import { APP_NAME } from '@/constants/app';
 import { COLORS } from '@/constants/theme';
 import { ChooseLanguage } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
@@ -18,7 +17,6 @@ import { useSession } from '@/session/store';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const t = useT();
-  const charity = useCharity();
   const { status } = useSession();
   const isFocused = useIsFocused();
   // The browser's history, or a bookmark, can lead here while she is signed in.
@@ -40,7 +38,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
       }
     >
       <LanguagePicker onChange={use(ChooseLanguage)} />
-      <BrandPanel name={charity?.name ?? APP_NAME} fillsScreen>
+      <BrandPanel fillsScreen>
+        <Mosaic />
         <Column gap="sm">
           <Heading level={1} type="title" color={COLORS.onAccent}>
             {t('welcomeTitle')}

@@ -1,63 +1,71 @@
 import { type ReactElement, useState } from 'react';
 
-import { type ActivityFilter, useActivities } from '@/api/activities';
-import { useCharity } from '@/api/charity';
+import { ALL_ACTIVITIES, isFiltered, useActivities, useActivityDays } from '@/api/activities';
 import { useSchedule } from '@/api/schedule';
 import { ActivityCard } from '@/components/activity-card';
 import { Button } from '@/components/button';
+import { CategoryChips } from '@/components/category-chips';
+import { DateStrip } from '@/components/date-strip';
+import { DayHeading } from '@/components/day-heading';
 import { EmptyState } from '@/components/empty-state';
-import { Filter } from '@/components/filter';
-import { Row } from '@/components/layout';
+import { Column } from '@/components/layout';
 import { ListScreen } from '@/components/list-screen';
-import { DATE_RANGES } from '@/constants/app';
 import { CalendarDays } from '@/constants/icons';
+import { now } from '@/device/clock';
 import { useT } from '@/i18n/translate';
+import type { Activity } from '@contract/activities';
+import type { Instant } from '@contract/dates';
 import { hasSeat } from '@contract/schedule';
 
-const NO_FILTER: ActivityFilter = { range: 'anyDate', category: '' };
+/** One that started on an earlier day, and is still on, is under today. */
+function dayOf({ startAt }: Activity): Instant {
+  return startAt > now() ? startAt : now();
+}
 
 export function ActivitiesScreen(): ReactElement {
   const t = useT();
-  const charity = useCharity();
   const schedule = useSchedule();
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [filter, setFilter] = useState(ALL_ACTIVITIES);
+  const list = useActivities(filter);
+  const days = useActivityDays();
   return (
     <ListScreen
       title={t('activities')}
-      list={useActivities(filter)}
+      list={list}
       controls={
-        <Row wrap>
-          <Filter
-            label={t('date')}
-            options={DATE_RANGES}
-            labelOf={t}
+        <Column gap="sm">
+          <DateStrip
+            days={days}
             value={filter.range}
             onChange={(range) => setFilter({ ...filter, range })}
           />
-          <Filter
-            label={t('category')}
-            options={['', ...(charity?.categories ?? [])]}
-            labelOf={(category) => category || t('allCategories')}
+          <CategoryChips
             value={filter.category}
             onChange={(category) => setFilter({ ...filter, category })}
           />
-        </Row>
+        </Column>
       }
       empty={
         <EmptyState icon={CalendarDays} text={t('noActivities')}>
-          {filter !== NO_FILTER && (
-            <Button look="outline" label={t('clearFilters')} onPress={() => setFilter(NO_FILTER)} />
+          {isFiltered(filter) && (
+            <Button
+              look="outline"
+              label={t('clearFilters')}
+              onPress={() => setFilter(ALL_ACTIVITIES)}
+            />
           )}
         </EmptyState>
       }
       keyOf={({ id }) => id}
-      renderItem={(activity) => (
-        <ActivityCard
-          activity={activity}
-          currency={charity?.currency}
-          isBooked={hasSeat(schedule.data, activity.id)}
-        />
-      )}
+      renderItem={(activity, index) => {
+        const previous = list.data?.[index - 1];
+        return (
+          <>
+            <DayHeading day={dayOf(activity)} previous={previous && dayOf(previous)} />
+            <ActivityCard activity={activity} isBooked={hasSeat(schedule.data, activity.id)} />
+          </>
+        );
+      }}
     />
   );
 }

@@ -5,20 +5,15 @@ import { useCharity } from '@/api/charity';
 import { useSchedule } from '@/api/schedule';
 import { Callout } from '@/components/callout';
 import { OverlapWarning } from '@/components/overlap-warning';
-import { PlaceCancelled } from '@/components/place-cancelled';
 import { Text } from '@/components/text';
-import { Clock } from '@/constants/icons';
+import { COLORS } from '@/constants/theme';
 import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
-import { useT } from '@/i18n/translate';
-import {
-  type Activity,
-  type Booking,
-  canCancel,
-  cancelDeadline,
-  isBookingClosed,
-} from '@contract/activities';
-import { findClashes, hasSeat, isUpcoming, type ScheduleItem } from '@contract/schedule';
+import { useLanguage, useT } from '@/i18n/translate';
+import { type Activity, canCancel, cancelDeadline, isBookingClosed } from '@contract/activities';
+import { isCancelled } from '@contract/listings';
+import { findClashes, type ScheduleItem } from '@contract/schedule';
+import { translated } from '@contract/translations';
 
 import { JoinAction } from '../listings/join-action';
 import { LeaveAction } from '../listings/leave-action';
@@ -27,7 +22,7 @@ interface Props {
   activity: Activity;
 }
 
-function Book({ activity, schedule }: Props & { schedule: ScheduleItem[] }): ReactElement {
+export function Book({ activity, schedule }: Props & { schedule: ScheduleItem[] }): ReactElement {
   const t = useT();
   const format = useFormat();
   const charity = useCharity();
@@ -45,7 +40,7 @@ function Book({ activity, schedule }: Props & { schedule: ScheduleItem[] }): Rea
       title={t('bookTitle')}
       confirmLabel={t('bookConfirm')}
     >
-      <Text type="strong">{activity.title}</Text>
+      <Text type="strong">{translated(activity, useLanguage()).title}</Text>
       <Text>{`${format.span(activity)}\n${activity.venue}\n${format.fee(activity.fee, charity?.currency)}`}</Text>
       <OverlapWarning clashes={findClashes(schedule, [activity])} />
       {canCancel(activity, now()) ? (
@@ -57,45 +52,27 @@ function Book({ activity, schedule }: Props & { schedule: ScheduleItem[] }): Rea
   );
 }
 
-function Booked({ activity, booking }: Props & { booking: Booking | undefined }): ReactElement {
+export function CancelBooking({ activity }: Props): ReactElement | null {
   const t = useT();
+  const language = useLanguage();
   const cancel = useCancelBooking(activity.id);
-  const isCancellable = canCancel(activity, now());
+  const booking = useSchedule().places.activities.find(({ id }) => id === activity.id)?.myBooking;
+  if (now() >= activity.startAt || isCancelled(activity)) return null;
+  if (!canCancel(activity, now()))
+    return (
+      <Text color={COLORS.quiet} centered>
+        {t('tooLateToCancel')}
+      </Text>
+    );
   return (
-    <>
-      <Callout tone="good" text={t('youAreBooked')} spoken>
-        {!isCancellable && now() < activity.startAt && <Text>{t('tooLateToCancel')}</Text>}
-      </Callout>
-      {isCancellable && (
-        <LeaveAction
-          place={booking}
-          write={cancel}
-          label={t('cancelBooking')}
-          title={t('cancelTitle')}
-          confirmLabel={t('cancelConfirm')}
-        >
-          <Text type="strong">{activity.title}</Text>
-        </LeaveAction>
-      )}
-    </>
-  );
-}
-
-export function BookingActions({ activity }: Props): ReactElement {
-  const t = useT();
-  const { data: schedule = [], places } = useSchedule();
-  if (!isUpcoming(activity, now())) return <Callout tone="plain" icon={Clock} text={t('isOver')} />;
-  if (hasSeat(schedule, activity.id)) {
-    const booking = places.activities.find(({ id }) => id === activity.id)?.myBooking ?? undefined;
-    // The key drops a "too late" once staff have moved it.
-    return <Booked key={activity.startAt} activity={activity} booking={booking} />;
-  }
-  return (
-    <>
-      {schedule.some(({ activityId }) => activityId === activity.id) && (
-        <PlaceCancelled kind="Activity" />
-      )}
-      <Book activity={activity} schedule={schedule} />
-    </>
+    <LeaveAction
+      place={booking ?? undefined}
+      write={cancel}
+      label={t('cancelBooking')}
+      title={t('cancelTitle')}
+      confirmLabel={t('cancelConfirm')}
+    >
+      <Text type="strong">{translated(activity, language).title}</Text>
+    </LeaveAction>
   );
 }

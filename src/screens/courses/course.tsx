@@ -1,94 +1,82 @@
 import type { ReactElement } from 'react';
 
-import { useCharity } from '@/api/charity';
-import { useCourse } from '@/api/courses';
-import { Card } from '@/components/card';
-import { Chip } from '@/components/chip';
-import { BriefFact, Fact } from '@/components/fact';
-import { Column, Row } from '@/components/layout';
-import { ListingFacts } from '@/components/listing-facts';
+import { enrollmentIn, useCourse } from '@/api/courses';
+import { useSchedule } from '@/api/schedule';
+import { CourseProgress } from '@/components/course-progress';
+import { Fact, LeadFact } from '@/components/fact';
+import { VenueFact } from '@/components/listing-facts';
 import { Loaded } from '@/components/loaded';
-import { Screen } from '@/components/screen';
-import { CancelledChip, CourseChip } from '@/components/status-chips';
-import { Heading, Text } from '@/components/text';
-import { BookOpen, CalendarDays, Check, Hourglass, MapPin } from '@/constants/icons';
+import { SessionTimeline } from '@/components/session-timeline';
+import { Heading } from '@/components/text';
+import { CalendarDays, Check, Clock } from '@/constants/icons';
+import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
-import type { CourseSession } from '@contract/courses';
+import type { ListedCourse } from '@contract/courses';
+import { termsOf } from '@contract/listings';
+import { hasSeat, isUpcoming } from '@contract/schedule';
 
-import { ListingUpdates } from '../notices/listing-updates';
-import { EnrollmentActions } from './enrollment-actions';
+import { ListingScreen } from '../listings/listing-screen';
+import { Enroll, Withdraw } from './enrollment-actions';
 
-function Sessions({ sessions }: { sessions: CourseSession[] }): ReactElement {
+function WhenAndWhere({
+  course,
+  isEnrolled,
+}: {
+  course: ListedCourse;
+  isEnrolled: boolean;
+}): ReactElement {
+  const t = useT();
   const format = useFormat();
+  const rhythm = format.rhythm(course.sessions);
+  const { meetings } = termsOf(course);
+  const next = meetings.find((meeting) => isUpcoming(meeting, now())) ?? meetings[0];
+  const starts = format.start(course.startAt);
   return (
-    <Card>
-      {sessions.map((session) => (
-        <Column key={session.id} gap="xxs">
-          <Text type="strong">{format.span(session)}</Text>
-          {session.cancelled ? (
-            <Row>
-              <CancelledChip />
-            </Row>
-          ) : (
-            <BriefFact icon={MapPin}>{session.venue}</BriefFact>
-          )}
-        </Column>
-      ))}
-    </Card>
+    <>
+      {rhythm && (
+        <LeadFact icon={Clock} detail={rhythm.hours}>
+          {rhythm.days}
+        </LeadFact>
+      )}
+      <LeadFact icon={CalendarDays} detail={starts}>
+        {t('sessionsCount', { count: course.sessionsCount })}
+      </LeadFact>
+      {next && <VenueFact venue={next.venue} />}
+      {isEnrolled && <CourseProgress sessions={course.sessions} />}
+    </>
   );
 }
 
 export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
   const t = useT();
-  const format = useFormat();
-  const charity = useCharity();
-  const remote = useCourse(route.params.id);
-  const known = remote.data;
+  const { id } = route.params;
+  const remote = useCourse(id);
+  const { data: schedule = [], places } = useSchedule();
+  const enrollment = enrollmentIn(places, id);
+  const isEnrolled = hasSeat(schedule, id);
+  const hasPlace = isEnrolled || enrollment !== undefined;
   return (
-    <Screen
-      hasBack
-      title={known?.title ?? t('course')}
-      onRefresh={remote.refetch}
-      footer={known && !known.cancelled && <EnrollmentActions course={known} />}
-    >
-      <Loaded remote={remote}>
-        {(course) => (
-          <>
-            <ListingUpdates id={course.id} />
-            <Row wrap gap="xs">
-              <CourseChip course={course} />
-              <Chip
-                icon={BookOpen}
-                tone="plain"
-                label={t('sessionsCount', { count: course.sessionsCount })}
-              />
-            </Row>
-            {course.description !== '' && <Text>{course.description}</Text>}
-            <Card>
-              <Fact icon={CalendarDays} label={t('starts')}>
-                {format.dayAndTime(course.startAt)}
-              </Fact>
-              <Fact icon={Check} label={t('prerequisites')}>
-                {course.prerequisites || t('noPrerequisites')}
-              </Fact>
-              <ListingFacts listing={course} currency={charity?.currency} />
-              {course.enrollClosesAt < course.startAt && (
-                <Fact icon={Hourglass} label={t('enrollBy')}>
-                  {format.dayAndTime(course.enrollClosesAt)}
-                </Fact>
-              )}
-            </Card>
-            <Heading>{t('sessions')}</Heading>
-            {course.sessions ? (
-              <Sessions sessions={course.sessions} />
-            ) : (
-              <Loaded remote={{ ...remote, data: undefined }} />
-            )}
-          </>
-        )}
-      </Loaded>
-    </Screen>
+    <ListingScreen
+      kind="course"
+      remote={remote}
+      footer={remote.data && !hasPlace && <Enroll course={remote.data} schedule={schedule} />}
+      whenAndWhere={(course) => <WhenAndWhere course={course} isEnrolled={isEnrolled} />}
+      rest={(course) => (
+        <>
+          <Fact icon={Check} label={t('prerequisites')}>
+            {course.prerequisites || t('noPrerequisites')}
+          </Fact>
+          <Heading>{t('sessions')}</Heading>
+          {course.sessions ? (
+            <SessionTimeline sessions={course.sessions} />
+          ) : (
+            <Loaded remote={{ ...remote, data: undefined }} />
+          )}
+          {hasPlace && <Withdraw key={course.startAt} course={course} enrollment={enrollment} />}
+        </>
+      )}
+    />
   );
 }

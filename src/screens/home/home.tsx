@@ -2,32 +2,37 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useProfile } from '@/api/accounts';
-import { useMembership } from '@/api/membership';
-import { hasUnseenChange, useUpdates } from '@/api/notices';
+import { type KnownMembership, useCharityToday, useMembership } from '@/api/membership';
+import { hasUnseenChange, mostPressing, useUpdates } from '@/api/notices';
 import { useSchedule } from '@/api/schedule';
 import { useTickets } from '@/api/support';
+import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
-import { Chip } from '@/components/chip';
 import { CourseCard } from '@/components/course-card';
-import { Row } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { LinkRow } from '@/components/link-row';
 import { Loaded } from '@/components/loaded';
-import { NothingBooked, ScheduleCard, scheduleKey } from '@/components/schedule-card';
+import { NextDayOut, NothingBooked, ScheduleCard, scheduleKey } from '@/components/schedule-card';
 import { Screen } from '@/components/screen';
 import { Shortcut } from '@/components/shortcut';
 import { SignInInvitation } from '@/components/sign-in-invitation';
 import { MembershipChip } from '@/components/status-chips';
-import { Heading } from '@/components/text';
+import { Heading, Text } from '@/components/text';
 import { UpdateRow } from '@/components/update-row';
 import { HOME_SCHEDULE_ITEMS, HOME_UPDATES } from '@/constants/app';
 import { Bell, BookOpen, CalendarDays, IdCard, Mail, MessageCircle } from '@/constants/icons';
+import { COLORS, SPACE } from '@/constants/theme';
 import { now } from '@/device/clock';
+import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import { openUpdate } from '@/navigation/updates';
 import { useSession } from '@/session/store';
 import type { Plan, Update } from '@/types/updates';
 import { type CourseDetail, isCourseOver } from '@contract/courses';
+import { canApply, hasTerm, renewalOpensOn } from '@contract/membership';
 import { isUpcoming } from '@contract/schedule';
+
+import { Suggestions } from './suggestions';
 
 function Shortcuts(): ReactElement {
   const t = useT();
@@ -35,7 +40,7 @@ function Shortcuts(): ReactElement {
   const open = (screen: 'Activities' | 'Courses' | 'Support') => () =>
     navigation.navigate('Tabs', { screen });
   return (
-    <Row wrap>
+    <Row wrap gap="xs">
       <Shortcut icon={CalendarDays} label={t('activities')} onPress={open('Activities')} />
       <Shortcut icon={BookOpen} label={t('courses')} onPress={open('Courses')} />
       <Shortcut icon={MessageCircle} label={t('support')} onPress={open('Support')} />
@@ -44,22 +49,27 @@ function Shortcuts(): ReactElement {
 }
 
 /** A cancelled one is shown only in a place that no real booking needs. */
-function nextItems(schedule: Plan[], updates: Update[] | undefined): ReactElement | ReactElement[] {
-  const upcoming = schedule.filter((item) => isUpcoming(item, now()));
-  const chosen = [...upcoming]
+function ComingUp({ schedule, updates }: { schedule: Plan[]; updates: Update[] }): ReactElement {
+  const chosen = schedule
+    .filter((item) => isUpcoming(item, now()))
     .sort((a, b) => Number(a.cancelledByOrganiser) - Number(b.cancelledByOrganiser))
     .slice(0, HOME_SCHEDULE_ITEMS);
   if (chosen.length === 0) return <NothingBooked />;
-  return upcoming
-    .filter((item) => chosen.includes(item))
-    .map((item) => (
-      <ScheduleCard
-        key={scheduleKey(item)}
-        item={item}
-        isChanged={hasUnseenChange(updates, item)}
-        showsDay
-      />
-    ));
+  return (
+    <Column gap="sm">
+      {chosen.map((item, index) => {
+        const Shown = index === 0 && !item.cancelledByOrganiser ? NextDayOut : ScheduleCard;
+        return (
+          <Shown
+            key={scheduleKey(item)}
+            item={item}
+            isChanged={hasUnseenChange(updates, item)}
+            showsDay
+          />
+        );
+      })}
+    </Column>
+  );
 }
 
 function Waitlists({ courses }: { courses: CourseDetail[] }): ReactElement | null {
@@ -83,6 +93,26 @@ function Waitlists({ courses }: { courses: CourseDetail[] }): ReactElement | nul
   );
 }
 
+function Renewal({ membership }: { membership: KnownMembership }): ReactElement | null {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const today = useCharityToday();
+  const { status, expiresAt, renewalPending } = membership;
+  if (!hasTerm(status) || !expiresAt || renewalPending) return null;
+  return canApply(membership, today) ? (
+    <LinkRow
+      icon={IdCard}
+      label={t('noticeRenewal')}
+      onPress={() => navigation.navigate('Membership')}
+    />
+  ) : (
+    <Text type="small" color={COLORS.quiet} centered>
+      {`${t('membership')}: ${t('renewFrom', { date: format.date(renewalOpensOn(expiresAt)) })}`}
+    </Text>
+  );
+}
+
 export function HomeScreen(): ReactElement {
   const t = useT();
   const navigation = useNavigation();
@@ -92,18 +122,23 @@ export function HomeScreen(): ReactElement {
   const schedule = useSchedule();
   const tickets = useTickets();
   const updates = useUpdates();
-  // A reply has its row from her tickets, once however many came.
-  const unread = updates.data?.filter(({ read, kind }) => !read && kind !== 'TicketReply') ?? [];
+  const unread = mostPressing(updates.data ?? []);
   const title = profile.data ? t('greeting', { name: profile.data.fullName }) : t('greetingGuest');
+  const isMember = membership.data?.status === 'Active';
 
   if (status !== 'signedIn') {
     return (
       <Screen title={title}>
         <SignInInvitation />
         <Shortcuts />
+        <Suggestions schedule={[]} isMember={false} />
       </Screen>
     );
   }
+
+  const hasPlans = schedule.data?.some(
+    (item) => !item.cancelledByOrganiser && isUpcoming(item, now()),
+  );
   return (
     <Screen
       title={title}
@@ -111,21 +146,24 @@ export function HomeScreen(): ReactElement {
         Promise.all([profile, membership, updates, tickets].map(({ refetch }) => refetch()))
       }
     >
+      <Row wrap>
+        <Shortcut label={t('membership')} onPress={() => navigation.navigate('Membership')}>
+          {membership.data && <MembershipChip status={membership.data.status} />}
+        </Shortcut>
+        <Shortcut icon={Bell} label={t('updates')} onPress={() => navigation.navigate('Updates')}>
+          {unread.length > 0 && (
+            <Badge label={t('unread', { count: unread.length })}>{String(unread.length)}</Badge>
+          )}
+        </Shortcut>
+      </Row>
       {unread.slice(0, HOME_UPDATES).map((update) => (
-        <UpdateRow key={update.id} update={update} onPress={() => openUpdate(navigation, update)} />
+        <UpdateRow
+          key={update.id}
+          update={update}
+          onPress={() => openUpdate(navigation, update)}
+          isBrief
+        />
       ))}
-      <LinkRow icon={Bell} label={t('updates')} onPress={() => navigation.navigate('Updates')}>
-        {unread.length > 0 && (
-          <Chip icon={Mail} tone="accent" label={t('unread', { count: unread.length })} />
-        )}
-      </LinkRow>
-      <LinkRow
-        icon={IdCard}
-        label={t('membership')}
-        onPress={() => navigation.navigate('Membership')}
-      >
-        {membership.data && <MembershipChip status={membership.data.status} />}
-      </LinkRow>
       {/* No subject or category: she may be showing Home to her employer. */}
       {tickets.data
         ?.filter(({ unreadForUser }) => unreadForUser > 0)
@@ -138,20 +176,23 @@ export function HomeScreen(): ReactElement {
             onPress={() => navigation.navigate('Ticket', { id })}
           />
         ))}
-      <Shortcuts />
-      <Row wrap style={{ justifyContent: 'space-between' }}>
-        <Heading>{t('comingUp')}</Heading>
+      <Row wrap style={{ justifyContent: 'space-between', rowGap: 0, marginBottom: -SPACE.sm }}>
+        <Heading>{t(hasPlans ? 'nextDayOut' : 'comingUp')}</Heading>
         <Button
           look="link"
-          icon={CalendarDays}
           label={t('mySchedule')}
           onPress={() =>
             navigation.navigate('Tabs', { screen: 'HomeTab', params: { screen: 'Schedule' } })
           }
         />
       </Row>
-      <Loaded remote={schedule}>{(items) => nextItems(items, updates.data)}</Loaded>
+      <Loaded remote={schedule}>
+        {(items) => <ComingUp schedule={items} updates={updates.data ?? []} />}
+      </Loaded>
+      <Shortcuts />
       <Waitlists courses={schedule.places.courses} />
+      {schedule.data && <Suggestions schedule={schedule.data} isMember={isMember} />}
+      {membership.data && <Renewal membership={membership.data} />}
     </Screen>
   );
 }

@@ -25,7 +25,7 @@ export function LeaveAction<Place>({ place, write, label, ...dialog }: Props<Pla
         {...dialog}
         trigger={(ask) => (
           <WriteButton
-            look="outline"
+            look="link"
             label={label}
             disabled={!place}
             busy={write.isPending}

@@ -15,7 +15,6 @@ import { MembershipCard } from '@/components/membership-card';
 import { Screen } from '@/components/screen';
 import { MembershipChip } from '@/components/status-chips';
 import { Heading, Text } from '@/components/text';
-import { APP_NAME } from '@/constants/app';
 import { Check, Hourglass } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
@@ -63,19 +62,20 @@ function Standing({ membership }: { membership: KnownMembership }): ReactElement
   useSeen(({ kind }) => ANNOUNCED.includes(kind));
   const t = useT();
   const format = useFormat();
-  const charity = useCharity();
   const profile = useProfile();
   const today = useCharityToday();
   const { status, memberNo, expiresAt, renewalPending, rejectReason } = membership;
   const renewFrom = status === 'Active' && expiresAt && renewalOpensOn(expiresAt);
   return (
     <>
-      <Row>
-        <MembershipChip status={status} />
-      </Row>
+      {status !== 'Expired' && (
+        <Row>
+          <MembershipChip status={status} />
+        </Row>
+      )}
       {hasTerm(status) && memberNo && expiresAt && (
         <MembershipCard
-          charityName={charity?.name ?? APP_NAME}
+          isExpired={status === 'Expired'}
           holder={profile.data?.fullName ?? ''}
           memberNo={memberNo}
           expiresAt={expiresAt}

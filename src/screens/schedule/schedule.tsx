@@ -3,15 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { hasUnseenChange, useNotices } from '@/api/notices';
 import { useSchedule } from '@/api/schedule';
 import { Choices } from '@/components/choices';
+import { DayHeading } from '@/components/day-heading';
 import { EmptyState } from '@/components/empty-state';
-import { Column } from '@/components/layout';
 import { ListScreen } from '@/components/list-screen';
 import { NothingBooked, ScheduleCard, scheduleKey } from '@/components/schedule-card';
-import { Heading } from '@/components/text';
 import { Clock } from '@/constants/icons';
-import { COLORS } from '@/constants/theme';
 import { now } from '@/device/clock';
-import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import { isUpcoming } from '@contract/schedule';
 
@@ -19,7 +16,6 @@ const VIEWS = ['upcoming', 'past'] as const;
 
 export function ScheduleScreen(): ReactElement {
   const t = useT();
-  const format = useFormat();
   const schedule = useSchedule();
   const notices = useNotices().data;
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
@@ -45,18 +41,12 @@ export function ScheduleScreen(): ReactElement {
         view === 'past' ? <EmptyState icon={Clock} text={t('nothingPast')} /> : <NothingBooked />
       }
       keyOf={scheduleKey}
-      renderItem={(item, index) => {
-        const day = format.day(item.startAt);
-        const previous = items?.[index - 1];
-        return (
-          <Column gap="sm">
-            {(!previous || format.day(previous.startAt) !== day) && (
-              <Heading color={COLORS.accent}>{day}</Heading>
-            )}
-            <ScheduleCard item={item} isChanged={hasUnseenChange(notices, item)} />
-          </Column>
-        );
-      }}
+      renderItem={(item, index) => (
+        <>
+          <DayHeading day={item.startAt} previous={items?.[index - 1]?.startAt} />
+          <ScheduleCard item={item} isChanged={hasUnseenChange(notices, item)} />
+        </>
+      )}
     />
   );
 }

@@ -1,5 +1,16 @@
-import { createContext, type RefObject, useCallback, useRef } from 'react';
-import type { ScrollView, View } from 'react-native';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
+import { type ScrollView, View } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
 
 type Reveal = (view: View | null) => void;
 
@@ -27,5 +38,19 @@ export function useReveal(
       });
     },
     [scroll, content],
+  );
+}
+
+/** Scrolls its children into view whenever `on` takes a new value, other than none. */
+export function Revealed({ on, children }: { on: unknown; children: ReactNode }): ReactElement {
+  const view = useRef<View>(null);
+  const reveal = use(RevealOnScreen);
+  useEffect(() => {
+    if (on) reveal(view.current);
+  }, [on, reveal]);
+  return (
+    <View ref={view} style={{ gap: SPACE.md }}>
+      {children}
+    </View>
   );
 }

@@ -1,0 +1,28 @@
+/** The drawings that a category can have. */
+export const CATEGORY_PICTURES = [
+  'social',
+  'sport',
+  'dance',
+  'arts',
+  'food',
+  'health',
+  'outing',
+  'learning',
+  'money',
+  'rights',
+  'wellbeing',
+  'celebration',
+] as const;
+export type CategoryPicture = (typeof CATEGORY_PICTURES)[number];
+
+export const PHOTO_SIZES = ['thumbnail', 'cover'] as const;
+export type PhotoSize = (typeof PHOTO_SIZES)[number];
+
+/** Under the API's address. */
+export function photoPath(pictureId: string, size: PhotoSize): string {
+  return `/pictures/${pictureId}/${size}`;
+}
+
+export function logoPath(logoId: string): string {
+  return `/logos/${logoId}`;
+}

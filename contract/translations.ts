@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import type { Language } from './languages';
+
+export const TRANSLATED = ['id', 'tl', 'my', 'ta'] as const satisfies Language[];
+
+const wordsRecord = z.object({ title: z.string().optional(), description: z.string().optional() });
+
+/** A value for any of the languages other than English. */
+export function byLanguage<Value extends z.ZodType>(
+  value: Value,
+): z.ZodObject<Record<(typeof TRANSLATED)[number], z.ZodOptional<Value>>> {
+  const each = value.optional();
+  return z.object({ id: each, tl: each, my: each, ta: each });
+}
+
+export const translationsRecord = byLanguage(wordsRecord);
+export type Translations = z.infer<typeof translationsRecord>;
+
+interface Translatable {
+  title: string;
+  translations?: Translations;
+}
+
+/** English stands in for whatever staff did not translate. */
+export function translated<Listing extends Translatable>(
+  listing: Listing,
+  language: Language,
+): Listing {
+  return language === 'en' ? listing : { ...listing, ...listing.translations?.[language] };
+}
+
+/** Leaves out the languages that she does not read, and would pay for. */
+export function onlyIn<Listing extends Translatable>(
+  listings: Listing[],
+  language: Language | undefined,
+): Listing[] {
+  if (!language) return listings;
+  return listings.map((listing) => {
+    if (!listing.translations) return listing;
+    const words = language !== 'en' && listing.translations[language];
+    return { ...listing, translations: words ? { [language]: words } : undefined };
+  });
+}
+
+/** What an activity and a course both may have. */
+export const presentationFields = {
+  translations: translationsRecord.optional(),
+  pictureId: z.string().optional(),
+};

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+
+import type { Activity } from '@contract/activities';
+import { type Instant, MINUTE_MS } from '@contract/dates';
+import { termsOf, toMeeting } from '@contract/listings';
+
+import type { Reader, Trx } from '../../platform/db/database';
+import type { ActivityRow, Versions } from '../../platform/db/tables';
+import {
+  type Editing,
+  newsOf,
+  type Reason,
+  seatHolders,
+  type Subject,
+  tellOfChange,
+} from '../listings/news';
+import { FIRST_VERSION, nextVersion } from '../listings/versions';
+import { tellAll } from '../notices/tell';
+import { requirePicture } from '../pictures/service';
+import { type ActivityFields, getActivity, getLiveActivity } from './service';
+
+const CANCELLED = sql.lit('Cancelled' as const);
+
+function withLength(fields: ActivityFields): ActivityFields & { minutes: number } {
+  const minutes = Math.ceil((Date.parse(fields.endAt) - Date.parse(fields.startAt)) / MINUTE_MS);
+  return { ...fields, minutes };
+}
+
+export async function publishActivity(
+  trx: Trx,
+  fields: ActivityFields,
+  seriesId: string | null = null,
+): Promise<string> {
+  await requirePicture(trx, fields.pictureId);
+  const id = randomUUID();
+  await trx
+    .insertInto('activities')
+    .values({ ...withLength(fields), ...FIRST_VERSION, id, seriesId, bookedCount: 0, cancelled: 0 })
+    .execute();
+  return id;
+}
+
+export function activitySubject({ id, title, translations, endAt }: Activity): Subject {
+  return { ref: { activityId: id }, title, translations, endAt };
+}
+
+export async function editActivity(
+  trx: Trx,
+  stored: Activity & Versions,
+  fields: ActivityFields,
+  { now, isSpelling }: Editing,
+): Promise<void> {
+  await requirePicture(trx, fields.pictureId);
+  const [before, after] = [termsOf(stored), termsOf({ ...fields, fee: fields.feeCents / 100 })];
+  await trx
+    .updateTable('activities')
+    .set({ ...withLength(fields), ...nextVersion(stored, before, after) })
+    .where('id', '=', stored.id)
+    .execute();
+  const subject = activitySubject(await getActivity(trx, stored.id));
+  await tellOfChange(
+    trx,
+    subject,
+    { before: before.meetings, after: after.meetings, isSpelling },
+    now,
+  );
+}
+
+/** Its bookings stay as they are, so that it keeps its place in her schedule. */
+export async function cancelActivity(
+  trx: Trx,
+  id: string,
+  reason: Reason,
+  now: Instant,
+): Promise<void> {
+  const activity = await getLiveActivity(trx, id);
+  await trx
+    .updateTable('activities')
+    .set({ cancelled: 1, version: activity.version + 1 })
+    .where('id', '=', id)
+    .execute();
+  const subject = activitySubject(activity);
+  const news = newsOf(subject, 'ActivityCancelled', { ...reason, meetings: [toMeeting(activity)] });
+  await tellAll(trx, seatHolders(trx, subject.ref), news, now);
+}
+
+/** Someone whose booking staff cancelled counts too: her schedule must go on saying so. */
+export async function wasBooked(db: Reader, { id, bookedCount }: ActivityRow): Promise<boolean> {
+  const takenOff = db
+    .selectFrom('bookings')
+    .select('id')
+    .where('activityId', '=', id)
+    .where('status', '=', CANCELLED)
+    .where('cancelledByOrganiser', '=', 1)
+    .limit(1);
+  return bookedCount > 0 || (await takenOff.executeTakeFirst()) !== undefined;
+}
+
+/** Only for one that `wasBooked` denies. */
+export async function deleteActivity(trx: Trx, id: string): Promise<void> {
+  await trx
+    .deleteFrom('bookings')
+    .where('activityId', '=', id)
+    .where('status', '=', CANCELLED)
+    .execute();
+  await trx.deleteFrom('activities').where('id', '=', id).execute();
+}

@@ -1,0 +1,114 @@
+import type { FastifyInstance } from 'fastify';
+import { type ReactElement, use } from 'react';
+import { renderToStaticMarkup } from 'react-dom/server';
+
+import type { Instant } from '@contract/dates';
+import { plainDate } from '@contract/fields';
+
+import { Input } from '../../backoffice/fields';
+import { FormCheck } from '../../backoffice/form-check';
+import { allValues, CurrentForm, type FormValues, readForm } from '../../backoffice/form-state';
+import { localTime, showDay } from '../../backoffice/times';
+import type { Context } from '../../platform/context';
+import { optional } from '../../platform/optional-field';
+import { type Repeat, untilProblem, weeklyRepeats } from './weekly';
+
+// Each day that was offered is posted beside those still ticked. So a day is left out only if
+// someone unticked it, also when the dates have changed since the list was drawn.
+const START_FIELDS = ['startAt', 'sessionStartAt'];
+const SOURCES = [...START_FIELDS, 'repeatUntil', 'offeredDay', 'keptDay'];
+
+function untickedDays(values: FormValues): string[] {
+  const kept = allValues(values, 'keptDay');
+  return allValues(values, 'offeredDay').filter((day) => !kept.includes(day));
+}
+
+/** None without `repeatUntil`, or while a start is bad. */
+export function readRepeats(
+  form: FormCheck,
+  typed: (Instant | undefined)[],
+  zone: string,
+): Repeat[] {
+  const until = form.read('repeatUntil', optional(plainDate));
+  const starts = typed.filter((start) => start !== undefined);
+  if (!until || starts.length === 0 || starts.length < typed.length) return [];
+  const problem = untilProblem(starts, until, zone);
+  if (problem) form.refuse('repeatUntil', problem);
+  const unticked = untickedDays(form.values);
+  return problem
+    ? []
+    : weeklyRepeats(starts, until, zone).filter(({ day }) => !unticked.includes(day));
+}
+
+function Days({ values, zone }: { values: FormValues; zone: string }): ReactElement | null {
+  const time = localTime(zone);
+  const starts = START_FIELDS.flatMap((name) => allValues(values, name)).flatMap(
+    (typed) => time.safeParse(typed).data ?? [],
+  );
+  const repeats = readRepeats(new FormCheck({ repeatUntil: values.repeatUntil }), starts, zone);
+  const days = [...new Set(repeats.map(({ day }) => day))];
+  const unticked = untickedDays(values);
+  if (days.length === 0) return null;
+  return (
+    <fieldset className="days">
+      <legend>Also on these days. Untick any that you leave out.</legend>
+      {days.map((day) => (
+        <div key={day}>
+          <input type="hidden" name="offeredDay" value={day} />
+          <label>
+            <input
+              type="checkbox"
+              name="keptDay"
+              value={day}
+              defaultChecked={!unticked.includes(day)}
+            />
+            {showDay(day, 'utc')}
+          </label>
+        </div>
+      ))}
+    </fieldset>
+  );
+}
+
+export function WeeklyFields({ zone, hint }: { zone: string; hint: string }): ReactElement {
+  const { values } = use(CurrentForm);
+  return (
+    <>
+      <Input name="repeatUntil" label="Repeat weekly until" type="date" hint={hint} />
+      <div id="days" data-live="/staff/weeks" data-from={SOURCES.join(' ')}>
+        <Days values={values} zone={zone} />
+      </div>
+    </>
+  );
+}
+
+/** Without script, the days come from posting the form without saving it. */
+export function ShowDaysButton({ action }: { action: string }): ReactElement {
+  return (
+    <noscript>
+      <button
+        className="outline"
+        name="showDays"
+        value="on"
+        formAction={`${action}#days`}
+        formNoValidate
+      >
+        Choose days to leave out
+      </button>
+    </noscript>
+  );
+}
+
+export function wantsDays(values: FormValues): boolean {
+  return values.showDays !== undefined;
+}
+
+export function weekLists(staff: FastifyInstance, ctx: Context): void {
+  staff.get('/weeks', (request, reply) =>
+    reply
+      .type('text/html; charset=utf-8')
+      .send(
+        renderToStaticMarkup(<Days values={readForm(request.query)} zone={ctx.charity.timeZone} />),
+      ),
+  );
+}

@@ -1,0 +1,62 @@
+import type { SelectQueryBuilder } from 'kysely';
+
+import { logoPath } from '@contract/pictures';
+
+import { MOST_COUNTED } from '../backoffice/sidebar';
+import type { Frame, MenuItem, StaffMember } from '../backoffice/viewer';
+import { IN_QUEUE } from '../features/support/casework';
+import type { Context } from '../platform/context';
+import { compiled, type Query } from '../platform/db/compiled';
+import type { Reader } from '../platform/db/database';
+import type { StaffRole, Tables } from '../platform/db/tables';
+
+interface MenuSection extends Omit<MenuItem, 'waiting'> {
+  onlyFor?: StaffRole;
+  count?: Query<object, { count: number }>;
+}
+
+function countOf(
+  rows: (db: Reader) => SelectQueryBuilder<Tables, never, object>,
+): MenuSection['count'] {
+  return compiled((db) =>
+    db
+      .selectFrom(
+        rows(db)
+          .limit(MOST_COUNTED + 1)
+          .as('waiting'),
+      )
+      .select((eb) => eb.fn.countAll<number>().as('count')),
+  );
+}
+
+const SECTIONS: MenuSection[] = [
+  { name: 'Overview', href: '/staff', icon: 'M4 11l8-7 8 7v9h-5v-6H9v6H4z' },
+  {
+    name: 'Tickets',
+    href: '/staff/tickets',
+    icon: 'M4 5h16v11H10l-4 4v-4H4z',
+    onlyFor: 'caseworker',
+    count: countOf((db) => db.selectFrom('tickets').select('id').where(IN_QUEUE)),
+  },
+  {
+    name: 'People',
+    href: '/staff/people',
+    icon: 'M12 12a4 4 0 1 0 0-8 4 4 0 0 0 0 8zM5 20c0-3 3-5 7-5s7 2 7 5',
+    count: countOf((db) => db.selectFrom('applications').select('profileId')),
+  },
+  { name: 'Activities', href: '/staff/activities', icon: 'M4 6h16v14H4zM4 11h16M8 3v5M16 3v5' },
+  {
+    name: 'Courses',
+    href: '/staff/courses',
+    icon: 'M12 7c-2-2-5-2-9-2v13c4 0 7 0 9 2 2-2 5-2 9-2V5c-4 0-7 0-9 2v13',
+  },
+];
+
+export async function frameFor(ctx: Context, staff: StaffMember | null): Promise<Frame> {
+  const menu: MenuItem[] = [];
+  for (const { name, href, icon, onlyFor, count } of SECTIONS) {
+    if (!staff || (onlyFor && onlyFor !== staff.role)) continue;
+    menu.push({ name, href, icon, waiting: (await count?.(ctx.db.read, {}))?.[0]?.count });
+  }
+  return { charity: ctx.charity.name, logo: ctx.logo && `/api${logoPath(ctx.logo.id)}`, menu };
+}

@@ -1,0 +1,77 @@
+import { type ReactElement, use } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ART } from '@/constants/categories';
+import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useT } from '@/i18n/translate';
+
+import { CurrentCharity, useCategories } from './current-charity';
+import { Glyph } from './glyph';
+import { Row } from './layout';
+import { Strip } from './strip';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface Props {
+  /** Empty for all of them. */
+  value: string;
+  onChange(category: string): void;
+}
+
+export function CategoryChips({ value, onChange }: Props): ReactElement {
+  const t = useT();
+  const categoryOf = useCategories();
+  return (
+    <Strip>
+      <Row role="radiogroup" aria-label={t('category')}>
+        {['', ...(use(CurrentCharity)?.categories ?? [])].map((category) => {
+          const { name, look } = categoryOf(category);
+          const isChosen = category === value;
+          return (
+            <Touchable
+              key={category}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(isChosen ? '' : category)}
+              style={[styles.chip, isChosen && styles.chosen]}
+            >
+              {category !== '' && (
+                <View style={[styles.picture, { backgroundColor: look.tint.fill }]}>
+                  <Glyph icon={look.icons[0]} color={look.tint.ink} size={ART.small.icon} />
+                </View>
+              )}
+              <Text
+                type="label"
+                color={isChosen ? COLORS.onAccent : COLORS.text}
+                style={styles.name}
+              >
+                {category ? name : t('allCategories')}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Strip>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.round,
+    borderWidth: SIZE.line,
+    borderColor: COLORS.line,
+    backgroundColor: COLORS.card,
+  },
+  chosen: { borderColor: COLORS.accent, backgroundColor: COLORS.accent },
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: ART.small.size,
+    height: ART.small.size,
+    borderRadius: RADIUS.round,
+  },
+  name: { paddingHorizontal: SPACE.sm },
+});

@@ -1,0 +1,64 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ART } from '@/constants/categories';
+import { CircleCheck } from '@/constants/icons';
+import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { announce } from '@/device/platform';
+
+import { Glyph } from './glyph';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+interface Props {
+  headline: string;
+  holder: string | undefined;
+  children: ReactNode;
+}
+
+/** What she has in hand once a seat is hers. */
+export function TicketStub({ headline, holder, children }: Props): ReactElement {
+  useEffect(() => announce(headline), [headline]);
+  return (
+    <View>
+      <Row gap="md" style={styles.head}>
+        <Glyph icon={CircleCheck} color={COLORS.flowerHeart} size={SIZE.logo} />
+        <Column gap="xxs">
+          <Text role="alert" type="heading" color={COLORS.onAccent}>
+            {headline}
+          </Text>
+          {holder !== undefined && (
+            <Text type="small" color={COLORS.onAccentQuiet}>
+              {holder}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      <View style={styles.tear}>
+        {Array.from({ length: ART.stubHoles }, (_, hole) => (
+          <View key={hole} style={styles.hole} />
+        ))}
+      </View>
+      <Column style={styles.body}>{children}</Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Their rounded corners meet in the notches of a torn ticket.
+  head: { padding: SPACE.lg, borderRadius: RADIUS.md, backgroundColor: COLORS.accent },
+  body: { padding: SPACE.lg, borderRadius: RADIUS.md, backgroundColor: COLORS.accentSoft },
+  tear: {
+    marginHorizontal: RADIUS.md,
+    marginVertical: -SIZE.bar / 2,
+    zIndex: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  hole: {
+    width: SIZE.bar,
+    height: SIZE.bar,
+    borderRadius: RADIUS.round,
+    backgroundColor: COLORS.page,
+  },
+});

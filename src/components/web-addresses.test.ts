@@ -1,0 +1,15 @@
+import { withAddresses } from './web-addresses';
+
+test.each([
+  ['See https://example.org/a?b=1&c=2.', ['https://example.org/a?b=1&c=2']],
+  [
+    '(www.example.org), or HTTP://example.org/x_(y)!',
+    ['https://www.example.org', 'HTTP://example.org/x_(y)'],
+  ],
+  ['https://example.org/aကို ဖွင့်ပါ။', ['https://example.org/a']],
+  ['javascript:alert(1) tel:999 https:// awww.nice', []],
+])('the addresses in %j', (text, urls) => {
+  const parts = withAddresses(text);
+  expect(parts.flatMap(({ url }) => url ?? [])).toEqual(urls);
+  expect(parts.map((part) => part.text).join('')).toBe(text);
+});

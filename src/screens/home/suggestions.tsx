@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { ALL_ACTIVITIES, useActivities } from '@/api/activities';
+import { ActivityCard } from '@/components/activity-card';
+import { Column } from '@/components/layout';
+import { availabilityOf } from '@/components/status-chips';
+import { Heading } from '@/components/text';
+import { HOME_SUGGESTIONS } from '@/constants/app';
+import { useT } from '@/i18n/translate';
+import { findClashes, type ScheduleItem } from '@contract/schedule';
+
+interface Props {
+  schedule: ScheduleItem[];
+  isMember: boolean;
+}
+
+/** A few that she could book now: with a seat, at a time when she is free, and no two alike. */
+export function Suggestions({ schedule, isMember }: Props): ReactElement | null {
+  const t = useT();
+  const open = (useActivities(ALL_ACTIVITIES).data ?? []).filter(
+    (activity) =>
+      !availabilityOf(activity).obstacle &&
+      (isMember || !activity.membersOnly) &&
+      !schedule.some(({ activityId }) => activityId === activity.id) &&
+      findClashes(schedule, [activity]).length === 0,
+  );
+  const chosen = open
+    .filter((activity) => activity === open.find(({ title }) => title === activity.title))
+    .slice(0, HOME_SUGGESTIONS);
+  if (chosen.length === 0) return null;
+  return (
+    <Column gap="sm">
+      <Heading>{t('seatsToTake')}</Heading>
+      {chosen.map((activity) => (
+        <ActivityCard key={activity.id} activity={activity} leadsWithDay />
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,129 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+
+import { useProfile } from '@/api/accounts';
+import { enrollmentIn } from '@/api/courses';
+import { type ListingKind, listingPath } from '@/api/listings';
+import type { Listing } from '@/api/newest';
+import { mayOfferPush, turnPushOff, turnPushOn, usePush } from '@/api/push';
+import { useSchedule } from '@/api/schedule';
+import { CalendarButton } from '@/components/calendar-button';
+import { Callout } from '@/components/callout';
+import { Card } from '@/components/card';
+import { Chip } from '@/components/chip';
+import { Cover } from '@/components/cover';
+import { useCategories } from '@/components/current-charity';
+import { Column, Row } from '@/components/layout';
+import { LinkedText } from '@/components/linked-text';
+import { ListingFacts } from '@/components/listing-facts';
+import { PushOffer } from '@/components/push-offer';
+import { Revealed } from '@/components/reveal';
+import { ScreenTitle } from '@/components/screen';
+import { AvailabilityChip, availabilityOf } from '@/components/status-chips';
+import { Text } from '@/components/text';
+import { TicketStub } from '@/components/ticket-stub';
+import { UpdateCallout } from '@/components/update-row';
+import { Hourglass } from '@/constants/icons';
+import { now } from '@/device/clock';
+import { useLanguage, useT } from '@/i18n/translate';
+import { currentNews, listingOf } from '@contract/current-news';
+import { isCancelled, isOver } from '@contract/listings';
+import type { NoticeKind } from '@contract/notices';
+import { hasSeat } from '@contract/schedule';
+import { translated } from '@contract/translations';
+
+import { useSeen } from '../notices/use-seen';
+
+/** These say more than the rest of the screen does, and so stay after she has read them. */
+const LASTING: NoticeKind[] = ['Message', 'ActivityCancelled', 'CourseCancelled'];
+const TAKEN_OFF: NoticeKind[] = ['BookingCancelled', 'EnrollmentRemoved'];
+
+interface Props {
+  kind: ListingKind;
+  listing: Listing;
+  whenAndWhere: ReactNode;
+}
+
+export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElement {
+  const t = useT();
+  const push = usePush();
+  const categoryOf = useCategories();
+  const holder = useProfile().data?.fullName;
+  const { data: schedule, places } = useSchedule();
+  const { id } = listing;
+  const { title, description } = translated(listing, useLanguage());
+
+  const notices = useSeen((notice) => listingOf(notice) === id);
+  const fresh = currentNews(notices.filter(({ read }) => !read));
+  const lasting = notices.filter((notice) => notice.read && LASTING.includes(notice.kind));
+
+  const isOn = !isCancelled(listing) && !isOver(listing, now());
+  const hasTicket = isOn && hasSeat(schedule, id);
+  const position = isOn && enrollmentIn(places, id)?.waitlistPos;
+  const wasTakenOff =
+    isOn && schedule?.some((item) => (item.activityId ?? item.courseId) === id && item.isPlaceOnly);
+  // A place that she had on arrival needs no pointing out.
+  const [hadPlace] = useState(() => hasTicket || Boolean(position) || !schedule);
+  const offer = fresh.length === 0 && mayOfferPush(push) && (
+    <PushOffer onYes={() => void turnPushOn(t('updates'))} onNo={turnPushOff} />
+  );
+
+  return (
+    <>
+      <Cover listing={listing} faded={isCancelled(listing)} />
+      <Column gap="sm">
+        <ScreenTitle>{title}</ScreenTitle>
+        <Row wrap gap="xs">
+          <AvailabilityChip {...availabilityOf(listing)} />
+          {'category' in listing && (
+            <Chip
+              icon={categoryOf(listing.category).look.icons[0]}
+              tone="plain"
+              label={categoryOf(listing.category).name}
+            />
+          )}
+        </Row>
+      </Column>
+      {fresh.length > 0 && (
+        // It counts as seen from now on, so it must be in front of her.
+        <Revealed on={fresh[0]?.id}>
+          {fresh.map((notice) => (
+            <UpdateCallout key={notice.id} update={notice} />
+          ))}
+        </Revealed>
+      )}
+      {wasTakenOff && !fresh.some((notice) => TAKEN_OFF.includes(notice.kind)) && (
+        <UpdateCallout
+          update={{ kind: kind === 'activity' ? 'BookingCancelled' : 'EnrollmentRemoved' }}
+        />
+      )}
+      {hasTicket && (
+        <Revealed on={!hadPlace && fresh.length === 0}>
+          <TicketStub
+            headline={t(kind === 'activity' ? 'youAreBooked' : 'enrolled')}
+            holder={holder}
+          >
+            {whenAndWhere}
+            <CalendarButton path={listingPath(kind, id)} />
+          </TicketStub>
+          {offer}
+        </Revealed>
+      )}
+      {position ? (
+        <Revealed on={!hadPlace}>
+          <Callout tone="waiting" icon={Hourglass} text={t('waitlisted', { position })} spoken>
+            {now() < listing.startAt && <Text>{t('waitlistNote')}</Text>}
+          </Callout>
+          {offer}
+        </Revealed>
+      ) : null}
+      {lasting.map((notice) => (
+        <UpdateCallout key={notice.id} update={notice} />
+      ))}
+      <Card>
+        {!hasTicket && whenAndWhere}
+        <ListingFacts listing={listing} />
+      </Card>
+      {description !== '' && <LinkedText>{description}</LinkedText>}
+    </>
+  );
+}
