@@ -151,7 +151,7 @@ test('8. Waitlist', async ({ phone, server, office }) => {
   });
   await office.fill({ Title: 'First aid', Capacity: '1', ...session(1) });
   await office.press('Add more sessions');
-  await office.fill(session(5));
+  await office.fill(session(4));
   await office.press('Publish');
 
   const [first, second] = [await server.worker(), await server.worker()];

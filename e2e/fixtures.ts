@@ -22,7 +22,8 @@ export function phoneOn(page, url) {
     field: (label) => page.getByLabel(label, { exact: true }).filter({ visible: true }),
     text: (text) => page.getByText(text, { exact: true }).filter({ visible: true }),
     sees: (text) => expect(self.text(text).first()).toBeVisible(),
-    async fill(values) {
+    async fill({ Nationality, ...values }) {
+      if (Nationality) await self.choose(Nationality);
       for (const [label, value] of Object.entries(values)) await self.field(label).fill(value);
     },
     async enterAs({ email }, password = PASSWORD) {

@@ -67,7 +67,7 @@ test('she edits her details, and is asked before typed text is lost', async ({ p
   await phone.sees('changed@example.org');
 
   await phone.tap('Edit my details');
-  await phone.fill({ Nationality: 'Unsaved' });
+  await phone.fill({ Nationality: 'Indian' });
   await phone.tap('Back');
   await phone.tap('Leave');
   await phone.sees('Filipino');
@@ -107,7 +107,7 @@ test.describe('on a phone in another zone', () => {
     server.sql(`update memberships set expiresAt = '2090-03-01';
       update activities set startAt = '2090-01-01T02:00:00.000Z', endAt = '2090-01-01T04:00:00.000Z'`);
     await phone.signIn(her);
-    await phone.card('Membership').click();
+    await phone.card(/^Membership/).click();
     await phone.sees('1 Mar 2090');
     await phone.open('/activities');
     await phone.card('Sample activity').click();

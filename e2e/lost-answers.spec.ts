@@ -86,14 +86,15 @@ test.describe('signed in', () => {
     phone,
   }) => {
     await phone.open('/profile/edit');
-    await phone.fill({ Nationality: 'Typo' });
+    await phone.fill({ Nationality: 'Indian' });
     await phone.loseAnswerTo('me/profile');
     await phone.tap('Save');
     await phone.sees(NO_CONNECTION);
     await phone.fill({ Nationality: 'Filipino' });
     await phone.regainSignal();
-    await expect.poll(phone.storage).toContain('Typo');
+    await expect.poll(phone.storage).toContain('Indian');
     await phone.tap('Save');
+    await expect(phone.button('Save')).toHaveCount(0);
     await phone.sees('Filipino');
     expect((await read('/me/profile')).nationality).toBe('Filipino');
   });

@@ -144,7 +144,7 @@ for (const slow of ['me/tickets', 'auth/refresh', 'me/profile']) {
     await phone.sees(her.email);
     const held = [];
     const isWrite = slow === 'me/profile';
-    await page.route(`**/api/${slow}`, async (route) => {
+    await page.route(`**/api/${slow}*`, async (route) => {
       if (held.length > 0 || (isWrite && route.request().method() === 'GET'))
         return route.fallback();
       const response = await route.fetch();

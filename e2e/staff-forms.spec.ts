@@ -37,10 +37,11 @@ test('Back after saving neither publishes twice nor undoes a colleague’s chang
   await office.press('Publish');
   await expect(page.getByRole('status')).toBeVisible();
   await page.goBack();
-  await expect(page.getByLabel('Title')).toHaveValue('');
+  await expect(page.getByLabel('Title', { exact: true })).toHaveValue('');
 
   await page.goForward();
   const path = new URL(page.url()).pathname.replace('/staff', '');
+  await office.follow('Edit');
   await office.fill({ Venue: 'Mine' });
   await office.follow('Courses');
   await (await server.staff.form(path)).send({ venue: 'Theirs' });

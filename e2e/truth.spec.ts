@@ -118,7 +118,7 @@ test('a list that was slow to arrive does not undo a cancellation', async ({ pho
   const id = await server.staff.activity();
   await phone.open('/activities');
   await phone.sees('20 seats left');
-  const answered = await phone.delayAnswerFrom('activities');
+  const answered = await phone.delayAnswerFrom('activities?*');
   await phone.open('/activities');
   const letThrough = await answered();
   await server.staff.must(`/activities/${id}/cancel`);

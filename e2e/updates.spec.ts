@@ -1,4 +1,4 @@
-import { DAY, HOUR } from '../server/testing/client';
+import { DAY, HOUR, TICKET } from '../server/testing/client';
 import { newSubscription } from '../server/testing/push-service';
 import { expect, test } from './fixtures';
 
@@ -98,7 +98,7 @@ test('with no pushes, Home, My Schedule and Updates tell her everything, offline
   );
 
   await phone.signIn(her);
-  await phone.sees('5 new');
+  await expect(phone.card(/Updates.*5 new/)).toBeVisible();
   await expect(phone.card(/Dance.*Changed.*Garden/)).toBeVisible();
   await phone.loseSignal();
   await phone.open('/updates');
@@ -159,4 +159,43 @@ test('staff tick whom they have called, and keep their place in a long list', as
   await row.getByRole('button', { name: 'Told' }).click();
   await expect(row.getByRole('button', { name: 'Told (undo)' })).toBeInViewport();
   await expect(office.page.getByText('Not yet seen or told: 11 people')).toBeAttached();
+});
+
+test('news counts as seen only once it is in front of her', async ({ phone, server, page }) => {
+  const [her, other] = [await server.worker(), await server.worker()];
+  const id = await server.staff.course({
+    capacity: '1',
+    repeatUntil: server.typed(100 * DAY).slice(0, 10),
+  });
+  await other.post(`/courses/${id}/enrollments`);
+  const waiting = (await her.post(`/courses/${id}/enrollments`)).body.id;
+  await phone.signIn(her);
+  await phone.open(`/courses/${id}`);
+  await phone.button('Withdraw').scrollIntoViewIfNeeded();
+  await server.staff.must(`/enrollments/${waiting}/remove`);
+  // Her places are not to be had, so the notice alone must say it.
+  await page.route('**/api/me/places*', () => {});
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+  await expect(phone.text('Your place was cancelled, not the course.')).toBeInViewport();
+  await expect.poll(her.notices).toMatchObject([{ read: true }]);
+});
+
+test('a cancellation leads Home however many messages follow, and a read reply leaves no trace', async ({
+  phone,
+  server,
+}) => {
+  const her = await server.worker();
+  await server.staff.must(`${await booked(server, her, { title: 'Outing' })}/cancel`);
+  const later = await booked(server, her, { startsIn: 9 * DAY });
+  for (const body of ['One', 'Two', 'Three']) await server.staff.must(`${later}/message`, { body });
+  const ticket = `/tickets/${(await her.post('/me/tickets', TICKET)).body.id}`;
+  await server.staff.must(`${ticket}/reply`, { body: 'Hello' });
+  await her.get(`${ticket}/messages`);
+  await phone.signIn(her);
+  await expect(phone.card(/^Cancelled by organiser Outing/)).toBeInViewport();
+  await phone.card('Updates').click();
+  await phone.sees('One');
+  await expect(phone.text('New reply')).toHaveCount(0);
 });

@@ -1,17 +1,36 @@
 /* What is around every page. On a phone it is one row at the top, and the account at the foot. */
 
 body > .sidebar {
+  display: flex;
+  align-items: center;
   padding: 0;
   background: var(--accent);
   color: #fff;
 }
 
-.sidebar .brand,
+.sidebar .brand {
+  flex: none;
+  margin: 0;
+  color: inherit;
+}
+
+.sidebar .brand img {
+  width: 2rem;
+  height: 2rem;
+  margin-inline: 0.25rem;
+  padding: 0.2rem;
+  border-radius: var(--pico-border-radius);
+  background: #fff;
+  object-fit: contain;
+}
+
+.sidebar .brand strong,
 .sidebar .find {
   display: none;
 }
 
 .sidebar nav {
+  flex: 1;
   overflow: auto hidden;
 }
 
@@ -21,9 +40,9 @@ body > .sidebar {
   flex: 1 0 auto;
   flex-direction: column;
   align-items: center;
-  padding: 0.5rem 0.25rem 0.35rem;
+  padding: 0.5rem 0.15rem 0.35rem;
   color: inherit;
-  font-size: 0.8125rem;
+  font-size: 0.75rem;
   text-decoration: none;
   white-space: nowrap;
 }
@@ -108,6 +127,7 @@ body > .account {
   .framed > .sidebar {
     top: 0;
     bottom: 0;
+    display: block;
     padding: 1.25rem 0.75rem 5rem;
     overflow-y: auto;
   }
@@ -124,19 +144,17 @@ body > .account {
     display: flex;
     align-items: center;
     gap: 0.75rem;
-    color: inherit;
+    margin-bottom: 1rem;
     line-height: 1.25;
   }
 
   .sidebar .brand img {
     width: 2.75rem;
     height: 2.75rem;
-    padding: 0.25rem;
-    border-radius: var(--pico-border-radius);
-    background: #fff;
-    object-fit: contain;
+    margin: 0;
   }
 
+  .sidebar .brand strong,
   .sidebar .find {
     display: block;
   }

@@ -13,6 +13,8 @@ interface PageProps {
   back?: { label: string; href: string };
   actions?: ReactNode;
   narrow?: boolean;
+  /** For tabs, and for parts of a form that follow what is typed. */
+  usesScript?: boolean;
   children: ReactNode;
 }
 
@@ -26,7 +28,7 @@ export function Page(props: PageProps): ReactElement {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${tabTitle} · Back office`}</title>
         <link rel="stylesheet" href="/back-office.css" />
-        <script type="module" src="/back-office.js" blocking="render" />
+        {props.usesScript && <script type="module" src="/back-office.js" blocking="render" />}
       </head>
       <body className={staff && frame ? 'framed' : undefined}>
         {staff && frame && <Sidebar frame={frame} />}

@@ -83,8 +83,8 @@ body > main {
 }
 
 .tabs {
-  flex-wrap: nowrap;
-  overflow: auto hidden;
+  column-gap: clamp(0.5rem, 3vw, 1.5rem);
+  font-size: clamp(0.875rem, 4vw, 1rem);
 }
 
 .panel {
@@ -181,8 +181,16 @@ body > main {
 
 .days label,
 .radio {
+  display: flex;
+  align-items: center;
   margin: 0;
   padding-block: 0.6rem;
+}
+
+.days label > input,
+.radio > input {
+  flex: none;
+  margin-top: 0;
 }
 
 .days input {
@@ -295,7 +303,7 @@ button.danger {
   background: var(--pico-del-color);
 }
 .field > label,
-legend {
+fieldset > legend {
   font-weight: 600;
 }
 .checkbox {
@@ -354,6 +362,20 @@ section > form + form {
 }
 .rows > li > :first-child {
   flex: 1 1 16rem;
+}
+
+.rows > li > .side:has(.fullness) {
+  flex: 1 1 auto;
+}
+
+.side > .fullness {
+  margin-left: auto;
+}
+
+@media (width >= 40rem) {
+  .rows > li > .side:has(.fullness) {
+    flex-grow: 0;
+  }
 }
 .rows > li > :first-child > a {
   font-weight: 600;
@@ -447,6 +469,11 @@ section > form + form {
 
 .confirm {
   margin: 0;
+}
+
+details.confirm[open] > form > p {
+  margin-bottom: 1rem;
+  color: inherit;
 }
 details.confirm > summary:not([role]) {
   width: fit-content;

@@ -34,12 +34,17 @@ const QUERY = {
   after: '',
   q: 'sample',
   page: '1',
+  language: 'my',
+  copy: '',
+  startAt: '2027-06-20T10:00',
+  repeatUntil: '2027-07-20',
   tellPage: '1',
   view: '',
   with: 'sessions',
   markRead: 'false',
 };
 
+const SERIES = { repeatUntil: '2027-06-30', keptDay: '', title_my: 'အက', pictureId: '', photo: '' };
 const REASON = { reason: 'Weather', reasonText: 'Rain' };
 
 /** Input that each route accepts, given her and her records. */
@@ -86,13 +91,19 @@ const GOOD = {
   'POST /staff/courses/:id/message': () => ({ body: 'Hello' }),
   'POST /staff/login': () => ({ email: 'caseworker@example.org', password: PASSWORD, kept: '' }),
   'POST /staff/activities': () =>
-    server.activityForm({ membersOnly: 'on', bookingClosesAt: server.typed(DAY) }),
+    server.activityForm({
+      membersOnly: 'on',
+      bookingClosesAt: server.typed(DAY),
+      applyTo: 'later',
+      ...SERIES,
+    }),
   'POST /staff/activities/:id': () => GOOD['POST /staff/activities'](),
   'POST /staff/courses': () =>
     server.courseForm({
       prerequisites: '',
       enrollClosesAt: server.typed(DAY),
       sessionId: ['', ''],
+      ...SERIES,
     }),
   'POST /staff/courses/:id': () => GOOD['POST /staff/courses'](),
   async 'POST /staff/courses/:id/delete'(_, ids) {

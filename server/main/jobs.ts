@@ -2,6 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@contract/dates';
 
 import { resetMailJob } from '../features/accounts/jobs';
 import { announceRenewals } from '../features/membership/jobs';
+import { filingJob } from '../features/notices/outbox';
 import { receiptsJob } from '../features/notices/receipts';
 import { pushJob } from '../features/notices/sender';
 import { scrubJob } from '../features/people/jobs';
@@ -18,6 +19,12 @@ export const LANES: Lane[] = [
     trouble:
       'Mail is not going out, so alerts and password resets are late. It is kept, and tried again.',
     kinds: [dutyMailJob, resetMailJob],
+    firstPauseMs: 1000,
+    longestPauseMs: MINUTE_MS,
+  },
+  {
+    trouble: `Pushes are not being queued. ${PUSHES_WAIT}`,
+    kinds: [filingJob],
     firstPauseMs: 1000,
     longestPauseMs: MINUTE_MS,
   },

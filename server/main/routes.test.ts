@@ -22,6 +22,12 @@ const OPEN_TO_GUESTS = [
   'POST /api/auth/check-reset',
   'GET /api/activities',
   'GET /api/activities/:id',
+  'GET /api/activities/:id/calendar',
+  'GET /api/activity-days',
+  'GET /api/courses/:id/calendar',
+  'GET /api/pictures/:id/thumbnail',
+  'GET /api/pictures/:id/cover',
+  'GET /api/logos/:id',
   'GET /api/courses',
   'GET /api/courses/:id',
   'GET /staff/login',
@@ -75,6 +81,7 @@ test('every record of hers is a 404 to another user, and appears in none of that
     const { status, text, headers } = await callApi(route, other);
     for (const id of [ids.people, ids.bookings, ids.enrollments, ids.tickets])
       expect(text).not.toContain(id);
+    if (/pictures|logos/.test(route.url)) continue;
     expect(headers.get('cache-control')).toBe('no-store');
     if (route.url.includes(':') && !/^\/api\/(activities|courses)\//.test(route.url)) {
       expect([route.name, status]).toEqual([route.name, 404]);
@@ -127,7 +134,7 @@ test('every form on every staff page says which it is, and is not stale when fre
     const actions = async () =>
       [
         ...(await server.staff.get(page)).text.matchAll(
-          /<form action="\/staff([^"]+)" method="post"/g,
+          /<form action="\/staff([^"]+)"[^>]* method="post"/g,
         ),
       ].map(([, action]) => action);
     for (const action of await actions()) {

@@ -12,7 +12,7 @@ export const MAX_PHOTO_MB = 15;
 const MAX_MEGAPIXELS = 65;
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 /** Tried in turn, until the picture is small enough. */
-const QUALITIES = [78, 64, 50, 36, 22, 8];
+const QUALITIES = [78, 64, 50, 36, 22, 8, 1];
 const LOGO = { width: 192, height: 192, bytes: 10_000 };
 
 /** Its message is for whoever chose the file. */

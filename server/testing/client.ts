@@ -177,6 +177,14 @@ export function clientFor(url, now = Date.now) {
           String(new URLSearchParams(pairs)),
         );
       },
+      /** Posts as a browser does a form with a file, whose field is `photo`. */
+      upload(path, fields, bytes, name = 'photo.jpg') {
+        const body = new FormData();
+        body.append('photo', new Blob([bytes]), name);
+        for (const [field, values] of Object.entries(fields))
+          if (field !== 'photo') for (const value of [values].flat()) body.append(field, value);
+        return visit('POST', `/staff${path}`, { origin }, body);
+      },
       signIn: (email, password = PASSWORD) => self.post('/login', { email, password }),
       /** The form with this action on a page that was given, ready to be filled in and sent. */
       formIn({ text }, action) {

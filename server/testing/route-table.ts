@@ -18,6 +18,16 @@ export async function oneOfEach(server) {
   await server.staff.must(`/activities/${activities}/message`, { body: 'Hello' });
   ids.notices = (await owner.get('/me/notices')).body[0].id;
   ids.sessions = (await owner.get(`/courses/${courses}`)).body.sessions[1].id;
+  // Only its bytes matter to a route, and making a real one for every record would be slow.
+  const bytes = Buffer.from('Sample');
+  server.ctx.logo = { id: (ids.logos = ids.pictures = activities), bytes };
+  const picture = {
+    id: ids.pictures,
+    uploadedAt: server.ctx.now(),
+    thumbnail: bytes,
+    cover: bytes,
+  };
+  await server.ctx.db.write((trx) => trx.insertInto('pictures').values(picture).execute());
   return { owner, ids };
 }
 

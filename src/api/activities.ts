@@ -46,12 +46,13 @@ function savedActivities(): Activity[] | undefined {
 }
 
 /** Filtered here too: saved ones end, and one may have moved since the server picked it. */
-export function useActivities(filter: ActivityFilter): PagedRemote<Activity> {
+export function useActivities(filter: ActivityFilter, freshMs = 0): PagedRemote<Activity> {
   const { range, category } = filter;
   const list = useListings<Activity>(
     'activity',
     isFiltered(filter) ? sharedKey('filteredActivities', range, category) : sharedKey('activities'),
     () => ({ ...periodOf(range, now()), category: category || undefined }),
+    freshMs,
   );
   const known = list.data ?? savedActivities();
   return { ...list, data: known && matching(known, filter) };

@@ -39,16 +39,21 @@ export function useListings<Item extends Listing>(
   kind: ListingKind,
   queryKey: Key,
   params: () => object,
+  staleTime = 0,
 ): PagedRemote<Item> {
   const language = useLanguage();
-  const { pages, ...remote } = usePages(queryKey, async (after) => {
-    const turn = nextTurn();
-    const page = await publicApi.get<Item[]>(PATHS[kind], {
-      params: { ...params(), language, after },
-    });
-    learn(page.data, turn);
-    return page.data;
-  });
+  const { pages, ...remote } = usePages(
+    queryKey,
+    async (after) => {
+      const turn = nextTurn();
+      const page = await publicApi.get<Item[]>(PATHS[kind], {
+        params: { ...params(), language, after },
+      });
+      learn(page.data, turn);
+      return page.data;
+    },
+    { staleTime },
+  );
   return { ...remote, data: pages && inOrder(pages) };
 }
 

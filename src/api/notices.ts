@@ -26,7 +26,9 @@ async function fetchPage(after: string | undefined): Promise<Notice[]> {
 /** Newest first. */
 export function useNotices(): PagedRemote<Notice> {
   const { status } = useSession();
-  const { pages, ...remote } = usePages(ownKey('notices'), fetchPage, status === 'signedIn');
+  const { pages, ...remote } = usePages(ownKey('notices'), fetchPage, {
+    enabled: status === 'signedIn',
+  });
   // A newer server may send kinds that this version cannot word.
   return { ...remote, data: pages?.flat().filter(({ kind }) => NOTICE_KINDS.includes(kind)) };
 }

@@ -157,3 +157,21 @@ test.each(['Expo', 'our server'])(
     await registeredTo(her);
   },
 );
+
+test('turned off with no signal, the phone stops listening, and her no is not the next person’s', async () => {
+  const { her, id } = await firstBooking();
+  await tap('Yes, tell me');
+  await registeredTo(her);
+  await openProfile();
+  server.beReachable(false);
+  await tap('Notifications', 'switch');
+  await waitFor(() => expect(phone.isListening).toBe(false));
+
+  server.beReachable(true);
+  const other = await server.worker();
+  await other.post(`/activities/${id}/bookings`);
+  await act(async () => (signOut(), startOver('Welcome')));
+  await signIn(other);
+  await open('Activity', { id });
+  await screen.findByText(OFFER);
+});

@@ -45,7 +45,7 @@ export function useOwnQuery<Data>(
 export function usePages<Item extends { id: string }>(
   queryKey: Key,
   fetchPage: (after: string | undefined) => Promise<Item[]>,
-  enabled = true,
+  options: { enabled?: boolean; staleTime?: number } = {},
 ): Omit<PagedRemote<Item>, 'data'> & { pages: Item[][] | undefined } {
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     ...keptUpToDate(queryKey[1]),
@@ -53,7 +53,7 @@ export function usePages<Item extends { id: string }>(
     queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
     initialPageParam: '',
     getNextPageParam: (page) => (page.length === PAGE_SIZE ? page.at(-1)?.id : undefined),
-    enabled,
+    ...options,
     subscribed: useIsFocused(),
   });
   const loadMore = hasNextPage ? () => fetchNextPage({ cancelRefetch: false }) : undefined;

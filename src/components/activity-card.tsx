@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, use } from 'react';
+import type { ReactElement } from 'react';
 
 import { CircleCheck } from '@/constants/icons';
+import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import type { Activity } from '@contract/activities';
 import { translated } from '@contract/translations';
 
 import { Chip } from './chip';
-import { CurrentCharity } from './current-charity';
+import { CardFacts } from './listing-facts';
 import { PicturedCard } from './pictured-card';
-import { AvailabilityChip, availabilityOf, MembersOnlyChip } from './status-chips';
+import { Text } from './text';
 
 interface Props {
   activity: Activity;
@@ -23,7 +24,6 @@ export function ActivityCard({ activity, isBooked, leadsWithDay }: Props): React
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
-  const availability = availabilityOf(activity);
   const [day, hours] = [format.day(activity.startAt), format.hours(activity)];
   return (
     <PicturedCard
@@ -32,17 +32,15 @@ export function ActivityCard({ activity, isBooked, leadsWithDay }: Props): React
       when={leadsWithDay ? day : hours}
       faded={activity.status === 'Cancelled'}
       onPress={() => navigation.navigate('Activity', { id: activity.id })}
-      lines={[
-        [leadsWithDay ? hours : day, activity.venue],
-        [
-          format.price(activity.fee, use(CurrentCharity)?.currency),
-          !availability.obstacle && t('seatsLeft', { count: availability.seatsLeft }),
-        ],
-      ]}
+      lines={[leadsWithDay && hours, activity.venue]}
     >
+      {!leadsWithDay && (
+        <Text type="small" color={COLORS.quiet}>
+          {day}
+        </Text>
+      )}
+      <CardFacts listing={activity} />
       {isBooked && <Chip icon={CircleCheck} tone="good" label={t('booked')} />}
-      {availability.obstacle && <AvailabilityChip {...availability} />}
-      {activity.membersOnly && <MembersOnlyChip />}
     </PicturedCard>
   );
 }

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, use } from 'react';
+import type { ReactElement } from 'react';
 
 import { CircleCheck, Hourglass } from '@/constants/icons';
+import { COLORS } from '@/constants/theme';
+import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import type { ListedCourse } from '@contract/courses';
@@ -9,9 +11,9 @@ import { translated } from '@contract/translations';
 
 import { Chip } from './chip';
 import { CourseProgress } from './course-progress';
-import { CurrentCharity } from './current-charity';
+import { CardFacts } from './listing-facts';
 import { PicturedCard } from './pictured-card';
-import { AvailabilityChip, availabilityOf, MembersOnlyChip } from './status-chips';
+import { Text } from './text';
 
 interface Props {
   course: ListedCourse;
@@ -23,7 +25,6 @@ export function CourseCard({ course, isEnrolled, waitlistPos }: Props): ReactEle
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
-  const availability = availabilityOf(course);
   const rhythm = format.rhythm(course.sessions);
   const starts = format.start(course.startAt);
   const hasSeat = isEnrolled && !course.cancelled;
@@ -31,23 +32,19 @@ export function CourseCard({ course, isEnrolled, waitlistPos }: Props): ReactEle
     <PicturedCard
       listing={course}
       title={translated(course, useLanguage()).title}
-      when={rhythm ? `${rhythm.days}, ${rhythm.hours}` : starts}
+      when={rhythm ? `${rhythm.days}\n${rhythm.hours}` : starts}
       faded={course.cancelled}
       onPress={() => navigation.navigate('Course', { id: course.id })}
-      lines={[
-        [t('sessionsCount', { count: course.sessionsCount }), rhythm && starts],
-        [
-          format.price(course.fee, use(CurrentCharity)?.currency),
-          !availability.obstacle && t('seatsLeft', { count: availability.seatsLeft }),
-        ],
-      ]}
+      lines={[rhythm && starts]}
     >
+      <Text type="small" color={COLORS.quiet}>
+        {t('sessionsCount', { count: course.sessionsCount })}
+      </Text>
+      <CardFacts listing={course} hidesSeats={hasSeat && course.startAt <= now()} />
       {hasSeat && <Chip icon={CircleCheck} tone="good" label={t('enrolled')} />}
       {waitlistPos && !course.cancelled ? (
         <Chip icon={Hourglass} tone="waiting" label={t('waitlisted', { position: waitlistPos })} />
       ) : null}
-      {availability.obstacle && !hasSeat && <AvailabilityChip {...availability} />}
-      {course.membersOnly && <MembersOnlyChip />}
       {hasSeat && <CourseProgress sessions={course.sessions} />}
     </PicturedCard>
   );

@@ -51,11 +51,17 @@ export function LeadFact({ icon, detail, action, children }: LeadProps): ReactEl
 }
 
 /** A value on a card, where its icon is label enough. */
-export function BriefFact({ icon, children }: Props): ReactElement {
+export function BriefFact({
+  icon,
+  isSmall,
+  children,
+}: Props & { isSmall?: boolean }): ReactElement {
   return (
-    <Row>
+    <Row gap={isSmall ? 'xs' : 'sm'} style={{ maxWidth: '100%' }}>
       <Glyph icon={icon} color={COLORS.quiet} size={SIZE.iconSmall} />
-      <Text color={COLORS.quiet}>{children}</Text>
+      <Text type={isSmall ? 'small' : 'body'} color={COLORS.quiet}>
+        {children}
+      </Text>
     </Row>
   );
 }

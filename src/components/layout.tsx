@@ -22,7 +22,16 @@ export function Row({
   return (
     <View
       {...props}
-      style={[{ flexDirection: 'row', alignItems: 'center', gap: SPACE[gap], flexWrap }, style]}
+      style={[
+        {
+          flexDirection: 'row',
+          alignItems: 'center',
+          columnGap: SPACE[gap],
+          rowGap: SPACE[gap],
+          flexWrap,
+        },
+        style,
+      ]}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, use } from 'react';
 
 import { MAP_SEARCH_URL } from '@/constants/app';
-import { ExternalLink, Hourglass, MapPin, Star, Users, Wallet } from '@/constants/icons';
+import { Hourglass, MapPin, Star, Users, Wallet } from '@/constants/icons';
 import { openOutside } from '@/device/platform';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
@@ -10,16 +10,14 @@ import type { Course } from '@contract/courses';
 
 import { Button } from './button';
 import { CurrentCharity } from './current-charity';
-import { LeadFact } from './fact';
+import { BriefFact, LeadFact } from './fact';
+import { AvailabilityChip, availabilityOf, MembersOnlyChip } from './status-chips';
 
 export function VenueFact({ venue }: { venue: string }): ReactElement {
   const t = useT();
   const openMap = (): void => openOutside(MAP_SEARCH_URL + encodeURIComponent(venue));
   return (
-    <LeadFact
-      icon={MapPin}
-      action={<Button look="link" label={t('map')} icon={ExternalLink} onPress={openMap} />}
-    >
+    <LeadFact icon={MapPin} action={<Button look="link" label={t('map')} onPress={openMap} />}>
       {venue}
     </LeadFact>
   );
@@ -49,6 +47,34 @@ export function ListingFacts({ listing }: { listing: Activity | Course }): React
           {closesLabel}
         </LeadFact>
       )}
+    </>
+  );
+}
+
+/** A card's last line: the fee, and the seats left or why none can be taken. */
+export function CardFacts({
+  listing,
+  hidesSeats,
+}: {
+  listing: Activity | Course;
+  hidesSeats?: boolean;
+}): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const availability = availabilityOf(listing);
+  return (
+    <>
+      <BriefFact icon={Wallet} isSmall>
+        {format.price(listing.fee, use(CurrentCharity)?.currency)}
+      </BriefFact>
+      {hidesSeats ? null : availability.obstacle ? (
+        <AvailabilityChip {...availability} />
+      ) : (
+        <BriefFact icon={Users} isSmall>
+          {t('seatsLeft', { count: availability.seatsLeft })}
+        </BriefFact>
+      )}
+      {listing.membersOnly && <MembersOnlyChip />}
     </>
   );
 }

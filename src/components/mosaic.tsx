@@ -6,7 +6,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 
 import { CategoryArt } from './category-art';
 
-const { tile, turn, leastHeight } = ART.mosaic;
+const { tile, turn, stride, leastHeight } = ART.mosaic;
 const STEP = tile + SPACE.sm;
 
 /** A tilted quilt of the category pictures, which fills whatever room there is. */
@@ -24,7 +24,13 @@ export function Mosaic(): ReactElement {
       <View style={[styles.quilt, { width: columns * STEP }]}>
         {Array.from({ length: columns * rows }, (_, index) => (
           <View key={index} style={styles.tile}>
-            <CategoryArt look={looks[index % looks.length] as Look} />
+            <CategoryArt
+              look={
+                looks[
+                  ((index % columns) + stride * Math.floor(index / columns)) % looks.length
+                ] as Look
+              }
+            />
           </View>
         ))}
       </View>

@@ -17,9 +17,9 @@ interface Props {
   when: string;
   faded?: boolean;
   onPress(): void;
-  /** Small facts, a line each. Those of one line stand side by side if they fit. */
-  lines: (string | false | undefined)[][];
-  /** Chips and the like, across the card. */
+  /** What follows it, in less weight. */
+  lines: (string | false | undefined)[];
+  /** Small facts and chips, across the card. */
   children?: ReactNode;
 }
 
@@ -41,21 +41,17 @@ export function PicturedCard({
           <Text type="label" color={faded ? COLORS.quiet : COLORS.accent}>
             {when}
           </Text>
-          {lines.map((line, index) => (
-            <Row key={index} wrap style={styles.line}>
-              {line.map((fact) =>
-                fact ? (
-                  <Text key={fact} type="small" color={COLORS.quiet}>
-                    {fact}
-                  </Text>
-                ) : null,
-              )}
-            </Row>
-          ))}
+          {lines.map((line) =>
+            line ? (
+              <Text key={line} type="small" color={COLORS.quiet}>
+                {line}
+              </Text>
+            ) : null,
+          )}
         </Column>
       </Row>
       {Children.toArray(children).length > 0 && (
-        <Row wrap gap="xs">
+        <Row wrap gap="md" style={styles.facts}>
           {children}
         </Row>
       )}
@@ -67,5 +63,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.sm, padding: SPACE.sm },
   top: { alignItems: 'flex-start' },
   body: { flexGrow: 1, flexBasis: scalable(SIZE.textColumn) },
-  line: { rowGap: 0, columnGap: SPACE.md },
+  facts: { rowGap: SPACE.xs, paddingHorizontal: SPACE.xxs },
 });

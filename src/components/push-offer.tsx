@@ -17,7 +17,7 @@ interface Props {
 export function PushOffer({ onYes, onNo }: Props): ReactElement {
   const t = useT();
   return (
-    <Callout tone="accent" icon={Bell} text={t('pushTitle')}>
+    <Callout tone="plain" icon={Bell} text={t('pushTitle')}>
       <Text>{t('pushBody')}</Text>
       <Row wrap gap="lg">
         <Button label={t('pushYes')} onPress={onYes} />

@@ -55,7 +55,7 @@ export function ScheduleCard({ item, showsDay, isChanged }: Props): ReactElement
       when={showsDay ? format.day(item.startAt) : hours}
       faded={item.cancelledByOrganiser}
       onPress={useOpener(item)}
-      lines={[[showsDay && hours, item.venue]]}
+      lines={[showsDay && hours, item.venue]}
     >
       {item.cancelledByOrganiser ? <CancelledChip /> : isChanged && <ChangedChip />}
       {item.isPlaceOnly && (

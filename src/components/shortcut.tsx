@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Icon } from '@/constants/icons';
@@ -8,22 +8,13 @@ import { Glyph } from './glyph';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface Props {
-  icon?: Icon;
-  label: string;
-  onPress(): void;
-  /** Stands after the label. */
-  children?: ReactNode;
-}
-
-export function Shortcut({ icon, label, onPress, children }: Props): ReactElement {
+export function Shortcut(props: { icon: Icon; label: string; onPress(): void }): ReactElement {
   return (
-    <Touchable onPress={onPress} style={styles.pill}>
-      {icon && <Glyph icon={icon} size={SIZE.iconSmall} />}
+    <Touchable onPress={props.onPress} style={styles.pill}>
+      <Glyph icon={props.icon} size={SIZE.iconSmall} />
       <Text type="label" color={COLORS.accent}>
-        {label}
+        {props.label}
       </Text>
-      {children}
     </Touchable>
   );
 }
@@ -32,16 +23,12 @@ const styles = StyleSheet.create({
   pill: {
     flexGrow: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    alignContent: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
     maxWidth: '100%',
     padding: SPACE.xs,
     borderRadius: RADIUS.md,
-    borderWidth: SIZE.line,
-    borderColor: COLORS.line,
-    backgroundColor: COLORS.card,
+    backgroundColor: COLORS.accentSoft,
   },
 });

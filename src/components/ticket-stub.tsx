@@ -12,12 +12,13 @@ import { Text } from './text';
 
 interface Props {
   headline: string;
-  holder: string | undefined;
+  /** What it is for, and whose it is. */
+  details: string;
   children: ReactNode;
 }
 
 /** What she has in hand once a seat is hers. */
-export function TicketStub({ headline, holder, children }: Props): ReactElement {
+export function TicketStub({ headline, details, children }: Props): ReactElement {
   useEffect(() => announce(headline), [headline]);
   return (
     <View>
@@ -27,11 +28,9 @@ export function TicketStub({ headline, holder, children }: Props): ReactElement 
           <Text role="alert" type="heading" color={COLORS.onAccent}>
             {headline}
           </Text>
-          {holder !== undefined && (
-            <Text type="small" color={COLORS.onAccentQuiet}>
-              {holder}
-            </Text>
-          )}
+          <Text type="small" color={COLORS.onAccentQuiet}>
+            {details}
+          </Text>
         </Column>
       </Row>
       <View style={styles.tear}>

@@ -110,5 +110,6 @@ export const ART = {
   photoRatio: 16 / 9,
   patternLine: 1.5,
   stubHoles: 20,
-  mosaic: { tile: 76, turn: '-8deg', leastHeight: 88 },
+  /** Each row starts `stride` looks after the one above. */
+  mosaic: { tile: 76, stride: 5, turn: '-8deg', leastHeight: 88 },
 } as const;

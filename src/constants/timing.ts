@@ -4,6 +4,8 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 export const RECONNECT_MS = 3_000;
 export const THREAD_POLL_MS = 8_000;
 export const CHARITY_FRESH_MS = 10 * MINUTE_MS;
+/** Home's offers are no reason to pay for the whole list each time that she comes back to it. */
+export const SUGGESTIONS_FRESH_MS = 10 * MINUTE_MS;
 export const SAVED_DATA_MS = 30 * DAY_MS;
 export const DIALOG_FADE_MS = 150;
 

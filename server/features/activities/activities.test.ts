@@ -82,7 +82,7 @@ test('all of a form’s errors show at once', async () => {
     bookingClosesAt: '2028-01-01T10:00',
   };
   const { text } = await server.staff.post(`/activities/${id}`, server.activityForm(bad));
-  expect(text).toMatch(/Fill this in.*after the start.*later than the start.*seats taken \(2\)/s);
+  expect(text).toMatch(/Fill this in.*after the start.*seats taken \(2\).*later than the start/s);
   const lastYear = server.activityForm({
     startsIn: -360 * DAY,
     bookingClosesAt: server.typed(-361 * DAY),

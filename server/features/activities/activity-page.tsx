@@ -177,6 +177,7 @@ export async function activityPage(
     <Page
       title={activity.title}
       back={ACTIVITIES}
+      usesScript
       intro={<ActivityTags activity={activity} now={now} />}
       actions={actions}
     >

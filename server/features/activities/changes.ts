@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
-
 import type { Activity } from '@contract/activities';
 import { type Instant, MINUTE_MS } from '@contract/dates';
 import { termsOf, toMeeting } from '@contract/listings';
@@ -20,8 +18,6 @@ import { FIRST_VERSION, nextVersion } from '../listings/versions';
 import { tellAll } from '../notices/tell';
 import { requirePicture } from '../pictures/service';
 import { type ActivityFields, getActivity, getLiveActivity } from './service';
-
-const CANCELLED = sql.lit('Cancelled' as const);
 
 function withLength(fields: ActivityFields): ActivityFields & { minutes: number } {
   const minutes = Math.ceil((Date.parse(fields.endAt) - Date.parse(fields.startAt)) / MINUTE_MS);
@@ -92,7 +88,6 @@ export async function wasBooked(db: Reader, { id, bookedCount }: ActivityRow): P
     .selectFrom('bookings')
     .select('id')
     .where('activityId', '=', id)
-    .where('status', '=', CANCELLED)
     .where('cancelledByOrganiser', '=', 1)
     .limit(1);
   return bookedCount > 0 || (await takenOff.executeTakeFirst()) !== undefined;
@@ -100,10 +95,6 @@ export async function wasBooked(db: Reader, { id, bookedCount }: ActivityRow): P
 
 /** Only for one that `wasBooked` denies. */
 export async function deleteActivity(trx: Trx, id: string): Promise<void> {
-  await trx
-    .deleteFrom('bookings')
-    .where('activityId', '=', id)
-    .where('status', '=', CANCELLED)
-    .execute();
+  await trx.deleteFrom('bookings').where('activityId', '=', id).execute();
   await trx.deleteFrom('activities').where('id', '=', id).execute();
 }

@@ -53,7 +53,7 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
   const { charity } = ctx;
 
   const newPage = (initial?: FormValues): ReactElement => (
-    <Page title="New activity" back={ACTIVITIES} intro={initial && COPY_NOTE}>
+    <Page title="New activity" back={ACTIVITIES} usesScript intro={initial && COPY_NOTE}>
       <section>
         <ActivityForm charity={charity} initial={initial} />
       </section>

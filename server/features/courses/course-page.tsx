@@ -211,6 +211,7 @@ export async function coursePage(
     <Page
       title={course.title}
       back={COURSES}
+      usesScript
       intro={<CourseTags course={course} />}
       actions={actions}
     >

@@ -61,7 +61,7 @@ test('errors in the sessions show together with the others', async () => {
     '/courses',
     server.courseForm({ fee: 'x', sessionVenue: ['Hall', ''] }),
   );
-  expect(text).toMatch(/dot for cents.*Fill this in/s);
+  expect(text).toMatch(/Fill this in.*dot for cents/s);
 });
 
 test('an edit keeps the sessions’ ids, and the closing time moves with the first', async () => {

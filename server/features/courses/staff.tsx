@@ -36,7 +36,7 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
   const zone = ctx.charity.timeZone;
 
   const newPage = (initial?: FormValues): ReactElement => (
-    <Page title="New course" back={COURSES} intro={initial && COPY_NOTE}>
+    <Page title="New course" back={COURSES} usesScript intro={initial && COPY_NOTE}>
       <section>
         <CourseForm charity={ctx.charity} initial={initial} />
       </section>

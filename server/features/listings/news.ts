@@ -12,8 +12,8 @@ import { type Audience, type News, tellAll } from '../notices/tell';
 
 // What those who have a place at an activity or course are told.
 
-// Written into the SQL, because a partial index is not used for a bound value.
 export const BOOKED = sql.lit('Booked' as const);
+// Written into the SQL, because a partial index is not used for a bound value.
 export const LIVE = sql<boolean>`"enrollments"."status" <> 'Withdrawn'`;
 
 export type ListingRef =

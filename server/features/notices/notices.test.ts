@@ -225,7 +225,7 @@ test('staff see who has not seen it, with the one they took off, and tick whom t
   await server.staff.must(`/bookings/${bookings[1]}/cancel`);
   await edit(path, { venue: 'Garden' });
   await reader.post('/me/notices/read', { ids: [(await reader.notices())[0].id] });
-  const toTell = async () => /People to tell(.*)Who is coming/.exec(await words(path))[1];
+  const toTell = async () => /People to tell(.*)Message to everyone/.exec(await words(path))[1];
   expect(await toTell()).toMatch(
     /2 people.*Sample Removed.*Cancelled by organiser.*Sample Silent.*Changed/,
   );

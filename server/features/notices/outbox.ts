@@ -1,16 +1,28 @@
+import { type Expression, sql, type SqlBool } from 'kysely';
+
 import type { Instant } from '@contract/dates';
 
+import type { Context } from '../../platform/context';
+import { increment } from '../../platform/db/counters';
 import type { Trx } from '../../platform/db/database';
 import type { CarrierName } from '../../platform/db/tables';
-import { addJob } from '../../platform/jobs/jobs';
+import { addJob, type JobKind } from '../../platform/jobs/jobs';
 
 export const PUSH_JOBS: Record<CarrierName, { name: string }> = {
   expo: { name: 'expoPush' },
   web: { name: 'webPush' },
 };
 
-/** Queues a push to each device, for every notice after `lastId`. */
-export async function queuePushes(trx: Trx, lastId: number, now: Instant): Promise<void> {
+/** Each is a page of the disk in another place. */
+const FILED_PER_WRITE = 200;
+
+/** For a job that does all that waits, of which one is enough. */
+export async function addSoleJob(trx: Trx, kind: { name: string }, now: Instant): Promise<void> {
+  await trx.deleteFrom('jobs').where('kind', '=', kind.name).where('lease', 'is', null).execute();
+  await addJob(trx, kind, now, {});
+}
+
+async function queuePushes(trx: Trx, these: Expression<SqlBool>, now: Instant): Promise<void> {
   for (const [carrier, job] of Object.entries(PUSH_JOBS)) {
     const { numInsertedOrUpdatedRows } = await trx
       .insertInto('pushes')
@@ -22,13 +34,31 @@ export async function queuePushes(trx: Trx, lastId: number, now: Instant): Promi
           .crossJoin('pushDevices')
           .whereRef('pushDevices.profileId', '=', 'notices.profileId')
           .select(['carrier', 'notices.id', 'sessionId'])
-          .where('notices.id', '>', lastId)
+          .where(these)
           .where('carrier', '=', carrier as CarrierName),
       )
       .executeTakeFirstOrThrow();
-    if (!numInsertedOrUpdatedRows) continue;
     // One job sends all that wait, oldest first, so that a retry never overtakes later news.
-    await trx.deleteFrom('jobs').where('kind', '=', job.name).where('lease', 'is', null).execute();
-    await addJob(trx, job, now, {});
+    if (numInsertedOrUpdatedRows) await addSoleJob(trx, job, now);
   }
 }
+
+/** Does, in small writes, the part of telling a crowd that touches each person's own rows. */
+export async function fileNotices(ctx: Context): Promise<void> {
+  for (;;) {
+    const isDone = await ctx.db.write(async (trx) => {
+      const [filed, last] = [
+        await increment(trx, 'noticeFiled', 0),
+        await increment(trx, 'notice', 0),
+      ];
+      const upTo = await increment(trx, 'noticeFiled', Math.min(last - filed, FILED_PER_WRITE));
+      const these = sql<boolean>`"notices"."id" > ${filed} and "notices"."id" <= ${upTo}`;
+      await trx.updateTable('notices').set({ filed: 1 }).where(these).execute();
+      await queuePushes(trx, these, ctx.now());
+      return upTo === last;
+    });
+    if (isDone) return;
+  }
+}
+
+export const filingJob: JobKind = { name: 'fileNotices', run: fileNotices };

@@ -34,7 +34,8 @@ interface Ready extends Waiting {
 }
 
 function between(first: Waiting, last: Waiting): Expression<SqlBool> {
-  return sql`"pushes"."carrier" = ${first.carrier} and ("noticeId", "pushes"."sessionId")
+  return sql`"pushes"."carrier" = ${first.carrier} and "noticeId" between ${first.noticeId} and ${last.noticeId}
+    and ("noticeId", "pushes"."sessionId")
     between (${first.noticeId}, ${first.sessionId}) and (${last.noticeId}, ${last.sessionId})`;
 }
 

@@ -1,7 +1,9 @@
+import { sql } from 'kysely';
+
 import type { Notice, NoticeDetails } from '@contract/notices';
 
 import type { Context } from '../../platform/context';
-import { compiled } from '../../platform/db/compiled';
+import { compiled, compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { EventRow, NoticeRow } from '../../platform/db/tables';
 import { invalid } from '../../platform/errors';
@@ -17,6 +19,9 @@ export const NOTICE_COLUMNS = [
   'events.details',
   'notices.createdAt',
 ] as const;
+
+// Always true. It lets a search by person use the index that starts with this column.
+const FILED_OR_NOT = sql<boolean>`"filed" in (0, 1)`;
 
 type StoredNotice = Pick<NoticeRow, 'id' | 'read' | 'createdAt'> &
   Pick<EventRow, 'kind' | 'activityId' | 'courseId' | 'ticketId' | 'details'>;
@@ -45,6 +50,7 @@ const noticesBefore = compiled<{ profileId: string; id: number; limit: number },
       .selectFrom('notices')
       .innerJoin('events', 'events.id', 'eventId')
       .select(NOTICE_COLUMNS)
+      .where(FILED_OR_NOT)
       .where('profileId', '=', slot('profileId'))
       .where('notices.id', '<', slot('id'))
       .orderBy('notices.id', 'desc')
@@ -61,21 +67,27 @@ export async function listNotices(
   return (await noticesBefore(db, { profileId, id, limit })).map(toNotice);
 }
 
+const markRead = compiledWrite<{ id: number; profileId: string }>((db, slot) =>
+  db
+    .updateTable('notices')
+    .set({ read: 1 })
+    .where('id', '=', slot('id'))
+    .where('profileId', '=', slot('profileId')),
+);
+
 /** Ids that are not hers are passed over. */
 export async function markNoticesRead(
   ctx: Context,
   profileId: string,
   ids: string[],
 ): Promise<void> {
-  if (ids.length === 0) return;
-  await ctx.db.write((trx) =>
-    trx
-      .updateTable('notices')
-      .set({ read: 1 })
-      .where('profileId', '=', profileId)
-      .where('id', 'in', ids.map(noticeNumber))
-      .execute(),
-  );
+  await ctx.db.write(async (trx) => {
+    for (const id of ids) await markRead(trx, { id: noticeNumber(id), profileId });
+  });
+}
+
+export async function forgetNotices(trx: Trx, profileId: string): Promise<void> {
+  await trx.deleteFrom('notices').where(FILED_OR_NOT).where('profileId', '=', profileId).execute();
 }
 
 /** All but the last `unread` replies of a ticket have been shown to her. */

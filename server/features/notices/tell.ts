@@ -7,7 +7,7 @@ import type { Context } from '../../platform/context';
 import { increment } from '../../platform/db/counters';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { Tables } from '../../platform/db/tables';
-import { queuePushes } from './outbox';
+import { addSoleJob, filingJob } from './outbox';
 
 /** For news that is about no date. */
 const NEWS_LASTS_MS = 7 * DAY_MS;
@@ -68,7 +68,7 @@ export async function tellAll(
     .executeTakeFirstOrThrow();
   const count = Number(numInsertedOrUpdatedRows);
   await increment(trx, 'notice', count);
-  await queuePushes(trx, lastId, now);
+  if (count > 0) await addSoleJob(trx, filingJob, now);
   return count;
 }
 

@@ -7,6 +7,7 @@ import { clearAttempts } from '../../platform/rate-limits';
 import { getProfile } from '../accounts/service';
 import { releaseFutureBookings } from '../activities/bookings';
 import { releaseFutureEnrollments } from '../courses/enrollments';
+import { forgetNotices } from '../notices/service';
 import { scheduleScrub } from './jobs';
 
 export async function erase(
@@ -22,6 +23,7 @@ export async function erase(
   await clearAttempts(trx, 'wrongPassword', email);
   await clearAttempts(trx, 'resetMail', email);
   await forgetPlaces(trx, profileId);
+  await forgetNotices(trx, profileId);
   await forgetInLog(trx, profileId);
   // Every other record of hers goes with the profile, by ON DELETE CASCADE.
   await trx.deleteFrom('profiles').where('id', '=', profileId).execute();

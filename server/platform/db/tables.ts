@@ -213,7 +213,10 @@ export interface NoticeRow {
   /** Counted up, so that thousands are added at the end of the table and not all over it. */
   id: number;
   eventId: number;
+  /** With no foreign key, which would need an index that starts with it. */
   profileId: string;
+  /** Leads the index by person, so that new notices sit together there until a job has filed them. */
+  filed: Flag;
   read: Flag;
   /** Staff have reached her some other way. */
   told: Flag;
@@ -249,7 +252,7 @@ export interface Tables {
   /** `keptForm` is one that was posted after the last session ended, until its page is shown. */
   staffSessions: { hash: string; staffId: string; expiresAt: Instant; keptForm: string | null };
   staffLog: LogRow;
-  counters: { name: 'memberNo' | 'event' | 'notice'; value: number };
+  counters: { name: 'memberNo' | 'event' | 'notice' | 'noticeFiled'; value: number };
   memberships: MembershipRow;
   /** Only those that wait for staff. */
   applications: ApplicationRow;

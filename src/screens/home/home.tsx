@@ -6,9 +6,9 @@ import { type KnownMembership, useCharityToday, useMembership } from '@/api/memb
 import { hasUnseenChange, mostPressing, useUpdates } from '@/api/notices';
 import { useSchedule } from '@/api/schedule';
 import { useTickets } from '@/api/support';
-import { Badge } from '@/components/badge';
 import { Button } from '@/components/button';
 import { CourseCard } from '@/components/course-card';
+import { HomeHeader } from '@/components/home-header';
 import { Column, Row } from '@/components/layout';
 import { LinkRow } from '@/components/link-row';
 import { Loaded } from '@/components/loaded';
@@ -16,11 +16,10 @@ import { NextDayOut, NothingBooked, ScheduleCard, scheduleKey } from '@/componen
 import { Screen } from '@/components/screen';
 import { Shortcut } from '@/components/shortcut';
 import { SignInInvitation } from '@/components/sign-in-invitation';
-import { MembershipChip } from '@/components/status-chips';
 import { Heading, Text } from '@/components/text';
 import { UpdateRow } from '@/components/update-row';
 import { HOME_SCHEDULE_ITEMS, HOME_UPDATES } from '@/constants/app';
-import { Bell, BookOpen, CalendarDays, IdCard, Mail, MessageCircle } from '@/constants/icons';
+import { BookOpen, CalendarDays, IdCard, Mail, MessageCircle } from '@/constants/icons';
 import { COLORS, SPACE } from '@/constants/theme';
 import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
@@ -141,21 +140,11 @@ export function HomeScreen(): ReactElement {
   );
   return (
     <Screen
-      title={title}
       onRefresh={() =>
         Promise.all([profile, membership, updates, tickets].map(({ refetch }) => refetch()))
       }
     >
-      <Row wrap>
-        <Shortcut label={t('membership')} onPress={() => navigation.navigate('Membership')}>
-          {membership.data && <MembershipChip status={membership.data.status} />}
-        </Shortcut>
-        <Shortcut icon={Bell} label={t('updates')} onPress={() => navigation.navigate('Updates')}>
-          {unread.length > 0 && (
-            <Badge label={t('unread', { count: unread.length })}>{String(unread.length)}</Badge>
-          )}
-        </Shortcut>
-      </Row>
+      <HomeHeader greeting={title} status={membership.data?.status} unread={unread.length} />
       {unread.slice(0, HOME_UPDATES).map((update) => (
         <UpdateRow
           key={update.id}

@@ -6,6 +6,7 @@ import { Column } from '@/components/layout';
 import { availabilityOf } from '@/components/status-chips';
 import { Heading } from '@/components/text';
 import { HOME_SUGGESTIONS } from '@/constants/app';
+import { SUGGESTIONS_FRESH_MS } from '@/constants/timing';
 import { useT } from '@/i18n/translate';
 import { findClashes, type ScheduleItem } from '@contract/schedule';
 
@@ -17,7 +18,7 @@ interface Props {
 /** A few that she could book now: with a seat, at a time when she is free, and no two alike. */
 export function Suggestions({ schedule, isMember }: Props): ReactElement | null {
   const t = useT();
-  const open = (useActivities(ALL_ACTIVITIES).data ?? []).filter(
+  const open = (useActivities(ALL_ACTIVITIES, SUGGESTIONS_FRESH_MS).data ?? []).filter(
     (activity) =>
       !availabilityOf(activity).obstacle &&
       (isMember || !activity.membersOnly) &&

@@ -100,7 +100,7 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
         <Revealed on={!hadPlace && fresh.length === 0}>
           <TicketStub
             headline={t(kind === 'activity' ? 'youAreBooked' : 'enrolled')}
-            holder={holder}
+            details={`${title}\n${holder ?? ''}`.trim()}
           >
             {whenAndWhere}
             <CalendarButton path={listingPath(kind, id)} />

@@ -17,14 +17,15 @@ create index "eventsByPerson" on "events" ("aboutId");
 create table "notices" (
   "id" integer primary key not null,
   "eventId" integer not null references "events" on delete cascade,
-  "profileId" text not null references "profiles" on delete cascade,
+  "profileId" text not null,
+  "filed" integer not null default 0,
   "read" integer not null default 0,
   "told" integer not null default 0,
   "createdAt" text not null,
   unique ("eventId", "profileId")
 );
-create index "noticesByProfile" on "notices" ("profileId", "id");
-insert into "counters" values ('event', 0), ('notice', 0);
+create index "noticesByProfile" on "notices" ("filed", "profileId", "id");
+insert into "counters" values ('event', 0), ('notice', 0), ('noticeFiled', 0);
 
 create table "pushDevices" (
   "hash" text primary key not null,
@@ -59,5 +60,9 @@ alter table "courseSessions" add column "cancelled" integer not null default 0;
 alter table "enrollments" add column "removedAt" text;
 create index "courseSessionsByStart" on "courseSessions" ("startAt");
 create index "membershipsByExpiry" on "memberships" ("expiresAt", "status", "profileId");
-create index "bookingsCancelled" on "bookings" ("activityId") where "status" = 'Cancelled';
+
+-- The same rule, in an index that also holds cancelled bookings, which deleting an activity must find.
+drop index "bookingsLive";
+create unique index "bookingsLive" on "bookings"
+  ("activityId", "profileId", "status", (case when "status" = 'Booked' then 1 end));
 `;
