@@ -26,6 +26,9 @@ test('from a phone, a 13-week series with a photo takes one form, and so does an
   await days.nth(1).uncheck();
   await office.fill({ 'Repeat weekly until': dayOf(server, 94 * DAY) });
   await expect(days).toHaveCount(13);
+  await office.follow('Courses');
+  await page.goBack();
+  await expect(days).toHaveCount(13);
   await expect(days.nth(1)).not.toBeChecked();
   await page
     .getByLabel('Cover photo')
@@ -205,13 +208,18 @@ test('Create account starts her number with the charity’s code, and takes any 
   for (const [typed, shown] of [
     ['+639170000000', '+639170000000'],
     ['09170000000', '09170000000'],
+    ['6580000000', '+6580000000'],
     ['8000 0000', '+65 8000 0000'],
   ]) {
-    await number.fill('');
+    await page.reload();
+    await expect(number).toHaveValue('+65 ');
     await number.press('End');
     await number.pressSequentially(typed);
     await expect(number).toHaveValue(shown);
   }
+  await number.fill('');
+  await expect(number).toHaveValue('');
+  await number.fill('+65 8000 0000');
   await phone.choose('Other');
   const [email, password] = ['her@example.org', PASSWORD];
   await phone.fill({
@@ -249,4 +257,20 @@ test('Home offers only what she could book, and says when she can renew; an expi
   await server.staff.must(`/people/${her.id}/end-membership`, { reason: 'Sample reason' });
   await phone.card('You can renew your membership now').last().click();
   for (const text of ['Expired', 'Ended on']) await phone.sees(text);
+});
+
+test('a day past the end of the saved list is not called empty while there is no signal', async ({
+  phone,
+  server,
+  page,
+}) => {
+  await server.staff.activity({ repeatUntil: dayOf(server, 360 * DAY) });
+  await server.staff.activity({ title: 'Football', category: 'Sport', startsIn: 365 * DAY });
+  await phone.open('/activities');
+  await phone.sees('Sample activity');
+  await phone.loseSignal();
+  await phone.choose('Sport');
+  await phone.sees('No connection, try again');
+  await page.unrouteAll();
+  await phone.sees('Football');
 });

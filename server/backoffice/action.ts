@@ -54,7 +54,7 @@ export interface StaffAction {
   access?: 'caseworker';
   outcome: Outcome | ((values: FormValues) => Outcome);
   /** The record as it is now. Its form passes the same facts to `Form`, as `shown`. */
-  shown?(db: Reader, id: string): Promise<Shown>;
+  shown?(db: Reader, id: string, values: FormValues): Promise<Shown>;
   /** True for a button that only draws the form again, such as one that adds rows. */
   isRedraw?(values: FormValues): boolean;
   /** Deals with the form's file, outside any write. Gives the values that take its place. */
@@ -81,7 +81,7 @@ function carryOut(
   return ctx.db.write(async (trx) => {
     const earlier = requestHash && (await findLogged(trx, requestHash));
     if (earlier) return { ...outcome, recordId: earlier.recordId ?? id };
-    if (isFromOurPage && action.shown) refuseIfStale(values, await action.shown(trx, id));
+    if (isFromOurPage && action.shown) refuseIfStale(values, await action.shown(trx, id, values));
 
     const { says = outcome.says, ...touched }: Touched = {
       recordId: id,

@@ -21,7 +21,7 @@ function startTabs(tabs: HTMLElement): void {
     if (!hash) return;
     // The browser would scroll the tabs out of view.
     event.preventDefault();
-    history.replaceState(null, '', hash);
+    history.replaceState(history.state, '', hash);
     openTab(named());
   });
 }
@@ -31,18 +31,33 @@ function keepLive(part: HTMLElement): void {
   const form = part.closest('form');
   const names = part.dataset.from?.split(' ') ?? [];
   let request = new AbortController();
-  form?.addEventListener('change', async ({ target }) => {
-    const { name } = target as HTMLInputElement;
-    if (!names.includes(name) || part.contains(target as Node)) return;
+  async function draw(query: string): Promise<void> {
     request.abort();
     request = new AbortController();
-    const fields = [...new FormData(form)].filter(([each]) => names.includes(each)) as string[][];
-    const answer = await fetch(`${part.dataset.live}?${new URLSearchParams(fields)}`, {
+    const answer = await fetch(`${part.dataset.live}?${query}`, {
       signal: request.signal,
       redirect: 'error',
     }).catch(() => undefined);
     if (answer?.ok) part.innerHTML = await answer.text();
+  }
+  form?.addEventListener('change', ({ target }) => {
+    if (!names.includes((target as HTMLInputElement).name)) return;
+    const query = String(
+      new URLSearchParams(
+        [...new FormData(form)].filter(([name]) => names.includes(name)) as string[][],
+      ),
+    );
+    history.replaceState({ query }, '');
+    if (!part.contains(target as Node)) void draw(query);
   });
+  const isRefilled = (): boolean =>
+    [...new FormData(form ?? undefined)].some(([name, value]) => value && names.includes(name));
+  // After Back a browser refills the fields, but not a part that was drawn later.
+  addEventListener('pageshow', () =>
+    setTimeout(() => {
+      if (history.state?.query && isRefilled()) void draw(history.state.query);
+    }),
+  );
 }
 
 document.querySelectorAll<HTMLElement>('.tabs').forEach(startTabs);

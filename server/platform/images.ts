@@ -52,7 +52,7 @@ async function encode(image: Sharp, bytes: number): Promise<Buffer> {
   return encoded;
 }
 
-/** Turns a photo upright, and crops it to fill each frame. */
+/** Turns a photo upright, and crops it to fill each frame, around what stands out, such as faces. */
 export function fillFrames(photo: Buffer, frames: Frame[]): Promise<Buffer[]> {
   return oneAtATime(async () => {
     const sharp = await load();
@@ -79,7 +79,7 @@ export function fillFrames(photo: Buffer, frames: Frame[]): Promise<Buffer[]> {
         const upright = sharp(photo, { failOn: 'truncated' })
           .rotate()
           .flatten({ background: '#fff' });
-        results.push(await encode(upright.resize(size), bytes));
+        results.push(await encode(upright.resize({ ...size, position: 'attention' }), bytes));
       }
       return results;
     } catch (error) {

@@ -5,7 +5,8 @@ import type { DateRange } from '@/constants/app';
 import { localDate, now } from '@/device/clock';
 import type { PagedRemote, Remote } from '@/types/remote';
 import type { Activity, Booking } from '@contract/activities';
-import type { PlainDate } from '@contract/dates';
+import type { Instant, PlainDate } from '@contract/dates';
+import { PAGE_SIZE } from '@contract/limits';
 import { isUpcoming } from '@contract/schedule';
 
 import { api, publicApi } from './client';
@@ -54,19 +55,25 @@ export function useActivities(filter: ActivityFilter, freshMs = 0): PagedRemote<
     () => ({ ...periodOf(range, now()), category: category || undefined }),
     freshMs,
   );
-  const known = list.data ?? savedActivities();
-  return { ...list, data: known && matching(known, filter) };
+  if (list.data) return { ...list, data: matching(list.data, filter) };
+  // The saved list stands in until the server answers, but cannot say that there is nothing past its end.
+  const saved = savedActivities();
+  const standIn = saved && matching(saved, filter);
+  return {
+    ...list,
+    data: standIn?.length === 0 && saved && saved.length >= PAGE_SIZE ? undefined : standIn,
+  };
 }
 
 /** The days that have something on. Those of the saved list stand in while the server cannot say. */
 export function useActivityDays(): PlainDate[] {
   const { data = [] } = useQuery({
     queryKey: sharedKey('activityDays'),
-    queryFn: async () => (await publicApi.get<PlainDate[]>('/activity-days')).data,
+    queryFn: async () => (await publicApi.get<Instant[]>('/activity-days')).data,
     subscribed: useIsFocused(),
   });
   const saved = savedActivities()?.filter((activity) => isUpcoming(activity, now())) ?? [];
-  const days = [...data, ...saved.map(({ startAt }) => localDate(startAt))];
+  const days = [...data, ...saved.map(({ startAt }) => startAt)].map(localDate);
   return [...new Set(days)].filter((day) => day >= localDate(now())).sort();
 }
 

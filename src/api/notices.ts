@@ -70,12 +70,14 @@ export function markNoticesRead(notices: Notice[]): void {
   }
 }
 
-/** What leads Home. News that could cost her a journey comes first, and a reply has its row from her tickets. */
+/** What leads Home. News that could cost her a journey comes first, the soonest at the top. A reply has its row from her tickets. */
 export function mostPressing(updates: Update[]): Update[] {
   const rank = (update: Update): number =>
     Number(update.kind === 'Message' || update.title === undefined);
+  const startOf = ({ before, meetings }: Update): number =>
+    Date.parse((before?.[0] ?? meetings?.[0])?.startAt ?? '') || 0;
   return currentNews(updates.filter(({ read, kind }) => !read && kind !== 'TicketReply')).sort(
-    (a, b) => rank(a) - rank(b),
+    (a, b) => rank(a) - rank(b) || startOf(a) - startOf(b),
   );
 }
 

@@ -4,7 +4,8 @@ import type { Control, Path } from 'react-hook-form';
 import { useT } from '@/i18n/translate';
 import type { EmergencyContact } from '@contract/membership';
 
-import { Field, PhoneField } from './field';
+import { Field } from './field';
+import { PhoneField } from './phone-field';
 import type { Bound } from './use-bound-field';
 
 export function EmergencyFields<Values extends EmergencyContact, Output>({

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, use, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { Eye, EyeOff } from '@/constants/icons';
@@ -6,7 +6,6 @@ import { SIZE } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 
 import { Button } from './button';
-import { CurrentCharity } from './current-charity';
 import { FieldFrame } from './field-frame';
 import { Input, type InputProps } from './input';
 import { Row } from './layout';
@@ -37,23 +36,17 @@ const KINDS = {
 interface Props<Values extends FieldValues, Output> extends Bound<Values, Output> {
   kind?: keyof typeof KINDS;
   hint?: string;
-  /** What an empty field starts with. */
-  prefix?: string;
+  /** Shows and changes the value in another way. */
+  typing?: Pick<InputProps, 'value' | 'onChangeText'>;
   /** Stands beside the input. */
   action?: ReactNode;
   onSubmit?(): void;
 }
 
-/** After a country code, a + starts a whole number, and a 0 one that is not this country's to complete. */
-function withoutStrayPrefix(typed: string, prefix: string): string {
-  const rest = typed.startsWith(prefix) ? typed.slice(prefix.length) : undefined;
-  return rest !== undefined && /^\s*([+0]|$)/.test(rest) ? rest.trimStart() : typed;
-}
-
 export function Field<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
-  const { label, kind = 'text', hint, prefix = '', action, onSubmit } = props;
+  const { label, kind = 'text', hint, typing, action, onSubmit } = props;
   const t = useT();
   const { ref, value, onChange, onBlur, problem } = useBoundField(props);
   const [isShown, setShown] = useState(false);
@@ -72,10 +65,11 @@ export function Field<Values extends FieldValues, Output>(
           {...keyboard}
           ref={ref}
           aria-label={label}
-          value={value || prefix}
+          value={value}
           problem={problem}
           secureTextEntry={isSecret && !isShown}
-          onChangeText={(typed) => onChange(prefix ? withoutStrayPrefix(typed, prefix) : typed)}
+          onChangeText={onChange}
+          {...typing}
           onFocus={() => setFocus(true)}
           onBlur={() => {
             setFocus(false);
@@ -95,20 +89,5 @@ export function Field<Values extends FieldValues, Output>(
         {action}
       </Row>
     </FieldFrame>
-  );
-}
-
-export function PhoneField<Values extends FieldValues, Output>(
-  props: Bound<Values, Output>,
-): ReactElement {
-  const t = useT();
-  const code = use(CurrentCharity)?.callingCode;
-  return (
-    <Field
-      {...props}
-      kind="phone"
-      prefix={code && `${code} `}
-      hint={code ? t('otherCountryHint', { code }) : t('phoneHint')}
-    />
   );
 }

@@ -3,8 +3,9 @@ import type { Control, Path } from 'react-hook-form';
 
 import { useT } from '@/i18n/translate';
 
-import { Field, PhoneField } from './field';
+import { Field } from './field';
 import { NationalityField } from './nationality-field';
+import { PhoneField } from './phone-field';
 import type { Bound } from './use-bound-field';
 
 type Detail = 'fullName' | 'phone' | 'nationality' | 'email';

@@ -20,7 +20,7 @@ export function PushOffer({ onYes, onNo }: Props): ReactElement {
     <Callout tone="plain" icon={Bell} text={t('pushTitle')}>
       <Text>{t('pushBody')}</Text>
       <Row wrap gap="lg">
-        <Button label={t('pushYes')} onPress={onYes} />
+        <Button look="outline" label={t('pushYes')} onPress={onYes} />
         <Button look="link" label={t('pushNo')} onPress={onNo} />
       </Row>
     </Callout>

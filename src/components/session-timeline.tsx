@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Check } from '@/constants/icons';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
@@ -9,7 +8,6 @@ import { useT } from '@/i18n/translate';
 import type { CourseSession } from '@contract/courses';
 import { isUpcoming } from '@contract/schedule';
 
-import { Glyph } from './glyph';
 import { Column, Row } from './layout';
 import { CancelledChip } from './status-chips';
 import { Text } from './text';
@@ -29,9 +27,7 @@ export function SessionTimeline({ sessions }: { sessions: CourseSession[] }): Re
         return (
           <Row key={session.id} role="listitem" gap="md" style={styles.row}>
             <View style={styles.rail}>
-              <View style={[styles.dot, isHeld && styles.held, isNext && styles.next]}>
-                {isHeld && <Glyph icon={Check} color={COLORS.onAccent} size={SIZE.iconSmall} />}
-              </View>
+              <View style={[styles.dot, isHeld && styles.held, isNext && styles.next]} />
               {index < sessions.length - 1 && <View style={[styles.line, isHeld && styles.held]} />}
             </View>
             <Column gap="xxs" style={styles.body}>

@@ -7,6 +7,8 @@ test.each([
     ['https://www.example.org', 'HTTP://example.org/x_(y)'],
   ],
   ['https://example.org/aကို ဖွင့်ပါ။', ['https://example.org/a']],
+  ['Sign up at forms.gle/xyz, not and/or.', ['https://forms.gle/xyz']],
+  ['https://example.org/தமிழ்.', ['https://example.org/தமிழ்']],
   ['javascript:alert(1) tel:999 https:// awww.nice', []],
 ])('the addresses in %j', (text, urls) => {
   const parts = withAddresses(text);

@@ -111,5 +111,5 @@ export const ART = {
   patternLine: 1.5,
   stubHoles: 20,
   /** Each row starts `stride` looks after the one above. */
-  mosaic: { tile: 76, stride: 5, turn: '-8deg', leastHeight: 88 },
+  mosaic: { tile: 76, stride: 5, turn: '-8deg', leastHeight: 56 },
 } as const;

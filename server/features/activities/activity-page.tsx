@@ -17,6 +17,7 @@ import { showFee } from '../listings/form';
 import { Summary } from '../listings/summary';
 import { ReasonFields, WhoWillBeTold } from '../listings/telling-forms';
 import { tellingTabs } from '../listings/telling-sections';
+import { countUntold } from '../listings/unseen';
 import { listAttendees } from './bookings';
 import { wasBooked } from './changes';
 import { activityFacts, ActivityForm, type Reaches, ReachField } from './form';
@@ -52,6 +53,7 @@ export function ActivityRowLink(props: {
   zone: string;
   now: Instant;
   title?: string;
+  untold?: number;
 }): ReactElement {
   const { activity, zone, now, title = activity.title } = props;
   return (
@@ -60,6 +62,7 @@ export function ActivityRowLink(props: {
       title={title}
       detail={`${showHours(activity, zone)} · ${activity.venue}`}
     >
+      {Boolean(props.untold) && <Tag tone="waiting">{`${props.untold} to tell`}</Tag>}
       <ActivityTags activity={activity} now={now} />
       <Fullness taken={activity.bookedCount} of={activity.capacity} />
     </Row>
@@ -143,17 +146,22 @@ export async function activityPage(
           button="Yes, delete the activity"
           shown={shown}
         >
-          <p>Nobody has booked it. This cannot be undone.</p>
+          <p>This cannot be undone. Only what nobody has booked can be deleted.</p>
           <ReachField {...reaches} />
         </Confirm>
       )}
     </>
   );
+  const untold = await Promise.all(
+    series.map((week) => (week.id === id ? 0 : countUntold(db, { activityId: week.id }))),
+  );
+  const untoldInSeries = untold.reduce((sum, count) => sum + count, 0);
   const weeks = series.length > 1 && (
     <Section title="The weekly series">
       <List empty="">
-        {series.map((week) => (
+        {series.map((week, index) => (
           <ActivityRowLink
+            untold={untold[index]}
             key={week.id}
             activity={toActivity(week)}
             title={showDay(week.startAt, zone)}
@@ -166,8 +174,7 @@ export async function activityPage(
   );
   const edit = !row.cancelled && (
     <Section title="Edit">
-      <ActivityForm charity={charity} activity={activity}>
-        <ReachField {...reaches} hint="Later ones get only what you change here." />
+      <ActivityForm charity={charity} activity={activity} later={later} reaches={reaches}>
         <WhoWillBeTold toTell={told} />
       </ActivityForm>
     </Section>
@@ -198,7 +205,7 @@ export async function activityPage(
         tabs={[
           { id: 'people', name: 'Booked', content: await attendeeSection(ctx, activity, request) },
           ...telling.tabs,
-          { id: 'series', name: 'Series', content: weeks },
+          { id: 'series', name: 'Series', count: untoldInSeries, content: weeks },
           { id: 'edit', name: 'Edit', content: edit },
         ]}
       />

@@ -2,13 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 
 import type { Activity } from '@contract/activities';
-import { dateInZone } from '@contract/dates';
+import { addDays, dateInZone } from '@contract/dates';
 
 import { Input, Radios, Select } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
 import { FormCheck } from '../../backoffice/form-check';
 import type { FormValues } from '../../backoffice/form-state';
 import { editable, type Shown, valuesOf } from '../../backoffice/shown';
+import { showDay, showHours } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import type { ActivityRow } from '../../platform/db/tables';
 import { parseInput } from '../../platform/errors';
@@ -17,7 +18,7 @@ import type { CharitySettings } from '../../platform/settings';
 import { listingFacts, readListing, SeatFields } from '../listings/form';
 import { headcount } from '../listings/telling-forms';
 import { closingFact, readClosing, readSpan, timeFact } from '../listings/times';
-import { type Repeat, wholeWeeksPast } from '../listings/weekly';
+import { type Repeat, WEEK_DAYS, wholeWeeksPast } from '../listings/weekly';
 import { readRepeats, ShowDaysButton, WeeklyFields } from '../listings/weekly-fields';
 import { line, LINE_HINT, TitleFields, TranslationFields } from '../listings/words';
 import { PhotoField } from '../pictures/photo-field';
@@ -38,7 +39,7 @@ export function readActivityForm(
   const category = z.enum(categoriesFor(ctx.charity, stored), 'Choose one of the categories.');
   const span = readSpan(ctx, form, { start: 'startAt', end: 'endAt' }, stored ? [stored] : []);
   const closing = stored && { ...stored, closesAt: stored.bookingClosesAt };
-  const repeats = stored ? [] : readRepeats(form, [span.startAt], ctx.charity.timeZone);
+  const repeats = stored ? [] : readRepeats(form, [span], ctx.charity.timeZone);
   const fields = form.finish<ActivityFields>({
     ...readListing(form, stored, stored?.bookedCount),
     ...span,
@@ -91,6 +92,19 @@ export function activityFacts(activity: Activity, charity: CharitySettings): Sho
   };
 }
 
+/** So that an edit of later ones does not undo, unseen, what a colleague did to one of them. */
+export function weekFacts(weeks: ActivityRow[], { timeZone }: CharitySettings): Shown {
+  return Object.fromEntries(
+    weeks.map((week) => [
+      week.id,
+      {
+        label: showDay(week.startAt, timeZone),
+        text: `${week.title}, ${showHours(week, timeZone)}, ${week.venue} (edit ${week.version - 1})`,
+      },
+    ]),
+  );
+}
+
 /** On the same weekday, after the last of its series and after today. */
 export function activityCopy(ctx: Context, row: ActivityRow, series: ActivityRow[]): FormValues {
   const zone = ctx.charity.timeZone;
@@ -99,30 +113,47 @@ export function activityCopy(ctx: Context, row: ActivityRow, series: ActivityRow
     dateInZone((series.at(-1) ?? row).startAt, zone),
   ];
   const days = wholeWeeksPast(day, last > today(ctx) ? last : today(ctx));
-  return valuesOf(
-    activityFacts(toActivity({ ...row, ...shiftActivity(row, days, zone) }), ctx.charity),
-  );
+  const copy = toActivity({ ...row, ...shiftActivity(row, days, zone) });
+  const repeatUntil =
+    series.length > 1 ? addDays(day, days + WEEK_DAYS * (series.length - 1)) : undefined;
+  return { ...valuesOf(activityFacts(copy, ctx.charity)), repeatUntil };
 }
 
 interface Props {
   charity: CharitySettings;
   initial?: FormValues;
   activity?: Activity;
+  /** For an edit: the later ones of its series, and how many have booked. */
+  later?: ActivityRow[];
+  reaches?: Reaches;
   /** Ends an edit form. */
   children?: ReactNode;
 }
 
-export function ActivityForm({ charity, initial, activity, children }: Props): ReactElement {
+export function ActivityForm({
+  charity,
+  initial,
+  activity,
+  later = [],
+  reaches,
+  children,
+}: Props): ReactElement {
   const action = activity ? `/staff/activities/${activity.id}` : '/staff/activities';
   return (
     <Form
       action={action}
       button={activity ? 'Save changes' : 'Publish'}
-      shown={activity && activityFacts(activity, charity)}
+      shown={activity && { ...activityFacts(activity, charity), ...weekFacts(later, charity) }}
       initial={initial}
       otherButtons={!activity && <ShowDaysButton action={action} />}
       hasFile
     >
+      {reaches && (
+        <ReachField
+          {...reaches}
+          hint="Later ones get what you change here. Save with no change to make them all like this one."
+        />
+      )}
       <TitleFields />
       <div className="grid">
         <Select name="category" label="Category" options={categoriesFor(charity, activity)} />

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { dateInZone, daysBetween } from '@contract/dates';
+import { addMs, dateInZone, DAY_MS, daysBetween, type PlainDate } from '@contract/dates';
+import { isUpcoming } from '@contract/schedule';
 
 import { showDay } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
@@ -8,7 +9,7 @@ import type { Reader, Trx } from '../../platform/db/database';
 import type { ActivityRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
 import { BOOKED, type Editing, type Reason } from '../listings/news';
-import { type Repeat, shiftSpan, shiftTime } from '../listings/weekly';
+import { type Repeat, shiftSpan, shiftTime, WEEK_DAYS } from '../listings/weekly';
 import {
   cancelActivity,
   deleteActivity,
@@ -18,9 +19,9 @@ import {
 } from './changes';
 import { type ActivityFields, getActivityRow, toActivity } from './service';
 
-export type Reach = 'this' | 'later';
+const ALMOST_A_YEAR_MS = 330 * DAY_MS;
 
-const CLOCK_FIELDS: (keyof ActivityFields)[] = ['startAt', 'endAt', 'bookingClosesAt'];
+export type Reach = 'this' | 'later';
 
 export function shiftActivity(fields: ActivityFields, days: number, zone: string): ActivityFields {
   const span = shiftSpan(fields, days, zone);
@@ -58,7 +59,7 @@ export function laterIn(series: ActivityRow[], { startAt }: ActivityRow): Activi
   return series.filter((other) => other.startAt > startAt && !other.cancelled);
 }
 
-async function within(
+export async function within(
   db: Reader,
   id: string,
   reach: Reach,
@@ -81,34 +82,67 @@ export async function countBookers(db: Reader, activities: ActivityRow[]): Promi
   return count;
 }
 
-/** Carries over only what was changed, so that a week with its own venue keeps it when the title is mended. */
+type Times = Pick<ActivityFields, 'startAt' | 'endAt' | 'bookingClosesAt'>;
+
+function leadOf({ startAt, bookingClosesAt }: Times): number {
+  return Date.parse(startAt) - Date.parse(bookingClosesAt);
+}
+
+/** The edited one's times, on the later one's day or, if the day was changed, in its week. */
+function timesFor(
+  from: ActivityRow,
+  edited: ActivityFields,
+  later: ActivityRow,
+  zone: string,
+): Times {
+  const dayOf = ({ startAt }: Times): PlainDate => dateInZone(startAt, zone);
+  const apart = daysBetween(dayOf(from), dayOf(later));
+  const days =
+    dayOf(edited) === dayOf(from) ? apart : Math.max(Math.round(apart / WEEK_DAYS), 1) * WEEK_DAYS;
+  const { startAt, endAt, bookingClosesAt } = shiftActivity(edited, days, zone);
+  return { startAt, endAt, bookingClosesAt };
+}
+
+/**
+ * Carries over only what was changed, so that a week with its own venue keeps it when the title is
+ * mended. With nothing changed, she can only mean that the later ones should be like this one.
+ */
 function carryOver(
   from: ActivityRow,
   edited: ActivityFields,
   later: ActivityRow,
   zone: string,
 ): ActivityFields {
-  const days = daysBetween(dateInZone(from.startAt, zone), dateInZone(later.startAt, zone));
-  const shifted = shiftActivity(edited, days, zone);
-  const hasChanged = (name: keyof ActivityFields): boolean =>
-    (CLOCK_FIELDS.includes(name) ? CLOCK_FIELDS : [name]).some(
-      (each) => edited[each] !== from[each],
-    );
   const names = Object.keys(edited) as (keyof ActivityFields)[];
-  return Object.fromEntries(
-    names.map((name) => [name, (hasChanged(name) ? shifted : later)[name]]),
+  const changed = names.filter((name) => edited[name] !== from[name]);
+  const times = timesFor(from, edited, later, zone);
+  if (changed.length === 0) return { ...edited, ...times };
+  const fields = Object.fromEntries(
+    names.map((name) => [name, (changed.includes(name) ? edited : later)[name]]),
   ) as ActivityFields;
+  const { startAt, endAt } =
+    changed.includes('startAt') || changed.includes('endAt') ? times : later;
+  const lead = leadOf(leadOf(edited) === leadOf(from) ? later : times);
+  return { ...fields, startAt, endAt, bookingClosesAt: addMs(startAt, -lead) };
 }
 
+/** This and the next give how many later ones they reached. */
 export async function editSeries(
   ctx: Context,
   trx: Trx,
   id: string,
   edited: ActivityFields,
   { reach, ...editing }: Editing & { reach: Reach },
-): Promise<void> {
+): Promise<number> {
   const zone = ctx.charity.timeZone;
   const [first, ...later] = await within(trx, id, reach);
+  const isYearLater =
+    edited.startAt > addMs(first.startAt, ALMOST_A_YEAR_MS) && isUpcoming(first, ctx.now());
+  if (isYearLater && [first, ...later].some(({ bookedCount }) => bookedCount > 0)) {
+    throw invalid({
+      startAt: 'This moves people who have booked by about a year. Check the year.',
+    });
+  }
   const edits = later.map((row) => ({ row, fields: carryOver(first, edited, row, zone) }));
   const overfull = edits.filter(({ row, fields }) => row.bookedCount > fields.capacity);
   if (overfull.length > 0) {
@@ -120,6 +154,7 @@ export async function editSeries(
   for (const { row, fields } of [{ row: first, fields: edited }, ...edits]) {
     await editActivity(trx, toActivity(row), fields, editing);
   }
+  return later.length;
 }
 
 export async function cancelSeries(
@@ -128,9 +163,10 @@ export async function cancelSeries(
   id: string,
   reason: Reason,
   reach: Reach,
-): Promise<void> {
-  for (const row of await within(trx, id, reach))
-    await cancelActivity(trx, row.id, reason, ctx.now());
+): Promise<number> {
+  const rows = await within(trx, id, reach);
+  for (const row of rows) await cancelActivity(trx, row.id, reason, ctx.now());
+  return rows.length - 1;
 }
 
 export async function deleteSeries(

@@ -1,5 +1,5 @@
 import type { Activity } from '@contract/activities';
-import { addMs, dateInZone, type Instant, MINUTE_MS, type PlainDate } from '@contract/dates';
+import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
 import { PAGE_SIZE } from '@contract/limits';
 
 import { inZone } from '../../backoffice/times';
@@ -121,16 +121,16 @@ const firstStartFrom = compiled<{ from: Instant; now: Instant }, { startAt: Inst
     .limit(1),
 );
 
-/** The next days, by the charity's calendar, on which something starts that is not over. */
-export async function listActivityDays(ctx: Context): Promise<PlainDate[]> {
-  const days: PlainDate[] = [];
+/** The first start on each of the next days that have one, leaving out what is over. */
+export async function listActivityDays(ctx: Context): Promise<Instant[]> {
+  const days: Instant[] = [];
   for (let from = localNow(ctx).startOf('day'); days.length < DAYS_LISTED;) {
     const [next] = await firstStartFrom(ctx.db.read, {
       from: from.toJSDate().toISOString(),
       now: ctx.now(),
     });
     if (!next) break;
-    days.push(dateInZone(next.startAt, ctx.charity.timeZone));
+    days.push(next.startAt);
     from = inZone(next.startAt, ctx.charity.timeZone).plus({ days: 1 }).startOf('day');
   }
   return days;

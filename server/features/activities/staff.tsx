@@ -21,8 +21,22 @@ import { photoUpload } from '../pictures/photo-field';
 import { ACTIVITIES, activityPage, ActivityRowLink } from './activity-page';
 import { cancelBookingAsStaff, getBooking } from './bookings';
 import { activitySubject } from './changes';
-import { activityCopy, activityFacts, ActivityForm, readActivityForm, readReach } from './form';
-import { cancelSeries, deleteSeries, editSeries, listSeries, publishSeries } from './series';
+import {
+  activityCopy,
+  activityFacts,
+  ActivityForm,
+  readActivityForm,
+  readReach,
+  weekFacts,
+} from './form';
+import {
+  cancelSeries,
+  deleteSeries,
+  editSeries,
+  listSeries,
+  publishSeries,
+  within,
+} from './series';
 import { activitiesForStaff, getActivity, getActivityRow, getLiveActivity } from './service';
 
 function Programme({
@@ -125,16 +139,22 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/activities/:id', {
     ...onItsPage,
+    async shown(db, id, values) {
+      const [, ...later] = await within(db, id, readReach(values));
+      return { ...(await onItsPage.shown(db, id)), ...weekFacts(later, charity) };
+    },
     upload: photoUpload(ctx),
     ...telling(
       { name: 'activity.edit', says: 'Your changes are saved.' },
       async (trx, { id, values }) => {
         const { fields } = readActivityForm(ctx, values, await getLiveActivity(trx, id));
-        await editSeries(ctx, trx, id, fields, {
+        const editing = {
           now: ctx.now(),
           isSpelling: isSpellingOnly(values),
           reach: readReach(values),
-        });
+        };
+        const later = await editSeries(ctx, trx, id, fields, editing);
+        return later > 0 ? `Your changes are saved, for ${later + 1} days.` : undefined;
       },
     ),
   });
@@ -143,7 +163,10 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
     ...onItsPage,
     ...telling(
       { name: 'activity.cancel', says: 'The activity is cancelled.' },
-      (trx, { id, values }) => cancelSeries(ctx, trx, id, readReason(values), readReach(values)),
+      async (trx, { id, values }) => {
+        const later = await cancelSeries(ctx, trx, id, readReason(values), readReach(values));
+        return later > 0 ? `It is cancelled on ${later + 1} days.` : undefined;
+      },
     ),
   });
 

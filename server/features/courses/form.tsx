@@ -1,6 +1,7 @@
 import { type ReactElement, use } from 'react';
 
 import type { FullCourse } from '@contract/courses';
+import { dateInZone } from '@contract/dates';
 
 import { Hidden, Input, TextArea } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
@@ -82,6 +83,9 @@ export function CourseForm({ charity, initial, course, toTell = 0 }: Props): Rea
       </p>
       <SessionRows />
       <WeeklyFields
+        cancelledDays={course?.sessions
+          .filter(({ cancelled }) => cancelled)
+          .map(({ startAt }) => dateInZone(startAt, charity.timeZone))}
         zone={charity.timeZone}
         hint="Repeats the last week of sessions above. Leave empty to add none."
       />

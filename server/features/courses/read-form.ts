@@ -68,11 +68,7 @@ function readSessions(
   if (sessions.length === 0) form.refuse('sessionStartAt.0', 'Add at least one session.');
 
   const zone = ctx.charity.timeZone;
-  const repeats = readRepeats(
-    form,
-    sessions.map(({ startAt }) => startAt),
-    zone,
-  ).flatMap(({ index, days }) => {
+  const repeats = readRepeats(form, sessions, zone).flatMap(({ index, days }) => {
     const { startAt, endAt, venue } = sessions[index] ?? {};
     return startAt && endAt ? { ...shiftSpan({ startAt, endAt }, days, zone), venue, id: '' } : [];
   });

@@ -107,9 +107,14 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
   staffAction(staff, ctx, '/courses', {
     outcome: { name: 'course.publish', says: 'Published. It is in the app now.' },
     ...courseForm,
-    run: async (trx, { values }) => ({
-      recordId: await publishCourse(trx, readCourseForm(ctx, values)),
-    }),
+    async run(trx, { values }) {
+      const course = readCourseForm(ctx, values);
+      const { length } = course.sessions;
+      return {
+        recordId: await publishCourse(trx, course),
+        says: length > 1 ? `Published, with ${length} sessions. It is in the app now.` : undefined,
+      };
+    },
     next: onItsPage.next,
     page: () => newPage(),
   });

@@ -18,10 +18,10 @@ export function Summary({
     <section className="summary" aria-label="Details">
       {pictureId && (
         <img
-          src={`/api${photoPath(pictureId, 'thumbnail')}`}
+          src={`/api${photoPath(pictureId, 'cover')}`}
           alt="Its photo"
-          width={96}
-          height={96}
+          width={192}
+          height={108}
         />
       )}
       <Facts facts={facts} />

@@ -37,16 +37,20 @@ export function headcount(count: number): string {
   return count === 1 ? '1 person' : `${count} people`;
 }
 
-/** For an action that may tell people. The next page says how many. */
+/** For an action that may tell people. The next page says how many, after what `run` gives, if anything. */
 export function telling(
   outcome: Outcome,
-  run: (...given: Parameters<StaffAction['run']>) => Promise<void>,
+  run: (...given: Parameters<StaffAction['run']>) => Promise<string | void>,
 ): Pick<StaffAction, 'outcome' | 'run'> {
   return {
     outcome,
     async run(trx, posted) {
-      const count = await countTold(trx, () => run(trx, posted));
-      return count > 0 ? { says: `${outcome.says} The app is telling ${headcount(count)}.` } : {};
+      let { says } = outcome;
+      const count = await countTold(
+        trx,
+        async () => void (says = (await run(trx, posted)) || says),
+      );
+      return { says: count > 0 ? `${says} The app is telling ${headcount(count)}.` : says };
     },
   };
 }

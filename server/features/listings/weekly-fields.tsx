@@ -2,8 +2,9 @@ import type { FastifyInstance } from 'fastify';
 import { type ReactElement, use } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
-import type { Instant } from '@contract/dates';
+import type { PlainDate } from '@contract/dates';
 import { plainDate } from '@contract/fields';
+import type { TimeSpan } from '@contract/schedule';
 
 import { Input } from '../../backoffice/fields';
 import { FormCheck } from '../../backoffice/form-check';
@@ -11,28 +12,31 @@ import { allValues, CurrentForm, type FormValues, readForm } from '../../backoff
 import { localTime, showDay } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { optional } from '../../platform/optional-field';
-import { type Repeat, untilProblem, weeklyRepeats } from './weekly';
+import { type Repeat, shiftTime, untilProblem, WEEK_DAYS, weeklyRepeats } from './weekly';
 
 // Each day that was offered is posted beside those still ticked. So a day is left out only if
 // someone unticked it, also when the dates have changed since the list was drawn.
 const START_FIELDS = ['startAt', 'sessionStartAt'];
-const SOURCES = [...START_FIELDS, 'repeatUntil', 'offeredDay', 'keptDay'];
+const SOURCES = [...START_FIELDS, 'repeatUntil', 'offeredDay', 'keptDay', 'cancelledDay'];
 
 function untickedDays(values: FormValues): string[] {
   const kept = allValues(values, 'keptDay');
-  return allValues(values, 'offeredDay').filter((day) => !kept.includes(day));
+  return [...allValues(values, 'offeredDay'), ...allValues(values, 'cancelledDay')].filter(
+    (day) => !kept.includes(day),
+  );
 }
 
 /** None without `repeatUntil`, or while a start is bad. */
-export function readRepeats(
-  form: FormCheck,
-  typed: (Instant | undefined)[],
-  zone: string,
-): Repeat[] {
+export function readRepeats(form: FormCheck, spans: Partial<TimeSpan>[], zone: string): Repeat[] {
   const until = form.read('repeatUntil', optional(plainDate));
-  const starts = typed.filter((start) => start !== undefined);
-  if (!until || starts.length === 0 || starts.length < typed.length) return [];
-  const problem = untilProblem(starts, until, zone);
+  const starts = spans.flatMap(({ startAt }) => startAt ?? []);
+  if (!until || starts.length === 0 || starts.length < spans.length) return [];
+  const isTooLong = spans.some(
+    ({ startAt = '', endAt }) => endAt && endAt > shiftTime(startAt, WEEK_DAYS, zone),
+  );
+  const problem = isTooLong
+    ? 'This cannot repeat weekly, since it lasts over a week. Give the end of the first one above.'
+    : untilProblem(starts, until, zone);
   if (problem) form.refuse('repeatUntil', problem);
   const unticked = untickedDays(form.values);
   return problem
@@ -45,7 +49,11 @@ function Days({ values, zone }: { values: FormValues; zone: string }): ReactElem
   const starts = START_FIELDS.flatMap((name) => allValues(values, name)).flatMap(
     (typed) => time.safeParse(typed).data ?? [],
   );
-  const repeats = readRepeats(new FormCheck({ repeatUntil: values.repeatUntil }), starts, zone);
+  const repeats = readRepeats(
+    new FormCheck({ repeatUntil: values.repeatUntil }),
+    starts.map((startAt) => ({ startAt })),
+    zone,
+  );
   const days = [...new Set(repeats.map(({ day }) => day))];
   const unticked = untickedDays(values);
   if (days.length === 0) return null;
@@ -70,11 +78,21 @@ function Days({ values, zone }: { values: FormValues; zone: string }): ReactElem
   );
 }
 
-export function WeeklyFields({ zone, hint }: { zone: string; hint: string }): ReactElement {
+interface WeeklyProps {
+  zone: string;
+  hint: string;
+  /** They are offered unticked. */
+  cancelledDays?: PlainDate[];
+}
+
+export function WeeklyFields({ zone, hint, cancelledDays = [] }: WeeklyProps): ReactElement {
   const { values } = use(CurrentForm);
   return (
     <>
       <Input name="repeatUntil" label="Repeat weekly until" type="date" hint={hint} />
+      {cancelledDays.map((day, index) => (
+        <input key={index} type="hidden" name="cancelledDay" value={day} />
+      ))}
       <div id="days" data-live="/staff/weeks" data-from={SOURCES.join(' ')}>
         <Days values={values} zone={zone} />
       </div>

@@ -13,7 +13,7 @@ import { inZone } from '../../backoffice/times';
 
 // The one weekly rule, for a series of activities and for a course's sessions.
 
-const WEEK_DAYS = 7;
+export const WEEK_DAYS = 7;
 
 /** The same time on the charity's clocks, whatever daylight saving has done meanwhile. */
 export function shiftTime(instant: Instant, days: number, zone: string): Instant {

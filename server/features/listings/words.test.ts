@@ -88,5 +88,8 @@ test('the days that have something on are the charity’s, without what is over'
     ['20T07:00', '20T08:00'],
   ])
     await server.staff.activity({ startAt: `2027-06-${startAt}`, endAt: `2027-06-${endAt}` });
-  expect((await server.guest.get('/activity-days')).body).toEqual(['2027-06-13', '2027-06-20']);
+  expect((await server.guest.get('/activity-days')).body).toEqual([
+    '2027-06-12T16:00:00.000Z',
+    '2027-06-19T23:00:00.000Z',
+  ]);
 });

@@ -102,13 +102,14 @@ export function TitleFields(): ReactElement {
   );
 }
 
+/** Open if there are any, since they must not be forgotten when the English changes. */
 export function TranslationFields(): ReactElement {
-  const { values, errors } = use(CurrentForm);
+  const { values } = use(CurrentForm);
   const given = TRANSLATED.filter((each) =>
     FIELDS.some(({ language, name }) => language === each && values[name]),
   );
   return (
-    <details className="more" open={FIELDS.some(({ name }) => errors[name])}>
+    <details className="more" open={given.length > 0}>
       <summary>
         Translations{' '}
         <small>{given.map((language) => LANGUAGE_NAMES[language]).join(', ') || 'Optional'}</small>

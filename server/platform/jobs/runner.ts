@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import pLimit from 'p-limit';
@@ -21,6 +22,8 @@ export interface Runner {
 
 export function jobRunner(ctx: Context, lanes: Lane[], sweeps: Sweep[]): Runner {
   const [soon, now] = [new AbortController(), new AbortController()];
+  // Every chore listens, which is no leak.
+  setMaxListeners(0, soon.signal, now.signal);
   const stopping = { soon: soon.signal, now: now.signal };
   const chores = [
     ...sweeps.map((sweep) => ({ everyMs: SWEEP_EVERY_MS, work: () => sweep(ctx) })),

@@ -40,7 +40,14 @@ function WhenAndWhere({
           {rhythm.days}
         </LeadFact>
       )}
-      <LeadFact icon={CalendarDays} detail={starts}>
+      <LeadFact
+        icon={CalendarDays}
+        detail={
+          isEnrolled && next && course.startAt <= now()
+            ? `${t('nextSession')}: ${format.day(next.startAt)}`
+            : starts
+        }
+      >
         {t('sessionsCount', { count: course.sessionsCount })}
       </LeadFact>
       {next && <VenueFact venue={next.venue} />}

@@ -73,7 +73,9 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
       <Column gap="sm">
         <ScreenTitle>{title}</ScreenTitle>
         <Row wrap gap="xs">
-          <AvailabilityChip {...availabilityOf(listing)} />
+          {!(hasTicket && kind === 'course' && listing.startAt <= now()) && (
+            <AvailabilityChip {...availabilityOf(listing)} />
+          )}
           {'category' in listing && (
             <Chip
               icon={categoryOf(listing.category).look.icons[0]}
@@ -105,7 +107,6 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
             {whenAndWhere}
             <CalendarButton path={listingPath(kind, id)} />
           </TicketStub>
-          {offer}
         </Revealed>
       )}
       {position ? (
@@ -113,12 +114,12 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
           <Callout tone="waiting" icon={Hourglass} text={t('waitlisted', { position })} spoken>
             {now() < listing.startAt && <Text>{t('waitlistNote')}</Text>}
           </Callout>
-          {offer}
         </Revealed>
       ) : null}
       {lasting.map((notice) => (
         <UpdateCallout key={notice.id} update={notice} />
       ))}
+      {hasTicket || position ? offer : null}
       <Card>
         {!hasTicket && whenAndWhere}
         <ListingFacts listing={listing} />
