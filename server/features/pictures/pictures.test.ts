@@ -8,7 +8,7 @@ import { CAMERA, phonePhoto } from '../../testing/photos';
 const server = serverForEachTest();
 
 let photo;
-beforeAll(async () => void (photo = await phonePhoto()));
+beforeAll(async () => void (photo = await phonePhoto(900, 1600)));
 
 const listed = async () => (await server.guest.get('/activities')).body;
 
