@@ -32,6 +32,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
       // Only for notifications that an app schedules itself.
@@ -44,6 +45,14 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   extra: EAS_PROJECT_ID ? { eas: { projectId: EAS_PROJECT_ID } } : {},
   plugins: [
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'To take a photo that you want to send.',
+        photosPermission: 'To choose a photo that you want to send.',
+        microphonePermission: false,
+      },
+    ],
     ['expo-notifications', { icon: './assets/icon-foreground.png', color: ACCENT }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

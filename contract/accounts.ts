@@ -23,6 +23,7 @@ export const profileRecord = z.object({
   nationality: z.string(),
   language: z.enum(LANGUAGES),
   createdAt: z.string(),
+  hasPin: z.boolean(),
 });
 export type Profile = z.infer<typeof profileRecord>;
 

@@ -1,5 +1,25 @@
 import { z } from 'zod';
 
+import type { Language } from './languages';
+
+export const HELPLINE_KINDS = ['call', 'sms', 'whatsapp'] as const;
+
+const textRecord = z.object({ en: z.string() }).catchall(z.string());
+
+const helplineRecord = z.object({
+  name: textRecord,
+  number: z.string(),
+  kind: z.enum(HELPLINE_KINDS),
+});
+export type Helpline = z.infer<typeof helplineRecord>;
+
+export function textIn(
+  text: { en: string } & Partial<Record<Language, string>>,
+  language: Language,
+): string {
+  return text[language] ?? text.en;
+}
+
 export const charityRecord = z.object({
   name: z.string(),
   timeZone: z.string(),
@@ -9,6 +29,8 @@ export const charityRecord = z.object({
   termsUrl: z.string(),
   privacyUrl: z.string(),
   categories: z.array(z.string()),
+  helplines: helplineRecord.array().optional(),
+  replyHours: textRecord.optional(),
   callingCode: z.string().optional(),
   logo: z.string().optional(),
   logoId: z.string().optional(),

@@ -4,6 +4,7 @@ export const ERROR_STATUS = {
   UNAUTHORIZED: 401,
   MEMBERS_ONLY: 403,
   FORBIDDEN: 403,
+  PIN_REQUIRED: 403,
   NOT_FOUND: 404,
   FULL: 409,
   CANCELLED: 409,
@@ -11,6 +12,7 @@ export const ERROR_STATUS = {
   CLOSED: 409,
   TOO_LATE: 409,
   NOT_ALLOWED: 409,
+  TOO_MANY_PHOTOS: 409,
   TOO_LARGE: 413,
   VALIDATION: 422,
   RATE_LIMITED: 429,
@@ -40,6 +42,8 @@ const FIELD_CODES = [
   'TOO_YOUNG',
   'MUST_AGREE',
   'LINK_EXPIRED',
+  'INVALID_PIN',
+  'WRONG_PIN',
 ] as const;
 
 export type FieldCode = (typeof FIELD_CODES)[number];

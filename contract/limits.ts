@@ -18,3 +18,8 @@ export const LENGTHS = {
 
 export const PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
+
+export const PIN_DIGITS = { min: 4, max: 6 } as const;
+
+/** From each side. */
+export const MAX_TICKET_PHOTOS = 20;

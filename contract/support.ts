@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { oneOf, requiredText, text } from './fields';
-import { LENGTHS } from './limits';
+import { anyText, oneOf, plainCharacters, problem, requiredText, text } from './fields';
+import { LENGTHS, PIN_DIGITS } from './limits';
 
 export const TICKET_CATEGORIES = [
   'Employment',
@@ -27,6 +27,8 @@ export const ticketRecord = z.object({
   unreadForUser: z.number(),
   /** The Idempotency-Key, of one that was sent with `amend`. */
   requestKey: z.string().optional(),
+  /** Staff opened it, and wrote its description. */
+  openedByStaff: z.boolean().optional(),
 });
 export type Ticket = z.infer<typeof ticketRecord>;
 
@@ -40,6 +42,9 @@ export const messageRecord = z.object({
   author: z.enum(['User', 'Staff']),
   body: z.string(),
   sentAt: z.string(),
+  /** The first name of the staff member who wrote it. */
+  authorName: z.string().optional(),
+  photoId: z.string().optional(),
 });
 export type TicketMessage = z.infer<typeof messageRecord>;
 
@@ -59,3 +64,13 @@ export const readUpToInput = z.object({ messageId: requiredText });
 export function isSettled({ status }: Pick<Ticket, 'status'>): boolean {
   return status === 'Resolved' || status === 'Closed';
 }
+
+export const pinInput = z.object({
+  pin: anyText
+    .overwrite(plainCharacters)
+    .regex(new RegExp(`^\\d{${PIN_DIGITS.min},${PIN_DIGITS.max}}$`), problem('INVALID_PIN')),
+});
+
+export const unlockedRecord = z.object({ supportToken: z.string() });
+
+export const SUPPORT_TOKEN_HEADER = 'support-token';

@@ -1,4 +1,4 @@
-import { APPLICATION, CHARITY, DAY, HOUR, PASSWORD } from '../server/testing/client';
+import { APPLICATION, CHARITY, DAY, HOUR, PASSWORD, PIN } from '../server/testing/client';
 import { expect, test } from './fixtures';
 
 async function fillAccount(phone, password) {
@@ -174,50 +174,61 @@ test('8. Waitlist', async ({ phone, server, office }) => {
   await expect(phone.button('Enroll')).toBeVisible();
 
   await phone.signIn(second);
-  await phone.card('Room 5').click();
+  await phone.card('Room 4').click();
   await phone.sees('Enrolled');
   await office.page.reload();
   await expect(office.page.getByText(/Promoted \w/)).toBeVisible();
 });
 
-test('9. Ticket thread', async ({ phone, server, office, page }) => {
-  await phone.signIn(await server.worker());
-  await phone.tab('Support');
-  await phone.sees('No tickets — tap New ticket to ask for help');
-  await phone.tap('New ticket');
-  await phone.writeTicket();
-  await phone.choose('Urgent');
-  await phone.sees('If you are in danger, call emergency services now.');
-  await expect(phone.button('Call 999')).toBeEnabled();
-  await phone.tap('Send');
-  await phone.sees('Open');
-  await phone.tap('Back');
+for (const hasPin of [false, true])
+  test(`9. Ticket thread, ${hasPin ? 'with' : 'without'} a PIN`, async ({
+    phone,
+    server,
+    office,
+    page,
+  }) => {
+    const her = await server.worker();
+    if (hasPin) await her.put('/me/pin', { pin: PIN });
+    await phone.signIn(her, { hasPin });
+    await phone.tab('Support');
+    if (hasPin) await phone.enterPin();
+    await phone.sees('No tickets — tap New ticket to ask for help');
+    await phone.tap('New ticket');
+    await phone.writeTicket();
+    await phone.choose('Urgent');
+    await phone.sees('If you are in danger, call emergency services now.');
+    await expect(phone.button('Call 999')).toBeEnabled();
+    await phone.tap('Send');
+    await phone.sees('Open');
+    await phone.tap('Back');
 
-  await office.page.goto(/http\S+/.exec((await server.inbox.take(CHARITY.dutyEmail)).text)[0]);
-  await office.fill({ Reply: 'We can help.' });
-  await office.press('Send reply');
+    await office.page.goto(/http\S+/.exec((await server.inbox.take(CHARITY.dutyEmail)).text)[0]);
+    await office.fill({ Reply: 'We can help.' });
+    await office.press('Send reply');
 
-  await phone.tab('Home');
-  await phone.sees('New reply');
-  expect(await page.getByRole('main').innerText()).not.toMatch(/salary|Employment/);
-  await phone.tab('Support');
-  await expect(phone.card('My salary is late')).toContainText(/1 new.*Awaiting your reply/);
-  await phone.card('My salary is late').click();
-  await phone.sees('We can help.');
-  await phone.fill({ 'Your reply': 'Thank you' });
-  await phone.tap('Send');
-  await phone.sees('Open');
-  await expect(phone.field('Your reply')).toHaveValue('');
+    await phone.tab('Home');
+    await phone.sees('New reply');
+    expect(await page.getByRole('main').innerText()).not.toMatch(/salary|Employment/);
+    await phone.tab('Support');
+    await expect(phone.card('My salary is late')).toContainText(/1 new.*Awaiting your reply/);
+    await phone.card('My salary is late').click();
+    await phone.sees('We can help.');
+    await phone.fill({ 'Your reply': 'Thank you' });
+    await phone.tap('Send');
+    await phone.sees('Open');
+    await expect(phone.field('Your reply')).toHaveValue('');
 
-  await office.page.reload();
-  await office.fill({ Reply: 'Come on Sunday.' });
-  await office.press('Send reply');
-  await phone.sees('Come on Sunday.');
-  await phone.tap('Mark resolved');
-  await phone.sees('Resolved');
-  await phone.tap('Back');
-  await expect(phone.card('My salary is late')).not.toContainText('new');
-});
+    await office.page.reload();
+    await office.fill({ Reply: 'Come on Sunday.' });
+    await office.press('Send reply');
+    await phone.sees('Come on Sunday.');
+    await phone.tap('Mark resolved');
+    await phone.tap('Yes, it is solved');
+    await phone.sees('If you reply within 14 days, it opens again.');
+    await phone.sees('Resolved');
+    await phone.tap('Back');
+    await expect(phone.card('My salary is late')).not.toContainText('new');
+  });
 
 test('10. Offline', async ({ phone, server, context }) => {
   await server.staff.activity();

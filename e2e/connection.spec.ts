@@ -224,11 +224,20 @@ test('Home asks for everything in one round', async ({ phone, server, page }) =>
   const held = [];
   await page.route('**/api/**', (route) => void held.push(route));
   await page.reload();
-  // Her five, the charity and the programme.
-  await expect.poll(() => held).toHaveLength(7);
+  const asked = () => held.map((route) => new URL(route.request().url()).pathname).sort();
+  const all = [
+    'activities',
+    'charity',
+    'me/membership',
+    'me/notices',
+    'me/places',
+    'me/profile',
+    'me/tickets',
+  ].map((path) => `/api/${path}`);
+  await expect.poll(asked).toEqual(all);
   await Promise.all(held.map((route) => route.continue()));
   await phone.sees('Nothing booked yet');
   await phone.sees('None');
   await phone.sees('Hello, Sample Worker');
-  expect(held).toHaveLength(7);
+  expect(asked()).toEqual(all);
 });

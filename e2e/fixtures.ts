@@ -1,7 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 
 import { connect } from '../server/platform/db/connection';
-import { PASSWORD } from '../server/testing/client';
+import { PASSWORD, PIN } from '../server/testing/client';
 import { startCharity } from '../server/testing/command';
 import { startInbox } from '../server/testing/inbox';
 import { removeFolders } from '../server/testing/machine';
@@ -31,10 +31,16 @@ export function phoneOn(page, url) {
       await self.tap('Sign in');
     },
     /** Signs in, and waits until Home has all its data. */
-    async signIn(person) {
+    async signIn(person, { hasPin = false } = {}) {
       await self.open('/sign-in');
       await self.enterAs(person);
-      for (const name of ['schedule', 'membership', 'tickets', 'notices', 'charity']) {
+      for (const name of [
+        'schedule',
+        'membership',
+        hasPin ? 'profile' : 'tickets',
+        'notices',
+        'charity',
+      ]) {
         await expect.poll(self.storage).toContain(`/${name}"`);
       }
     },
@@ -47,6 +53,16 @@ export function phoneOn(page, url) {
     async book() {
       await self.tap('Book');
       await self.tap('Yes, book');
+    },
+    async enterPin(done = 'Unlock', pin = PIN) {
+      for (const digit of pin) await self.tap(digit);
+      await self.tap(done);
+    },
+    async addPhoto(buffer, [add, choose] = ['Add a photo', 'Choose from gallery']) {
+      await self.tap(add);
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), self.tap(choose)]);
+      await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+      await expect(page.getByRole('dialog')).toHaveCount(0);
     },
     async writeTicket(subject = 'My salary is late') {
       await self.choose('Employment');

@@ -111,7 +111,8 @@ test.describe('on a phone in another zone', () => {
     await phone.sees('1 Mar 2090');
     await phone.open('/activities');
     await phone.card('Sample activity').click();
-    await phone.sees('Sat 31 Dec 2089, 6:00 pm – 8:00 pm');
+    await phone.sees('Sat 31 Dec 2089');
+    await phone.sees('6:00 pm – 8:00 pm');
   });
 });
 

@@ -131,7 +131,8 @@ test.describe('signed in', () => {
     await expect(phone.field('Your reply')).toHaveValue('');
     expect(await read(`/tickets/${id}/messages`)).toHaveLength(2);
     await phone.page.unrouteAll();
-    await losingAnswer(phone, 'resolve', () => phone.tap('Mark resolved'));
+    await phone.tap('Mark resolved');
+    await losingAnswer(phone, 'resolve', () => phone.tap('Yes, it is solved'));
     await phone.sees('Resolved');
     await expect(phone.text(NO_CONNECTION)).toHaveCount(0);
   });

@@ -8,6 +8,7 @@ import { SAMPLE_ACTIVITIES, SAMPLE_COURSES } from '../server/main/demo/sample-pr
 import { DAY } from '../server/testing/client';
 import { serveSettings, startCommand } from '../server/testing/command';
 import { emptyFolder, removeFolders } from '../server/testing/machine';
+import { smallPhoto } from '../server/testing/photos';
 import { LANGUAGE_NAMES } from '../src/constants/languages';
 import { TEXTS } from '../src/testing/texts';
 import { phoneOn, signInAsStaff } from './fixtures';
@@ -132,6 +133,7 @@ for (const language of LANGUAGES) {
       await visit('forgot-password', phone.tap(t.forgotPassword), t.sendLink);
       await visit('dead-link', phone.open('/reset-password#token=sample'), t.fieldLINK_EXPIRED);
       await visit('guest-home', phone.open('/home'), t.signInInvitation);
+      await visit('guest-support', phone.open('/support'), t.callLogNote);
 
       await visit('empty-home', signIn('worker@example.org'), t.nothingBooked);
       await demo.guest.post('/auth/forgot-password', { email: 'worker@example.org' });
@@ -156,6 +158,19 @@ for (const language of LANGUAGES) {
       await phone.tap(t.goBack);
       await phone.tap(t.finish);
       await visit('urgent-ticket', phone.tap(t.send), t.ticketReceived);
+      await visit('add-photo', phone.tap(t.addPhoto), t.takePhoto);
+      await phone.tap(t.close);
+      await phone.addPhoto(await smallPhoto(), [t.addPhoto, t.choosePhoto]);
+      await phone.tap(t.showPhoto);
+      await page.getByRole('img', { name: t.photo }).first().scrollIntoViewIfNeeded();
+      await check('photo');
+      await visit('resolve', phone.tap(t.markResolved), t.resolveTitle);
+      await phone.tap(t.goBack);
+      await visit('choose-pin', phone.tap(t.setPin), t.choosePin);
+      await phone.enterPin(t.goOn);
+      await visit('pin-set', phone.enterPin(t.goOn), t.pinIsSet);
+      await visit('locked', phone.open('/support'), t.enterPin);
+      await visit('wrong-pin', phone.enterPin(t.unlock, '1111'), t.fieldWRONG_PIN);
       await visit('courses', phone.open('/courses'), 'Everyday English');
       await visit('course', phone.card('Caring for').click(), 'Training room, level 3');
       await visit('enroll', phone.tap(t.enroll), t.courseFull);
@@ -252,6 +267,7 @@ test('every staff page', async ({ page, demo }) => {
   await expect(page.getByRole('status')).toHaveText('Your reply is sent.');
   await expect(page.getByText('I will close this now.')).toHaveCount(1);
   await visit('reply-sent');
+  await visit('case-by-phone', 'Tickets', 'Mine', 'Called about');
   await visit('renewal', 'People', 'Sample Person A');
   await visit('applied-again', 'People', 'Sample Person B');
   await visit('people', 'People');

@@ -99,9 +99,7 @@ test('unsent tickets are listed, to finish or discard, and a send takes only its
   await phone.tap('Back');
   await expect
     .poll(phone.words)
-    .toMatch(
-      /^Support\s+First draft\s+Not sent yet\s+Finish\s+Discard\s+Second draft\s+Employment/,
-    );
+    .toMatch(/there.\s+First draft\s+Not sent yet\s+Finish\s+Discard\s+Second draft\s+Employment/);
   expect((await her.get('/me/tickets')).body).toHaveLength(1);
 });
 

@@ -89,6 +89,7 @@ test('every screen renders, with no text outside a Text', async () => {
   await visit(['EditProfile'], 'Nationality');
   await visit(['ChangePassword'], 'New password');
   await visit(['EmergencyContact'], 'Emergency contact phone');
+  await visit(['Pin'], 'Choose 4 to 6 numbers');
   await visit(['Ticket', { id: ticket }], 'We can help');
   await visit(['NewTicket'], 'Urgency');
   await user.paste(screen.getByLabelText('Subject'), 'Unsent');

@@ -11,6 +11,7 @@ import { useProfileLanguage } from './api/accounts';
 import { useCharity } from './api/charity';
 import { watchConnection } from './api/connection';
 import { refetchInNewLanguage } from './api/listings';
+import { keepTicketsBehindLock } from './api/lock-state';
 import { keepPushRegistered } from './api/push';
 import { queryClient } from './api/query-client';
 import { keepSavedCopy, restoreSavedCopy } from './api/saved-copy';
@@ -51,6 +52,7 @@ async function restore(): Promise<Languages> {
 
 function Started({ first }: { first: Languages }): ReactElement {
   useEffect(() => keepSavedCopy(), []);
+  useEffect(() => keepTicketsBehindLock(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => keepPushRegistered(), []);
   // Fetched at every start, so that the emergency number is there when the signal is not.

@@ -7,7 +7,7 @@ const server = serverForEachTest();
 const EMAIL = 'caseworker@example.org';
 const read = async (path) => (await server.guest.get(path)).body;
 const logged = async () =>
-  (await server.rows('staffLog')).filter(({ action }) => !action.startsWith('staff.'));
+  (await server.rows('staffLog')).filter(({ action }) => !/^staff\.|\.open$/.test(action));
 let her;
 beforeEach(async () => void (her = await server.worker()));
 

@@ -58,7 +58,7 @@ export interface StaffAction {
   /** True for a button that only draws the form again, such as one that adds rows. */
   isRedraw?(values: FormValues): boolean;
   /** Deals with the form's file, outside any write. Gives the values that take its place. */
-  upload?(file: Upload): Promise<FormValues>;
+  upload?(file: Upload, id: string): Promise<FormValues>;
   run(trx: Trx, posted: Posted): Promise<Touched | void>;
   /** Where success leads. */
   next(recordId: string): string | Promise<string>;
@@ -109,7 +109,10 @@ export function staffAction(
     let done: { recordId: string; says: string };
     try {
       if (request.upload)
-        request.body = { ...(request.body as object), ...(await action.upload?.(request.upload)) };
+        request.body = {
+          ...(request.body as object),
+          ...(await action.upload?.(request.upload, id)),
+        };
       const values = readForm(request.body);
       if (action.isRedraw?.(values)) {
         request.returned = returnedForm(request);

@@ -6,6 +6,7 @@ import { allValues, CurrentForm, firstValue } from './form-state';
 
 const PROBLEMS: Partial<Record<FieldCode, string>> = {
   REQUIRED: 'Fill this in.',
+  TOO_SHORT: 'This is too short.',
   TOO_LONG: 'This is too long.',
   BAD_CHARACTER: 'This holds a character that cannot be saved.',
   INVALID_EMAIL: 'This is not an email address.',

@@ -48,15 +48,16 @@ export function List({ empty, children }: { empty: string; children: ReactNode }
 
 interface RowProps {
   id?: string;
+  tone?: 'danger';
   href: string;
   title: string;
   detail: ReactNode;
   children?: ReactNode;
 }
 
-export function Row({ id, href, title, detail, children }: RowProps): ReactElement {
+export function Row({ id, tone, href, title, detail, children }: RowProps): ReactElement {
   return (
-    <li id={id}>
+    <li id={id} className={tone}>
       <div>
         <a href={href}>{title}</a>
         <small>{detail}</small>

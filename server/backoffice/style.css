@@ -515,3 +515,49 @@ details.confirm > summary:focus-visible {
 .message small {
   color: var(--pico-muted-color);
 }
+
+.rows > li.danger {
+  margin-inline: -0.5rem;
+  padding-inline: 0.5rem;
+  border-radius: var(--pico-border-radius);
+  background: #fef3f1;
+  box-shadow: inset 3px 0 var(--pico-del-color);
+}
+
+.message img {
+  display: block;
+  max-height: 20rem;
+  margin-top: 0.25rem;
+  border-radius: var(--pico-border-radius);
+}
+
+.message.note,
+section.note {
+  max-width: none;
+  border: 2px dashed #6b4400;
+  background: #fdf0d3;
+}
+
+.message.note small {
+  color: #6b4400;
+}
+
+.saved-replies button {
+  display: block;
+  width: 100%;
+  margin-bottom: 0.5rem;
+  text-align: left;
+}
+
+@media (width >= 72rem) {
+  .beside {
+    display: grid;
+    grid-template: auto 1fr / minmax(0, 1fr) 18rem;
+    align-items: start;
+    column-gap: 1.25rem;
+  }
+
+  .beside > .main {
+    grid-area: 1 / 1 / span 2;
+  }
+}

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 
-import type { Instant, PlainDate } from '@contract/dates';
+import { DAY_MS, HOUR_MS, type Instant, MINUTE_MS, type PlainDate } from '@contract/dates';
 import { plainCharacters, requiredText } from '@contract/fields';
 import type { TimeSpan } from '@contract/schedule';
 
@@ -55,4 +55,12 @@ export function localTime(zone: string): z.ZodType<Instant> {
     );
     return z.NEVER;
   });
+}
+
+/** How long ago, in its largest unit. */
+export function showAge(instant: Instant, now: Instant): string {
+  const ms = Date.parse(now) - Date.parse(instant);
+  const [unit, length] =
+    ms >= 2 * DAY_MS ? ['days', DAY_MS] : ms >= HOUR_MS ? ['h', HOUR_MS] : ['min', MINUTE_MS];
+  return `${Math.max(Math.floor(ms / length), 0)} ${unit}`;
 }

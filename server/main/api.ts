@@ -8,14 +8,16 @@ import { authenticate } from '../features/accounts/sessions';
 import { activityRoutes } from '../features/activities/routes';
 import { courseRoutes } from '../features/courses/routes';
 import { membershipRoutes } from '../features/membership/routes';
-import { noticeRoutes } from '../features/notices/routes';
+import { noticeRoutes, pushRoutes } from '../features/notices/routes';
 import { pictureRoutes } from '../features/pictures/routes';
 import { scheduleRoutes } from '../features/schedule/routes';
+import { ticketPhotoRoutes } from '../features/support/photo-routes';
+import { guardWithPin, pinRoutes } from '../features/support/pin-routes';
 import { supportRoutes } from '../features/support/routes';
 import type { Context } from '../platform/context';
 import { Refusal, refuseUnknown } from '../platform/errors';
 import { PUBLIC } from '../platform/http/route-options';
-import { withZodSchemas } from '../platform/http/typed-routes';
+import { type Api, withZodSchemas } from '../platform/http/typed-routes';
 
 // Up to this size, one call takes less time and memory than a stream.
 const COMPRESSED_AT_ONCE_BYTES = 64 * 1024;
@@ -66,8 +68,14 @@ export async function apiRoutes(scope: FastifyInstance, ctx: Context): Promise<v
   activityRoutes(api, ctx);
   courseRoutes(api, ctx);
   membershipRoutes(api, ctx);
-  noticeRoutes(api, ctx);
+  pushRoutes(api, ctx);
   pictureRoutes(api, ctx);
   scheduleRoutes(api, ctx);
-  supportRoutes(api, ctx);
+  await api.register(async (guarded: Api) => {
+    guardWithPin(guarded, ctx);
+    noticeRoutes(guarded, ctx);
+    pinRoutes(guarded, ctx);
+    supportRoutes(guarded, ctx);
+    await guarded.register(async (photos: Api) => ticketPhotoRoutes(photos, ctx));
+  });
 }

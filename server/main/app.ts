@@ -41,6 +41,7 @@ export function buildApp(options: AppOptions): { app: FastifyInstance; jobs: Run
   for (const name of ['profileId', 'sessionId'] as const) app.decorateRequest(name, '');
   for (const name of ['staff', 'frame', 'returned', 'done'] as const)
     app.decorateRequest(name, null);
+  app.decorateRequest('isLocked', false);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(refuseUnknown);
 

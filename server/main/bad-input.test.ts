@@ -1,5 +1,6 @@
-import { APPLICATION, DAY, PASSWORD, registration, TICKET } from '../testing/client';
+import { APPLICATION, DAY, PASSWORD, PIN, registration, TICKET } from '../testing/client';
 import { serverForEachTest, START } from '../testing/harness';
+import { smallPhoto } from '../testing/photos';
 import { newSubscription } from '../testing/push-service';
 import { oneOfEach, routeTable } from '../testing/route-table';
 
@@ -24,7 +25,7 @@ const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.rep
 
 // The rest need new records after each success.
 const REPEATABLE =
-  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day/;
+  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|note|triage|people\/:id\/tickets/;
 
 const QUERY = {
   from: START,
@@ -78,6 +79,8 @@ const GOOD = {
   },
   'POST /api/me/tickets': () => ({ ...TICKET, contactMethod: 'App', amend: true }),
   'POST /api/tickets/:id/messages': () => ({ body: 'Hello' }),
+  'PUT /api/me/pin': () => ({ pin: PIN }),
+  'POST /api/me/pin/unlock': (her) => her.put('/me/pin', { pin: PIN }).then(() => ({ pin: PIN })),
   'POST /api/me/notices/read': (_, ids) => ({ ids: [ids.notices] }),
   'POST /api/me/push-token': () => newSubscription().address,
   async 'POST /staff/activities/:id/delete'(her, ids) {
@@ -117,18 +120,37 @@ const GOOD = {
   'POST /staff/people/:id/end-membership': (her) =>
     server.staff.admit(her).then(() => ({ reason: 'No' })),
   'POST /staff/people/:id/erase': ({ email }) => ({ confirmEmail: email }),
-  'POST /staff/tickets/:id/reply': () => ({ body: 'Hello' }),
-  'POST /staff/tickets/:id/status': () => ({ status: 'Resolved', body: 'Hello' }),
+  'POST /staff/people/:id/tickets': () => ({ ...TICKET, contactMethod: 'App', showInApp: 'on' }),
+  'POST /staff/tickets/:id/reply': () => ({ body: 'Hello', pictureId: '', savedReply: [] }),
+  'POST /staff/tickets/:id/status': () => ({ status: 'Resolved', body: 'Hello', outcome: 'Other' }),
+  'POST /staff/tickets/:id/note': () => ({ body: 'Hello' }),
+  'POST /staff/tickets/:id/triage': () => ({
+    urgency: 'Urgent',
+    category: 'Health',
+    ownerId: '',
+    followUpOn: '2027-06-20',
+  }),
+  async 'POST /staff/tickets/:id/show'(_, { tickets }) {
+    await server.ctx.db.write((trx) =>
+      trx.updateTable('tickets').set({ hidden: 1 }).where('id', '=', tickets).execute(),
+    );
+    return {};
+  },
 };
 
-function call({ method, path }, her, fields) {
+async function call({ method, path }, her, fields) {
   const isRead = /GET|HEAD/.test(method);
   const address = isRead
     ? `${path}?${new URLSearchParams(Object.entries(fields).flatMap(([name, value]) => [value].flat().map((each) => [name, each])))}`
     : path;
   if (path.startsWith('/staff'))
     return server.staff[isRead ? 'get' : 'post'](address.slice('/staff'.length), fields);
-  const body = typeof fields === 'string' ? fields : JSON.stringify(fields);
+  const body =
+    typeof fields === 'string'
+      ? fields
+      : path.endsWith('/photos')
+        ? await smallPhoto()
+        : JSON.stringify(fields);
   return server.send(
     method,
     address,
@@ -194,7 +216,7 @@ test('no id, and no body that is not an object, gives a 500', async () => {
       const { status } = await send(good, route.url.replace(':id', id));
       expect(`${name} ${id} ${status}`).toMatch(/ 40[04]$/);
     }
-    for (const body of /^(POST|PATCH|DELETE) \/api/.test(name)
+    for (const body of /^(POST|PUT|PATCH|DELETE) \/api/.test(name)
       ? ['', '{', 'null', '[]', '"text"', '{"__proto__":{}}']
       : []) {
       expect([name, body, (await send(body)).status < 500]).toEqual([name, body, true]);

@@ -4,7 +4,7 @@ import { logoPath } from '@contract/pictures';
 
 import { MOST_COUNTED } from '../backoffice/sidebar';
 import type { Frame, MenuItem, StaffMember } from '../backoffice/viewer';
-import { IN_QUEUE } from '../features/support/casework';
+import { IN_QUEUE } from '../features/support/queue';
 import type { Context } from '../platform/context';
 import { compiled, type Query } from '../platform/db/compiled';
 import type { Reader } from '../platform/db/database';

@@ -56,10 +56,16 @@ test('an alert does not wait out its pause behind a long run of resets', async (
   expect(recipients().slice(0, 2)).toContain(DUTY);
 });
 
+/** So that no alert repeats, and the first is the only mail. */
+async function readEveryTicket() {
+  for (const { id } of await server.rows('tickets')) await server.staff.get(`/tickets/${id}`);
+}
+
 test('pauses grow to a minute, and an alert is never given up', async () => {
   server = await startServer();
   server.inbox.answer = () => 550;
   await raiseUrgent(await server.worker());
+  await readEveryTicket();
   const pauses = [];
   for (let tries = 0; tries < 8; tries++) {
     await after(tries && 30 * DAY);
@@ -114,6 +120,7 @@ test('a mail server that never finishes holds up neither the scrub nor a stop, a
   server = await startServer({ smtpUrl: dripping.url });
   const [her, erased] = [await server.worker(), await server.worker()];
   await raiseUrgent(her);
+  await readEveryTicket();
   await dripping.connections(2);
   await server.staff.must(`/people/${erased.id}/erase`, { confirmEmail: erased.email });
   server.tick(DAY);

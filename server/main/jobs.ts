@@ -8,7 +8,9 @@ import { pushJob } from '../features/notices/sender';
 import { scrubJob } from '../features/people/jobs';
 import { deleteUnusedPictures } from '../features/pictures/service';
 import { plansToRemindOf, remindOfTomorrow } from '../features/schedule/jobs';
-import { dutyMailJob } from '../features/support/jobs';
+import { dutyMailJob, dutyRepeatJob, escalationJob, repeatAlerts } from '../features/support/jobs';
+import { deleteUnsentPhotos } from '../features/support/photos';
+import { bringBackWhatIsDue } from '../features/support/queue';
 import { deleteExpired } from '../platform/db/expired';
 import type { Lane, Sweep } from '../platform/jobs/jobs';
 
@@ -18,7 +20,7 @@ export const LANES: Lane[] = [
   {
     trouble:
       'Mail is not going out, so alerts and password resets are late. It is kept, and tried again.',
-    kinds: [dutyMailJob, resetMailJob],
+    kinds: [dutyMailJob, dutyRepeatJob, escalationJob, resetMailJob],
     firstPauseMs: 1000,
     longestPauseMs: MINUTE_MS,
   },
@@ -60,4 +62,7 @@ export const SWEEPS: Sweep[] = [
   remindOfTomorrow,
   announceRenewals,
   deleteUnusedPictures,
+  repeatAlerts,
+  bringBackWhatIsDue,
+  deleteUnsentPhotos,
 ];

@@ -9,7 +9,7 @@ import { showTime } from '../backoffice/times';
 import { Applicants } from '../features/membership/applicants';
 import { listApplicants } from '../features/membership/service';
 import { scrubJob } from '../features/people/jobs';
-import { listTicketsForStaff } from '../features/support/casework';
+import { listOneEach } from '../features/support/queue';
 import { TicketList } from '../features/support/ticket-list';
 import type { Context } from '../platform/context';
 import { failureIn, nextJob } from '../platform/jobs/jobs';
@@ -53,7 +53,7 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
   staff.get('/', async (request, reply) => {
     const queue =
       request.staff?.role === 'caseworker' &&
-      (await readPage(1, (slice) => listTicketsForStaff(ctx, 'queue', slice), SHOWN));
+      (await readPage(1, ({ limit }) => listOneEach(ctx, limit), SHOWN));
     const applicants = await readPage(1, (slice) => listApplicants(ctx.db.read, slice), SHOWN);
     const troubles = await listTroubles(ctx);
     const scrub = await nextJob(ctx.db.read, scrubJob);
@@ -80,8 +80,10 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
         {isNew && <FirstSteps publicUrl={ctx.publicUrl} />}
         {queue && (
           <Section title="Tickets">
-            <TicketList tickets={queue.rows} zone={timeZone} empty="No ticket is waiting." />
-            {queue.hasMore && <a href="/staff/tickets">The whole queue →</a>}
+            <TicketList tickets={queue.rows} now={ctx.now()} empty="No ticket is waiting." />
+            {(queue.hasMore || queue.rows.some(({ others }) => others)) && (
+              <a href="/staff/tickets">The whole queue →</a>
+            )}
           </Section>
         )}
         <Section title="Applications and renewals">

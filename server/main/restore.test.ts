@@ -3,9 +3,10 @@ import { join } from 'node:path';
 
 import { databaseFile } from '../platform/db/connection';
 import { charityFile } from '../platform/settings';
-import { CHARITY } from '../testing/client';
+import { CHARITY, PIN, TICKET } from '../testing/client';
 import { command, startCharity, startCommand } from '../testing/command';
 import { bytesOf, dataFolder, emptyFolder, removeFolders } from '../testing/machine';
+import { smallPhoto } from '../testing/photos';
 
 let server;
 let backup;
@@ -74,4 +75,22 @@ test('restore refuses a folder with a database, and a backup that is not whole',
   writeFileSync(databaseFile(backup), readFileSync(databaseFile(backup)).subarray(0, 100_000));
   expect(await refusalOf(backup, target)).toMatch(/^1 .*is damaged/);
   expect(readdirSync(target)).toEqual([]);
+});
+
+test('photos, private notes and her PIN come back from a backup', async () => {
+  const ticket = `/tickets/${(await her.post('/me/tickets', TICKET)).body.id}`;
+  const { photoId } = (await her.post(`${ticket}/photos`, await smallPhoto())).body;
+  const { bytes } = await her.get(`${ticket}/photos/${photoId}`);
+  await server.staff.must(`${ticket}/note`, { body: 'Called the agency' });
+  await her.put('/me/pin', { pin: PIN });
+  const [{ env, staff }, later, DATA_DIR] = [server, emptyFolder(), join(emptyFolder(), 'new')];
+  await command(['backup', later], env);
+  await server.stop();
+  await command(['restore', later], { DATA_DIR });
+  server = await startCommand('serve', { ...env, DATA_DIR });
+  expect((await her.get(ticket)).status).toBe(403);
+  const photo = await her.get(`${ticket}/photos/${photoId}`, undefined, await her.unlock());
+  expect([photo.status, photo.bytes]).toEqual([200, bytes]);
+  await staff.signIn('caseworker@example.org');
+  expect((await staff.get(ticket)).text).toContain('Called the agency');
 });

@@ -12,6 +12,7 @@ export function restore(dataDir: string, backup: string): Promise<string> {
     // Any of these may have been ended or used since the backup was taken.
     await trx.deleteFrom('staffSessions').execute();
     await trx.deleteFrom('resetTokens').execute();
+    await trx.deleteFrom('supportTokens').execute();
     // A phone may have changed hands. Each registers again when the app next starts.
     await trx.deleteFrom('pushDevices').execute();
     const skippedTo = await increment(trx, 'memberNo', MEMBER_NUMBERS_SKIPPED);

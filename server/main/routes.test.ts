@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { TICKET } from '../testing/client';
+import { PIN, TICKET } from '../testing/client';
 import { refusal, serverForEachTest } from '../testing/harness';
+import { smallPhoto } from '../testing/photos';
 import { oneOfEach, routeTable } from '../testing/route-table';
 
 // These tests walk the server's own route table, so a new route cannot escape them.
@@ -41,11 +42,10 @@ beforeEach(async () => void ({ owner, ids } = await oneOfEach(server)));
 
 const table = (prefix?) => routeTable(server, ids, prefix);
 
-function callApi(
-  { method, path },
-  person,
-  body = JSON.stringify({ body: 'Hello', messageId: ids.messages }),
-) {
+async function callApi({ method, path }, person, body?) {
+  body ??= path.endsWith('/photos')
+    ? await smallPhoto()
+    : JSON.stringify({ body: 'Hello', messageId: ids.messages });
   const headers = {
     'content-type': 'application/json',
     ...(person && { authorization: `Bearer ${person.accessToken}` }),
@@ -90,13 +90,59 @@ test('every record of hers is a 404 to another user, and appears in none of that
   }
 });
 
-test('a coordinator reaches no ticket and cannot erase', async () => {
+test('with a PIN and no unlock, no route gives a word of a ticket, or that there is one', async () => {
+  const other = await server.worker();
+  await server.staff.must(`/tickets/${ids.tickets}/reply`, { body: 'We can help' });
+  for (const person of [owner, other]) await person.put('/me/pin', { pin: PIN });
+  const stored = () => Promise.all(['tickets', 'ticketMessages'].map(server.rows));
+  const before = await stored();
+  for (const route of table('/api')) {
+    const [hers, theirs] = [await callApi(route, owner), await callApi(route, other)];
+    for (const secret of [ids.tickets, TICKET.subject, TICKET.description, 'We can', 'TicketReply'])
+      expect([route.name, hers.text.includes(secret)]).toEqual([route.name, false]);
+    if (!route.url.includes('tickets')) continue;
+    expect([route.name, hers.status, hers.text]).toEqual([route.name, theirs.status, theirs.text]);
+    if (route.name !== 'POST /api/me/tickets')
+      expect([route.name, ...refusal(hers)]).toEqual([route.name, 403, 'PIN_REQUIRED']);
+  }
+  expect(await stored()).toEqual(before);
+  const notices = await owner.get('/me/notices', undefined, await owner.unlock());
+  expect(notices.body[0]).toMatchObject({ kind: 'TicketReply', read: false });
+});
+
+test('no answer of the API holds a private note, an outcome or a hidden case', async () => {
+  const words = { subject: 'Secret subject', description: 'Secret description' };
+  const hidden = await server.staff.must(`/people/${owner.id}/tickets`, { ...TICKET, ...words });
+  await server.staff.must(`/tickets/${hidden}/reply`, { body: 'Secret reply' });
+  await server.staff.must(`/tickets/${ids.tickets}/note`, { body: 'Secret note' });
+  const resolved = { status: 'Resolved', outcome: 'Sheltered' };
+  await server.staff.must(`/tickets/${ids.tickets}/status`, resolved);
+  expect((await server.staff.get(`/tickets/${ids.tickets}`)).text).toContain('Secret note');
+  for (const route of table('/api')) {
+    const { text } = await callApi(route, owner);
+    expect(`${route.name} ${text}`).not.toMatch(new RegExp(`Secret|Sheltered|${hidden}`));
+    if (!route.url.startsWith('/api/tickets/')) continue;
+    const path = route.path.replace(ids.tickets, hidden);
+    expect([route.name, (await callApi({ ...route, path }, owner)).status]).toEqual([
+      route.name,
+      404,
+    ]);
+  }
+});
+
+test('a coordinator finds no trace of a ticket, and cannot erase or clear a PIN', async () => {
   const coordinator = await server.staffAs('coordinator');
+  await server.staff.must(`/tickets/${ids.tickets}/note`, { body: 'Secret note' });
+  await owner.put('/me/pin', { pin: PIN });
   for (const route of table('/staff')) {
     const { status, text } = await callStaff(route, coordinator);
-    expect([route.name, status === 403]).toEqual([route.name, /tickets|erase/.test(route.url)]);
-    for (const secret of [ids.tickets, TICKET.subject, TICKET.description])
+    expect([route.name, status === 403]).toEqual([
+      route.name,
+      /tickets|erase|clear-pin/.test(route.url),
+    ]);
+    for (const secret of [ids.tickets, TICKET.subject, TICKET.description, 'Secret note'])
       expect(text).not.toContain(secret);
+    if (status !== 403) expect(`${route.name} ${text}`).not.toMatch(/ticket|\bPIN\b/i);
   }
 });
 
@@ -166,5 +212,10 @@ test('unreadable, oversized and misdirected requests get their codes', async () 
     'TOO_LARGE',
   ]);
   expect(refusal(await owner.get('/nothing'))).toEqual([404, 'NOT_FOUND']);
-  expect((await server.guest.get('/charity')).body).not.toHaveProperty('dutyEmail');
+});
+
+test('the charity’s settings for staff are not given to the app', async () => {
+  const forStaff = { escalationEmail: 'manager@example.org', savedReplies: [{ en: 'Saved' }] };
+  Object.assign(server.ctx.charity, forStaff);
+  expect((await server.guest.get('/charity')).text).not.toMatch(/@example|Saved/);
 });

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { ERROR_STATUS, type ErrorCode } from '@contract/errors';
+import { MAX_TICKET_PHOTOS } from '@contract/limits';
 
 const MESSAGES: Record<ErrorCode, string> = {
   BAD_REQUEST: 'The request could not be read.',
@@ -8,6 +9,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   UNAUTHORIZED: 'Sign in first.',
   MEMBERS_ONLY: 'Members only — apply for membership',
   FORBIDDEN: 'Only a caseworker can do this.',
+  PIN_REQUIRED: 'Unlock Support with the PIN first.',
+  TOO_MANY_PHOTOS: `A ticket can have ${MAX_TICKET_PHOTOS} photos from each side.`,
   NOT_FOUND: 'There is no such page or record.',
   FULL: 'This activity just filled up.',
   CANCELLED: 'This activity has been cancelled.',
@@ -15,7 +18,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   CLOSED: 'This is closed.',
   TOO_LATE: 'It is too late for this.',
   NOT_ALLOWED: 'This is not possible now.',
-  TOO_LARGE: 'This is too large: the limit is 64 KiB, or 1 MiB for a staff form’s text.',
+  TOO_LARGE:
+    'This is too large: the limit is 64 KiB, 10 MB for a ticket’s photo, or 1 MiB for a staff form’s text.',
   VALIDATION: 'Some fields need correcting.',
   RATE_LIMITED: 'Too many tries. Wait a while and try again.',
   INTERNAL: 'Something went wrong on our side.',

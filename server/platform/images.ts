@@ -13,6 +13,7 @@ const MAX_MEGAPIXELS = 65;
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
 /** Tried in turn, until the picture is small enough. */
 const QUALITIES = [78, 64, 50, 36, 22, 8, 1];
+const WHOLE = { fit: 'inside', withoutEnlargement: true } as const;
 const LOGO = { width: 192, height: 192, bytes: 10_000 };
 
 /** Its message is for whoever chose the file. */
@@ -22,6 +23,8 @@ export interface Frame {
   width: number;
   height: number;
   bytes: number;
+  /** For a photo that may be evidence: nothing is cropped, and any program can open it. */
+  isWhole?: boolean;
 }
 
 // A large photo takes tens of megabytes to decode.
@@ -35,8 +38,12 @@ async function load(): Promise<typeof import('sharp').default> {
   return sharp;
 }
 
-/** WebP, with none of the original's metadata. */
-async function encode(image: Sharp, bytes: number): Promise<Buffer> {
+/** With none of the original's metadata. */
+async function encode(
+  image: Sharp,
+  bytes: number,
+  format: 'webp' | 'jpeg' = 'webp',
+): Promise<Buffer> {
   const sharp = await load();
   // Decoded once, however many qualities it takes.
   const { data, info } = await image
@@ -46,7 +53,7 @@ async function encode(image: Sharp, bytes: number): Promise<Buffer> {
   const raw = { width: info.width, height: info.height, channels: info.channels };
   let encoded: Buffer = data;
   for (const quality of QUALITIES) {
-    encoded = await sharp(data, { raw }).webp({ quality }).toBuffer();
+    encoded = await sharp(data, { raw }).toFormat(format, { quality }).toBuffer();
     if (encoded.length <= bytes) break;
   }
   return encoded;
@@ -74,12 +81,16 @@ export function fillFrames(photo: Buffer, frames: Frame[]): Promise<Buffer[]> {
         );
       }
       const results: Buffer[] = [];
-      for (const { bytes, ...size } of frames) {
+      for (const { bytes, isWhole, ...size } of frames) {
         // Phones write small faults into sound photos, which by default would be refused.
         const upright = sharp(photo, { failOn: 'truncated' })
           .rotate()
           .flatten({ background: '#fff' });
-        results.push(await encode(upright.resize({ ...size, position: 'attention' }), bytes));
+        const fitted = upright.resize({
+          ...size,
+          ...(isWhole ? WHOLE : { position: 'attention' }),
+        });
+        results.push(await encode(fitted, bytes, isWhole ? 'jpeg' : 'webp'));
       }
       return results;
     } catch (error) {

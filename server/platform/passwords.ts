@@ -16,7 +16,7 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 /** Takes as long without an account as with one, so timing does not tell who is registered. */
-async function passwordMatches(
+export async function passwordMatches(
   passwordHash: string | undefined,
   password: string,
 ): Promise<boolean> {

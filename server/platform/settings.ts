@@ -5,8 +5,10 @@ import { join } from 'node:path';
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
 
+import { HELPLINE_KINDS } from '@contract/charity';
 import { LANGUAGES } from '@contract/languages';
 import { CATEGORY_PICTURES } from '@contract/pictures';
+import { byLanguage } from '@contract/translations';
 
 import { SetupError } from './errors';
 import { isLoopback } from './loopback';
@@ -22,12 +24,34 @@ function isZoneName(name: string): boolean {
 export const LOGO_FILE = /^[^/\\]+\.(png|jpe?g|webp|svg)$/i;
 const BAD_CALLING_CODE = 'must be a country code in quotes, such as "+65"';
 
+const emailAddress = words.pipe(z.email('must be an email address'));
+const phoneNumber = words.regex(/^\+?\d[\d -]*$/, 'must be a phone number such as "999"');
+const inLanguages = z.strictObject(
+  { ...byLanguage(words).shape, en: words },
+  { error: ({ code }) => (code === 'invalid_type' ? 'must be like { "en": "..." }' : undefined) },
+);
+
+const helpline = z
+  .strictObject({
+    name: inLanguages,
+    number: phoneNumber,
+    kind: z.enum(HELPLINE_KINDS).default('call'),
+  })
+  .refine(({ kind, number }) => kind !== 'whatsapp' || number.startsWith('+'), {
+    path: ['number'],
+    error: 'must start with + and the country code, for WhatsApp',
+  });
+
 const charityFields = z.strictObject({
+  helplines: z.array(helpline).optional(),
+  replyHours: inLanguages.optional(),
+  escalationEmail: emailAddress.optional(),
+  savedReplies: z.array(inLanguages).optional(),
   name: words,
   timeZone: words.refine(isZoneName, 'must be a zone such as Asia/Singapore'),
   currency: words.regex(/^[A-Z]{3}$/, 'must be a code such as SGD'),
-  emergencyNumber: words.regex(/^\+?\d[\d -]*$/, 'must be a phone number such as "999"'),
-  dutyEmail: words.pipe(z.email('must be an email address')),
+  emergencyNumber: phoneNumber,
+  dutyEmail: emailAddress,
   accountDeletionUrl: webAddress,
   termsUrl: webAddress,
   privacyUrl: webAddress,

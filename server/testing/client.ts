@@ -5,6 +5,8 @@ import { DateTime } from 'luxon';
 import { fieldsOf } from './forms';
 
 export const PASSWORD = 'correct horse 1';
+export const PIN = '2580';
+export const MINUTE = 60_000;
 export const HOUR = 3_600_000;
 export const DAY = 24 * HOUR;
 
@@ -54,13 +56,15 @@ export function registration(overrides = {}) {
 export function clientFor(url, now = Date.now) {
   async function send(method, path, headers, body?) {
     const response = await fetch(url + path, { method, headers, body, redirect: 'manual' });
-    const text = await response.text();
+    const bytes = Buffer.from(await response.arrayBuffer());
+    const text = new TextDecoder().decode(bytes);
     const isJson = response.headers.get('content-type')?.includes('json');
     return {
       status: response.status,
       headers: response.headers,
       location: response.headers.get('location'),
       text,
+      bytes,
       body: isJson && text ? JSON.parse(text) : undefined,
     };
   }
@@ -77,11 +81,12 @@ export function clientFor(url, now = Date.now) {
             ...(token() && { authorization: `Bearer ${token()}` }),
             ...headers,
           },
-          JSON.stringify(body),
+          Buffer.isBuffer(body) ? body : JSON.stringify(body),
         );
     return {
       get: call('GET'),
       post: call('POST'),
+      put: call('PUT'),
       patch: call('PATCH'),
       delete: call('DELETE'),
     };
@@ -98,6 +103,10 @@ export function clientFor(url, now = Date.now) {
       refreshToken: body.refreshToken,
       ...caller(() => self.accessToken),
       notices: async () => (await self.get('/me/notices')).body,
+      /** Gives the headers that open Support. */
+      unlock: async (pin = PIN) => ({
+        'support-token': (await self.post('/me/pin/unlock', { pin })).body.supportToken,
+      }),
       /** Registers a phone of hers for pushes. */
       async allowPush(token = `ExponentPushToken[${randomUUID()}]`) {
         const answer = await self.post('/me/push-token', { token });

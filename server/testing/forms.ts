@@ -17,7 +17,13 @@ export function fieldsOf(html, action) {
     const option =
       tag === 'select' &&
       (/value="([^"]*)" selected/.exec(content) ?? /value="(.*?)"/.exec(content));
-    const value = decode(isBox ? (attribute('value') ?? 'on') : option ? option[1] : (content ?? attribute('value') ?? ''));
+    const value = decode(
+      isBox
+        ? (attribute('value') ?? 'on')
+        : option
+          ? option[1]
+          : (content ?? attribute('value') ?? ''),
+    );
     const name = attribute('name');
     fields[name] = name in fields ? [fields[name], value].flat() : value;
   }

@@ -18,3 +18,5 @@ export function phonePhoto(width = 1600, height = 1200) {
     .jpeg()
     .toBuffer();
 }
+
+export const smallPhoto = () => phonePhoto(40, 30);

@@ -27,7 +27,11 @@ export async function oneOfEach(server) {
     thumbnail: bytes,
     cover: bytes,
   };
-  await server.ctx.db.write((trx) => trx.insertInto('pictures').values(picture).execute());
+  const photo = { id: (ids.photos = ids.tickets), ticketId: ids.tickets, bytes };
+  await server.ctx.db.write(async (trx) => {
+    await trx.insertInto('pictures').values(picture).execute();
+    await trx.insertInto('ticketPhotos').values(photo).execute();
+  });
   return { owner, ids };
 }
 
@@ -42,7 +46,7 @@ export function routeTable(server, ids, prefix = '/') {
       name: `${method} ${url}`,
       access: config?.access,
       isStaffAction: config?.isStaffAction,
-      path: url.replace(/(\w+)\/:\w+/, (_, kind) => {
+      path: url.replace(/(\w+)\/:\w+/g, (_, kind) => {
         if (!ids[kind]) throw new Error(`Add a record for ${url} to this test.`);
         return `${kind}/${ids[kind]}`;
       }),

@@ -13,15 +13,20 @@ import {
   replaceTokens,
   storedTokensOtherThan,
 } from '@/session/store';
+import { getLock } from '@/session/support-lock';
 import type { Tokens } from '@contract/accounts';
+import { SUPPORT_TOKEN_HEADER } from '@contract/support';
 
 import { ApiError, toApiError } from './errors';
+import { learnOfPin } from './lock-state';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
     /** The sign-in that made the request, and the token that it carried. */
     sender?: { session: Session; accessToken?: string };
     isRetry?: boolean;
+    /** Carries the unlock, if there is one. */
+    isSupport?: boolean;
   }
 }
 
@@ -42,6 +47,8 @@ function accept(response: AxiosResponse): AxiosResponse {
   onlineManager.setOnline(true);
   return response;
 }
+
+export const IN_SUPPORT = { isSupport: true } as const;
 
 /** For routes that are the same for everyone. It sends no token. */
 export const publicApi = create(DEFAULTS);
@@ -85,6 +92,8 @@ api.interceptors.request.use(
     const accessToken = getTokens()?.accessToken;
     config.sender = { session: getSession(), accessToken };
     if (accessToken) config.headers.setAuthorization(`Bearer ${accessToken}`);
+    const { token } = getLock();
+    if (config.isSupport && token) config.headers.set(SUPPORT_TOKEN_HEADER, token);
     return config;
   },
   null,
@@ -101,6 +110,11 @@ api.interceptors.response.use(
     const error = failure(cause);
     const { config } = cause;
     requireSameSession(config?.sender?.session);
+    if (
+      error.code === 'PIN_REQUIRED' &&
+      config?.headers.get(SUPPORT_TOKEN_HEADER) === getLock().token
+    )
+      learnOfPin();
     if (error.code !== 'UNAUTHORIZED' || !config?.sender || config.isRetry) throw error;
 
     const { session, accessToken } = config.sender;

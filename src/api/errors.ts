@@ -8,6 +8,7 @@ export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode | 'NO_CONNECTION' | 'NO_KEYCHAIN',
     readonly fields: Record<string, string> = {},
+    readonly retryAfterSeconds = 0,
   ) {
     super(code);
   }
@@ -28,5 +29,5 @@ export function toApiError(error: unknown): ApiError {
   if (!code || (code !== 'UNAVAILABLE' && GATEWAY_STATUSES.includes(response.status))) {
     return new ApiError('NO_CONNECTION');
   }
-  return new ApiError(code, response.data?.fields);
+  return new ApiError(code, response.data?.fields, Number(response.headers['retry-after'] ?? 0));
 }

@@ -26,6 +26,7 @@ export type Write<Input, Result = unknown> = UseMutationResult<Result, ApiError,
 export function useOwnQuery<Data>(
   name: QueryName,
   source: string | (() => Promise<Data>),
+  { enabled = true, refetchInterval }: { enabled?: boolean; refetchInterval?: number } = {},
 ): Remote<Data> {
   const { status } = useSession();
   const { data, error, refetch } = useQuery({
@@ -35,7 +36,8 @@ export function useOwnQuery<Data>(
       typeof source === 'string'
         ? (await api.get<Data>(source, { signal: context.signal })).data
         : source(),
-    enabled: status === 'signedIn',
+    enabled: enabled && status === 'signedIn',
+    refetchInterval,
     subscribed: useIsFocused(),
   });
   return { data, error, refetch };

@@ -7,9 +7,11 @@ import { now } from '@/device/clock';
 import { onSavedElsewhere } from '@/device/platform';
 import { ifStorageWorks, parseStored } from '@/device/stored-json';
 import { getSession, onSessionChange, viewerOf } from '@/session/store';
+import { profileRecord } from '@contract/accounts';
 import { addDays } from '@contract/dates';
 import { membershipCardRecord, statusOn } from '@contract/membership';
 
+import { hasPin } from './lock-state';
 import { learnFromCache } from './newest';
 import { queryClient } from './query-client';
 import { type Entry, entryRecord, inTodaysFormat, SAVED } from './saved-formats';
@@ -30,7 +32,7 @@ function savablePart(key: QueryKey, data: unknown): unknown {
 
 function save({ queryKey: key, state }: Query): void {
   const data = savablePart(key, state.data);
-  if (data === undefined) return;
+  if (data === undefined || (key[1] === 'tickets' && hasPin())) return;
   const entry = JSON.stringify({ key, savedAt: state.dataUpdatedAt, data });
   void ifStorageWorks(AsyncStorage.setItem(storageKey(key), entry));
 }
@@ -59,6 +61,13 @@ function ageless(entries: Entry[]): string[] {
   // The charity's settings hold the emergency number, and her profile the name on her card.
   const names: QueryName[] = ['charity'];
   if (getSession().status === 'signedIn') names.push('draft');
+  // Without it, the phone would not know to keep her drafts behind the PIN.
+  if (
+    entries.some(
+      ({ key, data }) => key[1] === 'profile' && profileRecord.safeParse(data).data?.hasPin,
+    )
+  )
+    names.push('profile');
   if (hasValidCard(entries)) names.push('membership', 'profile');
   return names;
 }

@@ -42,7 +42,7 @@ export const SAVED: Record<string, z.ZodType> = {
     bare: scheduleItemRecord.array().optional(),
   }),
   notices: pagesOf(noticeRecord.extend({ kind: z.string() })),
-  profile: profileRecord,
+  profile: profileRecord.extend({ hasPin: z.boolean().default(false) }),
   membership: membershipCardRecord,
   tickets: ticketSummaryRecord.array(),
   draft: draftRecord,

@@ -1,5 +1,4 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import type { AxiosRequestConfig } from 'axios';
 import { useEffect, useRef } from 'react';
 
 import { THREAD_POLL_MS } from '@/constants/timing';
@@ -8,26 +7,24 @@ import { useSession } from '@/session/store';
 import type { Remote } from '@/types/remote';
 import type { NewTicket, Ticket, TicketMessage, TicketSummary } from '@contract/support';
 
-import { api } from './client';
+import { api, IN_SUPPORT } from './client';
 import { discardArrived, discardDraft, findDraft, newRequestKey } from './drafts';
+import { ApiError } from './errors';
 import { ownKey } from './keys';
+import { isLocked } from './lock-state';
+import { sendPhoto } from './photos';
+import { useIsLocked } from './pin';
 import { refetch, updateCached, useOwnQuery, type Write } from './queries';
 import { queryClient } from './query-client';
+import { once, ticketPath } from './ticket-requests';
 
 export interface Thread {
   ticket: Ticket;
   messages: TicketMessage[];
 }
 
-function ticketPath(id: string): string {
-  return `/tickets/${encodeURIComponent(id)}`;
-}
-
-function once(requestKey: string): AxiosRequestConfig {
-  return { headers: { 'Idempotency-Key': requestKey } };
-}
-
 function recordInList(ticket: TicketSummary): void {
+  if (isLocked()) return;
   updateCached<TicketSummary[]>(ownKey('tickets'), (tickets = []) =>
     [ticket, ...tickets.filter(({ id }) => id !== ticket.id)].sort(
       (a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt),
@@ -35,12 +32,18 @@ function recordInList(ticket: TicketSummary): void {
   );
 }
 
-export function useTickets(): Remote<TicketSummary[]> {
-  return useOwnQuery<TicketSummary[]>('tickets', async () => {
-    const { data } = await api.get<Ticket[]>('/me/tickets');
-    discardArrived(data);
-    return data;
-  });
+async function fetchTickets(): Promise<TicketSummary[]> {
+  if (isLocked()) throw new ApiError('PIN_REQUIRED');
+  const { data } = await api.get<Ticket[]>('/me/tickets', IN_SUPPORT);
+  discardArrived(data);
+  return data;
+}
+
+/** Nothing while Support is locked. With `refetchInterval`, it keeps asking while it is in view. */
+export function useTickets(refetchInterval?: number): Remote<TicketSummary[]> {
+  const enabled = !useIsLocked();
+  const tickets = useOwnQuery('tickets', fetchTickets, { enabled, refetchInterval });
+  return enabled ? tickets : { data: undefined, error: null, refetch: async () => undefined };
 }
 
 export function listedTicket(id: string): TicketSummary | undefined {
@@ -56,7 +59,7 @@ async function markRead({ ticket, messages }: Thread): Promise<void> {
         : listed,
     ),
   );
-  await api.post(`${ticketPath(ticket.id)}/read`, { messageId: messages.at(-1)?.id });
+  await api.post(`${ticketPath(ticket.id)}/read`, { messageId: messages.at(-1)?.id }, IN_SUPPORT);
   // A list that was fetched meanwhile still had it unread.
   await refetch(ownKey('tickets'), ownKey('notices'));
 }
@@ -64,7 +67,8 @@ async function markRead({ ticket, messages }: Thread): Promise<void> {
 /** A reply is marked read once it has been drawn in front of her, and not by being fetched. */
 export function useThread(id: string): Remote<Thread> {
   const { status } = useSession();
-  const isInView = useScreenInView() && status === 'signedIn';
+  const isOpen = !useIsLocked() && status === 'signedIn';
+  const isInView = useScreenInView() && isOpen;
   const {
     data,
     dataUpdatedAt,
@@ -74,8 +78,9 @@ export function useThread(id: string): Remote<Thread> {
     queryKey: ownKey('thread', id),
     queryFn: async ({ signal }): Promise<Thread> => {
       const [ticket, messages] = await Promise.all([
-        api.get<Ticket>(ticketPath(id), { signal }),
+        api.get<Ticket>(ticketPath(id), { ...IN_SUPPORT, signal }),
         api.get<TicketMessage[]>(`${ticketPath(id)}/messages`, {
+          ...IN_SUPPORT,
           signal,
           params: { markRead: false },
         }),
@@ -91,10 +96,10 @@ export function useThread(id: string): Remote<Thread> {
     // If this fails, the next poll finds it unread and tries again.
     if (isInView && data?.ticket.unreadForUser) markRead(data).catch(() => undefined);
   }, [isInView, data, dataUpdatedAt]);
-  return { data, error, refetch: fetchAgain };
+  return { data: isOpen ? data : undefined, error, refetch: fetchAgain };
 }
 
-export function useCreateTicket(requestKey: string): Write<NewTicket, Ticket> {
+export function useCreateTicket(requestKey: string, photos: string[]): Write<NewTicket, Ticket> {
   return useMutation({
     mutationFn: async (ticket) => {
       const sent = findDraft(requestKey);
@@ -107,6 +112,8 @@ export function useCreateTicket(requestKey: string): Write<NewTicket, Ticket> {
       // She may have left, opened the draft again and added to it.
       if (findDraft(requestKey) === sent) discardDraft(requestKey);
       recordInList(data);
+      // After it, so that a photo which fails cannot cost her the ticket.
+      for (const base64 of photos) sendPhoto(data.id, { base64 });
       return data;
     },
   });
@@ -163,10 +170,23 @@ export function useReply(
 export function useResolve(id: string): Write<void> {
   return useMutation({
     mutationFn: async () => {
-      const { data: ticket } = await api.post<Ticket>(`${ticketPath(id)}/resolve`);
+      const { data: ticket } = await api.post<Ticket>(
+        `${ticketPath(id)}/resolve`,
+        undefined,
+        IN_SUPPORT,
+      );
       updateCached<Thread>(ownKey('thread', id), (thread) => thread && { ...thread, ticket });
       recordInList(ticket);
     },
     onError: () => void refetch(ownKey('thread', id)),
   });
+}
+
+/** In memory alone, across a quick exit. */
+export function keepUnsentReply(ticketId: string, body: string): void {
+  queryClient.setQueryData(ownKey('unsentReply', ticketId), body);
+}
+
+export function unsentReply(ticketId: string): string {
+  return queryClient.getQueryData<string>(ownKey('unsentReply', ticketId)) ?? '';
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
-import { ART, type Look, PATTERN_TILE } from '@/constants/categories';
+import { ART, type Look, PATTERN_TILE, type Tint } from '@/constants/categories';
 import type { Icon } from '@/constants/icons';
 import { COLORS, RADIUS, SPACE } from '@/constants/theme';
 
@@ -70,8 +70,17 @@ export function CategoryArt({ look, isCover }: { look: Look; isCover?: boolean }
   );
 }
 
+export function SmallPicture({ icon, tint }: { icon: Icon; tint: Tint }): ReactElement {
+  return (
+    <View style={[styles.disc, styles.small, { backgroundColor: tint.fill }]}>
+      <Glyph icon={icon} color={tint.ink} size={ART.small.icon} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   art: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
+  small: { width: ART.small.size, height: ART.small.size },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

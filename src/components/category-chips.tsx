@@ -1,12 +1,11 @@
 import { type ReactElement, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { ART } from '@/constants/categories';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 
+import { SmallPicture } from './category-art';
 import { CurrentCharity, useCategories } from './current-charity';
-import { Glyph } from './glyph';
 import { Row } from './layout';
 import { Strip } from './strip';
 import { Text } from './text';
@@ -35,11 +34,7 @@ export function CategoryChips({ value, onChange }: Props): ReactElement {
               onPress={() => onChange(isChosen ? '' : category)}
               style={[styles.chip, isChosen && styles.chosen]}
             >
-              {category !== '' && (
-                <View style={[styles.picture, { backgroundColor: look.tint.fill }]}>
-                  <Glyph icon={look.icons[0]} color={look.tint.ink} size={ART.small.icon} />
-                </View>
-              )}
+              {category !== '' && <SmallPicture icon={look.icons[0]} tint={look.tint} />}
               <Text
                 type="label"
                 color={isChosen ? COLORS.onAccent : COLORS.text}
@@ -66,12 +61,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   chosen: { borderColor: COLORS.accent, backgroundColor: COLORS.accent },
-  picture: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: ART.small.size,
-    height: ART.small.size,
-    borderRadius: RADIUS.round,
-  },
   name: { paddingHorizontal: SPACE.sm },
 });

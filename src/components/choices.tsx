@@ -2,10 +2,12 @@ import { type ReactElement, type Ref, use } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, type View } from 'react-native';
 
-import { Check } from '@/constants/icons';
+import type { Tint } from '@/constants/categories';
+import { Check, type Icon } from '@/constants/icons';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 
+import { SmallPicture } from './category-art';
 import { FieldFrame } from './field-frame';
 import { CurrentForm } from './form-status';
 import { Glyph } from './glyph';
@@ -18,6 +20,7 @@ export interface ChoicesProps<Value extends string> {
   label: string;
   options: readonly Value[];
   labelOf(option: NoInfer<Value>): string;
+  pictureOf?(option: NoInfer<Value>): { icon: Icon; tint: Tint };
   value: Value | undefined;
   onChange(value: Value): void;
   disabled?: boolean;
@@ -26,13 +29,14 @@ export interface ChoicesProps<Value extends string> {
 }
 
 export function Choices<Value extends string>(props: ChoicesProps<Value>): ReactElement {
-  const { label, options, labelOf, value, onChange, stacked, firstRef } = props;
+  const { label, options, labelOf, pictureOf, value, onChange, stacked, firstRef } = props;
   const disabled = use(CurrentForm).isSending || props.disabled;
   return (
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map((option, index) => {
         const isChosen = option === value;
         const ink = isChosen ? COLORS.accent : COLORS.text;
+        const picture = pictureOf?.(option);
         return (
           <Touchable
             key={option}
@@ -48,6 +52,7 @@ export function Choices<Value extends string>(props: ChoicesProps<Value>): React
               isChosen && styles.chosen,
             ]}
           >
+            {picture && <SmallPicture {...picture} />}
             {isChosen && <Glyph icon={Check} size={SIZE.iconSmall} />}
             <Text type={isChosen ? 'strong' : 'body'} color={disabled ? COLORS.quiet : ink}>
               {labelOf(option)}
@@ -60,18 +65,24 @@ export function Choices<Value extends string>(props: ChoicesProps<Value>): React
 }
 
 export function ChoiceField<Values extends FieldValues, Output, Value extends string>(
-  props: Bound<Values, Output> & Pick<ChoicesProps<Value>, 'options' | 'labelOf'>,
+  props: Bound<Values, Output> &
+    Pick<ChoicesProps<Value>, 'options' | 'labelOf' | 'pictureOf'> & {
+      onChosen?(value: Value): void;
+    },
 ): ReactElement {
-  const { label, options, labelOf } = props;
+  const { label, options, labelOf, pictureOf } = props;
   const t = useT();
   const { ref, value, onChange, problem } = useBoundField(props);
   return (
     <FieldFrame label={label} problem={problem && t('chooseOne')}>
       <Choices<Value>
-        {...{ label, options, labelOf }}
+        {...{ label, options, labelOf, pictureOf }}
         firstRef={ref}
         value={value}
-        onChange={onChange}
+        onChange={(chosen) => {
+          onChange(chosen);
+          props.onChosen?.(chosen);
+        }}
       />
     </FieldFrame>
   );

@@ -7,7 +7,13 @@ import { ConfirmDialog } from './confirm-dialog';
 import { Text } from './text';
 
 /** Asks before going back would lose what she typed. It never stops the app's own moves. */
-export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
+export function LeaveGuard({
+  when,
+  onLeave,
+}: {
+  when: boolean;
+  onLeave?(): void;
+}): ReactElement | null {
   const t = useT();
   const navigation = useNavigation();
   const [held, setHeld] = useState<NavigationAction>();
@@ -28,7 +34,10 @@ export function LeaveGuard({ when }: { when: boolean }): ReactElement | null {
       title={t('leaveTitle')}
       confirmLabel={t('leave')}
       closeLabel={t('stay')}
-      onConfirm={() => navigation.dispatch(held)}
+      onConfirm={() => {
+        onLeave?.();
+        navigation.dispatch(held);
+      }}
       onClose={() => setHeld(undefined)}
       destructive
       worksOffline

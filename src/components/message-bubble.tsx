@@ -1,35 +1,49 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COLORS, SIZE, SPACE } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
+import type { Instant } from '@contract/dates';
 import type { TicketMessage } from '@contract/support';
 
 import { Card } from './card';
 import { Text } from './text';
 
-export function MessageBubble({
-  author,
-  body,
-  sentAt,
-}: Pick<TicketMessage, 'author' | 'body' | 'sentAt'>): ReactElement {
+interface Props extends Pick<TicketMessage, 'author' | 'authorName'> {
+  /** Left out for one that is not sent yet. */
+  sentAt?: Instant;
+  body?: string;
+  /** A photo. */
+  children?: ReactNode;
+}
+
+export function MessageBubble({ author, authorName, body, sentAt, children }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const isHers = author === 'User';
+  const writer = isHers ? t('you') : authorName ? `${authorName} (${t('staff')})` : t('staff');
   return (
-    <Card style={[styles.bubble, isHers ? styles.hers : styles.theirs]}>
+    <Card
+      style={[
+        styles.bubble,
+        isHers ? styles.hers : styles.theirs,
+        Boolean(children) && styles.wide,
+      ]}
+    >
       <Text
         type="label"
         color={COLORS.quiet}
-      >{`${t(isHers ? 'you' : 'staff')} · ${format.dayAndTime(sentAt)}`}</Text>
-      <Text selectable>{body}</Text>
+      >{`${writer} · ${sentAt ? format.dayAndTime(sentAt) : t('notSent')}`}</Text>
+      {body ? <Text selectable>{body}</Text> : null}
+      {children}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   bubble: { gap: SPACE.xs, maxWidth: SIZE.bubbleWidth, padding: SPACE.md },
+  wide: { width: SIZE.bubbleWidth },
   hers: {
     alignSelf: 'flex-end',
     borderBottomRightRadius: SPACE.xs,

@@ -26,6 +26,9 @@ export interface FrameProps {
 /** While a gate is shut, its screen draws this in its own place. It keeps its state meanwhile. */
 export const StandIn = createContext<ReactElement | null>(null);
 
+/** Stands at the top of every screen under it, and of what stands in for them. */
+export const TopAction = createContext<ReactElement | null>(null);
+
 export function ScreenFrame({
   hasBack,
   besideBack,
@@ -39,6 +42,7 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const pinnedScroll = useRef<ScrollView>(null);
+  const topAction = use(TopAction);
   const standIn = use(StandIn);
   if (standIn) return <StandIn value={null}>{standIn}</StandIn>;
   const safeArea = {
@@ -51,11 +55,23 @@ export function ScreenFrame({
     <KeyboardAvoidingView behavior="padding" style={[styles.page, !isFocused && coveredStyle]}>
       <View style={[styles.page, safeArea]}>
         <OfflineBanner />
-        {hasBack && (
+        {(hasBack || topAction) && (
           <Row wrap gap="xs" style={styles.top}>
-            <View style={styles.back}>
-              <Button look="link" icon={ArrowLeft} label={t('back')} onPress={navigation.goBack} />
-            </View>
+            {hasBack && (
+              <View style={styles.back}>
+                <Button
+                  look="link"
+                  icon={ArrowLeft}
+                  label={t('back')}
+                  onPress={navigation.goBack}
+                />
+              </View>
+            )}
+            {topAction ?? besideBack}
+          </Row>
+        )}
+        {topAction && besideBack && (
+          <Row wrap gap="xs" style={[styles.top, styles.under]}>
             {besideBack}
           </Row>
         )}
@@ -88,6 +104,7 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.page },
   top: { paddingHorizontal: SPACE.lg },
+  under: { paddingVertical: SPACE.xs },
   back: { flexGrow: 1, alignItems: 'flex-start', marginLeft: -SPACE.sm },
   pinned: {
     flexGrow: 0,

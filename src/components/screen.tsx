@@ -1,18 +1,19 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, type RefObject, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, type RefObject, use, useRef, useState } from 'react';
 import { RefreshControl, ScrollView, type ScrollViewProps, type View } from 'react-native';
 
 import { COLORS, SIZE, SPACE } from '@/constants/theme';
 
 import { Column } from './layout';
 import { RevealOnScreen, useReveal } from './reveal';
-import { type FrameProps, ScreenFrame } from './screen-frame';
+import { type FrameProps, ScreenFrame, TopAction } from './screen-frame';
 import { Heading } from './text';
 
 type Refresh = () => Promise<unknown>;
 
 /** How every screen scrolls, and pulls to refresh. */
 export function useScrolling(hasBack: boolean | undefined, refresh?: Refresh): ScrollViewProps {
+  const hasTopRow = use(TopAction) !== null || hasBack;
   const [isRefreshing, setRefreshing] = useState(false);
   const onRefresh = (): void => {
     setRefreshing(true);
@@ -27,7 +28,7 @@ export function useScrolling(hasBack: boolean | undefined, refresh?: Refresh): S
       flexGrow: 1,
 
       padding: SPACE.lg,
-      paddingTop: hasBack ? SPACE.xs : SPACE.lg,
+      paddingTop: hasTopRow ? SPACE.xs : SPACE.lg,
     },
     refreshControl: refresh && (
       <RefreshControl

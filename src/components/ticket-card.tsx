@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Mail } from '@/constants/icons';
+import { TICKET_PICTURES } from '@/constants/support';
 import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import type { TicketSummary } from '@contract/support';
 
 import { Card } from './card';
+import { SmallPicture } from './category-art';
 import { Chip } from './chip';
 import { Column, Row } from './layout';
 import { TicketChips } from './status-chips';
@@ -20,7 +22,10 @@ export function TicketCard({ ticket }: { ticket: TicketSummary }): ReactElement 
   return (
     <Card onPress={() => navigation.navigate('Ticket', { id: ticket.id })}>
       <Column gap="xxs">
-        <Text type="heading">{ticket.subject}</Text>
+        <Row>
+          <SmallPicture {...TICKET_PICTURES[ticket.category]} />
+          <Text type="heading">{ticket.subject}</Text>
+        </Row>
         <Text color={COLORS.quiet}>{t(`category${ticket.category}`)}</Text>
         <Text color={COLORS.quiet}>
           {t('updated', { time: format.dayAndTime(ticket.updatedAt) })}

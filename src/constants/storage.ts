@@ -5,6 +5,8 @@ export const STORAGE_KEYS = {
   account: 'account',
   language: 'language',
   push: 'push',
+  /** In a browser tab's own storage, under a name that tells nothing. */
+  hasExited: 'view',
   savedPrefix: 'saved:',
 } as const;
 
@@ -26,5 +28,8 @@ export type QueryName =
   | 'course'
   | 'tickets'
   | 'thread'
+  | 'photo'
+  | 'unsentPhotos'
+  | 'unsentReply'
   | 'resetLink'
   | 'draft';

@@ -3,6 +3,10 @@ import { DAY_MS, MINUTE_MS } from '@contract/dates';
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const RECONNECT_MS = 3_000;
 export const THREAD_POLL_MS = 8_000;
+export const TICKETS_POLL_MS = 15_000;
+/** A photo on a slow line takes far longer than any other request. */
+export const PHOTO_TIMEOUT_MS = 90_000;
+export const LOCK_AFTER_IDLE_MS = 5 * MINUTE_MS;
 export const CHARITY_FRESH_MS = 10 * MINUTE_MS;
 /** Home's offers are no reason to pay for the whole list each time that she comes back to it. */
 export const SUGGESTIONS_FRESH_MS = 10 * MINUTE_MS;

@@ -31,7 +31,7 @@ export function watchOtherCopies(): void {
 
 /** In a new tab: expo-linking would replace the app, and lose a half-filled form. */
 export function openOutside(url: string): void {
-  open(url, url.startsWith('tel:') ? '_self' : '_blank', 'noopener');
+  open(url, /^(tel|sms):/.test(url) ? '_self' : '_blank', 'noopener');
 }
 
 /** From the first screen, since the one that she is on may be what fails. */

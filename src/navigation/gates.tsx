@@ -8,15 +8,14 @@ import { useSession } from '@/session/store';
 
 interface GateProps {
   title: TextKey;
-  hasBack: boolean;
   children: ReactNode;
 }
 
-function SignedInGate({ title, hasBack, children }: GateProps): ReactElement {
+function SignedInGate({ title, children }: GateProps): ReactElement {
   const t = useT();
   const { status, accountId } = useSession();
   const invitation = (
-    <Screen title={t(title)} hasBack={hasBack}>
+    <Screen title={t(title)} hasBack>
       <SignInInvitation />
     </Screen>
   );
@@ -29,11 +28,8 @@ function SignedInGate({ title, hasBack, children }: GateProps): ReactElement {
 }
 
 /** The `layout` of a screen that needs an account. */
-export function signedIn(
-  title: TextKey,
-  { hasBack = true } = {},
-): (props: { children: ReactNode }) => ReactElement {
+export function signedIn(title: TextKey): (props: { children: ReactNode }) => ReactElement {
   return function SignedInLayout({ children }) {
-    return <SignedInGate {...{ title, hasBack }}>{children}</SignedInGate>;
+    return <SignedInGate title={title}>{children}</SignedInGate>;
   };
 }

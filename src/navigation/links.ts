@@ -28,6 +28,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Membership: 'membership',
       Updates: 'updates',
       NewTicket: 'support/new',
+      Pin: 'support/pin',
       Ticket: 'tickets/:id',
       EditProfile: 'profile/edit',
       ChangePassword: 'profile/password',

@@ -10,10 +10,8 @@ import { SignInScreen } from '@/screens/accounts/sign-in';
 import { WelcomeScreen } from '@/screens/accounts/welcome';
 import { ActivityScreen } from '@/screens/activities/activity';
 import { CourseScreen } from '@/screens/courses/course';
-import { MembershipScreen } from '@/screens/membership/membership';
 import { UpdatesScreen } from '@/screens/notices/updates';
 import { NewTicketScreen } from '@/screens/support/new-ticket';
-import { TicketScreen } from '@/screens/support/ticket';
 import { getSession, onSessionChange } from '@/session/store';
 
 import { signedIn } from './gates';
@@ -21,6 +19,7 @@ import { linking } from './links';
 import { navigator } from './moves';
 import { loadRareScreens, onDemand } from './on-demand';
 import type { RootRoutes } from './routes';
+import { inSupport } from './support-gate';
 import { Tabs } from './tabs';
 import { followPushes } from './updates';
 
@@ -31,6 +30,9 @@ const CreateAccountScreen = onDemand('CreateAccountScreen');
 const EditProfileScreen = onDemand('EditProfileScreen');
 const ForgotPasswordScreen = onDemand('ForgotPasswordScreen');
 const ResetPasswordScreen = onDemand('ResetPasswordScreen');
+const MembershipScreen = onDemand('MembershipScreen');
+const TicketScreen = onDemand('TicketScreen');
+const PinScreen = onDemand('PinScreen');
 const EmergencyContactScreen = onDemand('EmergencyContactScreen');
 
 // Fetched before she types, since fetching them after a new release would take a reload.
@@ -59,6 +61,8 @@ function byRecord({ params }: { params: { id: string } }): string {
 export function Navigation(): ReactElement {
   useEffect(() => onSessionChange(askToSignInAgain), []);
   useEffect(() => watchReleases(isAtRest), []);
+  // So that her card and her tickets' screens are kept before the signal goes.
+  useEffect(() => void (getSession().status === 'guest' || loadRareScreens()), []);
   const [isReady, setReady] = useState(false);
   useEffect(() => (isReady ? followPushes() : undefined), [isReady]);
   return (
@@ -87,13 +91,9 @@ export function Navigation(): ReactElement {
           layout={signedIn('membership')}
         />
         <Stack.Screen name="Updates" component={UpdatesScreen} layout={signedIn('updates')} />
-        <Stack.Screen name="NewTicket" component={NewTicketScreen} layout={signedIn('newTicket')} />
-        <Stack.Screen
-          name="Ticket"
-          component={TicketScreen}
-          getId={byRecord}
-          layout={signedIn('ticket')}
-        />
+        <Stack.Screen name="NewTicket" component={NewTicketScreen} layout={inSupport} />
+        <Stack.Screen name="Ticket" component={TicketScreen} getId={byRecord} layout={inSupport} />
+        <Stack.Screen name="Pin" component={PinScreen} layout={inSupport} />
         <Stack.Screen
           name="EditProfile"
           component={EditProfileScreen}

@@ -1,7 +1,10 @@
-// On the web these are one file, fetched when first needed and then kept.
+// A guest needs none of these. On the web they are one file, fetched on the way to an account, and then kept.
 export { ChangePasswordScreen } from '@/screens/accounts/change-password';
 export { CreateAccountScreen } from '@/screens/accounts/create-account';
 export { EditProfileScreen } from '@/screens/accounts/edit-profile';
 export { ForgotPasswordScreen } from '@/screens/accounts/forgot-password';
 export { ResetPasswordScreen } from '@/screens/accounts/reset-password';
 export { EmergencyContactScreen } from '@/screens/membership/emergency-contact';
+export { MembershipScreen } from '@/screens/membership/membership';
+export { PinScreen } from '@/screens/support/pin';
+export { TicketScreen } from '@/screens/support/ticket';

@@ -26,6 +26,7 @@ export type RootRoutes = {
   /** `draft` names an unsent ticket to go on with. */
   NewTicket: { draft?: string } | undefined;
   Ticket: { id: string };
+  Pin: undefined;
   EditProfile: undefined;
   ChangePassword: undefined;
   EmergencyContact: undefined;

@@ -19,6 +19,7 @@ import { SupportScreen } from '@/screens/support/support';
 
 import { signedIn } from './gates';
 import type { HomeRoutes, TabRoutes } from './routes';
+import { inSupport } from './support-gate';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Home = createStackNavigator<HomeRoutes>();
@@ -50,7 +51,7 @@ export function Tabs(): ReactElement {
       <Tab.Screen
         name="Support"
         component={SupportScreen}
-        layout={signedIn('support', { hasBack: false })}
+        layout={inSupport}
         options={tab('support', MessageCircle)}
       />
       <Tab.Screen name="Profile" component={ProfileScreen} options={tab('profile', User)} />

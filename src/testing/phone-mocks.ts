@@ -62,3 +62,45 @@ jest.mock('expo-notifications', () => {
     },
   };
 });
+
+jest.mock('expo-screen-capture', () => {
+  const switcher = { isBlank: false };
+  const set = (isBlank) => async () => void Object.assign(switcher, { isBlank });
+  return {
+    switcher,
+    preventScreenCaptureAsync: set(true),
+    allowScreenCaptureAsync: set(false),
+    enableAppSwitcherProtectionAsync: set(true),
+    disableAppSwitcherProtectionAsync: set(false),
+  };
+});
+jest.mock('expo-image-picker', () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-file-system', () => {
+  const cache = new Map();
+  return {
+    cache,
+    File: function File(uri) {
+      return { delete: () => cache.delete(uri) };
+    },
+  };
+});
+jest.mock('expo-image-manipulator', () => {
+  const { cache } = require('expo-file-system');
+  const manipulate = (source) => {
+    const bytes = source.bytes ?? cache.get(source);
+    const saveAsync = async () => (
+      cache.set('saved', bytes),
+      { uri: 'saved', base64: bytes.toString('base64') }
+    );
+    const context = {
+      resize: () => context,
+      renderAsync: async () => ({ bytes, width: 40, height: 30, saveAsync, release() {} }),
+    };
+    return context;
+  };
+  return { ImageManipulator: { manipulate }, SaveFormat: {} };
+});

@@ -25,6 +25,7 @@ describe('accounts', () => {
     expect((await her.get('/me/profile')).body).toEqual({
       id: her.id,
       authUserId: her.id,
+      hasPin: false,
       fullName: 'နမူနာ',
       email: 'her@example.org',
       phone: '+6591234567',

@@ -22,7 +22,17 @@ import { startSession } from './sessions';
 
 function toProfile(row: ProfileRow): Profile {
   const { id, fullName, email, phone, nationality, language, createdAt } = row;
-  return { id, authUserId: id, fullName, email, phone, nationality, language, createdAt };
+  return {
+    id,
+    authUserId: id,
+    fullName,
+    email,
+    phone,
+    nationality,
+    language,
+    createdAt,
+    hasPin: row.pinHash !== null,
+  };
 }
 
 export const getProfileRow = rowById('profiles');
@@ -56,6 +66,9 @@ export async function register(
       phone,
       nationality,
       language,
+      pinHash: null,
+      pinFailures: 0,
+      pinWaitsUntil: null,
       consentedAt: now,
       createdAt: now,
     };

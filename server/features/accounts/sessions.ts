@@ -11,7 +11,7 @@ import { newToken, sha256 } from '../../platform/secrets';
 
 const ACCESS_TOKEN_MS = HOUR_MS;
 const REFRESH_TOKEN_MS = 180 * DAY_MS;
-const SESSION_TABLES = ['accessTokens', 'refreshTokens', 'pushDevices'] as const;
+const SESSION_TABLES = ['accessTokens', 'refreshTokens', 'pushDevices', 'supportTokens'] as const;
 
 export interface Session {
   profileId: string;

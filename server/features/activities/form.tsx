@@ -21,7 +21,7 @@ import { closingFact, readClosing, readSpan, timeFact } from '../listings/times'
 import { type Repeat, WEEK_DAYS, wholeWeeksPast } from '../listings/weekly';
 import { readRepeats, ShowDaysButton, WeeklyFields } from '../listings/weekly-fields';
 import { line, LINE_HINT, TitleFields, TranslationFields } from '../listings/words';
-import { PhotoField } from '../pictures/photo-field';
+import { CoverField } from '../pictures/photo-field';
 import { type Reach, shiftActivity } from './series';
 import { type ActivityFields, toActivity } from './service';
 
@@ -182,7 +182,7 @@ export function ActivityForm({
         type="datetime-local"
         hint="Leave empty to close at the start. Unless you change it, it moves with the start."
       />
-      <PhotoField />
+      <CoverField />
       <TranslationFields />
       {children}
     </Form>

@@ -17,7 +17,7 @@ import { messageAction } from '../listings/staff';
 import { copiedId, COPY_NOTE } from '../listings/summary';
 import { isSpellingOnly, readReason, telling } from '../listings/telling-forms';
 import { wantsDays } from '../listings/weekly-fields';
-import { photoUpload } from '../pictures/photo-field';
+import { coverUpload } from '../pictures/photo-field';
 import { ACTIVITIES, activityPage, ActivityRowLink } from './activity-page';
 import { cancelBookingAsStaff, getBooking } from './bookings';
 import { activitySubject } from './changes';
@@ -122,7 +122,7 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
   staffAction(staff, ctx, '/activities', {
     outcome: { name: 'activity.publish', says: 'Published. It is in the app now.' },
     isRedraw: wantsDays,
-    upload: photoUpload(ctx),
+    upload: coverUpload(ctx),
     async run(trx, { values }) {
       const { fields, repeats } = readActivityForm(ctx, values);
       return {
@@ -143,7 +143,7 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
       const [, ...later] = await within(db, id, readReach(values));
       return { ...(await onItsPage.shown(db, id)), ...weekFacts(later, charity) };
     },
-    upload: photoUpload(ctx),
+    upload: coverUpload(ctx),
     ...telling(
       { name: 'activity.edit', says: 'Your changes are saved.' },
       async (trx, { id, values }) => {

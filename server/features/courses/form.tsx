@@ -11,7 +11,7 @@ import { SeatFields } from '../listings/form';
 import { WhoWillBeTold } from '../listings/telling-forms';
 import { ShowDaysButton, WeeklyFields } from '../listings/weekly-fields';
 import { TitleFields, TranslationFields } from '../listings/words';
-import { PhotoField } from '../pictures/photo-field';
+import { CoverField } from '../pictures/photo-field';
 import { courseFacts, MAX_PREREQUISITES, sessionRows, wantsMoreSessions } from './read-form';
 
 const ROWS_ADDED = 3;
@@ -96,7 +96,7 @@ export function CourseForm({ charity, initial, course, toTell = 0 }: Props): Rea
         type="datetime-local"
         hint="Leave empty to close when the first session starts. Unless you change it, it moves with that session."
       />
-      <PhotoField />
+      <CoverField />
       <TranslationFields />
       <WhoWillBeTold toTell={toTell} />
     </Form>

@@ -15,7 +15,7 @@ import { messageAction } from '../listings/staff';
 import { copiedId, COPY_NOTE } from '../listings/summary';
 import { isSpellingOnly, readReason, telling } from '../listings/telling-forms';
 import { wantsDays } from '../listings/weekly-fields';
-import { photoUpload } from '../pictures/photo-field';
+import { coverUpload } from '../pictures/photo-field';
 import { cancelCourse, cancelSession } from './cancelling';
 import { coursePage, COURSES, CourseTags, placeFacts, sessionFacts } from './course-page';
 import { getEnrollment, removeEnrollment } from './enrollments';
@@ -101,7 +101,7 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
 
   const courseForm = {
     isRedraw: (values) => wantsMoreSessions(values) || wantsDays(values),
-    upload: photoUpload(ctx),
+    upload: coverUpload(ctx),
   } satisfies Partial<StaffAction>;
 
   staffAction(staff, ctx, '/courses', {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { noticeRecord, readNoticesInput } from '@contract/notices';
 
 import type { Context } from '../../platform/context';
+import { WORKS_LOCKED } from '../../platform/http/route-options';
 import type { Api } from '../../platform/http/typed-routes';
 import { pageQuery } from '../../platform/paging';
 import { webPushKeys } from '../../platform/push/web';
@@ -12,19 +13,24 @@ import { listNotices, markNoticesRead } from './service';
 export function noticeRoutes(api: Api, ctx: Context): void {
   api.get(
     '/me/notices',
-    { schema: { querystring: pageQuery, response: { 200: noticeRecord.array() } } },
-    async ({ profileId, query }) => listNotices(ctx.db.read, profileId, query),
+    {
+      ...WORKS_LOCKED,
+      schema: { querystring: pageQuery, response: { 200: noticeRecord.array() } },
+    },
+    async (request) => listNotices(ctx.db.read, request, request.query),
   );
 
   api.post(
     '/me/notices/read',
-    { schema: { body: readNoticesInput } },
-    async ({ profileId, body }, reply) => {
-      await markNoticesRead(ctx, profileId, body.ids);
+    { ...WORKS_LOCKED, schema: { body: readNoticesInput } },
+    async (request, reply) => {
+      await markNoticesRead(ctx, request, request.body.ids);
       reply.code(204);
     },
   );
+}
 
+export function pushRoutes(api: Api, ctx: Context): void {
   api.get(
     '/me/push-key',
     { schema: { response: { 200: z.object({ publicKey: z.string() }) } } },

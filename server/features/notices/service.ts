@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import type { Notice, NoticeDetails } from '@contract/notices';
+import type { Notice, NoticeDetails, NoticeKind } from '@contract/notices';
 
 import type { Context } from '../../platform/context';
 import { compiled, compiledWrite } from '../../platform/db/compiled';
@@ -39,50 +39,73 @@ export function toNotice(row: StoredNotice): Notice {
   };
 }
 
+interface Asker {
+  profileId: string;
+  isLocked: boolean;
+}
+
+/** Locked, nothing tells that she has a ticket. */
+function kindLeftOut(isLocked: boolean): NoticeKind {
+  return (isLocked ? 'TicketReply' : '') as NoticeKind;
+}
+
 /** Zero, which no notice has, for anything that is not an id. */
 export function noticeNumber(id: string): number {
   return /^\d{1,15}$/.test(id) ? Number(id) : 0;
 }
 
-const noticesBefore = compiled<{ profileId: string; id: number; limit: number }, StoredNotice>(
-  (db, slot) =>
-    db
-      .selectFrom('notices')
-      .innerJoin('events', 'events.id', 'eventId')
-      .select(NOTICE_COLUMNS)
-      .where(FILED_OR_NOT)
-      .where('profileId', '=', slot('profileId'))
-      .where('notices.id', '<', slot('id'))
-      .orderBy('notices.id', 'desc')
-      .limit(slot('limit')),
+const noticesBefore = compiled<
+  { profileId: string; id: number; limit: number; leftOut: NoticeKind },
+  StoredNotice
+>((db, slot) =>
+  db
+    .selectFrom('notices')
+    .innerJoin('events', 'events.id', 'eventId')
+    .select(NOTICE_COLUMNS)
+    .where(FILED_OR_NOT)
+    .where('profileId', '=', slot('profileId'))
+    .where('notices.id', '<', slot('id'))
+    .where('kind', '<>', slot('leftOut'))
+    .orderBy('notices.id', 'desc')
+    .limit(slot('limit')),
 );
 
 export async function listNotices(
   db: Reader,
-  profileId: string,
+  { profileId, isLocked }: Asker,
   { after, limit }: PageQuery,
 ): Promise<Notice[]> {
   const id = after === undefined ? Number.MAX_SAFE_INTEGER : noticeNumber(after);
   if (id === 0) throw invalid({ after: 'INVALID' });
-  return (await noticesBefore(db, { profileId, id, limit })).map(toNotice);
+  return (await noticesBefore(db, { profileId, id, limit, leftOut: kindLeftOut(isLocked) })).map(
+    toNotice,
+  );
 }
 
-const markRead = compiledWrite<{ id: number; profileId: string }>((db, slot) =>
+const markRead = compiledWrite<{ id: number; profileId: string; leftOut: NoticeKind }>((db, slot) =>
   db
     .updateTable('notices')
     .set({ read: 1 })
     .where('id', '=', slot('id'))
+    .where((eb) =>
+      eb(
+        eb.selectFrom('events').select('kind').whereRef('events.id', '=', 'eventId'),
+        '<>',
+        slot('leftOut'),
+      ),
+    )
     .where('profileId', '=', slot('profileId')),
 );
 
 /** Ids that are not hers are passed over. */
 export async function markNoticesRead(
   ctx: Context,
-  profileId: string,
+  { profileId, isLocked }: Asker,
   ids: string[],
 ): Promise<void> {
   await ctx.db.write(async (trx) => {
-    for (const id of ids) await markRead(trx, { id: noticeNumber(id), profileId });
+    for (const id of ids)
+      await markRead(trx, { id: noticeNumber(id), profileId, leftOut: kindLeftOut(isLocked) });
   });
 }
 

@@ -2,6 +2,7 @@ import { connect } from '../../platform/db/connection';
 import { APPLICATION, DAY, TICKET } from '../../testing/client';
 import { serverForEachTest, START } from '../../testing/harness';
 import { bytesOf } from '../../testing/machine';
+import { smallPhoto } from '../../testing/photos';
 
 const server = serverForEachTest();
 
@@ -92,7 +93,12 @@ describe('erasure', () => {
       await her.post('/me/tickets', { ...TICKET, description: 'Erasable story '.repeat(100) })
     ).body;
     await server.staff.must(`/tickets/${ticket.id}/reply`, { body: 'Erasable answer' });
+    await server.staff.must(`/tickets/${ticket.id}/note`, { body: 'Erasable note' });
+    await server.staff.must(`/people/${her.id}/tickets`, { ...TICKET, subject: 'Erasable case' });
+    await her.post(`/tickets/${ticket.id}/photos`, await smallPhoto());
+    const [photo] = await server.rows('ticketPhotos');
     const traces = [
+      Buffer.from(photo.bytes).subarray(-40),
       'Erasable',
       'erasable',
       her.email,

@@ -6,7 +6,7 @@ import { isSettled } from '@contract/support';
 import { Input } from '../../backoffice/fields';
 import { Confirm } from '../../backoffice/form';
 import { Page } from '../../backoffice/page';
-import { Facts, LANGUAGE_NAMES, List, Phone, Row, Section } from '../../backoffice/parts';
+import { Facts, LANGUAGE_NAMES, Phone, Section } from '../../backoffice/parts';
 import type { Shown } from '../../backoffice/shown';
 import { showTime } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
@@ -14,7 +14,8 @@ import { getProfile } from '../accounts/service';
 import { getMembershipFile } from '../membership/decisions';
 import { MembershipSections } from '../membership/sections';
 import { listTickets } from '../support/service';
-import { TicketTags } from '../support/ticket-list';
+import { NewCaseFields } from '../support/ticket-forms';
+import { HerTickets } from '../support/ticket-list';
 import { type FullTicket, isInQueue } from '../support/tickets';
 
 /** An erasure must not take with it something that she has only just written. */
@@ -28,27 +29,38 @@ export function erasureFacts(tickets: FullTicket[]): Shown {
 
 interface CaseworkProps {
   profileId: string;
+  hasPin: boolean;
   tickets: FullTicket[];
   zone: string;
 }
 
-function Casework({ profileId, tickets, zone }: CaseworkProps): ReactElement {
+function Casework({ profileId, hasPin, tickets, zone }: CaseworkProps): ReactElement {
   const open = tickets.filter((ticket) => !isSettled(ticket) || isInQueue(ticket));
   return (
     <>
       <Section title="Tickets">
-        <List empty="She has no tickets.">
-          {tickets.map((ticket) => (
-            <Row
-              key={ticket.id}
-              href={`/staff/tickets/${ticket.id}`}
-              title={ticket.subject}
-              detail={`${ticket.category} · Updated ${showTime(ticket.updatedAt, zone)}`}
-            >
-              <TicketTags ticket={ticket} />
-            </Row>
-          ))}
-        </List>
+        <HerTickets tickets={tickets} zone={zone} empty="She has no tickets." />
+        <Confirm
+          summary="Open a case for her"
+          action={`/staff/people/${profileId}/tickets`}
+          button="Open the case"
+          tone="outline"
+        >
+          <NewCaseFields />
+        </Confirm>
+        {hasPin && (
+          <Confirm
+            summary="Clear her PIN"
+            action={`/staff/people/${profileId}/clear-pin`}
+            button="Yes, clear her PIN"
+          >
+            <p className="notice waiting">
+              Check first that it is she who asks: in person, or on a video call. Her employer may
+              hold her phone and read her mail. Once the PIN is gone, whoever has her phone can read
+              her tickets.
+            </p>
+          </Confirm>
+        )}
       </Section>
       <Confirm
         summary="Erase this person"
@@ -108,7 +120,7 @@ export async function personPage(
         />
       </Section>
       <MembershipSections file={file} zone={zone} today={today(ctx)} />
-      {tickets && <Casework profileId={id} tickets={tickets} zone={zone} />}
+      {tickets && <Casework profileId={id} hasPin={profile.hasPin} tickets={tickets} zone={zone} />}
     </Page>
   );
 }

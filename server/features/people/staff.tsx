@@ -4,8 +4,9 @@ import { z } from 'zod';
 
 import { email, text } from '@contract/fields';
 import { LENGTHS } from '@contract/limits';
+import { ticketInput } from '@contract/support';
 
-import { staffAction } from '../../backoffice/action';
+import { staffAction, type StaffAction } from '../../backoffice/action';
 import { Input } from '../../backoffice/fields';
 import { CurrentForm } from '../../backoffice/form-state';
 import { type ListQuery, Pager, readListQuery, readPage } from '../../backoffice/lists';
@@ -16,8 +17,11 @@ import type { Context } from '../../platform/context';
 import { parseInput } from '../../platform/errors';
 import type { ById } from '../../platform/http/route-options';
 import { ContactRow } from '../accounts/contact-row';
+import { getProfile } from '../accounts/service';
 import { Applicants } from '../membership/applicants';
 import { listApplicants } from '../membership/service';
+import { openCase, showInApp } from '../support/casework';
+import { storePin } from '../support/pin';
 import { listTickets } from '../support/service';
 import { erase } from './erasure';
 import { erasureFacts, personPage } from './person-page';
@@ -78,8 +82,42 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
     show(reply, await personPage(ctx, request.params.id, request)),
   );
 
-  staffAction(staff, ctx, '/people/:id/erase', {
+  const asCaseworker = {
     access: 'caseworker',
+    page: (id, request) => personPage(ctx, id, request),
+  } satisfies Partial<StaffAction>;
+
+  staffAction(staff, ctx, '/people/:id/tickets', {
+    ...asCaseworker,
+    outcome: { name: 'ticket.create', says: 'The case is open, and is yours.' },
+    async run(trx, { id: profileId, values, staff: { id: staffId } }) {
+      await getProfile(trx, profileId);
+      const acting = { staffId, now: ctx.now() };
+      const ticketId = await openCase(
+        trx,
+        profileId,
+        parseInput(ticketInput, { contactMethod: 'Phone', ...values }),
+        acting,
+      );
+      if (values.showInApp === 'on') await showInApp(trx, { ...acting, ticketId });
+      return { recordId: ticketId, profileId };
+    },
+    next: (id) => `/staff/tickets/${id}`,
+  });
+
+  staffAction(staff, ctx, '/people/:id/clear-pin', {
+    ...asCaseworker,
+    outcome: { name: 'pin.clear', says: 'Her PIN is cleared. Ask her to set a new one.' },
+    async run(trx, { id: profileId }) {
+      await getProfile(trx, profileId);
+      await storePin(trx, profileId, null);
+      return { profileId };
+    },
+    next: (id) => `/staff/people/${id}`,
+  });
+
+  staffAction(staff, ctx, '/people/:id/erase', {
+    ...asCaseworker,
     outcome: { name: 'person.erase', says: 'She is erased.' },
     shown: async (db, id) => erasureFacts(await listTickets(db, id, ctx.now())),
     async run(trx, { id, values }) {
@@ -87,6 +125,5 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
       return { recordId: null };
     },
     next: () => '/staff/people',
-    page: (id, request) => personPage(ctx, id, request),
   });
 }

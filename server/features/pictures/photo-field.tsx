@@ -13,12 +13,14 @@ import { MAX_PHOTO_MB, UnusableImage } from '../../platform/images';
 import { storePhoto } from './service';
 
 /** Turns the form's file into a stored picture. If it cannot be one, the form is refused with the cause. */
-export function photoUpload(ctx: Context): NonNullable<StaffAction['upload']> {
-  return async (file) => {
+export function photoUpload(
+  store: (photo: Buffer, recordId: string) => Promise<string>,
+): NonNullable<StaffAction['upload']> {
+  return async (file, id) => {
     try {
       if (file === 'tooLarge')
         throw new UnusableImage(`This file is too large: the limit is ${MAX_PHOTO_MB} MB.`);
-      return { pictureId: await storePhoto(ctx, file), photo: '', removePhoto: '' };
+      return { pictureId: await store(file, id), photo: '', removePhoto: '' };
     } catch (error) {
       if (error instanceof UnusableImage) return { photo: '', _photoProblem: error.message };
       throw error;
@@ -38,7 +40,27 @@ export function photoFact(pictureId: string | undefined): Shown {
   return editable('pictureId', 'Cover photo', pictureId ? 'A new photo' : 'None', pictureId ?? '');
 }
 
-export function PhotoField(): ReactElement {
+export function coverUpload(ctx: Context): NonNullable<StaffAction['upload']> {
+  return photoUpload((photo) => storePhoto(ctx, photo));
+}
+
+export function CoverField(): ReactElement {
+  return (
+    <PhotoField
+      label="Cover photo"
+      hint="Anyone can see it, so ask whoever is in it."
+      addressOf={(id) => `/api${photoPath(id, 'cover')}`}
+    />
+  );
+}
+
+interface Props {
+  label: string;
+  hint: string;
+  addressOf(pictureId: string): string;
+}
+
+export function PhotoField({ label, hint, addressOf }: Props): ReactElement {
   const { values, errors } = use(CurrentForm);
   const pictureId = firstValue(values, 'pictureId');
   // A browser cannot be given its file back, and none is stored for someone who is signed out.
@@ -48,12 +70,7 @@ export function PhotoField(): ReactElement {
       <Hidden name="pictureId" />
       {pictureId && (
         <div className="photo">
-          <img
-            src={`/api${photoPath(encodeURIComponent(pictureId), 'cover')}`}
-            alt="The cover photo"
-            width={240}
-            height={135}
-          />
+          <img src={addressOf(encodeURIComponent(pictureId))} alt={label} width={240} />
           <Checkbox name="removePhoto" label="Remove this photo" />
         </div>
       )}
@@ -62,10 +79,10 @@ export function PhotoField(): ReactElement {
       >
         <Input
           name="photo"
-          label={pictureId ? 'Another cover photo' : 'Cover photo'}
+          label={pictureId ? `Another ${label.toLowerCase()}` : label}
           type="file"
           accept="image/jpeg,image/png,image/webp"
-          hint={`Optional, up to ${MAX_PHOTO_MB} MB. Anyone can see it, so ask whoever is in it. Its place and camera details are removed.`}
+          hint={`Optional, up to ${MAX_PHOTO_MB} MB. ${hint} Its place and camera details are removed.`}
         />
       </CurrentForm>
     </>

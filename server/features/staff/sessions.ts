@@ -65,8 +65,11 @@ export function findStaffSession(ctx: Context, token: string): Promise<StaffSess
     .select((eb) =>
       eb
         .selectFrom('staffLog')
-        .select((lines) => lines.fn.max('at').as('at'))
+        .select('at')
         .whereRef('staffLog.staffId', '=', 'staff.id')
+        .where('action', 'not like', '%.open')
+        .orderBy('at', 'desc')
+        .limit(1)
         .as('lastActedAt'),
     )
     .where('hash', '=', sha256(token))

@@ -1,104 +1,226 @@
-import { sql } from 'kysely';
-
 import type { Instant } from '@contract/dates';
-import type { Ticket } from '@contract/support';
+import type { NewTicket } from '@contract/support';
 
+import { log } from '../../backoffice/log';
+import { nameOf } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
-import type { MessageRow, TicketRow } from '../../platform/db/tables';
-import type { Slice } from '../../platform/paging';
+import { nextSequence } from '../../platform/db/sequence';
+import type { TicketRow } from '../../platform/db/tables';
+import { invalid, noLongerApplies } from '../../platform/errors';
 import { tell } from '../notices/tell';
+import { newTicketRow } from './new-ticket';
+import { getPhoto } from './photos';
+import { bringBack, caseworkers } from './queue';
 import {
   appendMessage,
+  type FullTicket,
   getTicketRow,
   listMessages,
   readAndMark,
   refuseIfClosed,
-  statusAt,
+  setStatus,
   toTicket,
   updateTicket,
 } from './tickets';
 
-export type TicketView = 'queue' | 'AwaitingUser' | 'Resolved';
-
-export interface TicketLine
-  extends
-    Pick<Ticket, 'id' | 'subject' | 'category' | 'urgency' | 'status'>,
-    Pick<TicketRow, 'waitingSince' | 'updatedAt' | 'unreadForStaff'> {
-  fullName: string;
-}
-
-// `isInQueue`, in the words of the ticketsQueue index, which is used only while they match.
-export const IN_QUEUE = sql<boolean>`("status" in ('Open', 'InProgress') or "unreadForStaff" > 0)`;
-
-export async function listTicketsForStaff(
-  ctx: Context,
-  view: TicketView,
-  { limit, offset }: Slice,
-): Promise<TicketLine[]> {
-  const all = ctx.db.read
-    .selectFrom('tickets')
-    .innerJoin('profiles', 'profiles.id', 'tickets.profileId')
-    .select(['tickets.id', 'subject', 'category', 'urgency', 'status', 'resolvedAt'])
-    .select(['waitingSince', 'updatedAt', 'unreadForStaff', 'fullName']);
-  const ordered =
-    view === 'queue'
-      ? all.where(IN_QUEUE).orderBy('urgency', 'desc').orderBy('waitingSince').orderBy('tickets.id')
-      : all.where('status', '=', view).orderBy('updatedAt', 'desc').orderBy('tickets.id', 'desc');
-  const now = ctx.now();
-  const rows = await ordered.limit(limit).offset(offset).execute();
-  return rows.map((row) => ({ ...row, status: statusAt(row, now) }));
-}
-
-export interface CaseMessage extends Pick<MessageRow, 'sequence' | 'author' | 'body' | 'sentAt'> {
-  /** No caseworker has been shown it. */
-  isUnread: boolean;
+export interface CaseEntry {
+  /** Names it on the page. */
+  key: string;
+  kind: 'User' | 'Staff' | 'note';
+  body: string;
+  at: Instant;
+  staffName?: string | null;
+  photoId?: string | null;
+  /** A message of hers that no caseworker has been shown. */
+  isUnread?: boolean;
 }
 
 export interface CaseFile {
-  ticket: Ticket;
-  /** With her description first. */
-  thread: CaseMessage[];
+  ticket: FullTicket;
+  /** The description, messages and notes, in order. */
+  thread: CaseEntry[];
+}
+
+/** Who acts on which ticket. */
+export interface Acting {
+  ticketId: string;
+  staffId: string;
+  now: Instant;
 }
 
 export async function getCaseFile(db: Reader, id: string, now: Instant): Promise<CaseFile> {
   const row = await getTicketRow(db, id);
-  const messages = [
-    { sequence: 0, author: 'User', body: row.description, sentAt: row.createdAt } as const,
-    ...(await listMessages(db, { ticketId: id })),
+  const messages: CaseEntry[] = [
+    { key: 'm0', kind: row.openedBy ? 'Staff' : 'User', body: row.description, at: row.createdAt },
+    ...(await listMessages(db, { ticketId: id })).map((message) => ({
+      ...message,
+      key: `m${message.sequence}`,
+      kind: message.author,
+      at: message.sentAt,
+    })),
   ];
-  const hers = messages.filter(({ author }) => author === 'User');
-  const unread = new Set(hers.slice(hers.length - row.unreadForStaff));
+  const hers = messages.filter(({ kind }) => kind === 'User');
+  for (const message of hers.slice(hers.length - row.unreadForStaff)) message.isUnread = true;
+  const notes = await db
+    .selectFrom('ticketNotes')
+    .innerJoin('staff', 'staff.id', 'staffId')
+    .select(['sequence', 'body', 'writtenAt', 'name', 'email'])
+    .where('ticketId', '=', id)
+    .orderBy('sequence')
+    .execute();
+  const noted = notes.map((note): CaseEntry => ({
+    key: `n${note.sequence}`,
+    kind: 'note',
+    body: note.body,
+    at: note.writtenAt,
+    staffName: nameOf(note),
+  }));
   return {
     ticket: toTicket(row, now),
-    thread: messages.map((message) => ({ ...message, isUnread: unread.has(message) })),
+    thread: [...messages, ...noted].sort((a, b) => Date.parse(a.at) - Date.parse(b.at)),
   };
 }
 
-/** For showing to a caseworker. Nothing else marks her messages as read. */
-export async function openCaseFile(ctx: Context, id: string): Promise<CaseFile> {
-  const read = (db: Reader): Promise<CaseFile> => getCaseFile(db, id, ctx.now());
-  const file = await read(ctx.db.read);
-  if (!file.thread.some(({ isUnread }) => isUnread)) return file;
-  return readAndMark(ctx, read, (trx) =>
-    updateTicket(trx, id, { unreadForStaff: 0, dutyAlerted: 0 }),
+/** For showing to a caseworker, which is logged. Nothing else marks her messages as read. */
+export function openCaseFile(ctx: Context, id: string, staffId: string): Promise<CaseFile> {
+  return readAndMark(
+    ctx,
+    (db) => getCaseFile(db, id, ctx.now()),
+    async (trx, { ticket: { profileId } }) => {
+      await updateTicket(trx, id, { unreadForStaff: 0, alertingSince: null, alertedAt: null });
+      await log(trx, { staffId, action: 'ticket.open', recordId: id, profileId, at: ctx.now() });
+    },
   );
 }
 
+export function openPhoto(
+  ctx: Context,
+  which: { id: string; ticketId: string },
+  staffId: string,
+): Promise<Buffer> {
+  return readAndMark(
+    ctx,
+    (db) => getPhoto(db, which),
+    async (trx) => {
+      const { profileId } = await getTicketRow(trx, which.ticketId);
+      await log(trx, {
+        staffId,
+        action: 'photo.open',
+        recordId: which.id,
+        profileId,
+        at: ctx.now(),
+      });
+    },
+  );
+}
+
+/** Whoever first replies takes the ticket. */
 export async function replyAsStaff(
   trx: Trx,
-  ticketId: string,
-  body: string,
-  now: Instant,
+  { ticketId, staffId, now }: Acting,
+  { body, photoId = null }: { body: string; photoId?: string | null },
 ): Promise<void> {
   const row = await getTicketRow(trx, ticketId);
   refuseIfClosed(row, now);
+  const owner = await caseworkers(trx)
+    .select('id')
+    .where('id', '=', row.ownerId ?? '')
+    .executeTakeFirst();
   await updateTicket(trx, ticketId, {
     status: 'AwaitingUser',
     unreadForUser: row.unreadForUser + 1,
+    ownerId: owner?.id ?? staffId,
+    unansweredSince: now,
+    cameBack: null,
+    outcome: null,
     resolvedAt: null,
     updatedAt: now,
   });
-  await appendMessage(trx, { ticketId, author: 'Staff', body, requestHash: null, sentAt: now });
-  await tell(trx, row.profileId, { kind: 'TicketReply', ticketId }, now);
+  await appendMessage(trx, {
+    ticketId,
+    author: 'Staff',
+    body,
+    requestHash: null,
+    staffId,
+    photoId,
+    sentAt: now,
+  });
+  if (!row.hidden) await tell(trx, row.profileId, { kind: 'TicketReply', ticketId }, now);
+}
+
+export async function markAsStaff(
+  trx: Trx,
+  { ticketId, now }: Acting,
+  status: 'InProgress' | 'Resolved',
+  outcome?: string,
+): Promise<void> {
+  await setStatus(trx, await getTicketRow(trx, ticketId), status, now);
+  const settled = status === 'Resolved' ? { outcome, unansweredSince: null } : { outcome: null };
+  await updateTicket(trx, ticketId, { ...settled, cameBack: null });
+}
+
+/** It leaves `updatedAt` alone, which she can see. */
+export async function addNote(
+  trx: Trx,
+  { ticketId, staffId, now }: Acting,
+  body: string,
+): Promise<void> {
+  await getTicketRow(trx, ticketId);
+  const sequence = await nextSequence(trx, 'ticketNotes', ticketId);
+  await trx
+    .insertInto('ticketNotes')
+    .values({ ticketId, sequence, staffId, body, writtenAt: now })
+    .execute();
+  await updateTicket(trx, ticketId, { cameBack: null });
+}
+
+export type Triage = Partial<Pick<TicketRow, 'urgency' | 'category' | 'ownerId' | 'followUpOn'>>;
+
+export async function triage(
+  ctx: Context,
+  trx: Trx,
+  ticketId: string,
+  changes: Triage,
+): Promise<void> {
+  const row = await getTicketRow(trx, ticketId);
+  if (
+    changes.ownerId &&
+    !(await caseworkers(trx).select('id').where('id', '=', changes.ownerId).executeTakeFirst())
+  ) {
+    throw invalid({ ownerId: 'Choose a caseworker.' });
+  }
+  // Handing it over leaves it in the queue. Only a new day to follow up deals with it.
+  const isPutOff = changes.followUpOn && changes.followUpOn !== row.followUpOn;
+  await updateTicket(trx, ticketId, { ...changes, cameBack: isPutOff ? null : row.cameBack });
+  await bringBack(ctx, trx);
+}
+
+/** For a case that came some other way. Gives its id. */
+export async function openCase(
+  trx: Trx,
+  profileId: string,
+  ticket: NewTicket,
+  { staffId, now }: Omit<Acting, 'ticketId'>,
+): Promise<string> {
+  const row = newTicketRow(profileId, ticket, now);
+  await trx
+    .insertInto('tickets')
+    .values({
+      ...row,
+      status: 'InProgress',
+      unreadForStaff: 0,
+      ownerId: staffId,
+      openedBy: staffId,
+      hidden: 1,
+    })
+    .execute();
+  return row.id;
+}
+
+export async function showInApp(trx: Trx, { ticketId, now }: Acting): Promise<void> {
+  const { hidden, profileId, unreadForUser } = await getTicketRow(trx, ticketId);
+  if (!hidden) throw noLongerApplies('It is in her app already.');
+  await updateTicket(trx, ticketId, { hidden: 0 });
+  if (unreadForUser > 0) await tell(trx, profileId, { kind: 'TicketReply', ticketId }, now);
 }

@@ -7,34 +7,36 @@ import { addJob } from '../../platform/jobs/jobs';
 import { countAttempt } from '../../platform/rate-limits';
 import { sha256 } from '../../platform/secrets';
 import { dutyMailJob } from './jobs';
-import { appendMessage, isInQueue, refuseIfClosed, updateTicket } from './tickets';
+import { keepPhoto } from './photos';
+import { appendMessage, isInQueue, refuseIfClosed, toMessage, updateTicket } from './tickets';
 
 /** The same key with the same content is a repeat; with other content it is a new request. */
 export function hashRequest(idempotencyKey: string | undefined, content: unknown): string | null {
   return idempotencyKey ? sha256(JSON.stringify([idempotencyKey, content])) : null;
 }
 
-/** Once, until a caseworker has looked. */
+/** At once. Until a caseworker has looked, the sweep then repeats it. */
 export async function alertDuty(
   trx: Trx,
-  { id, profileId, urgency, dutyAlerted }: TicketRow,
+  { id, profileId, urgency, alertingSince }: TicketRow,
   now: Instant,
 ): Promise<void> {
-  if (urgency !== 'Urgent' || dutyAlerted) return;
-  await updateTicket(trx, id, { dutyAlerted: 1 });
+  if (urgency !== 'Urgent' || alertingSince) return;
+  await updateTicket(trx, id, { alertingSince: now, alertedAt: now });
   await addJob(trx, dutyMailJob, now, { recordId: id, profileId });
 }
 
 interface HerMessage extends Pick<MessageRow, 'body' | 'requestHash'> {
   /** What else she changes with it. */
   changes?: Partial<NewTicket>;
+  photo?: Buffer;
 }
 
 /** A repeat gives the message that is already stored. */
 export async function addHerMessage(
   trx: Trx,
   row: TicketRow,
-  { body, requestHash, changes }: HerMessage,
+  { body, requestHash, changes, photo }: HerMessage,
   now: Instant,
 ): Promise<TicketMessage> {
   const ticketId = row.id;
@@ -45,7 +47,7 @@ export async function addHerMessage(
       .selectAll()
       .where((eb) => eb.and({ ticketId, requestHash }))
       .executeTakeFirst());
-  if (earlier) return earlier;
+  if (earlier) return toMessage(earlier);
 
   refuseIfClosed(row, now);
   await countAttempt(trx, 'reply', row.profileId, now);
@@ -53,11 +55,22 @@ export async function addHerMessage(
     ...changes,
     status: 'Open',
     resolvedAt: null,
+    outcome: null,
+    unansweredSince: null,
     // Writing again while she waits must not send her to the back of the queue.
     waitingSince: isInQueue(row) ? row.waitingSince : now,
     unreadForStaff: row.unreadForStaff + 1,
     updatedAt: now,
   });
   await alertDuty(trx, { ...row, ...changes }, now);
-  return appendMessage(trx, { ticketId, author: 'User', body, requestHash, sentAt: now });
+  const photoId = photo ? await keepPhoto(trx, ticketId, photo, now) : null;
+  return appendMessage(trx, {
+    ticketId,
+    author: 'User',
+    body,
+    requestHash,
+    staffId: null,
+    photoId,
+    sentAt: now,
+  });
 }

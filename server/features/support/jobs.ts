@@ -1,4 +1,12 @@
-import type { JobKind } from '../../platform/jobs/jobs';
+import type { SelectQueryBuilder } from 'kysely';
+
+import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
+
+import { showAge } from '../../backoffice/times';
+import type { Reader } from '../../platform/db/database';
+import type { Tables, TicketRow } from '../../platform/db/tables';
+import { addJob, type JobKind, type Sweep } from '../../platform/jobs/jobs';
+import type { CharitySettings } from '../../platform/settings';
 
 /** Mail is not private, so this holds a link and nothing about her or what she wrote. */
 export const dutyMailJob: JobKind = {
@@ -12,4 +20,79 @@ export const dutyMailJob: JobKind = {
       },
       signal,
     ),
+};
+
+const REPEAT_AFTER_MS = 15 * MINUTE_MS;
+const ESCALATE_AFTER_MS = 30 * MINUTE_MS;
+const LINKS_IN_A_MAIL = 20;
+
+function alerting(
+  db: Reader,
+  now: Instant,
+): SelectQueryBuilder<Tables, 'tickets', Pick<TicketRow, 'id' | 'alertingSince'>> {
+  return db
+    .selectFrom('tickets')
+    .select(['id', 'alertingSince'])
+    .where('alertingSince', '<=', now)
+    .orderBy('alertingSince');
+}
+
+/** One mail for all that wait when it is sent. A job for each address, so that a bad one stops no other. */
+function repeatJob(
+  name: string,
+  addressIn: (charity: CharitySettings) => string | undefined,
+): JobKind {
+  return {
+    name,
+    async run(ctx, _job, signal) {
+      const [to, now] = [addressIn(ctx.charity), ctx.now()];
+      const waiting = await alerting(ctx.db.read, now).execute();
+      if (!to || waiting.length === 0) return;
+      const links = waiting
+        .slice(0, LINKS_IN_A_MAIL)
+        .map(
+          ({ id, alertingSince }) =>
+            `${ctx.publicUrl}/staff/tickets/${id} (${showAge(alertingSince ?? now, now)})`,
+        );
+      const subject =
+        waiting.length === 1
+          ? 'An urgent ticket is still waiting'
+          : `${waiting.length} urgent tickets are still waiting`;
+      await ctx.mailer.send(
+        {
+          to,
+          subject,
+          text: `No caseworker has seen these. Sign in to read them:\n\n${links.join('\n')}\n`,
+        },
+        signal,
+      );
+    },
+  };
+}
+
+export const dutyRepeatJob = repeatJob('dutyRepeat', ({ dutyEmail }) => dutyEmail);
+export const escalationJob = repeatJob('escalation', ({ escalationEmail }) => escalationEmail);
+
+export const repeatAlerts: Sweep = async (ctx) => {
+  const now = ctx.now();
+  const firstDue = (db: Reader): Promise<unknown> =>
+    alerting(db, now)
+      .where('alertedAt', '<=', addMs(now, -REPEAT_AFTER_MS))
+      .limit(1)
+      .executeTakeFirst();
+  if (!(await firstDue(ctx.db.read))) return;
+  await ctx.db.write(async (trx) => {
+    if (!(await firstDue(trx))) return;
+    await trx
+      .updateTable('tickets')
+      .set({ alertedAt: now })
+      .where('alertingSince', '<=', now)
+      .execute();
+    const isLate = await alerting(trx, addMs(now, -ESCALATE_AFTER_MS)).limit(1).executeTakeFirst();
+    for (const job of isLate && ctx.charity.escalationEmail
+      ? [dutyRepeatJob, escalationJob]
+      : [dutyRepeatJob]) {
+      await addJob(trx, job, now, { key: job.name });
+    }
+  });
 };

@@ -39,6 +39,32 @@ async function followUp(
   return getTicketRow(trx, row.id);
 }
 
+export function newTicketRow(profileId: string, ticket: NewTicket, now: Instant): TicketRow {
+  return {
+    ...ticket,
+    id: randomUUID(),
+    profileId,
+    status: 'Open',
+    unreadForUser: 0,
+    requestHash: null,
+    requestKey: null,
+    waitingSince: now,
+    unreadForStaff: 1,
+    alertingSince: null,
+    alertedAt: null,
+    ownerId: null,
+    openedBy: null,
+    hidden: 0,
+    outcome: null,
+    followUpOn: null,
+    unansweredSince: null,
+    cameBack: null,
+    resolvedAt: null,
+    createdAt: now,
+    updatedAt: now,
+  };
+}
+
 export function createTicket(
   ctx: Context,
   profileId: string,
@@ -63,21 +89,7 @@ export function createTicket(
     if (open) return toTicket(await followUp(trx, open, ticket, requestHash, now), now);
 
     await countAttempt(trx, 'ticket', profileId, now);
-    const created: TicketRow = {
-      ...ticket,
-      id: randomUUID(),
-      profileId,
-      status: 'Open',
-      unreadForUser: 0,
-      requestHash,
-      requestKey,
-      waitingSince: now,
-      unreadForStaff: 1,
-      dutyAlerted: 0,
-      resolvedAt: null,
-      createdAt: now,
-      updatedAt: now,
-    };
+    const created = { ...newTicketRow(profileId, ticket, now), requestHash, requestKey };
     await trx.insertInto('tickets').values(created).execute();
     await alertDuty(trx, created, now);
     return toTicket(created, now);

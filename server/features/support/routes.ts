@@ -11,9 +11,10 @@ import {
 } from '@contract/support';
 
 import type { Context } from '../../platform/context';
+import { WORKS_LOCKED } from '../../platform/http/route-options';
 import { type Api, BY_ID } from '../../platform/http/typed-routes';
 import { optional } from '../../platform/optional-field';
-import { createTicket } from './new-ticket';
+import { createTicket, newTicketRow } from './new-ticket';
 import {
   getTicket,
   listTickets,
@@ -23,10 +24,11 @@ import {
   resolveTicket,
   sendReply,
 } from './service';
+import { toTicket } from './tickets';
 
 const threadQuery = z.object({ markRead: optional(oneOf(['true', 'false'])) });
 
-function ownTicket({
+export function ownTicket({
   profileId,
   params,
 }: {
@@ -36,7 +38,7 @@ function ownTicket({
   return { profileId, ticketId: params.id };
 }
 
-function idempotencyKey(request: FastifyRequest): string | undefined {
+export function idempotencyKey(request: FastifyRequest): string | undefined {
   return request.headers['idempotency-key']?.toString();
 }
 
@@ -44,12 +46,14 @@ export function supportRoutes(api: Api, ctx: Context): void {
   api.get(
     '/me/tickets',
     { schema: { response: { 200: ticketRecord.array() } } },
-    async ({ profileId }) => listTickets(ctx.db.read, profileId, ctx.now()),
+    async ({ profileId }) =>
+      (await listTickets(ctx.db.read, profileId, ctx.now())).filter(({ hidden }) => !hidden),
   );
 
   api.post(
     '/me/tickets',
     {
+      ...WORKS_LOCKED,
       schema: {
         body: ticketInput.extend({ amend: z.boolean(problem('INVALID')).optional() }),
         response: { 201: ticketRecord },
@@ -58,10 +62,17 @@ export function supportRoutes(api: Api, ctx: Context): void {
     async (request, reply) => {
       reply.code(201);
       const { amend, ...ticket } = request.body;
-      return createTicket(ctx, request.profileId, ticket, {
+      const stored = await createTicket(ctx, request.profileId, ticket, {
         amend,
         idempotencyKey: idempotencyKey(request),
       });
+      // A key that was used before would otherwise give back an earlier ticket's words.
+      return request.isLocked
+        ? toTicket(
+            { ...newTicketRow(request.profileId, ticket, ctx.now()), id: stored.id },
+            ctx.now(),
+          )
+        : stored;
     },
   );
 

@@ -6,14 +6,18 @@ import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { TicketRow } from '../../platform/db/tables';
 import { invalid, Refusal } from '../../platform/errors';
+import { UnusableImage } from '../../platform/images';
+import { sha256 } from '../../platform/secrets';
 import { markRepliesRead } from '../notices/service';
 import { addHerMessage, hashRequest } from './her-messages';
+import { cleanPhoto } from './photos';
 import {
   type FullTicket,
   getTicketRow,
   listMessages,
   readAndMark,
   setStatus,
+  toMessage,
   toTicket,
   updateTicket,
 } from './tickets';
@@ -23,9 +27,12 @@ export interface OwnTicket {
   ticketId: string;
 }
 
-async function getOwnRow(db: Reader, { profileId, ticketId }: OwnTicket): Promise<TicketRow> {
+export async function getOwnRow(
+  db: Reader,
+  { profileId, ticketId }: OwnTicket,
+): Promise<TicketRow> {
   const row = await getTicketRow(db, ticketId);
-  if (row.profileId !== profileId) throw new Refusal('NOT_FOUND');
+  if (row.profileId !== profileId || row.hidden) throw new Refusal('NOT_FOUND');
   return row;
 }
 
@@ -37,6 +44,7 @@ const ticketsOf = compiled<{ profileId: string }, TicketRow>((db, slot) =>
     .orderBy('updatedAt', 'desc'),
 );
 
+/** Hidden cases too. */
 export async function listTickets(
   db: Reader,
   profileId: string,
@@ -61,7 +69,8 @@ export async function readThread(
   markRead: boolean,
 ): Promise<TicketMessage[]> {
   const { unreadForUser } = await getOwnRow(ctx.db.read, own);
-  const read = (db: Reader): Promise<TicketMessage[]> => listMessages(db, own);
+  const read = async (db: Reader): Promise<TicketMessage[]> =>
+    (await listMessages(db, own)).map(toMessage);
   if (unreadForUser === 0 || !markRead) return read(ctx.db.read);
   return readAndMark(ctx, read, (trx) => leaveUnread(trx, own, 0));
 }
@@ -91,6 +100,25 @@ export function sendReply(
       { body, requestHash: hashRequest(idempotencyKey, body) },
       ctx.now(),
     ),
+  );
+}
+
+export async function sendPhoto(
+  ctx: Context,
+  own: OwnTicket,
+  sent: Buffer,
+  idempotencyKey?: string,
+): Promise<TicketMessage> {
+  // First too, so that no work is done for a ticket that is not hers.
+  await getOwnRow(ctx.db.read, own);
+  const photo = await cleanPhoto(sent).catch((error: Error) => {
+    throw error instanceof UnusableImage
+      ? new Refusal('VALIDATION', { message: error.message, fields: { photo: 'INVALID' } })
+      : error;
+  });
+  const message = { body: '', photo, requestHash: hashRequest(idempotencyKey, sha256(sent)) };
+  return ctx.db.write(async (trx) =>
+    addHerMessage(trx, await getOwnRow(trx, own), message, ctx.now()),
   );
 }
 

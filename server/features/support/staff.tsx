@@ -1,34 +1,80 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import { oneOf, text } from '@contract/fields';
+import { addYears } from '@contract/dates';
+import { anyText, oneOf, plainDate, text } from '@contract/fields';
 import { LENGTHS } from '@contract/limits';
-import { replyInput } from '@contract/support';
+import { replyInput, TICKET_CATEGORIES, URGENCIES } from '@contract/support';
 
 import { type Outcome, type StaffAction, staffAction } from '../../backoffice/action';
+import { FormCheck } from '../../backoffice/form-check';
 import { firstValue, type FormValues } from '../../backoffice/form-state';
 import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { show } from '../../backoffice/render';
-import type { Context } from '../../platform/context';
-import { parseInput } from '../../platform/errors';
+import { type Context, today } from '../../platform/context';
+import type { Trx } from '../../platform/db/database';
+import { invalid, parseInput } from '../../platform/errors';
 import { type ById, CASEWORKER } from '../../platform/http/route-options';
-import { getCaseFile, listTicketsForStaff, replyAsStaff } from './casework';
+import { optional } from '../../platform/optional-field';
+import { photoUpload, readPhoto } from '../pictures/photo-field';
+import {
+  type Acting,
+  addNote,
+  getCaseFile,
+  markAsStaff,
+  openPhoto,
+  replyAsStaff,
+  showInApp,
+  type Triage,
+  triage,
+} from './casework';
+import { cleanPhoto, keepPhoto } from './photos';
+import { listTicketsForStaff, TICKET_VIEWS, type TicketView } from './queue';
+import { OUTCOMES, ticketFacts, triageFacts } from './ticket-forms';
 import { TicketList } from './ticket-list';
-import { ticketFacts, ticketPage } from './ticket-page';
-import { getTicketRow, setStatus } from './tickets';
-
-const VIEWS = { '': 'Queue', AwaitingUser: 'Awaiting her reply', Resolved: 'Resolved and closed' };
+import { listCaseworkers, ticketPage } from './ticket-page';
+import { getTicketRow } from './tickets';
 
 const statusForm = z.object({
   status: oneOf(['InProgress', 'Resolved']),
-  body: text({ ...LENGTHS.body, min: 0 }).default(''),
+  outcome: optional(oneOf(OUTCOMES)),
 });
+
+/** Words, a photo, both or neither. */
+function readReply(values: FormValues): { body: string; photoId: string | null } {
+  const form = new FormCheck(values);
+  return form.finish({
+    body: form.read('body', text({ ...LENGTHS.body, min: 0 }).default('')),
+    photoId: readPhoto(form, undefined),
+  });
+}
+
+/** A field that is left out stays as it is, and an empty owner or day clears it. */
+function readTriage(ctx: Context, values: FormValues): Triage {
+  const orNone = <Value,>(schema: z.ZodType<Value>): z.ZodType<Value | null | undefined> =>
+    z.preprocess((value) => (value === '' ? null : value), schema.nullable().optional()).optional();
+  const day = plainDate
+    .refine((date) => date >= today(ctx), 'This is before today. Check the year.')
+    .refine(
+      (date) => date < addYears(today(ctx), 1),
+      'This is a year or more ahead. Check the year.',
+    );
+  return parseInput(
+    z.object({
+      urgency: optional(oneOf(URGENCIES)),
+      category: optional(oneOf(TICKET_CATEGORIES)),
+      ownerId: orNone(anyText),
+      followUpOn: orNone(day),
+    }),
+    values,
+  );
+}
 
 function statusOutcome(values: FormValues): Outcome {
   const [name, marked] =
     values.status === 'Resolved' ? ['resolve', 'resolved'] : ['start', 'in progress'];
-  return firstValue(values, 'body')?.trim()
+  return firstValue(values, 'body')?.trim() || (values.pictureId && !values.removePhoto)
     ? {
         name: `ticket.reply+${name}`,
         says: `Your reply is sent, and the ticket is marked ${marked}.`,
@@ -39,16 +85,17 @@ function statusOutcome(values: FormValues): Outcome {
 export function ticketPages(staff: FastifyInstance, ctx: Context): void {
   staff.get('/tickets', CASEWORKER, async (request, reply) => {
     const query = readListQuery(request);
-    const view = query.view === 'AwaitingUser' || query.view === 'Resolved' ? query.view : 'queue';
+    const view = Object.keys(TICKET_VIEWS).includes(query.view) ? (query.view as TicketView) : '';
+    const staffId = request.staff?.id ?? '';
     const { rows, hasMore } = await readPage(query.page, (slice) =>
-      listTicketsForStaff(ctx, view, slice),
+      listTicketsForStaff(ctx, { view, staffId, ...slice }),
     );
     return show(
       reply,
       <Page title="Tickets">
-        <Views views={VIEWS} current={query.view} />
+        <Views views={TICKET_VIEWS} current={query.view} />
         <section>
-          <TicketList tickets={rows} zone={ctx.charity.timeZone} empty="No tickets here." />
+          <TicketList tickets={rows} now={ctx.now()} empty="No tickets here." />
         </section>
         <Pager query={query} hasMore={hasMore} />
       </Page>,
@@ -59,31 +106,80 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
     show(reply, await ticketPage(ctx, request.params.id, request)),
   );
 
-  const onItsPage = {
-    access: 'caseworker',
+  staff.get<{ Params: { id: string; photoId: string } }>(
+    '/tickets/:id/photos/:photoId',
+    CASEWORKER,
+    async ({ params, staff }, reply) => {
+      const photo = await openPhoto(
+        ctx,
+        { id: params.photoId, ticketId: params.id },
+        staff?.id ?? '',
+      );
+      return reply.type('image/jpeg').send(photo);
+    },
+  );
+
+  function ticketAction(
+    path: string,
+    action: Omit<StaffAction, 'run' | 'next' | 'page'>,
+    run: (trx: Trx, acting: Acting, values: FormValues) => Promise<void>,
+  ): void {
+    staffAction(staff, ctx, `/tickets/:id/${path}`, {
+      ...action,
+      access: 'caseworker',
+      async run(trx, { id, values, staff: { id: staffId } }) {
+        const { profileId } = await getTicketRow(trx, id);
+        await run(trx, { ticketId: id, staffId, now: ctx.now() }, values);
+        return { profileId };
+      },
+      next: (id) => `/staff/tickets/${id}`,
+      page: (id, request) => ticketPage(ctx, id, request),
+    });
+  }
+
+  const replyForm = {
     shown: async (db, id) => ticketFacts(await getCaseFile(db, id, ctx.now())),
-    next: (id) => `/staff/tickets/${id}`,
-    page: (id, request) => ticketPage(ctx, id, request),
+    isRedraw: (values) => values.savedReply !== undefined,
+    upload: photoUpload(async (photo, id) => {
+      const bytes = await cleanPhoto(photo);
+      return ctx.db.write((trx) => keepPhoto(trx, id, bytes, ctx.now()));
+    }),
   } satisfies Partial<StaffAction>;
 
-  staffAction(staff, ctx, '/tickets/:id/reply', {
-    ...onItsPage,
-    outcome: { name: 'ticket.reply', says: 'Your reply is sent.' },
-    async run(trx, { id, values }) {
-      await replyAsStaff(trx, id, parseInput(replyInput, values).body, ctx.now());
-      return { profileId: (await getTicketRow(trx, id)).profileId };
+  ticketAction(
+    'reply',
+    { ...replyForm, outcome: { name: 'ticket.reply', says: 'Your reply is sent.' } },
+    (trx, acting, values) => {
+      const reply = readReply(values);
+      if (!reply.body && !reply.photoId) throw invalid({ body: 'REQUIRED' });
+      return replyAsStaff(trx, acting, reply);
     },
+  );
+
+  ticketAction('status', { ...replyForm, outcome: statusOutcome }, async (trx, acting, values) => {
+    const [{ status, outcome }, reply] = [parseInput(statusForm, values), readReply(values)];
+    if (reply.body || reply.photoId) await replyAsStaff(trx, acting, reply);
+    await markAsStaff(trx, acting, status, outcome);
   });
 
-  staffAction(staff, ctx, '/tickets/:id/status', {
-    ...onItsPage,
-    outcome: statusOutcome,
-    async run(trx, { id, values }) {
-      const { status, body } = parseInput(statusForm, values);
-      if (body) await replyAsStaff(trx, id, body, ctx.now());
-      const row = await getTicketRow(trx, id);
-      await setStatus(trx, row, status, ctx.now());
-      return { profileId: row.profileId };
+  ticketAction(
+    'note',
+    { outcome: { name: 'ticket.note', says: 'Your note is saved. She cannot see it.' } },
+    (trx, acting, values) => addNote(trx, acting, parseInput(replyInput, values).body),
+  );
+
+  ticketAction(
+    'triage',
+    {
+      outcome: { name: 'ticket.triage', says: 'The triage is saved.' },
+      shown: async (db, id) => triageFacts(await getTicketRow(db, id), await listCaseworkers(db)),
     },
-  });
+    (trx, { ticketId }, values) => triage(ctx, trx, ticketId, readTriage(ctx, values)),
+  );
+
+  ticketAction(
+    'show',
+    { outcome: { name: 'ticket.show', says: 'It is in her app now.' } },
+    showInApp,
+  );
 }

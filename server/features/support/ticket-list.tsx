@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
+import type { Instant } from '@contract/dates';
 import type { Ticket } from '@contract/support';
 
-import { List, Row, Tag, type Tone } from '../../backoffice/parts';
-import { showTime } from '../../backoffice/times';
-import type { TicketLine } from './casework';
-import { isInQueue } from './tickets';
+import { LANGUAGE_NAMES, List, Row, Tag, type Tone } from '../../backoffice/parts';
+import { showAge, showTime } from '../../backoffice/times';
+import type { TicketLine } from './queue';
+import { type FullTicket, isInQueue } from './tickets';
 
 export const STATUSES: Record<Ticket['status'], { name: string; tone: Tone }> = {
   Open: { name: 'Open', tone: 'waiting' },
@@ -15,37 +16,78 @@ export const STATUSES: Record<Ticket['status'], { name: string; tone: Tone }> = 
   Closed: { name: 'Closed', tone: 'plain' },
 };
 
-export function TicketTags({
-  ticket,
-}: {
-  ticket: Pick<Ticket, 'urgency' | 'status'> & { unreadForStaff?: number };
-}): ReactElement {
+const COMEBACKS = { FollowUp: 'Follow up', NoAnswer: 'No answer for a day' };
+
+type Tagged = Pick<TicketLine, 'urgency' | 'status' | 'unreadForStaff' | 'cameBack' | 'hidden'>;
+
+export function TicketTags({ ticket }: { ticket: Tagged }): ReactElement {
   const { name, tone } = STATUSES[ticket.status];
   return (
     <>
       {Boolean(ticket.unreadForStaff) && <Tag tone="new">Unread</Tag>}{' '}
-      {ticket.urgency === 'Urgent' && <Tag tone="danger">Urgent</Tag>} <Tag tone={tone}>{name}</Tag>
+      {ticket.cameBack && <Tag tone="new">{COMEBACKS[ticket.cameBack]}</Tag>}{' '}
+      {ticket.urgency === 'Urgent' && <Tag tone="danger">Urgent</Tag>} <Tag tone={tone}>{name}</Tag>{' '}
+      {Boolean(ticket.hidden) && <Tag tone="plain">Not in her app</Tag>}
     </>
   );
 }
 
-export function TicketList(props: {
+export function TicketList({
+  tickets,
+  now,
+  empty,
+}: {
   tickets: TicketLine[];
+  now: Instant;
+  empty: string;
+}): ReactElement {
+  const detailOf = (ticket: TicketLine): (string | false)[] => [
+    ticket.fullName,
+    LANGUAGE_NAMES[ticket.language],
+    ticket.category,
+    isInQueue(ticket)
+      ? `Waiting ${showAge(ticket.waitingSince, now)}`
+      : `Updated ${showAge(ticket.updatedAt, now)} ago`,
+    ticket.owner ? `With ${ticket.owner}` : 'No owner',
+    Boolean(ticket.others) && `${ticket.others} more of hers in the queue`,
+  ];
+  return (
+    <List empty={empty}>
+      {tickets.map((ticket) => (
+        <Row
+          key={ticket.id}
+          tone={ticket.urgency === 'Urgent' && isInQueue(ticket) ? 'danger' : undefined}
+          href={`/staff/tickets/${ticket.id}`}
+          title={ticket.subject}
+          detail={detailOf(ticket).filter(Boolean).join(' · ')}
+        >
+          <TicketTags ticket={ticket} />
+        </Row>
+      ))}
+    </List>
+  );
+}
+
+/** One person's, on a page that already says who she is. */
+export function HerTickets({
+  tickets,
+  zone,
+  empty,
+}: {
+  tickets: FullTicket[];
   zone: string;
   empty: string;
 }): ReactElement {
-  const when = (ticket: TicketLine): string =>
-    isInQueue(ticket)
-      ? `Waiting since ${showTime(ticket.waitingSince, props.zone)}`
-      : `Updated ${showTime(ticket.updatedAt, props.zone)}`;
   return (
-    <List empty={props.empty}>
-      {props.tickets.map((ticket) => (
+    <List empty={empty}>
+      {tickets.map((ticket) => (
         <Row
           key={ticket.id}
           href={`/staff/tickets/${ticket.id}`}
           title={ticket.subject}
-          detail={`${ticket.fullName} · ${ticket.category} · ${when(ticket)}`}
+          detail={[ticket.category, ticket.outcome, `Updated ${showTime(ticket.updatedAt, zone)}`]
+            .filter(Boolean)
+            .join(' · ')}
         >
           <TicketTags ticket={ticket} />
         </Row>

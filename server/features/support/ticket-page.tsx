@@ -1,134 +1,155 @@
 import type { FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
-import { LENGTHS } from '@contract/limits';
-import type { Ticket } from '@contract/support';
+import { PAGE_SIZE } from '@contract/limits';
 
-import { TextArea } from '../../backoffice/fields';
-import { Form } from '../../backoffice/form';
+import { Confirm } from '../../backoffice/form';
 import { Page } from '../../backoffice/page';
 import { Facts, LANGUAGE_NAMES, Phone, Section, Tag } from '../../backoffice/parts';
-import type { Shown } from '../../backoffice/shown';
 import { showTime } from '../../backoffice/times';
+import type { StaffMember } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
+import type { Reader } from '../../platform/db/database';
 import { getProfile } from '../accounts/service';
-import { type CaseFile, type CaseMessage, openCaseFile } from './casework';
-import { STATUSES, TicketTags } from './ticket-list';
+import { type CaseEntry, openCaseFile } from './casework';
+import { caseworkers } from './queue';
+import { listTickets } from './service';
+import {
+  CONTACT_WISHES,
+  NoteForm,
+  ReplyForm,
+  ticketPhotoAddress,
+  TriageForm,
+  withSavedReply,
+} from './ticket-forms';
+import { HerTickets, TicketTags } from './ticket-list';
 
-const CONTACT_WISHES: Record<Ticket['contactMethod'], string> = {
-  App: 'In the app only',
-  Phone: 'Phone call',
-  Message: 'Message to her phone',
-};
-
-const STATUS_BUTTONS = { InProgress: 'Mark in progress', Resolved: 'Mark resolved' };
-
-function messageKey({ sequence }: CaseMessage): string {
-  return `m${sequence}`;
+export function listCaseworkers(db: Reader): Promise<StaffMember[]> {
+  return caseworkers(db)
+    .select(['id', 'email', 'name', 'role'])
+    .orderBy('name')
+    .orderBy('email')
+    .execute();
 }
 
-export function ticketFacts({ ticket, thread }: CaseFile): Shown {
-  const messages = thread.map((message) => [
-    messageKey(message),
-    { label: message.author === 'User' ? 'She wrote' : 'A colleague replied', text: message.body },
-  ]);
-  return {
-    ...Object.fromEntries(messages),
-    status: { label: 'Status', text: STATUSES[ticket.status].name },
-  };
+interface EntryProps {
+  entry: CaseEntry;
+  ticketId: string;
+  her: string;
+  zone: string;
+  isFresh: boolean;
 }
 
-/** One form, so that a reply which is typed goes with whichever button is pressed. */
-function ReplyForm({ file, language }: { file: CaseFile; language: string }): ReactElement {
-  const { id, status: current } = file.ticket;
+function Entry({ entry, ticketId, her, zone, isFresh }: EntryProps): ReactElement {
+  const photo = entry.photoId && ticketPhotoAddress(ticketId, entry.photoId);
   return (
-    <Form
-      action={`/staff/tickets/${id}/reply`}
-      button="Send reply"
-      shown={ticketFacts(file)}
-      otherButtons={Object.entries(STATUS_BUTTONS).map(
-        ([status, label]) =>
-          status !== current && (
-            <button
-              key={status}
-              className="outline"
-              name="status"
-              value={status}
-              formAction={`/staff/tickets/${id}/status`}
-              formNoValidate
-            >
-              {label}
-            </button>
-          ),
+    <div id={entry.key} className={`message ${entry.kind}`}>
+      <small>
+        {entry.kind === 'note' && <strong>Private note · </strong>}
+        {entry.kind === 'User' ? her : (entry.staffName ?? 'Staff')} · {showTime(entry.at, zone)}
+      </small>{' '}
+      {isFresh && <Tag tone="new">New</Tag>}
+      <p>{entry.body}</p>
+      {photo && (
+        <a href={photo}>
+          <img src={photo} alt="A photo. Open it at full size" loading="lazy" />
+        </a>
       )}
-    >
-      <TextArea
-        name="body"
-        label="Reply"
-        rows={4}
-        hint={`She reads ${language}. Others may see her screen. Up to ${LENGTHS.body.max} characters. Each button sends what you type here.`}
-        required
-      />
-    </Form>
+    </div>
   );
 }
 
 export async function ticketPage(
   ctx: Context,
   id: string,
-  { returned }: FastifyRequest,
+  { returned, staff }: FastifyRequest,
 ): Promise<ReactElement> {
-  const file = await openCaseFile(ctx, id);
+  const { charity } = ctx;
+  const [db, zone] = [ctx.db.read, charity.timeZone];
+  const file = await openCaseFile(ctx, id, staff?.id ?? '');
   const { ticket, thread } = file;
-  const profile = await getProfile(ctx.db.read, ticket.profileId);
-  const language = LANGUAGE_NAMES[profile.language];
+  const profile = await getProfile(db, ticket.profileId);
+  const earlier = (await listTickets(db, profile.id, ctx.now())).filter((other) => other.id !== id);
+  if (returned) returned.values = withSavedReply(returned.values, charity, profile.language);
   // New to the team, or new to the caseworker whose form has come back.
-  const fresh = thread.filter(
-    (message) => message.isUnread || returned?.changes?.[messageKey(message)],
+  const fresh = thread.filter(({ key, isUnread }) => isUnread || returned?.changes?.[key]);
+
+  const actions = Boolean(ticket.hidden) && (
+    <Confirm
+      summary="Show in her app"
+      action={`/staff/tickets/${id}/show`}
+      button="Yes, show it to her"
+      tone="outline"
+    >
+      <p>
+        Ask her first. Whoever opens Support on her phone will see its subject, description and
+        replies, but no notes. This cannot be undone.
+      </p>
+    </Confirm>
   );
   return (
     <Page
       title={ticket.subject}
       tabTitle="Ticket"
+      back={{ label: 'Tickets', href: '/staff/tickets' }}
       intro={<TicketTags ticket={{ ...ticket, unreadForStaff: 0 }} />}
+      actions={actions}
     >
-      {fresh[0] && fresh[0].sequence > 0 && (
+      {fresh[0] && fresh[0].key !== 'm0' && (
         <p className="notice new">
-          <a href={`#${messageKey(fresh[0])}`}>
+          <a href={`#${fresh[0].key}`}>
             {fresh.length === 1
               ? 'There is a new message'
               : `There are ${fresh.length} new messages`}
           </a>
         </p>
       )}
-      <Section title="Who is asking">
-        <Facts
-          facts={{
-            Name: <a href={`/staff/people/${profile.id}`}>{profile.fullName}</a>,
-            Language: language,
-            'Contact her by': <strong>{CONTACT_WISHES[ticket.contactMethod]}</strong>,
-            Phone: <Phone number={profile.phone} />,
-            Category: ticket.category,
-          }}
-        />
-      </Section>
-      <Section title="Messages">
-        {thread.map((message) => (
-          <div
-            key={message.sequence}
-            id={messageKey(message)}
-            className={`message ${message.author}`}
-          >
-            <small>
-              {message.author === 'Staff' ? 'Staff' : profile.fullName} ·{' '}
-              {showTime(message.sentAt, ctx.charity.timeZone)}
-            </small>{' '}
-            {fresh.includes(message) && <Tag tone="new">New</Tag>}
-            <p>{message.body}</p>
-          </div>
-        ))}
-        {ticket.status !== 'Closed' && <ReplyForm file={file} language={language} />}
-      </Section>
+      <div className="beside">
+        <Section title="Who is asking">
+          <Facts
+            facts={{
+              Name: <a href={`/staff/people/${profile.id}`}>{profile.fullName}</a>,
+              Language: LANGUAGE_NAMES[profile.language],
+              'Contact her by': <strong>{CONTACT_WISHES[ticket.contactMethod]}</strong>,
+              Phone: <Phone number={profile.phone} />,
+              'On her phone': profile.hasPin ? 'Support has a PIN' : 'Support has no PIN',
+              Outcome: ticket.outcome,
+            }}
+          />
+        </Section>
+        <div className="main">
+          <Section title="Messages">
+            {thread.map((entry) => (
+              <Entry
+                key={entry.key}
+                entry={entry}
+                ticketId={id}
+                her={profile.fullName}
+                zone={zone}
+                isFresh={fresh.includes(entry)}
+              />
+            ))}
+            {ticket.status !== 'Closed' && (
+              <ReplyForm file={file} language={profile.language} charity={charity} />
+            )}
+          </Section>
+          <section className="note">
+            <NoteForm id={id} />
+          </section>
+        </div>
+        <div>
+          <Section title="Triage">
+            <TriageForm ticket={ticket} team={await listCaseworkers(db)} />
+          </Section>
+          <Section title="Her other tickets">
+            <HerTickets
+              tickets={earlier.slice(0, PAGE_SIZE)}
+              zone={zone}
+              empty="This is her first."
+            />
+          </Section>
+        </div>
+      </div>
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addMs, DAY_MS, type Instant } from '@contract/dates';
+import { MAX_TICKET_PHOTOS } from '@contract/limits';
 import type { Ticket, TicketMessage } from '@contract/support';
 
 import type { Context } from '../../platform/context';
@@ -10,7 +11,7 @@ import { DiskFull } from '../../platform/db/disk';
 import { rowById } from '../../platform/db/row-by-id';
 import { nextSequence } from '../../platform/db/sequence';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
-import { Refusal } from '../../platform/errors';
+import { invalid, Refusal } from '../../platform/errors';
 
 const CLOSES_AFTER_MS = 14 * DAY_MS;
 
@@ -26,14 +27,24 @@ export function statusAt(
 }
 
 export function toTicket(row: TicketRow, now: Instant): FullTicket {
-  return { ...row, status: statusAt(row, now), requestKey: row.requestKey ?? undefined };
+  return {
+    ...row,
+    status: statusAt(row, now),
+    requestKey: row.requestKey ?? undefined,
+    openedByStaff: row.openedBy ? true : undefined,
+  };
 }
 
 /** Whatever its status: someone else may have marked it resolved, on her phone. */
 export function isInQueue(
-  ticket: Pick<Ticket, 'status'> & Pick<TicketRow, 'unreadForStaff'>,
+  ticket: Pick<Ticket, 'status'> & Pick<TicketRow, 'unreadForStaff' | 'cameBack'>,
 ): boolean {
-  return ticket.status === 'Open' || ticket.status === 'InProgress' || ticket.unreadForStaff > 0;
+  return (
+    ticket.status === 'Open' ||
+    ticket.status === 'InProgress' ||
+    ticket.unreadForStaff > 0 ||
+    ticket.cameBack !== null
+  );
 }
 
 export function refuseIfClosed(row: TicketRow, now: Instant): void {
@@ -65,22 +76,51 @@ export async function setStatus(
   await updateTicket(trx, row.id, { status, resolvedAt, updatedAt: now });
 }
 
-export const listMessages = compiled<{ ticketId: string }, MessageRow>((db, slot) =>
+export type AuthoredMessage = MessageRow & { staffName: string | null };
+
+export const listMessages = compiled<{ ticketId: string }, AuthoredMessage>((db, slot) =>
   db
     .selectFrom('ticketMessages')
-    .selectAll()
+    .leftJoin('staff', 'staff.id', 'staffId')
+    .selectAll('ticketMessages')
+    .select('name as staffName')
     .where('ticketId', '=', slot('ticketId'))
     .orderBy('sequence'),
 );
+
+/** She gets a first name alone, and none for an account that has only an email. */
+export function toMessage(row: MessageRow & { staffName?: string | null }): TicketMessage {
+  return { ...row, authorName: row.staffName?.split(/\s/)[0], photoId: row.photoId ?? undefined };
+}
+
+async function markPhotoSent(
+  trx: Trx,
+  { ticketId, author }: Pick<MessageRow, 'ticketId' | 'author'>,
+  id: string,
+): Promise<void> {
+  const photos = (await listMessages(trx, { ticketId })).filter(
+    (each) => each.photoId && each.author === author,
+  );
+  if (photos.length >= MAX_TICKET_PHOTOS) throw new Refusal('TOO_MANY_PHOTOS');
+  const kept = await trx
+    .updateTable('ticketPhotos')
+    .set({ unsentSince: null })
+    .where((eb) => eb.and({ id, ticketId }))
+    .returning('id')
+    .executeTakeFirst();
+  if (!kept)
+    throw invalid({ photo: 'This photo is no longer here. Choose it again, or remove it.' });
+}
 
 export async function appendMessage(
   trx: Trx,
   message: Omit<MessageRow, 'id' | 'sequence'>,
 ): Promise<TicketMessage> {
+  if (message.photoId) await markPhotoSent(trx, message, message.photoId);
   const sequence = await nextSequence(trx, 'ticketMessages', message.ticketId);
   const row = { ...message, id: randomUUID(), sequence };
   await trx.insertInto('ticketMessages').values(row).execute();
-  return row;
+  return toMessage(row);
 }
 
 /**
@@ -90,12 +130,12 @@ export async function appendMessage(
 export async function readAndMark<Thread>(
   ctx: Context,
   read: (db: Reader) => Promise<Thread>,
-  mark: (trx: Trx) => Promise<void>,
+  mark: (trx: Trx, thread: Thread) => Promise<void>,
 ): Promise<Thread> {
   try {
     return await ctx.db.write(async (trx) => {
       const thread = await read(trx);
-      await mark(trx);
+      await mark(trx, thread);
       return thread;
     });
   } catch (error) {

@@ -7,6 +7,7 @@ const EXPIRING = [
   'refreshTokens',
   'resetTokens',
   'pushDevices',
+  'supportTokens',
   'staffSessions',
   'knownPlaces',
 ] as const;

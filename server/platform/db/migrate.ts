@@ -6,6 +6,7 @@ import { staffActionsAndJobs } from './migrations/0002-staff-actions-and-jobs';
 import { listingVersions } from './migrations/0003-listing-versions';
 import { notices } from './migrations/0004-notices';
 import { seriesAndPictures } from './migrations/0005-series-and-pictures';
+import { saferSupport } from './migrations/0006-safer-support';
 
 export interface Migration {
   name: string;
@@ -28,6 +29,7 @@ export const MIGRATIONS: Migration[] = [
     release: '0.2.0',
     run: (sqlite) => sqlite.exec(seriesAndPictures),
   },
+  { name: '0006-safer-support', release: '0.2.0', run: (sqlite) => sqlite.exec(saferSupport) },
 ];
 
 /** Applies what is missing in one transaction, so a failure leaves the database as it was. */

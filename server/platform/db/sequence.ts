@@ -5,6 +5,7 @@ const PARENT = {
   enrollments: 'courseId',
   membershipDecisions: 'profileId',
   ticketMessages: 'ticketId',
+  ticketNotes: 'ticketId',
 } as const;
 
 export async function nextSequence(

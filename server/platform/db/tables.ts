@@ -20,6 +20,10 @@ export interface ProfileRow {
   phone: string;
   nationality: string;
   language: Language;
+  pinHash: string | null;
+  /** Wrong PINs since the last right one. */
+  pinFailures: number;
+  pinWaitsUntil: Instant | null;
   consentedAt: Instant;
   createdAt: Instant;
 }
@@ -159,8 +163,20 @@ export interface TicketRow extends NewTicket {
   waitingSince: Instant;
   /** How many of her last messages no caseworker has been shown. The description is her first. */
   unreadForStaff: number;
-  /** The duty address has been told since a caseworker last looked. */
-  dutyAlerted: Flag;
+  /** Since when an urgent message of hers has waited to be seen, and when that was last mailed. */
+  alertingSince: Instant | null;
+  alertedAt: Instant | null;
+  ownerId: string | null;
+  /** The caseworker who opened it, for a case that did not come through the app. */
+  openedBy: string | null;
+  /** Her app knows nothing of it. */
+  hidden: Flag;
+  outcome: string | null;
+  followUpOn: PlainDate | null;
+  /** When staff last replied, while she has not. */
+  unansweredSince: Instant | null;
+  /** Why the clock has put it back in the queue, until a caseworker acts on it. */
+  cameBack: 'FollowUp' | 'NoAnswer' | null;
   resolvedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;
@@ -173,6 +189,9 @@ export interface MessageRow {
   author: 'User' | 'Staff';
   body: string;
   requestHash: string | null;
+  /** Release 0.1.0 did not keep who replied. */
+  staffId: string | null;
+  photoId: string | null;
   sentAt: Instant;
 }
 
@@ -266,4 +285,15 @@ export interface Tables {
   enrollments: EnrollmentRow;
   tickets: TicketRow;
   ticketMessages: MessageRow;
+  /** A caseworker's is stored ahead of her form, and is unsent until that is. */
+  ticketPhotos: { id: string; ticketId: string; unsentSince: Instant | null; bytes: Buffer };
+  /** Apart from the messages, so that no query for her can reach one. */
+  ticketNotes: {
+    ticketId: string;
+    sequence: number;
+    staffId: string;
+    body: string;
+    writtenAt: Instant;
+  };
+  supportTokens: TokenRow & { sessionId: string };
 }

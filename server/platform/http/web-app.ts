@@ -13,6 +13,8 @@ export async function webApp(web: FastifyInstance, folder: string): Promise<void
   await secureHeaders(web, {
     scriptSrc: ["'self'"],
     connectSrc: ["'self'"],
+    // A ticket's photo is shown from memory, so that no cache gets it.
+    imgSrc: ["'self'", 'data:'],
     manifestSrc: ["'self'"],
     // react-native-web writes its styles into the page.
     styleSrc: ["'self'", "'unsafe-inline'"],

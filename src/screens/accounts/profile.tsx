@@ -23,6 +23,7 @@ import {
   Globe,
   IdCard,
   KeyRound,
+  Lock,
   LogOut,
   Mail,
   Pencil,
@@ -89,6 +90,7 @@ function Details({ profile }: { profile: Profile }): ReactElement {
           onPress={() => navigation.navigate('EmergencyContact')}
         />
       )}
+      <LinkRow icon={Lock} label={t('supportPin')} onPress={() => navigation.navigate('Pin')} />
       <LinkRow
         icon={KeyRound}
         label={t('changePassword')}

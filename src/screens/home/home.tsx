@@ -180,7 +180,7 @@ export function HomeScreen(): ReactElement {
       </Loaded>
       <Shortcuts />
       <Waitlists courses={schedule.places.courses} />
-      {schedule.data && <Suggestions schedule={schedule.data} isMember={isMember} />}
+      <Suggestions schedule={schedule.data} isMember={isMember} />
       {membership.data && <Renewal membership={membership.data} />}
     </Screen>
   );

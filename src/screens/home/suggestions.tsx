@@ -11,7 +11,8 @@ import { useT } from '@/i18n/translate';
 import { findClashes, type ScheduleItem } from '@contract/schedule';
 
 interface Props {
-  schedule: ScheduleItem[];
+  /** Until it is known nothing shows, but the programme is already on its way. */
+  schedule?: ScheduleItem[];
   isMember: boolean;
 }
 
@@ -20,6 +21,7 @@ export function Suggestions({ schedule, isMember }: Props): ReactElement | null 
   const t = useT();
   const open = (useActivities(ALL_ACTIVITIES, SUGGESTIONS_FRESH_MS).data ?? []).filter(
     (activity) =>
+      schedule &&
       !availabilityOf(activity).obstacle &&
       (isMember || !activity.membersOnly) &&
       !schedule.some(({ activityId }) => activityId === activity.id) &&

@@ -1,12 +1,14 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { markNoticesRead, useNotices, useUpdates } from '@/api/notices';
+import { useHasPin } from '@/api/pin';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { Row } from '@/components/layout';
+import { LinkRow } from '@/components/link-row';
 import { ListScreen } from '@/components/list-screen';
 import { UpdateRow } from '@/components/update-row';
-import { Bell, Check } from '@/constants/icons';
+import { Bell, Check, Lock } from '@/constants/icons';
 import { useScreenInView } from '@/device/status';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
@@ -17,6 +19,7 @@ export function UpdatesScreen({ route, navigation }: ScreenProps<'Updates'>): Re
   const updates = useUpdates();
   const notices = useNotices().data;
   const tapped = notices?.find(({ id }) => id === route.params?.open);
+  const hasPin = useHasPin();
   const isInView = useScreenInView();
   useEffect(() => {
     if (!tapped || !isInView) return;
@@ -29,16 +32,25 @@ export function UpdatesScreen({ route, navigation }: ScreenProps<'Updates'>): Re
       title={t('updates')}
       list={updates}
       controls={
-        updates.data?.some(({ read }) => !read) && (
-          <Row>
-            <Button
-              look="link"
-              icon={Check}
-              label={t('markAllRead')}
-              onPress={() => markNoticesRead(notices ?? [])}
+        <>
+          {hasPin && (
+            <LinkRow
+              icon={Lock}
+              label={t('repliesAreLocked')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Support' })}
             />
-          </Row>
-        )
+          )}
+          {updates.data?.some(({ read }) => !read) && (
+            <Row>
+              <Button
+                look="link"
+                icon={Check}
+                label={t('markAllRead')}
+                onPress={() => markNoticesRead(notices ?? [])}
+              />
+            </Row>
+          )}
+        </>
       }
       empty={<EmptyState icon={Bell} text={t('noUpdates')} />}
       keyOf={({ id }) => id}

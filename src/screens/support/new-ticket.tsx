@@ -6,16 +6,24 @@ import type { z } from 'zod';
 import { useCharity } from '@/api/charity';
 import { blankDraft, findDraft, saveDraft } from '@/api/drafts';
 import { submitWith } from '@/api/forms';
+import { isLocked as isLockedNow } from '@/api/lock-state';
+import { useIsLocked } from '@/api/pin';
 import { useCreateTicket } from '@/api/support';
+import { Callout } from '@/components/callout';
 import { ChoiceField } from '@/components/choices';
 import { DangerCallout } from '@/components/danger-callout';
 import { Field } from '@/components/field';
 import { FormScreen } from '@/components/form-screen';
+import { ReplyHours } from '@/components/helpline-row';
+import { UnsentPhotoRow } from '@/components/photo-bubble';
+import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { Send } from '@/constants/icons';
+import { TICKET_PICTURES } from '@/constants/support';
 import { COLORS } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
+import { noteUse } from '@/session/support-lock';
 import {
   CONTACT_METHODS,
   type NewTicket,
@@ -24,30 +32,59 @@ import {
   URGENCIES,
 } from '@contract/support';
 
+import { AddPhoto } from './add-photo';
+
 export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>): ReactElement {
   const t = useT();
   const charity = useCharity();
   const [draft] = useState(() => findDraft(route.params?.draft ?? '') ?? blankDraft());
-  const create = useCreateTicket(draft.requestKey);
   const form = useForm<z.input<typeof ticketInput>, unknown, NewTicket>({
     resolver: zodResolver(ticketInput),
     defaultValues: draft,
   });
   const { control, subscribe } = form;
   const urgency = useWatch({ control, name: 'urgency' });
-  const submit = submitWith(form, create, ({ id }) => navigation.replace('Ticket', { id }));
+  const isLocked = useIsLocked();
+  const [photos, setPhotos] = useState<string[]>([]);
+  const create = useCreateTicket(draft.requestKey, photos);
+  const submit = submitWith(
+    form,
+    create,
+    ({ id }) => isLockedNow() || navigation.replace('Ticket', { id }),
+  );
 
   // In the address, so that a browser's reload comes back to it.
   useEffect(() => navigation.setParams({ draft: draft.requestKey }), [navigation, draft]);
-
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ values }) => saveDraft({ ...draft, ...values }),
+        callback({ values }) {
+          noteUse();
+          saveDraft({ ...draft, ...values });
+        },
       }),
     [subscribe, draft],
   );
+
+  /** Fills in a subject that is empty, or is still the one that her last choice filled in. */
+  const suggestSubject = (category: NewTicket['category']): void => {
+    const about = (each: NewTicket['category']): string =>
+      t('subjectAbout', { category: t(`category${each}`) });
+    if (['', ...TICKET_CATEGORIES.map(about)].includes(form.getValues('subject').trim())) {
+      form.setValue('subject', about(category), { shouldValidate: true });
+    }
+  };
+
+  if (create.isSuccess) {
+    return (
+      <Screen hasBack title={t('newTicket')}>
+        <Callout tone="good" text={t('ticketReceived')} spoken />
+        <ReplyHours />
+        {urgency === 'Urgent' && <DangerCallout number={charity?.emergencyNumber} />}
+      </Screen>
+    );
+  }
 
   return (
     <FormScreen
@@ -69,6 +106,8 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
         name="category"
         label={t('category')}
         options={TICKET_CATEGORIES}
+        pictureOf={(option) => TICKET_PICTURES[option]}
+        onChosen={suggestSubject}
         labelOf={(option) => t(`category${option}`)}
       />
       <Field control={control} name="subject" kind="privateLine" label={t('subject')} />
@@ -79,6 +118,21 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
         label={t('description')}
         hint={t('descriptionHint')}
       />
+      {!isLocked && (
+        <>
+          {photos.map((base64, index) => (
+            <UnsentPhotoRow
+              key={index}
+              base64={base64}
+              onDiscard={() => setPhotos(photos.filter((_, other) => other !== index))}
+            />
+          ))}
+          <AddPhoto
+            count={photos.length}
+            onPicked={(base64) => setPhotos((before) => [...before, base64])}
+          />
+        </>
+      )}
       <ChoiceField
         control={control}
         name="contactMethod"
@@ -86,6 +140,7 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
         options={CONTACT_METHODS}
         labelOf={(option) => t(`contact${option}`)}
       />
+      <ReplyHours />
       <Text color={COLORS.quiet}>{t('draftNote')}</Text>
     </FormScreen>
   );

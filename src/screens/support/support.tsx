@@ -6,9 +6,11 @@ import { useTickets } from '@/api/support';
 import { Button, WriteButton } from '@/components/button';
 import { DraftCard } from '@/components/draft-card';
 import { EmptyState } from '@/components/empty-state';
+import { Helplines } from '@/components/helpline-row';
 import { ListScreen } from '@/components/list-screen';
 import { TicketCard } from '@/components/ticket-card';
 import { MessageCircle, Pencil, Plus } from '@/constants/icons';
+import { TICKETS_POLL_MS } from '@/constants/timing';
 import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 
@@ -16,7 +18,7 @@ export function SupportScreen(): ReactElement {
   const t = useT();
   const navigation = useNavigation();
   const isOnline = useOnline();
-  const tickets = useTickets();
+  const tickets = useTickets(TICKETS_POLL_MS);
   const drafts = useDrafts();
 
   const openForm = (): void => navigation.navigate('NewTicket');
@@ -24,14 +26,19 @@ export function SupportScreen(): ReactElement {
     <ListScreen
       title={t('support')}
       list={tickets}
-      controls={drafts.map((draft) => (
-        <DraftCard
-          key={draft.requestKey}
-          draft={draft}
-          onOpen={() => navigation.navigate('NewTicket', { draft: draft.requestKey })}
-          onDiscard={() => discardDraft(draft.requestKey)}
-        />
-      ))}
+      controls={
+        <>
+          <Helplines />
+          {drafts.map((draft) => (
+            <DraftCard
+              key={draft.requestKey}
+              draft={draft}
+              onOpen={() => navigation.navigate('NewTicket', { draft: draft.requestKey })}
+              onDiscard={() => discardDraft(draft.requestKey)}
+            />
+          ))}
+        </>
+      }
       empty={drafts.length === 0 && <EmptyState icon={MessageCircle} text={t('noTickets')} />}
       keyOf={({ id }) => id}
       renderItem={(ticket) => <TicketCard ticket={ticket} />}

@@ -5,50 +5,24 @@ import type { ScrollView } from 'react-native';
 
 import { useCharity } from '@/api/charity';
 import { submitWith } from '@/api/forms';
-import { listedTicket, type Thread, useReply, useResolve, useThread } from '@/api/support';
-import { Button, WriteButton } from '@/components/button';
-import { Callout, ErrorCallout } from '@/components/callout';
+import { keepUnsentReply, listedTicket, unsentReply, useReply, useThread } from '@/api/support';
+import { Button } from '@/components/button';
+import { ErrorCallout } from '@/components/callout';
 import { DangerCallout } from '@/components/danger-callout';
 import { EmptyState } from '@/components/empty-state';
 import { Field } from '@/components/field';
 import { LeaveGuard } from '@/components/leave-guard';
 import { Loaded } from '@/components/loaded';
-import { MessageBubble } from '@/components/message-bubble';
 import { Screen } from '@/components/screen';
 import { TicketChips } from '@/components/status-chips';
-import { Check, Lock, Send } from '@/constants/icons';
+import { Lock, Send } from '@/constants/icons';
 import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
-import { isSettled, replyInput } from '@contract/support';
+import { noteUse } from '@/session/support-lock';
+import { replyInput } from '@contract/support';
 
-function Messages({ ticket, messages }: Thread): ReactElement {
-  const t = useT();
-  const resolve = useResolve(ticket.id);
-
-  return (
-    <>
-      <MessageBubble author="User" body={ticket.description} sentAt={ticket.createdAt} />
-      {messages.map((message) => (
-        <MessageBubble key={message.id} {...message} />
-      ))}
-      {messages.length === 0 && !isSettled(ticket) && (
-        <Callout tone="good" text={t('ticketReceived')} />
-      )}
-      {ticket.status === 'Closed' && <Callout tone="plain" icon={Lock} text={t('closedNote')} />}
-      {!isSettled(ticket) && <ErrorCallout error={resolve.error} />}
-      {!isSettled(ticket) && (
-        <WriteButton
-          look="link"
-          icon={Check}
-          label={t('markResolved')}
-          busy={resolve.isPending}
-          onPress={resolve.mutate}
-        />
-      )}
-    </>
-  );
-}
+import { Messages } from './thread';
 
 export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   const { id } = route.params;
@@ -58,10 +32,22 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   const thread = useThread(id);
   const form = useForm({ resolver: zodResolver(replyInput), defaultValues: { body: '' } });
   const { isDirty } = form.formState;
+  const { subscribe, setValue } = form;
+  useEffect(() => {
+    setValue('body', unsentReply(id), { shouldDirty: true });
+    return subscribe({
+      formState: { values: true },
+      callback({ values }) {
+        noteUse();
+        keepUnsentReply(id, values.body);
+      },
+    });
+  }, [id, subscribe, setValue]);
   const reply = useReply(id, thread.data?.messages, (sent) => {
     // On a slow connection she may have typed on; that part is not yet sent.
     const typed = form.getValues('body').trimStart();
     const unsent = typed.startsWith(sent) ? typed.slice(sent.length).trim() : typed;
+    keepUnsentReply(id, unsent);
     form.reset({ body: unsent }, { keepDefaultValues: true });
   });
   const send = submitWith(form, reply);
@@ -109,7 +95,7 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
       ) : (
         <Loaded remote={thread}>{(data) => <Messages {...data} />}</Loaded>
       )}
-      <LeaveGuard when={isDirty} />
+      <LeaveGuard when={isDirty} onLeave={() => keepUnsentReply(id, '')} />
     </Screen>
   );
 }

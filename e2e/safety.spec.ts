@@ -1,0 +1,237 @@
+import { MINUTE, PIN, TICKET } from '../server/testing/client';
+import { CAMERA, phonePhoto, smallPhoto } from '../server/testing/photos';
+import { expect, test } from './fixtures';
+
+const LOCKED = 'Enter your PIN';
+const WORDS = /salary|not paid|We can help|TicketReply/;
+
+async function withTicket(server, { hasPin = true } = {}) {
+  const her = await server.worker();
+  const ticket = `/tickets/${(await her.post('/me/tickets', TICKET)).body.id}`;
+  await server.staff.must(`${ticket}/reply`, { body: 'We can help' });
+  if (hasPin) await her.put('/me/pin', { pin: PIN });
+  return { her, ticket };
+}
+
+const setHidden = (page, isHidden) =>
+  page.evaluate((hidden) => {
+    const visibilityState = hidden ? 'hidden' : 'visible';
+    for (const [name, value] of Object.entries({ hidden, visibilityState }))
+      Object.defineProperty(document, name, { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+  }, isHidden);
+
+test('locked, the app reads the same with unread replies as with no ticket', async ({
+  phone,
+  otherPhone,
+  server,
+}) => {
+  const { her, ticket } = await withTicket(server);
+  const other = await server.worker();
+  await other.put('/me/pin', { pin: PIN });
+  await phone.signIn(her, { hasPin: true });
+  await otherPhone.signIn(other, { hasPin: true });
+  const asked = [];
+  phone.page.on('request', (request) => asked.push(request.url()));
+  for (const path of ['/home', '/updates', '/support', ticket, '/support/pin']) {
+    const [hers, theirs] = await Promise.all(
+      [phone, otherPhone].map(async ({ page }) => {
+        await page.goto(server.url + path, { waitUntil: 'networkidle' });
+        return page.locator('body').ariaSnapshot();
+      }),
+    );
+    expect(hers, path).toBe(theirs);
+    expect(hers).toMatch(/Support/);
+  }
+  expect(asked.filter((url) => /api.*tickets/.test(url))).toEqual([]);
+  const open = await her.unlock();
+  expect((await her.get(ticket, undefined, open)).body.unreadForUser).toBe(1);
+
+  await phone.open(ticket);
+  await phone.enterPin();
+  await phone.sees('We can help');
+  await phone.open('/support');
+  await phone.enterPin();
+  await expect(phone.card(TICKET.subject)).toBeVisible();
+  expect(await phone.storage()).not.toMatch(WORDS);
+  expect(await phone.storage()).not.toContain(ticket.split('/')[2]);
+});
+
+for (const where of ['this', 'another'])
+  test(`a PIN that is set on ${where} phone takes the saved tickets off this one`, async ({
+    phone,
+    server,
+  }) => {
+    const { her } = await withTicket(server, { hasPin: false });
+    await phone.signIn(her);
+    expect(await phone.storage()).toMatch(WORDS);
+    if (where === 'another') {
+      await her.put('/me/pin', { pin: PIN });
+      await phone.tab('Support');
+      await phone.sees(LOCKED);
+    } else {
+      await phone.tab('Profile');
+      await phone.card('PIN for Support').click();
+      for (const pin of [PIN, '1111']) await phone.enterPin('Continue', pin);
+      await phone.sees('The two were not the same. Start again.');
+      for (const pin of [PIN, PIN]) await phone.enterPin('Continue', pin);
+      await expect(phone.button('Change PIN')).toBeVisible();
+    }
+    await expect.poll(phone.storage).not.toMatch(WORDS);
+  });
+
+test('Support locks when she leaves and when she is idle, and keeps a half-typed reply', async ({
+  phone,
+  server,
+  page,
+}) => {
+  const { her, ticket } = await withTicket(server);
+  await page.clock.install();
+  await phone.signIn(her, { hasPin: true });
+  await phone.open(ticket);
+  await phone.enterPin();
+  await phone.fill({ 'Your reply': 'She took my pass' });
+  async function expectLockThenReply() {
+    await phone.sees(LOCKED);
+    expect(await page.locator('#root').innerHTML()).not.toMatch(/salary|We can help|my pass/);
+    await phone.enterPin();
+    await expect(phone.field('Your reply')).toHaveValue('She took my pass');
+    await phone.sees('We can help');
+  }
+  await setHidden(page, true);
+  await expect(page.locator('body')).toHaveCSS('opacity', '0');
+  await setHidden(page, false);
+  await expectLockThenReply();
+  await page.clock.fastForward(4 * MINUTE);
+  await phone.sees('We can help');
+  await page.clock.fastForward(MINUTE);
+  await expectLockThenReply();
+});
+
+test('quick exit shows Activities, keeps her draft behind the PIN, and Back does not return', async ({
+  phone,
+  server,
+  page,
+}) => {
+  const { her } = await withTicket(server);
+  await phone.signIn(her, { hasPin: true });
+  await phone.tab('Support');
+  await phone.enterPin();
+  await phone.tap('New ticket');
+  await phone.writeTicket('Unsent words');
+  await phone.tap('Quick exit');
+  await expect(page.getByRole('heading', { name: 'Activities' })).toBeVisible();
+  for (let step = 0; step < 4 && page.url().startsWith(server.url); step++) {
+    expect(await page.locator('body').innerText()).not.toMatch(/Unsent|Quick exit|salary/);
+    await page.goBack({ waitUntil: 'networkidle' });
+  }
+  await phone.open('/support');
+  await phone.sees(LOCKED);
+  await expect(phone.text('Not sent yet')).toHaveCount(0);
+  await phone.enterPin();
+  await phone.tap('Finish');
+  await expect(phone.field('Subject')).toHaveValue('Unsent words');
+});
+
+test('locked, she sends a ticket from a blank form, and the numbers show even offline', async ({
+  phone,
+  server,
+}) => {
+  const { her } = await withTicket(server);
+  await phone.signIn(her, { hasPin: true });
+  await phone.tab('Support');
+  await phone.tap('New ticket');
+  await phone.choose('Health');
+  await expect(phone.field('Subject')).toHaveValue('About: Health');
+  await expect(phone.button('Add a photo')).toHaveCount(0);
+  await phone.fill({ Description: 'I have had a fever for days.' });
+  await phone.tap('Send');
+  await phone.sees('We have your message. The reply will come here.');
+  expect((await her.get('/me/tickets', undefined, await her.unlock())).body).toHaveLength(2);
+  await expect.poll(phone.storage).not.toMatch(/fever|About: Health/);
+  await phone.loseSignal();
+  await phone.open('/support');
+  await phone.sees(LOCKED);
+  await expect(phone.card(/999/)).toBeEnabled();
+});
+
+test('wrong PINs say so, then how long to wait, and a caseworker’s clearing opens Support', async ({
+  phone,
+  server,
+}) => {
+  const { her } = await withTicket(server);
+  await phone.signIn(her, { hasPin: true });
+  await phone.tab('Support');
+  for (let tries = 0; tries < 5; tries++) {
+    await phone.enterPin('Unlock', '1111');
+    await phone.sees('This PIN is incorrect.');
+  }
+  await phone.enterPin();
+  await phone.sees('Too many wrong tries. Try again in 1 min.');
+  await server.staff.must(`/people/${her.id}/clear-pin`);
+  await phone.enterPin();
+  await expect(phone.card(TICKET.subject)).toBeVisible();
+});
+
+test('a photo whose answer is lost keeps the ticket, is stored once, and stays off the phone', async ({
+  phone,
+  server,
+  page,
+}) => {
+  const her = await server.worker();
+  await phone.signIn(her);
+  await phone.open('/support/new');
+  await phone.writeTicket();
+  await phone.addPhoto(await phonePhoto(4000, 3000));
+  const uploads = [];
+  await page.route('**/photos', async (route) => {
+    if (uploads.push(route.request().postDataBuffer()) > 1) return route.fallback();
+    await route.fetch();
+    await route.abort();
+  });
+  await phone.tap('Send');
+  await phone.sees(TICKET.description);
+  await phone.tap('Try again');
+  await expect(phone.button('Discard')).toHaveCount(0);
+  await phone.tap('Show photo');
+  await expect(page.getByRole('img', { name: 'Photo' }).first()).toBeVisible();
+  const [{ id }] = (await her.get('/me/tickets')).body;
+  expect((await her.get(`/tickets/${id}/messages`)).body).toHaveLength(1);
+  expect(uploads.map((bytes) => bytes.includes(CAMERA))).toEqual([false, false]);
+  expect(await phone.storage()).not.toContain('/9j/');
+  const cached = await page.evaluate(async () => {
+    const stores = await Promise.all((await caches.keys()).map((name) => caches.open(name)));
+    return (await Promise.all(stores.map((store) => store.keys()))).flat().map(({ url }) => url);
+  });
+  expect(cached.filter((url) => url.includes('photos'))).toEqual([]);
+});
+
+test('a file that is no photo says so, and a caseworker’s photo reaches her', async ({
+  phone,
+  server,
+  office,
+}) => {
+  const { her, ticket } = await withTicket(server, { hasPin: false });
+  await phone.signIn(her);
+  await phone.open(ticket);
+  await phone.addPhoto(Buffer.from('A letter'));
+  await expect(phone.page.getByRole('alert')).toContainText('This photo cannot be used.');
+  await office.page.goto(`${server.url}/staff${ticket}`);
+  await office.page
+    .getByLabel('Photo', { exact: true })
+    .setInputFiles({ name: 'map.jpg', mimeType: 'image/jpeg', buffer: await smallPhoto() });
+  await office.press('Send reply');
+  await phone.tap('Show photo');
+  await expect(phone.page.getByRole('img', { name: 'Photo' }).first()).toBeVisible();
+});
+
+test('the list notices a reply while it is open', async ({ phone, server, page }) => {
+  const { her, ticket } = await withTicket(server, { hasPin: false });
+  await page.clock.install();
+  await phone.signIn(her);
+  await page.goto(`${server.url}/support`, { waitUntil: 'networkidle' });
+  await expect(phone.card(TICKET.subject)).toContainText('1 new');
+  await server.staff.must(`${ticket}/reply`, { body: 'Are you there?' });
+  await page.clock.fastForward(MINUTE);
+  await expect(phone.card(TICKET.subject)).toContainText('2 new');
+});

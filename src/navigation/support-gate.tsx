@@ -1,0 +1,78 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useIsLocked } from '@/api/pin';
+import { QuickExit } from '@/components/quick-exit';
+import { StandIn, TopAction } from '@/components/screen-frame';
+import { hideFromAppSwitcher, setHasExited } from '@/device/discretion';
+import { GuestSupport, LockedSupport } from '@/screens/support/locked';
+import { useSession } from '@/session/store';
+import { lockSupport, noteUse, useLock } from '@/session/support-lock';
+
+import { navigator } from './moves';
+
+function exit(): void {
+  lockSupport();
+  setHasExited(true);
+  navigator.resetRoot({ routes: [{ name: 'Tabs', state: { routes: [{ name: 'Activities' }] } }] });
+}
+
+const QUICK_EXIT = <QuickExit onPress={exit} />;
+
+function notice(): boolean {
+  noteUse();
+  return false;
+}
+
+interface Props {
+  hasBack: boolean;
+  /** A blank form needs no PIN, until she leaves it with her words in it. */
+  startsBlank: boolean;
+  children: ReactNode;
+}
+
+function SupportGate({ hasBack, startsBlank, children }: Props): ReactElement {
+  const { status, accountId } = useSession();
+  const { round } = useLock();
+  const [openRound] = useState(startsBlank ? round : undefined);
+  const isShut = useIsLocked() && round !== openRound;
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    setHasExited(false);
+    noteUse();
+    return hideFromAppSwitcher();
+  }, [isFocused]);
+  const standIn =
+    status !== 'signedIn' ? (
+      <GuestSupport hasBack={hasBack} />
+    ) : isShut ? (
+      <LockedSupport hasBack={hasBack} />
+    ) : null;
+  return (
+    <View style={{ flex: 1 }} onStartShouldSetResponderCapture={notice}>
+      <TopAction value={QUICK_EXIT}>
+        <StandIn key={accountId} value={standIn}>
+          {children}
+        </StandIn>
+      </TopAction>
+    </View>
+  );
+}
+
+/** The `layout` of every screen of Support: its lock, its quick exit, and its blank in the app switcher. */
+export function inSupport({
+  route,
+  children,
+}: {
+  route: { name: string; params?: object };
+  children: ReactNode;
+}): ReactElement {
+  const startsBlank = route.name === 'NewTicket' && !(route.params && 'draft' in route.params);
+  return (
+    <SupportGate hasBack={route.name !== 'Support'} startsBlank={startsBlank}>
+      {children}
+    </SupportGate>
+  );
+}

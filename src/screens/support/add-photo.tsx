@@ -1,0 +1,62 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { Callout } from '@/components/callout';
+import { Dialog } from '@/components/dialog';
+import { Text } from '@/components/text';
+import { Camera, Images } from '@/constants/icons';
+import { pickPhoto } from '@/device/photos';
+import type { PhotoSource } from '@/device/shrinking';
+import { useT } from '@/i18n/translate';
+import { whilePicking } from '@/session/support-lock';
+import { MAX_TICKET_PHOTOS } from '@contract/limits';
+
+interface Props {
+  /** How many of hers the ticket has, sent or not. */
+  count: number;
+  onPicked(base64: string): void;
+}
+
+export function AddPhoto({ count, onPicked }: Props): ReactElement {
+  const t = useT();
+  const [isAsking, setAsking] = useState(false);
+  const [hasFailed, setFailed] = useState(false);
+  const close = (): void => setAsking(false);
+  const pick = (source: PhotoSource) => (): void => {
+    setFailed(false);
+    // The dialog stays until then: iOS shows no picker while a dialog is closing.
+    void whilePicking(() => pickPhoto(source))
+      .then(
+        (base64) => base64 && onPicked(base64),
+        () => setFailed(true),
+      )
+      .finally(close);
+  };
+  if (count >= MAX_TICKET_PHOTOS) return <Callout tone="plain" text={t('errorTOO_MANY_PHOTOS')} />;
+  return (
+    <>
+      {hasFailed && <Callout tone="danger" text={t('photoFailed')} spoken />}
+      <Button look="outline" icon={Camera} label={t('addPhoto')} onPress={() => setAsking(true)} />
+      {isAsking && (
+        <Dialog
+          title={t('addPhoto')}
+          onClose={close}
+          buttons={
+            <>
+              <Button icon={Camera} label={t('takePhoto')} onPress={pick('camera')} />
+              <Button
+                look="outline"
+                icon={Images}
+                label={t('choosePhoto')}
+                onPress={pick('gallery')}
+              />
+              <Button look="link" label={t('close')} onPress={close} />
+            </>
+          }
+        >
+          <Text>{t('photoNote', { max: MAX_TICKET_PHOTOS })}</Text>
+        </Dialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { useProfile } from '@/api/accounts';
+import { useUnlock } from '@/api/pin';
+import { Button } from '@/components/button';
+import { Helplines } from '@/components/helpline-row';
+import { PinPad } from '@/components/pin-pad';
+import { Screen } from '@/components/screen';
+import { SignInInvitation } from '@/components/sign-in-invitation';
+import { Text } from '@/components/text';
+import { Plus } from '@/constants/icons';
+import { COLORS } from '@/constants/theme';
+import { errorText } from '@/i18n/problems';
+import { useT } from '@/i18n/translate';
+import { useLock } from '@/session/support-lock';
+
+export function GuestSupport({ hasBack }: { hasBack: boolean }): ReactElement {
+  return (
+    <Screen title={useT()('support')} hasBack={hasBack}>
+      <Helplines />
+      <SignInInvitation />
+    </Screen>
+  );
+}
+
+/** The same whatever she has, and whichever screen of Support was asked for. */
+export function LockedSupport({ hasBack }: { hasBack: boolean }): ReactElement {
+  const t = useT();
+  const navigation = useNavigation();
+  const unlock = useUnlock();
+  const { round } = useLock();
+  const { error } = unlock;
+  // Also asks whether a caseworker has cleared it.
+  useProfile();
+  const problem = (): string | undefined => {
+    if (error?.code === 'RATE_LIMITED')
+      return t('pinWait', { minutes: Math.ceil(error.retryAfterSeconds / 60) });
+    return error?.fields.pin ? t('fieldWRONG_PIN') : error ? errorText(t, error.code) : undefined;
+  };
+  const write = (): void => navigation.dispatch(StackActions.push('NewTicket'));
+  return (
+    <Screen
+      title={t('support')}
+      hasBack={hasBack}
+      footer={<Button look="outline" icon={Plus} label={t('newTicket')} onPress={write} />}
+    >
+      <Helplines />
+      <PinPad
+        key={round}
+        title={t('enterPin')}
+        problem={problem()}
+        doneLabel={t('unlock')}
+        busy={unlock.isPending}
+        onDone={unlock.mutate}
+      />
+      <Text type="small" color={COLORS.quiet}>
+        {t('forgotPin')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+import { LOCK_AFTER_IDLE_MS } from '@/constants/timing';
+
+import { onSessionChange } from './store';
+
+// The unlock is held only here, in memory, so a restart always finds Support locked.
+
+interface Lock {
+  token?: string;
+  /** Goes up each time that she leaves, even if Support was locked already. */
+  round: number;
+}
+
+let lock: Lock = { round: 0 };
+let idleTimer: ReturnType<typeof setTimeout> | undefined;
+let lastUsed = 0;
+let isPicking = false;
+const listeners = new Set<() => void>();
+
+function set(next: Lock): void {
+  lock = next;
+  for (const listener of listeners) listener();
+}
+
+export function getLock(): Lock {
+  return lock;
+}
+
+export function onLockChange(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export function useLock(): Lock {
+  return useSyncExternalStore(onLockChange, getLock);
+}
+
+export function lockSupport(): void {
+  clearTimeout(idleTimer);
+  set({ round: lock.round + 1 });
+}
+
+/** Call it for whatever she touches or types in Support. */
+export function noteUse(): void {
+  lastUsed = Date.now();
+  clearTimeout(idleTimer);
+  idleTimer = setTimeout(lockSupport, LOCK_AFTER_IDLE_MS);
+}
+
+export function holdUnlock(token: string): void {
+  noteUse();
+  set({ ...lock, token });
+}
+
+/** The camera and the gallery are other apps, but going to them is not leaving. */
+export async function whilePicking<Result>(pick: () => Promise<Result>): Promise<Result> {
+  isPicking = true;
+  return pick().finally(() => (isPicking = false));
+}
+
+export function watchLeaving(): () => void {
+  lockSupport();
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'background' && !isPicking) lockSupport();
+    if (state !== 'active') return;
+    isPicking = false;
+    // No timer runs while the app is away.
+    if (Date.now() - lastUsed > LOCK_AFTER_IDLE_MS) lockSupport();
+  });
+  const stopWatchingSession = onSessionChange(lockSupport);
+  return () => {
+    clearTimeout(idleTimer);
+    appState.remove();
+    stopWatchingSession();
+  };
+}
