@@ -72,6 +72,8 @@ module.exports = defineConfig([
         'error',
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
+      // The rule does not know this attribute of HTML yet.
+      'react/no-unknown-property': ['error', { ignore: ['blocking'] }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: LAYERS }],
     },
   },

@@ -23,8 +23,12 @@ const test = base.extend({
     removeFolders();
   },
 });
-const { WALK_WIDTH = 320, WALK_HEIGHT = 640 } = process.env;
-test.use({ viewport: { width: Number(WALK_WIDTH), height: Number(WALK_HEIGHT) } });
+test.use({
+  viewport: {
+    width: Number(process.env.WALK_WIDTH ?? 320),
+    height: Number(process.env.WALK_HEIGHT ?? 640),
+  },
+});
 test.setTimeout(240_000);
 
 /** Runs in the page. Gives each text that leaves the screen, or the box that it is drawn in. */

@@ -53,3 +53,19 @@ test('Back after saving neither publishes twice nor undoes a colleague’s chang
     { venue: 'Theirs', capacity: 9 },
   ]);
 });
+
+test('a half-typed reply outlasts saving a note and the triage', async ({ server, office }) => {
+  const { page } = office;
+  const { id } = (await (await server.worker()).post('/me/tickets', TICKET)).body;
+  await page.goto(`${server.url}/staff/tickets/${id}`);
+  await office.fill({ Reply: 'We can', 'Private note': 'Ask the agency' });
+  await office.press('Save private note');
+  await expect(page.getByRole('status')).toContainText('Your note is saved');
+  await office.press('Save triage');
+  await expect(page.getByRole('status')).toHaveText('The triage is saved.');
+  await expect(page.getByLabel('Reply')).toHaveValue('We can');
+  await expect(page.getByLabel('Private note')).toHaveValue('');
+  await office.press('Send reply');
+  await expect(page.getByRole('status')).toHaveText('Your reply is sent.');
+  await expect(page.getByLabel('Reply')).toHaveValue('');
+});

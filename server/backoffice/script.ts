@@ -60,5 +60,27 @@ function keepLive(part: HTMLElement): void {
   );
 }
 
+/** Sending one form of a page must not lose what is typed in another, such as a reply beside a note. */
+function carryTypedText(): void {
+  const KEY = 'typed';
+  const boxes = [...document.querySelectorAll('textarea')];
+  const nameOf = (box: HTMLTextAreaElement): string =>
+    `${box.form?.getAttribute('action')} ${box.name}`;
+  const carried: Record<string, string> = JSON.parse(sessionStorage.getItem(KEY) ?? '{}');
+  sessionStorage.removeItem(KEY);
+  for (const box of boxes) box.value ||= carried[nameOf(box)] ?? '';
+  document.querySelector('main')?.addEventListener('submit', ({ target }) => {
+    const unsent = boxes.filter(
+      (box) =>
+        box.form !== target && (box.value !== box.defaultValue || box.closest('[data-returned]')),
+    );
+    sessionStorage.setItem(
+      KEY,
+      JSON.stringify(Object.fromEntries(unsent.map((box) => [nameOf(box), box.value]))),
+    );
+  });
+}
+
+carryTypedText();
 document.querySelectorAll<HTMLElement>('.tabs').forEach(startTabs);
 document.querySelectorAll<HTMLElement>('[data-live]').forEach(keepLive);

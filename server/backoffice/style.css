@@ -17,6 +17,8 @@
   --pico-primary-hover-background: #421d4f;
   --pico-primary-hover-border: #421d4f;
   --pico-primary-focus: #5b2a6b99;
+  --pico-secondary-background: var(--pico-muted-color);
+  --pico-secondary-border: var(--pico-muted-color);
   --pico-form-element-background-color: #fff;
   --pico-form-element-border-color: #8a7f90;
   --pico-form-element-spacing-vertical: 0.6rem;
@@ -517,9 +519,8 @@ details.confirm > summary:focus-visible {
 }
 
 .rows > li.danger {
-  margin-inline: -0.5rem;
-  padding-inline: 0.5rem;
-  border-radius: var(--pico-border-radius);
+  margin-inline: -0.75rem;
+  padding-inline: 0.75rem;
   background: #fef3f1;
   box-shadow: inset 3px 0 var(--pico-del-color);
 }

@@ -12,7 +12,7 @@ export interface Tab {
 
 /** All are in the page, so that a change of tab loses nothing typed. Without script they follow one another. */
 export function Tabs({ tabs, first }: { tabs: Tab[]; first?: string }): ReactElement {
-  const shown = tabs.filter(({ content }) => content);
+  const shown = tabs.filter(({ content }) => Boolean(content));
   return (
     <>
       <nav className="views tabs" aria-label="On this page" data-first={first}>

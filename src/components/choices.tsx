@@ -48,6 +48,7 @@ export function Choices<Value extends string>(props: ChoicesProps<Value>): React
             style={[
               styles.choice,
               stacked && styles.stacked,
+              picture && styles.pictured,
               disabled && styles.disabled,
               isChosen && styles.chosen,
             ]}
@@ -104,6 +105,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.card,
   },
   stacked: { width: '100%' },
+  pictured: { width: '100%', justifyContent: 'flex-start', gap: SPACE.sm },
   disabled: { borderColor: COLORS.disabled, backgroundColor: COLORS.disabled },
   chosen: { borderColor: COLORS.accent, backgroundColor: COLORS.accentSoft },
 });

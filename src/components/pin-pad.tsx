@@ -49,7 +49,8 @@ export function PinPad({ title, problem, doneLabel, busy, onDone }: Props): Reac
           <View key={index} style={[styles.dot, index < pin.length && styles.filled]} />
         ))}
       </View>
-      {problem !== undefined && pin === '' && <Callout tone="danger" text={problem} spoken />}
+      {/* It stays while she types, or the keys would move under her finger. */}
+      {problem !== undefined && <Callout tone="danger" text={problem} spoken />}
       {PIN_KEYS.map((keys) => (
         <Row key={keys[0]} gap="xs">
           {keys.map(digit)}

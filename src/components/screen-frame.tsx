@@ -70,11 +70,6 @@ export function ScreenFrame({
             {topAction ?? besideBack}
           </Row>
         )}
-        {topAction && besideBack && (
-          <Row wrap gap="xs" style={[styles.top, styles.under]}>
-            {besideBack}
-          </Row>
-        )}
         {pinned && (
           <ScrollView
             ref={pinnedScroll}
@@ -104,7 +99,6 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.page },
   top: { paddingHorizontal: SPACE.lg },
-  under: { paddingVertical: SPACE.xs },
   back: { flexGrow: 1, alignItems: 'flex-start', marginLeft: -SPACE.sm },
   pinned: {
     flexGrow: 0,

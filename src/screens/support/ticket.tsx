@@ -11,6 +11,7 @@ import { ErrorCallout } from '@/components/callout';
 import { DangerCallout } from '@/components/danger-callout';
 import { EmptyState } from '@/components/empty-state';
 import { Field } from '@/components/field';
+import { Row } from '@/components/layout';
 import { LeaveGuard } from '@/components/leave-guard';
 import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
@@ -86,10 +87,14 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
       title={ticket?.subject ?? t('ticket')}
       scrollRef={scroll}
       onRefresh={thread.refetch}
-      besideBack={ticket && <TicketChips ticket={ticket} />}
       pinned={ticket?.urgency === 'Urgent' && <DangerCallout number={charity?.emergencyNumber} />}
       footer={ticket && (ticket.status !== 'Closed' || isDirty) && composer}
     >
+      {ticket && (
+        <Row wrap gap="xs">
+          <TicketChips ticket={ticket} />
+        </Row>
+      )}
       {!thread.data && !isOnline ? (
         <EmptyState icon={Lock} text={t('threadNotSaved')} />
       ) : (
