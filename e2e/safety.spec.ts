@@ -1,6 +1,6 @@
 import { MINUTE, PIN, TICKET } from '../server/testing/client';
 import { CAMERA, phonePhoto, smallPhoto } from '../server/testing/photos';
-import { expect, test } from './fixtures';
+import { expect, phoneOn, test } from './fixtures';
 
 const LOCKED = 'Enter your PIN';
 const WORDS = /salary|not paid|We can help|TicketReply/;
@@ -234,4 +234,92 @@ test('the list notices a reply while it is open', async ({ phone, server, page }
   await server.staff.must(`${ticket}/reply`, { body: 'Are you there?' });
   await page.clock.fastForward(MINUTE);
   await expect(phone.card(TICKET.subject)).toContainText('2 new');
+});
+
+test('a draft’s photo outlasts a quick exit, a lost answer and a lock', async ({
+  phone,
+  server,
+  page,
+}) => {
+  const { her } = await withTicket(server);
+  const photosSent = async () => {
+    const open = await her.unlock();
+    const [{ id }] = (await her.get('/me/tickets', undefined, open)).body;
+    return (await her.get(`/tickets/${id}/messages`, undefined, open)).body.filter(
+      ({ photoId }) => photoId,
+    ).length;
+  };
+  async function writeWithPhoto(subject) {
+    await phone.tap('New ticket');
+    await phone.writeTicket(subject);
+    await phone.addPhoto(await smallPhoto());
+  }
+  await phone.signIn(her, { hasPin: true });
+  await phone.tab('Support');
+  await phone.enterPin();
+  await writeWithPhoto('First matter');
+  await phone.tap('Quick exit');
+  await phone.tab('Support');
+  await phone.enterPin();
+  await phone.tap('Finish');
+  await phone.loseAnswerTo('me/tickets');
+  await phone.tap('Send');
+  await expect(
+    page
+      .getByRole('alert')
+      .filter({ hasText: /connection/i })
+      .first(),
+  ).toBeVisible();
+  await phone.regainSignal();
+  await phone.tap('Back');
+  await expect.poll(photosSent).toBe(1);
+
+  await writeWithPhoto('Second matter');
+  const answered = await phone.delayAnswerFrom('me/tickets');
+  await phone.tap('Send');
+  const letThrough = await answered();
+  await phone.tap('Quick exit');
+  await letThrough();
+  expect(await photosSent()).toBe(0);
+  await phone.tab('Support');
+  await phone.enterPin();
+  await expect.poll(photosSent).toBe(1);
+});
+
+test('a reply that is not sent is marked after a quick exit, and one that arrived is not doubled', async ({
+  phone,
+  server,
+}) => {
+  const { her, ticket } = await withTicket(server, { hasPin: false });
+  await phone.signIn(her);
+  await phone.open(ticket);
+  await phone.sees('We can help');
+  await phone.fill({ 'Your reply': 'She hit me' });
+  await phone.loseAnswerTo('messages');
+  await phone.tap('Send');
+  await phone.sees('Offline — showing saved data');
+  await phone.tap('Quick exit');
+  await phone.regainSignal();
+  await phone.tab('Support');
+  await expect(phone.card(TICKET.subject)).toContainText('Not sent yet');
+  await phone.card(TICKET.subject).click();
+  await expect(phone.field('Your reply')).toHaveValue('');
+  await phone.sees('She hit me');
+  expect((await her.get(`${ticket}/messages`)).body).toHaveLength(2);
+});
+
+test('a PIN that is set in another tab locks this one, even offline', async ({
+  phone,
+  server,
+  context,
+}) => {
+  const { her, ticket } = await withTicket(server, { hasPin: false });
+  await phone.signIn(her);
+  await phone.open(ticket);
+  await phone.sees('We can help');
+  await phone.loseSignal();
+  const otherTab = phoneOn(await context.newPage(), server.url);
+  await otherTab.open('/support/pin');
+  for (const pin of [PIN, PIN]) await otherTab.enterPin('Continue', pin);
+  await phone.sees(LOCKED);
 });

@@ -272,6 +272,10 @@ test('every staff page', async ({ page, demo }) => {
   await expect(page.getByText('I will close this now.')).toHaveCount(1);
   await visit('reply-sent');
   await visit('case-by-phone', 'Tickets', 'Mine', 'Called about');
+  await page.getByLabel('Follow up on').fill(demo.typed(0).slice(0, 10));
+  await press('Save triage');
+  await expect(page.getByRole('button', { name: 'Dealt with' })).toBeVisible();
+  await visit('follow-up');
   await visit('renewal', 'People', 'Sample Person A');
   await visit('applied-again', 'People', 'Sample Person B');
   await visit('people', 'People');

@@ -113,7 +113,7 @@ test('with a PIN and no unlock, no route gives a word of a ticket, or that there
 test('no answer of the API holds a private note, an outcome or a hidden case', async () => {
   const words = { subject: 'Secret subject', description: 'Secret description' };
   const hidden = await server.staff.must(`/people/${owner.id}/tickets`, { ...TICKET, ...words });
-  await server.staff.must(`/tickets/${hidden}/reply`, { body: 'Secret reply' });
+  await server.staff.must(`/tickets/${hidden}/note`, { body: 'Secret note' });
   await server.staff.must(`/tickets/${ids.tickets}/note`, { body: 'Secret note' });
   const resolved = { status: 'Resolved', outcome: 'Sheltered' };
   await server.staff.must(`/tickets/${ids.tickets}/status`, resolved);

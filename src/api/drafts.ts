@@ -71,12 +71,13 @@ export function findDraft(requestKey: string): Draft | undefined {
 
 export function discardDraft(requestKey: string): void {
   queryClient.removeQueries({ queryKey: keyOf(requestKey), exact: true });
+  queryClient.removeQueries({ queryKey: ownKey('unsentPhotos', requestKey) });
 }
 
 export function saveDraft(draft: Draft): void {
   if (getSession().status !== 'signedIn') return;
   if (hasText(draft)) queryClient.setQueryData(keyOf(draft.requestKey), draft);
-  else discardDraft(draft.requestKey);
+  else queryClient.removeQueries({ queryKey: keyOf(draft.requestKey), exact: true });
 }
 
 /** Drops drafts that staff turn out to have, word for word, from a send whose answer was lost. */

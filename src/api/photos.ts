@@ -6,8 +6,9 @@ import type { Failure, Remote } from '@/types/remote';
 
 import { api, IN_SUPPORT } from './client';
 import { newRequestKey } from './drafts';
-import { toApiError } from './errors';
+import { ApiError, toApiError } from './errors';
 import { type Key, ownKey } from './keys';
+import { isLocked } from './lock-state';
 import { useCached } from './queries';
 import { queryClient } from './query-client';
 import { once, ticketPath } from './ticket-requests';
@@ -27,10 +28,38 @@ function changeUnsent(key: Key, change: (photos: UnsentPhoto[]) => UnsentPhoto[]
     queryClient.setQueryData<UnsentPhoto[]>(key, (photos = []) => change(photos));
 }
 
-export function useUnsentPhotos(ticketId: string): UnsentPhoto[] {
-  return useCached(
-    () => queryClient.getQueryData<UnsentPhoto[]>(ownKey('unsentPhotos', ticketId)) ?? [],
-  );
+/** A ticket's by its id, and a draft's by its request key. */
+function unsentPhotos(id: string): UnsentPhoto[] {
+  return queryClient.getQueryData<UnsentPhoto[]>(ownKey('unsentPhotos', id)) ?? [];
+}
+
+export function useUnsentPhotos(id: string): UnsentPhoto[] {
+  return useCached(() => unsentPhotos(id));
+}
+
+export function attachPhoto(draftKey: string, base64: string): void {
+  changeUnsent(ownKey('unsentPhotos', draftKey), (photos) => [
+    ...photos,
+    { requestKey: newRequestKey(), base64 },
+  ]);
+}
+
+/** Only once the ticket has arrived, so that a photo which fails cannot cost her the ticket. */
+export function sendAttached(draftKey: string, ticketId: string): void {
+  for (const photo of unsentPhotos(draftKey)) {
+    sendPhoto(ticketId, photo);
+    discardPhoto(draftKey, photo);
+  }
+}
+
+/** Those that a lock stopped on their way. */
+export function resumePhotos(): void {
+  for (const [key, photos = []] of queryClient.getQueriesData<UnsentPhoto[]>({
+    queryKey: ownKey('unsentPhotos'),
+  })) {
+    for (const photo of photos)
+      if (photo.error?.code === 'PIN_REQUIRED') sendPhoto(String(key[2]), photo);
+  }
 }
 
 export function discardPhoto(ticketId: string, { requestKey }: UnsentPhoto): void {
@@ -55,6 +84,7 @@ export function sendPhoto(
     ]);
   async function upload(): Promise<void> {
     if (session !== getSession()) return;
+    if (isLocked()) throw new ApiError('PIN_REQUIRED');
     const { buffer } = Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
     const config = once(requestKey);
     await api.post(`${ticketPath(ticketId)}/photos`, buffer, {

@@ -7,11 +7,11 @@ import { now } from '@/device/clock';
 import { onSavedElsewhere } from '@/device/platform';
 import { ifStorageWorks, parseStored } from '@/device/stored-json';
 import { getSession, onSessionChange, viewerOf } from '@/session/store';
-import { profileRecord } from '@contract/accounts';
+import { type Profile, profileRecord } from '@contract/accounts';
 import { addDays } from '@contract/dates';
 import { membershipCardRecord, statusOn } from '@contract/membership';
 
-import { hasPin } from './lock-state';
+import { hasPin, learnOfPin } from './lock-state';
 import { learnFromCache } from './newest';
 import { queryClient } from './query-client';
 import { type Entry, entryRecord, inTodaysFormat, SAVED } from './saved-formats';
@@ -97,11 +97,13 @@ export async function restoreSavedCopy(mayDelete: boolean): Promise<void> {
   if (mayDelete && unwanted.length > 0) await ifStorageWorks(AsyncStorage.multiRemove(unwanted));
 }
 
-/** Or this tab would save its older text over the other's. The server settles everything else. */
-function followDraft(name: string, text: string | null): void {
+/** A draft, or this tab would save its older text over the other's, and a new PIN. The server settles the rest. */
+function followOtherTab(name: string, text: string | null): void {
   const key = name.slice(STORAGE_KEYS.savedPrefix.length).split('/');
-  if (key[1] !== 'draft') return;
   const entry = parseStored(entryRecord, text);
+  if (key[1] === 'profile' && !hasPin() && (entry?.data as Partial<Profile> | undefined)?.hasPin)
+    learnOfPin();
+  if (key[1] !== 'draft') return;
   const data = entry && savablePart(key, entry.data);
   isFollowing = true;
   if (data) queryClient.setQueryData(key, data);
@@ -115,7 +117,7 @@ export function keepSavedCopy(): () => void {
   const stopWiping = onSessionChange(() =>
     queryClient.removeQueries({ predicate: ({ queryKey }) => !mayKeep(queryKey) }),
   );
-  const stopFollowing = onSavedElsewhere(followDraft);
+  const stopFollowing = onSavedElsewhere(followOtherTab);
   return () => {
     stopFollowing();
     stopMirroring();

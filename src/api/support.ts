@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
 import { THREAD_POLL_MS } from '@/constants/timing';
 import { useScreenInView } from '@/device/status';
@@ -12,7 +12,7 @@ import { discardArrived, discardDraft, findDraft, newRequestKey } from './drafts
 import { ApiError } from './errors';
 import { ownKey } from './keys';
 import { isLocked } from './lock-state';
-import { sendPhoto } from './photos';
+import { sendAttached } from './photos';
 import { useIsLocked } from './pin';
 import { refetch, updateCached, useOwnQuery, type Write } from './queries';
 import { queryClient } from './query-client';
@@ -35,6 +35,7 @@ function recordInList(ticket: TicketSummary): void {
 async function fetchTickets(): Promise<TicketSummary[]> {
   if (isLocked()) throw new ApiError('PIN_REQUIRED');
   const { data } = await api.get<Ticket[]>('/me/tickets', IN_SUPPORT);
+  for (const { requestKey, id } of data) if (requestKey) sendAttached(requestKey, id);
   discardArrived(data);
   return data;
 }
@@ -99,7 +100,7 @@ export function useThread(id: string): Remote<Thread> {
   return { data: isOpen ? data : undefined, error, refetch: fetchAgain };
 }
 
-export function useCreateTicket(requestKey: string, photos: string[]): Write<NewTicket, Ticket> {
+export function useCreateTicket(requestKey: string): Write<NewTicket, Ticket> {
   return useMutation({
     mutationFn: async (ticket) => {
       const sent = findDraft(requestKey);
@@ -109,11 +110,10 @@ export function useCreateTicket(requestKey: string, photos: string[]): Write<New
         { ...ticket, amend: true },
         once(requestKey),
       );
+      sendAttached(requestKey, data.id);
       // She may have left, opened the draft again and added to it.
       if (findDraft(requestKey) === sent) discardDraft(requestKey);
       recordInList(data);
-      // After it, so that a photo which fails cannot cost her the ticket.
-      for (const base64 of photos) sendPhoto(data.id, { base64 });
       return data;
     },
   });
@@ -133,15 +133,20 @@ export function useReply(
   onSent: (body: string) => void,
 ): Write<{ body: string }> {
   // Kept until a send is known to have arrived, so that trying again stores one reply.
-  const unconfirmed = useRef<Unconfirmed>(undefined);
+  const key = ownKey('unconfirmedReply', id);
+  const unconfirmed = (): Unconfirmed | undefined => queryClient.getQueryData(key);
   const confirm = (body: string): void => {
-    unconfirmed.current = undefined;
+    queryClient.removeQueries({ queryKey: key });
     onSent(body);
   };
   const write: Write<{ body: string }> = useMutation({
     mutationFn: async ({ body }) => {
-      const requestKey = unconfirmed.current?.requestKey ?? newRequestKey();
-      unconfirmed.current = { requestKey, body, messagesBefore: messages?.length };
+      const requestKey = unconfirmed()?.requestKey ?? newRequestKey();
+      queryClient.setQueryData<Unconfirmed>(key, {
+        requestKey,
+        body,
+        messagesBefore: messages?.length,
+      });
       const path = `${ticketPath(id)}/messages`;
       const { data } = await api.post<TicketMessage>(path, { body }, once(requestKey));
       confirm(body);
@@ -157,8 +162,8 @@ export function useReply(
     onSettled: () => void refetch(ownKey('thread', id)),
   });
   useEffect(() => {
-    const sent = unconfirmed.current;
-    if (!write.isError || !sent) return;
+    const sent = unconfirmed();
+    if (write.isPending || !sent) return;
     const since = messages?.slice(sent.messagesBefore ?? Infinity) ?? [];
     if (!since.some(({ author, body }) => author === 'User' && body === sent.body)) return;
     write.reset();

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Mail } from '@/constants/icons';
+import { Mail, TriangleAlert } from '@/constants/icons';
 import { TICKET_PICTURES } from '@/constants/support';
 import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
@@ -15,7 +15,13 @@ import { Column, Row } from './layout';
 import { TicketChips } from './status-chips';
 import { Text } from './text';
 
-export function TicketCard({ ticket }: { ticket: TicketSummary }): ReactElement {
+export function TicketCard({
+  ticket,
+  hasUnsent,
+}: {
+  ticket: TicketSummary;
+  hasUnsent: boolean;
+}): ReactElement {
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
@@ -35,6 +41,7 @@ export function TicketCard({ ticket }: { ticket: TicketSummary }): ReactElement 
         {ticket.unreadForUser > 0 && (
           <Chip icon={Mail} tone="accent" label={t('unread', { count: ticket.unreadForUser })} />
         )}
+        {hasUnsent && <Chip icon={TriangleAlert} tone="waiting" label={t('notSent')} />}
         <TicketChips ticket={ticket} />
       </Row>
     </Card>

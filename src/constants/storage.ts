@@ -31,5 +31,6 @@ export type QueryName =
   | 'photo'
   | 'unsentPhotos'
   | 'unsentReply'
+  | 'unconfirmedReply'
   | 'resetLink'
   | 'draft';

@@ -3,6 +3,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { queryClient } from '@/api/query-client';
+import { hasUnsent } from '@/api/unsent';
 import { APP_NAME, STACK_OPTIONS } from '@/constants/app';
 import { COLORS } from '@/constants/theme';
 import { watchReleases } from '@/device/releases';
@@ -49,7 +50,7 @@ function askToSignInAgain(): void {
 
 /** Every form opens over another screen, so with one screen open nothing is being typed. */
 function isAtRest(): boolean {
-  return navigator.getRootState()?.routes.length === 1 && !queryClient.isMutating();
+  return navigator.getRootState()?.routes.length === 1 && !queryClient.isMutating() && !hasUnsent();
 }
 
 // A link to another record opens a new screen, so nothing typed carries over to it.

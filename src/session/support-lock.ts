@@ -17,6 +17,7 @@ let lock: Lock = { round: 0 };
 let idleTimer: ReturnType<typeof setTimeout> | undefined;
 let lastUsed = 0;
 let isPicking = false;
+let wasAway = false;
 const listeners = new Set<() => void>();
 
 function set(next: Lock): void {
@@ -54,15 +55,25 @@ export function holdUnlock(token: string): void {
   set({ ...lock, token });
 }
 
-/** The camera and the gallery are other apps, but going to them is not leaving. */
-export async function whilePicking<Result>(pick: () => Promise<Result>): Promise<Result> {
-  isPicking = true;
-  return pick().finally(() => (isPicking = false));
+/** The camera and the gallery are other apps. Going there is leaving only if no photo comes back. */
+export async function whilePicking(
+  pick: () => Promise<string | undefined>,
+): Promise<string | undefined> {
+  [isPicking, wasAway] = [true, false];
+  let photo: string | undefined;
+  try {
+    photo = await pick();
+    return photo;
+  } finally {
+    isPicking = false;
+    if (wasAway && !photo) lockSupport();
+  }
 }
 
 export function watchLeaving(): () => void {
   lockSupport();
   const appState = AppState.addEventListener('change', (state) => {
+    wasAway ||= state === 'background';
     if (state === 'background' && !isPicking) lockSupport();
     if (state !== 'active') return;
     isPicking = false;

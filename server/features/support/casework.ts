@@ -16,6 +16,7 @@ import {
   appendMessage,
   type FullTicket,
   getTicketRow,
+  isInQueue,
   listMessages,
   readAndMark,
   refuseIfClosed,
@@ -123,6 +124,8 @@ export async function replyAsStaff(
 ): Promise<void> {
   const row = await getTicketRow(trx, ticketId);
   refuseIfClosed(row, now);
+  if (row.hidden)
+    throw noLongerApplies('This case is not in her app, so a reply cannot reach her.');
   const owner = await caseworkers(trx)
     .select('id')
     .where('id', '=', row.ownerId ?? '')
@@ -146,7 +149,7 @@ export async function replyAsStaff(
     photoId,
     sentAt: now,
   });
-  if (!row.hidden) await tell(trx, row.profileId, { kind: 'TicketReply', ticketId }, now);
+  await tell(trx, row.profileId, { kind: 'TicketReply', ticketId }, now);
 }
 
 export async function markAsStaff(
@@ -172,7 +175,15 @@ export async function addNote(
     .insertInto('ticketNotes')
     .values({ ticketId, sequence, staffId, body, writtenAt: now })
     .execute();
-  await updateTicket(trx, ticketId, { cameBack: null });
+}
+
+/** An urgent one that she still does not answer returns again a day later. */
+export async function dealWith(trx: Trx, { ticketId, now }: Acting): Promise<void> {
+  const { status, unansweredSince } = await getTicketRow(trx, ticketId);
+  await updateTicket(trx, ticketId, {
+    cameBack: null,
+    unansweredSince: unansweredSince ?? (status === 'AwaitingUser' ? now : null),
+  });
 }
 
 export type Triage = Partial<Pick<TicketRow, 'urgency' | 'category' | 'ownerId' | 'followUpOn'>>;
@@ -180,9 +191,10 @@ export type Triage = Partial<Pick<TicketRow, 'urgency' | 'category' | 'ownerId' 
 export async function triage(
   ctx: Context,
   trx: Trx,
-  ticketId: string,
+  acting: Acting,
   changes: Triage,
 ): Promise<void> {
+  const { ticketId, staffId, now } = acting;
   const row = await getTicketRow(trx, ticketId);
   if (
     changes.ownerId &&
@@ -190,9 +202,12 @@ export async function triage(
   ) {
     throw invalid({ ownerId: 'Choose a caseworker.' });
   }
-  // Handing it over leaves it in the queue. Only a new day to follow up deals with it.
-  const isPutOff = changes.followUpOn && changes.followUpOn !== row.followUpOn;
-  await updateTicket(trx, ticketId, { ...changes, cameBack: isPutOff ? null : row.cameBack });
+  if (changes.followUpOn && changes.followUpOn !== row.followUpOn) await dealWith(trx, acting);
+  await updateTicket(trx, ticketId, changes);
+  // Or its new owner would not know of it.
+  const isHandedOver = changes.ownerId && ![row.ownerId, staffId].includes(changes.ownerId);
+  if (isHandedOver && !isInQueue(await getTicketRow(trx, ticketId)))
+    await updateTicket(trx, ticketId, { cameBack: 'HandedOver', waitingSince: now });
   await bringBack(ctx, trx);
 }
 
@@ -218,9 +233,8 @@ export async function openCase(
   return row.id;
 }
 
-export async function showInApp(trx: Trx, { ticketId, now }: Acting): Promise<void> {
-  const { hidden, profileId, unreadForUser } = await getTicketRow(trx, ticketId);
-  if (!hidden) throw noLongerApplies('It is in her app already.');
+export async function showInApp(trx: Trx, { ticketId }: Acting): Promise<void> {
+  if (!(await getTicketRow(trx, ticketId)).hidden)
+    throw noLongerApplies('It is in her app already.');
   await updateTicket(trx, ticketId, { hidden: 0 });
-  if (unreadForUser > 0) await tell(trx, profileId, { kind: 'TicketReply', ticketId }, now);
 }

@@ -29,10 +29,10 @@ const LINKS_IN_A_MAIL = 20;
 function alerting(
   db: Reader,
   now: Instant,
-): SelectQueryBuilder<Tables, 'tickets', Pick<TicketRow, 'id' | 'alertingSince'>> {
+): SelectQueryBuilder<Tables, 'tickets', Pick<TicketRow, 'id' | 'alertingSince' | 'alertedAt'>> {
   return db
     .selectFrom('tickets')
-    .select(['id', 'alertingSince'])
+    .select(['id', 'alertingSince', 'alertedAt'])
     .where('alertingSince', '<=', now)
     .orderBy('alertingSince');
 }
@@ -73,26 +73,26 @@ function repeatJob(
 export const dutyRepeatJob = repeatJob('dutyRepeat', ({ dutyEmail }) => dutyEmail);
 export const escalationJob = repeatJob('escalation', ({ escalationEmail }) => escalationEmail);
 
+async function mailsDue(db: Reader, charity: CharitySettings, now: Instant): Promise<JobKind[]> {
+  // Each mail lists all that wait, so the one that has waited longest sets the pace.
+  const { alertingSince, alertedAt } = (await alerting(db, now).limit(1).executeTakeFirst()) ?? {};
+  if (!alertingSince || !alertedAt) return [];
+  const lateAt = addMs(alertingSince, ESCALATE_AFTER_MS);
+  const isLate = charity.escalationEmail !== undefined && now >= lateAt;
+  if (now < addMs(alertedAt, REPEAT_AFTER_MS) && !(isLate && alertedAt < lateAt)) return [];
+  return isLate ? [dutyRepeatJob, escalationJob] : [dutyRepeatJob];
+}
+
 export const repeatAlerts: Sweep = async (ctx) => {
   const now = ctx.now();
-  const firstDue = (db: Reader): Promise<unknown> =>
-    alerting(db, now)
-      .where('alertedAt', '<=', addMs(now, -REPEAT_AFTER_MS))
-      .limit(1)
-      .executeTakeFirst();
-  if (!(await firstDue(ctx.db.read))) return;
+  const due = await mailsDue(ctx.db.read, ctx.charity, now);
+  if (due.length === 0) return;
   await ctx.db.write(async (trx) => {
-    if (!(await firstDue(trx))) return;
     await trx
       .updateTable('tickets')
       .set({ alertedAt: now })
       .where('alertingSince', '<=', now)
       .execute();
-    const isLate = await alerting(trx, addMs(now, -ESCALATE_AFTER_MS)).limit(1).executeTakeFirst();
-    for (const job of isLate && ctx.charity.escalationEmail
-      ? [dutyRepeatJob, escalationJob]
-      : [dutyRepeatJob]) {
-      await addJob(trx, job, now, { key: job.name });
-    }
+    for (const job of due) await addJob(trx, job, now, { key: job.name });
   });
 };

@@ -124,7 +124,11 @@ export async function sendPhoto(
 
 export function resolveTicket(ctx: Context, own: OwnTicket): Promise<Ticket> {
   return ctx.db.write(async (trx) => {
-    await setStatus(trx, await getOwnRow(trx, own), 'Resolved', ctx.now());
+    const row = await getOwnRow(trx, own);
+    await setStatus(trx, row, 'Resolved', ctx.now());
+    // It may not have been she who tapped.
+    if (row.urgency === 'Urgent' && (row.status === 'Open' || row.status === 'InProgress'))
+      await updateTicket(trx, row.id, { cameBack: 'SheResolved' });
     return toTicket(await getOwnRow(trx, own), ctx.now());
   });
 }

@@ -21,6 +21,7 @@ import { photoUpload, readPhoto } from '../pictures/photo-field';
 import {
   type Acting,
   addNote,
+  dealWith,
   getCaseFile,
   markAsStaff,
   openPhoto,
@@ -174,7 +175,16 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
       outcome: { name: 'ticket.triage', says: 'The triage is saved.' },
       shown: async (db, id) => triageFacts(await getTicketRow(db, id), await listCaseworkers(db)),
     },
-    (trx, { ticketId }, values) => triage(ctx, trx, ticketId, readTriage(ctx, values)),
+    (trx, acting, values) => triage(ctx, trx, acting, readTriage(ctx, values)),
+  );
+
+  ticketAction(
+    'dealt-with',
+    {
+      shown: replyForm.shown,
+      outcome: { name: 'ticket.deal', says: 'It is marked as dealt with.' },
+    },
+    dealWith,
   );
 
   ticketAction(

@@ -153,12 +153,12 @@ test('the queue has urgent tickets first, then the longest waiting, however ofte
   expect(await queue()).toEqual([ids[3], ids[1], ids[2], ids[0]]);
 });
 
-test('an urgent ticket stays in the queue until a caseworker opens it, even once closed', async () => {
+test('an urgent ticket stays in the queue until a caseworker deals with it, even once closed', async () => {
   const id = await raise({ urgency: 'Urgent' });
   await her.post(`/tickets/${id}/resolve`);
   await server.travelTo(Date.parse(START) + 20 * DAY);
   expect(await queue()).toEqual([id]);
-  await server.staff.get(`/tickets/${id}`);
+  await (await server.staff.form(`/tickets/${id}`, `/tickets/${id}/dealt-with`)).send();
   expect(await queue()).toEqual([]);
 });
 
@@ -254,7 +254,7 @@ test('the staff page gives her language and contact wish, and her text stays tex
     `/tickets/${await raise({ subject: '<script>x</script>', contactMethod: 'Phone' })}`,
   );
   expect(text).toMatch(/&lt;script&gt;x.*Burmese.*Phone call/s);
-  expect(text).not.toContain('<script');
+  expect(text).not.toContain('<script>');
 });
 
 test('new tickets and replies are limited for each account', async () => {

@@ -16,7 +16,7 @@ import type { TicketRow } from '../../platform/db/tables';
 import type { CharitySettings } from '../../platform/settings';
 import { PhotoField } from '../pictures/photo-field';
 import type { CaseFile, Triage } from './casework';
-import { STATUSES } from './ticket-list';
+import { COMEBACKS, STATUSES } from './ticket-list';
 import type { FullTicket } from './tickets';
 
 export const OUTCOMES = [
@@ -48,6 +48,10 @@ export function ticketFacts({ ticket, thread }: CaseFile): Shown {
       thread.map(({ key, kind, body }) => [key, { label: WRITERS[kind], text: body || 'A photo' }]),
     ),
     status: { label: 'Status', text: STATUSES[ticket.status].name },
+    cameBack: {
+      label: 'Back in the queue',
+      text: ticket.cameBack ? COMEBACKS[ticket.cameBack] : 'No',
+    },
   };
 }
 
@@ -76,33 +80,59 @@ export function ReplyForm({ file, language, charity }: ReplyProps): ReactElement
   const { id, status: current, hidden } = file.ticket;
   const page = `/staff/tickets/${id}`;
   const { savedReplies = [] } = charity;
+  const statusButtons = Object.entries(STATUS_BUTTONS).map(
+    ([status, label]) =>
+      (status !== current || status === 'Resolved') && (
+        <button
+          key={status}
+          className="outline"
+          name="status"
+          value={status}
+          formAction={`${page}/status`}
+        >
+          {label}
+        </button>
+      ),
+  );
+  const outcome = (
+    <Select
+      name="outcome"
+      label="Outcome, for Mark resolved"
+      options={['', ...OUTCOMES]}
+      hint="She does not see this."
+    />
+  );
+  if (hidden) {
+    const next = current === 'Resolved' ? 'InProgress' : 'Resolved';
+    return (
+      <Form
+        action={`${page}/status`}
+        button={STATUS_BUTTONS[next]}
+        tone="outline"
+        shown={ticketFacts(file)}
+      >
+        <p>
+          This case is not in her app, so you cannot reply here. Keep its record in private notes.
+        </p>
+        <input type="hidden" name="status" value={next} />
+        {next === 'Resolved' && outcome}
+      </Form>
+    );
+  }
   return (
     <Form
       action={`${page}/reply`}
       button="Send reply"
       shown={ticketFacts(file)}
       hasFile
-      otherButtons={Object.entries(STATUS_BUTTONS).map(
-        ([status, label]) =>
-          (status !== current || status === 'Resolved') && (
-            <button
-              key={status}
-              className="outline"
-              name="status"
-              value={status}
-              formAction={`${page}/status`}
-            >
-              {label}
-            </button>
-          ),
-      )}
+      otherButtons={statusButtons}
     >
       <TextArea
         name="body"
         label="Reply"
         rows={4}
         lang={language}
-        hint={`${hidden ? 'She sees this only if you show the case in her app.' : `She reads ${LANGUAGE_NAMES[language]}. Others may see her screen.`} Up to ${LENGTHS.body.max} characters. Each button sends what you type here.`}
+        hint={`She reads ${LANGUAGE_NAMES[language]}. Others may see her screen. Up to ${LENGTHS.body.max} characters. Each button sends what you type here.`}
       />
       {savedReplies.length > 0 && (
         <details className="more saved-replies" id="saved">
@@ -128,13 +158,23 @@ export function ReplyForm({ file, language, charity }: ReplyProps): ReactElement
             addressOf={(photoId) => ticketPhotoAddress(id, photoId)}
           />
         </div>
-        <Select
-          name="outcome"
-          label="Outcome, for Mark resolved"
-          options={['', ...OUTCOMES]}
-          hint="She does not see this."
-        />
+        {outcome}
       </div>
+    </Form>
+  );
+}
+
+export function DealtWithForm({ file }: { file: CaseFile }): ReactElement {
+  return (
+    <Form
+      action={`/staff/tickets/${file.ticket.id}/dealt-with`}
+      button="Dealt with"
+      tone="outline"
+      shown={ticketFacts(file)}
+    >
+      <p>
+        It stays in the queue until you reply, mark it, set a new day to follow up or press this.
+      </p>
     </Form>
   );
 }

@@ -16,7 +16,12 @@ export const STATUSES: Record<Ticket['status'], { name: string; tone: Tone }> = 
   Closed: { name: 'Closed', tone: 'plain' },
 };
 
-const COMEBACKS = { FollowUp: 'Follow up', NoAnswer: 'No answer for a day' };
+export const COMEBACKS = {
+  FollowUp: 'Follow up',
+  NoAnswer: 'No answer for a day',
+  HandedOver: 'Handed over',
+  SheResolved: 'Resolved on her phone',
+};
 
 type Tagged = Pick<TicketLine, 'urgency' | 'status' | 'unreadForStaff' | 'cameBack' | 'hidden'>;
 

@@ -16,13 +16,14 @@ import { caseworkers } from './queue';
 import { listTickets } from './service';
 import {
   CONTACT_WISHES,
+  DealtWithForm,
   NoteForm,
   ReplyForm,
   ticketPhotoAddress,
   TriageForm,
   withSavedReply,
 } from './ticket-forms';
-import { HerTickets, TicketTags } from './ticket-list';
+import { COMEBACKS, HerTickets, TicketTags } from './ticket-list';
 
 export function listCaseworkers(db: Reader): Promise<StaffMember[]> {
   return caseworkers(db)
@@ -82,8 +83,8 @@ export async function ticketPage(
       tone="outline"
     >
       <p>
-        Ask her first. Whoever opens Support on her phone will see its subject, description and
-        replies, but no notes. This cannot be undone.
+        Ask her first. Whoever opens Support on her phone will see its subject and description, but
+        no notes. This cannot be undone.
       </p>
     </Confirm>
   );
@@ -139,6 +140,11 @@ export async function ticketPage(
           </section>
         </div>
         <div>
+          {ticket.cameBack && (
+            <Section title={COMEBACKS[ticket.cameBack]}>
+              <DealtWithForm file={file} />
+            </Section>
+          )}
           <Section title="Triage">
             <TriageForm ticket={ticket} team={await listCaseworkers(db)} />
           </Section>

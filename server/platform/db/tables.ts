@@ -175,8 +175,8 @@ export interface TicketRow extends NewTicket {
   followUpOn: PlainDate | null;
   /** When staff last replied, while she has not. */
   unansweredSince: Instant | null;
-  /** Why the clock has put it back in the queue, until a caseworker acts on it. */
-  cameBack: 'FollowUp' | 'NoAnswer' | null;
+  /** Why it is in the queue whatever its status, until a caseworker deals with it. */
+  cameBack: 'FollowUp' | 'NoAnswer' | 'HandedOver' | 'SheResolved' | null;
   resolvedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;

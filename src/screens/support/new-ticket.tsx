@@ -7,6 +7,7 @@ import { useCharity } from '@/api/charity';
 import { blankDraft, findDraft, saveDraft } from '@/api/drafts';
 import { submitWith } from '@/api/forms';
 import { isLocked as isLockedNow } from '@/api/lock-state';
+import { attachPhoto, discardPhoto, useUnsentPhotos } from '@/api/photos';
 import { useIsLocked } from '@/api/pin';
 import { useCreateTicket } from '@/api/support';
 import { Callout } from '@/components/callout';
@@ -45,8 +46,8 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
   const { control, subscribe } = form;
   const urgency = useWatch({ control, name: 'urgency' });
   const isLocked = useIsLocked();
-  const [photos, setPhotos] = useState<string[]>([]);
-  const create = useCreateTicket(draft.requestKey, photos);
+  const photos = useUnsentPhotos(draft.requestKey);
+  const create = useCreateTicket(draft.requestKey);
   const submit = submitWith(
     form,
     create,
@@ -120,16 +121,21 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
       />
       {!isLocked && (
         <>
-          {photos.map((base64, index) => (
+          {photos.map((photo) => (
             <UnsentPhotoRow
-              key={index}
-              base64={base64}
-              onDiscard={() => setPhotos(photos.filter((_, other) => other !== index))}
+              key={photo.requestKey}
+              base64={photo.base64}
+              onDiscard={() => discardPhoto(draft.requestKey, photo)}
             />
           ))}
+          {photos.length > 0 && (
+            <Text type="small" color={COLORS.quiet}>
+              {t('photoNotKept')}
+            </Text>
+          )}
           <AddPhoto
             count={photos.length}
-            onPicked={(base64) => setPhotos((before) => [...before, base64])}
+            onPicked={(base64) => attachPhoto(draft.requestKey, base64)}
           />
         </>
       )}

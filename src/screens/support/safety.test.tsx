@@ -60,3 +60,15 @@ test('going to the camera does not lock Support, and leaves no copy of the photo
   const { body } = await her.get(`/tickets/${id}/messages`, undefined, await her.unlock());
   expect(body).toMatchObject([{ photoId: expect.any(String) }]);
 });
+
+test('whoever backs out of her camera finds Support locked', async () => {
+  await openHerTicket();
+  let finish;
+  launchCameraAsync.mockReturnValue(new Promise((resolve) => (finish = resolve)));
+  await tap('Add a photo');
+  await tap('Take a photo');
+  await becomes('background');
+  await becomes('active');
+  await act(async () => finish({ assets: null }));
+  await screen.findByText('Enter your PIN');
+});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { discardDraft, useDrafts } from '@/api/drafts';
 import { useTickets } from '@/api/support';
+import { useHasUnsent } from '@/api/unsent';
 import { Button, WriteButton } from '@/components/button';
 import { DraftCard } from '@/components/draft-card';
 import { EmptyState } from '@/components/empty-state';
@@ -13,6 +14,11 @@ import { MessageCircle, Pencil, Plus } from '@/constants/icons';
 import { TICKETS_POLL_MS } from '@/constants/timing';
 import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
+import type { TicketSummary } from '@contract/support';
+
+function Listed({ ticket }: { ticket: TicketSummary }): ReactElement {
+  return <TicketCard ticket={ticket} hasUnsent={useHasUnsent(ticket.id)} />;
+}
 
 export function SupportScreen(): ReactElement {
   const t = useT();
@@ -41,7 +47,7 @@ export function SupportScreen(): ReactElement {
       }
       empty={drafts.length === 0 && <EmptyState icon={MessageCircle} text={t('noTickets')} />}
       keyOf={({ id }) => id}
-      renderItem={(ticket) => <TicketCard ticket={ticket} />}
+      renderItem={(ticket) => <Listed ticket={ticket} />}
       footer={
         <>
           <WriteButton icon={Plus} label={t('newTicket')} onPress={openForm} />
