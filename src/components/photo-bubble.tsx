@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, Image, StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { ActivityIndicator, Image, ScrollView, StyleSheet } from 'react-native';
 
 import { ART } from '@/constants/categories';
 import { RotateCw, Trash } from '@/constants/icons';
@@ -11,22 +11,31 @@ import type { Failure } from '@/types/remote';
 import { Button, WriteButton } from './button';
 import { ErrorCallout } from './callout';
 import { Column, Row } from './layout';
+import { Touchable } from './touchable';
 
-export function TicketPhoto({
-  base64,
-  isSmall,
-}: {
-  base64: string;
-  isSmall?: boolean;
-}): ReactElement {
-  const source = { uri: `data:image/jpeg;base64,${base64}` };
+function sourceOf(base64: string): { uri: string } {
+  return { uri: `data:image/jpeg;base64,${base64}` };
+}
+
+/** A tap enlarges it, and it then scrolls sideways. */
+export function TicketPhoto({ base64 }: { base64: string }): ReactElement {
+  const t = useT();
+  const [isLarge, setLarge] = useState(false);
   return (
-    <Image
-      accessibilityLabel={useT()('photo')}
-      source={source}
-      resizeMode={isSmall ? 'cover' : 'contain'}
-      style={isSmall ? styles.small : styles.whole}
-    />
+    <ScrollView horizontal contentContainerStyle={isLarge ? styles.large : styles.fitted}>
+      <Touchable
+        aria-label={t('enlargePhoto')}
+        onPress={() => setLarge(!isLarge)}
+        style={styles.fitted}
+      >
+        <Image
+          accessibilityLabel={t('photo')}
+          source={sourceOf(base64)}
+          resizeMode="contain"
+          style={styles.whole}
+        />
+      </Touchable>
+    </ScrollView>
   );
 }
 
@@ -51,7 +60,7 @@ export function UnsentPhotoRow({
   return (
     <Column gap="sm">
       <Row wrap gap="md">
-        <TicketPhoto base64={base64} isSmall />
+        <Image accessibilityLabel={t('photo')} source={sourceOf(base64)} style={styles.small} />
         {isSending ? (
           <ActivityIndicator aria-label={t('loading')} color={COLORS.accent} />
         ) : (
@@ -67,6 +76,8 @@ export function UnsentPhotoRow({
 }
 
 const styles = StyleSheet.create({
+  fitted: { width: '100%' },
+  large: { width: PHOTO.enlargedWidth },
   whole: { width: '100%', aspectRatio: PHOTO.shownRatio },
   small: { width: ART.thumbnail.size, height: ART.thumbnail.size, borderRadius: RADIUS.sm },
 });

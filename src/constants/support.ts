@@ -36,6 +36,8 @@ export const PHOTO = {
   qualities: [0.8, 0.65, 0.5, 0.35, 0.2],
   /** Width to height, in a thread. A document is upright. */
   shownRatio: 3 / 4,
+  /** After a tap, so that small print can be read. */
+  enlargedWidth: 900,
 } as const;
 
 export const PIN_KEYS = [

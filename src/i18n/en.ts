@@ -307,6 +307,7 @@ export const en = {
   photoNote:
     'Up to %{max} on a ticket. Only you and our caseworkers see them. The app puts none in your gallery.',
   showPhoto: 'Show photo',
+  enlargePhoto: 'Make the photo larger or smaller',
   photoNotKept: 'If you close the app before sending, add the photos again.',
   photoFailed:
     'This photo cannot be used. Try another, or allow the camera in this phone’s settings.',

@@ -298,6 +298,7 @@ export const id: Texts = {
   photoNote:
     'Paling banyak %{max} per tiket. Hanya Anda dan pendamping kami yang melihatnya. Aplikasi tidak menyimpannya di galeri.',
   showPhoto: 'Lihat foto',
+  enlargePhoto: 'Perbesar atau perkecil foto',
   photoNotKept: 'Jika aplikasi ditutup sebelum mengirim, tambahkan fotonya lagi.',
   photoFailed:
     'Foto ini tidak bisa dipakai. Coba yang lain, atau izinkan kamera di pengaturan ponsel.',

@@ -300,6 +300,7 @@ export const tl: Texts = {
   photoNote:
     'Hanggang %{max} bawat tiket. Ikaw lang at ang aming caseworker ang makakakita. Hindi ito inilalagay ng app sa gallery mo.',
   showPhoto: 'Ipakita ang larawan',
+  enlargePhoto: 'Palakihin o paliitin ang litrato',
   photoNotKept: 'Kung isasara mo ang app bago magpadala, idagdag muli ang mga litrato.',
   photoFailed: 'Hindi magamit ang larawang ito. Sumubok ng iba, o payagan ang camera sa settings.',
   subjectAbout: 'Tungkol sa: %{category}',
