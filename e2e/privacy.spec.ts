@@ -124,7 +124,8 @@ test.describe('after her session expires', () => {
 test('a half-written reply survives an expiry', async ({ phone, server }) => {
   const her = await firstPerson(server);
   await phone.signIn(her);
-  await phone.open(`/tickets/${her.ticket}`);
+  // Or one of the page's own requests could meet the expiry before her tap does.
+  await phone.page.goto(`${server.url}/tickets/${her.ticket}`, { waitUntil: 'networkidle' });
   await phone.fill({ 'Your reply': 'Half written' });
   server.expireSessions();
   await phone.tap('Send');
