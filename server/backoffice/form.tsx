@@ -85,3 +85,27 @@ export function Confirm(props: FormProps & { summary: string }): ReactElement {
     </details>
   );
 }
+
+interface RedrawProps {
+  action: string;
+  /** The field by which the action's `isRedraw` knows it. */
+  name: string;
+  /** The part of the page to come back to. */
+  anchor: string;
+  children: ReactNode;
+}
+
+/** Posts a form, complete or not, to have it drawn again without being saved. */
+export function RedrawButton({ action, name, anchor, children }: RedrawProps): ReactElement {
+  return (
+    <button
+      className="outline"
+      name={name}
+      value="on"
+      formAction={`${action}#${anchor}`}
+      formNoValidate
+    >
+      {children}
+    </button>
+  );
+}

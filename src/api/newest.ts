@@ -2,6 +2,7 @@ import { type InfiniteData, replaceEqualDeep } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
 import type { QueryName } from '@/constants/storage';
+import { trackChanges } from '@/session/changes';
 import type { Activity } from '@contract/activities';
 import type { ListedCourse } from '@contract/courses';
 import type { Places } from '@contract/schedule';
@@ -39,7 +40,7 @@ const HOLDERS: Partial<Record<QueryName, Holder>> = {
 
 /** A null record is one that the server no longer has. */
 const newest = new Map<string, { turn: number; record: Listing | null }>();
-const listeners = new Set<() => void>();
+const changed = trackChanges();
 let turns = 0;
 
 /** Taken before asking, so that a slow answer cannot undo a later one. A phone's clock can jump. */
@@ -72,7 +73,7 @@ function updateEveryCopy(): void {
     if (data !== state.data)
       queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
   }
-  for (const listener of listeners) listener();
+  changed.announce();
 }
 
 function forEveryone(
@@ -118,12 +119,7 @@ export function learnFromCache(): void {
   updateEveryCopy();
 }
 
-function onLearning(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
 /** Undefined if the phone has never heard of it, and null if it is gone. */
 export function useNewest(id: string): Listing | null | undefined {
-  return useSyncExternalStore(onLearning, () => newest.get(id)?.record);
+  return useSyncExternalStore(changed.subscribe, () => newest.get(id)?.record);
 }

@@ -11,6 +11,7 @@ import {
   unsubscribeFromPush,
 } from '@/device/push';
 import { ifStorageWorks } from '@/device/stored-json';
+import { trackChanges } from '@/session/changes';
 import type { Session } from '@/session/reducer';
 import { getSession, onSessionChange } from '@/session/store';
 import type { PushPermission } from '@/types/push';
@@ -26,14 +27,14 @@ export interface PushState {
 }
 
 let state: PushState = {};
-const listeners = new Set<() => void>();
+const changed = trackChanges();
 /** What the server is known to hold, so that it is told once a launch. */
 let settled: { session: Session; isOn: boolean } | undefined;
 let lastStep: Promise<unknown> = Promise.resolve();
 
 function update(changes: PushState): void {
   state = { ...state, ...changes };
-  for (const listener of listeners) listener();
+  changed.announce();
 }
 
 function inTime(work: Promise<unknown>): Promise<unknown> {
@@ -122,11 +123,6 @@ export function keepPushRegistered(): () => void {
   return () => stops.forEach((stop) => stop());
 }
 
-function onPushChange(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
-
 export function usePush(): PushState {
-  return useSyncExternalStore(onPushChange, () => state);
+  return useSyncExternalStore(changed.subscribe, () => state);
 }

@@ -6,13 +6,14 @@ import { readSecret, writeSecret } from '@/device/keychain';
 import { ifStorageWorks, parseStored } from '@/device/stored-json';
 import { type Tokens, tokensRecord } from '@contract/accounts';
 
+import { trackChanges } from './changes';
 import { inTurn } from './in-turn';
 import { noteLeftSession } from './left-sessions';
 import { GUEST, reduceSession, type Session, type SessionEvent } from './reducer';
 
 let session = GUEST;
 let tokens: Tokens | undefined;
-const listeners = new Set<() => void>();
+const changed = trackChanges();
 
 /** Each sign-in is a new object, so `===` tells whether it is still the same one. */
 export function getSession(): Session {
@@ -23,10 +24,7 @@ export function getTokens(): Tokens | undefined {
   return tokens;
 }
 
-export function onSessionChange(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const onSessionChange = changed.subscribe;
 
 export function useSession(): Session {
   return useSyncExternalStore(onSessionChange, getSession);
@@ -50,7 +48,7 @@ function dispatch(event: SessionEvent): void {
       : AsyncStorage.removeItem(STORAGE_KEYS.account),
   );
   if (session.status !== 'signedIn') void replaceTokens(undefined);
-  for (const listener of listeners) listener();
+  changed.announce();
 }
 
 /** False if it could not be read whose phone this is. She is then a guest, and nothing is deleted. */

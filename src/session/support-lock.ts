@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { LOCK_AFTER_IDLE_MS } from '@/constants/timing';
 
+import { trackChanges } from './changes';
 import { onSessionChange } from './store';
 
 // The unlock is held only here, in memory, so a restart always finds Support locked.
@@ -18,21 +19,18 @@ let idleTimer: ReturnType<typeof setTimeout> | undefined;
 let lastUsed = 0;
 let isPicking = false;
 let wasAway = false;
-const listeners = new Set<() => void>();
+const changed = trackChanges();
 
 function set(next: Lock): void {
   lock = next;
-  for (const listener of listeners) listener();
+  changed.announce();
 }
 
 export function getLock(): Lock {
   return lock;
 }
 
-export function onLockChange(listener: () => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+export const onLockChange = changed.subscribe;
 
 export function useLock(): Lock {
   return useSyncExternalStore(onLockChange, getLock);

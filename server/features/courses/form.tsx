@@ -4,7 +4,7 @@ import type { FullCourse } from '@contract/courses';
 import { dateInZone } from '@contract/dates';
 
 import { Hidden, Input, TextArea } from '../../backoffice/fields';
-import { Form } from '../../backoffice/form';
+import { Form, RedrawButton } from '../../backoffice/form';
 import { CurrentForm, type FormValues } from '../../backoffice/form-state';
 import type { CharitySettings } from '../../platform/settings';
 import { SeatFields } from '../listings/form';
@@ -57,15 +57,9 @@ export function CourseForm({ charity, initial, course, toTell = 0 }: Props): Rea
       initial={initial}
       otherButtons={
         <>
-          <button
-            className="outline"
-            name="moreSessions"
-            value="on"
-            formAction={`${action}#sessions`}
-            formNoValidate
-          >
+          <RedrawButton action={action} name="moreSessions" anchor="sessions">
             Add more sessions
-          </button>
+          </RedrawButton>
           <ShowDaysButton action={action} />
         </>
       }

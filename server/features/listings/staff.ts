@@ -45,6 +45,7 @@ export function messageAction(
 ): Pick<StaffAction, 'outcome' | 'run' | 'shown'> {
   return {
     outcome: { name, says: 'Your message is sent.' },
+    // Overrides the page's own check: a colleague's edit does not make a message stale.
     shown: undefined,
     async run(trx, { id, values }) {
       const subject = await subjectOf(trx, id);

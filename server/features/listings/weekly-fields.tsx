@@ -7,6 +7,7 @@ import { plainDate } from '@contract/fields';
 import type { TimeSpan } from '@contract/schedule';
 
 import { Input } from '../../backoffice/fields';
+import { RedrawButton } from '../../backoffice/form';
 import { FormCheck } from '../../backoffice/form-check';
 import { allValues, CurrentForm, type FormValues, readForm } from '../../backoffice/form-state';
 import { localTime, showDay } from '../../backoffice/times';
@@ -104,15 +105,9 @@ export function WeeklyFields({ zone, hint, cancelledDays = [] }: WeeklyProps): R
 export function ShowDaysButton({ action }: { action: string }): ReactElement {
   return (
     <noscript>
-      <button
-        className="outline"
-        name="showDays"
-        value="on"
-        formAction={`${action}#days`}
-        formNoValidate
-      >
+      <RedrawButton action={action} name="showDays" anchor="days">
         Choose days to leave out
-      </button>
+      </RedrawButton>
     </noscript>
   );
 }

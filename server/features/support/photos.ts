@@ -5,7 +5,6 @@ import { found } from '../../platform/errors';
 import { fillFrames, type Frame } from '../../platform/images';
 import type { Sweep } from '../../platform/jobs/jobs';
 import { sha256 } from '../../platform/secrets';
-import { getTicketRow } from './tickets';
 
 /** Enough to read a payslip. */
 const FRAME: Frame = { width: 2000, height: 2000, bytes: 400_000, isWhole: true };
@@ -22,7 +21,6 @@ export async function keepPhoto(
   bytes: Buffer,
   now: Instant,
 ): Promise<string> {
-  await getTicketRow(trx, ticketId);
   const id = sha256(ticketId + sha256(bytes)).slice(0, 22);
   await trx
     .insertInto('ticketPhotos')

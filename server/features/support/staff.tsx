@@ -143,7 +143,10 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
     isRedraw: (values) => values.savedReply !== undefined,
     upload: photoUpload(async (photo, id) => {
       const bytes = await cleanPhoto(photo);
-      return ctx.db.write((trx) => keepPhoto(trx, id, bytes, ctx.now()));
+      return ctx.db.write(async (trx) => {
+        await getTicketRow(trx, id);
+        return keepPhoto(trx, id, bytes, ctx.now());
+      });
     }),
   } satisfies Partial<StaffAction>;
 
