@@ -14,6 +14,7 @@ const FEATURES = [
   ['listings'],
   ['activities', 'courses', 'support'],
   ['schedule', 'people'],
+  ['import', 'team'],
 ];
 
 // A feature that is missing above may import no other, and no other may import it.

@@ -10,6 +10,7 @@ import {
   problem,
   requiredText,
   text,
+  withoutPhoneSeparators,
 } from './fields';
 import { type Language, LANGUAGES } from './languages';
 import { LENGTHS } from './limits';
@@ -47,6 +48,14 @@ export const registrationInput = profileDetails.extend({
 });
 export type Registration = z.infer<typeof registrationInput>;
 
+export const claimInput = registrationInput
+  .pick({ email: true, password: true, consent: true })
+  .extend({
+    code: requiredText.overwrite(withoutPhoneSeparators),
+    language: oneOf(LANGUAGES).optional(),
+  });
+export type Claim = z.infer<typeof claimInput>;
+
 export const profileChangeInput = profileDetails.extend({ currentPassword: anyText }).partial();
 export type ProfileChange = z.infer<typeof profileChangeInput>;
 
@@ -57,7 +66,11 @@ export const refreshInput = z.object({ refreshToken: requiredText });
 
 export const forgotPasswordInput = z.object({ email });
 
-export const resetPasswordInput = z.object({ token: requiredText, password: newPassword });
+export const resetPasswordInput = z.object({
+  token: requiredText,
+  password: newPassword,
+  consent: agreement.optional(),
+});
 export type PasswordReset = z.infer<typeof resetPasswordInput>;
 
 export const resetTokenInput = resetPasswordInput.pick({ token: true });
@@ -68,13 +81,19 @@ export const passwordChangeInput = z.object({
 });
 export type PasswordChange = z.infer<typeof passwordChangeInput>;
 
-/** A reset token starts with her language, so that even a dead link can say so in it. */
-export function resetTokenFor(language: Language, secret: string): string {
-  return `${language}-${secret}`;
+const FIRST = 'first-';
+
+/**
+ * A reset token starts with her language, so that even a dead link can say so in it. It also says
+ * whether she has yet to consent, as someone whom staff added has.
+ */
+export function resetTokenFor(language: Language, needsConsent: boolean, secret: string): string {
+  return `${language}-${needsConsent ? FIRST : ''}${secret}`;
 }
 
-export function languageOfResetToken(token: string): Language | undefined {
-  return LANGUAGES.find((language) => token.startsWith(resetTokenFor(language, '')));
+export function readResetToken(token: string): { language?: Language; needsConsent: boolean } {
+  const language = LANGUAGES.find((each) => token.startsWith(`${each}-`));
+  return { language, needsConsent: token.startsWith(`${language}-${FIRST}`) };
 }
 
 /** For a form that asks for a new password twice. */

@@ -19,6 +19,9 @@ export const LENGTHS = {
 export const PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
+/** Of the one-time code that staff give her. */
+export const CODE_DIGITS = 12;
+
 export const PIN_DIGITS = { min: 4, max: 6 } as const;
 
 /** From each side. */

@@ -5,7 +5,7 @@ import { agreement, anyText, phone, plainCharacters, plainDate, problem, text } 
 import { LENGTHS } from './limits';
 
 export const RENEWAL_WINDOW_DAYS = 30;
-const MINIMUM_AGE = 16;
+export const MINIMUM_AGE = 16;
 
 /** The part of a membership that may be shown on, and saved to, the phone. */
 export const membershipCardRecord = z.object({

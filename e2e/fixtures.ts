@@ -115,9 +115,9 @@ export function phoneOn(page, url) {
   return self;
 }
 
-export async function signInAsStaff(page, url, password = PASSWORD) {
+export async function signInAsStaff(page, url, password = PASSWORD, role = 'caseworker') {
   await page.goto(`${url}/staff`);
-  await page.getByLabel('Email').fill('caseworker@example.org');
+  await page.getByLabel('Email').fill(`${role}@example.org`);
   await page.getByLabel('Password').fill(password);
   await page.getByRole('button', { name: 'Sign in' }).click();
   await expect(page.getByRole('heading', { name: 'Needs attention' })).toBeVisible();

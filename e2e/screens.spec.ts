@@ -135,16 +135,43 @@ for (const language of LANGUAGES) {
       await visit('create-account-errors', phone.tap(t.createAccount), t.fieldMUST_AGREE);
       await visit('sign-in', phone.open('/sign-in'), t.forgotPassword);
       await visit('forgot-password', phone.tap(t.forgotPassword), t.sendLink);
+      await visit('code', phone.open('/code'), t.haveCodeBody);
+      await visit('code-errors', phone.tap(t.goOn), t.fieldMUST_AGREE);
+      const staff = demo.browser();
+      await staff.signIn('coordinator@example.org', 'sample123');
+      await staff.addPerson({ email: 'known@example.org', language });
+      await phone.open('/create-account');
+      await phone.choose(t.nationalityFilipino);
+      const password = { [t.password]: 'sample123', [t.repeatPassword]: 'sample123' };
+      await phone.fill({
+        [t.fullName]: 'Sample',
+        [t.phone]: '+6500000000',
+        [t.email]: 'known@example.org',
+        ...password,
+      });
+      await page.getByRole('checkbox').click();
+      await visit('link-sent', phone.tap(t.createAccount), t.fieldLINK_SENT);
+      await demo.printed(/#token=\S+\n/);
+      await visit(
+        'first-password',
+        page.goto(/http\S+#token=\S+/.exec(demo.output())[0]),
+        t.consent,
+      );
       await visit('dead-link', phone.open('/reset-password#token=sample'), t.fieldLINK_EXPIRED);
       await visit('guest-home', phone.open('/home'), t.signInInvitation);
       await visit('guest-support', phone.open('/support'), t.callLogNote);
 
       await visit('empty-home', signIn('worker@example.org'), t.nothingBooked);
       await demo.guest.post('/auth/forgot-password', { email: 'worker@example.org' });
-      await demo.printed(/#token=\S+\n/);
+      await demo.printed(/Mail to worker.*#token=\S+\n/s);
       await visit(
         'reset-password',
-        page.goto(/http\S+#token=\S+/.exec(demo.output())[0]),
+        page.goto(
+          demo
+            .output()
+            .match(/http\S+#token=\S+/g)
+            .at(-1),
+        ),
         t.passwordHint,
       );
       await phone.open('/home');
@@ -190,8 +217,6 @@ for (const language of LANGUAGES) {
       await visit('one-category', phone.choose(arts), 'Batik painting');
       await visit('activity', phone.card('Batik').click(), t.everyone);
       await visit('book', phone.tap(t.book), t.bookTitle);
-      const staff = demo.browser();
-      await staff.signIn('coordinator@example.org', 'sample123');
       await (
         await staff.form(new URL(page.url()).pathname)
       ).send({ fee: '30', venue: 'Sports field' });
@@ -228,18 +253,24 @@ for (const language of LANGUAGES) {
   }
 }
 
-test('every staff page', async ({ page, demo }) => {
+function staffWalk(page) {
   const check = inspector(page, { withAxe: true });
-  const visit = async (name, ...links) => {
-    for (const link of links) await page.getByRole('link', { name: link }).first().click();
-    await page.waitForLoadState();
-    await page.screenshot({ path: test.info().outputPath(`closed-${name}.png`), fullPage: true });
-    await page.evaluate(() =>
-      document.querySelectorAll('details').forEach((part) => (part.open = true)),
-    );
-    await check(name);
+  return {
+    press: (name) => page.getByRole('button', { name }).first().click(),
+    async visit(name, ...links) {
+      for (const link of links) await page.getByRole('link', { name: link }).first().click();
+      await page.waitForLoadState();
+      await page.screenshot({ path: test.info().outputPath(`closed-${name}.png`), fullPage: true });
+      await page.evaluate(() =>
+        document.querySelectorAll('details').forEach((part) => (part.open = true)),
+      );
+      await check(name);
+    },
   };
-  const press = (name) => page.getByRole('button', { name }).click();
+}
+
+test('the staff’s pages for tickets and the programme', async ({ page, demo }) => {
+  const { visit, press } = staffWalk(page);
   await page.goto(`${demo.url}/staff`);
   await visit('sign-in');
   await signInAsStaff(page, demo.url, 'sample123');
@@ -276,12 +307,6 @@ test('every staff page', async ({ page, demo }) => {
   await press('Save triage');
   await expect(page.getByRole('button', { name: 'Dealt with' })).toBeVisible();
   await visit('follow-up');
-  await visit('renewal', 'People', 'Sample Person A');
-  await visit('applied-again', 'People', 'Sample Person B');
-  await visit('people', 'People');
-  await visit('person', 'Sample Applicant');
-  await page.goto(`${demo.url}/staff/people?q=sample`);
-  await visit('search');
   await visit('activities', 'Activities');
   await visit('activity', 'Morning dance');
   for (const tab of ['Booked', 'Messages', 'Series', 'Edit']) await visit(`activity-${tab}`, tab);
@@ -313,4 +338,54 @@ test('every staff page', async ({ page, demo }) => {
   await visit('new-course', 'Courses', 'New course');
   await page.goto(`${demo.url}/staff/nothing`);
   await visit('not-found');
+});
+
+test('the staff’s pages for people and the team', async ({ page, demo }) => {
+  const { visit, press } = staffWalk(page);
+  await page.goto(`${demo.url}/staff`);
+  await visit('forgot-password', 'Forgot');
+  await page.goto(`${demo.url}/staff/new-password#token=sample`);
+  await visit('new-password');
+  await signInAsStaff(page, demo.url, 'sample123', 'admin');
+  await visit('renewal', 'Sample Person A');
+  await visit('applied-again', 'Overview', 'Sample Person B');
+  await visit('people', 'People');
+  await visit('applicants', 'Applicants');
+  await visit('person', 'Sample Applicant');
+  for (const tab of ['Bookings', /^Tickets $/, 'Her data', 'Edit']) {
+    await page.locator('.tabs a').filter({ hasText: tab }).click();
+    await visit(`person-${String(tab).replace(/\W/g, '')}`);
+  }
+  await visit('join', 'find it and join it');
+  await page.goto(`${demo.url}/staff/people?q=0001`);
+  await visit('search');
+  await visit('no-app', 'Sample Visitor 1');
+  await press('Make the code');
+  await visit('code');
+  await visit('add', 'People', 'Add a person');
+  await page.getByLabel('Name', { exact: true }).fill('Sample Member');
+  await page.getByLabel('Phone', { exact: true }).fill('8000 0001');
+  await press('Add her');
+  await visit('likely-matches');
+  await visit('import', 'People', 'Import');
+  const rows = [
+    'Name,Mobile No.,Member ID,Expiry date,Remarks',
+    'Sample New,80000002,0900,03/04/2030,Kind',
+    'Other Name,,0002,05/06/2030,',
+    'Sample Bad,6.59E+09,,,',
+  ];
+  await page.getByLabel('Spreadsheet').setInputFiles({
+    name: 'members.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(rows.join('\n')),
+  });
+  await press('Preview');
+  await visit('import-dates');
+  await page.getByLabel('How does this file write dates?').selectOption('day-first');
+  await press('Preview again');
+  await visit('import-preview');
+  await visit('team', 'Team');
+  await visit('colleague', 'Sample Caseworker');
+  await visit('log', 'Log');
+  await visit('account', 'Sample Admin');
 });

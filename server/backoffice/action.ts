@@ -5,6 +5,7 @@ import { MINUTE_MS } from '@contract/dates';
 
 import type { Context } from '../platform/context';
 import type { Reader, Trx } from '../platform/db/database';
+import type { StaffRole } from '../platform/db/tables';
 import { Refusal } from '../platform/errors';
 import { cookieOptions } from '../platform/http/cookies';
 import { sha256 } from '../platform/secrets';
@@ -20,7 +21,7 @@ import { findLogged, log, type LogLine } from './log';
 import { sendBack, show } from './render';
 import { refuseIfStale, type Shown } from './shown';
 import type { Upload } from './uploads';
-import type { StaffMember } from './viewer';
+import { getStaffRow, requireRole, type StaffSession } from './viewer';
 
 const DONE_COOKIE = 'staff_done';
 
@@ -37,11 +38,11 @@ export interface Outcome {
   says: string;
 }
 
-interface Posted {
+export interface Posted {
   /** The `:id` of the path, if it has one. */
   id: string;
   values: FormValues;
-  staff: StaffMember;
+  staff: StaffSession;
 }
 
 /** For the log. The record is the path's unless it is given; `profileId` is whom it is about. */
@@ -50,8 +51,11 @@ type Touched = Pick<LogLine, 'recordId' | 'profileId'> & {
   says?: string;
 };
 
-export interface StaffAction {
-  access?: 'caseworker';
+type Next = string | ReactElement;
+
+export interface StaffAction<Prepared = void> {
+  /** The lowest role that may do it. Left out, coordinator. */
+  access?: StaffRole;
   outcome: Outcome | ((values: FormValues) => Outcome);
   /** The record as it is now. Its form passes the same facts to `Form`, as `shown`. */
   shown?(db: Reader, id: string, values: FormValues): Promise<Shown>;
@@ -59,18 +63,23 @@ export interface StaffAction {
   isRedraw?(values: FormValues): boolean;
   /** Deals with the form's file, outside any write. Gives the values that take its place. */
   upload?(file: Upload, id: string): Promise<FormValues>;
-  run(trx: Trx, posted: Posted): Promise<Touched | void>;
-  /** Where success leads. */
-  next(recordId: string): string | Promise<string>;
+  /** Left out, that of a photo. */
+  maxUploadBytes?: number;
+  /** Slow work that must not hold up other writes, such as hashing. `run` gets what it gives. */
+  prepare?(posted: Posted): Promise<Prepared>;
+  run(trx: Trx, posted: Posted, prepared: Prepared): Promise<Touched | void>;
+  /** Where success leads. A page is shown at once, for what no address may show again. */
+  next(recordId: string, posted: Posted, prepared: Prepared): Next | Promise<Next>;
   /** The page that holds the form. */
   page(id: string, request: FastifyRequest): ReactElement | Promise<ReactElement>;
 }
 
 /** In one write: ignores a repeat, refuses a stale form, does the work and logs it. */
-function carryOut(
+function carryOut<Prepared>(
   ctx: Context,
-  action: StaffAction,
+  action: StaffAction<Prepared>,
   posted: Posted,
+  prepared: Prepared,
 ): Promise<{ recordId: string; says: string }> {
   const { id, values, staff } = posted;
   const { name, ...outcome } =
@@ -79,13 +88,17 @@ function carryOut(
   // The key is random and is not stored, so the hash gives away nothing that was typed.
   const requestHash = isFromOurPage ? sha256(JSON.stringify([name, id, values])) : null;
   return ctx.db.write(async (trx) => {
+    // Her role was checked when the request began, and an upload can take minutes.
+    const me = await getStaffRow(trx, staff.id);
+    if (me.removed) throw new Refusal('UNAUTHORIZED');
+    requireRole(me, action.access ?? 'coordinator');
     const earlier = requestHash && (await findLogged(trx, requestHash));
     if (earlier) return { ...outcome, recordId: earlier.recordId ?? id };
     if (isFromOurPage && action.shown) refuseIfStale(values, await action.shown(trx, id, values));
 
     const { says = outcome.says, ...touched }: Touched = {
       recordId: id,
-      ...(await action.run(trx, posted)),
+      ...(await action.run(trx, posted, prepared)),
     };
     await log(trx, { ...touched, staffId: staff.id, action: name, at: ctx.now(), requestHash });
     return { recordId: touched.recordId ?? id, says };
@@ -93,20 +106,21 @@ function carryOut(
 }
 
 /** The only way for a staff form to change anything. */
-export function staffAction(
+export function staffAction<Prepared = void>(
   scope: FastifyInstance,
   ctx: Context,
   path: string,
-  action: StaffAction,
+  action: StaffAction<Prepared>,
 ): void {
-  const config = { access: action.access, isStaffAction: true } as const;
+  const { access, maxUploadBytes } = action;
+  const config = { access, maxUploadBytes, isStaffAction: true } as const;
   scope.post<{ Params: { id?: string } }>(path, { config }, async (request, reply) => {
     const {
       staff,
       params: { id = '' },
     } = request;
     if (!staff) throw new Refusal('UNAUTHORIZED');
-    let done: { recordId: string; says: string };
+    let done: { says: string; leadsTo(): Next | Promise<Next> };
     try {
       if (request.upload)
         request.body = {
@@ -118,11 +132,16 @@ export function staffAction(
         request.returned = returnedForm(request);
         return show(reply, await action.page(id, request));
       }
-      done = await carryOut(ctx, action, { id, values, staff });
+      const posted = { id, values, staff };
+      const prepared = (await action.prepare?.(posted)) as Prepared;
+      const { recordId, says } = await carryOut(ctx, action, posted, prepared);
+      done = { says, leadsTo: () => action.next(recordId, posted, prepared) };
     } catch (error) {
       return sendBack(reply, error, () => action.page(id, request));
     }
-    const [next = '', anchor] = (await action.next(done.recordId)).split(/(?=#)/);
+    const leadsTo = await done.leadsTo();
+    if (typeof leadsTo !== 'string') return show(reply, leadsTo);
+    const [next = '', anchor] = leadsTo.split(/(?=#)/);
     // Back to the same page of a long list, if that is where she was.
     const from = ifStaffPage(firstValue(readForm(request.body), HIDDEN.page));
     return reply

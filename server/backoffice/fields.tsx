@@ -10,6 +10,10 @@ const PROBLEMS: Partial<Record<FieldCode, string>> = {
   TOO_LONG: 'This is too long.',
   BAD_CHARACTER: 'This holds a character that cannot be saved.',
   INVALID_EMAIL: 'This is not an email address.',
+  EMAIL_TAKEN: 'Someone else here has this email.',
+  WEAK_PASSWORD: 'This password is too weak.',
+  WRONG_PASSWORD: 'This is not your password.',
+  PASSWORDS_DIFFER: 'The two passwords differ.',
   INVALID_DATE: 'Give a real date, as YYYY-MM-DD.',
 };
 
@@ -56,12 +60,10 @@ function Field(props: FieldProps & { control(props: ControlProps): ReactElement 
 
 export function Input(props: FieldProps & InputHTMLAttributes<HTMLInputElement>): ReactElement {
   const { name, label, hint, index, ...attributes } = props;
-  // A password is never written back into a page.
-  const blank = attributes.type === 'password' ? { defaultValue: undefined } : {};
   return (
     <Field
       {...{ name, label, hint, index }}
-      control={(control) => <input {...control} {...attributes} {...blank} />}
+      control={(control) => <input {...control} {...attributes} />}
     />
   );
 }

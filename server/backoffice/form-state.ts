@@ -66,12 +66,17 @@ export function columnsOf(rows: FormRow[]): FormValues {
 
 /** Anything else in a form or cookie could lead off the staff pages. */
 export function ifStaffPage(address: string | undefined): string | undefined {
-  return /^\/staff(\/[\w-]+)*(\?[\w=&]*)?$/.test(address ?? '') ? address : undefined;
+  return /^\/staff(\/[\w-]+)*(\?[\w=&-]*)?$/.test(address ?? '') ? address : undefined;
+}
+
+/** For a form that is given back or kept: no page, and no row, ever holds a password. */
+export function withoutPasswords(values: FormValues): FormValues {
+  return Object.fromEntries(Object.entries(values).filter(([name]) => !/password/i.test(name)));
 }
 
 /** What a request posted, with why it comes back. */
 export function returnedForm({ body, url }: FastifyRequest, refusal?: Refusal): ReturnedForm {
-  const values = readForm(body);
+  const values = withoutPasswords(readForm(body));
   return {
     action: firstValue(values, HIDDEN.action) ?? url,
     values,

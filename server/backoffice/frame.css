@@ -40,7 +40,7 @@ body > .sidebar {
   flex: 1 0 auto;
   flex-direction: column;
   align-items: center;
-  padding: 0.5rem 0.15rem 0.35rem;
+  padding: 0.5rem 0.3rem 0.35rem;
   color: inherit;
   font-size: 0.75rem;
   text-decoration: none;
@@ -91,6 +91,11 @@ body > .account {
   column-gap: 1rem;
 }
 
+.account a {
+  padding-block: 0.6rem;
+  color: inherit;
+}
+
 .account button {
   padding-inline: 0;
   border: 0;
@@ -100,7 +105,7 @@ body > .account {
 }
 
 .sidebar a:focus-visible,
-.account button:focus-visible {
+.account :focus-visible {
   outline: 2px solid #fff;
   outline-offset: -2px;
 }

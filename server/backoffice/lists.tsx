@@ -1,10 +1,11 @@
 import type { FastifyRequest } from 'fastify';
-import { type ReactElement, use } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { z } from 'zod';
 
 import { PAGE_SIZE } from '@contract/limits';
 
 import type { Slice } from '../platform/paging';
+import { CurrentForm, type FormState } from './form-state';
 import { pageAddress, Viewer } from './viewer';
 
 const MAX_PAGE = 10_000;
@@ -12,7 +13,6 @@ const MAX_PAGE = 10_000;
 const listQuery = z.object({
   page: z.coerce.number().int().min(1).max(MAX_PAGE).catch(1),
   view: z.string().catch(''),
-  q: z.string().trim().catch(''),
 });
 export type ListQuery = z.infer<typeof listQuery> & { pageName: string };
 
@@ -24,6 +24,32 @@ function searchOf(address: string): URLSearchParams {
 export function readListQuery(request: FastifyRequest, pageName = 'page'): ListQuery {
   const given = Object.fromEntries(searchOf(pageAddress(request)));
   return { ...listQuery.parse({ ...given, page: given[pageName] }), pageName };
+}
+
+/** Reads a page's query. Where that is bad there is no filter, and the form says why. */
+export function readFilter<Filter>(
+  schema: z.ZodType<Filter>,
+  request: FastifyRequest,
+): { filter: Filter | undefined; form: FormState } {
+  const values = Object.fromEntries(searchOf(pageAddress(request)));
+  const { data, error } = schema.safeParse(values);
+  const errors = (error?.issues ?? []).map(({ path, message }) => [path.join('.'), message]);
+  return { filter: data, form: { values, errors: Object.fromEntries(errors.reverse()) } };
+}
+
+/** A form that changes nothing, and only chooses what its page shows. */
+export function FilterForm(props: {
+  action: string;
+  button: string;
+  form: FormState;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <form className="filter" action={props.action}>
+      <CurrentForm value={props.form}>{props.children}</CurrentForm>
+      <button>{props.button}</button>
+    </form>
+  );
 }
 
 export interface Paged<Row> {

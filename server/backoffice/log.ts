@@ -6,6 +6,9 @@ import type { LogRow } from '../platform/db/tables';
 export type LogLine = Pick<LogRow, 'staffId' | 'action' | 'at'> &
   Partial<Pick<LogRow, 'recordId' | 'profileId' | 'requestHash'>>;
 
+/** Stands in for a name where a line has no `staffId`. */
+export const BY_COMMAND = 'A command on the server';
+
 /** Who did what, to which record, and when. Ids only, never anything that was typed. */
 export async function log(trx: Trx, line: LogLine): Promise<void> {
   await trx

@@ -10,6 +10,10 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   ta: 'Tamil',
 };
 
+export function showCount(count: number): string {
+  return count.toLocaleString('en');
+}
+
 export type Tone = 'good' | 'waiting' | 'danger' | 'new' | 'plain';
 
 export function Tag({ tone, children }: { tone: Tone; children: ReactNode }): ReactElement {
@@ -67,8 +71,8 @@ export function Row({ id, tone, href, title, detail, children }: RowProps): Reac
   );
 }
 
-export function Phone({ number }: { number: string }): ReactElement {
-  return <a href={`tel:${number}`}>{number}</a>;
+export function Phone({ number }: { number: string | null }): ReactNode {
+  return number ? <a href={`tel:${number}`}>{number}</a> : 'No phone';
 }
 
 /** How full something is, in words and as a bar. */

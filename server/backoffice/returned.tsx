@@ -34,7 +34,7 @@ export function ReturnedNotice({ returned }: { returned: ReturnedForm }): ReactE
 
 const READABLE_NAMES: Record<string, string> = { body: 'Message' };
 
-function readableName(field: string): string {
+export function readableName(field: string): string {
   const words = field.replace(/[A-Z]/g, ' $&').toLowerCase();
   return READABLE_NAMES[field] ?? words.charAt(0).toUpperCase() + words.slice(1);
 }

@@ -81,6 +81,13 @@ function carryTypedText(): void {
   });
 }
 
+/** A mailed link has its token after the #, which a browser sends to no server. */
+function takeTokenFromLink(input: HTMLInputElement): void {
+  input.value = new URLSearchParams(location.hash.slice(1)).get('token') ?? input.value;
+  if (input.value && !input.ariaInvalid) input.closest('.field')?.setAttribute('hidden', '');
+}
+
 carryTypedText();
+document.querySelectorAll<HTMLInputElement>('input[name=token]').forEach(takeTokenFromLink);
 document.querySelectorAll<HTMLElement>('.tabs').forEach(startTabs);
 document.querySelectorAll<HTMLElement>('[data-live]').forEach(keepLive);

@@ -1,6 +1,6 @@
 import { type ReactElement, use } from 'react';
 
-import { type Frame, nameOf, type StaffMember, Viewer } from './viewer';
+import { type Frame, hasRole, nameOf, type StaffMember, Viewer } from './viewer';
 
 /** Counting further would cost time, and tell staff nothing more. */
 export const MOST_COUNTED = 99;
@@ -11,17 +11,19 @@ export function Count({ of }: { of: number | undefined }): ReactElement | null {
 
 /** On a phone its sections are one row, and the account goes to the foot of the page. */
 export function Sidebar({ frame }: { frame: Frame }): ReactElement {
-  const { url } = use(Viewer);
-  const current = frame.menu.findLast(({ href }) => url.startsWith(href));
+  const { url, staff } = use(Viewer);
+  const current = frame.menu.find(({ pages }) => pages.test(url));
   return (
     <header className="sidebar">
       <p className="brand">
         {frame.logo && <img src={frame.logo} alt="" />}
         <strong>{frame.charity}</strong>
       </p>
-      <form action="/staff/people" className="find">
-        <input name="q" type="search" aria-label="Find a person" placeholder="Find a person" />
-      </form>
+      {hasRole(staff, 'coordinator') && (
+        <form action="/staff/people" className="find">
+          <input name="q" type="search" aria-label="Find a person" placeholder="Find a person" />
+        </form>
+      )}
       <nav aria-label="Sections">
         {frame.menu.map((section) => (
           <a key={section.href} href={section.href} aria-current={section === current && 'page'}>
@@ -40,7 +42,7 @@ export function Account({ staff }: { staff: StaffMember }): ReactElement {
   return (
     <footer className="account">
       <form method="post" action="/staff/logout">
-        <span>{nameOf(staff)}</span>
+        <a href="/staff/account">{nameOf(staff)}</a>
         <button>Sign out</button>
       </form>
     </footer>

@@ -138,6 +138,15 @@ body > main {
   background: #fff;
 }
 
+.actions > details.outline[open] > form {
+  border-color: var(--accent);
+}
+
+.actions > form button {
+  padding: 0.6rem;
+  background: #fff;
+}
+
 .summary {
   display: flex;
   flex-wrap: wrap;
@@ -314,16 +323,17 @@ fieldset > legend {
 .checkbox input {
   border-radius: 0.25rem;
 }
-.search {
+.filter {
   display: flex;
-  align-items: flex-end;
-  gap: 0.5rem;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: 0 0.5rem;
 }
-.search .field {
-  flex: 1;
+.filter .field {
+  flex: 1 1 8.5rem;
 }
-.search button {
-  margin-bottom: var(--pico-spacing);
+.filter button {
+  margin-block: 1.875rem var(--pico-spacing);
 }
 .grid {
   row-gap: 0;
@@ -467,6 +477,55 @@ section > form + form {
 .notice.danger {
   background: #fce7e4;
   color: #a3201a;
+}
+
+.matches {
+  margin-bottom: 1.25rem;
+  padding: clamp(0.75rem, 3.5vw, 1.25rem);
+  border: 2px solid #f2b84b;
+  border-radius: 0.75rem;
+  background: #fffaf0;
+}
+
+.figures {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(7rem, 45%), 1fr));
+  gap: 0.75rem;
+}
+
+.figures > div {
+  padding: 0.6rem 0.75rem;
+  border-radius: var(--pico-border-radius);
+  background: #f5f0ea;
+}
+
+.figures dt {
+  color: var(--pico-muted-color);
+  font-size: 0.875rem;
+}
+
+.figures dd {
+  margin: 0;
+  font-size: 1.5rem;
+  font-weight: 700;
+}
+
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(13rem, 100%), 1fr));
+  align-items: end;
+  column-gap: 1rem;
+}
+
+.notes {
+  padding-left: 1.1rem;
+}
+
+.code {
+  font-size: clamp(1.5rem, 9vw, 2.5rem);
+  font-variant-numeric: tabular-nums;
+  font-weight: 700;
+  text-align: center;
 }
 
 .confirm {

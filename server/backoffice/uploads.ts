@@ -14,6 +14,9 @@ const MAX_FIELDS = 5000;
 export type Upload = Buffer | 'tooLarge';
 
 declare module 'fastify' {
+  interface FastifyContextConfig {
+    maxUploadBytes?: number;
+  }
   interface FastifyRequest {
     /** The file that came with a staff member's form. Its name is the value of its field. */
     upload: Upload | null;
@@ -23,7 +26,9 @@ declare module 'fastify' {
 async function readParts(request: FastifyRequest): Promise<void> {
   const values = new Map<string, string[]>();
   let bytes = 0;
-  for await (const part of request.parts()) {
+  const { maxUploadBytes: fileSize = MAX_PHOTO_MB * 1e6 } = request.routeOptions.config;
+  const limits = { files: 1, fileSize, fieldSize: FORM_LIMIT_BYTES, parts: MAX_FIELDS };
+  for await (const part of request.parts({ limits })) {
     const value = part.type === 'file' ? part.filename : String(part.value);
     bytes += Buffer.byteLength(value) + part.fieldname.length;
     if (bytes > FORM_LIMIT_BYTES) throw new Refusal('TOO_LARGE');
@@ -43,15 +48,7 @@ async function readParts(request: FastifyRequest): Promise<void> {
 
 /** Makes a form with a file look like any other. A file that is too large costs none of its text. */
 export async function acceptUploads(staff: FastifyInstance): Promise<void> {
-  await staff.register(multipart, {
-    throwFileSizeLimit: false,
-    limits: {
-      files: 1,
-      fileSize: MAX_PHOTO_MB * 1e6,
-      fieldSize: FORM_LIMIT_BYTES,
-      parts: MAX_FIELDS,
-    },
-  });
+  await staff.register(multipart, { throwFileSizeLimit: false });
   staff.decorateRequest('upload', null);
   staff.addHook('preValidation', async (request) => {
     if (!request.isMultipart()) return;

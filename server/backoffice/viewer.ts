@@ -3,7 +3,9 @@ import { createContext } from 'react';
 
 import type { Instant } from '@contract/dates';
 
-import type { StaffRole } from '../platform/db/tables';
+import { rowById } from '../platform/db/row-by-id';
+import { STAFF_ROLES, type StaffRole } from '../platform/db/tables';
+import { Refusal } from '../platform/errors';
 import { firstValue, HIDDEN, ifStaffPage, type ReturnedForm } from './form-state';
 
 export interface StaffMember {
@@ -13,11 +15,27 @@ export interface StaffMember {
   role: StaffRole;
 }
 
+export const getStaffRow = rowById('staff');
+
+export function rolesFrom(lowest: StaffRole): StaffRole[] {
+  return STAFF_ROLES.slice(STAFF_ROLES.indexOf(lowest));
+}
+
+export function hasRole(staff: Pick<StaffMember, 'role'> | null, lowest: StaffRole): boolean {
+  return staff !== null && rolesFrom(lowest).includes(staff.role);
+}
+
+export function requireRole(staff: StaffMember, lowest: StaffRole): void {
+  if (!hasRole(staff, lowest))
+    throw new Refusal('FORBIDDEN', { message: `This needs the role of ${lowest}.` });
+}
+
 export function nameOf({ name, email }: Pick<StaffMember, 'name' | 'email'>): string {
   return name ?? email;
 }
 
 export interface StaffSession extends StaffMember {
+  sessionHash: string;
   keptForm: string | null;
   lastActedAt: Instant | null;
 }
@@ -25,6 +43,8 @@ export interface StaffSession extends StaffMember {
 export interface MenuItem {
   name: string;
   href: string;
+  /** The addresses that belong to it. */
+  pages: RegExp;
   /** An SVG path on a 24 by 24 grid. */
   icon: string;
   /** How many things there wait for staff. */

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { APPLICATION, DAY, PASSWORD, PIN, registration, TICKET } from '../testing/client';
 import { serverForEachTest, START } from '../testing/harness';
 import { smallPhoto } from '../testing/photos';
@@ -6,6 +8,8 @@ import { oneOfEach, routeTable } from '../testing/route-table';
 
 // Spoiling every field at once proves little, since the first check stops the request.
 const server = serverForEachTest();
+
+beforeEach(async () => void (server.staff = await server.staffAs('admin')));
 
 const ODD_TEXTS = [
   '',
@@ -25,33 +29,92 @@ const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.rep
 
 // The rest need new records after each success.
 const REPEATABLE =
-  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|note|triage|people\/:id\/tickets/;
+  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|note|triage|people(\/:id(\/tickets)?)?$|team\/:id$|refused/;
 
-const QUERY = {
+const API_QUERY = {
   from: START,
   to: START,
   category: 'Social',
   limit: '5',
   after: '',
-  q: 'sample',
-  page: '1',
   language: 'my',
-  copy: '',
-  startAt: '2027-06-20T10:00',
-  repeatUntil: '2027-07-20',
-  tellPage: '1',
-  view: '',
   with: 'sessions',
   markRead: 'false',
 };
+const STAFF_QUERY = { q: 'sample', page: '1', tellPage: '1', view: '', copy: '' };
 
 const SERIES = { repeatUntil: '2027-06-30', keptDay: '', title_my: 'အက', pictureId: '', photo: '' };
 const REASON = { reason: 'Weather', reasonText: 'Rain' };
+
+const PERSON = {
+  fullName: 'Sample',
+  phone: '+6580000001',
+  email: '',
+  nationality: 'Sample',
+  language: 'id',
+  dateOfBirth: '1990-01-01',
+  employerDistrict: 'Sample',
+  permitLast4: '000A',
+  emergencyName: 'Sample',
+  emergencyPhone: '+6580000002',
+};
+
+async function previewed() {
+  const file = `Name,Member no\nSample,${randomUUID()}`;
+  return {
+    ...server.staff.formIn(await server.staff.preview(file), '/import').fields,
+    dates: '',
+    leaveOut: '',
+  };
+}
 
 /** Input that each route accepts, given her and her records. */
 const GOOD = {
   'POST /api/auth/register': () => registration(),
   'POST /api/auth/login': (her) => ({ email: her.email, password: PASSWORD }),
+  'POST /api/auth/claim': async ({ id, email }) => ({
+    code: await server.staff.codeFor(id),
+    email,
+    password: PASSWORD,
+    consent: true,
+    language: 'en',
+  }),
+  'GET /staff/log': () => ({
+    q: '',
+    person: '',
+    colleague: '',
+    from: '2027-06-01',
+    to: '2027-06-30',
+  }),
+  'GET /staff/people/:id/join': () => ({ q: 'nobody' }),
+  'GET /staff/weeks': () => ({ startAt: '2027-06-20T10:00', repeatUntil: '2027-07-20' }),
+  'POST /staff/forgot-password': () => ({ email: `${randomUUID()}@example.org` }),
+  async 'POST /staff/new-password'({ email }, { team }) {
+    await server.staff.must(`/team/${team}/link`);
+    await server.catchUp();
+    const token = /token=(\S+)/.exec((await server.inbox.take(email)).text)[1];
+    return { token, password: PASSWORD, repeatedPassword: PASSWORD };
+  },
+  'POST /staff/account': () => ({
+    currentPassword: PASSWORD,
+    password: PASSWORD,
+    repeatedPassword: PASSWORD,
+  }),
+  'POST /staff/team': () => ({
+    email: `${randomUUID()}@example.org`,
+    name: 'Sample',
+    role: 'volunteer',
+  }),
+  'POST /staff/team/:id': () => ({ name: 'Sample', role: 'volunteer' }),
+  'POST /staff/people': () => ({ ...PERSON, memberNo: '', expiresAt: '', isMember: 'on' }),
+  'POST /staff/people/:id': ({ email }) => ({ ...PERSON, email }),
+  'POST /staff/people/:id/join': async () => ({ recordId: await server.staff.addPerson() }),
+  async 'POST /staff/people/:id/admit'({ id }) {
+    await server.staff.must(`/people/${id}/reject`, { rejectReason: 'No' });
+    return { expiresAt: '2028-01-01' };
+  },
+  'POST /staff/import': previewed,
+  'POST /staff/import/refused.csv': previewed,
   'POST /api/auth/refresh': ({ refreshToken }) => ({ refreshToken }),
   'POST /api/auth/logout': ({ refreshToken }) => ({ refreshToken }),
   'POST /api/auth/forgot-password': ({ email }) => ({ email }),
@@ -92,7 +155,7 @@ const GOOD = {
   'POST /staff/sessions/:id/cancel': () => REASON,
   'POST /staff/activities/:id/message': () => ({ body: 'Hello' }),
   'POST /staff/courses/:id/message': () => ({ body: 'Hello' }),
-  'POST /staff/login': () => ({ email: 'caseworker@example.org', password: PASSWORD, kept: '' }),
+  'POST /staff/login': () => ({ email: 'admin@example.org', password: PASSWORD, kept: '' }),
   'POST /staff/activities': () =>
     server.activityForm({
       membersOnly: 'on',
@@ -144,7 +207,10 @@ async function call({ method, path }, her, fields) {
     ? `${path}?${new URLSearchParams(Object.entries(fields).flatMap(([name, value]) => [value].flat().map((each) => [name, each])))}`
     : path;
   if (path.startsWith('/staff'))
-    return server.staff[isRead ? 'get' : 'post'](address.slice('/staff'.length), fields);
+    // Choosing a password would sign the admin's browser in as someone else.
+    return (path.endsWith('/new-password') ? server.browser() : server.staff)[
+      isRead ? 'get' : 'post'
+    ](address.slice('/staff'.length), fields);
   const body =
     typeof fields === 'string'
       ? fields
@@ -166,7 +232,9 @@ async function walk(prefix, tryRoute) {
     async function prepare() {
       const { owner, ids } = await oneOfEach(server);
       const route = routeTable(server, ids).find((each) => each.name === name);
-      const good = /^(GET|HEAD)/.test(name) ? QUERY : ((await GOOD[name]?.(owner, ids)) ?? {});
+      const good =
+        (await GOOD[name]?.(owner, ids)) ??
+        (/^(GET|HEAD)/.test(name) ? (name.includes('/staff') ? STAFF_QUERY : API_QUERY) : {});
       return {
         route,
         good,

@@ -1,4 +1,6 @@
+import { readFileSync, statSync } from 'node:fs';
 import { text } from 'node:stream/consumers';
+import { pipeline } from 'node:stream/promises';
 
 import { Command, Option } from 'commander';
 import type { z } from 'zod';
@@ -7,8 +9,14 @@ import { email as emailField, newPassword, text as textField } from '@contract/f
 import { LENGTHS } from '@contract/limits';
 
 import { version } from '../../package.json';
-import { addStaff, removeStaff } from '../features/staff/accounts';
-import { systemClock } from '../platform/context';
+import { log } from '../backoffice/log';
+import { importFile } from '../features/import/command';
+import { DATE_ORDERS, type DateOrder } from '../features/import/dates';
+import { MAX_BYTES } from '../features/import/limits';
+import { peopleCsv } from '../features/people/exports';
+import { PASSWORD_RULE } from '../features/staff/password-pages';
+import { addStaff, removeStaff } from '../features/team/service';
+import { type Hub, systemClock, today } from '../platform/context';
 import { backUp } from '../platform/db/backup';
 import { hasDatabase } from '../platform/db/connection';
 import { openDatabase } from '../platform/db/database';
@@ -29,8 +37,6 @@ import {
 import { serveDemo } from './demo/serve-demo';
 import { listen } from './listen';
 import { restore } from './restore';
-
-const PASSWORD_RULE = `The password needs ${LENGTHS.password.min} to ${LENGTHS.password.max} characters, with a letter and a digit.`;
 
 function checked(schema: z.ZodType<string>, value: string, complaint: string): string {
   const result = schema.safeParse(value);
@@ -60,7 +66,7 @@ async function readPassword(): Promise<string> {
   const typed = process.stdin.isTTY
     ? await askPassword()
     : (await text(process.stdin)).replace(/\r?\n$/, '');
-  return checked(newPassword, typed, PASSWORD_RULE);
+  return checked(newPassword, typed, `The password needs ${PASSWORD_RULE}`);
 }
 
 async function serve(): Promise<void> {
@@ -117,7 +123,7 @@ staff
     const db = openDatabase(DATA_DIR, { create: true });
     await addStaff(db, account).finally(db.close);
     if (isNewHub) console.log(`Made a new, empty database in ${DATA_DIR}.`);
-    console.log(`${account.email} can now sign in as a ${role}.`);
+    console.log(`${account.email} can now sign in as ${role === 'admin' ? 'an' : 'a'} ${role}.`);
   });
 
 staff
@@ -126,10 +132,41 @@ staff
   .action(async (typed: string) => {
     const email = checkedEmail(typed);
     const db = openDatabase(readEnvironment(folderSettings).DATA_DIR);
-    const wasThere = await removeStaff(db, email).finally(db.close);
-    if (!wasThere) throw new SetupError(`${email} has no staff account.`);
+    await removeStaff(db, email).finally(db.close);
     console.log(`${email} is removed.`);
   });
+
+/** For commands that work on a charity's records, and send nothing. */
+async function withRecords(work: (ctx: Hub) => Promise<void>): Promise<void> {
+  const { DATA_DIR } = readEnvironment(folderSettings);
+  const charity = readCharity(DATA_DIR);
+  const db = openDatabase(DATA_DIR);
+  await work({ db, charity, now: systemClock }).finally(db.close);
+}
+
+program
+  .command('import <file>')
+  .description('import members from CSV or xlsx, all or nothing')
+  .option('--dry-run', 'say what it would do, and save nothing')
+  .addOption(new Option('--dates <order>', 'how to read 03/04/2027').choices(DATE_ORDERS))
+  .action((file: string, options: { dryRun?: boolean; dates?: DateOrder }) =>
+    withRecords(async (ctx) => {
+      const bytes = statSync(file).size > MAX_BYTES ? 'tooLarge' : readFileSync(file);
+      console.log(await importFile(ctx, bytes, options));
+    }),
+  );
+
+program
+  .command('export')
+  .description('write all people as CSV to standard output')
+  .action(() =>
+    withRecords(async (ctx) => {
+      await ctx.db.write((trx) =>
+        log(trx, { staffId: null, action: 'people.export', at: ctx.now() }),
+      );
+      await pipeline(peopleCsv(ctx.db.read, '', today(ctx), { forExcel: false }), process.stdout);
+    }),
+  );
 
 program
   .command('backup <dir>')

@@ -3,15 +3,18 @@ import type { SelectQueryBuilder } from 'kysely';
 import { logoPath } from '@contract/pictures';
 
 import { MOST_COUNTED } from '../backoffice/sidebar';
-import type { Frame, MenuItem, StaffMember } from '../backoffice/viewer';
+import { type Frame, hasRole, type MenuItem, type StaffMember } from '../backoffice/viewer';
 import { IN_QUEUE } from '../features/support/queue';
 import type { Context } from '../platform/context';
 import { compiled, type Query } from '../platform/db/compiled';
 import type { Reader } from '../platform/db/database';
 import type { StaffRole, Tables } from '../platform/db/tables';
 
-interface MenuSection extends Omit<MenuItem, 'waiting'> {
-  onlyFor?: StaffRole;
+interface MenuSection extends Pick<MenuItem, 'name' | 'href' | 'icon'> {
+  /** Left out, its own address and those under it. */
+  pages?: RegExp;
+  /** Left out, coordinator. */
+  lowestRole?: StaffRole;
   count?: Query<object, { count: number }>;
 }
 
@@ -30,17 +33,24 @@ function countOf(
 }
 
 const SECTIONS: MenuSection[] = [
-  { name: 'Overview', href: '/staff', icon: 'M4 11l8-7 8 7v9h-5v-6H9v6H4z' },
+  {
+    name: 'Overview',
+    href: '/staff',
+    pages: /^\/staff\/?$/,
+    icon: 'M4 11l8-7 8 7v9h-5v-6H9v6H4z',
+    lowestRole: 'volunteer',
+  },
   {
     name: 'Tickets',
     href: '/staff/tickets',
     icon: 'M4 5h16v11H10l-4 4v-4H4z',
-    onlyFor: 'caseworker',
+    lowestRole: 'caseworker',
     count: countOf((db) => db.selectFrom('tickets').select('id').where(IN_QUEUE)),
   },
   {
     name: 'People',
     href: '/staff/people',
+    pages: /^\/staff\/(people|import)/,
     icon: 'M12 12a4 4 0 1 0 0-8 4 4 0 0 0 0 8zM5 20c0-3 3-5 7-5s7 2 7 5',
     count: countOf((db) => db.selectFrom('applications').select('profileId')),
   },
@@ -50,13 +60,32 @@ const SECTIONS: MenuSection[] = [
     href: '/staff/courses',
     icon: 'M12 7c-2-2-5-2-9-2v13c4 0 7 0 9 2 2-2 5-2 9-2V5c-4 0-7 0-9 2v13',
   },
+  {
+    name: 'Team',
+    href: '/staff/team',
+    icon: 'M9 11a3 3 0 1 0 0-6 3 3 0 0 0 0 6zM3 19c0-3 3-5 6-5s6 2 6 5M16 5a3 3 0 0 1 0 6M18 14c2 1 3 3 3 5',
+    lowestRole: 'admin',
+  },
+  {
+    name: 'Log',
+    href: '/staff/log',
+    icon: 'M6 3h12v18H6zM9 8h6M9 12h6M9 16h4',
+    lowestRole: 'admin',
+  },
 ];
 
 export async function frameFor(ctx: Context, staff: StaffMember | null): Promise<Frame> {
   const menu: MenuItem[] = [];
-  for (const { name, href, icon, onlyFor, count } of SECTIONS) {
-    if (!staff || (onlyFor && onlyFor !== staff.role)) continue;
-    menu.push({ name, href, icon, waiting: (await count?.(ctx.db.read, {}))?.[0]?.count });
+  for (const {
+    name,
+    href,
+    icon,
+    pages = new RegExp(`^${href}`),
+    lowestRole = 'coordinator',
+    count,
+  } of SECTIONS) {
+    if (!hasRole(staff, lowestRole)) continue;
+    menu.push({ name, href, icon, pages, waiting: (await count?.(ctx.db.read, {}))?.[0]?.count });
   }
   return { charity: ctx.charity.name, logo: ctx.logo && `/api${logoPath(ctx.logo.id)}`, menu };
 }

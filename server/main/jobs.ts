@@ -8,6 +8,7 @@ import { pushJob } from '../features/notices/sender';
 import { scrubJob } from '../features/people/jobs';
 import { deleteUnusedPictures } from '../features/pictures/service';
 import { plansToRemindOf, remindOfTomorrow } from '../features/schedule/jobs';
+import { staffLinkJob } from '../features/staff/jobs';
 import { dutyMailJob, dutyRepeatJob, escalationJob, repeatAlerts } from '../features/support/jobs';
 import { deleteUnsentPhotos } from '../features/support/photos';
 import { bringBackWhatIsDue } from '../features/support/queue';
@@ -19,8 +20,8 @@ const PUSHES_WAIT = 'They are tried again, and she still sees her updates in the
 export const LANES: Lane[] = [
   {
     trouble:
-      'Mail is not going out, so alerts and password resets are late. It is kept, and tried again.',
-    kinds: [dutyMailJob, dutyRepeatJob, escalationJob, resetMailJob],
+      'Mail is not going out, so alerts, invitations and password resets are late. It is kept, and tried again.',
+    kinds: [dutyMailJob, dutyRepeatJob, escalationJob, resetMailJob, staffLinkJob],
     firstPauseMs: 1000,
     longestPauseMs: MINUTE_MS,
   },

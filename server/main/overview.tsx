@@ -6,12 +6,14 @@ import { Page } from '../backoffice/page';
 import { Section } from '../backoffice/parts';
 import { show } from '../backoffice/render';
 import { showTime } from '../backoffice/times';
+import { hasRole } from '../backoffice/viewer';
 import { Applicants } from '../features/membership/applicants';
 import { listApplicants } from '../features/membership/service';
 import { scrubJob } from '../features/people/jobs';
 import { listOneEach } from '../features/support/queue';
 import { TicketList } from '../features/support/ticket-list';
 import type { Context } from '../platform/context';
+import { VOLUNTEER } from '../platform/http/route-options';
 import { failureIn, nextJob } from '../platform/jobs/jobs';
 import { LANES } from './jobs';
 
@@ -34,6 +36,9 @@ function FirstSteps({ publicUrl }: { publicUrl: string }): ReactElement {
     <Section title="First steps">
       <ol className="steps">
         <li>
+          <a href="/staff/import">Import your members</a>, if you have them in a spreadsheet.
+        </li>
+        <li>
           <a href="/staff/activities/new">Publish an activity</a>. One form makes a whole weekly
           series.
         </li>
@@ -50,9 +55,17 @@ function FirstSteps({ publicUrl }: { publicUrl: string }): ReactElement {
 }
 
 export function overviewPage(staff: FastifyInstance, ctx: Context): void {
-  staff.get('/', async (request, reply) => {
+  staff.get('/', VOLUNTEER, async (request, reply) => {
+    if (!hasRole(request.staff, 'coordinator')) {
+      return show(
+        reply,
+        <Page title="Welcome" intro={ctx.charity.name}>
+          <p>Nothing here is open to volunteers.</p>
+        </Page>,
+      );
+    }
     const queue =
-      request.staff?.role === 'caseworker' &&
+      hasRole(request.staff, 'caseworker') &&
       (await readPage(1, ({ limit }) => listOneEach(ctx, limit), SHOWN));
     const applicants = await readPage(1, (slice) => listApplicants(ctx.db.read, slice), SHOWN);
     const troubles = await listTroubles(ctx);
@@ -88,7 +101,9 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
         )}
         <Section title="Applications and renewals">
           <Applicants applicants={applicants.rows} zone={timeZone} />
-          {applicants.hasMore && <a href="/staff/people">Everyone who is waiting →</a>}
+          {applicants.hasMore && (
+            <a href="/staff/people?view=applicants">Everyone who is waiting →</a>
+          )}
         </Section>
       </Page>,
     );

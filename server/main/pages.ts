@@ -8,14 +8,18 @@ import { activityPage } from '../features/activities/activity-page';
 import { activityPages } from '../features/activities/staff';
 import { coursePage } from '../features/courses/course-page';
 import { coursePages } from '../features/courses/staff';
+import { importPages } from '../features/import/staff';
 import { toldForms } from '../features/listings/staff';
 import { weekLists } from '../features/listings/weekly-fields';
 import { membershipForms } from '../features/membership/staff';
 import { personPage } from '../features/people/person-page';
 import { peoplePages } from '../features/people/staff';
 import { guardStaffPages } from '../features/staff/guard';
+import { passwordPages } from '../features/staff/password-pages';
 import { signInPages } from '../features/staff/sign-in';
 import { ticketPages } from '../features/support/staff';
+import { logPage } from '../features/team/log-page';
+import { teamPages } from '../features/team/staff';
 import type { Context } from '../platform/context';
 import { refuseUnknown } from '../platform/errors';
 import { secureHeaders } from '../platform/http/secure-headers';
@@ -45,6 +49,7 @@ export async function staffPages(
   reportOutcomes(staff, ctx);
 
   signInPages(staff, ctx);
+  passwordPages(staff, ctx);
   overviewPage(staff, ctx);
   activityPages(staff, ctx);
   coursePages(staff, ctx);
@@ -56,4 +61,7 @@ export async function staffPages(
   peoplePages(staff, ctx);
   membershipForms(staff, ctx, (id, request) => personPage(ctx, id, request));
   ticketPages(staff, ctx);
+  importPages(staff, ctx);
+  teamPages(staff, ctx);
+  logPage(staff, ctx);
 }

@@ -1,4 +1,4 @@
-import { formatMemberNo } from '../features/membership/service';
+import { formatMemberNo } from '../features/membership/numbers';
 import { listStaff } from '../features/staff/accounts';
 import { restoreInto } from '../platform/db/backup';
 import { increment } from '../platform/db/counters';
@@ -6,13 +6,19 @@ import { increment } from '../platform/db/counters';
 /** More than a charity gives out between two backups. */
 const MEMBER_NUMBERS_SKIPPED = 1000;
 
+const WAYS_IN = [
+  'staffSessions',
+  'staffTokens',
+  'resetTokens',
+  'claimCodes',
+  'supportTokens',
+] as const;
+
 /** Restores a backup, undoes what it would wrongly bring back, and gives what to tell the operator. */
 export function restore(dataDir: string, backup: string): Promise<string> {
   return restoreInto(dataDir, backup, async (trx) => {
     // Any of these may have been ended or used since the backup was taken.
-    await trx.deleteFrom('staffSessions').execute();
-    await trx.deleteFrom('resetTokens').execute();
-    await trx.deleteFrom('supportTokens').execute();
+    for (const table of WAYS_IN) await trx.deleteFrom(table).execute();
     // A phone may have changed hands. Each registers again when the app next starts.
     await trx.deleteFrom('pushDevices').execute();
     const skippedTo = await increment(trx, 'memberNo', MEMBER_NUMBERS_SKIPPED);

@@ -10,27 +10,31 @@ import type { CharitySettings } from './settings';
 
 export type Log = Record<'info' | 'error', (message: string) => void>;
 
-/** All that a service may use. */
-export interface Context {
+/** A charity's records and clock, which is all that a command has. */
+export interface Hub {
   db: Database;
   charity: CharitySettings;
+  now(): Instant;
+}
+
+/** All that a service may use. */
+export interface Context extends Hub {
   logo?: Logo;
   publicUrl: string;
   mailer: Mailer;
   carriers: Carriers;
   log: Log;
-  now(): Instant;
 }
 
 export function systemClock(): Instant {
   return new Date().toISOString();
 }
 
-export function today(ctx: Context): PlainDate {
+export function today(ctx: Hub): PlainDate {
   return dateInZone(ctx.now(), ctx.charity.timeZone);
 }
 
 /** The time on the charity's clocks. */
-export function localNow(ctx: Context): DateTime {
+export function localNow(ctx: Hub): DateTime {
   return DateTime.fromISO(ctx.now(), { zone: ctx.charity.timeZone });
 }

@@ -8,7 +8,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   INVALID_CREDENTIALS: 'Email or password is incorrect',
   UNAUTHORIZED: 'Sign in first.',
   MEMBERS_ONLY: 'Members only — apply for membership',
-  FORBIDDEN: 'Only a caseworker can do this.',
+  FORBIDDEN: 'Your role does not allow this.',
   PIN_REQUIRED: 'Unlock Support with the PIN first.',
   TOO_MANY_PHOTOS: `A ticket can have ${MAX_TICKET_PHOTOS} photos from each side.`,
   NOT_FOUND: 'There is no such page or record.',

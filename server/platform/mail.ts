@@ -1,5 +1,7 @@
 import { createTransport } from 'nodemailer';
 
+import { addMs, DAY_MS, type Instant } from '@contract/dates';
+
 import { withDeadline } from './deadline';
 import { isLoopback } from './loopback';
 
@@ -53,6 +55,15 @@ export class MailFailure extends Error {
     super(`${explain(error)} (${error.responseCode ?? error.code ?? 'no code'}).`);
     this.isBadRecipient = error.command === 'RCPT TO' && (error.responseCode ?? 0) >= 550;
   }
+}
+
+/** For a mail with a link that someone is waiting for. */
+export function givesUpOnLink(
+  { createdAt }: { createdAt: Instant },
+  error: Error,
+  now: Instant,
+): boolean {
+  return (error instanceof MailFailure && error.isBadRecipient) || now >= addMs(createdAt, DAY_MS);
 }
 
 export function smtpMailer(url: string, from: string): Mailer {

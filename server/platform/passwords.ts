@@ -17,7 +17,7 @@ export function hashPassword(password: string): Promise<string> {
 
 /** Takes as long without an account as with one, so timing does not tell who is registered. */
 export async function passwordMatches(
-  passwordHash: string | undefined,
+  passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
   if (passwordHash) return twoAtATime(() => verify(passwordHash, password.normalize('NFKC')));
@@ -36,7 +36,7 @@ const LIMITS = {
 
 interface Account {
   id: string;
-  passwordHash: string;
+  passwordHash: string | null;
 }
 
 async function guess(
@@ -81,16 +81,13 @@ export async function checkPassword(
   return guess(ctx, counts, account, password);
 }
 
-/** For a worker who is signed in, and is asked for her password again. */
+/** For someone who is signed in, and is asked for her password again. */
 export function recheckPassword(
   ctx: Context,
-  account: Account & { email: string },
+  who: keyof typeof LIMITS,
+  account: Account & { email: string | null },
   password: string,
 ): Promise<boolean> {
-  return guess(
-    ctx,
-    [['wrongPassword', { name: account.email, place: 'signed in' }]],
-    account,
-    password,
-  );
+  const subject = { name: account.email ?? account.id, place: 'signed in' };
+  return guess(ctx, [[LIMITS[who].email, subject]], account, password);
 }

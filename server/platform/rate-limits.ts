@@ -14,6 +14,9 @@ const RATE_LIMITS = {
   staffAddress: { max: 300, windowMs: 10 * MINUTE_MS },
   resetMail: { max: 10, windowMs: HOUR_MS },
   resetAddress: { max: 1200, windowMs: HOUR_MS },
+  staffResetMail: { max: 5, windowMs: HOUR_MS },
+  wrongCode: { max: 30, windowMs: 10 * MINUTE_MS },
+  allWrongCodes: { max: 1000, windowMs: 15 * MINUTE_MS },
   ticket: { max: 60, windowMs: HOUR_MS },
   reply: { max: 300, windowMs: HOUR_MS },
 } as const;

@@ -186,12 +186,12 @@ export function clientFor(url, now = Date.now) {
           String(new URLSearchParams(pairs)),
         );
       },
-      /** Posts as a browser does a form with a file, whose field is `photo`. */
-      upload(path, fields, bytes, name = 'photo.jpg') {
+      /** Posts as a browser does a form with a file. */
+      upload(path, fields, bytes, name = 'photo.jpg', fileField = 'photo') {
         const body = new FormData();
-        body.append('photo', new Blob([bytes]), name);
+        body.append(fileField, new Blob([bytes]), name);
         for (const [field, values] of Object.entries(fields))
-          if (field !== 'photo') for (const value of [values].flat()) body.append(field, value);
+          if (field !== fileField) for (const value of [values].flat()) body.append(field, value);
         return visit('POST', `/staff${path}`, { origin }, body);
       },
       signIn: (email, password = PASSWORD) => self.post('/login', { email, password }),
@@ -215,6 +215,18 @@ export function clientFor(url, now = Date.now) {
       },
       activity: (fields = {}) => self.must('/activities', activityForm(fields)),
       course: (fields = {}) => self.must('/courses', courseForm(fields)),
+      addPerson: (fields = {}) =>
+        self.must('/people', { fullName: 'Sample Visitor', phone: '+6580000001', ...fields }),
+      codeFor: async (id) =>
+        /id="code"[^>]*>([^<]+)/.exec((await self.post(`/people/${id}/code`)).text)[1],
+      /** Uploads a spreadsheet, and gives its preview. */
+      preview: async (bytes) =>
+        self.upload('/import', (await self.form('/import')).fields, bytes, 'members.csv', 'file'),
+      /** Uploads a spreadsheet and imports it. Gives the page that follows. */
+      async import(bytes, typed = {}) {
+        const answer = await self.formIn(await self.preview(bytes), '/import').send(typed);
+        return answer.location ? self.follow(answer) : answer;
+      },
       async admit(person, fields = {}) {
         await person.post('/me/membership', APPLICATION);
         await self.must(`/people/${person.id}/approve`, fields);

@@ -6,7 +6,10 @@ const decode = (html) => html.replace(/&[#\w]+;/g, (entity) => ENTITIES[entity])
 export function fieldsOf(html, action) {
   const form = html
     .split('<form')
-    .find((part) => part.split('>')[0].includes(`action="/staff${action}"`));
+    .find(
+      (part) =>
+        /^[^>]*method="post"/.test(part) && part.split('>')[0].includes(`action="/staff${action}"`),
+    );
   if (!form) throw new Error(`The page has no form for ${action}: ${html}`);
   const fields = {};
   const controls = /<input([^>]*)>|<(textarea|select)([^>]*)>(.*?)<\/\2>/gs;

@@ -1,4 +1,4 @@
-import { addStaff } from '../features/staff/accounts';
+import { addStaff } from '../features/team/service';
 import { buildApp } from '../main/app';
 import { openDatabase } from '../platform/db/database';
 import { smtpMailer } from '../platform/mail';
@@ -21,6 +21,7 @@ export async function startServer({
   webFolder = `${process.cwd()}/dist/web`,
   smtpUrl = undefined,
   at = START,
+  charity = {},
 } = {}) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
@@ -40,7 +41,7 @@ export async function startServer({
     makeContext: (log) =>
       (ctx = {
         db,
-        charity: { ...CHARITY, timeZone },
+        charity: { ...CHARITY, timeZone, ...charity },
         publicUrl: url,
         mailer: smtpMailer(smtpUrl ?? inbox.url, 'hub@example.org'),
         carriers: { expo: expoCarrier(undefined), web: webCarrier(db, url, push.url) },

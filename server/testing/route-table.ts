@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { APPLICATION, TICKET } from './client';
 
 /** Makes one record of each kind that a route can name. */
@@ -10,6 +12,16 @@ export async function oneOfEach(server) {
     activities,
     courses,
     people: owner.id,
+    team: await server.ctx.db.write(async (trx) => {
+      const colleague = {
+        id: randomUUID(),
+        email: owner.email,
+        role: 'coordinator',
+        passwordHash: '',
+      };
+      await trx.insertInto('staff').values(colleague).execute();
+      return colleague.id;
+    }),
     bookings: (await owner.post(`/activities/${activities}/bookings`)).body.id,
     enrollments: (await owner.post(`/courses/${courses}/enrollments`)).body.id,
     tickets: (await owner.post('/me/tickets', TICKET)).body.id,

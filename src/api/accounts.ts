@@ -4,6 +4,7 @@ import { useRef } from 'react';
 import { endSession, getSession, startSession } from '@/session/store';
 import type { Remote } from '@/types/remote';
 import type {
+  Claim,
   Credentials,
   PasswordChange,
   PasswordReset,
@@ -23,7 +24,7 @@ import { queryClient } from './query-client';
 /** Told whether someone else's session was on this phone. It runs even if she has left the form. */
 type OnArrival = (replacedAccount: boolean) => void;
 
-async function enter(path: string, body: Credentials | Registration): Promise<boolean> {
+async function enter(path: string, body: Credentials | Registration | Claim): Promise<boolean> {
   const { profile, ...tokens } = (await publicApi.post<SignedIn>(path, body)).data;
   const previous = getSession().accountId;
   startSession(profile.id, tokens);
@@ -38,18 +39,32 @@ export function useSignIn(onArrival: OnArrival): Write<Credentials> {
   });
 }
 
-/** The account may be her own, made by a try whose answer was lost. Her password tells. */
+/** A refusal may come of her own earlier try, whose answer was lost. Her password tells. */
+function enterIfHers({ email, password }: Credentials, refusal: ApiError): Promise<boolean> {
+  return enter('/auth/login', { email, password }).catch((error: ApiError) => {
+    throw error.code === 'NO_CONNECTION' ? error : refusal;
+  });
+}
+
+export function useClaim(onArrival: OnArrival): Write<Claim> {
+  return useMutation({
+    mutationFn: async (claim) =>
+      onArrival(
+        await enter('/auth/claim', claim).catch((error: ApiError) => {
+          if (!error.fields.code) throw error;
+          return enterIfHers(claim, error);
+        }),
+      ),
+  });
+}
+
 async function enterTakenAccount(
   registration: Registration,
   taken: ApiError,
   wasTriedHere: boolean,
 ): Promise<boolean> {
-  const { email, password, consent: _, ...details } = registration;
-  const replacedAccount = await enter('/auth/login', { email, password }).catch(
-    (error: ApiError) => {
-      throw error.code === 'NO_CONNECTION' ? error : taken;
-    },
-  );
+  const { email: _email, password: _password, consent: _consent, ...details } = registration;
+  const replacedAccount = await enterIfHers(registration, taken);
   // She may have corrected something between the tries. If this fails, Profile shows what is stored.
   if (wasTriedHere) changeProfile(details).catch(() => undefined);
   return replacedAccount;

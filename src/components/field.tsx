@@ -22,6 +22,7 @@ const KINDS = {
   email: { ...EXACT, inputMode: 'email', autoComplete: 'email' },
   phone: { inputMode: 'tel', autoComplete: 'off' },
   code: { ...PRIVATE, autoCapitalize: 'characters' },
+  digits: { ...PRIVATE, inputMode: 'numeric' },
   privateLine: PRIVATE,
   privateText: {
     ...PRIVATE,

@@ -12,6 +12,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Welcome: 'welcome',
       SignIn: 'sign-in',
       CreateAccount: 'create-account',
+      Claim: 'code',
       ForgotPassword: 'forgot-password',
       ResetPassword: 'reset-password',
       Tabs: {

@@ -10,6 +10,7 @@ const ENTRY_SCREENS: string[] = [
   'Welcome',
   'SignIn',
   'CreateAccount',
+  'Claim',
   'ForgotPassword',
   'ResetPassword',
 ] satisfies RouteName[];

@@ -27,6 +27,7 @@ import { followPushes } from './updates';
 const Stack = createStackNavigator<RootRoutes>();
 
 const ChangePasswordScreen = onDemand('ChangePasswordScreen');
+const ClaimScreen = onDemand('ClaimScreen');
 const CreateAccountScreen = onDemand('CreateAccountScreen');
 const EditProfileScreen = onDemand('EditProfileScreen');
 const ForgotPasswordScreen = onDemand('ForgotPasswordScreen');
@@ -81,6 +82,7 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} listeners={LEADS_TO_RARE_SCREENS} />
         <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
+        <Stack.Screen name="Claim" component={ClaimScreen} />
         <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         <Stack.Screen name="Tabs" component={Tabs} />

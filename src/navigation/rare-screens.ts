@@ -1,5 +1,6 @@
 // A guest needs none of these. On the web they are one file, fetched on the way to an account, and then kept.
 export { ChangePasswordScreen } from '@/screens/accounts/change-password';
+export { ClaimScreen } from '@/screens/accounts/claim';
 export { CreateAccountScreen } from '@/screens/accounts/create-account';
 export { EditProfileScreen } from '@/screens/accounts/edit-profile';
 export { ForgotPasswordScreen } from '@/screens/accounts/forgot-password';

@@ -15,6 +15,7 @@ export type RootRoutes = {
   Welcome: undefined;
   SignIn: undefined;
   CreateAccount: undefined;
+  Claim: undefined;
   ForgotPassword: undefined;
   ResetPassword: { token?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

@@ -1,4 +1,4 @@
-import { languageOfResetToken } from '@contract/accounts';
+import { readResetToken } from '@contract/accounts';
 
 import { DAY, HOUR, PASSWORD, registration } from '../../testing/client';
 import { refusal, serverForEachTest, START } from '../../testing/harness';
@@ -210,7 +210,7 @@ describe('password reset', () => {
     const token = await resetToken((await server.worker({ language: 'ta' })).email);
     const check = () => server.guest.post('/auth/check-reset', { token });
     expect([
-      languageOfResetToken(token),
+      readResetToken(token).language,
       (await check()).status,
       (await reset(token)).status,
     ]).toEqual(['ta', 204, 204]);

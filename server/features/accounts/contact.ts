@@ -4,7 +4,7 @@ import type { Language } from '@contract/languages';
 export interface Contact {
   profileId: string;
   fullName: string;
-  phone: string;
+  phone: string | null;
   language: Language;
 }
 

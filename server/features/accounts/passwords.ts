@@ -3,35 +3,20 @@ import type { Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
+import type { ProfileRow } from '../../platform/db/tables';
 import { invalid } from '../../platform/errors';
-import { addJob } from '../../platform/jobs/jobs';
 import { rememberPlaces, type Visitor } from '../../platform/known-places';
 import { hashPassword, recheckPassword } from '../../platform/passwords';
-import { clearAttempts, countAttempt } from '../../platform/rate-limits';
+import { clearAttempts } from '../../platform/rate-limits';
 import { sha256 } from '../../platform/secrets';
-import { resetMailJob } from './jobs';
-import { findByEmail, getProfileRow } from './service';
+import { dropResetLinks, getProfileRow, hasAccount } from './service';
 import { endOtherSessions, endSessions, type Session } from './sessions';
 
-/** Answers and counts alike for every email, so nobody learns who has an account. */
-export function requestPasswordReset(ctx: Context, email: string, address: string): Promise<void> {
-  return ctx.db.write(async (trx) => {
-    await countAttempt(trx, 'resetAddress', address, ctx.now());
-    await countAttempt(trx, 'resetMail', email, ctx.now());
-    const profile = await findByEmail(trx, email);
-    if (profile) await addJob(trx, resetMailJob, ctx.now(), { profileId: profile.id });
-  });
-}
-
-async function ownerOf(
-  db: Reader,
-  token: string,
-  now: Instant,
-): Promise<{ profileId: string; email: string }> {
+async function ownerOf(db: Reader, token: string, now: Instant): Promise<ProfileRow> {
   const owner = await db
     .selectFrom('resetTokens')
     .innerJoin('profiles', 'profiles.id', 'profileId')
-    .select(['profileId', 'email'])
+    .selectAll('profiles')
     .where('hash', '=', sha256(token))
     .where('expiresAt', '>', now)
     .executeTakeFirst();
@@ -45,7 +30,29 @@ export async function checkResetToken(ctx: Context, token: string): Promise<void
 
 async function setPassword(trx: Trx, profileId: string, passwordHash: string): Promise<void> {
   await trx.updateTable('profiles').set({ passwordHash }).where('id', '=', profileId).execute();
-  await trx.deleteFrom('resetTokens').where('profileId', '=', profileId).execute();
+  await dropResetLinks(trx, profileId);
+}
+
+/** For someone who has proved who she is without a password. Her sessions end; her PIN stays. */
+export async function regainAccount(
+  trx: Trx,
+  row: ProfileRow,
+  { passwordHash, consent }: { passwordHash: string; consent?: boolean },
+  now: Instant,
+): Promise<void> {
+  const profileId = row.id;
+  await setPassword(trx, profileId, passwordHash);
+  await endSessions(trx, { profileId });
+  if (row.email) await clearAttempts(trx, 'wrongPassword', row.email);
+  if (consent && !row.consentedAt)
+    await trx
+      .updateTable('profiles')
+      .set({ consentedAt: now })
+      .where('id', '=', profileId)
+      .execute();
+  // A coordinator may have given that code, and may not hold one for an account.
+  if (!hasAccount(row))
+    await trx.deleteFrom('claimCodes').where('profileId', '=', profileId).execute();
 }
 
 export async function resetPassword(
@@ -57,12 +64,10 @@ export async function resetPassword(
   await checkResetToken(ctx, reset.token);
   const passwordHash = await hashPassword(reset.password);
   await ctx.db.write(async (trx) => {
-    const { profileId, email } = await ownerOf(trx, reset.token, ctx.now());
-    await setPassword(trx, profileId, passwordHash);
-    await endSessions(trx, { profileId });
-    await clearAttempts(trx, 'wrongPassword', email);
+    const owner = await ownerOf(trx, reset.token, ctx.now());
+    await regainAccount(trx, owner, { passwordHash, consent: reset.consent }, ctx.now());
     // Or whoever is guessing could lock her out again before she has signed in.
-    await rememberPlaces(trx, profileId, visitor, ctx.now());
+    await rememberPlaces(trx, owner.id, visitor, ctx.now());
   });
 }
 
@@ -74,8 +79,8 @@ export async function changePassword(
 ): Promise<void> {
   const before = await getProfileRow(ctx.db.read, session.profileId);
   const wrong = invalid({ currentPassword: 'WRONG_PASSWORD' });
-  if (!(await recheckPassword(ctx, before, currentPassword))) {
-    if (await recheckPassword(ctx, before, password)) return;
+  if (!(await recheckPassword(ctx, 'workers', before, currentPassword))) {
+    if (await recheckPassword(ctx, 'workers', before, password)) return;
     throw wrong;
   }
   const passwordHash = await hashPassword(password);

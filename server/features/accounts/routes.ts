@@ -2,6 +2,7 @@ import cookie from '@fastify/cookie';
 import type { FastifyReply } from 'fastify';
 
 import {
+  claimInput,
   credentialsInput,
   forgotPasswordInput,
   passwordChangeInput,
@@ -20,7 +21,9 @@ import { markBrowser, visitorOf } from '../../platform/http/cookies';
 import { PUBLIC } from '../../platform/http/route-options';
 import type { Api } from '../../platform/http/typed-routes';
 import type { Visitor } from '../../platform/known-places';
-import { changePassword, checkResetToken, requestPasswordReset, resetPassword } from './passwords';
+import { claim } from './codes';
+import { mailResetLink } from './jobs';
+import { changePassword, checkResetToken, resetPassword } from './passwords';
 import { changeProfile, getProfile, register, signIn } from './service';
 import { endSession, refreshSession } from './sessions';
 
@@ -48,6 +51,12 @@ async function signInRoutes(api: Api, ctx: Context): Promise<void> {
     '/auth/login',
     { ...PUBLIC, schema: { body: credentialsInput, response: { 200: signedInRecord } } },
     async ({ body }, reply) => from(reply, (visitor) => signIn(ctx, body, visitor)),
+  );
+
+  api.post(
+    '/auth/claim',
+    { ...PUBLIC, schema: { body: claimInput, response: { 200: signedInRecord } } },
+    async ({ body }, reply) => from(reply, (visitor) => claim(ctx, body, visitor)),
   );
 
   api.post(
@@ -80,7 +89,7 @@ export function accountRoutes(api: Api, ctx: Context): void {
     '/auth/forgot-password',
     { ...PUBLIC, schema: { body: forgotPasswordInput } },
     async ({ body, ip }, reply) => {
-      await requestPasswordReset(ctx, body.email, ip);
+      await ctx.db.write((trx) => mailResetLink(trx, { ...body, address: ip }, ctx.now()));
       reply.code(204);
     },
   );

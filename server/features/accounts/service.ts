@@ -17,6 +17,7 @@ import { invalid, Refusal } from '../../platform/errors';
 import { rememberPlaces, type Visitor } from '../../platform/known-places';
 import { checkPassword, hashPassword, recheckPassword } from '../../platform/passwords';
 import { countAttempt } from '../../platform/rate-limits';
+import { mailResetLink } from './jobs';
 import { searchable } from './search-name';
 import { startSession } from './sessions';
 
@@ -26,9 +27,9 @@ function toProfile(row: ProfileRow): Profile {
     id,
     authUserId: id,
     fullName,
-    email,
-    phone,
-    nationality,
+    email: email ?? '',
+    phone: phone ?? '',
+    nationality: nationality ?? '',
     language,
     createdAt,
     hasPin: row.pinHash !== null,
@@ -37,11 +38,33 @@ function toProfile(row: ProfileRow): Profile {
 
 export const getProfileRow = rowById('profiles');
 
+export function hasAccount({ passwordHash }: Pick<ProfileRow, 'passwordHash'>): boolean {
+  return passwordHash !== null;
+}
+
 export function findByEmail(db: Reader, email: string): Promise<ProfileRow | undefined> {
   return db.selectFrom('profiles').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
-async function admit(trx: Trx, row: ProfileRow, visitor: Visitor, now: Instant): Promise<SignedIn> {
+export async function dropResetLinks(trx: Trx, profileId: string): Promise<void> {
+  await trx.deleteFrom('resetTokens').where('profileId', '=', profileId).execute();
+}
+
+export async function refuseTakenEmail(
+  db: Reader,
+  email: string,
+  profileId?: string,
+): Promise<void> {
+  const owner = await findByEmail(db, email);
+  if (owner && owner.id !== profileId) throw invalid({ email: 'EMAIL_TAKEN' });
+}
+
+export async function admit(
+  trx: Trx,
+  row: ProfileRow,
+  visitor: Visitor,
+  now: Instant,
+): Promise<SignedIn> {
   await rememberPlaces(trx, row.id, visitor, now);
   return { ...(await startSession(trx, row.id, now)), profile: toProfile(row) };
 }
@@ -54,9 +77,11 @@ export async function register(
   const { fullName, email, phone, nationality, language, password } = registration;
   await ctx.db.write((trx) => countAttempt(trx, 'address', visitor.address, ctx.now()));
   const passwordHash = await hashPassword(password);
-  return ctx.db.write(async (trx) => {
-    if (await findByEmail(trx, email)) throw invalid({ email: 'EMAIL_TAKEN' });
-    const now = ctx.now();
+  const signedIn = await ctx.db.write(async (trx) => {
+    const [owner, now] = [await findByEmail(trx, email), ctx.now()];
+    if (owner && hasAccount(owner)) throw invalid({ email: 'EMAIL_TAKEN' });
+    // Staff have a record with this email. Only its mailbox can tell that it is hers.
+    if (owner) return mailResetLink(trx, { email, address: visitor.address }, now);
     const row: ProfileRow = {
       id: randomUUID(),
       email,
@@ -75,6 +100,8 @@ export async function register(
     await trx.insertInto('profiles').values(row).execute();
     return admit(trx, row, visitor, now);
   });
+  if (!signedIn) throw invalid({ email: 'LINK_SENT' });
+  return signedIn;
 }
 
 export async function signIn(
@@ -100,7 +127,7 @@ export async function getProfile(db: Reader, id: string): Promise<Profile> {
 
 async function confirmPassword(ctx: Context, row: ProfileRow, password?: string): Promise<void> {
   if (!password) throw invalid({ currentPassword: 'REQUIRED' });
-  if (!(await recheckPassword(ctx, row, password))) {
+  if (!(await recheckPassword(ctx, 'workers', row, password))) {
     throw invalid({ currentPassword: 'WRONG_PASSWORD' });
   }
 }
@@ -116,10 +143,9 @@ export async function changeProfile(
 
   return ctx.db.write(async (trx) => {
     if (newEmail) {
-      const owner = await findByEmail(trx, newEmail);
-      if (owner && owner.id !== id) throw invalid({ email: 'EMAIL_TAKEN' });
+      await refuseTakenEmail(trx, newEmail, id);
       // Whoever reads the old mailbox must not keep a way in.
-      await trx.deleteFrom('resetTokens').where('profileId', '=', id).execute();
+      await dropResetLinks(trx, id);
     }
     const searchName = details.fullName && searchable(details.fullName);
     const changes = { ...details, email: newEmail, searchName };

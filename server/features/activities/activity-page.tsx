@@ -128,6 +128,9 @@ export async function activityPage(
       <a className="button outline" href={`/staff/activities/new?copy=${id}`}>
         Copy
       </a>
+      <a className="button outline" href={`/staff/activities/${id}/list.csv`}>
+        Export
+      </a>
       {!row.cancelled && (
         <Confirm
           summary="Cancel this activity"

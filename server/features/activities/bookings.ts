@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import type { SelectQueryBuilder } from 'kysely';
+
 import {
   type ActivityDetail,
   type Booking,
@@ -12,7 +14,7 @@ import { toMeeting } from '@contract/listings';
 import type { Context } from '../../platform/context';
 import { compiled, compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
-import type { ActivityRow } from '../../platform/db/tables';
+import type { ActivityRow, Tables } from '../../platform/db/tables';
 import { found, noLongerApplies, Refusal } from '../../platform/errors';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
@@ -58,12 +60,8 @@ const forgetOrganiserCancellation = compiledWrite<Seat>((db, slot) =>
 
 const insertBooking = compiledWrite<Booking>((db, slot) =>
   db.insertInto('bookings').values({
-    id: slot('id'),
-    activityId: slot('activityId'),
-    profileId: slot('profileId'),
-    status: slot('status'),
+    ...slot.all(...BOOKING_COLUMNS),
     cancelledByOrganiser: 0,
-    createdAt: slot('createdAt'),
   }),
 );
 
@@ -178,6 +176,22 @@ export async function releaseFutureBookings(
     .where('startAt', '>', now)
     .execute();
   for (const booking of bookings) await release(trx, booking, 'her');
+}
+
+/** For two records of one person. Where both have a seat, one is freed. */
+export async function moveBookings(trx: Trx, from: string, to: string): Promise<void> {
+  const live = (profileId: string): SelectQueryBuilder<Tables, 'bookings', object> =>
+    trx.selectFrom('bookings').where('profileId', '=', profileId).where('status', '=', BOOKED);
+  const doubled = live(from).where('activityId', 'in', live(to).select('activityId'));
+  for (const booking of await doubled.select(BOOKING_COLUMNS).execute())
+    await release(trx, booking, 'her');
+  await trx.updateTable('bookings').set({ profileId: to }).where('profileId', '=', from).execute();
+  await trx
+    .updateTable('bookings')
+    .set({ cancelledByOrganiser: 0 })
+    .where('profileId', '=', to)
+    .where('activityId', 'in', live(to).select('activityId'))
+    .execute();
 }
 
 export interface Attendee extends Contact {

@@ -168,6 +168,9 @@ export async function coursePage(
       <a className="button outline" href={`/staff/courses/new?copy=${id}`}>
         Copy
       </a>
+      <a className="button outline" href={`/staff/courses/${id}/list.csv`}>
+        Export
+      </a>
       {course.cancelled || isOver || (
         <Confirm
           summary="Cancel this course"

@@ -176,6 +176,27 @@ export async function releaseFutureEnrollments(
   for (const enrollment of enrollments) await release(trx, enrollment, now);
 }
 
+/** For two records of one person. Where both have a place, she keeps the earlier. */
+export async function moveEnrollments(
+  trx: Trx,
+  from: string,
+  to: string,
+  now: Instant,
+): Promise<void> {
+  for (const { courseId } of await enrollmentsOf(trx, { profileId: from })) {
+    const [[one], [other]] = [
+      await liveEnrollment(trx, { courseId, profileId: from }),
+      await liveEnrollment(trx, { courseId, profileId: to }),
+    ];
+    if (one && other) await release(trx, one.sequence > other.sequence ? one : other, now);
+  }
+  await trx
+    .updateTable('enrollments')
+    .set({ profileId: to })
+    .where('profileId', '=', from)
+    .execute();
+}
+
 export interface Student
   extends Contact, Pick<EnrollmentRow, 'status' | 'sequence' | 'promotedAt'> {
   enrollmentId: string;

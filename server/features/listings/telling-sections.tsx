@@ -30,17 +30,21 @@ function UnseenRow({ person, zone }: { person: Unseen; zone: string }): ReactEle
     .join('\n\n');
   return (
     <ContactRow contact={person} note={[...new Set(headlines)].join(', ')} id={`tell-${profileId}`}>
-      <a className="button outline" href={`tel:${phone}`}>
-        Call
-      </a>
-      <a
-        className="button outline"
-        href={`https://wa.me/${phone.slice(1)}?text=${encodeURIComponent(inHerLanguage)}`}
-        target="_blank"
-        rel="noreferrer"
-      >
-        WhatsApp
-      </a>
+      {phone && (
+        <>
+          <a className="button outline" href={`tel:${phone}`}>
+            Call
+          </a>
+          <a
+            className="button outline"
+            href={`https://wa.me/${phone.slice(1)}?text=${encodeURIComponent(inHerLanguage)}`}
+            target="_blank"
+            rel="noreferrer"
+          >
+            WhatsApp
+          </a>
+        </>
+      )}
       <Form
         action={`/staff/notices/${notices[0]?.id}/${isTold ? 'untold' : 'told'}`}
         button={isTold ? 'Told (undo)' : 'Told'}

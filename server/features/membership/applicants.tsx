@@ -14,7 +14,7 @@ export function Applicants(props: { applicants: Applicant[]; zone: string }): Re
           contact={applicant}
           note={`Applied ${showTime(applicant.appliedAt, props.zone)}`}
         >
-          <Tag tone="waiting">{applicant.memberNo ? 'Renewal' : 'New application'}</Tag>
+          <Tag tone="waiting">{applicant.expiresAt ? 'Renewal' : 'New application'}</Tag>
         </ContactRow>
       ))}
     </List>

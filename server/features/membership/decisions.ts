@@ -1,16 +1,20 @@
+import { randomUUID } from 'node:crypto';
+
+import { sql } from 'kysely';
+
 import { addDays, addYears, type PlainDate } from '@contract/dates';
-import { hasTerm, type Membership, nextTerm } from '@contract/membership';
+import { canApply, hasTerm, type Membership, nextTerm, renewalOpensOn } from '@contract/membership';
 
 import { showDate } from '../../backoffice/times';
-import { type Context, today } from '../../platform/context';
-import { increment } from '../../platform/db/counters';
+import { type Hub, today } from '../../platform/context';
+import { compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
-import { nextSequence } from '../../platform/db/sequence';
 import type { ApplicationRow, DecisionRow, MembershipRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
 import { getProfile } from '../accounts/service';
 import { tell } from '../notices/tell';
-import { formatMemberNo, getMembership } from './service';
+import { takeMemberNos } from './numbers';
+import { getMembership } from './service';
 
 const LONGEST_TERM_YEARS = 5;
 
@@ -26,7 +30,7 @@ export interface MembershipFile {
 }
 
 export async function getMembershipFile(
-  ctx: Context,
+  ctx: Hub,
   db: Reader,
   profileId: string,
 ): Promise<MembershipFile> {
@@ -49,35 +53,33 @@ export async function getMembershipFile(
   };
 }
 
-/** Who decides about whom. */
-export interface Case {
-  profileId: string;
-  staffId: string;
-}
+/** Who decides about whom. Nobody is known for a command on the server. */
+export type Case = Pick<DecisionRow, 'profileId' | 'staffId'>;
+
+export const addDecision = compiledWrite<Omit<DecisionRow, 'sequence'>>((db, slot) =>
+  db.insertInto('membershipDecisions').values({
+    ...slot.all('profileId', 'staffId', 'kind', 'reason', 'startsAt', 'expiresAt', 'decidedAt'),
+    sequence: db
+      .selectFrom('membershipDecisions')
+      .select(sql<number>`coalesce(max("sequence"), 0) + 1`.as('next'))
+      .where('profileId', '=', slot('profileId')),
+  }),
+);
 
 async function record(
-  ctx: Context,
+  ctx: Hub,
   trx: Trx,
-  { profileId, staffId }: Case,
+  about: Case,
   kind: DecisionRow['kind'],
   changes: Partial<MembershipRow>,
 ): Promise<void> {
-  await trx.updateTable('memberships').set(changes).where('profileId', '=', profileId).execute();
-  const sequence = await nextSequence(trx, 'membershipDecisions', profileId);
-  const { rejectReason: reason, startsAt, expiresAt } = changes;
   await trx
-    .insertInto('membershipDecisions')
-    .values({
-      profileId,
-      staffId,
-      kind,
-      reason,
-      startsAt,
-      expiresAt,
-      sequence,
-      decidedAt: ctx.now(),
-    })
+    .insertInto('memberships')
+    .values({ id: randomUUID(), profileId: about.profileId, status: 'None', ...changes })
+    .onConflict((conflict) => conflict.column('profileId').doUpdateSet(changes))
     .execute();
+  const { rejectReason: reason = null, startsAt = null, expiresAt = null } = changes;
+  await addDecision(trx, { ...about, kind, reason, startsAt, expiresAt, decidedAt: ctx.now() });
 }
 
 async function takeApplication(trx: Trx, profileId: string): Promise<ApplicationRow> {
@@ -100,36 +102,66 @@ function checkTerm(startsAt: PlainDate, expiresAt: PlainDate): void {
   }
 }
 
-export async function approve(
-  ctx: Context,
+async function startTerm(
+  ctx: Hub,
   trx: Trx,
   about: Case,
-  lastDay?: PlainDate,
-): Promise<void> {
+  lastDay: PlainDate | undefined,
+  application?: ApplicationRow,
+): Promise<string> {
   const membership = await getMembership(ctx, trx, about.profileId);
-  const application = await takeApplication(trx, about.profileId);
   const term = nextTerm(membership.expiresAt, today(ctx));
   const expiresAt = lastDay ?? term.expiresAt;
   checkTerm(term.startsAt, expiresAt);
+  const memberNo = membership.memberNo ?? (await takeMemberNos(trx, 1)).join();
   await record(ctx, trx, about, 'Approved', {
     ...application,
     status: 'Active',
-    // From a counter, so that an erased member's number is never given out again.
-    memberNo: membership.memberNo ?? formatMemberNo(await increment(trx, 'memberNo')),
+    memberNo,
     startsAt: term.startsAt,
     expiresAt,
     rejectReason: null,
   });
   await tell(trx, about.profileId, { kind: 'MembershipApproved' }, ctx.now());
+  return memberNo;
+}
+
+/** Gives her member number. */
+export async function approve(
+  ctx: Hub,
+  trx: Trx,
+  about: Case,
+  lastDay?: PlainDate,
+): Promise<string> {
+  return startTerm(ctx, trx, about, lastDay, await takeApplication(trx, about.profileId));
+}
+
+/** At the desk, with no application, whenever she could have sent one. Gives her member number. */
+export async function admitMember(
+  ctx: Hub,
+  trx: Trx,
+  about: Case,
+  lastDay?: PlainDate,
+): Promise<string> {
+  if (!canApply(await getMembership(ctx, trx, about.profileId), today(ctx)))
+    throw noLongerApplies('She has an application waiting, or it is too early to renew.');
+  return startTerm(ctx, trx, about, lastDay);
+}
+
+/** For when she turns out to have a term already. Near its end, her application stays, as a renewal. */
+export async function settleApplication(ctx: Hub, trx: Trx, profileId: string): Promise<void> {
+  const { renewalPending, expiresAt } = await getMembership(ctx, trx, profileId);
+  if (!renewalPending || !expiresAt || renewalOpensOn(expiresAt) <= today(ctx)) return;
+  const application = await takeApplication(trx, profileId);
+  await trx
+    .updateTable('memberships')
+    .set(application)
+    .where('profileId', '=', profileId)
+    .execute();
 }
 
 /** A rejected renewal leaves the running term, and the approved details, alone. */
-export async function reject(
-  ctx: Context,
-  trx: Trx,
-  about: Case,
-  rejectReason: string,
-): Promise<void> {
+export async function reject(ctx: Hub, trx: Trx, about: Case, rejectReason: string): Promise<void> {
   const { status } = await getMembership(ctx, trx, about.profileId);
   await takeApplication(trx, about.profileId);
   await record(ctx, trx, about, 'Rejected', {
@@ -141,7 +173,7 @@ export async function reject(
 
 /** Also takes back an ending, or a renewal that was approved by mistake. */
 export async function correctLastDay(
-  ctx: Context,
+  ctx: Hub,
   trx: Trx,
   about: Case,
   expiresAt: PlainDate,
@@ -161,7 +193,7 @@ export async function correctLastDay(
 
 /** Yesterday becomes her last day, so she is Expired at once and may apply again. */
 export async function endMembership(
-  ctx: Context,
+  ctx: Hub,
   trx: Trx,
   about: Case,
   reason: string,

@@ -1,5 +1,6 @@
 import type { MemberDetails, Membership } from '@contract/membership';
 
+import { BY_COMMAND } from '../../backoffice/log';
 import type { Shown } from '../../backoffice/shown';
 import { showDate, showTime } from '../../backoffice/times';
 import { nameOf } from '../../backoffice/viewer';
@@ -14,7 +15,7 @@ export function describeDetails(
     'Date of birth': showDate(dateOfBirth),
     'Employer district': employerDistrict,
     'Work permit ends in': permitLast4,
-    'Emergency contact': emergencyPhone && `${emergencyName}, ${emergencyPhone}`,
+    'Emergency contact': [emergencyName, emergencyPhone].filter(Boolean).join(', '),
   };
 }
 
@@ -23,13 +24,15 @@ export function describeDecision({ kind, reason, startsAt, expiresAt }: Decision
     Approved: `Approved, ${showDate(startsAt)} through ${showDate(expiresAt)}`,
     Rejected: `Rejected: ${reason}`,
     Corrected: `Last day corrected to ${showDate(expiresAt)}`,
+    Imported: `From the charity’s records, ${startsAt ? `${showDate(startsAt)} ` : ''}through ${showDate(expiresAt)}`,
     Ended: `Ended: ${reason}`,
   }[kind];
 }
 
 export function whoDecided({ staffName, staffEmail, decidedAt }: Decision, zone: string): string {
-  if (!staffEmail || !decidedAt) return 'Who decided, and when, was not recorded';
-  return `${nameOf({ name: staffName, email: staffEmail })}, ${showTime(decidedAt, zone)}`;
+  if (!decidedAt) return 'Who decided, and when, was not recorded';
+  const who = staffEmail ? nameOf({ name: staffName, email: staffEmail }) : BY_COMMAND;
+  return `${who}, ${showTime(decidedAt, zone)}`;
 }
 
 export function membershipFacts(

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { PlainDate } from '@contract/dates';
 import {
+  canApply,
   hasTerm,
   type MemberDetails,
   type Membership,
@@ -46,12 +47,31 @@ function detailFacts(details: Pick<Membership, keyof MemberDetails>): Record<str
   const { emergencyName, emergencyPhone } = details;
   return {
     ...describeDetails(details),
-    'Emergency contact': emergencyPhone && (
+    'Emergency contact': (emergencyName ?? emergencyPhone) && (
       <>
-        {emergencyName}, <Phone number={emergencyPhone} />
+        {emergencyName && `${emergencyName}, `}
+        <Phone number={emergencyPhone} />
       </>
     ),
   };
+}
+
+export function LastDayField({
+  after,
+  today,
+}: {
+  after: PlainDate | null;
+  today: PlainDate;
+}): ReactElement {
+  const term = nextTerm(after, today);
+  return (
+    <Input
+      name="expiresAt"
+      label="Member through"
+      type="date"
+      hint={`Leave empty for 12 months: ${showDate(term.startsAt)} through ${showDate(term.expiresAt)}.`}
+    />
+  );
 }
 
 function Waiting({
@@ -62,13 +82,12 @@ function Waiting({
   shown,
 }: PartProps): ReactElement | null {
   if (!application) return null;
-  const term = nextTerm(membership.expiresAt, today);
   const [approved, applied] = [describeDetails(membership), describeDetails(application)];
   const details = Object.entries(detailFacts(application)).map(([name, value]) => [
     name,
     <>
       {value}
-      {approved[name] !== applied[name] && (
+      {approved[name] && approved[name] !== applied[name] && (
         <span className="was">
           <Tag tone="waiting">Changed</Tag> from {approved[name]}
         </span>
@@ -76,17 +95,21 @@ function Waiting({
     </>,
   ]);
   return (
-    <Section title={membership.memberNo ? 'Decide on her renewal' : 'Decide on her application'}>
+    <Section title={membership.expiresAt ? 'Decide on her renewal' : 'Decide on her application'}>
       <Facts
         facts={{ Applied: showTime(application.appliedAt, zone), ...Object.fromEntries(details) }}
       />
-      <Form action={`${person}/approve`} button="Approve" shown={shown}>
-        <Input
-          name="expiresAt"
-          label="Member through"
-          type="date"
-          hint={`Leave empty for 12 months: ${showDate(term.startsAt)} through ${showDate(term.expiresAt)}.`}
-        />
+      <Form
+        action={`${person}/approve`}
+        button="Approve"
+        shown={shown}
+        otherButtons={
+          <button className="outline" name="andNext" value="on">
+            Approve and next
+          </button>
+        }
+      >
+        <LastDayField after={membership.expiresAt} today={today} />
       </Form>
       <Form action={`${person}/reject`} button="Reject" tone="outline" shown={shown}>
         <TextArea
@@ -101,8 +124,13 @@ function Waiting({
   );
 }
 
-function Standing({ file: { membership, application }, person, shown }: PartProps): ReactElement {
-  const { status, renewalPending, memberNo } = membership;
+function Standing({
+  file: { membership, application },
+  today,
+  person,
+  shown,
+}: PartProps): ReactElement {
+  const { status, renewalPending, memberNo, expiresAt } = membership;
   return (
     <Section title="Membership">
       <Facts
@@ -114,10 +142,21 @@ function Standing({ file: { membership, application }, person, shown }: PartProp
             </>
           ),
           'Member number': memberNo,
-          'Last day': showDate(membership.expiresAt),
-          ...((memberNo || !application) && detailFacts(membership)),
+          'Last day': showDate(expiresAt),
+          ...((expiresAt || !application) && detailFacts(membership)),
         }}
       />
+      {canApply(membership, today) && (
+        <Confirm
+          summary={expiresAt ? 'Renew her membership' : 'Make her a member'}
+          action={`${person}/admit`}
+          button={expiresAt ? 'Yes, renew it' : 'Yes, make her a member'}
+          tone="outline"
+          shown={shown}
+        >
+          <LastDayField after={expiresAt} today={today} />
+        </Confirm>
+      )}
       {hasTerm(membership.status) && (
         <Confirm
           summary="Correct her last day"
@@ -153,9 +192,10 @@ export function MembershipSections(props: Props): ReactElement {
   };
   return (
     <>
+      <Waiting {...parts} />
       <Standing {...parts} />
       {file.decisions.length > 0 && (
-        <Section title="Earlier decisions">
+        <Section title="Membership history">
           <ul className="rows">
             {file.decisions.map((decision) => (
               <li key={decision.sequence}>
@@ -168,7 +208,6 @@ export function MembershipSections(props: Props): ReactElement {
           </ul>
         </Section>
       )}
-      <Waiting {...parts} />
     </>
   );
 }

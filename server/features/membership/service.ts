@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Instant } from '@contract/dates';
+import { sql } from 'kysely';
+
+import type { Instant, PlainDate } from '@contract/dates';
 import {
   type Application,
   canApply,
@@ -9,7 +11,7 @@ import {
   statusOn,
 } from '@contract/membership';
 
-import { type Context, today } from '../../platform/context';
+import { type Hub, today } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
 import type { Reader } from '../../platform/db/database';
 import type { MembershipRow } from '../../platform/db/tables';
@@ -45,24 +47,20 @@ const membershipOf = compiled<
     .where('memberships.profileId', '=', slot('profileId')),
 );
 
-export async function getMembership(
-  ctx: Context,
-  db: Reader,
-  profileId: string,
-): Promise<Membership> {
+export async function getMembership(ctx: Hub, db: Reader, profileId: string): Promise<Membership> {
   const [row] = await membershipOf(db, { profileId });
   if (!row) return { ...NOT_APPLIED, profileId };
   const renewalPending = row.waitingSince !== null && row.status === 'Active';
   return { ...row, status: statusOn(row, today(ctx)), renewalPending };
 }
 
-export async function requireMember(ctx: Context, db: Reader, profileId: string): Promise<void> {
+export async function requireMember(ctx: Hub, db: Reader, profileId: string): Promise<void> {
   const { status } = await getMembership(ctx, db, profileId);
   if (status !== 'Active') throw new Refusal('MEMBERS_ONLY');
 }
 
 export function apply(
-  ctx: Context,
+  ctx: Hub,
   profileId: string,
   { agreeToTerms: _, ...details }: Application,
 ): Promise<Membership> {
@@ -81,7 +79,7 @@ export function apply(
       rejectReason: null,
     } as const;
     // Details that staff have approved stand until they approve others.
-    const changes = current.memberNo ? standing : { ...standing, ...details };
+    const changes = current.expiresAt ? standing : { ...standing, ...details };
     await trx
       .insertInto('memberships')
       .values({ ...standing, ...details, id: randomUUID(), profileId })
@@ -93,7 +91,7 @@ export function apply(
 
 /** Needs no approval: staff must be able to reach whom she names now. */
 export function changeEmergencyContact(
-  ctx: Context,
+  ctx: Hub,
   profileId: string,
   changes: Partial<EmergencyContact>,
 ): Promise<Membership> {
@@ -112,13 +110,9 @@ export function changeEmergencyContact(
   });
 }
 
-export function formatMemberNo(serial: number): string {
-  return `M${String(serial).padStart(5, '0')}`;
-}
-
 export interface Applicant extends Contact {
   appliedAt: Instant;
-  memberNo: string | null;
+  expiresAt: PlainDate | null;
 }
 
 export function listApplicants(db: Reader, { limit, offset }: Slice): Promise<Applicant[]> {
@@ -126,10 +120,24 @@ export function listApplicants(db: Reader, { limit, offset }: Slice): Promise<Ap
     .selectFrom('applications')
     .innerJoin('memberships', 'memberships.profileId', 'applications.profileId')
     .innerJoin('profiles', 'profiles.id', 'applications.profileId')
-    .select([...CONTACT_COLUMNS, 'applications.appliedAt', 'memberNo'])
+    .select([...CONTACT_COLUMNS, 'applications.appliedAt', 'expiresAt'])
     .orderBy('applications.appliedAt')
     .orderBy('applications.profileId')
     .limit(limit)
     .offset(offset)
     .execute();
+}
+
+/** The application after hers or, from the last, the first. She need no longer be waiting. */
+export async function nextApplicant(db: Reader, profileId: string): Promise<string | undefined> {
+  const [hers] = await membershipOf(db, { profileId });
+  const next = await db
+    .selectFrom('applications')
+    .select('profileId')
+    .orderBy(sql`("appliedAt", "profileId") < (${hers?.appliedAt ?? ''}, ${profileId})`)
+    .orderBy('appliedAt')
+    .orderBy('profileId')
+    .limit(1)
+    .executeTakeFirst();
+  return next?.profileId;
 }

@@ -9,7 +9,9 @@ import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import { parseInput } from '../../platform/errors';
 import { optional } from '../../platform/optional-field';
+import { getProfileRow } from '../accounts/service';
 import {
+  admitMember,
   approve,
   type Case,
   correctLastDay,
@@ -19,6 +21,7 @@ import {
 } from './decisions';
 import { membershipFacts } from './facts';
 import { MAX_REASON } from './sections';
+import { nextApplicant } from './service';
 
 const reason = text({ min: 1, max: MAX_REASON });
 
@@ -36,17 +39,24 @@ export function membershipForms(
   function decision(
     path: string,
     outcome: StaffAction['outcome'],
-    decide: (trx: Trx, about: Case, values: FormValues) => Promise<void>,
+    /** May give what the next page says, where it knows more than `outcome`. */
+    decide: (trx: Trx, about: Case, values: FormValues) => Promise<string | void>,
   ): void {
     staffAction(staff, ctx, `/people/:id/${path}`, {
       outcome,
       shown: async (db, id) =>
         membershipFacts(await getMembershipFile(ctx, db, id), ctx.charity.timeZone),
       async run(trx, { id: profileId, values, staff: { id: staffId } }) {
-        await decide(trx, { profileId, staffId }, values);
-        return { profileId };
+        await getProfileRow(trx, profileId);
+        return {
+          profileId,
+          says: (await decide(trx, { profileId, staffId }, values)) || undefined,
+        };
       },
-      next: (id) => `/staff/people/${id}`,
+      async next(id, { values }) {
+        const next = values.andNext ? await nextApplicant(ctx.db.read, id) : id;
+        return next ? `/staff/people/${next}` : '/staff/people?view=applicants';
+      },
       page,
     });
   }
@@ -54,7 +64,25 @@ export function membershipForms(
   decision(
     'approve',
     { name: 'membership.approve', says: 'Approved. Her card is in her app.' },
-    (trx, about, values) => approve(ctx, trx, about, parseInput(approvalForm, values).expiresAt),
+    async (trx, about, values) => {
+      const memberNo = await approve(ctx, trx, about, parseInput(approvalForm, values).expiresAt);
+      if (!values.andNext) return undefined;
+      const isLast = !(await nextApplicant(trx, about.profileId));
+      return `${memberNo} is approved. ${isLast ? 'No other application waits.' : 'This is the next application.'}`;
+    },
+  );
+  decision(
+    'admit',
+    { name: 'membership.admit', says: 'She is a member.' },
+    async (trx, about, values) => {
+      const memberNo = await admitMember(
+        ctx,
+        trx,
+        about,
+        parseInput(approvalForm, values).expiresAt,
+      );
+      return `She is a member, with the number ${memberNo}.`;
+    },
   );
   decision(
     'reject',

@@ -113,6 +113,24 @@ export async function forgetNotices(trx: Trx, profileId: string): Promise<void> 
   await trx.deleteFrom('notices').where(FILED_OR_NOT).where('profileId', '=', profileId).execute();
 }
 
+/** For two records of one person. */
+export async function moveNotices(trx: Trx, from: string, to: string): Promise<void> {
+  const known = trx
+    .selectFrom('notices')
+    .select('eventId')
+    .where(FILED_OR_NOT)
+    .where('profileId', '=', to);
+  await trx
+    .updateTable('notices')
+    .set({ profileId: to })
+    .where(FILED_OR_NOT)
+    .where('profileId', '=', from)
+    .where('eventId', 'not in', known)
+    .execute();
+  await forgetNotices(trx, from);
+  await trx.updateTable('events').set({ aboutId: to }).where('aboutId', '=', from).execute();
+}
+
 /** All but the last `unread` replies of a ticket have been shown to her. */
 export async function markRepliesRead(
   trx: Trx,

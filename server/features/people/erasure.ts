@@ -4,24 +4,29 @@ import type { Trx } from '../../platform/db/database';
 import { invalid } from '../../platform/errors';
 import { forgetPlaces } from '../../platform/known-places';
 import { clearAttempts } from '../../platform/rate-limits';
-import { getProfile } from '../accounts/service';
+import { searchable } from '../accounts/search-name';
+import { getProfileRow } from '../accounts/service';
 import { releaseFutureBookings } from '../activities/bookings';
 import { releaseFutureEnrollments } from '../courses/enrollments';
 import { forgetNotices } from '../notices/service';
+import { tidy } from './fields';
 import { scheduleScrub } from './jobs';
 
 export async function erase(
   ctx: Context,
   trx: Trx,
   profileId: string,
-  confirmEmail: string,
+  typed: string,
 ): Promise<void> {
-  const { email } = await getProfile(trx, profileId);
-  if (confirmEmail !== email) throw invalid({ confirmEmail: 'This is not her email address.' });
+  const { email, fullName } = await getProfileRow(trx, profileId);
+  if (searchable(tidy(typed)) !== searchable(tidy(email ?? fullName)))
+    throw invalid({ confirmEmail: `This is not her ${email ? 'email address' : 'name'}.` });
   await releaseFutureBookings(trx, profileId, ctx.now());
   await releaseFutureEnrollments(trx, profileId, ctx.now());
-  await clearAttempts(trx, 'wrongPassword', email);
-  await clearAttempts(trx, 'resetMail', email);
+  if (email) {
+    await clearAttempts(trx, 'wrongPassword', email);
+    await clearAttempts(trx, 'resetMail', email);
+  }
   await forgetPlaces(trx, profileId);
   await forgetNotices(trx, profileId);
   await forgetInLog(trx, profileId);

@@ -1,94 +1,79 @@
 import type { FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
-import { isSettled } from '@contract/support';
-
-import { Input } from '../../backoffice/fields';
-import { Confirm } from '../../backoffice/form';
+import { Confirm, Form } from '../../backoffice/form';
+import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { Facts, LANGUAGE_NAMES, Phone, Section } from '../../backoffice/parts';
-import type { Shown } from '../../backoffice/shown';
-import { showTime } from '../../backoffice/times';
+import { Facts, LANGUAGE_NAMES, List, Phone, Row, Section, Tag } from '../../backoffice/parts';
+import { Tabs } from '../../backoffice/tabs';
+import { showDay, showTime } from '../../backoffice/times';
+import { hasRole } from '../../backoffice/viewer';
 import { type Context, today } from '../../platform/context';
-import { getProfile } from '../accounts/service';
+import { getProfileRow } from '../accounts/service';
 import { getMembershipFile } from '../membership/decisions';
 import { MembershipSections } from '../membership/sections';
 import { listTickets } from '../support/service';
-import { NewCaseFields } from '../support/ticket-forms';
-import { HerTickets } from '../support/ticket-list';
-import { type FullTicket, isInQueue } from '../support/tickets';
+import { DataSection, TicketsSection } from './casework-sections';
+import { detailFacts, MainDetails, OtherDetails } from './details-form';
+import { likelyRecords } from './joining-pages';
+import { PersonTags } from './person-row';
+import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
+import { getRecord } from './records';
 
-/** An erasure must not take with it something that she has only just written. */
-export function erasureFacts(tickets: FullTicket[]): Shown {
-  const unread = tickets.reduce((sum, { unreadForStaff }) => sum + unreadForStaff, 0);
-  return {
-    tickets: { label: 'Her tickets', text: String(tickets.length) },
-    unread: { label: 'Messages of hers that nobody has read', text: String(unread) },
-  };
-}
-
-interface CaseworkProps {
-  profileId: string;
-  hasPin: boolean;
-  tickets: FullTicket[];
+function Places(props: {
+  places: Place<string>[];
+  under: string;
+  empty: string;
   zone: string;
+}): ReactElement {
+  return (
+    <List empty={props.empty}>
+      {props.places.map(({ id, listingId, title, startAt, cancelled, status }) => (
+        <Row
+          key={id}
+          href={`${props.under}/${listingId}`}
+          title={title}
+          detail={showTime(startAt, props.zone)}
+        >
+          {cancelled ? (
+            <Tag tone="danger">Called off</Tag>
+          ) : (
+            <Tag tone={status === 'Cancelled' || status === 'Withdrawn' ? 'plain' : 'good'}>
+              {status}
+            </Tag>
+          )}
+        </Row>
+      ))}
+    </List>
+  );
 }
 
-function Casework({ profileId, hasPin, tickets, zone }: CaseworkProps): ReactElement {
-  const open = tickets.filter((ticket) => !isSettled(ticket) || isInQueue(ticket));
+async function placeSections(
+  ctx: Context,
+  id: string,
+  request: FastifyRequest,
+): Promise<ReactElement> {
+  const [db, zone, query] = [ctx.db.read, ctx.charity.timeZone, readListQuery(request)];
+  const { rows, hasMore } = await readPage(query.page, (slice) => listBookingsOf(db, id, slice));
   return (
     <>
-      <Section title="Tickets">
-        <HerTickets tickets={tickets} zone={zone} empty="She has no tickets." />
-        <Confirm
-          summary="Open a case for her"
-          action={`/staff/people/${profileId}/tickets`}
-          button="Open the case"
-          tone="outline"
-        >
-          <NewCaseFields />
-        </Confirm>
-        {hasPin && (
-          <Confirm
-            summary="Clear her PIN"
-            action={`/staff/people/${profileId}/clear-pin`}
-            button="Yes, clear her PIN"
-          >
-            <p className="notice waiting">
-              Check first that it is she who asks: in person, or on a video call. Her employer may
-              hold her phone and read her mail. Once the PIN is gone, whoever has her phone can read
-              her tickets.
-            </p>
-          </Confirm>
-        )}
-      </Section>
-      <Confirm
-        summary="Erase this person"
-        shown={erasureFacts(tickets)}
-        action={`/staff/people/${profileId}/erase`}
-        button="Erase everything about her"
-      >
-        <p className="notice waiting">
-          Confirm the request with her first. Anyone could have typed it on the website, her
-          employer included.
-        </p>
-        {open.length > 0 && (
-          <p className="notice danger">
-            Tickets still open: {open.length}. Read them before you erase.
-          </p>
-        )}
-        <p>
-          This removes her account, membership, bookings, enrollments and tickets, and cannot be
-          undone. Earlier backups still hold her.
-        </p>
-        <Input
-          name="confirmEmail"
-          label="Type her email to confirm"
-          type="email"
-          autoComplete="off"
-          required
+      <Section title="Courses">
+        <Places
+          places={await listEnrollmentsOf(db, id)}
+          under="/staff/courses"
+          empty="She has joined no course."
+          zone={zone}
         />
-      </Confirm>
+      </Section>
+      <Section title="Activities">
+        <Places
+          places={rows}
+          under="/staff/activities"
+          empty="She has booked nothing."
+          zone={zone}
+        />
+        <Pager query={query} hasMore={hasMore} />
+      </Section>
     </>
   );
 }
@@ -96,31 +81,91 @@ function Casework({ profileId, hasPin, tickets, zone }: CaseworkProps): ReactEle
 export async function personPage(
   ctx: Context,
   id: string,
-  { staff }: FastifyRequest,
+  request: FastifyRequest,
 ): Promise<ReactElement> {
-  const zone = ctx.charity.timeZone;
-  const profile = await getProfile(ctx.db.read, id);
-  const file = await getMembershipFile(ctx, ctx.db.read, id);
-  const tickets = staff?.role === 'caseworker' && (await listTickets(ctx.db.read, id, ctx.now()));
+  const [db, { timeZone: zone, callingCode }] = [ctx.db.read, ctx.charity];
+  const [her, profile] = [await getRecord(db, id), await getProfileRow(db, id)];
+  const file = await getMembershipFile(ctx, db, id);
+  const isCaseworker = hasRole(request.staff, 'caseworker');
+  const casework = isCaseworker && { profile, zone, tickets: await listTickets(db, id, ctx.now()) };
+  const mayLetIn = isCaseworker || !her.usesApp;
+  const page = `/staff/people/${id}`;
+
+  const actions = (
+    <>
+      {mayLetIn && (
+        <Confirm
+          summary="Give her a code"
+          action={`${page}/code`}
+          button="Make the code"
+          tone="outline"
+        >
+          <p>
+            {her.usesApp
+              ? 'It lets her back in if she is locked out.'
+              : 'It gets her into the app, with her card.'}{' '}
+            Whoever has the code can sign in as her, so check that it is she who asks, and give it
+            only to her.
+          </p>
+        </Confirm>
+      )}
+      {hasRole(request.staff, 'admin') && (
+        <a className="button outline" href={`/staff/log?person=${id}`}>
+          Log
+        </a>
+      )}
+    </>
+  );
+  const membership = (
+    <>
+      {file.application && (await likelyRecords(ctx, her, isCaseworker))}
+      <MembershipSections file={file} zone={zone} today={today(ctx)} />
+    </>
+  );
+  const edit = (
+    <Section title="Correct her details">
+      <Form action={page} button="Save changes" shown={detailFacts(her)}>
+        <MainDetails callingCode={callingCode} />
+        <OtherDetails callingCode={callingCode} isEmailLocked={!mayLetIn} />
+      </Form>
+      {isCaseworker && Boolean(her.usesApp) && (
+        <p className="quiet">
+          If staff had a record of her before she made her account,{' '}
+          <a href={`${page}/join`}>find it and join it</a>.
+        </p>
+      )}
+    </Section>
+  );
+
   return (
     <Page
-      title={profile.fullName}
+      title={her.fullName}
       tabTitle="Person"
       back={{ label: 'People', href: '/staff/people' }}
+      intro={<PersonTags person={her} today={today(ctx)} />}
+      actions={actions}
+      usesScript
     >
-      <Section title="Details">
+      <div className="summary">
         <Facts
           facts={{
-            Email: profile.email,
-            Phone: <Phone number={profile.phone} />,
-            Language: LANGUAGE_NAMES[profile.language],
-            Nationality: profile.nationality,
-            Joined: showTime(profile.createdAt, zone),
+            Phone: <Phone number={her.phone} />,
+            Email: her.email,
+            Language: LANGUAGE_NAMES[her.language],
+            Nationality: her.nationality,
+            'Known since': showDay(profile.createdAt, zone),
           }}
         />
-      </Section>
-      <MembershipSections file={file} zone={zone} today={today(ctx)} />
-      {tickets && <Casework profileId={id} hasPin={profile.hasPin} tickets={tickets} zone={zone} />}
+      </div>
+      <Tabs
+        tabs={[
+          { id: 'membership', name: 'Membership', content: membership },
+          { id: 'places', name: 'Bookings', content: await placeSections(ctx, id, request) },
+          { id: 'tickets', name: 'Tickets', content: casework && <TicketsSection {...casework} /> },
+          { id: 'edit', name: 'Edit', content: edit },
+          { id: 'data', name: 'Her data', content: casework && <DataSection {...casework} /> },
+        ]}
+      />
     </Page>
   );
 }

@@ -1,22 +1,31 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
+import { z } from 'zod';
 
-import { withoutPhoneSeparators } from '@contract/fields';
+import { plainCharacters, text, withoutPhoneSeparators } from '@contract/fields';
+import { LENGTHS } from '@contract/limits';
 
 import type { Reader } from '../../platform/db/database';
-import type { MembershipRow, Tables } from '../../platform/db/tables';
-import type { Slice } from '../../platform/paging';
-import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
+import type { Tables } from '../../platform/db/tables';
+import { optional } from '../../platform/optional-field';
 import { searchable } from '../accounts/search-name';
-import { formatMemberNo } from '../membership/service';
+import { formatMemberNo, hasNumberIn, numberKey } from '../membership/numbers';
+import type { PersonFields } from './fields';
+import { listRecords, type PersonRecord } from './records';
 
 const PEOPLE_PER_STEP = 5000;
 const MAX_WORDS = 8;
+const LONGEST_NUMBER = 10;
+const MATCHES_WEIGHED = 100;
+const MATCHES_SHOWN = 5;
 
-export interface Person extends Contact {
-  email: string;
-  memberNo: MembershipRow['memberNo'];
+export const searchFilter = z.object({ q: optional(text({ min: 0, max: LENGTHS.email.max })) });
+
+type Condition = (eb: ExpressionBuilder<Tables, 'profiles'>) => Expression<SqlBool>;
+
+function wordsOf(name: string): string[] {
+  return searchable(name).split(/[\s,]+/, MAX_WORDS);
 }
 
 function contains(column: 'searchName' | 'email' | 'phone', part: string): Expression<SqlBool> {
@@ -24,9 +33,8 @@ function contains(column: 'searchName' | 'email' | 'phone', part: string): Expre
 }
 
 function matches(eb: ExpressionBuilder<Tables, 'profiles'>, term: string): Expression<SqlBool> {
-  const words = searchable(term).split(/[\s,]+/, MAX_WORDS);
   const ways = [
-    eb.and(words.map((word) => contains('searchName', word))),
+    eb.and(wordsOf(term).map((word) => contains('searchName', word))),
     contains('email', searchable(term)),
   ];
   // People write a local number with a leading 0 that the stored number lacks.
@@ -35,20 +43,31 @@ function matches(eb: ExpressionBuilder<Tables, 'profiles'>, term: string): Expre
   return eb.or(ways);
 }
 
-async function findByMemberNo(db: Reader, term: string): Promise<string[]> {
-  const serial = /^m?(\d+)$/i.exec(withoutPhoneSeparators(term))?.[1];
-  if (!serial) return [];
+/** As it is written, or by its digits alone. */
+export async function findByMemberNo(db: Reader, term: string): Promise<string[]> {
+  const [, prefix, digits] = /^(m?)0*(\d+)$/i.exec(withoutPhoneSeparators(term)) ?? [];
+  const padded = Array.from(
+    { length: LONGEST_NUMBER },
+    (_, length) => digits?.padStart(length + 1, '0') ?? '',
+  );
+  const written = plainCharacters(term);
   const rows = await db
     .selectFrom('memberships')
-    .select('profileId')
-    .where('memberNo', '=', formatMemberNo(Number(serial)))
+    .select(['profileId', 'memberNo'])
+    .where(
+      hasNumberIn([
+        written,
+        ...(digits ? [formatMemberNo(Number(digits)), ...(prefix ? [] : padded)] : []),
+      ]),
+    )
     .execute();
-  return rows.map(({ profileId }) => profileId);
+  const exact = rows.filter(({ memberNo }) => numberKey(memberNo ?? '') === numberKey(written));
+  return (exact.length > 0 ? exact : rows).map(({ profileId }) => profileId);
 }
 
 /** Reads the name index in steps, and lets other requests in between them. */
-async function findIds(db: Reader, term: string, wanted: number): Promise<string[]> {
-  const ids = new Set(await findByMemberNo(db, term));
+async function scan(db: Reader, isWanted: Condition, wanted: number): Promise<string[]> {
+  const ids: string[] = [];
   const inOrder = db
     .selectFrom('profiles')
     .select(['searchName', 'id'])
@@ -60,29 +79,66 @@ async function findIds(db: Reader, term: string, wanted: number): Promise<string
     const rest = inOrder.where(place, '>=', sql`(${from.searchName}, ${from.id})`);
     const next = await rest.limit(1).offset(PEOPLE_PER_STEP).executeTakeFirst();
     const step = next ? rest.where(place, '<', sql`(${next.searchName}, ${next.id})`) : rest;
-    const rows = await step
-      .where((eb) => matches(eb, term))
-      .limit(wanted)
-      .execute();
-    for (const { id } of rows) ids.add(id);
-    if (!next || ids.size >= wanted) return [...ids].slice(0, wanted);
+    const rows = await step.where(isWanted).limit(wanted).execute();
+    ids.push(...rows.map(({ id }) => id));
+    if (!next || ids.length >= wanted) return ids.slice(0, wanted);
     from = next;
     await setImmediate();
   }
 }
 
 /** Finds people by any part of their name, email or phone, or by member number. */
-export async function searchPeople(
+export async function findPeople(db: Reader, term: string, wanted: number): Promise<string[]> {
+  const ids = [
+    ...(await findByMemberNo(db, term)),
+    ...(await scan(db, (eb) => matches(eb, term), wanted)),
+  ];
+  return [...new Set(ids)].slice(0, wanted);
+}
+
+export interface LikelyMatch extends PersonRecord {
+  /** What the two have in common, in words. */
+  alike: string[];
+}
+
+/** Those with her phone, her email, or the first and last word of her name. The likeliest first. */
+export async function findLikelyMatches(
   db: Reader,
-  term: string,
-  { limit, offset }: Slice,
-): Promise<Person[]> {
-  const ids = (await findIds(db, term, offset + limit)).slice(offset);
-  const people = await db
-    .selectFrom('profiles')
-    .leftJoin('memberships', 'memberships.profileId', 'profiles.id')
-    .select([...CONTACT_COLUMNS, 'email', 'memberNo'])
-    .where('profiles.id', 'in', ids)
-    .execute();
-  return people.sort((a, b) => ids.indexOf(a.profileId) - ids.indexOf(b.profileId));
+  her: Partial<PersonFields>,
+  { withoutApp = false } = {},
+): Promise<LikelyMatch[]> {
+  const words = wordsOf(her.fullName ?? '');
+  const ends = [words[0] ?? '', words.at(-1) ?? ''];
+  const ids = await scan(
+    db,
+    (eb) =>
+      eb
+        .or([
+          words.length > 1
+            ? eb.and(ends.map((word) => contains('searchName', word)))
+            : eb('searchName', '=', words.join()),
+          eb('phone', '=', her.phone ?? ''),
+          eb('email', '=', her.email ?? ''),
+        ])
+        .and(withoutApp ? eb('passwordHash', 'is', null) : eb.lit(true)),
+    MATCHES_WEIGHED,
+  );
+  const weighed = (await listRecords(db, ids)).map((other) => {
+    const isSame = (field: 'phone' | 'email' | 'dateOfBirth'): boolean =>
+      Boolean(her[field]) && her[field] === other[field];
+    const common = {
+      'similar name': ends.every((word) => wordsOf(other.fullName).includes(word)),
+      'same phone': isSame('phone'),
+      'same email': isSame('email'),
+      'same date of birth': isSame('dateOfBirth'),
+    };
+    return {
+      ...other,
+      alike: Object.entries(common).flatMap(([what, holds]) => (holds ? what : [])),
+    };
+  });
+  return weighed
+    .filter(({ alike }) => alike.length > 0)
+    .sort((a, b) => b.alike.length - a.alike.length)
+    .slice(0, MATCHES_SHOWN);
 }

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
+import { requireRole } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import { readKeptForm } from './kept-form';
@@ -18,11 +19,10 @@ export function guardStaffPages(staff: FastifyInstance, ctx: Context, origins: s
 
   // After the body is read, so that a form which is turned away can be given back.
   staff.addHook('preHandler', async (request, reply) => {
-    const { access } = request.routeOptions.config;
-    if (access === 'public') return;
+    const { access = 'coordinator' } = request.routeOptions.config;
+    if (access === 'public' || access === 'guestsToo') return;
     if (!request.staff) return askToSignIn(ctx, reply);
-    if (access === 'caseworker' && request.staff.role !== 'caseworker')
-      throw new Refusal('FORBIDDEN');
+    requireRole(request.staff, access);
 
     const kept = readKeptForm(request.staff.keptForm);
     if (kept && request.method === 'GET' && request.url === kept.page) {

@@ -6,6 +6,7 @@ import {
   HIDDEN,
   ifStaffPage,
   type ReturnedForm,
+  withoutPasswords,
 } from '../../backoffice/form-state';
 
 // A form that is posted after the session has ended travels inside the sign-in form. It is stored
@@ -23,7 +24,7 @@ interface KeptForm {
 /** Undefined for a post that did not come from one of our pages. */
 export function keepForm(values: FormValues): string | undefined {
   return HIDDEN.key in values
-    ? Buffer.from(JSON.stringify(values)).toString('base64url')
+    ? Buffer.from(JSON.stringify(withoutPasswords(values))).toString('base64url')
     : undefined;
 }
 

@@ -61,7 +61,7 @@ export function findStaffSession(ctx: Context, token: string): Promise<StaffSess
   return ctx.db.read
     .selectFrom('staffSessions')
     .innerJoin('staff', 'staff.id', 'staffId')
-    .select(['id', 'email', 'name', 'role', 'keptForm'])
+    .select(['id', 'email', 'name', 'role', 'keptForm', 'hash as sessionHash'])
     .select((eb) =>
       eb
         .selectFrom('staffLog')

@@ -2,7 +2,7 @@ import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ReactElement } from 'react';
 
-import { credentialsInput } from '@contract/accounts';
+import { type Credentials, credentialsInput } from '@contract/accounts';
 import { MINUTE_MS } from '@contract/dates';
 
 import { Input } from '../../backoffice/fields';
@@ -14,7 +14,8 @@ import { TypedText } from '../../backoffice/returned';
 import type { Context } from '../../platform/context';
 import { parseInput } from '../../platform/errors';
 import { cookieOptions, markBrowser, visitorOf } from '../../platform/http/cookies';
-import { PUBLIC } from '../../platform/http/route-options';
+import { PUBLIC, VOLUNTEER } from '../../platform/http/route-options';
+import type { Visitor } from '../../platform/known-places';
 import { keepForm, readKeptForm } from './kept-form';
 import { SESSION_COOKIE, signInStaff, signOutStaff, STAFF_SESSION_MS } from './sessions';
 
@@ -43,7 +44,9 @@ function SignInPage({ charity, kept }: { charity: string; kept?: string }): Reac
           required
         />
       </Form>
-      <p className="quiet">Forgot your password? Whoever runs the server can set a new one.</p>
+      <p className="quiet">
+        <a href="/staff/forgot-password">Forgot your password?</a>
+      </p>
       {typed && <TypedText values={typed} />}
     </Page>
   );
@@ -60,8 +63,20 @@ export function askToSignIn(ctx: Context, reply: FastifyReply): FastifyReply {
   return reply.redirect(SIGN_IN, 303);
 }
 
+export async function enter(
+  ctx: Context,
+  reply: FastifyReply,
+  credentials: Credentials,
+  visitor: Visitor,
+  keptForm?: string,
+): Promise<void> {
+  const token = await signInStaff(ctx, credentials, visitor, keptForm);
+  reply.setCookie(SESSION_COOKIE, token, cookieOptions(ctx, '/staff', STAFF_SESSION_MS));
+  markBrowser(ctx, reply, '/staff', visitor);
+}
+
 export function signInPages(staff: FastifyInstance, ctx: Context): void {
-  const cookie = (lifeMs?: number): CookieSerializeOptions => cookieOptions(ctx, '/staff', lifeMs);
+  const cookie = (): CookieSerializeOptions => cookieOptions(ctx, '/staff');
 
   staff.get('/login', PUBLIC, (_request, reply) =>
     show(reply, <SignInPage charity={ctx.charity.name} />),
@@ -70,22 +85,19 @@ export function signInPages(staff: FastifyInstance, ctx: Context): void {
   staff.post('/login', PUBLIC, async (request, reply) => {
     const values = readForm(request.body);
     const kept = firstValue(values, 'kept');
-    const visitor = visitorOf(request);
     try {
-      const token = await signInStaff(ctx, parseInput(credentialsInput, values), visitor, kept);
-      reply.setCookie(SESSION_COOKIE, token, cookie(STAFF_SESSION_MS));
+      await enter(ctx, reply, parseInput(credentialsInput, values), visitorOf(request), kept);
     } catch (error) {
-      // Without the password, and as this form whatever the post claims to be.
+      // As this form, whatever the post claims to be.
       request.body = { email: values.email, [HIDDEN.action]: SIGN_IN };
       return sendBack(reply, error, () => <SignInPage charity={ctx.charity.name} kept={kept} />);
     }
-    markBrowser(ctx, reply, '/staff', visitor);
     const wanted = readKeptForm(kept)?.page ?? ifStaffPage(request.cookies[RETURN_COOKIE]);
     if (request.cookies[RETURN_COOKIE]) reply.clearCookie(RETURN_COOKIE, cookie());
     return reply.redirect(wanted ?? '/staff', 303);
   });
 
-  staff.post('/logout', async (request, reply) => {
+  staff.post('/logout', VOLUNTEER, async (request, reply) => {
     // First, so that she is signed out of this browser even if nothing can be written.
     reply.clearCookie(SESSION_COOKIE, cookie());
     await signOutStaff(ctx, request.cookies[SESSION_COOKIE] ?? '');

@@ -1,6 +1,6 @@
 import { CHARITY, DAY, HOUR, MINUTE, PASSWORD, TICKET } from '../../testing/client';
 import { serverForEachTest, START } from '../../testing/harness';
-import { addStaff } from '../staff/accounts';
+import { addStaff } from '../team/service';
 
 const server = serverForEachTest();
 

@@ -8,6 +8,7 @@ import type { Reader, Trx } from '../../platform/db/database';
 import { nextSequence } from '../../platform/db/sequence';
 import type { TicketRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
+import { getProfileRow, hasAccount } from '../accounts/service';
 import { tell } from '../notices/tell';
 import { newTicketRow } from './new-ticket';
 import { getPhoto } from './photos';
@@ -126,14 +127,10 @@ export async function replyAsStaff(
   refuseIfClosed(row, now);
   if (row.hidden)
     throw noLongerApplies('This case is not in her app, so a reply cannot reach her.');
-  const owner = await caseworkers(trx)
-    .select('id')
-    .where('id', '=', row.ownerId ?? '')
-    .executeTakeFirst();
   await updateTicket(trx, ticketId, {
     status: 'AwaitingUser',
     unreadForUser: row.unreadForUser + 1,
-    ownerId: owner?.id ?? staffId,
+    ownerId: row.ownerId ?? staffId,
     unansweredSince: now,
     cameBack: null,
     outcome: null,
@@ -234,7 +231,10 @@ export async function openCase(
 }
 
 export async function showInApp(trx: Trx, { ticketId }: Acting): Promise<void> {
-  if (!(await getTicketRow(trx, ticketId)).hidden)
-    throw noLongerApplies('It is in her app already.');
+  const { hidden, profileId } = await getTicketRow(trx, ticketId);
+  if (!hidden) throw noLongerApplies('It is in her app already.');
+  // Until she has an account, a coordinator can get into her record with a code.
+  if (!hasAccount(await getProfileRow(trx, profileId)))
+    throw noLongerApplies('She does not use the app yet, so the case cannot be shown there.');
   await updateTicket(trx, ticketId, { hidden: 0 });
 }

@@ -4,6 +4,7 @@ import { addMs, DAY_MS, type Instant } from '@contract/dates';
 import type { Language } from '@contract/languages';
 import type { Ticket } from '@contract/support';
 
+import { rolesFrom } from '../../backoffice/viewer';
 import { type Context, today } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { Tables, TicketRow } from '../../platform/db/tables';
@@ -38,9 +39,16 @@ export interface TicketLine
 // `isInQueue`, in the words of the ticketsQueue index, which is used only while they match.
 export const IN_QUEUE = sql<boolean>`("status" in ('Open', 'InProgress') or "unreadForStaff" > 0 or "cameBack" is not null)`;
 
-/** Someone who has left, or is no longer a caseworker, owns nothing. */
+/** Those who can own a ticket. */
 export function caseworkers(db: Reader): SelectQueryBuilder<Tables, 'staff', object> {
-  return db.selectFrom('staff').where('role', '=', 'caseworker').where('removed', '=', 0);
+  return db
+    .selectFrom('staff')
+    .where('role', 'in', rolesFrom('caseworker'))
+    .where('removed', '=', 0);
+}
+
+export async function freeTickets(trx: Trx, ownerId: string): Promise<void> {
+  await trx.updateTable('tickets').set({ ownerId: null }).where('ownerId', '=', ownerId).execute();
 }
 
 interface Wanted extends Slice {
@@ -70,7 +78,8 @@ export async function listTicketsForStaff(
     ])
     .select(['waitingSince', 'updatedAt', 'unreadForStaff', 'cameBack', 'fullName', 'language'])
     .select(
-      caseworkers(read)
+      read
+        .selectFrom('staff')
         .select(sql<string>`coalesce("name", "staff"."email")`.as('name'))
         .where('staff.id', '=', sql.ref<string>('ownerId'))
         .as('owner'),
@@ -81,13 +90,7 @@ export async function listTicketsForStaff(
       : all
           .where(IN_QUEUE)
           .$if(view === 'mine', (query) => query.where('ownerId', '=', staffId))
-          .$if(view === 'unassigned', (query) =>
-            query.where(
-              sql`coalesce("ownerId", '')`,
-              'not in',
-              caseworkers(read).select('staff.id'),
-            ),
-          )
+          .$if(view === 'unassigned', (query) => query.where('ownerId', 'is', null))
           .$if(without.length > 0, (query) => query.where('profileId', 'not in', without))
           .orderBy('urgency', 'desc')
           .orderBy('waitingSince')

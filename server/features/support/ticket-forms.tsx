@@ -240,7 +240,7 @@ export function TriageForm({
 }
 
 /** On her page. */
-export function NewCaseFields(): ReactElement {
+export function NewCaseFields({ usesApp }: { usesApp: boolean }): ReactElement {
   return (
     <>
       <Input
@@ -269,7 +269,9 @@ export function NewCaseFields(): ReactElement {
           }}
         />
       </div>
-      <Checkbox name="showInApp" label="Show it in her app, with these words. Ask her first." />
+      {usesApp && (
+        <Checkbox name="showInApp" label="Show it in her app, with these words. Ask her first." />
+      )}
     </>
   );
 }

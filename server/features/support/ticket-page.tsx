@@ -10,7 +10,7 @@ import { showTime } from '../../backoffice/times';
 import type { StaffMember } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
-import { getProfile } from '../accounts/service';
+import { getProfileRow, hasAccount } from '../accounts/service';
 import { type CaseEntry, openCaseFile } from './casework';
 import { caseworkers } from './queue';
 import { listTickets } from './service';
@@ -69,13 +69,13 @@ export async function ticketPage(
   const [db, zone] = [ctx.db.read, charity.timeZone];
   const file = await openCaseFile(ctx, id, staff?.id ?? '');
   const { ticket, thread } = file;
-  const profile = await getProfile(db, ticket.profileId);
+  const profile = await getProfileRow(db, ticket.profileId);
   const earlier = (await listTickets(db, profile.id, ctx.now())).filter((other) => other.id !== id);
   if (returned) returned.values = withSavedReply(returned.values, charity, profile.language);
   // New to the team, or new to the caseworker whose form has come back.
   const fresh = thread.filter(({ key, isUnread }) => isUnread || returned?.changes?.[key]);
 
-  const actions = Boolean(ticket.hidden) && (
+  const actions = Boolean(ticket.hidden) && hasAccount(profile) && (
     <Confirm
       summary="Show in her app"
       action={`/staff/tickets/${id}/show`}
@@ -114,7 +114,9 @@ export async function ticketPage(
               Language: LANGUAGE_NAMES[profile.language],
               'Contact her by': <strong>{CONTACT_WISHES[ticket.contactMethod]}</strong>,
               Phone: <Phone number={profile.phone} />,
-              'On her phone': profile.hasPin ? 'Support has a PIN' : 'Support has no PIN',
+              'On her phone': hasAccount(profile)
+                ? `Support has ${profile.pinHash ? 'a' : 'no'} PIN`
+                : 'She does not use the app',
               Outcome: ticket.outcome,
             }}
           />

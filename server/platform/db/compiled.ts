@@ -6,7 +6,18 @@ class Slot<Values> {
   constructor(readonly name: keyof Values) {}
 }
 
-type Slots<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
+interface Slots<Values> {
+  <Name extends keyof Values>(name: Name): RawBuilder<Values[Name]>;
+  /** For columns that are named as their values are. */
+  all<Name extends keyof Values>(...names: Name[]): { [Each in Name]: RawBuilder<Values[Each]> };
+}
+
+function slotsFor<Values>(): Slots<Values> {
+  const slot = (name: keyof Values): RawBuilder<unknown> => sql`${new Slot<Values>(name)}`;
+  const all = (...names: (keyof Values)[]): object =>
+    Object.fromEntries(names.map((name) => [name, slot(name)]));
+  return Object.assign(slot, { all }) as Slots<Values>;
+}
 
 type Build<Db, Values, Row> = (db: Db, slot: Slots<Values>) => Compilable<Row>;
 
@@ -18,7 +29,7 @@ export function compiledWrite<Values, Row = unknown>(
 ): Query<Values, Row, Trx> {
   let query: CompiledQuery<Row> | undefined;
   return async (db, values) => {
-    query ??= build(db, (name) => sql`${new Slot<Values>(name)}`).compile();
+    query ??= build(db, slotsFor()).compile();
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Slot ? values[parameter.name as keyof Values] : parameter,
     );

@@ -7,6 +7,7 @@ import { listingVersions } from './migrations/0003-listing-versions';
 import { notices } from './migrations/0004-notices';
 import { seriesAndPictures } from './migrations/0005-series-and-pictures';
 import { saferSupport } from './migrations/0006-safer-support';
+import { peopleAndTeam } from './migrations/0007-people-and-team';
 
 export interface Migration {
   name: string;
@@ -30,6 +31,7 @@ export const MIGRATIONS: Migration[] = [
     run: (sqlite) => sqlite.exec(seriesAndPictures),
   },
   { name: '0006-safer-support', release: '0.2.0', run: (sqlite) => sqlite.exec(saferSupport) },
+  { name: '0007-people-and-team', release: '0.2.0', run: (sqlite) => sqlite.exec(peopleAndTeam) },
 ];
 
 /** Applies what is missing in one transaction, so a failure leaves the database as it was. */

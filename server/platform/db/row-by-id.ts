@@ -3,7 +3,8 @@ import { compiled } from './compiled';
 import type { Reader } from './database';
 import type { Tables } from './tables';
 
-type Table = 'profiles' | 'activities' | 'courses' | 'courseSessions' | 'enrollments' | 'tickets';
+type Table =
+  'profiles' | 'activities' | 'courses' | 'courseSessions' | 'enrollments' | 'tickets' | 'staff';
 
 /** Makes a reader of whole rows that refuses an unknown id with NOT_FOUND. */
 export function rowById<Name extends Table>(

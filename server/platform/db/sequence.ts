@@ -3,7 +3,6 @@ import type { Trx } from './database';
 /** Tables whose rows are numbered from 1 within their parent, and the column that names it. */
 const PARENT = {
   enrollments: 'courseId',
-  membershipDecisions: 'profileId',
   ticketMessages: 'ticketId',
   ticketNotes: 'ticketId',
 } as const;

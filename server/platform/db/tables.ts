@@ -7,24 +7,27 @@ import type { NewTicket } from '@contract/support';
 
 export type Flag = 0 | 1;
 
-export const STAFF_ROLES = ['coordinator', 'caseworker'] as const;
+/** Each has the rights of the one before. */
+export const STAFF_ROLES = ['volunteer', 'coordinator', 'caseworker', 'admin'] as const;
 export type StaffRole = (typeof STAFF_ROLES)[number];
 
 export interface ProfileRow {
   id: string;
-  email: string;
-  passwordHash: string;
+  /** Never null for someone who has an account. */
+  email: string | null;
+  /** Null for someone whom staff added or imported, until she gets into the app. */
+  passwordHash: string | null;
   fullName: string;
   /** The name without case or accents, for the people search. */
   searchName: string;
-  phone: string;
-  nationality: string;
+  phone: string | null;
+  nationality: string | null;
   language: Language;
   pinHash: string | null;
   /** Wrong PINs since the last right one. */
   pinFailures: number;
   pinWaitsUntil: Instant | null;
-  consentedAt: Instant;
+  consentedAt: Instant | null;
   createdAt: Instant;
 }
 
@@ -40,10 +43,13 @@ export interface ApplicationRow extends MemberDetails {
   termsAgreedAt: Instant;
 }
 
-/** Its details are those last approved or, if none were, those she last applied with. */
-export interface MembershipRow extends ApplicationRow {
+export type OrNull<Fields> = { [Name in keyof Fields]: Fields[Name] | null };
+
+/** Its details are those last approved or entered by staff or, failing that, those she last applied with. */
+export interface MembershipRow extends OrNull<Omit<ApplicationRow, 'profileId'>> {
   id: string;
-  status: 'Pending' | 'Active' | 'Rejected';
+  profileId: string;
+  status: 'None' | 'Pending' | 'Active' | 'Rejected';
   memberNo: string | null;
   startsAt: PlainDate | null;
   expiresAt: PlainDate | null;
@@ -53,11 +59,11 @@ export interface MembershipRow extends ApplicationRow {
 export interface DecisionRow {
   profileId: string;
   sequence: number;
-  kind: 'Approved' | 'Rejected' | 'Corrected' | 'Ended';
+  kind: 'Approved' | 'Rejected' | 'Corrected' | 'Ended' | 'Imported';
   reason: string | null;
   startsAt: PlainDate | null;
   expiresAt: PlainDate | null;
-  /** Release 0.1.0 kept neither who decided nor when. */
+  /** Release 0.1.0 kept neither who decided nor when. Nor is it known who ran a command. */
   staffId: string | null;
   decidedAt: Instant | null;
 }
@@ -67,6 +73,7 @@ export interface StaffRow {
   email: string;
   name: string | null;
   role: StaffRole;
+  /** Empty until she has followed her invitation, and while she is removed. */
   passwordHash: string;
   /** The row of a removed account stays, so that the log still says who acted. */
   removed: Flag;
@@ -74,7 +81,8 @@ export interface StaffRow {
 
 export interface LogRow {
   id: string;
-  staffId: string;
+  /** Null for a command on the server. */
+  staffId: string | null;
   action: string;
   recordId: string | null;
   profileId: string | null;
@@ -264,13 +272,17 @@ export interface Tables {
   accessTokens: TokenRow & { sessionId: string };
   refreshTokens: TokenRow & { sessionId: string; parentHash: string | null };
   resetTokens: TokenRow;
+  claimCodes: TokenRow;
   attempts: { key: string; expiresAt: Instant };
   /** `accountId` is a worker's or a staff member's. */
   knownPlaces: { hash: string; accountId: string; expiresAt: Instant };
   staff: StaffRow;
   /** `keptForm` is one that was posted after the last session ended, until its page is shown. */
   staffSessions: { hash: string; staffId: string; expiresAt: Instant; keptForm: string | null };
+  staffTokens: { hash: string; staffId: string; expiresAt: Instant };
   staffLog: LogRow;
+  /** A spreadsheet between its preview and its import. The key to it is only in the staff's form. */
+  importDrafts: { hash: string; sealed: Buffer; expiresAt: Instant };
   counters: { name: 'memberNo' | 'event' | 'notice' | 'noticeFiled'; value: number };
   memberships: MembershipRow;
   /** Only those that wait for staff. */

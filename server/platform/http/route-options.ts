@@ -1,7 +1,9 @@
+import type { StaffRole } from '../db/tables';
+
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Left out, an API route needs a worker's token and a staff page needs a staff session. */
-    access?: 'public' | 'guestsToo' | 'caseworker';
+    /** Left out, an API route needs a worker's token and a staff page needs a coordinator. */
+    access?: 'public' | 'guestsToo' | StaffRole;
     /** Left out, a route of Support needs her PIN, if she has one. */
     worksLocked?: true;
   }
@@ -20,7 +22,9 @@ export const PUBLIC = { config: { access: 'public' } } as const;
 /** Serves guests, but refuses a bad token so that the app refreshes it. */
 export const GUESTS_TOO = { config: { access: 'guestsToo' } } as const;
 
+export const VOLUNTEER = { config: { access: 'volunteer' } } as const;
 export const CASEWORKER = { config: { access: 'caseworker' } } as const;
+export const ADMIN = { config: { access: 'admin' } } as const;
 
 export interface ById {
   Params: { id: string };

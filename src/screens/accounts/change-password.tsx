@@ -8,6 +8,7 @@ import { submitWith } from '@/api/forms';
 import { Callout } from '@/components/callout';
 import { Field } from '@/components/field';
 import { FormScreen } from '@/components/form-screen';
+import { NewPasswordFields } from '@/components/new-password-fields';
 import { Screen } from '@/components/screen';
 import { useT } from '@/i18n/translate';
 import { passwordChangeInput, passwordsMatch } from '@contract/accounts';
@@ -44,14 +45,7 @@ export function ChangePasswordScreen(): ReactElement {
         kind="password"
         label={t('currentPassword')}
       />
-      <Field
-        control={control}
-        name="password"
-        kind="newPassword"
-        label={t('newPassword')}
-        hint={t('passwordHint')}
-      />
-      <Field control={control} name="repeated" kind="newPassword" label={t('repeatPassword')} />
+      <NewPasswordFields control={control} label={t('newPassword')} />
     </FormScreen>
   );
 }

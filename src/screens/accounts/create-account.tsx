@@ -4,16 +4,19 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useRegister } from '@/api/accounts';
-import { useCharity } from '@/api/charity';
 import { submitWith } from '@/api/forms';
-import { AgreementField } from '@/components/agreement-field';
 import { Button } from '@/components/button';
-import { Field } from '@/components/field';
+import { Callout } from '@/components/callout';
+import { ConsentField } from '@/components/consent-field';
 import { FieldFrame } from '@/components/field-frame';
 import { FormScreen } from '@/components/form-screen';
 import { LanguagePicker } from '@/components/language-picker';
 import { Row } from '@/components/layout';
+import { NewPasswordFields } from '@/components/new-password-fields';
 import { ProfileFields } from '@/components/profile-fields';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { Mail } from '@/constants/icons';
 import { ChooseLanguage } from '@/i18n/chosen-language';
 import { useLanguage, useT } from '@/i18n/translate';
 import { returnAfterSignIn } from '@/navigation/moves';
@@ -38,7 +41,6 @@ const EMPTY = {
 export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>): ReactElement {
   const t = useT();
   const language = useLanguage();
-  const charity = useCharity();
   const register = useRegister((replacedAccount) =>
     returnAfterSignIn(replacedAccount, ['Activity', 'Course']),
   );
@@ -46,6 +48,29 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
   const form = useForm({ resolver: zodResolver(schema), defaultValues: EMPTY });
   const { control } = form;
   const isTaken = form.formState.errors.email?.message === 'EMAIL_TAKEN';
+  if (register.error?.fields.email === 'LINK_SENT') {
+    return (
+      <Screen
+        hasBack
+        title={t('createAccount')}
+        footer={
+          <>
+            <Button label={t('signIn')} onPress={() => navigation.replace('SignIn')} />
+            <Button
+              look="outline"
+              label={t('haveCode')}
+              onPress={() => navigation.replace('Claim')}
+            />
+            <Button look="link" label={t('editDetails')} onPress={register.reset} />
+          </>
+        }
+      >
+        <Callout tone="good" icon={Mail} text={t('fieldLINK_SENT')} spoken>
+          <Text>{form.getValues('email')}</Text>
+        </Callout>
+      </Screen>
+    );
+  }
   return (
     <FormScreen
       title={t('createAccount')}
@@ -69,24 +94,11 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
           />
         </Row>
       )}
-      <Field
-        control={control}
-        name="password"
-        kind="newPassword"
-        label={t('password')}
-        hint={t('passwordHint')}
-      />
-      <Field control={control} name="repeated" kind="newPassword" label={t('repeatPassword')} />
+      <NewPasswordFields control={control} />
       <FieldFrame label={t('preferredLanguage')}>
         <LanguagePicker onChange={use(ChooseLanguage)} />
       </FieldFrame>
-      <AgreementField
-        control={control}
-        name="consent"
-        label={t('consent')}
-        documentLabel={t('readPrivacy')}
-        documentUrl={charity?.privacyUrl}
-      />
+      <ConsentField control={control} />
     </FormScreen>
   );
 }

@@ -55,12 +55,16 @@ function Details({ profile }: { profile: Profile }): ReactElement {
         <Fact icon={User} label={t('fullName')}>
           {profile.fullName}
         </Fact>
-        <Fact icon={Phone} label={t('phone')}>
-          {profile.phone}
-        </Fact>
-        <Fact icon={Globe} label={t('nationality')}>
-          {nationality ? t(nationality) : profile.nationality}
-        </Fact>
+        {profile.phone !== '' && (
+          <Fact icon={Phone} label={t('phone')}>
+            {profile.phone}
+          </Fact>
+        )}
+        {profile.nationality !== '' && (
+          <Fact icon={Globe} label={t('nationality')}>
+            {nationality ? t(nationality) : profile.nationality}
+          </Fact>
+        )}
         <Fact icon={Mail} label={t('email')}>
           {profile.email}
         </Fact>

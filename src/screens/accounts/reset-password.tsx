@@ -6,6 +6,7 @@ import { useIsResetLinkDead, useResetPassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
 import { Button } from '@/components/button';
 import { Callout } from '@/components/callout';
+import { ConsentField } from '@/components/consent-field';
 import { Field } from '@/components/field';
 import { FormScreen } from '@/components/form-screen';
 import { Screen } from '@/components/screen';
@@ -14,7 +15,7 @@ import { ChooseLanguage } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
 import { startOver } from '@/navigation/moves';
 import type { ScreenProps } from '@/navigation/routes';
-import { languageOfResetToken, resetPasswordInput } from '@contract/accounts';
+import { readResetToken, resetPasswordInput } from '@contract/accounts';
 
 type Props = ScreenProps<'ResetPassword'>;
 
@@ -25,9 +26,10 @@ function NewPassword({
   const t = useT();
   const chooseLanguage = use(ChooseLanguage);
   const reset = useResetPassword();
+  const { language, needsConsent } = readResetToken(token);
   const form = useForm({
     resolver: zodResolver(resetPasswordInput),
-    values: { token, password: '' },
+    values: { token, password: '', consent: needsConsent ? false : undefined },
   });
   const [wasUnanswered, setUnanswered] = useState(false);
   if (reset.error?.code === 'NO_CONNECTION' && !wasUnanswered) setUnanswered(true);
@@ -37,9 +39,8 @@ function NewPassword({
 
   // The link opens in a browser, which does not know the language that she uses in the app.
   useEffect(() => {
-    const language = languageOfResetToken(token);
     if (language) chooseLanguage(language);
-  }, [token, chooseLanguage]);
+  }, [language, chooseLanguage]);
 
   const title = t('newPassword');
 
@@ -94,6 +95,7 @@ function NewPassword({
         hint={t('passwordHint')}
         onSubmit={submit}
       />
+      {needsConsent && <ConsentField control={form.control} />}
     </FormScreen>
   );
 }

@@ -50,6 +50,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         label={t('createAccount')}
         onPress={() => navigation.navigate('CreateAccount')}
       />
+      <Button look="outline" label={t('haveCode')} onPress={() => navigation.navigate('Claim')} />
     </FormScreen>
   );
 }

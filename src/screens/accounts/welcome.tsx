@@ -4,7 +4,7 @@ import { type ReactElement, use, useEffect } from 'react';
 import { BrandPanel } from '@/components/brand-panel';
 import { Button } from '@/components/button';
 import { LanguagePicker } from '@/components/language-picker';
-import { Column } from '@/components/layout';
+import { Column, Row } from '@/components/layout';
 import { Mosaic } from '@/components/mosaic';
 import { Screen } from '@/components/screen';
 import { Heading, Text } from '@/components/text';
@@ -33,7 +33,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
             label={t('signIn')}
             onPress={() => navigation.navigate('SignIn')}
           />
-          <Button look="link" label={t('browseAsGuest')} onPress={() => startOver('Tabs')} />
+          <Row wrap gap="lg" style={{ justifyContent: 'space-evenly', rowGap: 0 }}>
+            <Button
+              look="link"
+              label={t('haveCode')}
+              onPress={() => navigation.navigate('Claim')}
+            />
+            <Button look="link" label={t('browseAsGuest')} onPress={() => startOver('Tabs')} />
+          </Row>
         </>
       }
     >

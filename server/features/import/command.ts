@@ -1,0 +1,80 @@
+import { log } from '../../backoffice/log';
+import type { Hub } from '../../platform/context';
+import { SetupError } from '../../platform/errors';
+import { savePeople } from '../people/records';
+import { COLUMN_LABELS, guessColumns } from './columns';
+import type { DateOrder } from './dates';
+import {
+  describeChanges,
+  hasOtherName,
+  type Plan,
+  planImport,
+  type Planned,
+  summarise,
+} from './plan';
+import { readRows } from './rows';
+import { readTable } from './table';
+
+const ROWS_PRINTED = 20;
+
+const CURES = {
+  columns: 'Change the headings in the file, or choose the columns on the staff page Import.',
+  dates: 'Say which comes first, with --dates day-first or --dates month-first.',
+};
+
+function listed(verb: string, planned: Planned[]): string[] {
+  const lines = planned.slice(0, ROWS_PRINTED).map((each) => {
+    const { row, before } = each;
+    const doubt = hasOtherName(each) ? `, though the row has the name ${row.fields.fullName}` : '';
+    return `Row ${row.number} ${verb} ${(before ?? row.fields).fullName}${doubt}. ${describeChanges(each).join('; ')}`;
+  });
+  return planned.length > ROWS_PRINTED
+    ? [...lines, `And ${planned.length - ROWS_PRINTED} more.`]
+    : lines;
+}
+
+/** Gives what to print. With a bad row it changes nothing, and throws that. */
+export async function importFile(
+  ctx: Hub,
+  bytes: Buffer | 'tooLarge',
+  { dryRun, dates }: { dryRun?: boolean; dates?: DateOrder },
+): Promise<string> {
+  const table = await readTable(bytes);
+  const columns = guessColumns(table.headings);
+  const reading = await readRows(ctx, table, { columns, order: dates });
+  if (reading.question)
+    throw new SetupError(`${reading.question.text} ${CURES[reading.question.about]}`);
+
+  const plan: Plan = dryRun
+    ? await planImport(ctx, ctx.db.read, reading.rows)
+    : await ctx.db.write(async (trx) => {
+        const fresh = await planImport(ctx, trx, reading.rows);
+        const people = [...fresh.added, ...fresh.updated];
+        if (fresh.refused.length > 0 || people.length === 0) return fresh;
+        await savePeople(ctx, trx, people, null);
+        await log(trx, { staffId: null, action: 'people.import', at: ctx.now() });
+        return fresh;
+      });
+  if (plan.refused.length > 0) {
+    const lines = plan.refused.map(({ number, reasons }) => `Row ${number}: ${reasons.join(' ')}`);
+    throw new SetupError(
+      [
+        ...lines,
+        'Nothing was imported. Mend these rows, or leave them out on the staff page Import.',
+      ].join('\n'),
+    );
+  }
+  const used = columns.flatMap((column, index) =>
+    column ? `“${table.headings[index]}” as ${COLUMN_LABELS[column]}` : [],
+  );
+  return [
+    `Columns: ${used.join(', ')}.`,
+    ...reading.notes,
+    ...(dryRun
+      ? [...listed('adds', plan.added), ...listed('updates', plan.updated)]
+      : listed('updated', plan.updated.filter(hasOtherName))),
+    dryRun
+      ? `A dry run, so nothing was saved: ${summarise(plan)}.`
+      : `Imported: ${summarise(plan)}.`,
+  ].join('\n');
+}

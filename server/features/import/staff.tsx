@@ -1,0 +1,170 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ReactElement } from 'react';
+
+import { staffAction } from '../../backoffice/action';
+import { sendDownload } from '../../backoffice/downloads';
+import { Input } from '../../backoffice/fields';
+import { Form } from '../../backoffice/form';
+import { allValues, firstValue, type FormValues, readForm } from '../../backoffice/form-state';
+import { Page } from '../../backoffice/page';
+import { Section, showCount } from '../../backoffice/parts';
+import { sendBack, show } from '../../backoffice/render';
+import type { Context } from '../../platform/context';
+import { type CsvRow, toCsv } from '../../platform/csv';
+import { noLongerApplies } from '../../platform/errors';
+import { inSteps } from '../../platform/in-steps';
+import { savePeople } from '../people/records';
+import { type Column, COLUMN_LABELS, type Columns, guessColumns } from './columns';
+import { DATE_ORDERS } from './dates';
+import { keepDraft, openDraft } from './drafts';
+import { MAX_BYTES, MAX_MB, MAX_ROWS, ROWS_PER_STEP, unreadable } from './limits';
+import { planImport, summarise } from './plan';
+import { digestOf, IMPORT, Preview, type Upload } from './preview';
+import { isShifted, readRows, type Row } from './rows';
+import { discreetly, readTable } from './table';
+
+const CHOOSE_FILE = 'Choose the file. One that was chosen earlier is kept for two hours only.';
+
+async function readUpload(ctx: Context, values: FormValues): Promise<Upload | undefined> {
+  const table = await openDraft(ctx, firstValue(values, '_draft') ?? '');
+  if (!table) return undefined;
+  const chosen = allValues(values, 'column');
+  const choices = {
+    columns: table.headings.map((_, index) =>
+      Object.hasOwn(COLUMN_LABELS, chosen[index] ?? '') ? (chosen[index] as Column) : '',
+    ),
+    order: DATE_ORDERS.find((order) => order === values.dates),
+  };
+  return { table, choices, reading: await readRows(ctx, table, choices) };
+}
+
+async function rowsOf(ctx: Context, values: FormValues): Promise<Upload & { rows: Row[] }> {
+  const upload = await readUpload(ctx, values);
+  if (!upload) throw unreadable(CHOOSE_FILE);
+  if (upload.reading.question) throw unreadable('Nothing was imported. Answer the question first.');
+  return { ...upload, rows: upload.reading.rows };
+}
+
+function FileForm(): ReactElement {
+  return (
+    <>
+      <section>
+        <Form action={IMPORT} button="Preview" hasFile>
+          <Input
+            name="file"
+            label="Spreadsheet"
+            type="file"
+            accept=".csv,.tsv,.txt,.xlsx"
+            hint={`Excel (xlsx) or CSV UTF-8, with up to ${showCount(MAX_ROWS)} rows and ${MAX_MB} MB.`}
+            required
+          />
+        </Form>
+      </section>
+      <Section title="How it works">
+        <ul className="notes">
+          <li>
+            Each row needs a name, and a phone, an email or a member number. With a last day, she is
+            a member.
+          </li>
+          <li>You see what would change before anything is saved. Nobody is sent anything.</li>
+          <li>Someone who is here already is updated, and an empty cell erases nothing.</li>
+          <li>Of a work permit, only the last 4 characters are kept.</li>
+        </ul>
+      </Section>
+    </>
+  );
+}
+
+async function importPage(ctx: Context, { returned }: FastifyRequest): Promise<ReactElement> {
+  const upload = returned && (await readUpload(ctx, returned.values));
+  if (!upload) {
+    return (
+      <Page title="Import people" back={{ label: 'People', href: '/staff/people' }}>
+        <FileForm />
+      </Page>
+    );
+  }
+  const plan = upload.reading.question
+    ? undefined
+    : await planImport(ctx, ctx.db.read, upload.reading.rows);
+  return (
+    <Page
+      title="Check before you import"
+      intro="Nothing is saved yet."
+      back={{ label: 'Choose another file', href: IMPORT }}
+    >
+      <Preview upload={upload} plan={plan} />
+    </Page>
+  );
+}
+
+/** Only the columns that are imported, and no more of a permit than its end. */
+function refusedCells(row: Row, columns: Columns): CsvRow {
+  return columns.flatMap((column, index) => {
+    const cell = row.cells[index] ?? '';
+    if (column === 'permitLast4') return row.fields.permitLast4 ?? cell.slice(-4);
+    const isSound =
+      !isShifted(row, columns) && !(column in row.problems) && !column.endsWith('Name');
+    return column ? (isSound ? cell : discreetly(cell)) : [];
+  });
+}
+
+export function importPages(staff: FastifyInstance, ctx: Context): void {
+  staff.get('/import', async (request, reply) => show(reply, await importPage(ctx, request)));
+
+  staffAction(staff, ctx, '/import', {
+    outcome: { name: 'people.import', says: 'Imported.' },
+    maxUploadBytes: MAX_BYTES,
+    async upload(file) {
+      const table = await readTable(file);
+      return {
+        _draft: await keepDraft(ctx, table),
+        column: guessColumns(table.headings),
+        preview: 'on',
+      };
+    },
+    isRedraw: ({ preview }) => preview === 'on',
+    prepare: ({ values }) => rowsOf(ctx, values),
+    async run(trx, { values, staff: { id: staffId } }, upload) {
+      const plan = await planImport(ctx, trx, upload.rows);
+      if (values._previewed !== digestOf(upload, plan))
+        throw noLongerApplies(
+          'Nothing was imported, because your choices or the people here changed after the preview. Check this new one.',
+        );
+      if (plan.refused.length > 0 && !values.leaveOut)
+        throw unreadable(
+          'Nothing was imported. Mend the refused rows, or tick the box to leave them out.',
+        );
+      await savePeople(ctx, trx, [...plan.added, ...plan.updated], staffId);
+      return { recordId: null, says: `Imported: ${summarise(plan)}.` };
+    },
+    next: () => '/staff/people',
+    page: (_id, request) => importPage(ctx, request),
+  });
+
+  staff.post('/import/refused.csv', async (request, reply) => {
+    try {
+      const { table, choices, rows } = await rowsOf(ctx, readForm(request.body));
+      const { refused } = await planImport(ctx, ctx.db.read, rows);
+      const lines = refused.map((row) => [
+        row.number,
+        row.reasons.join(' '),
+        ...refusedCells(row, choices.columns),
+      ]);
+      const headings = [
+        'Row',
+        'Reason',
+        ...table.headings.filter((_, index) => choices.columns[index]),
+      ];
+      const content = toCsv(headings, inSteps(lines, ROWS_PER_STEP));
+      return await sendDownload(ctx, reply, {
+        action: 'people.exportRefused',
+        name: 'refused-rows',
+        type: 'csv',
+        content,
+      });
+    } catch (error) {
+      return sendBack(reply, error, () => importPage(ctx, request));
+    }
+  });
+}

@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+
+import { isSettled } from '@contract/support';
+
+import { Input } from '../../backoffice/fields';
+import { Confirm } from '../../backoffice/form';
+import { Section } from '../../backoffice/parts';
+import type { Shown } from '../../backoffice/shown';
+import type { ProfileRow } from '../../platform/db/tables';
+import { hasAccount } from '../accounts/service';
+import { NewCaseFields } from '../support/ticket-forms';
+import { HerTickets } from '../support/ticket-list';
+import { type FullTicket, isInQueue } from '../support/tickets';
+
+// The parts of her page that only a caseworker sees.
+
+/** An erasure must not take with it something that she has only just written. */
+export function erasureFacts(tickets: FullTicket[]): Shown {
+  const unread = tickets.reduce((sum, { unreadForStaff }) => sum + unreadForStaff, 0);
+  return {
+    tickets: { label: 'Her tickets', text: String(tickets.length) },
+    unread: { label: 'Messages of hers that nobody has read', text: String(unread) },
+  };
+}
+
+interface Props {
+  profile: ProfileRow;
+  tickets: FullTicket[];
+  zone: string;
+}
+
+export function TicketsSection({ profile, tickets, zone }: Props): ReactElement {
+  return (
+    <Section title="Tickets">
+      <HerTickets tickets={tickets} zone={zone} empty="She has no tickets." />
+      <Confirm
+        summary="Open a case for her"
+        action={`/staff/people/${profile.id}/tickets`}
+        button="Open the case"
+        tone="outline"
+      >
+        <NewCaseFields usesApp={hasAccount(profile)} />
+      </Confirm>
+      {profile.pinHash && (
+        <Confirm
+          summary="Clear her PIN"
+          action={`/staff/people/${profile.id}/clear-pin`}
+          button="Yes, clear her PIN"
+        >
+          <p className="notice waiting">
+            Check first that it is she who asks: in person, or on a video call. Her employer may
+            hold her phone and read her mail. Once the PIN is gone, whoever has her phone can read
+            her tickets.
+          </p>
+        </Confirm>
+      )}
+    </Section>
+  );
+}
+
+export function DataSection({ profile, tickets }: Props): ReactElement {
+  const open = tickets.filter((ticket) => !isSettled(ticket) || isInQueue(ticket));
+  return (
+    <Section title="Her data">
+      <p>
+        If she asks what is held about her,{' '}
+        <a href={`/staff/people/${profile.id}/data`}>download all of it</a>. The file has her
+        tickets and private notes, so read it first, and give it only to her.
+      </p>
+      <Confirm
+        summary="Erase this person"
+        shown={erasureFacts(tickets)}
+        action={`/staff/people/${profile.id}/erase`}
+        button="Erase everything about her"
+      >
+        <p className="notice waiting">
+          Confirm the request with her first. Anyone could have typed it on the website, her
+          employer included.
+        </p>
+        {open.length > 0 && (
+          <p className="notice danger">
+            Tickets still open: {open.length}. Read them before you erase.
+          </p>
+        )}
+        <p>
+          This removes her account, membership, bookings, enrollments and tickets, and cannot be
+          undone. Earlier backups still hold her.
+        </p>
+        <Input
+          name="confirmEmail"
+          label={`Type her ${profile.email ? 'email' : 'name'} to confirm`}
+          autoComplete="off"
+          required
+        />
+      </Confirm>
+    </Section>
+  );
+}

@@ -1,0 +1,103 @@
+import type { FastifyInstance } from 'fastify';
+
+import type { PlainDate } from '@contract/dates';
+
+import { sendDownload } from '../../backoffice/downloads';
+import { readListQuery } from '../../backoffice/lists';
+import { type Context, today } from '../../platform/context';
+import { type CsvRow, toCsv } from '../../platform/csv';
+import type { Reader } from '../../platform/db/database';
+import { type ById, CASEWORKER } from '../../platform/http/route-options';
+import { inSteps } from '../../platform/in-steps';
+import { getActivityRow } from '../activities/service';
+import { getCourseRow } from '../courses/subject';
+import { BOOKED, LIVE } from '../listings/news';
+import { PERSON_FIELDS, type PersonField } from './fields';
+import { herData } from './her-data';
+import { type PersonRecord, selectRecords } from './records';
+import { everyoneIn, type PeopleView, viewNamed } from './views';
+
+/** A list may end up at a venue's door, so it has no more than is needed there. */
+const ON_A_LIST: PersonField[] = ['fullName', 'phone', 'language', 'nationality', 'memberNo'];
+const ROWS_PER_STEP = 500;
+
+export function peopleCsv(
+  db: Reader,
+  view: PeopleView,
+  day: PlainDate,
+  options?: { forExcel: boolean },
+): AsyncIterable<string> {
+  async function* rows(): AsyncGenerator<CsvRow[]> {
+    for await (const people of everyoneIn(db, view, day))
+      yield people.map((person) => PERSON_FIELDS.map((field) => person[field]));
+  }
+  return toCsv(PERSON_FIELDS, rows(), options);
+}
+
+function listCsv(people: (PersonRecord & { place: string })[]): AsyncIterable<string> {
+  const rows = people.map((person) => [...ON_A_LIST.map((field) => person[field]), person.place]);
+  return toCsv([...ON_A_LIST, 'status'], inSteps(rows, ROWS_PER_STEP));
+}
+
+export function exportPages(staff: FastifyInstance, ctx: Context): void {
+  const db = ctx.db.read;
+
+  staff.get('/people.csv', (request, reply) => {
+    const view = viewNamed(readListQuery(request).view);
+    const content = peopleCsv(db, view, today(ctx));
+    return sendDownload(ctx, reply, {
+      action: 'people.export',
+      name: view || 'people',
+      type: 'csv',
+      content,
+    });
+  });
+
+  staff.get<ById>('/activities/:id/list.csv', async ({ params }, reply) => {
+    const { id } = await getActivityRow(db, params.id);
+    const people = await selectRecords(db)
+      .innerJoin('bookings', 'bookings.profileId', 'profiles.id')
+      .select('bookings.status as place')
+      .where('activityId', '=', id)
+      .where('bookings.status', '=', BOOKED)
+      .orderBy('searchName')
+      .execute();
+    return sendDownload(ctx, reply, {
+      action: 'activity.export',
+      recordId: id,
+      name: 'activity',
+      type: 'csv',
+      content: listCsv(people),
+    });
+  });
+
+  staff.get<ById>('/courses/:id/list.csv', async ({ params }, reply) => {
+    const { id } = await getCourseRow(db, params.id);
+    const people = await selectRecords(db)
+      .innerJoin('enrollments', 'enrollments.profileId', 'profiles.id')
+      .select('enrollments.status as place')
+      .where('courseId', '=', id)
+      .where(LIVE)
+      .orderBy('enrollments.status')
+      .orderBy('sequence')
+      .execute();
+    return sendDownload(ctx, reply, {
+      action: 'course.export',
+      recordId: id,
+      name: 'course',
+      type: 'csv',
+      content: listCsv(people),
+    });
+  });
+
+  staff.get<ById>('/people/:id/data', CASEWORKER, async ({ params: { id } }, reply) =>
+    sendDownload(ctx, reply, {
+      action: 'person.export',
+      recordId: id,
+      profileId: id,
+      name: 'personal-data',
+      type: 'html',
+      content: await herData(ctx, id),
+    }),
+  );
+}

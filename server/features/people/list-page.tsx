@@ -1,0 +1,104 @@
+import type { FastifyInstance } from 'fastify';
+import type { ReactElement } from 'react';
+
+import { Input } from '../../backoffice/fields';
+import {
+  FilterForm,
+  type ListQuery,
+  Pager,
+  readFilter,
+  readListQuery,
+  readPage,
+  Views,
+} from '../../backoffice/lists';
+import { Page } from '../../backoffice/page';
+import { List, showCount } from '../../backoffice/parts';
+import { show } from '../../backoffice/render';
+import { type Context, today } from '../../platform/context';
+import { Applicants } from '../membership/applicants';
+import { listApplicants } from '../membership/service';
+import { PersonRow } from './person-row';
+import { listRecords } from './records';
+import { findPeople, searchFilter } from './search';
+import { countIn, listIn, PEOPLE_VIEWS, viewNamed } from './views';
+
+async function applicants(ctx: Context, query: ListQuery): Promise<ReactElement> {
+  const { rows, hasMore } = await readPage(query.page, (slice) =>
+    listApplicants(ctx.db.read, slice),
+  );
+  return (
+    <section>
+      <Applicants applicants={rows} zone={ctx.charity.timeZone} />
+      <Pager query={query} hasMore={hasMore} />
+    </section>
+  );
+}
+
+async function people(
+  ctx: Context,
+  query: ListQuery,
+  term: string | undefined,
+): Promise<ReactElement> {
+  const [db, day] = [ctx.db.read, today(ctx)];
+  const { rows, hasMore } = await readPage(query.page, async (slice) =>
+    term
+      ? listRecords(
+          db,
+          (await findPeople(db, term, slice.offset + slice.limit)).slice(slice.offset),
+        )
+      : listIn(db, viewNamed(query.view), day, slice),
+  );
+  return (
+    <section>
+      <List empty={term ? 'Nobody matches. Try a part of her name or number.' : 'Nobody is here.'}>
+        {rows.map((person) => (
+          <PersonRow key={person.id} person={person} today={day} />
+        ))}
+      </List>
+      <Pager query={query} hasMore={hasMore} />
+    </section>
+  );
+}
+
+async function viewsWithCounts(ctx: Context): Promise<Record<string, string>> {
+  const views: Record<string, string> = {};
+  for (const [view, { name }] of Object.entries(PEOPLE_VIEWS))
+    views[view] = `${name} (${showCount(await countIn(ctx.db.read, viewNamed(view), today(ctx)))})`;
+  return views;
+}
+
+export function peopleList(staff: FastifyInstance, ctx: Context): void {
+  staff.get('/people', async (request, reply) => {
+    const query = readListQuery(request);
+    const { filter, form } = readFilter(searchFilter, request);
+    const view = viewNamed(query.view);
+    const actions = (
+      <>
+        <a className="button" href="/staff/people/new">
+          Add a person
+        </a>
+        <a className="button outline" href="/staff/import">
+          Import
+        </a>
+        {!filter?.q && (
+          <a className="button outline" href={`/staff/people.csv?view=${view}`}>
+            Export
+          </a>
+        )}
+      </>
+    );
+    return show(
+      reply.code(filter ? 200 : 422),
+      <Page title="People" actions={actions}>
+        <FilterForm action="/staff/people" button="Search" form={form}>
+          <Input name="q" label="Name, email, phone or number" />
+        </FilterForm>
+        <Views views={await viewsWithCounts(ctx)} current={filter?.q ? 'search' : view} />
+        {filter &&
+          (await (view === 'applicants' && !filter.q
+            ? applicants(ctx, query)
+            : people(ctx, query, filter.q)))}
+      </Page>,
+    );
+  });
+}

@@ -1,0 +1,123 @@
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+
+import { requiredText } from '@contract/fields';
+import { ticketInput } from '@contract/support';
+
+import { staffAction, type StaffAction } from '../../backoffice/action';
+import { firstValue, HIDDEN } from '../../backoffice/form-state';
+import { show } from '../../backoffice/render';
+import { requireRole } from '../../backoffice/viewer';
+import type { Context } from '../../platform/context';
+import { parseInput } from '../../platform/errors';
+import type { ById } from '../../platform/http/route-options';
+import { newToken } from '../../platform/secrets';
+import { codeFrom, storeCode } from '../accounts/codes';
+import { getProfile, refuseTakenEmail } from '../accounts/service';
+import { openCase, showInApp } from '../support/casework';
+import { storePin } from '../support/pin';
+import { listTickets } from '../support/service';
+import { addingPages } from './adding';
+import { erasureFacts } from './casework-sections';
+import { codePage } from './code-page';
+import { detailFacts, readChanges } from './details-form';
+import { erase } from './erasure';
+import { exportPages } from './exports';
+import { joiningPages } from './joining-pages';
+import { peopleList } from './list-page';
+import { personPage } from './person-page';
+import { getRecord, IN_APPLICATION, savePeople } from './records';
+
+const erasureForm = z.object({ confirmEmail: requiredText });
+
+export function peoplePages(staff: FastifyInstance, ctx: Context): void {
+  peopleList(staff, ctx);
+  addingPages(staff, ctx);
+  joiningPages(staff, ctx);
+  exportPages(staff, ctx);
+
+  staff.get<ById>('/people/:id', async (request, reply) =>
+    show(reply, await personPage(ctx, request.params.id, request)),
+  );
+
+  const page: StaffAction['page'] = (id, request) => personPage(ctx, id, request);
+  const asCaseworker = { access: 'caseworker', page } as const;
+
+  staffAction(staff, ctx, '/people/:id', {
+    outcome: { name: 'person.edit', says: 'Her details are saved.' },
+    shown: async (db, id) => detailFacts(await getRecord(db, id)),
+    async run(trx, { id: profileId, values, staff: me }) {
+      const before = await getRecord(trx, profileId);
+      const changes = readChanges(ctx, values, before);
+      if (changes.email) {
+        if (before.usesApp) requireRole(me, 'caseworker');
+        await refuseTakenEmail(trx, changes.email, profileId);
+      }
+      await savePeople(ctx, trx, [{ before, changes }], me.id);
+      // Or approving her application would bring the mistake back.
+      for (const field of IN_APPLICATION.filter((each) => changes[each]))
+        await trx
+          .updateTable('applications')
+          .set({ [field]: changes[field] })
+          .where('profileId', '=', profileId)
+          .execute();
+      return { profileId };
+    },
+    next: (id) => `/staff/people/${id}`,
+    page,
+  });
+
+  staffAction(staff, ctx, '/people/:id/code', {
+    outcome: { name: 'person.code', says: '' },
+    // From the page's random key, so that a double click or a reload shows the same code.
+    prepare: async ({ id, values }) =>
+      codeFrom(`${id} ${firstValue(values, HIDDEN.key) || newToken()}`),
+    async run(trx, { id: profileId, staff: me }, code) {
+      if ((await getRecord(trx, profileId)).usesApp) requireRole(me, 'caseworker');
+      await storeCode(trx, profileId, code, ctx.now());
+      return { profileId };
+    },
+    next: (id, _posted, code) => codePage(ctx, id, code),
+    page,
+  });
+
+  staffAction(staff, ctx, '/people/:id/tickets', {
+    ...asCaseworker,
+    outcome: { name: 'ticket.create', says: 'The case is open, and is yours.' },
+    async run(trx, { id: profileId, values, staff: { id: staffId } }) {
+      await getProfile(trx, profileId);
+      const acting = { staffId, now: ctx.now() };
+      const ticketId = await openCase(
+        trx,
+        profileId,
+        parseInput(ticketInput, { contactMethod: 'Phone', ...values }),
+        acting,
+      );
+      if (values.showInApp === 'on') await showInApp(trx, { ...acting, ticketId });
+      return { recordId: ticketId, profileId };
+    },
+    next: (id) => `/staff/tickets/${id}`,
+  });
+
+  staffAction(staff, ctx, '/people/:id/clear-pin', {
+    ...asCaseworker,
+    outcome: { name: 'pin.clear', says: 'Her PIN is cleared. Ask her to set a new one.' },
+    async run(trx, { id: profileId }) {
+      await getProfile(trx, profileId);
+      await storePin(trx, profileId, null);
+      return { profileId };
+    },
+    next: (id) => `/staff/people/${id}`,
+  });
+
+  staffAction(staff, ctx, '/people/:id/erase', {
+    ...asCaseworker,
+    outcome: { name: 'person.erase', says: 'She is erased.' },
+    shown: async (db, id) => erasureFacts(await listTickets(db, id, ctx.now())),
+    async run(trx, { id, values }) {
+      await erase(ctx, trx, id, parseInput(erasureForm, values).confirmEmail);
+      return { recordId: null };
+    },
+    next: () => '/staff/people',
+  });
+}

@@ -1,0 +1,110 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+
+import { addDays, type PlainDate } from '@contract/dates';
+import { RENEWAL_WINDOW_DAYS } from '@contract/membership';
+
+import type { Reader } from '../../platform/db/database';
+import type { Tables } from '../../platform/db/tables';
+import type { Slice } from '../../platform/paging';
+import { type PersonRecord, type Records, selectRecords } from './records';
+
+interface View {
+  name: string;
+  /** The one table that it can be counted in. */
+  table: 'profiles' | 'memberships' | 'applications';
+  holds(today: PlainDate): Expression<SqlBool>;
+  /** Left out, by name. */
+  order?: 'asc' | 'desc';
+}
+
+const EVERY_ROW = (): Expression<SqlBool> => sql`true`;
+
+export const PEOPLE_VIEWS = {
+  '': { name: 'Everyone', table: 'profiles', holds: EVERY_ROW },
+  members: {
+    name: 'Members',
+    table: 'memberships',
+    holds: (today) => sql`"expiresAt" >= ${today}`,
+  },
+  ending: {
+    name: 'Ending soon',
+    table: 'memberships',
+    holds: (today) => sql`"expiresAt" between ${today} and ${addDays(today, RENEWAL_WINDOW_DAYS)}`,
+    order: 'asc',
+  },
+  lapsed: {
+    name: 'Lapsed',
+    table: 'memberships',
+    holds: (today) => sql`"expiresAt" < ${today}`,
+    order: 'desc',
+  },
+  applicants: { name: 'Applicants', table: 'applications', holds: EVERY_ROW },
+  noApp: { name: 'No app', table: 'profiles', holds: () => sql`"passwordHash" is null` },
+} satisfies Record<string, View>;
+
+export type PeopleView = keyof typeof PEOPLE_VIEWS;
+
+export function viewNamed(name: string): PeopleView {
+  return Object.hasOwn(PEOPLE_VIEWS, name) ? (name as PeopleView) : '';
+}
+
+export async function countIn(db: Reader, view: PeopleView, today: PlainDate): Promise<number> {
+  const { table, holds }: View = PEOPLE_VIEWS[view];
+  const rows: SelectQueryBuilder<Tables, never, object> = db.selectFrom(table);
+  const { count } = await rows
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .$if(holds !== EVERY_ROW, (query) => query.where(holds(today)))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** By name. The test is a subquery, so that the name index leads and nothing is sorted. */
+function byName(db: Reader, view: PeopleView, today: PlainDate): Records {
+  const { table, holds }: View = PEOPLE_VIEWS[view];
+  const isIn = sql<boolean>`exists (
+    select 1 from ${sql.table(table)} as "hers" where "hers"."profileId" = "profiles"."id" and ${holds(today)} limit 1 offset 0
+  )`;
+  return selectRecords(db)
+    .where(table === 'profiles' ? holds(today) : isIn)
+    .orderBy('searchName')
+    .orderBy('profiles.id');
+}
+
+export function listIn(
+  db: Reader,
+  view: PeopleView,
+  today: PlainDate,
+  { limit, offset }: Slice,
+): Promise<PersonRecord[]> {
+  const { holds, order }: View = PEOPLE_VIEWS[view];
+  const ordered = order
+    ? selectRecords(db)
+        .where(holds(today))
+        .orderBy('expiresAt', order)
+        .orderBy('status', order)
+        .orderBy('profileId', order)
+    : byName(db, view, today);
+  return ordered.limit(limit).offset(offset).execute();
+}
+
+const EXPORTED_PER_STEP = 500;
+
+/** By name, in steps that let other requests in. */
+export async function* everyoneIn(
+  db: Reader,
+  view: PeopleView,
+  today: PlainDate,
+): AsyncGenerator<PersonRecord[]> {
+  let last: Pick<PersonRecord, 'searchName' | 'id'> | undefined = { searchName: '', id: '' };
+  while (last) {
+    const step: PersonRecord[] = await byName(db, view, today)
+      .where(sql`("searchName", "profiles"."id")`, '>', sql`(${last.searchName}, ${last.id})`)
+      .limit(EXPORTED_PER_STEP)
+      .execute();
+    yield step;
+    last = step.at(-1);
+    await setImmediate();
+  }
+}

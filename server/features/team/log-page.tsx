@@ -1,0 +1,117 @@
+import type { FastifyInstance } from 'fastify';
+import { DateTime } from 'luxon';
+import type { ReactElement } from 'react';
+import type { z } from 'zod';
+
+import type { Instant } from '@contract/dates';
+import { anyText, plainDate } from '@contract/fields';
+
+import { Input, Select } from '../../backoffice/fields';
+import { FilterForm, Pager, readFilter, readListQuery, readPage } from '../../backoffice/lists';
+import { BY_COMMAND } from '../../backoffice/log';
+import { Page } from '../../backoffice/page';
+import { List } from '../../backoffice/parts';
+import { show } from '../../backoffice/render';
+import { showTime } from '../../backoffice/times';
+import { nameOf } from '../../backoffice/viewer';
+import type { Context } from '../../platform/context';
+import { isIn } from '../../platform/db/is-in';
+import type { LogRow } from '../../platform/db/tables';
+import { ADMIN } from '../../platform/http/route-options';
+import { optional } from '../../platform/optional-field';
+import type { Slice } from '../../platform/paging';
+import { findPeople, searchFilter } from '../people/search';
+import { pageOfRecord, wordAction } from './log-words';
+import { listTeam } from './service';
+
+const MOST_PEOPLE = 200;
+
+const logFilter = searchFilter.extend({
+  /** An id, from the link on her page. */
+  person: optional(anyText),
+  colleague: optional(anyText),
+  from: optional(plainDate),
+  to: optional(plainDate),
+});
+
+type Line = LogRow & { fullName: string | null };
+
+async function listLog(
+  ctx: Context,
+  { person, q, colleague, from, to }: z.infer<typeof logFilter>,
+  { limit, offset }: Slice,
+): Promise<Line[]> {
+  const { read } = ctx.db;
+  const dayOf = (date: string): DateTime => DateTime.fromISO(date, { zone: ctx.charity.timeZone });
+  const instant = (time: DateTime): Instant => time.toJSDate().toISOString();
+  let lines = read
+    .selectFrom('staffLog')
+    .leftJoin('profiles', 'profiles.id', 'profileId')
+    .selectAll('staffLog')
+    .select('fullName');
+  if (person) lines = lines.where('profileId', '=', person);
+  if (q) lines = lines.where(isIn('profileId', await findPeople(read, q, MOST_PEOPLE)));
+  if (colleague) lines = lines.where('staffId', '=', colleague);
+  if (from) lines = lines.where('at', '>=', instant(dayOf(from)));
+  if (to) lines = lines.where('at', '<=', instant(dayOf(to).endOf('day')));
+  return lines.orderBy('at', 'desc').orderBy('staffLog.id').limit(limit).offset(offset).execute();
+}
+
+function LogLine({ line, who, zone }: { line: Line; who: string; zone: string }): ReactElement {
+  const [words, page] = [wordAction(line.action), pageOfRecord(line.action, line.recordId)];
+  return (
+    <li>
+      <div>
+        {page ? <a href={page}>{words}</a> : <strong>{words}</strong>}
+        <small>{`${who} · ${showTime(line.at, zone)}`}</small>
+      </div>
+      {line.profileId && <a href={`/staff/people/${line.profileId}`}>{line.fullName}</a>}
+    </li>
+  );
+}
+
+export function logPage(staff: FastifyInstance, ctx: Context): void {
+  staff.get('/log', ADMIN, async (request, reply) => {
+    const query = readListQuery(request);
+    const { filter, form } = readFilter(logFilter, request);
+    const names = Object.fromEntries(
+      (await listTeam(ctx.db.read)).map((each) => [each.id, nameOf(each)]),
+    );
+    const { rows, hasMore } = await readPage(query.page, async (slice) =>
+      filter ? listLog(ctx, filter, slice) : [],
+    );
+    return show(
+      reply.code(filter ? 200 : 422),
+      <Page title="Log" intro="Who did what, and when. Nothing that was typed is kept here.">
+        <FilterForm action="/staff/log" button="Show" form={form}>
+          {filter?.person ? (
+            <input type="hidden" name="person" value={filter.person} />
+          ) : (
+            <Input name="q" label="Person" placeholder="Name or number" />
+          )}
+          <Select name="colleague" label="Colleague" options={{ '': 'Everyone', ...names }} />
+          <Input name="from" label="From" type="date" />
+          <Input name="to" label="To" type="date" />
+        </FilterForm>
+        {filter?.person && (
+          <p className="notice">
+            This is about one person. <a href="/staff/log">Show the whole log</a>
+          </p>
+        )}
+        <section>
+          <List empty="Nothing was logged for this.">
+            {rows.map((line) => (
+              <LogLine
+                key={line.id}
+                line={line}
+                who={names[line.staffId ?? ''] ?? BY_COMMAND}
+                zone={ctx.charity.timeZone}
+              />
+            ))}
+          </List>
+        </section>
+        <Pager query={query} hasMore={hasMore} />
+      </Page>,
+    );
+  });
+}

@@ -1,0 +1,206 @@
+import type { FastifyInstance } from 'fastify';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+
+import { email, oneOf, text } from '@contract/fields';
+import { LENGTHS } from '@contract/limits';
+
+import { staffAction, type StaffAction } from '../../backoffice/action';
+import { Input, Radios } from '../../backoffice/fields';
+import { Confirm, Form } from '../../backoffice/form';
+import { Page } from '../../backoffice/page';
+import { List, Row, Section, Tag } from '../../backoffice/parts';
+import { show } from '../../backoffice/render';
+import { editable, type Shown } from '../../backoffice/shown';
+import { getStaffRow, hasRole, nameOf } from '../../backoffice/viewer';
+import type { Context } from '../../platform/context';
+import { STAFF_ROLES, type StaffRole, type StaffRow } from '../../platform/db/tables';
+import { parseInput } from '../../platform/errors';
+import { ADMIN, type ById } from '../../platform/http/route-options';
+import { optional } from '../../platform/optional-field';
+import { mailLink } from '../staff/passwords';
+import { changeColleague, invite, listTeam } from './service';
+
+const ROLES: Record<StaffRole, string> = {
+  volunteer: 'Volunteer: today’s door lists, and nothing else',
+  coordinator: 'Coordinator: also people, activities and courses',
+  caseworker: 'Caseworker: also tickets, erasure and people’s sign-in',
+  admin: 'Admin: also the team and the log',
+};
+
+const colleagueForm = z.object({
+  name: optional(text(LENGTHS.fullName)),
+  role: oneOf(STAFF_ROLES),
+});
+const invitationForm = colleagueForm.extend({ email });
+
+function standingOf({ removed, passwordHash }: StaffRow): 'Disabled' | 'Invited' | 'Active' {
+  if (removed) return 'Disabled';
+  return passwordHash ? 'Active' : 'Invited';
+}
+
+function colleagueFacts(colleague: StaffRow): Shown {
+  return {
+    ...editable('name', 'Name', colleague.name ?? ''),
+    ...editable('role', 'Role', colleague.role),
+    standing: { label: 'Account', text: colleague.removed ? 'Disabled' : 'Open' },
+  };
+}
+
+function ColleagueTags({ colleague }: { colleague: StaffRow }): ReactElement {
+  const standing = standingOf(colleague);
+  return (
+    <>
+      {standing !== 'Active' && (
+        <Tag tone={colleague.removed ? 'danger' : 'waiting'}>{standing}</Tag>
+      )}{' '}
+      <Tag tone="plain">{ROLES[colleague.role].split(':')[0]}</Tag>
+    </>
+  );
+}
+
+function ColleagueFields(): ReactElement {
+  return (
+    <>
+      <Input
+        name="name"
+        label="Name"
+        hint="Workers see its first word on replies."
+        autoComplete="off"
+        required
+      />
+      <Radios name="role" label="Role" options={ROLES} />
+    </>
+  );
+}
+
+async function teamPage(ctx: Context): Promise<ReactElement> {
+  return (
+    <Page title="Team">
+      <section>
+        <List empty="">
+          {(await listTeam(ctx.db.read)).map((colleague) => (
+            <Row
+              key={colleague.id}
+              href={`/staff/team/${colleague.id}`}
+              title={nameOf(colleague)}
+              detail={colleague.email}
+            >
+              <ColleagueTags colleague={colleague} />
+            </Row>
+          ))}
+        </List>
+      </section>
+      <Section title="Invite a colleague">
+        <Form action="/staff/team" button="Send the invitation">
+          <Input name="email" label="Email" type="email" autoComplete="off" required />
+          <ColleagueFields />
+        </Form>
+      </Section>
+    </Page>
+  );
+}
+
+async function colleaguePage(ctx: Context, id: string): Promise<ReactElement> {
+  const colleague = await getStaffRow(ctx.db.read, id);
+  const [page, shown] = [`/staff/team/${id}`, colleagueFacts(colleague)];
+  const linkButton = {
+    Active: 'Mail a password link',
+    Invited: 'Mail the invitation again',
+    Disabled: 'Invite again',
+  }[standingOf(colleague)];
+  const actions = (
+    <>
+      <a className="button outline" href={`/staff/log?colleague=${id}`}>
+        Log
+      </a>
+      <Form action={`${page}/link`} button={linkButton} tone="outline" shown={shown} />
+      {!colleague.removed && (
+        <Confirm
+          summary="Disable"
+          action={`${page}/disable`}
+          button="Yes, disable this account"
+          shown={shown}
+        >
+          <p>
+            Its sessions end at once, and its tickets become unassigned. The log keeps what it did.
+          </p>
+        </Confirm>
+      )}
+    </>
+  );
+  return (
+    <Page
+      title={nameOf(colleague)}
+      back={{ label: 'Team', href: '/staff/team' }}
+      intro={
+        <>
+          {colleague.email} <ColleagueTags colleague={colleague} />
+        </>
+      }
+      actions={actions}
+    >
+      <Section title="Name and role">
+        <Form action={page} button="Save" shown={shown}>
+          <ColleagueFields />
+        </Form>
+      </Section>
+    </Page>
+  );
+}
+
+export function teamPages(staff: FastifyInstance, ctx: Context): void {
+  staff.get('/team', ADMIN, async (_request, reply) => show(reply, await teamPage(ctx)));
+
+  staff.get<ById>('/team/:id', ADMIN, async ({ params }, reply) =>
+    show(reply, await colleaguePage(ctx, params.id)),
+  );
+
+  staffAction(staff, ctx, '/team', {
+    access: 'admin',
+    outcome: {
+      name: 'team.invite',
+      says: 'The invitation is on its way. It works for seven days.',
+    },
+    run: async (trx, { values }) => ({
+      recordId: await invite(trx, parseInput(invitationForm, values), ctx.now()),
+    }),
+    next: () => '/staff/team',
+    page: () => teamPage(ctx),
+  });
+
+  const onColleague = {
+    access: 'admin',
+    shown: async (db, id) => colleagueFacts(await getStaffRow(db, id)),
+    page: (id) => colleaguePage(ctx, id),
+    // An admin who has just stepped down can no longer open the team's pages.
+    async next(id, { staff: me }) {
+      const isAdmin = hasRole(await getStaffRow(ctx.db.read, me.id), 'admin');
+      return isAdmin ? `/staff/team/${id}` : '/staff';
+    },
+  } satisfies Partial<StaffAction>;
+
+  staffAction(staff, ctx, '/team/:id', {
+    ...onColleague,
+    outcome: { name: 'team.edit', says: 'Saved.' },
+    async run(trx, { id, values }) {
+      await getStaffRow(trx, id);
+      await changeColleague(trx, id, parseInput(colleagueForm, values));
+    },
+  });
+
+  staffAction(staff, ctx, '/team/:id/disable', {
+    ...onColleague,
+    outcome: { name: 'team.disable', says: 'The account is disabled.' },
+    run: (trx, { id }) => changeColleague(trx, id, { removed: 1 }),
+  });
+
+  staffAction(staff, ctx, '/team/:id/link', {
+    ...onColleague,
+    outcome: { name: 'team.link', says: 'The mail is on its way.' },
+    async run(trx, { id }) {
+      await changeColleague(trx, id, { removed: 0 });
+      await mailLink(trx, id, ctx.now());
+    },
+  });
+}

@@ -1,0 +1,35 @@
+import { stringify } from 'csv-stringify/sync';
+
+export type CsvRow = (string | number | null | undefined)[];
+
+/** Excel would drop the zeros of 00123, and make a number or a date of 12E3 and 3-12. */
+const REWRITTEN_BY_EXCEL = /^(0\d+|\d{12,}|\d+e\d+|\d{1,4}[-/]\d{1,4})$/i;
+
+const GUARD = /^'(?=['=+\-@\d\uff1d\uff0b\uff0d\uff20])/;
+
+/**
+ * With a byte order mark, by which Excel knows UTF-8. An apostrophe guards whatever would be taken
+ * as a formula and, `forExcel`, as a number.
+ */
+export async function* toCsv(
+  headings: readonly string[],
+  pages: AsyncIterable<CsvRow[]> | Iterable<CsvRow[]>,
+  { forExcel = true } = {},
+): AsyncGenerator<string> {
+  const string = (text: string): string =>
+    text.startsWith("'") || (forExcel && REWRITTEN_BY_EXCEL.test(text)) ? `'${text}` : text;
+  const options = {
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    // Where Excel splits on semicolons, what follows one must not become a cell, and so a formula.
+    quoted_match: /[;\t\r\n]/,
+    cast: { string },
+  } as const;
+  yield stringify([headings], { ...options, bom: true });
+  for await (const rows of pages) yield stringify(rows, options);
+}
+
+/** Takes off the apostrophe that `toCsv`, or a person, put before a cell. */
+export function unguarded(cell: string): string {
+  return cell.replace(GUARD, '');
+}

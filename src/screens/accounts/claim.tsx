@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useClaim } from '@/api/accounts';
+import { submitWith } from '@/api/forms';
+import { ConsentField } from '@/components/consent-field';
+import { Field } from '@/components/field';
+import { FormScreen } from '@/components/form-screen';
+import { NewPasswordFields } from '@/components/new-password-fields';
+import { Text } from '@/components/text';
+import { useLanguage, useT } from '@/i18n/translate';
+import { startOver } from '@/navigation/moves';
+import { claimInput, passwordsMatch } from '@contract/accounts';
+import { problem } from '@contract/fields';
+import { CODE_DIGITS } from '@contract/limits';
+
+const typedFields = claimInput
+  .extend({
+    // Checked here, so that a slip does not count as a guess.
+    code: claimInput.shape.code.regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), problem('WRONG_CODE')),
+    repeated: z.string(),
+  })
+  .check(passwordsMatch);
+
+const EMPTY = { code: '', email: '', password: '', repeated: '', consent: false };
+
+export function ClaimScreen(): ReactElement {
+  const t = useT();
+  const language = useLanguage();
+  const claim = useClaim(() => startOver('Tabs', 'Membership'));
+  const schema = typedFields.transform(({ repeated: _, ...details }) => ({ ...details, language }));
+  const form = useForm({ resolver: zodResolver(schema), defaultValues: EMPTY });
+  const { control } = form;
+  return (
+    <FormScreen
+      title={t('haveCode')}
+      control={control}
+      write={claim}
+      button={{ label: t('goOn'), onPress: submitWith(form, claim) }}
+      guardsLeaving
+    >
+      <Text>{t('haveCodeBody')}</Text>
+      <Field
+        control={control}
+        name="code"
+        kind="digits"
+        label={t('code')}
+        hint={t('codeHint', { count: CODE_DIGITS })}
+      />
+      <Field control={control} name="email" kind="email" label={t('email')} />
+      <NewPasswordFields control={control} />
+      <ConsentField control={control} />
+    </FormScreen>
+  );
+}
