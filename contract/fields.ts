@@ -27,6 +27,7 @@ function codePoints(value: string): number {
 
 /** For codes and numbers, never for prose: full-width, Burmese and Tamil digits become ASCII. */
 export function plainCharacters(typed: string): string {
+  if (/^[ -~]*$/.test(typed)) return typed.trim();
   return typed
     .normalize('NFKC')
     .replace(INVISIBLE, '')

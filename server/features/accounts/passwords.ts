@@ -30,7 +30,7 @@ export async function checkResetToken(ctx: Context, token: string): Promise<void
 
 async function setPassword(trx: Trx, profileId: string, passwordHash: string): Promise<void> {
   await trx.updateTable('profiles').set({ passwordHash }).where('id', '=', profileId).execute();
-  await dropResetLinks(trx, profileId);
+  await dropResetLinks(trx, [profileId]);
 }
 
 /** For someone who has proved who she is without a password. Her sessions end; her PIN stays. */

@@ -11,6 +11,7 @@ import type { Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
+import { isIn } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
 import type { ProfileRow } from '../../platform/db/tables';
 import { invalid, Refusal } from '../../platform/errors';
@@ -46,8 +47,8 @@ export function findByEmail(db: Reader, email: string): Promise<ProfileRow | und
   return db.selectFrom('profiles').selectAll().where('email', '=', email).executeTakeFirst();
 }
 
-export async function dropResetLinks(trx: Trx, profileId: string): Promise<void> {
-  await trx.deleteFrom('resetTokens').where('profileId', '=', profileId).execute();
+export async function dropResetLinks(trx: Trx, profileIds: string[]): Promise<void> {
+  await trx.deleteFrom('resetTokens').where(isIn('profileId', profileIds)).execute();
 }
 
 export async function refuseTakenEmail(
@@ -145,7 +146,7 @@ export async function changeProfile(
     if (newEmail) {
       await refuseTakenEmail(trx, newEmail, id);
       // Whoever reads the old mailbox must not keep a way in.
-      await dropResetLinks(trx, id);
+      await dropResetLinks(trx, [id]);
     }
     const searchName = details.fullName && searchable(details.fullName);
     const changes = { ...details, email: newEmail, searchName };

@@ -60,8 +60,12 @@ const forgetOrganiserCancellation = compiledWrite<Seat>((db, slot) =>
 
 const insertBooking = compiledWrite<Booking>((db, slot) =>
   db.insertInto('bookings').values({
-    ...slot.all(...BOOKING_COLUMNS),
+    id: slot('id'),
+    activityId: slot('activityId'),
+    profileId: slot('profileId'),
+    status: slot('status'),
     cancelledByOrganiser: 0,
+    createdAt: slot('createdAt'),
   }),
 );
 

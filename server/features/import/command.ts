@@ -1,15 +1,14 @@
 import { log } from '../../backoffice/log';
 import type { Hub } from '../../platform/context';
 import { SetupError } from '../../platform/errors';
-import { savePeople } from '../people/records';
 import { COLUMN_LABELS, guessColumns } from './columns';
 import type { DateOrder } from './dates';
 import {
   describeChanges,
   hasOtherName,
-  type Plan,
   planImport,
   type Planned,
+  prepareImport,
   summarise,
 } from './plan';
 import { readRows } from './rows';
@@ -45,16 +44,7 @@ export async function importFile(
   if (reading.question)
     throw new SetupError(`${reading.question.text} ${CURES[reading.question.about]}`);
 
-  const plan: Plan = dryRun
-    ? await planImport(ctx, ctx.db.read, reading.rows)
-    : await ctx.db.write(async (trx) => {
-        const fresh = await planImport(ctx, trx, reading.rows);
-        const people = [...fresh.added, ...fresh.updated];
-        if (fresh.refused.length > 0 || people.length === 0) return fresh;
-        await savePeople(ctx, trx, people, null);
-        await log(trx, { staffId: null, action: 'people.import', at: ctx.now() });
-        return fresh;
-      });
+  const plan = await planImport(ctx, reading.rows);
   if (plan.refused.length > 0) {
     const lines = plan.refused.map(({ number, reasons }) => `Row ${number}: ${reasons.join(' ')}`);
     throw new SetupError(
@@ -63,6 +53,13 @@ export async function importFile(
         'Nothing was imported. Mend these rows, or leave them out on the staff page Import.',
       ].join('\n'),
     );
+  }
+  if (!dryRun && plan.added.length + plan.updated.length > 0) {
+    const save = await prepareImport(ctx, plan, null);
+    await ctx.db.write(async (trx) => {
+      await save(trx);
+      await log(trx, { staffId: null, action: 'people.import', at: ctx.now() });
+    });
   }
   const used = columns.flatMap((column, index) =>
     column ? `“${table.headings[index]}” as ${COLUMN_LABELS[column]}` : [],

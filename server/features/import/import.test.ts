@@ -9,6 +9,7 @@ import { wordsOf } from '../../testing/forms';
 import { serverForEachTest, startServer } from '../../testing/harness';
 import { bytesOf } from '../../testing/machine';
 import { selectRecords } from '../people/records';
+import { planImport, prepareImport } from './plan';
 
 const charity = { callingCode: '+65' };
 const server = serverForEachTest({ charity });
@@ -65,11 +66,34 @@ test('a colleague’s import of the same people, or two hours, sends the form ba
   const rows = 'Sample A,81230000,,1,,';
   const form = server.staff.formIn(await server.staff.preview(HEADINGS + rows), '/import');
   await bring(rows);
-  expect(said(await form.send())).toMatch(/changed after the preview/);
+  expect(said(await form.send())).toMatch(/changed meanwhile/);
   server.tick(2 * HOUR);
   expect(said(await form.send())).toMatch(/Choose the file/);
   await server.catchUp();
   expect(await server.rows('importDrafts')).toEqual([]);
+});
+
+test('of two colleagues who import one file at once, one does', async () => {
+  const file = `${HEADINGS}Sample A,81230000,,,,`;
+  const colleagues = [server.staff, await server.staffAs('coordinator')];
+  const forms = await Promise.all(
+    colleagues.map(async (staff) => staff.formIn(await staff.preview(file), '/import')),
+  );
+  expect(
+    (await Promise.all(forms.map((form) => form.send()))).map(({ status }) => status).sort(),
+  ).toEqual([303, 409]);
+  expect(await people()).toHaveLength(1);
+});
+
+test('a plan is not carried out once someone in it has changed', async () => {
+  const fields = { fullName: 'Sample Renamed', email: 'hers@example.org' };
+  const plan = await planImport(server.ctx, [
+    { number: 2, cells: [], fields, problems: {}, reasons: [] },
+  ]);
+  await server.worker({ email: fields.email });
+  await expect(server.ctx.db.write(await prepareImport(server.ctx, plan, null))).rejects.toThrow(
+    'changed meanwhile',
+  );
 });
 
 test('importing again changes nothing, also after a renewal, and tells nobody', async () => {

@@ -1,13 +1,9 @@
-import type { Expression, SqlBool } from 'kysely';
-
-import type { Reader } from '../../platform/db/database';
-import { isIn } from '../../platform/db/is-in';
-import { inSteps } from '../../platform/in-steps';
+import { isIn } from '../../platform/db/lists';
 import { searchable } from '../accounts/search-name';
 import { hasNumberIn, numberKey } from '../membership/numbers';
 import { PERSON_FIELDS, type PersonFields, tidy } from '../people/fields';
-import { type PersonRecord, selectRecords } from '../people/records';
-import { ROWS_PER_STEP } from './limits';
+import type { PersonRecord } from '../people/records';
+import type { Finder } from './finder';
 import type { Row } from './rows';
 
 // Works out whom each row is about: by member number, then email, then name with phone.
@@ -67,18 +63,6 @@ function isRepeatOf(row: Row, earlier: Row): boolean {
   return JSON.stringify(row.fields) === JSON.stringify(earlier.fields);
 }
 
-async function lookUp(
-  db: Reader,
-  keys: Iterable<string>,
-  where: (keys: string[]) => Expression<SqlBool>,
-): Promise<PersonRecord[]> {
-  const found: PersonRecord[] = [];
-  for await (const step of inSteps([...keys], ROWS_PER_STEP)) {
-    for (const record of await selectRecords(db).where(where(step)).execute()) found.push(record);
-  }
-  return found;
-}
-
 /** Of rows that share a number or an email and differ, nothing tells which is right. */
 function refuseTwins(groups: Map<string, Match[]>, what: string): void {
   for (const [first, ...others] of groups.values()) {
@@ -106,22 +90,22 @@ function claim(claims: Claims, match: Match, record: PersonRecord): void {
   else claims.set(record.id, Object.assign(match, { before: record }));
 }
 
-async function matchByNumber(db: Reader, matches: Match[], claims: Claims): Promise<void> {
+async function matchByNumber(finder: Finder, matches: Match[], claims: Claims): Promise<void> {
   const byNumber = groupBy(matches, ({ row }) => numberOf(row.fields));
   refuseTwins(byNumber, 'member number');
-  for (const record of await lookUp(db, byNumber.keys(), hasNumberIn)) {
+  for (const record of await finder.lookUp(byNumber.keys(), hasNumberIn)) {
     const [match] = byNumber.get(numberOf(record) ?? '') ?? [];
     if (match) claim(claims, match, record);
   }
 }
 
-async function matchByEmail(db: Reader, matches: Match[], claims: Claims): Promise<void> {
+async function matchByEmail(finder: Finder, matches: Match[], claims: Claims): Promise<void> {
   const byEmail = groupBy(matches, ({ row }) => emailOf(row.fields));
   refuseTwins(byEmail, 'email');
   const unknown = [...byEmail].flatMap(([email, [match]]) =>
     match?.before?.email === email ? [] : email,
   );
-  for (const record of await lookUp(db, unknown, (step) => isIn('email', step))) {
+  for (const record of await finder.lookUp(unknown, (step) => isIn('email', step))) {
     const [match] = byEmail.get(record.email ?? '') ?? [];
     if (!match) continue;
     if (match.before)
@@ -150,9 +134,9 @@ function chooseAmong(alike: PersonRecord[], rivals: Match[], match: Match, claim
   else if (twin) match.refusal = `Row ${twin.row.number} has the same name and phone.`;
 }
 
-async function matchByName(db: Reader, matches: Match[], claims: Claims): Promise<void> {
+async function matchByName(finder: Finder, matches: Match[], claims: Claims): Promise<void> {
   const byName = groupBy(matches.filter(isOpen), ({ row }) => nameOf(row.fields));
-  const stored = await lookUp(db, byName.keys(), (step) => isIn('searchName', step));
+  const stored = await finder.lookUp(byName.keys(), (step) => isIn('searchName', step));
   const byPhone = groupBy(stored, ({ searchName, phone }) => phone && `${searchName} ${phone}`);
   const byDigits = groupBy(
     stored,
@@ -174,9 +158,10 @@ async function matchByName(db: Reader, matches: Match[], claims: Claims): Promis
   }
 }
 
-export async function matchRows(db: Reader, rows: Row[]): Promise<Match[]> {
+export async function matchRows(finder: Finder, rows: Row[]): Promise<Match[]> {
   const matches: Match[] = rows.map((row) => ({ row }));
   const claims: Claims = new Map();
-  for (const pass of [matchByNumber, matchByEmail, matchByName]) await pass(db, matches, claims);
+  for (const pass of [matchByNumber, matchByEmail, matchByName])
+    await pass(finder, matches, claims);
   return matches;
 }

@@ -1,7 +1,10 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { showCount } from '../../backoffice/parts';
 import { type Hub, today } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
-import { isIn } from '../../platform/db/is-in';
+import { isIn } from '../../platform/db/lists';
+import { noLongerApplies, type Refusal } from '../../platform/errors';
 import { searchable } from '../accounts/search-name';
 import {
   FIELD_LABELS,
@@ -12,9 +15,13 @@ import {
   TERM_FIELDS,
   tidy,
 } from '../people/fields';
-import type { PersonChange, PersonRecord } from '../people/records';
+import type { PersonRecord } from '../people/records';
+import { type PersonChange, prepareSave, type Save } from '../people/saving';
+import { Finder } from './finder';
 import { matchRows } from './matching';
 import { reasonsFor, type Row } from './rows';
+
+const BREATH_MS = 5;
 
 export interface Planned extends PersonChange {
   row: Row;
@@ -27,6 +34,7 @@ export interface Plan {
   updated: Planned[];
   unchanged: number;
   refused: Row[];
+  finder: Finder;
 }
 
 /** Her number never changes. With an account, nothing but her membership does. */
@@ -81,16 +89,18 @@ export function hasOtherName({ before, row }: Planned): boolean {
   return !before.searchName.split(/[\s,]+/).some((word) => words.includes(word));
 }
 
-export async function planImport(ctx: Hub, db: Reader, rows: Row[]): Promise<Plan> {
+export async function planImport(ctx: Hub, rows: Row[]): Promise<Plan> {
+  const finder = new Finder(ctx.db.read);
   const plan: Plan = {
     added: [],
     updated: [],
     unchanged: 0,
+    finder,
     refused: rows.filter(({ reasons }) => reasons.length > 0),
   };
   const planned: Planned[] = [];
   for (const { row, before, isRepeat, refusal } of await matchRows(
-    db,
+    finder,
     rows.filter(({ reasons }) => reasons.length === 0),
   )) {
     if (refusal) plan.refused.push({ ...row, reasons: [refusal] });
@@ -98,7 +108,7 @@ export async function planImport(ctx: Hub, db: Reader, rows: Row[]): Promise<Pla
     else
       planned.push({ row, before, changes: before ? changesTo(before, row.fields) : row.fields });
   }
-  await keepLaterDecisions(db, planned);
+  await keepLaterDecisions(ctx.db.read, planned);
 
   const day = today(ctx);
   for (const each of planned) {
@@ -112,6 +122,23 @@ export async function planImport(ctx: Hub, db: Reader, rows: Row[]): Promise<Pla
   plan.updated = [...renamed, ...plan.updated.filter((each) => !renamed.has(each))];
   plan.refused.sort((a, b) => a.number - b.number);
   return plan;
+}
+
+export function changedMeanwhile(): Refusal {
+  return noLongerApplies(
+    'Nothing was imported, because the people here or your choices changed meanwhile. Check, and try again.',
+  );
+}
+
+/** Call it before the write, and what it gives inside. */
+export async function prepareImport(ctx: Hub, plan: Plan, staffId: string | null): Promise<Save> {
+  const save = prepareSave(ctx, [...plan.added, ...plan.updated], staffId);
+  // Whoever has waited for that is served now, and need not wait for the write as well.
+  await setTimeout(BREATH_MS);
+  return async (trx) => {
+    if (!(await plan.finder.wouldSeeTheSame(trx))) throw changedMeanwhile();
+    return save(trx);
+  };
 }
 
 export function summarise({ added, updated, unchanged, refused }: Plan): string {

@@ -16,6 +16,8 @@ export interface Upload {
   table: Table;
   choices: Choices;
   reading: Reading;
+  /** Left out while the reading has a question. */
+  plan?: Plan;
 }
 
 /** What a preview promised. An import that would do anything else is sent back. */
@@ -101,14 +103,8 @@ function PlannedRows({ title, planned }: { title: string; planned: Planned[] }):
   );
 }
 
-export function Preview({
-  upload,
-  plan,
-}: {
-  upload: Upload;
-  plan: Plan | undefined;
-}): ReactElement {
-  const { reading, choices } = upload;
+export function Preview({ upload }: { upload: Upload }): ReactElement {
+  const { reading, choices, plan } = upload;
   const toSave = plan ? plan.added.length + plan.updated.length : 0;
   const refused = plan?.refused ?? [];
   const otherButtons = (

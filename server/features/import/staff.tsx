@@ -11,14 +11,12 @@ import { Section, showCount } from '../../backoffice/parts';
 import { sendBack, show } from '../../backoffice/render';
 import type { Context } from '../../platform/context';
 import { type CsvRow, toCsv } from '../../platform/csv';
-import { noLongerApplies } from '../../platform/errors';
 import { inSteps } from '../../platform/in-steps';
-import { savePeople } from '../people/records';
 import { type Column, COLUMN_LABELS, type Columns, guessColumns } from './columns';
 import { DATE_ORDERS } from './dates';
 import { keepDraft, openDraft } from './drafts';
 import { MAX_BYTES, MAX_MB, MAX_ROWS, ROWS_PER_STEP, unreadable } from './limits';
-import { planImport, summarise } from './plan';
+import { changedMeanwhile, planImport, prepareImport, summarise } from './plan';
 import { digestOf, IMPORT, Preview, type Upload } from './preview';
 import { isShifted, readRows, type Row } from './rows';
 import { discreetly, readTable } from './table';
@@ -35,14 +33,20 @@ async function readUpload(ctx: Context, values: FormValues): Promise<Upload | un
     ),
     order: DATE_ORDERS.find((order) => order === values.dates),
   };
-  return { table, choices, reading: await readRows(ctx, table, choices) };
+  const reading = await readRows(ctx, table, choices);
+  return {
+    table,
+    choices,
+    reading,
+    plan: reading.question ? undefined : await planImport(ctx, reading.rows),
+  };
 }
 
-async function rowsOf(ctx: Context, values: FormValues): Promise<Upload & { rows: Row[] }> {
+async function readPlanned(ctx: Context, values: FormValues): Promise<Required<Upload>> {
   const upload = await readUpload(ctx, values);
   if (!upload) throw unreadable(CHOOSE_FILE);
-  if (upload.reading.question) throw unreadable('Nothing was imported. Answer the question first.');
-  return { ...upload, rows: upload.reading.rows };
+  if (!upload.plan) throw unreadable('Nothing was imported. Answer the question first.');
+  return { ...upload, plan: upload.plan };
 }
 
 function FileForm(): ReactElement {
@@ -84,16 +88,13 @@ async function importPage(ctx: Context, { returned }: FastifyRequest): Promise<R
       </Page>
     );
   }
-  const plan = upload.reading.question
-    ? undefined
-    : await planImport(ctx, ctx.db.read, upload.reading.rows);
   return (
     <Page
       title="Check before you import"
       intro="Nothing is saved yet."
       back={{ label: 'Choose another file', href: IMPORT }}
     >
-      <Preview upload={upload} plan={plan} />
+      <Preview upload={upload} />
     </Page>
   );
 }
@@ -124,18 +125,18 @@ export function importPages(staff: FastifyInstance, ctx: Context): void {
       };
     },
     isRedraw: ({ preview }) => preview === 'on',
-    prepare: ({ values }) => rowsOf(ctx, values),
-    async run(trx, { values, staff: { id: staffId } }, upload) {
-      const plan = await planImport(ctx, trx, upload.rows);
-      if (values._previewed !== digestOf(upload, plan))
-        throw noLongerApplies(
-          'Nothing was imported, because your choices or the people here changed after the preview. Check this new one.',
-        );
+    async prepare({ values, staff: { id: staffId } }) {
+      const upload = await readPlanned(ctx, values);
+      return { upload, save: await prepareImport(ctx, upload.plan, staffId) };
+    },
+    async run(trx, { values }, { upload, save }) {
+      const { plan } = upload;
+      if (values._previewed !== digestOf(upload, plan)) throw changedMeanwhile();
       if (plan.refused.length > 0 && !values.leaveOut)
         throw unreadable(
           'Nothing was imported. Mend the refused rows, or tick the box to leave them out.',
         );
-      await savePeople(ctx, trx, [...plan.added, ...plan.updated], staffId);
+      await save(trx);
       return { recordId: null, says: `Imported: ${summarise(plan)}.` };
     },
     next: () => '/staff/people',
@@ -144,9 +145,8 @@ export function importPages(staff: FastifyInstance, ctx: Context): void {
 
   staff.post('/import/refused.csv', async (request, reply) => {
     try {
-      const { table, choices, rows } = await rowsOf(ctx, readForm(request.body));
-      const { refused } = await planImport(ctx, ctx.db.read, rows);
-      const lines = refused.map((row) => [
+      const { table, choices, plan } = await readPlanned(ctx, readForm(request.body));
+      const lines = plan.refused.map((row) => [
         row.number,
         row.reasons.join(' '),
         ...refusedCells(row, choices.columns),

@@ -1,14 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
 
 import { addDays, addYears, type PlainDate } from '@contract/dates';
-import { canApply, hasTerm, type Membership, nextTerm, renewalOpensOn } from '@contract/membership';
+import {
+  canApply,
+  hasTerm,
+  type Membership,
+  nextTerm,
+  RENEWAL_WINDOW_DAYS,
+} from '@contract/membership';
 
 import { showDate } from '../../backoffice/times';
 import { type Hub, today } from '../../platform/context';
-import { compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
+import { asTable, isIn } from '../../platform/db/lists';
 import type { ApplicationRow, DecisionRow, MembershipRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
 import { getProfile } from '../accounts/service';
@@ -56,15 +62,21 @@ export async function getMembershipFile(
 /** Who decides about whom. Nobody is known for a command on the server. */
 export type Case = Pick<DecisionRow, 'profileId' | 'staffId'>;
 
-export const addDecision = compiledWrite<Omit<DecisionRow, 'sequence'>>((db, slot) =>
-  db.insertInto('membershipDecisions').values({
-    ...slot.all('profileId', 'staffId', 'kind', 'reason', 'startsAt', 'expiresAt', 'decidedAt'),
-    sequence: db
-      .selectFrom('membershipDecisions')
-      .select(sql<number>`coalesce(max("sequence"), 0) + 1`.as('next'))
-      .where('profileId', '=', slot('profileId')),
-  }),
-);
+/** The statement that adds one for each of `terms`, which names nobody twice. */
+export function newDecisions(
+  terms: Pick<DecisionRow, 'profileId' | 'startsAt' | 'expiresAt'>[],
+  {
+    kind,
+    staffId,
+    reason,
+    decidedAt,
+  }: Pick<DecisionRow, 'kind' | 'staffId' | 'reason' | 'decidedAt'>,
+): RawBuilder<unknown> {
+  return sql`insert into "membershipDecisions" ("profileId", "startsAt", "expiresAt", "kind", "staffId", "reason", "decidedAt", "sequence")
+    select "given".*, ${kind}, ${staffId}, ${reason}, ${decidedAt},
+      (select coalesce(max("sequence"), 0) + 1 from "membershipDecisions" where "profileId" = "given"."profileId")
+    from ${asTable(terms, ['profileId', 'startsAt', 'expiresAt'])}`;
+}
 
 async function record(
   ctx: Hub,
@@ -79,7 +91,12 @@ async function record(
     .onConflict((conflict) => conflict.column('profileId').doUpdateSet(changes))
     .execute();
   const { rejectReason: reason = null, startsAt = null, expiresAt = null } = changes;
-  await addDecision(trx, { ...about, kind, reason, startsAt, expiresAt, decidedAt: ctx.now() });
+  await newDecisions([{ ...about, startsAt, expiresAt }], {
+    ...about,
+    kind,
+    reason,
+    decidedAt: ctx.now(),
+  }).execute(trx);
 }
 
 async function takeApplication(trx: Trx, profileId: string): Promise<ApplicationRow> {
@@ -149,15 +166,22 @@ export async function admitMember(
 }
 
 /** For when she turns out to have a term already. Near its end, her application stays, as a renewal. */
-export async function settleApplication(ctx: Hub, trx: Trx, profileId: string): Promise<void> {
-  const { renewalPending, expiresAt } = await getMembership(ctx, trx, profileId);
-  if (!renewalPending || !expiresAt || renewalOpensOn(expiresAt) <= today(ctx)) return;
-  const application = await takeApplication(trx, profileId);
-  await trx
-    .updateTable('memberships')
-    .set(application)
-    .where('profileId', '=', profileId)
+export async function settleApplications(ctx: Hub, trx: Trx, profileIds: string[]): Promise<void> {
+  const settled = await trx
+    .selectFrom('applications')
+    .innerJoin('memberships', 'memberships.profileId', 'applications.profileId')
+    .select('applications.profileId')
+    .where(isIn('applications.profileId', profileIds))
+    .where('expiresAt', '>', addDays(today(ctx), RENEWAL_WINDOW_DAYS))
     .execute();
+  for (const { profileId } of settled) {
+    const application = await takeApplication(trx, profileId);
+    await trx
+      .updateTable('memberships')
+      .set(application)
+      .where('profileId', '=', profileId)
+      .execute();
+  }
 }
 
 /** A rejected renewal leaves the running term, and the approved details, alone. */

@@ -2,7 +2,7 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 
 import { increment } from '../../platform/db/counters';
 import type { Trx } from '../../platform/db/database';
-import { isIn } from '../../platform/db/is-in';
+import { isIn } from '../../platform/db/lists';
 
 export function formatMemberNo(serial: number): string {
   return `M${String(serial).padStart(5, '0')}`;
@@ -13,8 +13,10 @@ export function numberKey(memberNo: string): string {
   return memberNo.replace(/[a-z]+/g, (letters) => letters.toUpperCase());
 }
 
+/** For a query of profiles. A subquery, since the index is not used through a left join. */
 export function hasNumberIn(memberNos: string[]): Expression<SqlBool> {
-  return isIn(sql`upper("memberNo")`, memberNos.map(numberKey));
+  const isListed = isIn(sql`upper("memberNo")`, memberNos.map(numberKey));
+  return sql`"profiles"."id" in (select "profileId" from "memberships" where ${isListed})`;
 }
 
 /** From a counter, so that an erased member's number is never given out again. */

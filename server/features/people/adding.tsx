@@ -18,7 +18,8 @@ import { LastDayField } from '../membership/sections';
 import { MainDetails, OtherDetails, readChanges } from './details-form';
 import { FIELD_LABELS, readFields } from './fields';
 import { PersonRow } from './person-row';
-import { savePeople, selectRecords } from './records';
+import { selectRecords } from './records';
+import { savePerson } from './saving';
 import { findLikelyMatches, type LikelyMatch } from './search';
 
 /** The ids of the likely matches that the form has shown. */
@@ -47,7 +48,7 @@ export async function addPerson(
       .where(hasNumberIn([changes.memberNo]))
       .executeTakeFirst());
   if (holder) throw invalid({ memberNo: `${holder.fullName} has this number.` });
-  const [profileId = ''] = await savePeople(ctx, trx, [{ changes }], staffId);
+  const profileId = await savePerson(ctx, trx, { changes });
   if (values.isMember || expiresAt)
     await admitMember(ctx, trx, { profileId, staffId }, expiresAt ?? undefined);
   return profileId;

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { addYears, type PlainDate } from '@contract/dates';
+import type { PlainDate } from '@contract/dates';
 import { email, plainCharacters, plainDate, text } from '@contract/fields';
 import { type Language, LANGUAGES } from '@contract/languages';
 import { type LengthLimit, LENGTHS } from '@contract/limits';
@@ -53,10 +53,12 @@ const PERMIT_NUMBER = /(?<![a-z\d])[STFGM] ?\d{4}(\d{3}) ?([A-Z])(?![a-z\d]|\S*@
 const MASK = '•••••';
 
 export function withoutPermitNumbers(words: string): string {
+  if (!/\d{7}/.test(words)) return words;
   return words.replace(PERMIT_NUMBER, `${MASK}$1$2`);
 }
 
 export function tidy(typed: string): string {
+  if (/^[!-~]+( [!-~]+)*$/.test(typed)) return typed;
   return typed
     .normalize()
     .replace(/\s+/g, ' ')
@@ -143,6 +145,11 @@ export function readFields(
 const LAST_YEAR = '2099';
 const OLDEST_AGE = 110;
 
+/** Good for comparing alone, since it may give 29 February in any year. It is far quicker than a `Date`. */
+function yearsLater(date: PlainDate, years: number): string {
+  return `${Math.min(parseInt(date) + years, 9999)}${date.slice(4)}`;
+}
+
 /** Only what changes is judged, so that what is stored never stands in the way. */
 export function implausible(
   changes: Partial<PersonFields>,
@@ -151,9 +158,9 @@ export function implausible(
 ): Problems {
   const problems: Problems = {};
   const { dateOfBirth, startsAt, expiresAt } = changes;
-  if (dateOfBirth && addYears(dateOfBirth, MINIMUM_AGE) > today)
+  if (dateOfBirth && yearsLater(dateOfBirth, MINIMUM_AGE) > today)
     problems.dateOfBirth = `is ${showDate(dateOfBirth)}, and she must be ${MINIMUM_AGE}. Check the year`;
-  if (dateOfBirth && addYears(dateOfBirth, OLDEST_AGE) < today)
+  if (dateOfBirth && yearsLater(dateOfBirth, OLDEST_AGE) < today)
     problems.dateOfBirth = `is ${showDate(dateOfBirth)}. Check the year`;
   if (expiresAt && (expiresAt.slice(0, 4) > LAST_YEAR || expiresAt < '1970'))
     problems.expiresAt = `is ${showDate(expiresAt)}. Check the year`;

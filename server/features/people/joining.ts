@@ -5,9 +5,10 @@ import type { Trx } from '../../platform/db/database';
 import { noLongerApplies } from '../../platform/errors';
 import { moveBookings } from '../activities/bookings';
 import { moveEnrollments } from '../courses/enrollments';
-import { settleApplication } from '../membership/decisions';
+import { settleApplications } from '../membership/decisions';
 import { moveNotices } from '../notices/service';
-import { getRecord, IN_APPLICATION, type PersonRecord, savePeople } from './records';
+import { getRecord, type PersonRecord } from './records';
+import { IN_APPLICATION, savePerson } from './saving';
 
 /** Her account takes the record's number, the later of their terms, and whatever details it lacks. */
 async function joinDetails(
@@ -29,8 +30,8 @@ async function joinDetails(
     ...Object.fromEntries(details.map((field) => [field, hers[field] ?? old[field]])),
     memberNo: old.memberNo ?? hers.memberNo,
   };
-  await savePeople(ctx, trx, [{ before, changes }], null);
-  await settleApplication(ctx, trx, hers.id);
+  await savePerson(ctx, trx, { before, changes });
+  await settleApplications(ctx, trx, [hers.id]);
 }
 
 async function joinHistories(trx: Trx, from: string, to: string): Promise<void> {

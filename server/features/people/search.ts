@@ -12,7 +12,7 @@ import { optional } from '../../platform/optional-field';
 import { searchable } from '../accounts/search-name';
 import { formatMemberNo, hasNumberIn, numberKey } from '../membership/numbers';
 import type { PersonFields } from './fields';
-import { listRecords, type PersonRecord } from './records';
+import { listRecords, type PersonRecord, selectRecords } from './records';
 
 const PEOPLE_PER_STEP = 5000;
 const MAX_WORDS = 8;
@@ -51,9 +51,7 @@ export async function findByMemberNo(db: Reader, term: string): Promise<string[]
     (_, length) => digits?.padStart(length + 1, '0') ?? '',
   );
   const written = plainCharacters(term);
-  const rows = await db
-    .selectFrom('memberships')
-    .select(['profileId', 'memberNo'])
+  const rows = await selectRecords(db)
     .where(
       hasNumberIn([
         written,
@@ -62,7 +60,7 @@ export async function findByMemberNo(db: Reader, term: string): Promise<string[]
     )
     .execute();
   const exact = rows.filter(({ memberNo }) => numberKey(memberNo ?? '') === numberKey(written));
-  return (exact.length > 0 ? exact : rows).map(({ profileId }) => profileId);
+  return (exact.length > 0 ? exact : rows).map(({ id }) => id);
 }
 
 /** Reads the name index in steps, and lets other requests in between them. */

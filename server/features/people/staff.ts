@@ -26,7 +26,8 @@ import { exportPages } from './exports';
 import { joiningPages } from './joining-pages';
 import { peopleList } from './list-page';
 import { personPage } from './person-page';
-import { getRecord, IN_APPLICATION, savePeople } from './records';
+import { getRecord } from './records';
+import { IN_APPLICATION, savePerson } from './saving';
 
 const erasureForm = z.object({ confirmEmail: requiredText });
 
@@ -53,7 +54,7 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
         if (before.usesApp) requireRole(me, 'caseworker');
         await refuseTakenEmail(trx, changes.email, profileId);
       }
-      await savePeople(ctx, trx, [{ before, changes }], me.id);
+      await savePerson(ctx, trx, { before, changes });
       // Or approving her application would bring the mistake back.
       for (const field of IN_APPLICATION.filter((each) => changes[each]))
         await trx

@@ -15,7 +15,7 @@ import { show } from '../../backoffice/render';
 import { showTime } from '../../backoffice/times';
 import { nameOf } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
-import { isIn } from '../../platform/db/is-in';
+import { isIn } from '../../platform/db/lists';
 import type { LogRow } from '../../platform/db/tables';
 import { ADMIN } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';

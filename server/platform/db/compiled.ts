@@ -6,18 +6,7 @@ class Slot<Values> {
   constructor(readonly name: keyof Values) {}
 }
 
-interface Slots<Values> {
-  <Name extends keyof Values>(name: Name): RawBuilder<Values[Name]>;
-  /** For columns that are named as their values are. */
-  all<Name extends keyof Values>(...names: Name[]): { [Each in Name]: RawBuilder<Values[Each]> };
-}
-
-function slotsFor<Values>(): Slots<Values> {
-  const slot = (name: keyof Values): RawBuilder<unknown> => sql`${new Slot<Values>(name)}`;
-  const all = (...names: (keyof Values)[]): object =>
-    Object.fromEntries(names.map((name) => [name, slot(name)]));
-  return Object.assign(slot, { all }) as Slots<Values>;
-}
+type Slots<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
 
 type Build<Db, Values, Row> = (db: Db, slot: Slots<Values>) => Compilable<Row>;
 
@@ -29,7 +18,7 @@ export function compiledWrite<Values, Row = unknown>(
 ): Query<Values, Row, Trx> {
   let query: CompiledQuery<Row> | undefined;
   return async (db, values) => {
-    query ??= build(db, slotsFor()).compile();
+    query ??= build(db, (name) => sql`${new Slot<Values>(name)}`).compile();
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Slot ? values[parameter.name as keyof Values] : parameter,
     );

@@ -38,6 +38,19 @@ test('when a commit fails, none of its writes is acknowledged or kept', async ()
   await db.close();
 });
 
+test('a read beside a long write neither waits for it nor sees its changes', async () => {
+  const db = openDatabase(dataFolder(), { create: true });
+  const read = () =>
+    db.read
+      .selectFrom('counters')
+      .select('value')
+      .where('name', '=', 'memberNo')
+      .executeTakeFirst();
+  const during = await db.write((trx) => increment(trx, 'memberNo').then(read));
+  expect([during, await read()]).toEqual([{ value: 0 }, { value: 1 }]);
+  await db.close();
+});
+
 test('a failed migration leaves the database as it was', () => {
   const sqlite = connect(dataFolder());
   migrate(sqlite);

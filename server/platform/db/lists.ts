@@ -1,0 +1,20 @@
+import { type AliasedRawBuilder, type Expression, sql, type SqlBool } from 'kysely';
+
+// A list goes to the database as one JSON value, so that one SQL text serves for any length.
+
+export function isIn(column: string | Expression<unknown>, values: string[]): Expression<SqlBool> {
+  const tested = typeof column === 'string' ? sql.ref(column) : column;
+  return sql`${tested} in (select "value" from json_each(${JSON.stringify(values)}))`;
+}
+
+/** Text columns of `rows`, as a table to select from. Thousands are then written by one statement. */
+export function asTable<Row, Column extends keyof Row & string>(
+  rows: Row[],
+  columns: readonly Column[],
+): AliasedRawBuilder<Pick<Row, Column>, 'given'> {
+  const cells = columns.map(
+    (column, index) => sql`"value" ->> ${sql.lit(index)} as ${sql.id(column)}`,
+  );
+  const json = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+  return sql<Pick<Row, Column>>`(select ${sql.join(cells)} from jsonb_each(${json}))`.as('given');
+}
