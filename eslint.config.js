@@ -14,7 +14,7 @@ const FEATURES = [
   ['listings'],
   ['activities', 'courses', 'support'],
   ['schedule', 'people'],
-  ['import', 'team'],
+  ['import', 'team', 'door', 'reports'],
 ];
 
 // A feature that is missing above may import no other, and no other may import it.

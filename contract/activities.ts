@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ATTENDANCES } from './attendance';
 import { addMs, DAY_MS, type Instant } from './dates';
 import { presentationFields } from './translations';
 
@@ -26,7 +27,10 @@ export const bookingRecord = z.object({
   id: z.string(),
   activityId: z.string(),
   profileId: z.string(),
-  status: z.enum(['Booked', 'Cancelled']),
+  status: z.enum(['Booked', 'Cancelled', ...ATTENDANCES]),
+  /** She has said so, and has not come after all. */
+  cannotCome: z.boolean().optional(),
+  seatGiven: z.boolean().optional(),
   createdAt: z.string(),
 });
 export type Booking = z.infer<typeof bookingRecord>;

@@ -37,8 +37,10 @@ export const enrollmentRecord = z.object({
   id: z.string(),
   courseId: z.string(),
   profileId: z.string(),
-  status: z.enum(['Enrolled', 'Waitlisted', 'Withdrawn']),
+  status: z.enum(['Enrolled', 'Waitlisted', 'Withdrawn', 'Completed']),
   waitlistPos: z.number().nullable(),
+  /** The ids of the sessions where she was marked as here. */
+  attended: z.string().array().optional(),
   createdAt: z.string(),
 });
 export type Enrollment = z.infer<typeof enrollmentRecord>;
@@ -74,6 +76,10 @@ export function canWithdraw(
   now: Instant,
 ): boolean {
   return enrollment.status === 'Waitlisted' || now < course.startAt;
+}
+
+export function holdsSeat(enrollment: Pick<Enrollment, 'status'> | null | undefined): boolean {
+  return enrollment?.status === 'Enrolled' || enrollment?.status === 'Completed';
 }
 
 export function isCourseOver({ sessions }: ListedCourse, now: Instant): boolean {

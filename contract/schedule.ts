@@ -13,6 +13,8 @@ export const scheduleItemRecord = z.object({
   endAt: z.string(),
   venue: z.string(),
   cancelledByOrganiser: z.boolean(),
+  attended: z.boolean().optional(),
+  cannotCome: z.boolean().optional(),
 });
 export type ScheduleItem = z.infer<typeof scheduleItemRecord>;
 
@@ -33,10 +35,12 @@ export function overlaps(first: TimeSpan, second: TimeSpan): boolean {
   return first.startAt < second.endAt && second.startAt < first.endAt;
 }
 
+function isOn({ cancelledByOrganiser, cannotCome }: ScheduleItem): boolean {
+  return !cancelledByOrganiser && !cannotCome;
+}
+
 export function findClashes(schedule: ScheduleItem[], spans: TimeSpan[]): ScheduleItem[] {
-  return schedule.filter(
-    (item) => !item.cancelledByOrganiser && spans.some((span) => overlaps(item, span)),
-  );
+  return schedule.filter((item) => isOn(item) && spans.some((span) => overlaps(item, span)));
 }
 
 export function isUpcoming(item: TimeSpan, now: Instant): boolean {
@@ -59,7 +63,10 @@ export function plansOn<Item extends ScheduleItem>(
   // No zone is a day from UTC, so most of a long history is spared the costly look at its date.
   const [from, to] = [addDays(day, -1), addDays(day, 2)];
   return schedule.filter(
-    ({ startAt, cancelledByOrganiser }) =>
-      !cancelledByOrganiser && startAt > from && startAt < to && dateInZone(startAt, zone) === day,
+    (item) =>
+      isOn(item) &&
+      item.startAt > from &&
+      item.startAt < to &&
+      dateInZone(item.startAt, zone) === day,
   );
 }

@@ -53,7 +53,7 @@ function textsCutOff() {
     const left = Math.min(...words.map((word) => word.left));
     const right = Math.max(...words.map((word) => word.right));
     const box = (
-      parent.closest('[role=button], [role=radio], [role=tab], nav a') ?? document.body
+      parent.closest('[role=button], [role=radio], [role=tab], nav a, td, th') ?? document.body
     ).getBoundingClientRect();
     let isInStrip = false;
     for (let part = parent; part; part = part.parentElement) {
@@ -225,6 +225,11 @@ for (const language of LANGUAGES) {
 
       await visit('home', signIn('member@example.org'), t.newReply);
       await visit('schedule', phone.tap(t.mySchedule), t.past);
+      await visit('past', phone.choose(t.past), t.attended);
+      await phone.choose(t.upcoming);
+      await visit('last-day', phone.card(titleOf(SAMPLE_ACTIVITIES.scams)).click(), t.cannotCome);
+      await visit('cannot-come', phone.tap(t.cannotCome), t.cannotComeBody);
+      await visit('said-so', phone.tap(t.cannotComeConfirm), t.canCome);
       await visit('updates', phone.open('/updates'), t.markAllRead);
       await visit('changed-activity', phone.card(dance).first().click(), t.youAreBooked);
       await phone.open('/courses');
@@ -235,6 +240,8 @@ for (const language of LANGUAGES) {
       );
       await visit('membership', phone.open('/membership'), 'M00001');
       await visit('profile', phone.open('/profile'), t.deleteAccount);
+      await visit('completed', phone.card(t.completed).click(), t.attended);
+      await phone.tap(t.back);
       await visit('sign-out', phone.tap(t.signOut), t.signOutBody);
       await visit('edit-profile', phone.open('/profile/edit'), t.nationalityOther);
       await visit('change-password', phone.open('/profile/password'), t.repeatPassword);
@@ -388,4 +395,24 @@ test('the staff’s pages for people and the team', async ({ page, demo }) => {
   await visit('colleague', 'Sample Caseworker');
   await visit('log', 'Log');
   await visit('account', 'Sample Admin');
+});
+
+test('the staff’s pages for the door and the figures', async ({ page, demo }) => {
+  const { visit, press } = staffWalk(page);
+  await signInAsStaff(page, demo.url, 'sample123');
+  await visit('today', 'Today');
+  await visit('door', SAMPLE_ACTIVITIES.lunch.title);
+  await page.context().setOffline(true);
+  await press('Here: Sample Visitor 101');
+  await expect(page.getByText('Not sent', { exact: true })).toBeVisible();
+  await visit('door-offline');
+  await page.context().setOffline(false);
+  await expect(page.getByText('Not sent', { exact: true })).toHaveCount(0);
+  await page.getByLabel('Find on this list').fill('visitor 30');
+  await visit('walk-in', 'Walk-in');
+  await visit('session', 'Today', 'First aid');
+  await visit('attendance', 'The course’s page', 'Attendance');
+  await visit('completed', 'Courses', 'Finished', SAMPLE_COURSES.money.title, 'Attendance');
+  await visit('certificates', 'Print certificates');
+  await visit('reports', 'Reports');
 });

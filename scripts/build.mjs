@@ -7,14 +7,18 @@ import { buildServiceWorker } from './service-worker.mjs';
 import { filesIn, run, whenChanged } from './steps.mjs';
 
 const SHARED_INPUTS = ['contract', 'scripts', 'package.json', 'package-lock.json', 'tsconfig.json'];
-const BACK_OFFICE = ['server/backoffice/style.css', 'server/backoffice/script.ts'];
+const BACK_OFFICE = [
+  { in: 'server/backoffice/style.css', out: 'back-office' },
+  { in: 'server/backoffice/script.ts', out: 'back-office' },
+  { in: 'server/features/door/script.ts', out: 'door' },
+];
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 async function buildWeb() {
   rmSync('dist/web', { recursive: true, force: true });
   run('npx expo export --platform web --output-dir dist/web');
   await build({
-    entryPoints: BACK_OFFICE.map((file) => ({ in: file, out: 'back-office' })),
+    entryPoints: BACK_OFFICE,
     outdir: 'dist/web',
     bundle: true,
     minify: true,
@@ -46,7 +50,7 @@ await whenChanged(
     stamp: 'dist/web/.built',
     inputs: [
       ...SHARED_INPUTS,
-      ...['src', 'worker', 'assets', 'public', 'server/backoffice/frame.css', ...BACK_OFFICE],
+      ...['src', 'worker', 'assets', 'public', 'server/backoffice', 'server/features/door'],
       ...['app.config.ts', 'babel.config.js', 'metro.config.js'],
     ],
     output: 'dist/web/index.html',

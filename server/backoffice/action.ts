@@ -34,7 +34,7 @@ declare module 'fastify' {
 export interface Outcome {
   /** For the log, such as `activity.edit`. */
   name: string;
-  /** For the next page. */
+  /** For the next page. Empty where that shows the change by itself. */
   says: string;
 }
 
@@ -144,9 +144,8 @@ export function staffAction<Prepared = void>(
     const [next = '', anchor] = leadsTo.split(/(?=#)/);
     // Back to the same page of a long list, if that is where she was.
     const from = ifStaffPage(firstValue(readForm(request.body), HIDDEN.page));
-    return reply
-      .setCookie(DONE_COOKIE, done.says, cookieOptions(ctx, '/staff', MINUTE_MS))
-      .redirect((from?.startsWith(`${next}?`) ? from : next) + (anchor ?? ''), 303);
+    if (done.says) reply.setCookie(DONE_COOKIE, done.says, cookieOptions(ctx, '/staff', MINUTE_MS));
+    return reply.redirect((from?.startsWith(`${next}?`) ? from : next) + (anchor ?? ''), 303);
   });
 }
 

@@ -32,6 +32,10 @@ body > .sidebar {
 .sidebar nav {
   flex: 1;
   overflow: auto hidden;
+  /* A light edge shows while there is more to scroll to. */
+  background:
+    linear-gradient(var(--accent) 0 0) right / 2rem 100% no-repeat local,
+    linear-gradient(to left, #ffffff80, transparent) right / 1.5rem 100% no-repeat scroll;
 }
 
 .sidebar nav a {

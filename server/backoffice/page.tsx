@@ -15,6 +15,8 @@ interface PageProps {
   narrow?: boolean;
   /** For tabs, and for parts of a form that follow what is typed. */
   usesScript?: boolean;
+  /** The address of a script that only this page needs. */
+  ownScript?: string;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Page(props: PageProps): ReactElement {
         <title>{`${tabTitle} · Back office`}</title>
         <link rel="stylesheet" href="/back-office.css" />
         {props.usesScript && <script type="module" src="/back-office.js" blocking="render" />}
+        {props.ownScript && <script type="module" src={props.ownScript} blocking="render" />}
       </head>
       <body className={staff && frame ? 'framed' : undefined}>
         {staff && frame && <Sidebar frame={frame} />}
@@ -62,5 +65,14 @@ export function Page(props: PageProps): ReactElement {
         {staff && <Account staff={staff} />}
       </body>
     </html>
+  );
+}
+
+/** For a page that uses script. Without that, the browser's own Print does the same. */
+export function PrintButton(): ReactElement {
+  return (
+    <button type="button" className="button outline" data-print hidden>
+      Print
+    </button>
   );
 }

@@ -53,21 +53,53 @@ export function List({ empty, children }: { empty: string; children: ReactNode }
 interface RowProps {
   id?: string;
   tone?: 'danger';
+  /** `_blank` where leaving the page would lose a form. */
+  target?: '_blank';
   href: string;
   title: string;
   detail: ReactNode;
   children?: ReactNode;
 }
 
-export function Row({ id, tone, href, title, detail, children }: RowProps): ReactElement {
+export function Row({ id, tone, target, href, title, detail, children }: RowProps): ReactElement {
   return (
     <li id={id} className={tone}>
       <div>
-        <a href={href}>{title}</a>
+        <a href={href} target={target}>
+          {title}
+        </a>
         <small>{detail}</small>
       </div>
       <div className="side">{children}</div>
     </li>
+  );
+}
+
+/** Scrolls sideways where it does not fit, by keyboard too. */
+export function WideTable({
+  label,
+  children,
+}: {
+  label: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <div className="wide" role="region" aria-label={label} tabIndex={0}>
+      <table>{children}</table>
+    </div>
+  );
+}
+
+export function Figures({ figures }: { figures: Record<string, ReactNode> }): ReactElement {
+  return (
+    <dl className="figures">
+      {Object.entries(figures).map(([name, figure]) => (
+        <div key={name}>
+          <dt>{name}</dt>
+          <dd>{typeof figure === 'number' ? showCount(figure) : figure}</dd>
+        </div>
+      ))}
+    </dl>
   );
 }
 

@@ -23,7 +23,8 @@ export function show(reply: FastifyReply, page: ReactElement): FastifyReply {
   const render = (isFormGone: boolean): string =>
     renderToStaticMarkup(<Viewer value={{ ...visit, isFormGone }}>{page}</Viewer>);
   let html = render(false);
-  if (returned && !html.includes(` action="${returned.action}"`)) html = render(true);
+  if (returned && !html.toLowerCase().includes(`action="${returned.action.toLowerCase()}"`))
+    html = render(true);
   return reply.type('text/html; charset=utf-8').send(`<!doctype html>${html}`);
 }
 

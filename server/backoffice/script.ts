@@ -88,6 +88,10 @@ function takeTokenFromLink(input: HTMLInputElement): void {
 }
 
 carryTypedText();
+for (const button of document.querySelectorAll<HTMLElement>('[data-print]')) {
+  button.hidden = false;
+  button.addEventListener('click', () => print());
+}
 document.querySelectorAll<HTMLInputElement>('input[name=token]').forEach(takeTokenFromLink);
 document.querySelectorAll<HTMLElement>('.tabs').forEach(startTabs);
 document.querySelectorAll<HTMLElement>('[data-live]').forEach(keepLive);

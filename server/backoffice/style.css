@@ -1,5 +1,8 @@
 @import '@picocss/pico/css/pico.css';
 @import './frame.css';
+@import './door.css';
+@import './figures.css';
+@import './print.css';
 
 :root[data-theme='light'] {
   --accent: #5b2a6b;
@@ -262,7 +265,11 @@ form + .quiet {
 .pager {
   margin-block: 0.75rem 1.25rem;
 }
+.button:not([hidden]) {
+  display: inline-block;
+}
 .button {
+  margin: 0;
   padding: 0.65rem 1rem;
   border-radius: var(--pico-border-radius);
   background: var(--accent);
@@ -487,29 +494,6 @@ section > form + form {
   background: #fffaf0;
 }
 
-.figures {
-  display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(7rem, 45%), 1fr));
-  gap: 0.75rem;
-}
-
-.figures > div {
-  padding: 0.6rem 0.75rem;
-  border-radius: var(--pico-border-radius);
-  background: #f5f0ea;
-}
-
-.figures dt {
-  color: var(--pico-muted-color);
-  font-size: 0.875rem;
-}
-
-.figures dd {
-  margin: 0;
-  font-size: 1.5rem;
-  font-weight: 700;
-}
-
 .columns {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(13rem, 100%), 1fr));
@@ -620,4 +604,16 @@ section.note {
   .beside > .main {
     grid-area: 1 / 1 / span 2;
   }
+}
+
+label.radio.checkbox {
+  margin: 0;
+}
+
+.rows > li.compact {
+  padding-block: 0.25rem;
+}
+
+.rows > li.compact > :first-child {
+  flex-basis: 8rem;
 }

@@ -1,8 +1,8 @@
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 
-import { DAY_MS, HOUR_MS, type Instant, MINUTE_MS, type PlainDate } from '@contract/dates';
-import { plainCharacters, requiredText } from '@contract/fields';
+import { addDays, DAY_MS, HOUR_MS, type Instant, MINUTE_MS, type PlainDate } from '@contract/dates';
+import { plainCharacters, plainDate, requiredText } from '@contract/fields';
 import type { TimeSpan } from '@contract/schedule';
 
 const INPUT_FORMAT = "yyyy-MM-dd'T'HH:mm";
@@ -11,6 +11,13 @@ const TYPED_TIME = /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d)(:00(\.0+)?)?$/;
 
 export function inZone(instant: Instant, zone: string): DateTime {
   return DateTime.fromMillis(Date.parse(instant), { zone, locale: 'en-US' });
+}
+
+/** From the first day's first moment, up to and not including that of the day after the last. */
+export function spanOfDays(from: PlainDate, to: PlainDate, zone: string): TimeSpan {
+  const startOf = (day: PlainDate): Instant =>
+    DateTime.fromISO(day, { zone }).toJSDate().toISOString();
+  return { startAt: startOf(from), endAt: startOf(addDays(to, 1)) };
 }
 
 export function toInputValue(instant: Instant, zone: string): string {
@@ -56,6 +63,9 @@ export function localTime(zone: string): z.ZodType<Instant> {
     return z.NEVER;
   });
 }
+
+/** A field for a day to look at. */
+export const knownDay = plainDate.refine((day) => day >= '2000' && day < '2100', 'Check the year.');
 
 /** How long ago, in its largest unit. */
 export function showAge(instant: Instant, now: Instant): string {

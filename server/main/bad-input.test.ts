@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { APPLICATION, DAY, PASSWORD, PIN, registration, TICKET } from '../testing/client';
+import { APPLICATION, DAY, HOUR, PASSWORD, PIN, registration, TICKET } from '../testing/client';
 import { serverForEachTest, START } from '../testing/harness';
 import { smallPhoto } from '../testing/photos';
 import { newSubscription } from '../testing/push-service';
@@ -29,7 +29,7 @@ const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.rep
 
 // The rest need new records after each success.
 const REPEATABLE =
-  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|note|triage|people(\/:id(\/tickets)?)?$|team\/:id$|refused/;
+  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|note|triage|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid/;
 
 const API_QUERY = {
   from: START,
@@ -66,6 +66,29 @@ async function previewed() {
     dates: '',
     leaveOut: '',
   };
+}
+
+/** Makes her activity, course and session start `ms` from now. */
+async function moved(ids, ms, fields = {}) {
+  const startAt = new Date(Date.parse(START) + ms).toISOString();
+  await server.ctx.db.write(async (trx) => {
+    await trx
+      .updateTable('activities')
+      .set({ startAt, bookingClosesAt: startAt })
+      .where('id', '=', ids.activities)
+      .execute();
+    await trx
+      .updateTable('courses')
+      .set({ startAt, enrollClosesAt: startAt })
+      .where('id', '=', ids.courses)
+      .execute();
+    await trx
+      .updateTable('courseSessions')
+      .set({ startAt })
+      .where('id', '=', ids.sessions)
+      .execute();
+  });
+  return fields;
 }
 
 /** Input that each route accepts, given her and her records. */
@@ -113,6 +136,35 @@ const GOOD = {
     await server.staff.must(`/people/${id}/reject`, { rejectReason: 'No' });
     return { expiresAt: '2028-01-01' };
   },
+  'GET /staff/today': () => ({ day: '2027-06-15' }),
+  'GET /staff/reports': () => ({ from: '2027-01-01', to: '2027-12-31' }),
+  'GET /staff/reports.csv': () => ({ from: '2027-01-01', to: '2027-12-31' }),
+  'GET /staff/activities/:id/add': (_, ids) => ({ q: 'nobody', door: ids.activities }),
+  'GET /staff/courses/:id/add': (_, ids) => ({ q: 'nobody', door: ids.sessions }),
+  'POST /api/bookings/:id/cannot-come': (_, ids) => moved(ids, HOUR),
+  'POST /staff/bookings/:id/attendance': () => ({ status: 'Booked', was: '' }),
+  'POST /staff/bookings/:id/paid': () => ({ paid: 'on' }),
+  async 'POST /staff/bookings/:id/take-back'(her, ids) {
+    await her.delete(`/bookings/${ids.bookings}`);
+    return {};
+  },
+  'POST /staff/sessions/:id/attendance': (_, ids) => ({
+    enrollmentId: ids.enrollments,
+    status: 'Booked',
+  }),
+  'POST /staff/sessions/:id/paid': (_, ids) => ({ enrollmentId: ids.enrollments, paid: 'on' }),
+  'POST /staff/activities/:id/rest-absent': (_, ids) => moved(ids, -HOUR),
+  'POST /staff/sessions/:id/rest-absent': (_, ids) => moved(ids, -HOUR),
+  'POST /staff/activities/:id/bookings': (_, ids) => ({
+    fullName: 'Sample',
+    phone: '+6580000001',
+    language: 'en',
+    doorId: ids.activities,
+  }),
+  'POST /staff/courses/:id/enrollments': ({ id }, ids) => ({ profileId: id, doorId: ids.sessions }),
+  'POST /staff/courses/:id/complete': (_, ids) =>
+    moved(ids, -HOUR, { enrollmentId: ids.enrollments }),
+  'POST /staff/enrollments/:id/complete': (_, ids) => moved(ids, -HOUR),
   'POST /staff/import': previewed,
   'POST /staff/import/refused.csv': previewed,
   'POST /api/auth/refresh': ({ refreshToken }) => ({ refreshToken }),
@@ -274,7 +326,7 @@ test.each([
       }
     });
   },
-  180_000,
+  300_000,
 );
 
 test('no id, and no body that is not an object, gives a 500', async () => {

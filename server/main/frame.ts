@@ -38,6 +38,12 @@ const SECTIONS: MenuSection[] = [
     href: '/staff',
     pages: /^\/staff\/?$/,
     icon: 'M4 11l8-7 8 7v9h-5v-6H9v6H4z',
+  },
+  {
+    name: 'Today',
+    href: '/staff/today',
+    pages: /^\/staff\/today|\/door\b|door=./,
+    icon: 'M6 21V4h12v17M3 21h18M14 12v1',
     lowestRole: 'volunteer',
   },
   {
@@ -60,6 +66,7 @@ const SECTIONS: MenuSection[] = [
     href: '/staff/courses',
     icon: 'M12 7c-2-2-5-2-9-2v13c4 0 7 0 9 2 2-2 5-2 9-2V5c-4 0-7 0-9 2v13',
   },
+  { name: 'Reports', href: '/staff/reports', icon: 'M4 20h16M7 16v-5M12 16V5M17 16V9' },
   {
     name: 'Team',
     href: '/staff/team',

@@ -7,9 +7,11 @@ import { Section } from '../backoffice/parts';
 import { show } from '../backoffice/render';
 import { showTime } from '../backoffice/times';
 import { hasRole } from '../backoffice/viewer';
+import { todaySections } from '../features/door/today';
 import { Applicants } from '../features/membership/applicants';
 import { listApplicants } from '../features/membership/service';
 import { scrubJob } from '../features/people/jobs';
+import { headlines } from '../features/reports/headlines';
 import { listOneEach } from '../features/support/queue';
 import { TicketList } from '../features/support/ticket-list';
 import type { Context } from '../platform/context';
@@ -56,14 +58,7 @@ function FirstSteps({ publicUrl }: { publicUrl: string }): ReactElement {
 
 export function overviewPage(staff: FastifyInstance, ctx: Context): void {
   staff.get('/', VOLUNTEER, async (request, reply) => {
-    if (!hasRole(request.staff, 'coordinator')) {
-      return show(
-        reply,
-        <Page title="Welcome" intro={ctx.charity.name}>
-          <p>Nothing here is open to volunteers.</p>
-        </Page>,
-      );
-    }
+    if (!hasRole(request.staff, 'coordinator')) return reply.redirect('/staff/today', 303);
     const queue =
       hasRole(request.staff, 'caseworker') &&
       (await readPage(1, ({ limit }) => listOneEach(ctx, limit), SHOWN));
@@ -75,6 +70,8 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
       .select('id')
       .limit(1)
       .executeTakeFirst());
+    // Today leads the page, and on a Sunday is long enough to push the tickets out of sight.
+    const hasUrgent = queue && queue.rows.some(({ urgency }) => urgency === 'Urgent');
     const { name, timeZone } = ctx.charity;
     return show(
       reply,
@@ -91,6 +88,12 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
           </p>
         )}
         {isNew && <FirstSteps publicUrl={ctx.publicUrl} />}
+        {hasUrgent && (
+          <p className="notice danger">
+            <a href="/staff/tickets">An urgent ticket is waiting.</a>
+          </p>
+        )}
+        {await todaySections(ctx)}
         {queue && (
           <Section title="Tickets">
             <TicketList tickets={queue.rows} now={ctx.now()} empty="No ticket is waiting." />
@@ -105,6 +108,7 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
             <a href="/staff/people?view=applicants">Everyone who is waiting →</a>
           )}
         </Section>
+        <Section title="In figures">{await headlines(ctx)}</Section>
       </Page>,
     );
   });

@@ -3,7 +3,8 @@ import { stringify } from 'csv-stringify/sync';
 export type CsvRow = (string | number | null | undefined)[];
 
 /** Excel would drop the zeros of 00123, and make a number or a date of 12E3 and 3-12. */
-const REWRITTEN_BY_EXCEL = /^(0\d+|\d{12,}|\d+e\d+|\d{1,4}[-/]\d{1,4})$/i;
+const REWRITTEN_BY_EXCEL =
+  /^(?!\d{4}-\d\d-\d\d$)(0\d+|\d{12,}|\d+e\d+|\d+([-/.,:]\d+)+|(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[-/]\d+)$/i;
 
 const GUARD = /^'(?=['=+\-@\d\uff1d\uff0b\uff0d\uff20])/;
 
@@ -31,5 +32,6 @@ export async function* toCsv(
 
 /** Takes off the apostrophe that `toCsv`, or a person, put before a cell. */
 export function unguarded(cell: string): string {
-  return cell.replace(GUARD, '');
+  if (!cell.startsWith("'")) return cell;
+  return REWRITTEN_BY_EXCEL.test(cell.slice(1)) ? cell.slice(1) : cell.replace(GUARD, '');
 }

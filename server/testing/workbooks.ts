@@ -24,7 +24,7 @@ export function workbook(sheets) {
   const names = Object.keys(sheets);
   const list = (items, each) => items.map(each).join('');
   const parts = {
-    'xl/workbook.xml': `<workbook xmlns:r="r"><sheets>${list(names, (name, id) => `<sheet name="${name}" r:id="s${id}"/>`)}</sheets></workbook>`,
+    'xl/workbook.xml': `<workbook xmlns:r="r"><sheets>${list(names, (name, id) => `<sheet name="${name}" state="${name === 'Hidden' ? 'hidden' : 'visible'}" r:id="s${id}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${list(
       [
         ...names.map((_, id) => ['worksheet', `s${id}`, `worksheets/sheet${id}.xml`]),

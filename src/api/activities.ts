@@ -7,7 +7,7 @@ import type { PagedRemote, Remote } from '@/types/remote';
 import type { Activity, Booking } from '@contract/activities';
 import type { Instant, PlainDate } from '@contract/dates';
 import { PAGE_SIZE } from '@contract/limits';
-import { isUpcoming } from '@contract/schedule';
+import { isUpcoming, type Places } from '@contract/schedule';
 
 import { api, publicApi } from './client';
 import { periodOf } from './date-ranges';
@@ -95,4 +95,19 @@ export function useCancelBooking(activityId: string): Write<Booking> {
     await api.delete(`/bookings/${id}`);
     replacePlace(activityId);
   });
+}
+
+/** Says that she cannot come or, given a booking that says so, takes it back. */
+export function useCannotCome(activity: Activity): Write<Booking> {
+  return usePlaceWrite('activity', activity.id, async (booking: Booking) => {
+    const cannotCome = !booking.cannotCome;
+    await api[cannotCome ? 'post' : 'delete'](`/bookings/${booking.id}/cannot-come`);
+    replacePlace(activity.id, {
+      activities: [{ ...activity, myBooking: { ...booking, cannotCome, seatGiven: false } }],
+    });
+  });
+}
+
+export function bookingIn({ activities }: Places, activityId: string): Booking | undefined {
+  return activities.find(({ id }) => id === activityId)?.myBooking ?? undefined;
 }

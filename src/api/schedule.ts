@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useLanguage } from '@/i18n/translate';
 import type { Remote } from '@/types/remote';
 import type { Plan } from '@/types/updates';
-import type { CourseDetail } from '@contract/courses';
+import { type CourseDetail, holdsSeat } from '@contract/courses';
 import type { Language } from '@contract/languages';
 import { isUpcoming, type Places, type ScheduleItem } from '@contract/schedule';
 import { translated } from '@contract/translations';
@@ -29,7 +29,7 @@ async function fetchPlaces(language: Language): Promise<KnownPlaces> {
 
 function sessionsOf(course: CourseDetail): Plan[] {
   const { title, sessions, myEnrollment, removedAt, cancelled } = course;
-  if (myEnrollment?.status !== 'Enrolled' && !removedAt) return [];
+  if (!holdsSeat(myEnrollment) && !removedAt) return [];
   return sessions
     .filter((session) => !removedAt || isUpcoming(session, removedAt))
     .map((session) => ({
@@ -38,6 +38,7 @@ function sessionsOf(course: CourseDetail): Plan[] {
       title,
       cancelledByOrganiser: session.cancelled || removedAt !== undefined,
       isPlaceOnly: removedAt !== undefined && !cancelled,
+      attended: myEnrollment?.attended?.includes(session.id),
       pictured: course,
     }));
 }
@@ -54,6 +55,8 @@ function scheduleOf({ activities, courses, bare = [] }: KnownPlaces, language: L
       venue,
       cancelledByOrganiser: status === 'Cancelled' || !myBooking,
       isPlaceOnly: status !== 'Cancelled' && !myBooking,
+      attended: myBooking?.status === 'Attended',
+      cannotCome: myBooking?.cannotCome,
       pictured: activity,
     };
   });

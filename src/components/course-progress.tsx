@@ -13,7 +13,10 @@ import { Text } from './text';
 /** Nothing until the first session has been held. */
 export function CourseProgress({
   sessions = [],
+  attended = [],
 }: {
+  /** The ids of those that she came to. */
+  attended?: string[];
   sessions?: CourseSession[];
 }): ReactElement | null {
   const t = useT();
@@ -28,6 +31,9 @@ export function CourseProgress({
       <Text type="small" color={COLORS.quiet}>
         {t('sessionsHeld', { held, all: all.length })}
       </Text>
+      {attended.length > 0 && (
+        <Text type="label">{t('sessionsAttended', { count: attended.length })}</Text>
+      )}
     </Column>
   );
 }

@@ -10,6 +10,7 @@ import { useT } from '@/i18n/translate';
 import type { Pictured, Plan } from '@/types/updates';
 import type { ScheduleItem } from '@contract/schedule';
 
+import { AttendanceMark } from './attendance-mark';
 import { Button } from './button';
 import { Card } from './card';
 import { Chip } from './chip';
@@ -58,6 +59,7 @@ export function ScheduleCard({ item, showsDay, isChanged }: Props): ReactElement
       lines={[showsDay && hours, item.venue]}
     >
       {item.cancelledByOrganiser ? <CancelledChip /> : isChanged && <ChangedChip />}
+      {!item.cancelledByOrganiser && <AttendanceMark {...item} />}
       {item.isPlaceOnly && (
         <Text type="small">
           {t(item.activityId ? 'placeCancelledActivity' : 'placeCancelledCourse')}
@@ -85,9 +87,10 @@ export function NextDayOut({ item, isChanged }: Props): ReactElement {
           />
         </Row>
         <Text type="heading">{item.title}</Text>
-        {isChanged && (
-          <Row>
-            <ChangedChip />
+        {(isChanged || item.cannotCome) && (
+          <Row wrap>
+            {isChanged && <ChangedChip />}
+            <AttendanceMark {...item} />
           </Row>
         )}
         <BriefFact icon={Clock}>{format.hours(item)}</BriefFact>

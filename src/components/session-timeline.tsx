@@ -8,12 +8,19 @@ import { useT } from '@/i18n/translate';
 import type { CourseSession } from '@contract/courses';
 import { isUpcoming } from '@contract/schedule';
 
+import { AttendanceMark } from './attendance-mark';
 import { Column, Row } from './layout';
 import { CancelledChip } from './status-chips';
 import { Text } from './text';
 
 /** A session's hours and venue are given where they differ from the one before, so that a change stands out. */
-export function SessionTimeline({ sessions }: { sessions: CourseSession[] }): ReactElement {
+export function SessionTimeline({
+  sessions,
+  attended,
+}: {
+  sessions: CourseSession[];
+  attended?: string[];
+}): ReactElement {
   const t = useT();
   const format = useFormat();
   const next = sessions.find((session) => !session.cancelled && isUpcoming(session, now()));
@@ -43,7 +50,11 @@ export function SessionTimeline({ sessions }: { sessions: CourseSession[] }): Re
                     {t('nextSession')}
                   </Text>
                 )}
-                {session.cancelled && <CancelledChip />}
+                {session.cancelled ? (
+                  <CancelledChip />
+                ) : (
+                  <AttendanceMark attended={attended?.includes(session.id)} />
+                )}
               </Row>
               {(isNext || placeOf(session) !== placeOf(sessions[index - 1])) && (
                 <>

@@ -1,6 +1,7 @@
 // One by one, because the package's index would add 2 MB to the download.
 export { default as Apple } from 'lucide-react-native/icons/apple';
 export { default as ArrowLeft } from 'lucide-react-native/icons/arrow-left';
+export { default as Award } from 'lucide-react-native/icons/award';
 export { default as Ban } from 'lucide-react-native/icons/ban';
 export { default as Bell } from 'lucide-react-native/icons/bell';
 export { default as BookOpen } from 'lucide-react-native/icons/book-open';
@@ -76,6 +77,7 @@ export { default as TreePalm } from 'lucide-react-native/icons/tree-palm';
 export { default as TriangleAlert } from 'lucide-react-native/icons/triangle-alert';
 export { default as Trophy } from 'lucide-react-native/icons/trophy';
 export { default as User } from 'lucide-react-native/icons/user';
+export { default as UserX } from 'lucide-react-native/icons/user-x';
 export { default as Users } from 'lucide-react-native/icons/users';
 export { default as Volleyball } from 'lucide-react-native/icons/volleyball';
 export { default as Wallet } from 'lucide-react-native/icons/wallet';

@@ -134,3 +134,16 @@ test.each([
     ]);
   },
 );
+
+test('a code ends when its giver loses the role, and when she changes her password', async () => {
+  const [her, other, admin] = [
+    await server.worker(),
+    await server.worker(),
+    await server.staffAs('admin'),
+  ];
+  const codes = [await server.staff.codeFor(her.id), await admin.codeFor(other.id)];
+  const { id } = (await server.rows('staff')).find(({ role }) => role === 'caseworker');
+  await admin.must(`/team/${id}`, { role: 'coordinator' });
+  await other.post('/me/password', { currentPassword: PASSWORD, password: 'another horse 2' });
+  for (const code of codes) expect(refusal(await claim(code))).toEqual(WRONG);
+});

@@ -24,16 +24,20 @@ export function codeFrom(secret: string): string {
 /** It takes the place of her earlier one. */
 export async function storeCode(
   trx: Trx,
-  profileId: string,
+  { profileId, staffId }: { profileId: string; staffId: string },
   code: string,
   now: Instant,
 ): Promise<void> {
-  const stored = { hash: sha256(code), expiresAt: addMs(now, CODE_LASTS_MS) };
+  const stored = { hash: sha256(code), staffId, expiresAt: addMs(now, CODE_LASTS_MS) };
   await trx
     .insertInto('claimCodes')
     .values({ ...stored, profileId })
     .onConflict((conflict) => conflict.column('profileId').doUpdateSet(stored))
     .execute();
+}
+
+export async function dropCodesGivenBy(trx: Trx, staffId: string): Promise<void> {
+  await trx.deleteFrom('claimCodes').where('staffId', '=', staffId).execute();
 }
 
 export function findCode(
@@ -73,7 +77,6 @@ export async function claim(
     const { profileId } = (await findCode(trx, code, now)) ?? {};
     if (!profileId) throw wrong;
     await refuseTakenEmail(trx, email, profileId);
-    await trx.deleteFrom('claimCodes').where('profileId', '=', profileId).execute();
     await trx
       .updateTable('profiles')
       .set({ email, language })

@@ -5,12 +5,13 @@ import type { Contact } from './contact';
 
 interface ContactRowProps {
   id?: string;
+  target?: '_blank';
   contact: Contact;
   note?: string;
   children?: ReactNode;
 }
 
-export function ContactRow({ id, contact, note, children }: ContactRowProps): ReactElement {
+export function ContactRow({ id, target, contact, note, children }: ContactRowProps): ReactElement {
   const detail = (
     <>
       <Phone number={contact.phone} />
@@ -20,6 +21,7 @@ export function ContactRow({ id, contact, note, children }: ContactRowProps): Re
   return (
     <Row
       id={id}
+      target={target}
       href={`/staff/people/${contact.profileId}`}
       title={contact.fullName}
       detail={detail}

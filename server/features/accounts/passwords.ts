@@ -9,7 +9,7 @@ import { rememberPlaces, type Visitor } from '../../platform/known-places';
 import { hashPassword, recheckPassword } from '../../platform/passwords';
 import { clearAttempts } from '../../platform/rate-limits';
 import { sha256 } from '../../platform/secrets';
-import { dropResetLinks, getProfileRow, hasAccount } from './service';
+import { dropResetLinks, getProfileRow } from './service';
 import { endOtherSessions, endSessions, type Session } from './sessions';
 
 async function ownerOf(db: Reader, token: string, now: Instant): Promise<ProfileRow> {
@@ -31,6 +31,7 @@ export async function checkResetToken(ctx: Context, token: string): Promise<void
 async function setPassword(trx: Trx, profileId: string, passwordHash: string): Promise<void> {
   await trx.updateTable('profiles').set({ passwordHash }).where('id', '=', profileId).execute();
   await dropResetLinks(trx, [profileId]);
+  await trx.deleteFrom('claimCodes').where('profileId', '=', profileId).execute();
 }
 
 /** For someone who has proved who she is without a password. Her sessions end; her PIN stays. */
@@ -50,9 +51,6 @@ export async function regainAccount(
       .set({ consentedAt: now })
       .where('id', '=', profileId)
       .execute();
-  // A coordinator may have given that code, and may not hold one for an account.
-  if (!hasAccount(row))
-    await trx.deleteFrom('claimCodes').where('profileId', '=', profileId).execute();
 }
 
 export async function resetPassword(

@@ -13,12 +13,13 @@ import { Tabs } from '../../backoffice/tabs';
 import { showDay, showHours, showSpan, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
+import { AttendanceTag } from '../listings/attendance';
 import { showFee } from '../listings/form';
 import { Summary } from '../listings/summary';
 import { ReasonFields, WhoWillBeTold } from '../listings/telling-forms';
 import { tellingTabs } from '../listings/telling-sections';
 import { countUntold } from '../listings/unseen';
-import { listAttendees } from './bookings';
+import { listAttendees, saysCannotCome } from './bookings';
 import { wasBooked } from './changes';
 import { activityFacts, ActivityForm, type Reaches, ReachField } from './form';
 import { countBookers, laterIn, listSeries } from './series';
@@ -84,7 +85,10 @@ async function attendeeSection(
       <List empty={activity.bookedCount ? 'Nobody more.' : 'Nobody has booked.'}>
         {rows.map((attendee) => (
           <ContactRow key={attendee.bookingId} contact={attendee}>
-            {isCancelled || (
+            <AttendanceTag attendance={attendee.attendance} />
+            {saysCannotCome(attendee) && <Tag tone="waiting">Can’t come</Tag>}
+            {attendee.seatGiven === 1 && <Tag tone="plain">Seat given away</Tag>}
+            {isCancelled || attendee.attendance === 'Attended' || (
               <Confirm
                 summary="Cancel booking"
                 action={`/staff/bookings/${attendee.bookingId}/cancel`}
@@ -125,6 +129,16 @@ export async function activityPage(
 
   const actions = (
     <>
+      {!row.cancelled && (
+        <>
+          <a className="button outline" href={`/staff/activities/${id}/door`}>
+            Door list
+          </a>
+          <a className="button outline" href={`/staff/activities/${id}/add`}>
+            Book someone
+          </a>
+        </>
+      )}
       <a className="button outline" href={`/staff/activities/new?copy=${id}`}>
         Copy
       </a>

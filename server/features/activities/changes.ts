@@ -88,7 +88,7 @@ export async function wasBooked(db: Reader, { id, bookedCount }: ActivityRow): P
     .selectFrom('bookings')
     .select('id')
     .where('activityId', '=', id)
-    .where('cancelledByOrganiser', '=', 1)
+    .where((eb) => eb('cancelledByOrganiser', '=', 1).or('status', '=', 'Booked'))
     .limit(1);
   return bookedCount > 0 || (await takenOff.executeTakeFirst()) !== undefined;
 }

@@ -12,6 +12,7 @@ import { optional } from '../../platform/optional-field';
 import { pageQuery } from '../../platform/paging';
 import { sendCalendar } from '../listings/calendar';
 import { languageQuery } from '../listings/words';
+import { sayCannotCome, takeBackCannotCome } from './attendance';
 import { book, cancelOwnBooking, getActivityDetail } from './bookings';
 import { getActivity, listActivities, listActivityDays } from './service';
 
@@ -80,6 +81,24 @@ export function activityRoutes(api: Api, ctx: Context): void {
       );
       reply.code(isNew ? 201 : 200);
       return booking;
+    },
+  );
+
+  api.post(
+    '/bookings/:id/cannot-come',
+    { schema: { params: BY_ID } },
+    async ({ params, profileId }, reply) => {
+      await sayCannotCome(ctx, profileId, params.id);
+      reply.code(204);
+    },
+  );
+
+  api.delete(
+    '/bookings/:id/cannot-come',
+    { schema: { params: BY_ID } },
+    async ({ params, profileId }, reply) => {
+      await takeBackCannotCome(ctx, profileId, params.id);
+      reply.code(204);
     },
   );
 

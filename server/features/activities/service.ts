@@ -73,7 +73,7 @@ const longestActivity = compiled<object, { minutes: number | null }>((db) =>
 );
 
 /** Nothing that started before this can still be on, so a list need not read the whole past. */
-async function earliestStartUnderWay(db: Reader, now: Instant): Promise<Instant> {
+export async function earliestStartUnderWay(db: Reader, now: Instant): Promise<Instant> {
   const [longest] = await longestActivity(db, {});
   return addMs(now, -(longest?.minutes ?? 0) * MINUTE_MS);
 }

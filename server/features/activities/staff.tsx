@@ -12,6 +12,7 @@ import { List, Section } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import { showDay } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
+import { groupBy } from '../../platform/group-by';
 import type { ById } from '../../platform/http/route-options';
 import { messageAction } from '../listings/staff';
 import { copiedId, COPY_NOTE } from '../listings/summary';
@@ -48,10 +49,7 @@ function Programme({
   zone: string;
   now: Instant;
 }): ReactElement[] {
-  const dayOf = ({ startAt }: Activity): string => showDay(startAt, zone);
-  const days = new Map<string, Activity[]>();
-  for (const activity of activities)
-    days.set(dayOf(activity), [...(days.get(dayOf(activity)) ?? []), activity]);
+  const days = groupBy(activities, ({ startAt }) => showDay(startAt, zone));
   return [...days].map(([day, onDay]) => (
     <Section key={day} title={day}>
       <List empty="">

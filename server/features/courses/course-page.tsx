@@ -1,12 +1,12 @@
 import type { FastifyRequest } from 'fastify';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { type Course, type FullCourse, isCourseOver } from '@contract/courses';
 import type { Instant } from '@contract/dates';
 import type { Meeting } from '@contract/listings';
 import { isUpcoming } from '@contract/schedule';
 
-import { Confirm } from '../../backoffice/form';
+import { Confirm, Form } from '../../backoffice/form';
 import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { Fullness, List, Section, Tag, type Tone } from '../../backoffice/parts';
@@ -19,6 +19,7 @@ import { showFee } from '../listings/form';
 import { Summary } from '../listings/summary';
 import { ReasonFields } from '../listings/telling-forms';
 import { tellingTabs } from '../listings/telling-sections';
+import { attendanceSection } from './attendance-section';
 import { listStudents, type Student } from './enrollments';
 import { CourseForm } from './form';
 import { courseFacts } from './read-form';
@@ -51,15 +52,28 @@ export function placeFacts({ status }: Pick<Student, 'status'>): Shown {
   return { status: { label: 'Her place', text: status } };
 }
 
-function StudentRow({ student, note }: { student: Student; note?: string }): ReactElement {
+function StudentRow({
+  student,
+  note,
+  children,
+}: {
+  student: Student;
+  note?: string;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <ContactRow contact={student} note={note}>
-      <Confirm
-        summary="Remove"
-        action={`/staff/enrollments/${student.enrollmentId}/remove`}
-        button="Yes, remove her"
-        shown={placeFacts(student)}
-      />
+      {children}
+      {student.completed ? (
+        <Tag tone="good">Completed</Tag>
+      ) : (
+        <Confirm
+          summary="Remove"
+          action={`/staff/enrollments/${student.enrollmentId}/remove`}
+          button="Yes, remove her"
+          shown={placeFacts(student)}
+        />
+      )}
     </ContactRow>
   );
 }
@@ -83,7 +97,9 @@ function Enrolled({ students, zone }: { students: Student[]; zone: string }): Re
 function Waitlist({
   students,
   firstPosition,
+  course,
 }: {
+  course: Course;
   students: Student[];
   firstPosition: number;
 }): ReactElement {
@@ -95,7 +111,17 @@ function Waitlist({
             key={student.enrollmentId}
             student={student}
             note={`Position ${firstPosition + index}`}
-          />
+          >
+            {!course.cancelled && course.enrolledCount < course.capacity && (
+              <Form
+                action={`/staff/courses/${course.id}/enrollments`}
+                button="Give her a seat"
+                tone="outline"
+              >
+                <input type="hidden" name="profileId" value={student.profileId} />
+              </Form>
+            )}
+          </StudentRow>
         ))}
       </List>
     </Section>
@@ -121,7 +147,11 @@ function Sessions({
         {course.sessions.map((session) => (
           <li key={session.id}>
             <div>
-              {showSpan(session, zone)}
+              {session.cancelled ? (
+                showSpan(session, zone)
+              ) : (
+                <a href={`/staff/sessions/${session.id}/door`}>{showSpan(session, zone)}</a>
+              )}
               <small>{session.venue}</small>
             </div>
             {session.cancelled ? (
@@ -160,11 +190,17 @@ export async function coursePage(
   const waitingCount = await countWaiting(db.read, id);
   const firstPosition = await countWaiting(db.read, id, waiting[0]?.sequence ?? 0);
   const telling = await tellingTabs(ctx, { courseId: id }, course.enrolledCount, request);
+  const attendance = await attendanceSection(ctx, course, enrolled, request.returned);
   const isOver = isCourseOver(course, ctx.now());
   const shown = courseFacts(course, charity);
 
   const actions = (
     <>
+      {course.cancelled || (
+        <a className="button outline" href={`/staff/courses/${id}/add`}>
+          Enroll someone
+        </a>
+      )}
       <a className="button outline" href={`/staff/courses/new?copy=${id}`}>
         Copy
       </a>
@@ -199,7 +235,7 @@ export async function coursePage(
         <Enrolled students={enrolled} zone={charity.timeZone} />
       )}
       {(waiting.length > 0 || waitingCount === 0) && (
-        <Waitlist students={waiting} firstPosition={firstPosition} />
+        <Waitlist students={waiting} firstPosition={firstPosition} course={course} />
       )}
       <Pager query={query} hasMore={hasMore} />
     </>
@@ -235,6 +271,16 @@ export async function coursePage(
         first={telling.first}
         tabs={[
           { id: 'people', name: 'Enrolled', content: students },
+          {
+            id: 'attendance',
+            name: 'Attendance',
+            content: attendance && (
+              <>
+                {attendance}
+                <Pager query={query} hasMore={hasMore} />
+              </>
+            ),
+          },
           ...telling.tabs,
           {
             id: 'dates',

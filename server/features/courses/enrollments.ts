@@ -22,19 +22,36 @@ import { getCourse, getFullCourse } from './service';
 import { courseSubject, getCourseRow } from './subject';
 import { countWaiting, fillSeats, takeSeat } from './waitlist';
 
-interface Place {
+export interface Place {
   courseId: string;
   profileId: string;
 }
+
+const sessionsAttended = compiled<{ id: string }, { sessionId: string }>((db, slot) =>
+  db
+    .selectFrom('sessionMarks')
+    .select('sessionId')
+    .where('enrollmentId', '=', slot('id'))
+    .where('attendance', '=', 'Attended'),
+);
 
 async function toEnrollment(db: Reader, row: EnrollmentRow): Promise<Enrollment> {
   const { id, courseId, profileId, status, createdAt } = row;
   const waitlistPos =
     status === 'Waitlisted' ? await countWaiting(db, courseId, row.sequence) : null;
-  return { id, courseId, profileId, status, waitlistPos, createdAt };
+  const attended = status === 'Enrolled' ? await sessionsAttended(db, { id }) : [];
+  return {
+    id,
+    courseId,
+    profileId,
+    status: row.completed ? 'Completed' : status,
+    waitlistPos,
+    attended: attended.length > 0 ? attended.map(({ sessionId }) => sessionId) : undefined,
+    createdAt,
+  };
 }
 
-const liveEnrollment = compiled<Place, EnrollmentRow>((db, slot) =>
+export const liveEnrollment = compiled<Place, EnrollmentRow>((db, slot) =>
   db
     .selectFrom('enrollments')
     .selectAll()
@@ -80,6 +97,27 @@ export async function listHerCourses(
   );
 }
 
+export async function addEnrollment(
+  trx: Trx,
+  place: Place,
+  status: EnrollmentRow['status'],
+  now: Instant,
+): Promise<EnrollmentRow> {
+  const row: EnrollmentRow = {
+    id: randomUUID(),
+    ...place,
+    status,
+    sequence: await nextSequence(trx, 'enrollments', place.courseId),
+    promotedAt: null,
+    removedAt: null,
+    paid: 0,
+    completed: 0,
+    createdAt: now,
+  };
+  await trx.insertInto('enrollments').values(row).execute();
+  return row;
+}
+
 export function enroll(
   ctx: Context,
   place: Place,
@@ -95,18 +133,8 @@ export function enroll(
     if (course.membersOnly) await requireMember(ctx, trx, place.profileId);
     if (course.status === 'Closed') throw new Refusal('CLOSED');
     refuseIfChanged(course, versionSeen);
-    const hasSeat = await takeSeat(trx, course.id, now);
-    const sequence = await nextSequence(trx, 'enrollments', course.id);
-    const row: EnrollmentRow = {
-      id: randomUUID(),
-      ...place,
-      status: hasSeat ? 'Enrolled' : 'Waitlisted',
-      sequence,
-      promotedAt: null,
-      removedAt: null,
-      createdAt: now,
-    };
-    await trx.insertInto('enrollments').values(row).execute();
+    const status = (await takeSeat(trx, course.id, now)) ? 'Enrolled' : 'Waitlisted';
+    const row = await addEnrollment(trx, place, status, now);
     return { enrollment: await toEnrollment(trx, row), isNew: true };
   });
 }
@@ -116,7 +144,7 @@ export const getEnrollment = rowById('enrollments');
 async function release(trx: Trx, enrollment: EnrollmentRow, now: Instant): Promise<void> {
   await trx
     .updateTable('enrollments')
-    .set({ status: 'Withdrawn' })
+    .set({ status: 'Withdrawn', completed: 0 })
     .where('id', '=', enrollment.id)
     .execute();
   if (enrollment.status !== 'Enrolled') return;
@@ -144,6 +172,8 @@ export function withdraw(ctx: Context, profileId: string, id: string): Promise<v
 export async function removeEnrollment(trx: Trx, id: string, now: Instant): Promise<EnrollmentRow> {
   const enrollment = await getEnrollment(trx, id);
   if (enrollment.status === 'Withdrawn') throw noLongerApplies('She has already left.');
+  if (enrollment.completed)
+    throw noLongerApplies('She has completed it. Take that back first, under Attendance.');
   const { courseId, profileId, status } = enrollment;
   if (status === 'Enrolled')
     await trx.updateTable('enrollments').set({ removedAt: now }).where('id', '=', id).execute();
@@ -176,7 +206,25 @@ export async function releaseFutureEnrollments(
   for (const enrollment of enrollments) await release(trx, enrollment, now);
 }
 
-/** For two records of one person. Where both have a place, she keeps the earlier. */
+/** A session that she attended under either counts once. */
+async function mergeRecords(trx: Trx, from: EnrollmentRow, to: EnrollmentRow): Promise<void> {
+  const marks = await trx
+    .deleteFrom('sessionMarks')
+    .where('enrollmentId', 'in', [from.id, to.id])
+    .returningAll()
+    .execute();
+  for (const mark of marks.sort((a, b) => a.attendance.localeCompare(b.attendance))) {
+    await trx
+      .insertInto('sessionMarks')
+      .values({ ...mark, enrollmentId: to.id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  const either = { paid: from.paid || to.paid, completed: from.completed || to.completed };
+  await trx.updateTable('enrollments').set(either).where('id', '=', to.id).execute();
+}
+
+/** For two records of one person. Where both have a place, she keeps the better. */
 export async function moveEnrollments(
   trx: Trx,
   from: string,
@@ -188,7 +236,12 @@ export async function moveEnrollments(
       await liveEnrollment(trx, { courseId, profileId: from }),
       await liveEnrollment(trx, { courseId, profileId: to }),
     ];
-    if (one && other) await release(trx, one.sequence > other.sequence ? one : other, now);
+    if (!one || !other) continue;
+    const isBetter =
+      one.status === other.status ? one.sequence < other.sequence : one.status === 'Enrolled';
+    const [kept, dropped] = isBetter ? [one, other] : [other, one];
+    await mergeRecords(trx, dropped, kept);
+    await release(trx, dropped, now);
   }
   await trx
     .updateTable('enrollments')
@@ -198,7 +251,7 @@ export async function moveEnrollments(
 }
 
 export interface Student
-  extends Contact, Pick<EnrollmentRow, 'status' | 'sequence' | 'promotedAt'> {
+  extends Contact, Pick<EnrollmentRow, 'status' | 'sequence' | 'promotedAt' | 'completed'> {
   enrollmentId: string;
 }
 
@@ -217,6 +270,7 @@ export function listStudents(
       'status',
       'sequence',
       'promotedAt',
+      'completed',
     ])
     .where('courseId', '=', courseId)
     .where(LIVE)

@@ -15,7 +15,7 @@ import { type Editing, tellOfChange } from '../listings/news';
 import { FIRST_VERSION, nextVersion } from '../listings/versions';
 import { presentationOf } from '../listings/words';
 import { requirePicture } from '../pictures/service';
-import { listSessions, saveSessions, type SessionFields } from './sessions';
+import { hasMarks, listSessions, saveSessions, type SessionFields } from './sessions';
 import { courseSubject, getCourseRow } from './subject';
 import { countWaiting, fillSeats } from './waitlist';
 
@@ -172,5 +172,8 @@ export async function deleteCourse(trx: Trx, id: string): Promise<void> {
   if (enrolledCount > 0 || (await countWaiting(trx, id)) > 0) {
     throw noLongerApplies('Someone is enrolled or waiting. Remove them first.');
   }
+  const sessionIds = (await listSessions(trx, id)).map((session) => session.id);
+  if (await hasMarks(trx, sessionIds))
+    throw noLongerApplies('Attendance was taken at this course, so it stays.');
   await trx.deleteFrom('courses').where('id', '=', id).execute();
 }

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import type { CourseSession } from '@contract/courses';
+import { DAY_MS } from '@contract/dates';
 import { type Meeting, toMeeting } from '@contract/listings';
 
 import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
+import { isIn } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
 import type { SessionRow } from '../../platform/db/tables';
+import { noLongerApplies } from '../../platform/errors';
 
 export interface SessionFields extends Meeting {
   /** The session that this edits, or empty for a new one. Left out, it is worked out. */
@@ -31,10 +34,30 @@ export async function listSessions(db: Reader, courseId: string): Promise<Course
 
 export const getSessionRow = rowById('courseSessions');
 
+/** Those of erased people too. */
+export async function hasMarks(db: Reader, sessionIds: string[]): Promise<boolean> {
+  const mark = await db
+    .selectFrom('sessionMarks')
+    .select('sessionId')
+    .where(isIn('sessionId', sessionIds))
+    .unionAll(
+      db
+        .selectFrom('erasedPlaces')
+        .select('meetingId as sessionId')
+        .where(isIn('meetingId', sessionIds)),
+    )
+    .limit(1)
+    .executeTakeFirst();
+  return mark !== undefined;
+}
+
 /** Tried in this order, each on what is left. */
 const SAME_SESSION: ((typed: SessionFields, stored: CourseSession) => boolean)[] = [
   (typed, stored) => typed.id === stored.id,
   (typed, stored) => typed.id === undefined && typed.startAt === stored.startAt,
+  (typed, stored) =>
+    typed.id === undefined &&
+    Math.abs(Date.parse(typed.startAt) - Date.parse(stored.startAt)) < DAY_MS,
   (typed) => typed.id === undefined,
 ];
 
@@ -55,7 +78,12 @@ export async function saveSessions(
       if (index >= 0) ids.set(typed, left.splice(index, 1)[0]?.id);
     }
   }
-  for (const { id } of left) await trx.deleteFrom('courseSessions').where('id', '=', id).execute();
+  const removed = left.map(({ id }) => id);
+  if (await hasMarks(trx, removed))
+    throw noLongerApplies(
+      'Nothing was changed. Attendance was taken at a session that you removed, so put its row back.',
+    );
+  await trx.deleteFrom('courseSessions').where(isIn('id', removed)).execute();
   for (const session of sessions) {
     const changes = { ...toMeeting(session), cancelled: 0 } as const;
     await trx

@@ -1,8 +1,10 @@
 import type { Instant } from '@contract/dates';
 import { toMeeting } from '@contract/listings';
+import { isUpcoming } from '@contract/schedule';
 
 import { compiled, compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
+import type { EnrollmentRow } from '../../platform/db/tables';
 import { newsOf } from '../listings/news';
 import { tell } from '../notices/tell';
 import { listSessions } from './sessions';
@@ -19,37 +21,46 @@ const seatIfFree = compiledWrite<{ courseId: string; now: Instant }>((db, slot) 
     .returning('enrolledCount'),
 );
 
-/** False when the course is full, cancelled or has started. */
-export async function takeSeat(trx: Trx, courseId: string, now: Instant): Promise<boolean> {
+/** False when the course is full, cancelled or started before `now`. Staff leave that out. */
+export async function takeSeat(trx: Trx, courseId: string, now: Instant = ''): Promise<boolean> {
   return (await seatIfFree(trx, { courseId, now })).length > 0;
+}
+
+/** For a seat that has been taken for her. She is told of its next session. */
+export async function promote(
+  trx: Trx,
+  { id, courseId, profileId }: Pick<EnrollmentRow, 'id' | 'courseId' | 'profileId'>,
+  now: Instant,
+): Promise<void> {
+  await trx
+    .updateTable('enrollments')
+    .set({ status: 'Enrolled', promotedAt: now })
+    .where('id', '=', id)
+    .execute();
+  const meetings = (await listSessions(trx, courseId))
+    .filter((session) => !session.cancelled && isUpcoming(session, now))
+    .slice(0, 1)
+    .map(toMeeting);
+  await tell(
+    trx,
+    profileId,
+    newsOf(await courseSubject(trx, courseId), 'Promoted', { meetings }),
+    now,
+  );
 }
 
 /** Gives free seats to the front of the waitlist. Whatever frees a seat calls this. */
 export async function fillSeats(trx: Trx, courseId: string, now: Instant): Promise<void> {
   const waiting = await trx
     .selectFrom('enrollments')
-    .select(['id', 'profileId'])
+    .select(['id', 'courseId', 'profileId'])
     .where('courseId', '=', courseId)
     .where('status', '=', 'Waitlisted')
     .orderBy('sequence')
     .execute();
-  for (const { id, profileId } of waiting) {
+  for (const enrollment of waiting) {
     if (!(await takeSeat(trx, courseId, now))) return;
-    await trx
-      .updateTable('enrollments')
-      .set({ status: 'Enrolled', promotedAt: now })
-      .where('id', '=', id)
-      .execute();
-    const meetings = (await listSessions(trx, courseId))
-      .filter(({ cancelled }) => !cancelled)
-      .slice(0, 1)
-      .map(toMeeting);
-    await tell(
-      trx,
-      profileId,
-      newsOf(await courseSubject(trx, courseId), 'Promoted', { meetings }),
-      now,
-    );
+    await promote(trx, enrollment, now);
   }
 }
 

@@ -21,13 +21,13 @@ const HEADINGS: [Column, string][] = [
   ['fullName', `${HER}(full)?name(asin\\w+|ofmember|ofworker)?|nama(lengkap)?`],
   ['givenName', '(first|given)names?'],
   ['familyName', '(last|family|sur)name'],
-  ['phone', `${HER}${PHONE}${NUMBER}?`],
-  ['phone', `${HER}${OTHER_PHONE}${NUMBER}?`],
-  ['email', `${HER}email(address|id)?`],
+  ['phone', `${HER}${PHONE}${NUMBER}?1?`],
+  ['phone', `${HER}${OTHER_PHONE}${NUMBER}?1?`],
+  ['email', `${HER}email(address|id)?1?`],
   ['nationality', 'nationality|citizenship'],
   ['nationality', '(home)?country(oforigin)?'],
   ['language', '(preferred)?language'],
-  ['memberNo', `(member|membership|mem|card|membercard)(${NUMBER}|id)`],
+  ['memberNo', `(member|membership|mem|membercard|membershipcard)(${NUMBER}|id)`],
   ['startsAt', `startsat|${HER}(start(s|date)?|since|from|validfrom)`],
   ['startsAt', 'join(ed|date|edon|ingdate|eddate)|date(of)?join(ed|ing)'],
   [
@@ -47,10 +47,13 @@ const PATTERNS = HEADINGS.map(([column, pattern]) => ({
   pattern: new RegExp(`^(${pattern})$`),
 }));
 
-/** Its place among the patterns, or -1. A remark in brackets is dropped, unless it says whose it is. */
+const HARMLESS_REMARK =
+  /\(([dmy./ -]+|\+?\d+|sg|local|full|optional|required|if any|whatsapp|mobile|years?|last \w+( \w+)?|as (in|per) [^)]*|with [^)]*code)\)/g;
+
+/** Its place among the patterns, or -1. Only a remark that cannot mean somebody else's is dropped. */
 function rankOf(heading: string): number {
   const plain = searchable(heading.slice(0, 100))
-    .replace(/\((?![^)]*(employer|agen|emergency|kin|permit|passport))[^)]*\)/g, '')
+    .replace(HARMLESS_REMARK, '')
     .replace('#', 'no')
     .replace(/[^a-z\d]/g, '');
   return PATTERNS.findIndex(({ pattern }) => pattern.test(plain));

@@ -1,16 +1,9 @@
 import { log } from '../../backoffice/log';
 import type { Hub } from '../../platform/context';
 import { SetupError } from '../../platform/errors';
-import { COLUMN_LABELS, guessColumns } from './columns';
+import { guessColumns } from './columns';
 import type { DateOrder } from './dates';
-import {
-  describeChanges,
-  hasOtherName,
-  planImport,
-  type Planned,
-  prepareImport,
-  summarise,
-} from './plan';
+import { describeChanges, planImport, type Planned, prepareImport, summarise } from './plan';
 import { readRows } from './rows';
 import { readTable } from './table';
 
@@ -24,8 +17,7 @@ const CURES = {
 function listed(verb: string, planned: Planned[]): string[] {
   const lines = planned.slice(0, ROWS_PRINTED).map((each) => {
     const { row, before } = each;
-    const doubt = hasOtherName(each) ? `, though the row has the name ${row.fields.fullName}` : '';
-    return `Row ${row.number} ${verb} ${(before ?? row.fields).fullName}${doubt}. ${describeChanges(each).join('; ')}`;
+    return `Row ${row.number} ${verb} ${(before ?? row.fields).fullName}. ${describeChanges(each).join('; ')}${each.doubt ? ` (${each.doubt})` : ''}`;
   });
   return planned.length > ROWS_PRINTED
     ? [...lines, `And ${planned.length - ROWS_PRINTED} more.`]
@@ -61,15 +53,12 @@ export async function importFile(
       await log(trx, { staffId: null, action: 'people.import', at: ctx.now() });
     });
   }
-  const used = columns.flatMap((column, index) =>
-    column ? `“${table.headings[index]}” as ${COLUMN_LABELS[column]}` : [],
-  );
+  const isShown = ({ doubt }: Planned): unknown => dryRun ?? doubt;
   return [
-    `Columns: ${used.join(', ')}.`,
     ...reading.notes,
-    ...(dryRun
-      ? [...listed('adds', plan.added), ...listed('updates', plan.updated)]
-      : listed('updated', plan.updated.filter(hasOtherName))),
+    ...plan.notes,
+    ...listed('adds', plan.added.filter(isShown)),
+    ...listed('updates', plan.updated.filter(isShown)),
     dryRun
       ? `A dry run, so nothing was saved: ${summarise(plan)}.`
       : `Imported: ${summarise(plan)}.`,

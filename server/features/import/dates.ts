@@ -57,9 +57,12 @@ export interface DateEvidence {
   doubt?: string;
 }
 
+/** A heading such as "Expiry (DD/MM/YYYY)" counts as one of the cells. */
 export function weighDates(cells: Iterable<string>): DateEvidence {
   const examples: Partial<Record<DateOrder | 'either', string>> = {};
   for (const cell of cells) {
+    if (/\bdd?[-/. ]mm?[-/. ]yy/i.test(cell)) examples['day-first'] ??= cell;
+    if (/\bmm?[-/. ]dd?[-/. ]yy/i.test(cell)) examples['month-first'] ??= cell;
     const { day = 0, month = 0, isInFigures } = partsOf(cell) ?? {};
     if (!isInFigures || day === month || Math.min(day, month) > 12 || Math.max(day, month) > 31)
       continue;

@@ -108,6 +108,32 @@ test('importing again changes nothing, also after a renewal, and tells nobody', 
   expect(await stored()).toEqual(before);
 });
 
+test('a file does not undo what staff decided, unless it goes beyond it', async () => {
+  const id = await server.staff.addPerson({
+    fullName: 'Sample A',
+    phone: '81230000',
+    expiresAt: '2027-12-31',
+  });
+  await server.staff.must(`/people/${id}/end-membership`, { reason: 'Sample' });
+  for (const day of ['30/06/2026', '31/12/2027'])
+    expect(await previewOf(`Sample A,81230000,,,${day},`)).toMatch(
+      /To update 0 Unchanged 1.*staff have decided another here: 1/,
+    );
+  await bring('Sample A,81230000,,,31/12/2028,');
+  expect(
+    await previewOf('Sample A,81230000,,,30/11/2028,\nSample B,81230001,,,30/11/2072,'),
+  ).toMatch(/Her term gets shorter.*Check the year/);
+});
+
+test('someone with only a name and phone is known again after a correction, and after a join', async () => {
+  const rows = 'Sample A,81110000,,,31/12/2027,\nSample B,82220000,,,31/12/2027,';
+  await bring(rows);
+  const [first, second] = await people();
+  await server.staff.must(`/people/${first.id}`, { phone: '89990000' });
+  await server.staff.must(`/people/${(await server.worker()).id}/join`, { recordId: second.id });
+  expect(await previewOf(rows)).toMatch(/To add 0 To update 1 Unchanged 1/);
+});
+
 test('rows match by number, then email, then name with phone, and an empty cell erases nothing', async () => {
   await bring(
     'Sample A,81110000,,a1,,01/01/1990\nSample B,82220000,b@example.org,,,\nSample C,83330000,,,,\nSample D,,,0042,,',
@@ -146,6 +172,7 @@ test.each([
   ['Sample A,,b@example.org,1,,', /number is that of Sample A, but its email is that of Sample B/],
   ['Sample B,,b@example.org,9,,', /Sample B has this email and the member number 2/],
   ['Sample A,81110000,,9,,', /Sample A has this name and phone and the member number 1/],
+  ['Sample X,89990000,,1,,', /It matches Sample A, but has another name and phone/],
   ['Sample X,,,9,,01/01/2020', /Date of birth is 1 Jan 2020, and she must be 16/],
   ['Sample X,,,9,31/12/2207,', /Member through is 31 Dec 2207. Check the year/],
 ])('the doubtful rows %j are refused', async (rows, cause) => {
@@ -301,7 +328,7 @@ test('export and then import changes nothing, and fills an empty hub with the sa
     await empty.staff.import(exported);
     const tidied = async (hub) =>
       (await people(hub))
-        .map(({ id, searchName, usesApp, ...fields }) =>
+        .map(({ id, searchName, usesApp, importedAs, ...fields }) =>
           JSON.stringify({ ...fields, fullName: fields.fullName.replace(/\s+/g, ' ') }),
         )
         .sort();

@@ -1,4 +1,6 @@
 import { isIn } from '../../platform/db/lists';
+import { groupBy } from '../../platform/group-by';
+import { sha256 } from '../../platform/secrets';
 import { searchable } from '../accounts/search-name';
 import { hasNumberIn, numberKey } from '../membership/numbers';
 import { PERSON_FIELDS, type PersonFields, tidy } from '../people/fields';
@@ -22,21 +24,6 @@ const RIVALS_KEPT = 20;
 
 type Fields = Partial<PersonFields>;
 
-function groupBy<Item>(
-  items: Item[],
-  keyOf: (item: Item) => string | null | undefined,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!key) continue;
-    const group = groups.get(key);
-    if (group) group.push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
-}
-
 const numberOf = ({ memberNo }: Fields): string | undefined =>
   memberNo ? numberKey(memberNo) : undefined;
 const emailOf = ({ email }: Fields): string | null | undefined => email;
@@ -57,6 +44,11 @@ function areToldApart(one: Fields, other: Fields): boolean {
   return [numberOf, emailOf].some(
     (keyOf) => keyOf(one) && keyOf(other) && keyOf(one) !== keyOf(other),
   );
+}
+
+/** For a row that has only a name and phone to go by. It finds her after either has been corrected. */
+export function importKeyOf(fields: Fields): string | undefined {
+  return fields.memberNo || fields.email ? undefined : sha256(`${nameOf(fields)} ${fields.phone}`);
 }
 
 function isRepeatOf(row: Row, earlier: Row): boolean {
@@ -142,6 +134,12 @@ async function matchByName(finder: Finder, matches: Match[], claims: Claims): Pr
     stored,
     (record) => record.memberNo && `${record.searchName} ${withoutZeros(record)}`,
   );
+  const open = [...byName.values()].flat();
+  const known = await finder.lookUp(
+    open.flatMap(({ row }) => importKeyOf(row.fields) ?? []),
+    (step) => isIn('importedAs', step),
+  );
+  const byKey = groupBy(known, ({ importedAs }) => importedAs);
   for (const [name, namesakes] of byName) {
     const newcomers = new Map<unknown, Match[]>();
     for (const match of namesakes) {
@@ -149,6 +147,7 @@ async function matchByName(finder: Finder, matches: Match[], claims: Claims): Pr
       const alike =
         byDigits.get(`${name} ${withoutZeros(fields)}`) ??
         byPhone.get(`${name} ${fields.phone}`) ??
+        byKey.get(importKeyOf(fields) ?? '') ??
         [];
       const rivals = newcomers.get(fields.phone) ?? [];
       chooseAmong(alike, rivals, match, claims);

@@ -1,11 +1,16 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { sql } from 'kysely';
+
+import { addYears, type PlainDate } from '@contract/dates';
+
 import { showCount } from '../../backoffice/parts';
 import { type Hub, today } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 import { noLongerApplies, type Refusal } from '../../platform/errors';
 import { searchable } from '../accounts/search-name';
+import { LONGEST_TERM_YEARS } from '../membership/decisions';
 import {
   FIELD_LABELS,
   implausible,
@@ -18,22 +23,24 @@ import {
 import type { PersonRecord } from '../people/records';
 import { type PersonChange, prepareSave, type Save } from '../people/saving';
 import { Finder } from './finder';
-import { matchRows } from './matching';
+import { importKeyOf, matchRows } from './matching';
 import { reasonsFor, type Row } from './rows';
 
 const BREATH_MS = 5;
 
 export interface Planned extends PersonChange {
   row: Row;
+  /** Why staff should look at it. Such rows come first. */
+  doubt?: string;
 }
 
 /** What an import would do. */
 export interface Plan {
   added: Planned[];
-  /** Those matched under another name come first. */
   updated: Planned[];
   unchanged: number;
   refused: Row[];
+  notes: string[];
   finder: Finder;
 }
 
@@ -48,45 +55,63 @@ function changesTo(before: PersonRecord, fields: Partial<PersonFields>): Partial
   return changes;
 }
 
-/** An old file must not undo a renewal or an ending that staff decided after it was imported. */
-async function keepLaterDecisions(db: Reader, planned: Planned[]): Promise<void> {
+/** A file does not undo what staff last decided here. It can only give a last day beyond any that she has had. Gives how many it kept. */
+async function keepDecisions(db: Reader, planned: Planned[]): Promise<number> {
   const moved = planned.filter(({ before, changes }) => before?.expiresAt && changes.expiresAt);
-  const overruled = await db
-    .selectFrom('membershipDecisions as imported')
-    .select(['profileId', 'expiresAt'])
+  const decided = await db
+    .selectFrom('membershipDecisions')
+    .select((eb) => ['profileId', eb.fn.max('expiresAt').as('latest')])
     .where(
       isIn(
         'profileId',
         moved.map(({ before }) => before?.id ?? ''),
       ),
     )
-    .where('kind', '=', 'Imported')
-    .where((eb) =>
-      eb.exists(
-        eb
-          .selectFrom('membershipDecisions as later')
-          .select('later.sequence')
-          .whereRef('later.profileId', '=', 'imported.profileId')
-          .whereRef('later.sequence', '>', 'imported.sequence')
-          .where('later.kind', '<>', 'Imported'),
-      ),
-    )
+    .where('kind', '<>', 'Rejected')
+    .groupBy('profileId')
+    .having(sql`max("sequence")`, '=', sql`max("sequence") filter (where "kind" <> 'Imported')`)
     .execute();
-  const outdated = new Set(
-    overruled.map(({ profileId, expiresAt }) => `${profileId} ${expiresAt}`),
+  const latest = new Map(decided.map((each) => [each.profileId, each.latest]));
+  const kept = moved.filter(
+    ({ before, changes }) => (changes.expiresAt ?? '') <= (latest.get(before?.id ?? '') ?? ''),
   );
-  for (const { before, changes } of moved) {
-    if (!outdated.has(`${before?.id} ${changes.expiresAt}`)) continue;
+  for (const { changes } of kept) {
     delete changes.expiresAt;
     delete changes.startsAt;
   }
+  return kept.length;
 }
 
-/** Her number or email fits, but no word of her name does. */
-export function hasOtherName({ before, row }: Planned): boolean {
+/** A word more or less, or another order, is the same name. */
+function hasOtherName({ before, row }: Planned): boolean {
   if (!before || before.fullName === row.fields.fullName) return false;
-  const words = searchable(row.fields.fullName ?? '').split(/[\s,]+/);
-  return !before.searchName.split(/[\s,]+/).some((word) => words.includes(word));
+  const [one = [], other = []] = [before.fullName, row.fields.fullName ?? ''].map((name) =>
+    searchable(name)
+      .split(/[\s,.-]+/)
+      .filter(Boolean),
+  );
+  return !one.every((word) => other.includes(word)) && !other.every((word) => one.includes(word));
+}
+
+/** With another name and another phone, a mistyped number is likelier than so great a change. */
+function wouldReplaceHer(planned: Planned): boolean {
+  const { before, changes, row } = planned;
+  return (
+    Boolean(before?.phone && changes.phone) &&
+    (!before?.email || before.email !== row.fields.email) &&
+    hasOtherName(planned)
+  );
+}
+
+function doubtAbout(planned: Planned, farAhead: PlainDate): string | undefined {
+  const {
+    before,
+    row,
+    changes: { expiresAt },
+  } = planned;
+  if (hasOtherName(planned)) return `Same person? The row says ${row.fields.fullName}`;
+  if (expiresAt && expiresAt < (before?.expiresAt ?? '')) return 'Her term gets shorter';
+  return expiresAt && expiresAt > farAhead ? 'Check the year of her last day' : undefined;
 }
 
 export async function planImport(ctx: Hub, rows: Row[]): Promise<Plan> {
@@ -96,6 +121,7 @@ export async function planImport(ctx: Hub, rows: Row[]): Promise<Plan> {
     updated: [],
     unchanged: 0,
     finder,
+    notes: [],
     refused: rows.filter(({ reasons }) => reasons.length > 0),
   };
   const planned: Planned[] = [];
@@ -106,20 +132,37 @@ export async function planImport(ctx: Hub, rows: Row[]): Promise<Plan> {
     if (refusal) plan.refused.push({ ...row, reasons: [refusal] });
     else if (isRepeat) plan.unchanged++;
     else
-      planned.push({ row, before, changes: before ? changesTo(before, row.fields) : row.fields });
+      planned.push({
+        row,
+        before,
+        changes: before ? changesTo(before, row.fields) : row.fields,
+        importedAs: importKeyOf(row.fields),
+      });
   }
-  await keepLaterDecisions(ctx.db.read, planned);
+  const kept = await keepDecisions(ctx.db.read, planned);
+  if (kept > 0)
+    plan.notes.push(
+      `Rows whose last day is not used, because staff have decided another here: ${showCount(kept)}.`,
+    );
 
   const day = today(ctx);
+  const farAhead = addYears(day, LONGEST_TERM_YEARS);
   for (const each of planned) {
-    const reasons = reasonsFor(implausible(each.changes, each.before, day));
+    const reasons = reasonsFor(
+      implausible(each.changes, each.before, day, ctx.charity.callingCode),
+    );
+    if (wouldReplaceHer(each))
+      reasons.push(
+        `It matches ${each.before?.fullName}, but has another name and phone. If it is she, correct her page first.`,
+      );
+    each.doubt = doubtAbout(each, farAhead);
     if (reasons.length > 0) plan.refused.push({ ...each.row, reasons });
     else if (!each.before) plan.added.push(each);
     else if (Object.keys(each.changes).length > 0) plan.updated.push(each);
     else plan.unchanged++;
   }
-  const renamed = new Set(plan.updated.filter(hasOtherName));
-  plan.updated = [...renamed, ...plan.updated.filter((each) => !renamed.has(each))];
+  for (const list of [plan.added, plan.updated])
+    list.sort((a, b) => Number(!a.doubt) - Number(!b.doubt));
   plan.refused.sort((a, b) => a.number - b.number);
   return plan;
 }

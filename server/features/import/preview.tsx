@@ -2,15 +2,17 @@ import type { ReactElement } from 'react';
 
 import { Checkbox, Hidden, Select } from '../../backoffice/fields';
 import { Form, RedrawButton } from '../../backoffice/form';
-import { Section, showCount, Tag } from '../../backoffice/parts';
+import { Figures, Section, showCount, Tag } from '../../backoffice/parts';
 import { sha256 } from '../../platform/secrets';
 import { COLUMN_LABELS } from './columns';
-import { describeChanges, hasOtherName, type Plan, type Planned, summarise } from './plan';
+import { describeChanges, type Plan, type Planned, summarise } from './plan';
 import type { Choices, Reading } from './rows';
 import { discreetly, type Table } from './table';
 
 export const IMPORT = '/staff/import';
 const ROWS_SHOWN = 25;
+/** With those that staff should look at. */
+const MOST_SHOWN = 300;
 
 export interface Upload {
   table: Table;
@@ -57,16 +59,7 @@ function Counts({ plan }: { plan: Plan }): ReactElement {
     Unchanged: plan.unchanged,
     Refused: plan.refused.length,
   };
-  return (
-    <dl className="figures">
-      {Object.entries(counts).map(([name, count]) => (
-        <div key={name}>
-          <dt>{name}</dt>
-          <dd>{showCount(count)}</dd>
-        </div>
-      ))}
-    </dl>
-  );
+  return <Figures figures={counts} />;
 }
 
 function FirstRows(props: {
@@ -78,8 +71,8 @@ function FirstRows(props: {
   return (
     <Section title={props.title}>
       <ul className="rows">{props.children}</ul>
-      {props.count > ROWS_SHOWN && (
-        <p className="quiet">{`And ${showCount(props.count - ROWS_SHOWN)} more.`}</p>
+      {props.count > props.children.length && (
+        <p className="quiet">{`And ${showCount(props.count - props.children.length)} more.`}</p>
       )}
     </Section>
   );
@@ -88,17 +81,18 @@ function FirstRows(props: {
 function PlannedRows({ title, planned }: { title: string; planned: Planned[] }): ReactElement {
   return (
     <FirstRows title={title} count={planned.length}>
-      {planned.slice(0, ROWS_SHOWN).map((each) => (
-        <li key={each.row.number}>
-          <div>
-            <strong>{`Row ${each.row.number}: ${(each.before ?? each.row.fields).fullName}`}</strong>
-            <small>{describeChanges(each).join(' · ')}</small>
-          </div>
-          {hasOtherName(each) && (
-            <Tag tone="waiting">{`Same person? The row says ${each.row.fields.fullName}`}</Tag>
-          )}
-        </li>
-      ))}
+      {planned
+        .slice(0, MOST_SHOWN)
+        .filter(({ doubt }, index) => doubt ?? index < ROWS_SHOWN)
+        .map((each) => (
+          <li key={each.row.number}>
+            <div>
+              <strong>{`Row ${each.row.number}: ${(each.before ?? each.row.fields).fullName}`}</strong>
+              <small>{describeChanges(each).join(' · ')}</small>
+            </div>
+            {each.doubt && <Tag tone="waiting">{each.doubt}</Tag>}
+          </li>
+        ))}
     </FirstRows>
   );
 }
@@ -144,7 +138,7 @@ export function Preview({ upload }: { upload: Upload }): ReactElement {
             <p className="notice waiting">{reading.question.text} Choose below.</p>
           ) : (
             <ul className="notes">
-              {reading.notes.map((note) => (
+              {[...reading.notes, ...(plan?.notes ?? [])].map((note) => (
                 <li key={note}>{note}</li>
               ))}
             </ul>

@@ -79,6 +79,7 @@ test.each(
     ),
     'decomposed accents': CLEAN.normalize('NFD'),
     'a workbook': workbook({
+      Hidden: [HEADINGS, ['Sample Old', 81230000]],
       Cover: [['Our members']],
       List: [
         ['As of today'],
@@ -193,6 +194,9 @@ test.each([
   ['Sample,Second,81234567,1', /more cells than there are headings/],
   [',81234567,1', /no name/],
   ['Sample,N/A,-', /needs a phone, an email or a member number/],
+  ['Sample (FING 123 4567-X),81234567,1', /Name holds a full permit number/],
+  ['Sample,81234567,WP 0 12345678', /Member number holds a full permit number/],
+  ['…7890,81234567,1', /Name was cut short/],
   ['Sample,81234567,G1234567X', /Member number holds a full permit number/],
 ])('the row %s is refused with its cause', async (row, cause) => {
   expect(await read(`Title\n\nName,Phone,Member no\n${row}`)).toEqual([
@@ -231,3 +235,32 @@ test('names in two columns are joined, and what is not read is said', async () =
     /and not “Before”.*not imported: Phone, Remarks.*nobody a member.*English stands in: 1/,
   );
 });
+
+test('a heading that may be about somebody else, or about her permit, is not guessed', () => {
+  const headings = [
+    'Name (as in passport)',
+    'Phone 1',
+    'Mobile (NOK)',
+    'Email (Sponsor)',
+    'Expiry date (WP)',
+    'Renewal date (dd/mm/yy)',
+    'Card No',
+  ];
+  expect(guessColumns(headings)).toEqual(['fullName', 'phone', '', '', '', 'expiresAt', '']);
+});
+
+test('a heading’s own order of dates settles it, and one slip against it is questioned', async () => {
+  const file = 'Name,Phone,Expiry (DD/MM/YYYY)\nSample,81234567,01/03/2028';
+  expect(await read(file)).toMatchObject([{ expiresAt: '2028-03-01' }]);
+  expect(await read(`${file}\nSample B,81234567,01/13/2028`)).toMatch(
+    /has its day first, and 01\/13\/2028 its month/,
+  );
+});
+
+test.each(['Valid', 'G1234567N (expired)', '31/12/2027', '123'])(
+  'the permit %s is refused',
+  async (cell) =>
+    expect(await read(`Name,Phone,Work permit\nSample,81234567,${cell}`)).toEqual([
+      expect.stringContaining('last 4'),
+    ]),
+);

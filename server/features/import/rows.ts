@@ -12,7 +12,7 @@ import {
   type Problems,
   readFields,
 } from '../people/fields';
-import { type Column, type Columns, faultIn } from './columns';
+import { type Column, COLUMN_LABELS, type Columns, faultIn } from './columns';
 import { type Calendar, type DateOrder, looksSwapped, readDate, weighDates } from './dates';
 import { ROWS_PER_STEP } from './limits';
 import { discreetly, type Table, type TableRow } from './table';
@@ -35,7 +35,8 @@ export type Reading =
   | { question: { about: 'columns' | 'dates'; text: string } };
 
 /** What people and spreadsheets write for "nothing". */
-const BLANK = /^([-–—.?]+|#?n[/.]a\.?|nil|none|null|unknown|#(ref!|value!|name\?|div\/0!))$/i;
+const BLANK =
+  /^([-–—.?]+|#?n[/.]a\.?|nil|none|null|unknown|tb[acd]|pending|#(ref!|value!|name\?|div\/0!))$/i;
 
 const LANGUAGE_WORDS: [Language, RegExp][] = [
   ['en', /^(en\b|eng|inggris)/i],
@@ -129,7 +130,7 @@ export async function readRows(
   for (const [index, column] of columns.entries()) {
     if (!DATE_FIELDS.some((field) => field === column)) continue;
     const cells = table.rows.map((row) => row.cells[index] ?? '');
-    for (const cell of cells) dates.add(cell);
+    for (const cell of [table.headings[index] ?? '', ...cells]) dates.add(cell);
     if (!chosen && looksSwapped([...new Set(cells)])) {
       const text = `Excel seems to have swapped day and month in some cells of “${table.headings[index]}”: some are dates and some are text. Check them in the file before you go on.`;
       return { question: { about: 'dates', text } };
@@ -143,12 +144,16 @@ export async function readRows(
   for await (const step of inSteps(table.rows, ROWS_PER_STEP))
     rows.push(...step.map((row) => readRow(row, columns, calendar, ctx.charity.callingCode)));
 
+  const used = columns.flatMap((column, index) =>
+    column ? `“${table.headings[index]}” as ${COLUMN_LABELS[column]}` : [],
+  );
   const unused = table.headings.filter(
     (_, index) => !columns[index] && table.rows.some(({ cells }) => cells[index]),
   );
   const otherLanguages = rows.filter(({ otherLanguage }) => otherLanguage).length;
   const notes = [
     ...table.notes,
+    `Columns: ${used.join(', ')}.`,
     unused.length > 0 && `Columns that are not imported: ${unused.join(', ')}.`,
     !columns.includes('expiresAt') && 'No column gives a last day, so this makes nobody a member.',
     order && `Dates in figures are read ${order === 'day-first' ? 'day' : 'month'} first.`,

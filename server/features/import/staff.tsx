@@ -21,6 +21,9 @@ import { digestOf, IMPORT, Preview, type Upload } from './preview';
 import { isShifted, readRows, type Row } from './rows';
 import { discreetly, readTable } from './table';
 
+/** Of a work permit's own number, which has no letters. */
+const PERMIT_DIGITS = 9;
+
 const CHOOSE_FILE = 'Choose the file. One that was chosen earlier is kept for two hours only.';
 
 async function readUpload(ctx: Context, values: FormValues): Promise<Upload | undefined> {
@@ -104,8 +107,8 @@ function refusedCells(row: Row, columns: Columns): CsvRow {
   return columns.flatMap((column, index) => {
     const cell = row.cells[index] ?? '';
     if (column === 'permitLast4') return row.fields.permitLast4 ?? cell.slice(-4);
-    const isSound =
-      !isShifted(row, columns) && !(column in row.problems) && !column.endsWith('Name');
+    const couldBePermit = /[a-z]/i.test(cell) || cell.replace(/\D/g, '').length === PERMIT_DIGITS;
+    const isSound = !isShifted(row, columns) && !(column in row.problems && couldBePermit);
     return column ? (isSound ? cell : discreetly(cell)) : [];
   });
 }

@@ -1,6 +1,6 @@
 import { unguarded } from '../../platform/csv';
 import { inSteps } from '../../platform/in-steps';
-import { tidy, withoutPermitNumbers } from '../people/fields';
+import { CUT, tidy, withoutPermitNumbers } from '../people/fields';
 import { countHeadings } from './columns';
 import { readCsv } from './csv';
 import { MAX_BYTES, MAX_ROWS, ROWS_PER_STEP, TITLE_ROWS, tooLarge, unreadable } from './limits';
@@ -28,7 +28,7 @@ const PERMIT_DIGITS = 6;
 /** For a cell that is not known to be anything else. It could be a permit number of any country. */
 export function discreetly(cell: string): string {
   const isLong = cell.replace(/\D/g, '').length >= PERMIT_DIGITS;
-  return isLong && !DATE_LIKE.test(cell) ? `…${cell.slice(-4)}` : cell;
+  return isLong && !DATE_LIKE.test(cell) ? CUT + cell.slice(-4) : cell;
 }
 
 async function readSheets(bytes: Buffer): Promise<Sheet[]> {

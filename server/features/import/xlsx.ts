@@ -92,12 +92,16 @@ export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   // Loaded only here, so that a server which never imports does not hold it in memory.
   const { default: readSheets } = await import('read-excel-file/node');
   try {
-    const plain = zipSync(await withNumbersAsShown(unpack(bytes)), { level: 0 });
+    const parts = await withNumbersAsShown(unpack(bytes));
+    const tags = textOf(parts['xl/workbook.xml']).match(/<(\w+:)?sheet [^>]*>/g) ?? [];
+    const plain = zipSync(parts, { level: 0 });
     const sheets = await readSheets(Buffer.from(plain.buffer, plain.byteOffset, plain.length));
-    return sheets.map(({ sheet, data }) => ({
-      name: sheet,
-      rows: data.map((row) => row.map(cellText)),
-    }));
+    return sheets
+      .filter((_, index) => !/state="(veryH|h)idden"/.test(tags[index] ?? ''))
+      .map(({ sheet, data }) => ({
+        name: sheet,
+        rows: data.map((row) => row.map(cellText)),
+      }));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw unreadable(

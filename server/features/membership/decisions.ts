@@ -22,7 +22,7 @@ import { tell } from '../notices/tell';
 import { takeMemberNos } from './numbers';
 import { getMembership } from './service';
 
-const LONGEST_TERM_YEARS = 5;
+export const LONGEST_TERM_YEARS = 5;
 
 export type Decision = DecisionRow & { staffName: string | null; staffEmail: string | null };
 

@@ -13,17 +13,25 @@ import type { Trx } from '../../platform/db/database';
 import { invalid, noLongerApplies } from '../../platform/errors';
 import { refuseTakenEmail } from '../accounts/service';
 import { admitMember } from '../membership/decisions';
-import { hasNumberIn } from '../membership/numbers';
 import { LastDayField } from '../membership/sections';
 import { MainDetails, OtherDetails, readChanges } from './details-form';
 import { FIELD_LABELS, readFields } from './fields';
 import { PersonRow } from './person-row';
-import { selectRecords } from './records';
+import { listRecords } from './records';
 import { savePerson } from './saving';
-import { findLikelyMatches, type LikelyMatch } from './search';
+import { findByMemberNo, findLikelyMatches, type LikelyMatch } from './search';
 
 /** The ids of the likely matches that the form has shown. */
 const SEEN = '_seenMatches';
+
+export function SeenMatches({ matches }: { matches: { id: string }[] }): ReactElement {
+  return <input type="hidden" name={SEEN} value={matches.map(({ id }) => id).join()} />;
+}
+
+/** False for a post that did not come from one of our pages. */
+export function hasUnseen(matches: { id: string }[], values: FormValues): boolean {
+  return SEEN in values && matches.some(({ id }) => !firstValue(values, SEEN)?.includes(id));
+}
 
 export function matchesFor(ctx: Context, values: FormValues): Promise<LikelyMatch[]> {
   const typed = Object.fromEntries(
@@ -42,12 +50,10 @@ export async function addPerson(
 ): Promise<string> {
   const { startsAt: _, expiresAt, ...changes } = readChanges(ctx, values);
   if (changes.email) await refuseTakenEmail(trx, changes.email);
-  const holder =
-    changes.memberNo &&
-    (await selectRecords(trx)
-      .where(hasNumberIn([changes.memberNo]))
-      .executeTakeFirst());
-  if (holder) throw invalid({ memberNo: `${holder.fullName} has this number.` });
+  const [holder] = changes.memberNo
+    ? await listRecords(trx, await findByMemberNo(trx, changes.memberNo, { orOurs: false }))
+    : [];
+  if (holder) throw invalid({ memberNo: `${holder.fullName} has the number ${holder.memberNo}.` });
   const profileId = await savePerson(ctx, trx, { changes });
   if (values.isMember || expiresAt)
     await admitMember(ctx, trx, { profileId, staffId }, expiresAt ?? undefined);
@@ -68,7 +74,7 @@ async function newPersonPage(ctx: Context, { returned }: FastifyRequest): Promis
           action="/staff/people"
           button={matches.length > 0 ? 'She is someone else: add her' : 'Add her'}
         >
-          <input type="hidden" name={SEEN} value={matches.map(({ id }) => id).join()} />
+          <SeenMatches matches={matches} />
           {matches.length > 0 && (
             <div className="matches">
               <h2>Is she one of these?</h2>
@@ -77,6 +83,7 @@ async function newPersonPage(ctx: Context, { returned }: FastifyRequest): Promis
                   <PersonRow
                     key={match.id}
                     person={match}
+                    target="_blank"
                     today={today(ctx)}
                     note={match.alike.join(', ')}
                   />
@@ -114,11 +121,11 @@ export function addingPages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/people', {
     outcome: { name: 'person.add', says: 'She is added.' },
-    prepare: async ({ values }) => (SEEN in values ? matchesFor(ctx, values) : []),
+    prepare: ({ values }) => matchesFor(ctx, values),
     async run(trx, { values, staff: { id: staffId } }, matches) {
       const profileId = await addPerson(ctx, trx, values, staffId);
       // After the form's own faults, so that she is asked this only once.
-      if (matches.some(({ id }) => !firstValue(values, SEEN)?.includes(id)))
+      if (hasUnseen(matches, values))
         throw noLongerApplies('Not added yet, because she may be here already.');
       return { recordId: profileId, profileId };
     },

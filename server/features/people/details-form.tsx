@@ -45,7 +45,10 @@ export function readChanges(
   );
 
   const after = { ...before, ...changes };
-  const wrong = Object.entries({ ...implausible(changes, before, today(ctx)), ...problems });
+  const wrong = Object.entries({
+    ...implausible(changes, before, today(ctx), ctx.charity.callingCode),
+    ...problems,
+  });
   const errors = Object.fromEntries(wrong.map(([field, problem]) => [field, `This ${problem}.`]));
   if (!after.fullName) errors.fullName ??= 'REQUIRED';
   if (before && !after.language) errors.language ??= 'REQUIRED';
@@ -107,7 +110,7 @@ export function OtherDetails({
       <div className="grid">
         <Detail field="dateOfBirth" type="date" />
         <Detail field="employerDistrict" />
-        <Detail field="permitLast4" maxLength={4} hint="Its last 4 characters only." />
+        <Detail field="permitLast4" pattern="[A-Za-z0-9]{4}" hint="Its last 4 characters only." />
       </div>
       <div className="grid">
         <Detail field="emergencyName" />

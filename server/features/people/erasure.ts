@@ -11,6 +11,7 @@ import { releaseFutureEnrollments } from '../courses/enrollments';
 import { forgetNotices } from '../notices/service';
 import { tidy } from './fields';
 import { scheduleScrub } from './jobs';
+import { keepPastTotals } from './past-totals';
 
 export async function erase(
   ctx: Context,
@@ -22,6 +23,7 @@ export async function erase(
   if (searchable(tidy(typed)) !== searchable(tidy(email ?? fullName)))
     throw invalid({ confirmEmail: `This is not her ${email ? 'email address' : 'name'}.` });
   await releaseFutureBookings(trx, profileId, ctx.now());
+  await keepPastTotals(ctx, trx, profileId);
   await releaseFutureEnrollments(trx, profileId, ctx.now());
   if (email) {
     await clearAttempts(trx, 'wrongPassword', email);

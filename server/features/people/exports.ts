@@ -14,6 +14,7 @@ import { getCourseRow } from '../courses/subject';
 import { BOOKED, LIVE } from '../listings/news';
 import { PERSON_FIELDS, type PersonField } from './fields';
 import { herData } from './her-data';
+import { BOOKING_STATE, ENROLLMENT_STATE } from './places';
 import { type PersonRecord, selectRecords } from './records';
 import { everyoneIn, type PeopleView, viewNamed } from './views';
 
@@ -57,7 +58,7 @@ export function exportPages(staff: FastifyInstance, ctx: Context): void {
     const { id } = await getActivityRow(db, params.id);
     const people = await selectRecords(db)
       .innerJoin('bookings', 'bookings.profileId', 'profiles.id')
-      .select('bookings.status as place')
+      .select(BOOKING_STATE.as('place'))
       .where('activityId', '=', id)
       .where('bookings.status', '=', BOOKED)
       .orderBy('searchName')
@@ -75,7 +76,7 @@ export function exportPages(staff: FastifyInstance, ctx: Context): void {
     const { id } = await getCourseRow(db, params.id);
     const people = await selectRecords(db)
       .innerJoin('enrollments', 'enrollments.profileId', 'profiles.id')
-      .select('enrollments.status as place')
+      .select(ENROLLMENT_STATE.as('place'))
       .where('courseId', '=', id)
       .where(LIVE)
       .orderBy('enrollments.status')

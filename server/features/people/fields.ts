@@ -9,7 +9,7 @@ import { MINIMUM_AGE } from '@contract/membership';
 import { LANGUAGE_NAMES } from '../../backoffice/parts';
 import { showDate } from '../../backoffice/times';
 import type { OrNull } from '../../platform/db/tables';
-import { readPhone } from './phones';
+import { hasWrongLength, readPhone } from './phones';
 
 // What staff may say of a person, in a form or a spreadsheet, and how each part is read.
 
@@ -48,13 +48,14 @@ export function showField(field: PersonField, value: string | null): string {
   return (DATE_FIELDS.includes(field) ? showDate(value) : value) ?? '';
 }
 
-/** Singapore's permits and identity cards. An email address that is named after one is left alone. */
-const PERMIT_NUMBER = /(?<![a-z\d])[STFGM] ?\d{4}(\d{3}) ?([A-Z])(?![a-z\d]|\S*@)/gi;
+/** Singapore's: the number on a pass or card, and a work permit's own. An email address named after one is left alone. */
+const PERMIT_NUMBER =
+  /(?:(?<![a-z\d])|(?<=fin|nric))[STFGM](?:[ -]?\d){7}[ -]?[A-Z](?![a-z\d]|\S*@)|(?<=(?:wp|permit)\D{0,6})\d(?: ?\d){8}(?!\d)|^0 \d{8}$/gi;
 const MASK = '•••••';
 
 export function withoutPermitNumbers(words: string): string {
-  if (!/\d{7}/.test(words)) return words;
-  return words.replace(PERMIT_NUMBER, `${MASK}$1$2`);
+  if (!/\d{3}/.test(words)) return words;
+  return words.replace(PERMIT_NUMBER, (number) => MASK + number.replace(/[ -]/g, '').slice(-4));
 }
 
 export function tidy(typed: string): string {
@@ -64,6 +65,9 @@ export function tidy(typed: string): string {
     .replace(/\s+/g, ' ')
     .replace(/^[ \u200b-\u200f]+|[ \u200b-\u200f]+$/g, '');
 }
+
+/** Starts a cell of which only the end may be shown. */
+export const CUT = '…';
 
 type Reading = string | { problem: string };
 type Read = (typed: string, callingCode: string | undefined) => Reading;
@@ -81,9 +85,11 @@ function by(schema: z.ZodType<string>, problem: string): Read {
 function words(limit: LengthLimit): Read {
   const read = by(text(limit), `must be text of up to ${limit.max} characters`);
   return (typed) =>
-    /\?\?|\ufffd/.test(typed)
-      ? { problem: 'has lost its letters. Save the original as xlsx, or as CSV UTF-8' }
-      : read(typed, undefined);
+    typed.startsWith(CUT)
+      ? { problem: 'was cut short in the list of refused rows. Type it again' }
+      : /\?\?|\ufffd/.test(typed)
+        ? { problem: 'has lost its letters. Save the original as xlsx, or as CSV UTF-8' }
+        : read(typed, undefined);
 }
 
 const phoneNumber: Read = (typed, callingCode) => {
@@ -92,6 +98,14 @@ const phoneNumber: Read = (typed, callingCode) => {
     ? `For one outside ${callingCode}, start with + and its country code`
     : 'Start it with + and its country code, or have callingCode set in charity.json';
   return readPhone(typed, callingCode) ?? { problem: `is not one whole phone number. ${cure}` };
+};
+
+/** Of a whole number, only its end is kept. A word or a date in its place is no number. */
+const permitEnd: Read = (typed) => {
+  const plain = plainCharacters(typed).toUpperCase();
+  const isDate = /^\d{1,4}([-/.])\d\d?\1\d{1,4}\b/.test(plain);
+  const [end] = /^[A-Z\d]{4}$|\d{3}[A-Z\d]$/.exec(plain.replace(/[\s()./-]/g, '')) ?? [];
+  return end && !isDate ? end : { problem: 'must be the number, or its last 4 letters and digits' };
 };
 
 const memberNo = words({ min: 1, max: 40 });
@@ -110,15 +124,7 @@ const READERS: Record<PersonField, Read> = {
   expiresAt: date,
   dateOfBirth: date,
   employerDistrict: words(LENGTHS.employerDistrict),
-  // Of a whole number, only its end is kept.
-  permitLast4: (typed) =>
-    /[A-Z\d]{4}$/.exec(
-      plainCharacters(typed)
-        .toUpperCase()
-        .replace(/[\s()./-]/g, ''),
-    )?.[0] ?? {
-      problem: 'needs the last 4 letters and digits',
-    },
+  permitLast4: permitEnd,
   emergencyName: words(LENGTHS.emergencyName),
   emergencyPhone: phoneNumber,
 };
@@ -155,8 +161,13 @@ export function implausible(
   changes: Partial<PersonFields>,
   before: Partial<PersonFields> | undefined,
   today: PlainDate,
+  callingCode: string | undefined,
 ): Problems {
   const problems: Problems = {};
+  for (const field of ['phone', 'emergencyPhone'] as const) {
+    if (hasWrongLength(changes[field], callingCode))
+      problems[field] = 'has too few digits, or too many';
+  }
   const { dateOfBirth, startsAt, expiresAt } = changes;
   if (dateOfBirth && yearsLater(dateOfBirth, MINIMUM_AGE) > today)
     problems.dateOfBirth = `is ${showDate(dateOfBirth)}, and she must be ${MINIMUM_AGE}. Check the year`;
@@ -164,6 +175,8 @@ export function implausible(
     problems.dateOfBirth = `is ${showDate(dateOfBirth)}. Check the year`;
   if (expiresAt && (expiresAt.slice(0, 4) > LAST_YEAR || expiresAt < '1970'))
     problems.expiresAt = `is ${showDate(expiresAt)}. Check the year`;
+  if (startsAt && startsAt > yearsLater(today, 2))
+    problems.startsAt = `is ${showDate(startsAt)}. Check the year`;
   const lastDay = expiresAt ?? before?.expiresAt;
   if (startsAt && lastDay && startsAt > lastDay)
     problems.startsAt = `is ${showDate(startsAt)}, after her last day, ${showDate(lastDay)}`;

@@ -10,15 +10,18 @@ import { getProfileRow } from '../accounts/service';
 import { getMembershipFile } from '../membership/decisions';
 import { voiceOf } from '../notices/push-text';
 import { listNotices } from '../notices/service';
+import { wordAction } from '../staff/log-words';
 import { getCaseFile } from '../support/casework';
 import { getPhoto } from '../support/photos';
 import { listTickets } from '../support/service';
+import { FIELD_LABELS, type PersonField } from './fields';
 import { listBookingsOf, listEnrollmentsOf } from './places';
 
 const ALL = { limit: Number.MAX_SAFE_INTEGER, offset: 0 };
 
 /** They mean nothing outside the database, or would let someone act as her. */
-const LEFT_OUT = /^(id|key|sequence|searchName|staffEmail|openedBy)$|(Id|[hH]ash|Key)$/;
+const LEFT_OUT =
+  /^(id|key|sequence|searchName|staffEmail|openedBy|importedAs|unreadFor\w+|isUnread)$|(Id|[hH]ash|Key)$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 const STYLE = `body{max-width:48rem;margin:2rem auto;padding:0 1rem;font:1rem/1.7 system-ui}
@@ -62,6 +65,14 @@ async function gather(ctx: Context, profileId: string): Promise<Part[]> {
     ])
     .where('refreshTokens.profileId', '=', profileId)
     .groupBy(['refreshTokens.sessionId', 'carrier']);
+  const marks = db
+    .selectFrom('enrollments')
+    .innerJoin('sessionMarks', 'enrollmentId', 'enrollments.id')
+    .innerJoin('courseSessions', 'courseSessions.id', 'sessionId')
+    .innerJoin('courses', 'courses.id', 'enrollments.courseId')
+    .select(['title', 'courseSessions.startAt', 'attendance'])
+    .where('profileId', '=', profileId)
+    .orderBy('courseSessions.startAt');
   const log = db
     .selectFrom('staffLog')
     .leftJoin('staff', 'staff.id', 'staffId')
@@ -84,10 +95,14 @@ async function gather(ctx: Context, profileId: string): Promise<Part[]> {
     ['Membership history', decisions],
     ['Bookings', await listBookingsOf(db, profileId, ALL)],
     ['Courses', await listEnrollmentsOf(db, profileId)],
+    ['Attendance at courses', await marks.execute()],
     ...(await ticketParts(ctx, profileId)),
     ['Notices', notices],
     ['Phones and browsers where she is signed in', await signIns.execute()],
-    ['What staff did with her records', await log.execute()],
+    [
+      'What staff did with her records',
+      (await log.execute()).map((line) => ({ ...line, action: wordAction(line.action) })),
+    ],
   ];
 }
 
@@ -127,7 +142,7 @@ export async function herData(ctx: Context, profileId: string): Promise<string> 
                       !LEFT_OUT.test(name) && ![null, undefined, '', 0].includes(value),
                   )
                   .flatMap(([name, value]) => [
-                    <dt key={name}>{readableName(name)}</dt>,
+                    <dt key={name}>{FIELD_LABELS[name as PersonField] ?? readableName(name)}</dt>,
                     <dd key={`${name}.value`}>
                       <Value value={value} zone={zone} />
                     </dd>,

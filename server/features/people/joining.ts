@@ -30,7 +30,7 @@ async function joinDetails(
     ...Object.fromEntries(details.map((field) => [field, hers[field] ?? old[field]])),
     memberNo: old.memberNo ?? hers.memberNo,
   };
-  await savePerson(ctx, trx, { before, changes });
+  await savePerson(ctx, trx, { before, changes, importedAs: old.importedAs });
   await settleApplications(ctx, trx, [hers.id]);
 }
 

@@ -21,7 +21,7 @@ import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
 import { getRecord } from './records';
 
 function Places(props: {
-  places: Place<string>[];
+  places: Place[];
   under: string;
   empty: string;
   zone: string;
@@ -38,9 +38,7 @@ function Places(props: {
           {cancelled ? (
             <Tag tone="danger">Called off</Tag>
           ) : (
-            <Tag tone={status === 'Cancelled' || status === 'Withdrawn' ? 'plain' : 'good'}>
-              {status}
-            </Tag>
+            <Tag tone={['Attended', 'Completed'].includes(status) ? 'good' : 'plain'}>{status}</Tag>
           )}
         </Row>
       ))}

@@ -27,10 +27,13 @@ export function PersonTags({ person: { status, expiresAt, usesApp }, today }: Pr
   );
 }
 
-export function PersonRow(props: Props & { note?: string; children?: ReactNode }): ReactElement {
+export function PersonRow(
+  props: Props & { note?: string; target?: '_blank'; children?: ReactNode },
+): ReactElement {
   const { person, today, note, children } = props;
   return (
     <ContactRow
+      target={props.target}
       contact={{ ...person, profileId: person.id }}
       note={[person.memberNo, person.email, note].filter(Boolean).join(' · ')}
     >

@@ -40,3 +40,19 @@ export function readPhone(typed: string, callingCode: string | undefined): strin
   return phone.safeParse(local && couldBeLocal(local) ? local.number : withLostPlus(plain)?.number)
     .data;
 }
+
+const lengths = new Map<string, boolean>();
+
+/** Only the charity's own country is judged. The answer is kept for each length, since asking is slow. */
+export function hasWrongLength(
+  number: string | null | undefined,
+  callingCode: string | undefined,
+): boolean {
+  if (!number || !callingCode || !number.startsWith(callingCode)) return false;
+  const key = `${number.slice(0, callingCode.length + 2)} ${number.length}`;
+  if (lengths.get(key)) return false;
+  const parsed = parsePhoneNumberFromString(number);
+  const isRight = parsed !== undefined && couldBeLocal(parsed);
+  lengths.set(key, isRight);
+  return !isRight;
+}

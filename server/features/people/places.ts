@@ -1,25 +1,35 @@
+import { sql } from 'kysely';
+
 import type { Instant } from '@contract/dates';
 
 import type { Reader } from '../../platform/db/database';
-import type { BookingRow, EnrollmentRow, Flag } from '../../platform/db/tables';
+import type { Flag } from '../../platform/db/tables';
 import type { Slice } from '../../platform/paging';
 
-export interface Place<Status> {
+export interface Place {
   id: string;
   listingId: string;
   title: string;
   startAt: Instant;
   cancelled: Flag;
-  status: Status;
+  /** In words for staff. */
+  status: string;
   createdAt: Instant;
+  paid: Flag;
 }
+
+export const BOOKING_STATE = sql<string>`case
+  when "attendance" = 'NoShow' then 'Absent' when "attendance" is not null then 'Attended'
+  when "cannotCome" = 1 then 'Can’t come' else "bookings"."status" end`;
+
+export const ENROLLMENT_STATE = sql<string>`case when "completed" = 1 then 'Completed' else "enrollments"."status" end`;
 
 /** Latest first, with those that were cancelled. */
 export function listBookingsOf(
   db: Reader,
   profileId: string,
   { limit, offset }: Slice,
-): Promise<Place<BookingRow['status']>[]> {
+): Promise<Place[]> {
   return db
     .selectFrom('bookings')
     .innerJoin('activities', 'activities.id', 'activityId')
@@ -29,8 +39,9 @@ export function listBookingsOf(
       'title',
       'startAt',
       'cancelled',
-      'status',
+      BOOKING_STATE.as('status'),
       'createdAt',
+      'paid',
     ])
     .where('profileId', '=', profileId)
     .orderBy('startAt', 'desc')
@@ -40,10 +51,7 @@ export function listBookingsOf(
     .execute();
 }
 
-export function listEnrollmentsOf(
-  db: Reader,
-  profileId: string,
-): Promise<Place<EnrollmentRow['status']>[]> {
+export function listEnrollmentsOf(db: Reader, profileId: string): Promise<Place[]> {
   return db
     .selectFrom('enrollments')
     .innerJoin('courses', 'courses.id', 'courseId')
@@ -53,8 +61,9 @@ export function listEnrollmentsOf(
       'title',
       'startAt',
       'cancelled',
-      'status',
+      ENROLLMENT_STATE.as('status'),
       'createdAt',
+      'paid',
     ])
     .where('profileId', '=', profileId)
     .orderBy('startAt', 'desc')

@@ -11,6 +11,7 @@ export interface PersonRecord
   extends PersonFields, OrNull<Pick<MembershipRow, 'status' | 'rejectReason'>> {
   id: string;
   searchName: string;
+  importedAs?: string | null;
   usesApp: Flag;
 }
 
@@ -20,7 +21,14 @@ export function selectRecords(db: Reader): Records {
   return db
     .selectFrom('profiles')
     .leftJoin('memberships', 'memberships.profileId', 'profiles.id')
-    .select(['profiles.id', 'searchName', 'memberships.status', 'rejectReason', ...PERSON_FIELDS])
+    .select([
+      'profiles.id',
+      'searchName',
+      'importedAs',
+      'memberships.status',
+      'rejectReason',
+      ...PERSON_FIELDS,
+    ])
     .select(sql<Flag>`case when "passwordHash" is null then 0 else 1 end`.as('usesApp')) as Records;
 }
 

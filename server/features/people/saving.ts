@@ -30,6 +30,7 @@ export interface PersonChange {
   /** Left out, she is new. */
   before?: PersonRecord;
   changes: Partial<PersonFields>;
+  importedAs?: string | null;
 }
 
 type Saved = PersonRecord &
@@ -40,7 +41,7 @@ type Saved = PersonRecord &
   };
 
 function merged(
-  { before, changes }: PersonChange,
+  { before, changes, importedAs }: PersonChange,
   id: string,
   now: Instant,
   day: PlainDate,
@@ -57,6 +58,7 @@ function merged(
     fields[field] = (field in changes ? changes : before)?.[field] ?? null;
   after.language ??= 'en';
   after.searchName = before && !changes.fullName ? before.searchName : searchable(after.fullName);
+  after.importedAs = before?.importedAs ?? importedAs ?? null;
   after.status = before?.status ?? 'None';
   after.rejectReason = before?.rejectReason ?? null;
   const { expiresAt } = changes;
@@ -99,7 +101,12 @@ export function prepareSave(ctx: Hub, people: PersonChange[], staffId: string | 
     inOrder.filter(({ changes }) => fields.some((field) => field in changes));
   const withNewTerm = changedIn(['expiresAt']);
   const statements = [
-    upsert('profiles', changedIn(IN_PROFILE), ['id', 'createdAt'], ['searchName', ...IN_PROFILE]),
+    upsert(
+      'profiles',
+      changedIn(IN_PROFILE),
+      ['id', 'createdAt'],
+      ['searchName', 'importedAs', ...IN_PROFILE],
+    ),
     upsert(
       'memberships',
       changedIn(IN_MEMBERSHIP),

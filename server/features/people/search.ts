@@ -43,8 +43,12 @@ function matches(eb: ExpressionBuilder<Tables, 'profiles'>, term: string): Expre
   return eb.or(ways);
 }
 
-/** As it is written, or by its digits alone. */
-export async function findByMemberNo(db: Reader, term: string): Promise<string[]> {
+/** As it is written, or with other leading zeros. `orOurs` lets bare digits find one that starts with M. */
+export async function findByMemberNo(
+  db: Reader,
+  term: string,
+  { orOurs = true } = {},
+): Promise<string[]> {
   const [, prefix, digits] = /^(m?)0*(\d+)$/i.exec(withoutPhoneSeparators(term)) ?? [];
   const padded = Array.from(
     { length: LONGEST_NUMBER },
@@ -55,7 +59,12 @@ export async function findByMemberNo(db: Reader, term: string): Promise<string[]
     .where(
       hasNumberIn([
         written,
-        ...(digits ? [formatMemberNo(Number(digits)), ...(prefix ? [] : padded)] : []),
+        ...(digits
+          ? [
+              ...(orOurs || prefix ? [formatMemberNo(Number(digits))] : []),
+              ...(prefix ? [] : padded),
+            ]
+          : []),
       ]),
     )
     .execute();
@@ -94,12 +103,16 @@ export async function findPeople(db: Reader, term: string, wanted: number): Prom
   return [...new Set(ids)].slice(0, wanted);
 }
 
+export function findByPhone(db: Reader, phone: string, wanted: number): Promise<string[]> {
+  return scan(db, (eb) => eb('phone', '=', phone), wanted);
+}
+
 export interface LikelyMatch extends PersonRecord {
   /** What the two have in common, in words. */
   alike: string[];
 }
 
-/** Those with her phone, her email, or the first and last word of her name. The likeliest first. */
+/** Those with her phone, her email, the first and last word of her name, or her birthday and something more. The likeliest first. */
 export async function findLikelyMatches(
   db: Reader,
   her: Partial<PersonFields>,
@@ -121,7 +134,25 @@ export async function findLikelyMatches(
         .and(withoutApp ? eb('passwordHash', 'is', null) : eb.lit(true)),
     MATCHES_WEIGHED,
   );
-  const weighed = (await listRecords(db, ids)).map((other) => {
+  const sameAge = await selectRecords(db)
+    .where(
+      'profiles.id',
+      'in',
+      db
+        .selectFrom('memberships')
+        .select('profileId')
+        .where('dateOfBirth', '=', her.dateOfBirth ?? ''),
+    )
+    .limit(MATCHES_WEIGHED)
+    .execute();
+  const related = sameAge.filter(
+    (other) =>
+      !ids.includes(other.id) &&
+      !(withoutApp && other.usesApp) &&
+      ((her.permitLast4 && her.permitLast4 === other.permitLast4) ||
+        wordsOf(other.fullName).some((word) => words.includes(word))),
+  );
+  const weighed = [...(await listRecords(db, ids)), ...related].map((other) => {
     const isSame = (field: 'phone' | 'email' | 'dateOfBirth'): boolean =>
       Boolean(her[field]) && her[field] === other[field];
     const common = {

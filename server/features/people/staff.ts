@@ -75,7 +75,7 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
       codeFrom(`${id} ${firstValue(values, HIDDEN.key) || newToken()}`),
     async run(trx, { id: profileId, staff: me }, code) {
       if ((await getRecord(trx, profileId)).usesApp) requireRole(me, 'caseworker');
-      await storeCode(trx, profileId, code, ctx.now());
+      await storeCode(trx, { profileId, staffId: me.id }, code, ctx.now());
       return { profileId };
     },
     next: (id, _posted, code) => codePage(ctx, id, code),

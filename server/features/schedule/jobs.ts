@@ -29,7 +29,8 @@ export const remindOfTomorrow: Sweep = async (ctx) => {
     .select('profileId')
     .where((eb) => eb.between('startAt', from, to))
     .where('cancelled', '=', 0)
-    .where('status', '=', BOOKED);
+    .where('status', '=', BOOKED)
+    .where('cannotCome', '=', 0);
   const enrolled = read
     .selectFrom('courseSessions')
     .innerJoin('enrollments', 'enrollments.courseId', 'courseSessions.courseId')

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import type { Attendance } from '@contract/attendance';
 import type { Language } from '@contract/languages';
 import type { ScheduleItem } from '@contract/schedule';
 import { translated } from '@contract/translations';
@@ -13,6 +14,8 @@ import { presentationOf } from '../listings/words';
 interface ScheduleRow extends Pick<ScheduleItem, 'kind' | 'title' | 'startAt' | 'endAt' | 'venue'> {
   id: string;
   cancelled: number;
+  attendance: Attendance | null;
+  cannotCome: number;
   translations: string | null;
 }
 
@@ -29,6 +32,8 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
       'endAt',
       'venue',
       sql<number>`"cancelled" + "cancelledByOrganiser"`.as('cancelled'),
+      'attendance',
+      sql<number>`"cannotCome"`.as('cannotCome'),
     ])
     .where('profileId', '=', slot('profileId'))
     .where((eb) => eb('status', '=', BOOKED).or('cancelledByOrganiser', '=', 1));
@@ -36,6 +41,9 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
     .selectFrom('enrollments')
     .innerJoin('courses', 'courses.id', 'enrollments.courseId')
     .innerJoin('courseSessions as session', 'session.courseId', 'courses.id')
+    .leftJoin('sessionMarks', (join) =>
+      join.onRef('sessionId', '=', 'session.id').onRef('enrollmentId', '=', 'enrollments.id'),
+    )
     .select([
       sql.lit<ScheduleItem['kind']>('CourseSession').as('kind'),
       'courses.id as id',
@@ -47,6 +55,8 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
       sql<number>`case when "removedAt" is null then "session"."cancelled" else 1 end`.as(
         'cancelled',
       ),
+      'attendance',
+      sql.lit<number>(0).as('cannotCome'),
     ])
     .where('profileId', '=', slot('profileId'))
     .where((eb) =>
@@ -74,5 +84,7 @@ export async function getSchedule(
     endAt: row.endAt,
     venue: row.venue,
     cancelledByOrganiser: row.cancelled > 0,
+    attended: row.attendance === 'Attended' || undefined,
+    cannotCome: (row.cannotCome === 1 && !row.attendance) || undefined,
   }));
 }

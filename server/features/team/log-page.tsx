@@ -1,10 +1,8 @@
 import type { FastifyInstance } from 'fastify';
-import { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
 import type { z } from 'zod';
 
-import type { Instant } from '@contract/dates';
-import { anyText, plainDate } from '@contract/fields';
+import { anyText } from '@contract/fields';
 
 import { Input, Select } from '../../backoffice/fields';
 import { FilterForm, Pager, readFilter, readListQuery, readPage } from '../../backoffice/lists';
@@ -12,7 +10,7 @@ import { BY_COMMAND } from '../../backoffice/log';
 import { Page } from '../../backoffice/page';
 import { List } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
-import { showTime } from '../../backoffice/times';
+import { knownDay, showTime, spanOfDays } from '../../backoffice/times';
 import { nameOf } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import { isIn } from '../../platform/db/lists';
@@ -21,7 +19,7 @@ import { ADMIN } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
 import type { Slice } from '../../platform/paging';
 import { findPeople, searchFilter } from '../people/search';
-import { pageOfRecord, wordAction } from './log-words';
+import { pageOfRecord, wordAction } from '../staff/log-words';
 import { listTeam } from './service';
 
 const MOST_PEOPLE = 200;
@@ -30,8 +28,8 @@ const logFilter = searchFilter.extend({
   /** An id, from the link on her page. */
   person: optional(anyText),
   colleague: optional(anyText),
-  from: optional(plainDate),
-  to: optional(plainDate),
+  from: optional(knownDay),
+  to: optional(knownDay),
 });
 
 type Line = LogRow & { fullName: string | null };
@@ -42,8 +40,11 @@ async function listLog(
   { limit, offset }: Slice,
 ): Promise<Line[]> {
   const { read } = ctx.db;
-  const dayOf = (date: string): DateTime => DateTime.fromISO(date, { zone: ctx.charity.timeZone });
-  const instant = (time: DateTime): Instant => time.toJSDate().toISOString();
+  const { startAt, endAt } = spanOfDays(
+    from ?? '2000-01-01',
+    to ?? '2099-12-31',
+    ctx.charity.timeZone,
+  );
   let lines = read
     .selectFrom('staffLog')
     .leftJoin('profiles', 'profiles.id', 'profileId')
@@ -52,8 +53,7 @@ async function listLog(
   if (person) lines = lines.where('profileId', '=', person);
   if (q) lines = lines.where(isIn('profileId', await findPeople(read, q, MOST_PEOPLE)));
   if (colleague) lines = lines.where('staffId', '=', colleague);
-  if (from) lines = lines.where('at', '>=', instant(dayOf(from)));
-  if (to) lines = lines.where('at', '<=', instant(dayOf(to).endOf('day')));
+  if (from ?? to) lines = lines.where('at', '>=', startAt).where('at', '<', endAt);
   return lines.orderBy('at', 'desc').orderBy('staffLog.id').limit(limit).offset(offset).execute();
 }
 

@@ -8,6 +8,7 @@ import type { Database, Reader, Trx } from '../../platform/db/database';
 import type { StaffRole, StaffRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
 import { hashPassword } from '../../platform/passwords';
+import { dropCodesGivenBy } from '../accounts/codes';
 import { findStaff, storePassword } from '../staff/accounts';
 import { mailLink } from '../staff/passwords';
 import { freeTickets } from '../support/queue';
@@ -42,6 +43,7 @@ export async function changeColleague(
   const after = await getStaffRow(trx, id);
   if (after.removed) await storePassword(trx, after, '');
   if (after.removed || !hasRole(after, 'caseworker')) await freeTickets(trx, id);
+  if (after.removed || !hasRole(after, before.role)) await dropCodesGivenBy(trx, id);
 }
 
 /** An account with this email keeps its id, also if it was removed. */

@@ -8,6 +8,7 @@ import { notices } from './migrations/0004-notices';
 import { seriesAndPictures } from './migrations/0005-series-and-pictures';
 import { saferSupport } from './migrations/0006-safer-support';
 import { peopleAndTeam } from './migrations/0007-people-and-team';
+import { attendance } from './migrations/0008-attendance';
 
 export interface Migration {
   name: string;
@@ -32,6 +33,7 @@ export const MIGRATIONS: Migration[] = [
   },
   { name: '0006-safer-support', release: '0.2.0', run: (sqlite) => sqlite.exec(saferSupport) },
   { name: '0007-people-and-team', release: '0.2.0', run: (sqlite) => sqlite.exec(peopleAndTeam) },
+  { name: '0008-attendance', release: '0.2.0', run: (sqlite) => sqlite.exec(attendance) },
 ];
 
 /** Applies what is missing in one transaction, so a failure leaves the database as it was. */

@@ -4,7 +4,14 @@ import type { Reader } from './database';
 import type { Tables } from './tables';
 
 type Table =
-  'profiles' | 'activities' | 'courses' | 'courseSessions' | 'enrollments' | 'tickets' | 'staff';
+  | 'profiles'
+  | 'activities'
+  | 'bookings'
+  | 'courses'
+  | 'courseSessions'
+  | 'enrollments'
+  | 'tickets'
+  | 'staff';
 
 /** Makes a reader of whole rows that refuses an unknown id with NOT_FOUND. */
 export function rowById<Name extends Table>(

@@ -1,3 +1,4 @@
+import type { Attendance } from '@contract/attendance';
 import type { Instant, PlainDate } from '@contract/dates';
 import type { Language } from '@contract/languages';
 import type { Meeting } from '@contract/listings';
@@ -23,6 +24,8 @@ export interface ProfileRow {
   phone: string | null;
   nationality: string | null;
   language: Language;
+  /** A hash of the name and phone that a row had, where it had nothing else to know her again by. */
+  importedAs?: string | null;
   pinHash: string | null;
   /** Wrong PINs since the last right one. */
   pinFailures: number;
@@ -129,6 +132,13 @@ export interface BookingRow {
   profileId: string;
   status: 'Booked' | 'Cancelled';
   cancelledByOrganiser: Flag;
+  attendance: Attendance | null;
+  cannotCome: Flag;
+  /** Someone else has her seat, so the activity's `bookedCount` leaves her out. */
+  seatGiven: Flag;
+  paid: Flag;
+  /** Made at the door, where it can also be taken back. */
+  walkIn: Flag;
   createdAt: Instant;
 }
 
@@ -157,6 +167,8 @@ export interface EnrollmentRow {
   promotedAt: Instant | null;
   /** When staff took her seat away. */
   removedAt: Instant | null;
+  paid: Flag;
+  completed: Flag;
   createdAt: Instant;
 }
 
@@ -272,7 +284,7 @@ export interface Tables {
   accessTokens: TokenRow & { sessionId: string };
   refreshTokens: TokenRow & { sessionId: string; parentHash: string | null };
   resetTokens: TokenRow;
-  claimCodes: TokenRow;
+  claimCodes: TokenRow & { staffId: string };
   attempts: { key: string; expiresAt: Instant };
   /** `accountId` is a worker's or a staff member's. */
   knownPlaces: { hash: string; accountId: string; expiresAt: Instant };
@@ -295,6 +307,13 @@ export interface Tables {
   courses: CourseRow;
   courseSessions: SessionRow;
   enrollments: EnrollmentRow;
+  sessionMarks: { sessionId: string; enrollmentId: string; attendance: Attendance };
+  /** What erased people add to past totals. `meetingId` is an activity's, a session's or, for completions, a course's. */
+  erasedPlaces: { meetingId: string; outcome: Attendance | 'Booked' | 'Completed'; count: number };
+  erasedTickets: Pick<TicketRow, 'category' | 'outcome'> & {
+    createdOn: PlainDate;
+    minutesToReply: number | null;
+  };
   tickets: TicketRow;
   ticketMessages: MessageRow;
   /** A caseworker's is stored ahead of her form, and is unsent until that is. */

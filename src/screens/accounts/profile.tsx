@@ -4,9 +4,11 @@ import { type ReactElement, use } from 'react';
 import { signOut, useChangeLanguage, useProfile } from '@/api/accounts';
 import { useCharity } from '@/api/charity';
 import { useMembership } from '@/api/membership';
+import { useSchedule } from '@/api/schedule';
 import { Button } from '@/components/button';
 import { ErrorCallout } from '@/components/callout';
 import { Card } from '@/components/card';
+import { CompletedCourses } from '@/components/completed-courses';
 import { ConfirmedAction } from '@/components/confirmed-action';
 import { Fact } from '@/components/fact';
 import { FieldFrame } from '@/components/field-frame';
@@ -75,6 +77,7 @@ function Details({ profile }: { profile: Profile }): ReactElement {
           onPress={() => navigation.navigate('EditProfile')}
         />
       </Card>
+      <CompletedCourses courses={useSchedule().places.courses} />
       <FieldFrame label={t('language')}>
         <LanguagePicker disabled={!isOnline} onChange={changeLanguage.mutate} />
       </FieldFrame>

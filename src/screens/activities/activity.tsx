@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useActivity } from '@/api/activities';
+import { bookingIn, useActivity } from '@/api/activities';
 import { useSchedule } from '@/api/schedule';
 import { LeadFact } from '@/components/fact';
 import { VenueFact } from '@/components/listing-facts';
@@ -10,19 +10,28 @@ import type { ScreenProps } from '@/navigation/routes';
 import { hasSeat } from '@contract/schedule';
 
 import { ListingScreen } from '../listings/listing-screen';
-import { Book, CancelBooking } from './booking-actions';
+import { Book, CancelBooking, CannotCome, hasWordOnComing } from './booking-actions';
 
 export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement {
   const format = useFormat();
   const { id } = route.params;
   const remote = useActivity(id);
-  const { data: schedule = [] } = useSchedule();
+  const { data: schedule = [], places } = useSchedule();
   const isBooked = hasSeat(schedule, id);
   return (
     <ListingScreen
       kind="activity"
       remote={remote}
-      footer={remote.data && !isBooked && <Book activity={remote.data} schedule={schedule} />}
+      footer={
+        remote.data &&
+        (isBooked ? (
+          hasWordOnComing(remote.data, bookingIn(places, id)) && (
+            <CannotCome activity={remote.data} />
+          )
+        ) : (
+          <Book activity={remote.data} schedule={schedule} />
+        ))
+      }
       whenAndWhere={(activity) => (
         <>
           <LeadFact icon={CalendarDays} detail={format.hours(activity)}>

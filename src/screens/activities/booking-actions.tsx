@@ -1,16 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { useBook, useCancelBooking } from '@/api/activities';
+import { bookingIn, useBook, useCancelBooking, useCannotCome } from '@/api/activities';
 import { useCharity } from '@/api/charity';
 import { useSchedule } from '@/api/schedule';
-import { Callout } from '@/components/callout';
+import { WriteButton } from '@/components/button';
+import { Callout, ErrorCallout } from '@/components/callout';
 import { OverlapWarning } from '@/components/overlap-warning';
 import { Text } from '@/components/text';
+import { UserX } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
-import { type Activity, canCancel, cancelDeadline, isBookingClosed } from '@contract/activities';
+import {
+  type Activity,
+  type Booking,
+  canCancel,
+  cancelDeadline,
+  isBookingClosed,
+} from '@contract/activities';
 import { isCancelled } from '@contract/listings';
 import { findClashes, type ScheduleItem } from '@contract/schedule';
 import { translated } from '@contract/translations';
@@ -56,7 +64,7 @@ export function CancelBooking({ activity }: Props): ReactElement | null {
   const t = useT();
   const language = useLanguage();
   const cancel = useCancelBooking(activity.id);
-  const booking = useSchedule().places.activities.find(({ id }) => id === activity.id)?.myBooking;
+  const booking = bookingIn(useSchedule().places, activity.id);
   if (now() >= activity.startAt || isCancelled(activity)) return null;
   if (!canCancel(activity, now()))
     return (
@@ -66,13 +74,62 @@ export function CancelBooking({ activity }: Props): ReactElement | null {
     );
   return (
     <LeaveAction
-      place={booking ?? undefined}
+      place={booking}
       write={cancel}
       label={t('cancelBooking')}
       title={t('cancelTitle')}
       confirmLabel={t('cancelConfirm')}
     >
       <Text type="strong">{translated(activity, language).title}</Text>
+    </LeaveAction>
+  );
+}
+
+/** Whether `CannotCome` has anything to ask or to say. */
+export function hasWordOnComing(activity: Activity, booking: Booking | undefined): boolean {
+  if (booking?.cannotCome || booking?.seatGiven) return true;
+  return booking?.status !== 'Attended' && !canCancel(activity, now()) && now() < activity.startAt;
+}
+
+export function CannotCome({ activity }: Props): ReactElement {
+  const t = useT();
+  const booking = bookingIn(useSchedule().places, activity.id);
+  const write = useCannotCome(activity);
+  const isSeatGone = booking?.seatGiven && activity.status === 'Full';
+  if (booking?.cannotCome) {
+    return (
+      <>
+        <Callout
+          tone="waiting"
+          icon={UserX}
+          text={t(isSeatGone ? 'seatGiven' : 'cannotComeSaid')}
+          spoken
+        />
+        {!isSeatGone && (
+          <>
+            <ErrorCallout error={write.error} />
+            <WriteButton
+              look="outline"
+              label={t('canCome')}
+              busy={write.isPending}
+              onPress={() => write.mutate(booking)}
+            />
+          </>
+        )}
+      </>
+    );
+  }
+  if (booking?.seatGiven) return <Callout tone="waiting" icon={UserX} text={t('seatGiven')} />;
+  return (
+    <LeaveAction
+      look="outline"
+      place={booking}
+      write={write}
+      label={t('cannotCome')}
+      title={t('cannotComeTitle')}
+      confirmLabel={t('cannotComeConfirm')}
+    >
+      <Text>{t('cannotComeBody')}</Text>
     </LeaveAction>
   );
 }

@@ -23,7 +23,9 @@ import { Enroll, Withdraw } from './enrollment-actions';
 function WhenAndWhere({
   course,
   isEnrolled,
+  attended,
 }: {
+  attended: string[] | undefined;
   course: ListedCourse;
   isEnrolled: boolean;
 }): ReactElement {
@@ -43,7 +45,7 @@ function WhenAndWhere({
       <LeadFact
         icon={CalendarDays}
         detail={
-          isEnrolled && next && course.startAt <= now()
+          isEnrolled && next && course.startAt <= now() && isUpcoming(next, now())
             ? `${t('nextSession')}: ${format.day(next.startAt)}`
             : starts
         }
@@ -51,7 +53,7 @@ function WhenAndWhere({
         {t('sessionsCount', { count: course.sessionsCount })}
       </LeadFact>
       {next && <VenueFact venue={next.venue} />}
-      {isEnrolled && <CourseProgress sessions={course.sessions} />}
+      {isEnrolled && <CourseProgress sessions={course.sessions} attended={attended} />}
     </>
   );
 }
@@ -69,7 +71,9 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
       kind="course"
       remote={remote}
       footer={remote.data && !hasPlace && <Enroll course={remote.data} schedule={schedule} />}
-      whenAndWhere={(course) => <WhenAndWhere course={course} isEnrolled={isEnrolled} />}
+      whenAndWhere={(course) => (
+        <WhenAndWhere course={course} isEnrolled={isEnrolled} attended={enrollment?.attended} />
+      )}
       rest={(course) => (
         <>
           <Fact icon={Check} label={t('prerequisites')}>
@@ -77,7 +81,7 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
           </Fact>
           <Heading>{t('sessions')}</Heading>
           {course.sessions ? (
-            <SessionTimeline sessions={course.sessions} />
+            <SessionTimeline sessions={course.sessions} attended={enrollment?.attended} />
           ) : (
             <Loaded remote={{ ...remote, data: undefined }} />
           )}

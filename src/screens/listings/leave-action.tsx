@@ -9,6 +9,7 @@ interface Props<Place> {
   /** Undefined while the phone knows that she has a place, but not which. */
   place: Place | undefined;
   write: Write<Place>;
+  look?: 'link' | 'outline';
   label: string;
   title: string;
   confirmLabel: string;
@@ -16,8 +17,14 @@ interface Props<Place> {
   children: ReactNode;
 }
 
-/** Cancel booking, or Withdraw. */
-export function LeaveAction<Place>({ place, write, label, ...dialog }: Props<Place>): ReactElement {
+/** Cancel booking, Withdraw, or I can't come. */
+export function LeaveAction<Place>({
+  place,
+  write,
+  look = 'link',
+  label,
+  ...dialog
+}: Props<Place>): ReactElement {
   return (
     <>
       <ErrorCallout error={write.error} />
@@ -25,7 +32,7 @@ export function LeaveAction<Place>({ place, write, label, ...dialog }: Props<Pla
         {...dialog}
         trigger={(ask) => (
           <WriteButton
-            look="link"
+            look={look}
             label={label}
             disabled={!place}
             busy={write.isPending}

@@ -1,11 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useProfile } from '@/api/accounts';
+import { bookingIn } from '@/api/activities';
 import { enrollmentIn } from '@/api/courses';
 import { type ListingKind, listingPath } from '@/api/listings';
 import type { Listing } from '@/api/newest';
 import { mayOfferPush, turnPushOff, turnPushOn, usePush } from '@/api/push';
 import { useSchedule } from '@/api/schedule';
+import { AttendanceMark, CompletedChip } from '@/components/attendance-mark';
 import { CalendarButton } from '@/components/calendar-button';
 import { Callout } from '@/components/callout';
 import { Card } from '@/components/card';
@@ -57,8 +59,9 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
   const lasting = notices.filter((notice) => notice.read && LASTING.includes(notice.kind));
 
   const isOn = !isCancelled(listing) && !isOver(listing, now());
-  const hasTicket = isOn && hasSeat(schedule, id);
-  const position = isOn && enrollmentIn(places, id)?.waitlistPos;
+  const [booking, enrollment] = [bookingIn(places, id), enrollmentIn(places, id)];
+  const hasTicket = isOn && hasSeat(schedule, id) && !booking?.cannotCome && !booking?.seatGiven;
+  const position = isOn && enrollment?.waitlistPos;
   const wasTakenOff =
     isOn && schedule?.some((item) => (item.activityId ?? item.courseId) === id && item.isPlaceOnly);
   // A place that she had on arrival needs no pointing out.
@@ -73,9 +76,11 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
       <Column gap="sm">
         <ScreenTitle>{title}</ScreenTitle>
         <Row wrap gap="xs">
-          {!(hasTicket && kind === 'course' && listing.startAt <= now()) && (
+          {!(kind === 'course' && hasSeat(schedule, id) && listing.startAt <= now()) && (
             <AvailabilityChip {...availabilityOf(listing)} />
           )}
+          <AttendanceMark attended={booking?.status === 'Attended'} />
+          {enrollment?.status === 'Completed' && <CompletedChip />}
           {'category' in listing && (
             <Chip
               icon={categoryOf(listing.category).look.icons[0]}
@@ -112,7 +117,7 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
       {position ? (
         <Revealed on={!hadPlace}>
           <Callout tone="waiting" icon={Hourglass} text={t('waitlisted', { position })} spoken>
-            {now() < listing.startAt && <Text>{t('waitlistNote')}</Text>}
+            <Text>{t(now() < listing.startAt ? 'waitlistNote' : 'beganWithoutYou')}</Text>
           </Callout>
         </Revealed>
       ) : null}

@@ -17,6 +17,8 @@ alter table "memberships" alter column "termsAgreedAt" drop not null;
 
 alter table "staffLog" alter column "staffId" drop not null;
 
+alter table "profiles" add column "importedAs" text;
+create index "profilesImportedAs" on "profiles" ("importedAs") where "importedAs" is not null;
 create index "profilesWithoutAccount" on "profiles" ("searchName", "id") where "passwordHash" is null;
 create index "membershipsByNumber" on "memberships" (upper("memberNo"));
 create index "staffLogInOrder" on "staffLog" ("at");
@@ -24,6 +26,7 @@ create index "staffLogInOrder" on "staffLog" ("at");
 create table "claimCodes" (
   "hash" text primary key not null,
   "profileId" text not null unique references "profiles" on delete cascade,
+  "staffId" text not null references "staff",
   "expiresAt" text not null
 );
 

@@ -1,0 +1,210 @@
+import { HOUR, MINUTE, PASSWORD } from '../server/testing/client';
+import { command } from '../server/testing/command';
+import { expect, test } from './fixtures';
+
+const nameOf = (index) => `Sample Guest ${String(index).padStart(2, '0')}`;
+const pagesIn = (pdf) => pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
+
+async function crowd(server, count, fields = {}) {
+  const id = await server.staff.activity({
+    startsIn: -MINUTE,
+    capacity: '80',
+    fee: '2',
+    ...fields,
+  });
+  for (let index = 0; index < count; index++) {
+    const profileId = await server.staff.addPerson({
+      fullName: nameOf(index),
+      phone: `+658000${1000 + index}`,
+    });
+    await server.staff.must(`/activities/${id}/bookings`, { profileId });
+  }
+  return id;
+}
+
+async function volunteerAt(browser, server, name, options = {}) {
+  const email = `${name}@example.org`;
+  await command(['staff', 'add', email, '--role', 'volunteer'], server.env, PASSWORD);
+  const page = await browser.newPage({
+    viewport: { width: 360, height: 640 },
+    hasTouch: true,
+    ...options,
+  });
+  const self = {
+    page,
+    button: (label) => page.getByRole('button', { name: label, exact: true }),
+    here: (index) => self.button(`Here: ${nameOf(index)}`),
+    tally: page.locator('.tally'),
+    async signIn() {
+      await page.getByLabel('Email').fill(email);
+      await page.getByLabel('Password').fill(PASSWORD);
+      await self.button('Sign in').click();
+    },
+  };
+  await page.goto(`${server.url}/staff`);
+  await self.signIn();
+  await page.getByRole('link', { name: 'Sample activity' }).click();
+  return self;
+}
+
+test('two volunteers check in 40 people and a walk-in, one of them losing the signal', async ({
+  browser,
+  server,
+}) => {
+  test.slow();
+  const id = await crowd(server, 72);
+  await server.staff.addPerson({ fullName: 'Sample Walker', memberNo: '00417' });
+  const [one, other] = [
+    await volunteerAt(browser, server, 'one'),
+    await volunteerAt(browser, server, 'other'),
+  ];
+  await one.page.evaluate(() => (window.isSamePage = true));
+
+  await one.here(30).scrollIntoViewIfNeeded();
+  const place = await one.here(30).boundingBox();
+  await one.here(30).dblclick();
+  await expect(other.here(30)).toHaveAttribute('aria-pressed', 'true');
+  expect(await one.here(30).boundingBox()).toEqual(place);
+  for (let index = 31; index < 40; index++) await one.here(index).tap();
+  await expect(other.tally).toHaveText('10 of 72 here');
+
+  await one.page.context().setOffline(true);
+  for (let index = 0; index < 12; index++) await one.here(index).tap();
+  await expect(one.page.getByText('Not sent', { exact: true })).toHaveCount(12);
+  await one.button('Send again').tap();
+  await expect(one.page.getByRole('status')).toContainText('12 taps are not sent');
+
+  // Two of these are also among the taps that wait on the other phone.
+  for (let index = 10; index < 30; index++) {
+    await other.page
+      .getByLabel('Find on this list')
+      .fill(index % 2 ? String(1000 + index) : `GUEST ${1000 + index}`);
+    await expect(other.page.getByRole('listitem')).toHaveCount(1);
+    await other.here(index).tap();
+  }
+  await other.page.getByLabel('Find on this list').fill('');
+  await other.here(50).tap();
+  await other.button(`Paid: ${nameOf(10)}`).tap();
+  await other.here(50).tap();
+  await other.page.getByLabel('Find on this list').fill('00417');
+  await other.page.getByRole('link', { name: 'Walk-in' }).click();
+  await other.button('Let her in').tap();
+  await expect(other.tally).toHaveText('31 of 73 here · 1 paid');
+
+  await one.page.context().setOffline(false);
+  for (const { tally } of [one, other]) await expect(tally).toHaveText('41 of 73 here · 1 paid');
+  await expect(one.page.getByText('Not sent', { exact: true })).toHaveCount(0);
+  expect(await one.page.evaluate(() => window.isSamePage)).toBe(true);
+  expect(
+    (await server.staff.get(`/activities/${id}/list.csv`)).text.match(/Attended/g),
+  ).toHaveLength(41);
+
+  await other.page.getByText('Mark the rest absent').click();
+  await other.button('Yes, mark them absent').tap();
+  await expect(one.tally).toHaveText('41 of 73 here · 32 absent · 1 paid');
+  await one.page.getByLabel('Find on this list').fill('walker');
+  expect(
+    pagesIn(await one.page.pdf({ format: 'A4', path: test.info().outputPath('list.pdf') })),
+  ).toBe(2);
+});
+
+test('a tap outlasts the end of her session, and a refused one says why and is undone', async ({
+  browser,
+  server,
+}) => {
+  const id = await crowd(server, 2, { capacity: '2' });
+  const her = await volunteerAt(browser, server, 'one');
+  await her.page.context().clearCookies();
+  await her.button(`Absent: ${nameOf(0)}`).tap();
+  await her.page.getByRole('link', { name: 'Sign in again' }).click();
+  await her.signIn();
+  await expect
+    .poll(async () => (await server.staff.get(`/activities/${id}/list.csv`)).text)
+    .toContain('Absent');
+
+  await server.staff.must(`/activities/${id}/bookings`, {
+    fullName: 'Sample Walker',
+    phone: '+6580000001',
+  });
+  await her.here(0).tap();
+  await expect(her.page.getByRole('alert')).toHaveText(
+    'Her seat was given away, and no other is free.',
+  );
+  await expect(her.tally).toHaveText('0 of 3 here · 1 absent');
+});
+
+test('the door list works without script', async ({ browser, server }) => {
+  await crowd(server, 2);
+  const her = await volunteerAt(browser, server, 'one', { javaScriptEnabled: false });
+  await her.here(1).tap();
+  await her.button(`Paid: ${nameOf(1)}`).tap();
+  await expect(her.tally).toHaveText('1 of 2 here · 1 paid');
+});
+
+test('she says that she can’t come, takes it back, and is told when her seat has gone', async ({
+  server,
+  phone,
+}) => {
+  const her = await server.worker();
+  const path = `/activities/${await server.staff.activity({ startsIn: 5 * HOUR, capacity: '1' })}`;
+  await her.post(`${path}/bookings`);
+  await phone.signIn(her);
+  await phone.open(path);
+  const say = async () => {
+    await phone.tap('I can’t come');
+    await phone.tap('Yes, tell them');
+    await phone.sees('Staff know that you can’t come.');
+  };
+  await say();
+  await expect(phone.text('You are booked')).toHaveCount(0);
+  await phone.tap('I can come now');
+  await phone.sees('You are booked');
+  await say();
+  await server.staff.must(`${path}/bookings`, { profileId: await server.staff.addPerson() });
+  await phone.tap('I can come now');
+  await phone.sees('Someone else has your seat now.');
+});
+
+test('she sees what she attended and completed, and certificates print one to a page', async ({
+  server,
+  phone,
+  office,
+}) => {
+  const [her, waiting] = [await server.worker({ fullName: 'နမူနာ အမည်' }), await server.worker()];
+  const path = `/courses/${await server.staff.course()}`;
+  const other = await server.worker({ fullName: 'மாதிரி பெயர்' });
+  const ids = [];
+  for (const person of [her, other, waiting])
+    ids.push((await person.post(`${path}/enrollments`)).body.id);
+  const [first] = (await her.get(path)).body.sessions;
+  server.sql(`update courses set startAt = '2020-01-05T02:00:00.000Z', enrollClosesAt = '2020';
+    update courseSessions set startAt = '2020-01-05T02:00:00.000Z', endAt = '2020-01-05T03:00:00.000Z' where id = '${first.id}'`);
+  await server.staff.must(`/sessions/${first.id}/attendance`, {
+    enrollmentId: ids[0],
+    status: 'Attended',
+  });
+  await server.staff.must(`${path}/complete`, { enrollmentId: ids.slice(0, 2) });
+
+  await phone.signIn(her);
+  await phone.open('/schedule');
+  await phone.choose('Past');
+  await phone.sees('Attended');
+  await phone.tab('Profile');
+  await phone.card('Sample course').click();
+  await phone.sees('You came to 1');
+  await phone.tap('Back');
+  await phone.signOut();
+  await phone.signIn(waiting);
+  await phone.open(path);
+  await phone.sees('This course began without you. Staff may still give you a seat.');
+
+  await office.page.goto(`${server.url}/staff${path}/certificates`);
+  expect(
+    pagesIn(
+      await office.page.pdf({
+        preferCSSPageSize: true,
+        path: test.info().outputPath('certificates.pdf'),
+      }),
+    ),
+  ).toBe(2);
+});

@@ -1,0 +1,353 @@
+import { APPLICATION, DAY, HOUR, MINUTE } from '../../testing/client';
+import { wordsOf } from '../../testing/forms';
+import { refusal, serverForEachTest, START } from '../../testing/harness';
+
+const server = serverForEachTest({ charity: { callingCode: '+65' } });
+
+const words = async (path, staff = server.staff) => wordsOf((await staff.get(path)).text);
+const why = ({ status, text }) => [
+  status,
+  wordsOf(/role="alert".*?<\/p>/.exec(text)?.[0].replace(/.*?>/, '') ?? '').trim(),
+];
+const later = (ms, ...people) => server.travelTo(Date.parse(server.ctx.now()) + ms, ...people);
+
+/** An activity with these many people booked. */
+async function crowd(count, fields = {}) {
+  const id = await server.staff.activity({ startsIn: HOUR, ...fields });
+  const people = [];
+  while (people.length < count) {
+    const her = await server.worker({ fullName: `Sample ${'ABCD'[people.length]}` });
+    const booking = `/bookings/${(await her.post(`/activities/${id}/bookings`)).body.id}`;
+    people.push(
+      Object.assign(her, {
+        booking,
+        mine: async () => (await her.get(`/activities/${id}`)).body.myBooking,
+      }),
+    );
+  }
+  return { id, path: `/activities/${id}`, people };
+}
+const mark = ({ booking }, status, fields = {}, staff = server.staff) =>
+  staff.post(`${booking}/attendance`, { status, ...fields });
+
+test('Today has what is on in the charity’s day, and leads the overview', async () => {
+  for (const [title, startsIn] of [
+    ['Early', -12 * HOUR],
+    ['Late', 12 * HOUR - MINUTE],
+    ['Tomorrow', 12 * HOUR],
+  ])
+    await server.staff.activity({ title, startsIn });
+  await server.staff.course({ startsIn: HOUR });
+  expect((await words('/today')).match(/Early|Late|Tomorrow|Sample course/g)).toEqual([
+    'Early',
+    'Sample course',
+    'Late',
+  ]);
+  expect(await words('')).toMatch(/Needs attention Sample Charity Today Early.*In figures/);
+  expect(await words('/today?day=2027-06-13')).toMatch(/Late.*Tomorrow/);
+});
+
+test('marks reach her booking, can be undone, and can be corrected days later', async () => {
+  const {
+    path,
+    people: [her, other],
+  } = await crowd(2, { fee: '2' });
+  await mark(her, 'Attended');
+  await server.staff.must(`${her.booking}/paid`, { paid: 'on' });
+  expect(await words(`${path}/door`)).toContain('1 of 2 here · 1 paid');
+  expect([(await her.mine()).status, (await her.get('/me/schedule')).body[0].attended]).toEqual([
+    'Attended',
+    true,
+  ]);
+  expect((await server.staff.post(`${path}/rest-absent`)).status).toBe(409);
+  await later(HOUR, her, other);
+  await server.staff.must(`${path}/rest-absent`);
+  expect([(await her.mine()).status, (await other.mine()).status]).toEqual(['Attended', 'NoShow']);
+  await later(9 * DAY, her, other);
+  await mark(her, 'Booked');
+  await mark(other, 'Attended');
+  expect([(await her.mine()).status, (await other.mine()).status]).toEqual(['Booked', 'Attended']);
+});
+
+test('a list that has not shown a colleague’s Here cannot overrule it, and next week’s takes no marks', async () => {
+  const {
+    people: [her],
+  } = await crowd(1);
+  await mark(her, 'Attended');
+  expect(why(await mark(her, 'NoShow', { was: 'Booked' }))).toEqual([
+    409,
+    'A colleague has marked her as here.',
+  ]);
+  expect((await mark(her, 'Attended', { was: 'Booked' })).status).toBe(303);
+  expect((await mark((await crowd(1, { startsIn: 7 * DAY })).people[0], 'Attended')).status).toBe(
+    409,
+  );
+});
+
+test('an open list is sent again only when it has changed', async () => {
+  const {
+    path,
+    people: [her],
+  } = await crowd(1);
+  const [, version] = /data-version="(.*?)"/.exec((await server.staff.get(`${path}/door`)).text);
+  const poll = async () => (await server.staff.get(`${path}/door?version=${version}`)).status;
+  expect(await poll()).toBe(204);
+  await mark(her, 'Attended');
+  expect(await poll()).toBe(200);
+});
+
+test('a walk-in gets in after closing, takes a no-show’s seat, and is refused with the reason', async () => {
+  const {
+    id,
+    path,
+    people: [absent],
+  } = await crowd(1, { capacity: '1' });
+  await later(HOUR + MINUTE, absent);
+  const walkIn = () =>
+    server.staff.post(`${path}/bookings`, {
+      fullName: 'Sample Walker',
+      phone: '8123 4567',
+      doorId: id,
+    });
+  expect(why(await walkIn())).toEqual([409, expect.stringContaining('All 1 seats are taken')]);
+  expect(await server.rows('profiles')).toHaveLength(1);
+  await mark(absent, 'NoShow');
+  expect((await walkIn()).location).toMatch(/door#line-/);
+  expect(await words(`${path}/door`)).toMatch(
+    /1 of 2 here · 1 absent.*Seat given away.*Sample Walker Phone …4567 Walk-in/,
+  );
+  expect(why(await mark(absent, 'Attended'))).toEqual([
+    409,
+    'Her seat was given away, and no other is free.',
+  ]);
+
+  const booking = `/bookings/${(await server.rows('bookings')).find((row) => row.walkIn).id}`;
+  await mark({ booking }, 'Booked');
+  await server.staff.must(`${booking}/take-back`);
+  expect((await mark(absent, 'Attended')).status).toBe(303);
+  expect((await server.staff.post(`${absent.booking}/take-back`)).status).toBe(409);
+});
+
+test('members-only holds at the door, unless staff make her a member there', async () => {
+  const path = `/activities/${await server.staff.activity({ membersOnly: 'on' })}/bookings`;
+  expect(why(await server.staff.post(path, { profileId: await server.staff.addPerson() }))).toEqual(
+    [403, 'This is for members only, and she is not a member.'],
+  );
+  await server.staff.must(path, { fullName: 'Sample New', phone: '81230000', isMember: 'on' });
+});
+
+test('a volunteer has today’s lists alone, with no whole phone, and finds only by a whole number', async () => {
+  const volunteer = await server.staffAs('volunteer');
+  const [
+    {
+      id,
+      path,
+      people: [her],
+    },
+    tomorrow,
+  ] = [await crowd(1), await crowd(1, { startsIn: 13 * HOUR })];
+  await her.post('/me/membership', APPLICATION);
+  const walker = await server.staff.addPerson({
+    fullName: 'Sample Walker',
+    phone: '81234567',
+    memberNo: '00417',
+    dateOfBirth: '1971-03-04',
+  });
+  expect((await volunteer.get('')).location).toBe('/staff/today');
+  for (const page of [`${tomorrow.path}/door`, `${tomorrow.path}/add`, '/today?day=2027-06-13'])
+    expect((await volunteer.get(page)).status).toBe(403);
+  expect((await mark(tomorrow.people[0], 'Attended', {}, volunteer)).status).toBe(403);
+  expect((await volunteer.post(`${tomorrow.path}/bookings`, { profileId: walker })).status).toBe(
+    403,
+  );
+
+  const finds = async (q) =>
+    (await words(`${path}/add?door=${id}&q=${q}`, volunteer)).includes('Sample Walker');
+  expect(
+    await Promise.all(['00417', '417', '8123 4567', 'Walker', '4567', '41'].map(finds)),
+  ).toEqual([true, true, true, false, false, false]);
+  const asked = await (
+    await volunteer.form(`${path}/add?door=${id}`, `${path}/bookings`)
+  ).send({ fullName: 'Other', phone: '81234567' });
+  expect(wordsOf(asked.text)).toMatch(/Is she one of these\? Sample Walker/);
+  await volunteer.formIn(asked, `${path}/bookings?person=${walker}`).send();
+  await volunteer.must(`${path}/bookings`, {
+    fullName: 'Sample New',
+    phone: '89990000',
+    isMember: 'on',
+    expiresAt: '2028-01-01',
+    email: 'mine@example.org',
+  });
+  expect(
+    (await server.rows('profiles')).find(({ fullName }) => fullName === 'Sample New').email,
+  ).toBeNull();
+  expect((await server.rows('memberships')).filter(({ expiresAt }) => expiresAt)).toEqual([]);
+  const { text } = await volunteer.get(`${path}/door`);
+  expect(wordsOf(text)).toMatch(/1 of 3 here.*Phone …0000.*No. 00417/);
+  expect(text).not.toMatch(/1234567|00000000|1971-|Apr 1990|staff\/people/);
+});
+
+describe('“I can’t come”', () => {
+  test('is for the last 24 hours, tells staff, stops her reminder and is no absence', async () => {
+    const {
+      path,
+      people: [her, other],
+    } = await crowd(2, { startsIn: 25 * HOUR });
+    const say = () => her.post(`${her.booking}/cannot-come`);
+    expect(refusal(await say())).toEqual([409, 'NOT_ALLOWED']);
+    await later(2 * HOUR, her);
+    expect([
+      (await her.delete(her.booking)).status,
+      (await say()).status,
+      (await say()).status,
+    ]).toEqual([409, 204, 204]);
+    expect(await words('')).toMatch(/Seats to give away tomorrow Sample activity.*1 can’t come/);
+    await server.travelTo('2027-06-12T19:00:00+08:00', her, other);
+    await server.catchUp();
+    expect([await her.notices(), await other.notices()]).toMatchObject([
+      [],
+      [{ kind: 'Reminder' }],
+    ]);
+    await server.travelTo(Date.parse(START) + 25 * HOUR, her, other);
+    expect(refusal(await other.post(`${other.booking}/cannot-come`))).toEqual([409, 'TOO_LATE']);
+    await server.staff.must(`${path}/rest-absent`);
+    expect((await mark(her, 'NoShow')).status).toBe(409);
+    expect(await her.mine()).toMatchObject({ status: 'Booked', cannotCome: true });
+    expect(await words(`${path}/door`)).toMatch(
+      /0 of 2 here · 1 absent · 1 can’t come.*Sample A .*Can’t come/,
+    );
+  });
+
+  test('can be taken back while the seat is hers, and only staff can give that away', async () => {
+    const {
+      path,
+      people: [her],
+    } = await crowd(1, { capacity: '1' });
+    const cannotCome = `${her.booking}/cannot-come`;
+    await her.post(cannotCome);
+    const other = await server.worker();
+    expect(refusal(await other.post(`${path}/bookings`))).toEqual([409, 'FULL']);
+    expect((await her.delete(cannotCome)).status).toBe(204);
+    expect((await server.staff.post(`${path}/bookings`, { profileId: other.id })).status).toBe(409);
+    await her.post(cannotCome);
+    await server.staff.must(`${path}/bookings`, { profileId: other.id });
+    expect(refusal(await her.delete(cannotCome))).toEqual([409, 'FULL']);
+    expect(await her.mine()).toMatchObject({ cannotCome: true, seatGiven: true });
+  });
+});
+
+describe('a course', () => {
+  async function course(count, fields = {}) {
+    const days = [0, 7, 14, 21].map((day) => day * DAY + HOUR);
+    const form = {
+      sessionStartAt: days.map(server.typed),
+      sessionEndAt: days.map((ms) => server.typed(ms + HOUR)),
+      sessionVenue: days.map(() => 'Room'),
+      ...fields,
+    };
+    const path = `/courses/${await server.staff.course(form)}`;
+    const people = [];
+    while (people.length < count) {
+      const her = await server.worker({
+        fullName: ['နမူနာ <b>', 'Sample B', 'Sample C'][people.length],
+      });
+      const enrollmentId = (await her.post(`${path}/enrollments`)).body.id;
+      people.push(
+        Object.assign(her, {
+          enrollmentId,
+          mine: async () => (await her.get(path)).body.myEnrollment,
+        }),
+      );
+    }
+    const sessions = (await server.guest.get(path)).body.sessions.map(({ id }) => id);
+    const attend = (week, { enrollmentId }, status = 'Attended') =>
+      server.staff.must(`/sessions/${sessions[week]}/attendance`, { enrollmentId, status });
+    return { path, people, sessions, attend };
+  }
+
+  test('that has started seats someone from its waitlist only when staff say so', async () => {
+    const {
+      path,
+      people: [first, waiting, last],
+      sessions,
+    } = await course(3, { capacity: '1' });
+    await later(DAY, waiting, last);
+    const seat = ({ id }) => server.staff.post(`${path}/enrollments`, { profileId: id });
+    expect((await seat(last)).status).toBe(409);
+    await server.staff.must(`/enrollments/${first.enrollmentId}/remove`);
+    expect(await words(path)).toContain('Give her a seat');
+    await seat(last);
+    expect([await waiting.mine(), await last.mine()]).toMatchObject([
+      { waitlistPos: 1 },
+      { status: 'Enrolled' },
+    ]);
+    expect(await last.notices()).toMatchObject([
+      { kind: 'Promoted', meetings: [{ startAt: '2027-06-19T05:00:00.000Z' }] },
+    ]);
+    await server.staff.must(`/sessions/${sessions[0]}/rest-absent`);
+    expect(await server.rows('sessionMarks')).toEqual([]);
+  });
+
+  test('suggests who has completed it, and prints her certificate once staff confirm', async () => {
+    const {
+      path,
+      people: [her, other],
+      sessions,
+      attend,
+    } = await course(2);
+    expect((await server.staff.post(`/enrollments/${her.enrollmentId}/complete`)).status).toBe(409);
+    await later(22 * DAY, her, other);
+    for (const week of [0, 1, 2]) await attend(week, her);
+    for (const week of [0, 3]) await attend(week, other);
+    await server.staff.must(`/sessions/${sessions[3]}/rest-absent`);
+    const form = await server.staff.form(path, `${path}/complete`);
+    expect(form.fields.enrollmentId).toBe(her.enrollmentId);
+    await form.send();
+    expect([await her.mine(), await other.mine()]).toMatchObject([
+      { status: 'Completed' },
+      { status: 'Enrolled' },
+    ]);
+    expect((await her.mine()).attended.sort()).toEqual(sessions.slice(0, 3).sort());
+    expect((await her.get('/me/schedule')).body.map(({ attended }) => attended)).toEqual([
+      true,
+      true,
+      true,
+      undefined,
+    ]);
+    const certificates = await words(`${path}/certificates`);
+    expect(certificates).toMatch(
+      /Sample Charity Certificate of completion နမူနာ <b> has completed the course Sample course 4 sessions, 12 June 2027 to 3 July 2027/,
+    );
+    expect(certificates).not.toContain('Sample B');
+    await server.staff.must(`/enrollments/${her.enrollmentId}/uncomplete`);
+    expect((await her.mine()).status).toBe('Enrolled');
+  });
+
+  test('keeps its attendance through edits', async () => {
+    const {
+      path,
+      people: [her],
+      sessions,
+      attend,
+    } = await course(1);
+    await attend(0, her);
+    const form = await server.staff.form(path);
+    const moved = {
+      title: 'Renamed',
+      sessionStartAt: form.fields.sessionStartAt.map((time) => time.replace('T13', 'T12')),
+    };
+    expect((await form.send(moved)).status).toBe(303);
+    const again = await server.staff.form(path);
+    const emptied = Object.fromEntries(
+      ['sessionStartAt', 'sessionEndAt', 'sessionVenue'].map((name) => [
+        name,
+        again.fields[name].with(0, ''),
+      ]),
+    );
+    expect(why(await again.send(emptied))).toEqual([
+      409,
+      expect.stringContaining('Attendance was taken'),
+    ]);
+    expect((await her.mine()).attended).toEqual([sessions[0]]);
+  });
+});

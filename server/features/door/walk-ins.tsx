@@ -1,0 +1,313 @@
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { ReactElement } from 'react';
+
+import { dateInZone } from '@contract/dates';
+import { anyText } from '@contract/fields';
+import type { Meeting } from '@contract/listings';
+
+import { type Posted, staffAction } from '../../backoffice/action';
+import { Checkbox, Input } from '../../backoffice/fields';
+import { Form } from '../../backoffice/form';
+import { firstValue, type FormValues } from '../../backoffice/form-state';
+import { FilterForm, readFilter } from '../../backoffice/lists';
+import { Page } from '../../backoffice/page';
+import { List, Section, Tag } from '../../backoffice/parts';
+import { show } from '../../backoffice/render';
+import { hasRole, type StaffMember } from '../../backoffice/viewer';
+import { type Context, today } from '../../platform/context';
+import type { Reader, Trx } from '../../platform/db/database';
+import { invalid, noLongerApplies, Refusal } from '../../platform/errors';
+import { type ById, VOLUNTEER } from '../../platform/http/route-options';
+import { optional } from '../../platform/optional-field';
+import { bookAsStaff, markBooking } from '../activities/attendance';
+import { getActivityRow } from '../activities/service';
+import { enrollAsStaff, markSession } from '../courses/attendance';
+import { getFullCourse } from '../courses/service';
+import { getSessionRow } from '../courses/sessions';
+import { addPerson, hasUnseen, matchesFor, SeenMatches } from '../people/adding';
+import { MainDetails } from '../people/details-form';
+import { readPhone } from '../people/phones';
+import { listRecords, type PersonRecord } from '../people/records';
+import { findByMemberNo, findByPhone, findPeople, searchFilter } from '../people/search';
+import { type Door, doorPath, openDoor, requireAccess } from './doors';
+
+const MOST_FOUND = 10;
+
+const walkInFilter = searchFilter.extend({ door: optional(anyText) });
+
+interface Listing {
+  title: string;
+  seatsFree: number;
+  meetings: Meeting[];
+}
+
+const KINDS = {
+  activities: {
+    places: 'bookings',
+    verb: 'Book',
+    doors: 'activities',
+    outcome: { name: 'booking.add', says: 'She is booked.' },
+    async get(_ctx: Context, db: Reader, id: string): Promise<Listing> {
+      const row = await getActivityRow(db, id);
+      return { title: row.title, seatsFree: row.capacity - row.bookedCount, meetings: [row] };
+    },
+    async seat(
+      ctx: Context,
+      trx: Trx,
+      activityId: string,
+      profileId: string,
+      door?: Door,
+    ): Promise<string> {
+      const id = await bookAsStaff(ctx, trx, { activityId, profileId }, { walkIn: Boolean(door) });
+      if (door) await markBooking(trx, id, 'Attended', ctx.now());
+      return id;
+    },
+  },
+  courses: {
+    places: 'enrollments',
+    verb: 'Enroll',
+    doors: 'sessions',
+    outcome: { name: 'enrollment.add', says: 'She has a seat.' },
+    async get(ctx: Context, db: Reader, id: string): Promise<Listing> {
+      const course = await getFullCourse(db, id, ctx.now());
+      return {
+        title: course.title,
+        seatsFree: course.capacity - course.enrolledCount,
+        meetings: course.sessions,
+      };
+    },
+    async seat(
+      ctx: Context,
+      trx: Trx,
+      courseId: string,
+      profileId: string,
+      door?: Door,
+    ): Promise<string> {
+      const id = await enrollAsStaff(ctx, trx, { courseId, profileId });
+      if (door)
+        await markSession(trx, await getSessionRow(trx, door.id), id, 'Attended', ctx.now());
+      return id;
+    },
+  },
+} as const;
+
+type Kind = keyof typeof KINDS;
+
+interface Visit {
+  listing: Listing;
+  /** The list that staff came from, and go back to. */
+  door?: Door;
+  /** She stands at that door, so she is marked as here too. */
+  isHere: boolean;
+}
+
+async function openVisit(
+  ctx: Context,
+  db: Reader,
+  kind: Kind,
+  id: string,
+  staff: StaffMember | null,
+  doorId?: string,
+): Promise<Visit> {
+  const listing = await KINDS[kind].get(ctx, db, id);
+  requireAccess(ctx, staff, listing.meetings);
+  const door = doorId ? await openDoor(ctx, db, staff, KINDS[kind].doors, doorId) : undefined;
+  if (door && door.listingId !== id) throw new Refusal('NOT_FOUND');
+  return {
+    listing,
+    door,
+    isHere: door !== undefined && dateInZone(door.startAt, ctx.charity.timeZone) <= today(ctx),
+  };
+}
+
+/** A volunteer cannot browse: she finds only someone whose whole number she has been told. */
+async function search(
+  ctx: Context,
+  staff: StaffMember | null,
+  term: string,
+): Promise<PersonRecord[]> {
+  const db = ctx.db.read;
+  if (hasRole(staff, 'coordinator')) return listRecords(db, await findPeople(db, term, MOST_FOUND));
+  const phone = readPhone(term, ctx.charity.callingCode);
+  return listRecords(db, [
+    ...(await findByMemberNo(db, term)),
+    ...(phone ? await findByPhone(db, phone, MOST_FOUND) : []),
+  ]);
+}
+
+/** Whom a new person might be. For a volunteer, only those with her phone. */
+function likelyMatches(
+  ctx: Context,
+  staff: StaffMember | null,
+  values: FormValues,
+): Promise<PersonRecord[]> {
+  return hasRole(staff, 'coordinator')
+    ? matchesFor(ctx, values)
+    : search(
+        ctx,
+        staff,
+        readPhone(firstValue(values, 'phone') ?? '', ctx.charity.callingCode) ?? '',
+      );
+}
+
+function Found(props: {
+  people: PersonRecord[];
+  action: string;
+  button: string;
+  doorId: string | undefined;
+  day: string;
+}): ReactElement {
+  return (
+    <List empty="Nobody matches. Add her below.">
+      {props.people.map(({ id, fullName, memberNo, phone, expiresAt }) => (
+        <li key={id} className="compact">
+          <div>
+            <strong>{fullName}</strong>{' '}
+            {expiresAt && (
+              <Tag tone={expiresAt >= props.day ? 'good' : 'plain'}>
+                {expiresAt >= props.day ? 'Member' : 'Lapsed'}
+              </Tag>
+            )}
+            <small>
+              {[memberNo && `No. ${memberNo}`, phone && `Phone …${phone.slice(-4)}`]
+                .filter(Boolean)
+                .join(' · ')}
+            </small>
+          </div>
+          <Form action={`${props.action}?person=${id}`} button={props.button}>
+            <input type="hidden" name="profileId" value={id} />
+            <input type="hidden" name="doorId" value={props.doorId ?? ''} />
+          </Form>
+        </li>
+      ))}
+    </List>
+  );
+}
+
+async function addPage(
+  ctx: Context,
+  kind: Kind,
+  id: string,
+  request: FastifyRequest,
+): Promise<ReactElement> {
+  const { staff, returned } = request;
+  const { filter, form } = readFilter(walkInFilter, request);
+  const doorId = firstValue(returned?.values ?? {}, 'doorId') || filter?.door;
+  const { listing, door, isHere } = await openVisit(ctx, ctx.db.read, kind, id, staff, doorId);
+  const [page, isCoordinator] = [`/staff/${kind}/${id}`, hasRole(staff, 'coordinator')];
+  const action = `${page}/${KINDS[kind].places}`;
+  const button = isHere ? 'Let her in' : `${KINDS[kind].verb} her`;
+  const isNewPerson = returned !== null && 'fullName' in returned.values;
+  const matches = isNewPerson ? await likelyMatches(ctx, staff, returned.values) : [];
+  const picked = firstValue(returned?.values ?? {}, 'profileId');
+  const people = picked
+    ? await listRecords(ctx.db.read, [picked])
+    : isNewPerson
+      ? matches
+      : filter?.q
+        ? await search(ctx, staff, filter.q)
+        : undefined;
+  return (
+    <Page
+      title={isHere ? 'Walk-in' : `${KINDS[kind].verb} someone`}
+      intro={`${listing.title} · ${listing.seatsFree} ${listing.seatsFree === 1 ? 'seat' : 'seats'} free`}
+      back={
+        door
+          ? { label: 'Door list', href: doorPath(door) }
+          : isCoordinator
+            ? { label: listing.title, href: page }
+            : { label: 'Today', href: '/staff/today' }
+      }
+    >
+      <FilterForm action={`${page}/add`} button="Find" form={form}>
+        <input type="hidden" name="door" value={doorId ?? ''} />
+        <Input
+          name="q"
+          label={isCoordinator ? 'Name, phone or number' : 'Whole phone or member number'}
+          autoComplete="off"
+        />
+      </FilterForm>
+      {people && (people.length > 0 || !isNewPerson) && (
+        <Section title={isNewPerson ? 'Is she one of these?' : 'Found'}>
+          <Found {...{ people, action, button, doorId }} day={today(ctx)} />
+        </Section>
+      )}
+      <Section title="Someone new">
+        <Form
+          action={action}
+          button={
+            matches.length > 0
+              ? 'She is someone else: add her'
+              : `Add her, and ${button.toLowerCase()}`
+          }
+          tone="outline"
+        >
+          <input type="hidden" name="doorId" value={doorId ?? ''} />
+          <SeenMatches matches={matches} />
+          <MainDetails callingCode={ctx.charity.callingCode} />
+          {isCoordinator && <Checkbox name="isMember" label="Make her a member now" />}
+        </Form>
+      </Section>
+    </Page>
+  );
+}
+
+/** Gives her id. A volunteer gives no more than a name, a phone and a language. */
+async function personIn(
+  ctx: Context,
+  trx: Trx,
+  { values, staff }: Posted,
+  matches: PersonRecord[],
+): Promise<string> {
+  if (!('fullName' in values)) {
+    const [person] = await listRecords(trx, [firstValue(values, 'profileId') ?? '']);
+    if (!person) throw invalid({ profileId: 'Nobody has this id.' });
+    return person.id;
+  }
+  const { fullName, phone, language } = values;
+  const isMember = hasRole(staff, 'coordinator') ? values.isMember : undefined;
+  const id = await addPerson(ctx, trx, { fullName, phone, language, isMember }, staff.id);
+  if (hasUnseen(matches, values))
+    throw noLongerApplies('Not added yet, because she may be here already. See above.');
+  return id;
+}
+
+export function walkInPages(staff: FastifyInstance, ctx: Context): void {
+  for (const kind of ['activities', 'courses'] as const) {
+    const { places, doors, outcome, seat } = KINDS[kind];
+
+    staff.get<ById>(`/${kind}/:id/add`, VOLUNTEER, async (request, reply) =>
+      show(reply, await addPage(ctx, kind, request.params.id, request)),
+    );
+
+    staffAction(staff, ctx, `/${kind}/:id/${places}`, {
+      access: 'volunteer',
+      outcome,
+      prepare: async ({ values, staff: me }) =>
+        'fullName' in values ? likelyMatches(ctx, me, values) : [],
+      async run(trx, posted, matches) {
+        const { door, isHere } = await openVisit(
+          ctx,
+          trx,
+          kind,
+          posted.id,
+          posted.staff,
+          firstValue(posted.values, 'doorId'),
+        );
+        const profileId = await personIn(ctx, trx, posted, matches);
+        const recordId = await seat(ctx, trx, posted.id, profileId, isHere ? door : undefined);
+        return {
+          recordId,
+          profileId,
+          says: isHere ? 'She is on the list, and marked as here.' : undefined,
+        };
+      },
+      next(placeId, { id, values, staff: me }) {
+        const doorId = firstValue(values, 'doorId');
+        if (doorId) return `${doorPath({ kind: doors, id: doorId })}#line-${placeId}`;
+        return hasRole(me, 'coordinator') ? `/staff/${kind}/${id}` : '/staff/today';
+      },
+      page: (id, request) => addPage(ctx, kind, id, request),
+    });
+  }
+}

@@ -1,0 +1,54 @@
+import { dateInZone } from '@contract/dates';
+
+import type { Context } from '../../platform/context';
+import type { Trx } from '../../platform/db/database';
+import type { Tables } from '../../platform/db/tables';
+import { BOOKED } from '../listings/news';
+import { minutesToReply, selectTicketFacts } from '../support/figures';
+
+type ErasedPlace = Omit<Tables['erasedPlaces'], 'count'>;
+
+async function listOutcomes(trx: Trx, profileId: string): Promise<ErasedPlace[]> {
+  const bookings = await trx
+    .selectFrom('bookings')
+    .select(['activityId', 'attendance'])
+    .where('profileId', '=', profileId)
+    .where('status', '=', BOOKED)
+    .execute();
+  const enrollments = trx.selectFrom('enrollments').where('profileId', '=', profileId);
+  const marks = enrollments
+    .innerJoin('sessionMarks', 'enrollmentId', 'enrollments.id')
+    .select(['sessionId as meetingId', 'attendance as outcome']);
+  const completed = await enrollments.select('courseId').where('completed', '=', 1).execute();
+  return [
+    ...bookings.map(({ activityId, attendance }) => ({
+      meetingId: activityId,
+      outcome: attendance ?? ('Booked' as const),
+    })),
+    ...(await marks.execute()),
+    ...completed.map(({ courseId }) => ({ meetingId: courseId, outcome: 'Completed' as const })),
+  ];
+}
+
+/** Before an erasure. What is kept names nobody, and nothing links one part of it to another. */
+export async function keepPastTotals(ctx: Context, trx: Trx, profileId: string): Promise<void> {
+  for (const place of await listOutcomes(trx, profileId)) {
+    await trx
+      .insertInto('erasedPlaces')
+      .values({ ...place, count: 1 })
+      .onConflict((conflict) =>
+        conflict
+          .columns(['meetingId', 'outcome'])
+          .doUpdateSet((eb) => ({ count: eb('erasedPlaces.count', '+', 1) })),
+      )
+      .execute();
+  }
+  for (const ticket of await selectTicketFacts(trx).where('profileId', '=', profileId).execute()) {
+    const { category, outcome, createdAt } = ticket;
+    const createdOn = dateInZone(createdAt, ctx.charity.timeZone);
+    await trx
+      .insertInto('erasedTickets')
+      .values({ createdOn, category, outcome, minutesToReply: minutesToReply(ticket) })
+      .execute();
+  }
+}

@@ -1,0 +1,88 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { addDays, type PlainDate } from '@contract/dates';
+
+import { type Context, today } from '../../platform/context';
+import { isIn } from '../../platform/db/lists';
+import type { DecisionRow } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
+import type { Period } from './period';
+
+const MEMBERS_PER_STEP = 1000;
+
+interface Term {
+  /** Empty where an import did not say. */
+  start: PlainDate;
+  end: PlainDate;
+}
+
+type Decided = Pick<DecisionRow, 'kind' | 'startsAt' | 'expiresAt'>;
+
+function endingOn(terms: Term[], end: PlainDate): Term[] {
+  const begun = terms.filter(({ start }) => start <= end);
+  return begun.map((term, index) =>
+    index === begun.length - 1 || term.end > end ? { ...term, end } : term,
+  );
+}
+
+/** Her terms as they turned out. `lastDay` is that of her membership now. */
+function termsOf(decisions: Decided[], lastDay: PlainDate): Term[] {
+  let terms: Term[] = [];
+  for (const { kind, startsAt, expiresAt: end } of decisions) {
+    if (!end) continue;
+    const [start, last] = [startsAt ?? '', terms.at(-1)];
+    const isNewTerm =
+      kind === 'Approved' ||
+      (kind !== 'Ended' && !last) ||
+      (kind === 'Imported' && last && start > last.start);
+    terms = isNewTerm ? [...terms, { start, end }] : endingOn(terms, end);
+  }
+  return endingOn(decisions.length > 0 ? terms : [{ start: '', end: lastDay }], lastDay);
+}
+
+export interface MemberFigures {
+  active: number;
+  new: number;
+  renewed: number;
+  lapsed: number;
+}
+
+export async function countMembers(ctx: Context, { from, to }: Period): Promise<MemberFigures> {
+  const db = ctx.db.read;
+  const figures = { active: 0, new: 0, renewed: 0, lapsed: 0 };
+  const [eve, until] = [addDays(from, -1), to < today(ctx) ? to : today(ctx)];
+  const startsInRange = ({ start }: Term): boolean => start >= from && start <= to;
+
+  for (let after: string | undefined = ''; after !== undefined; await setImmediate()) {
+    const members: { profileId: string; expiresAt: PlainDate | null }[] = await db
+      .selectFrom('memberships')
+      .select(['profileId', 'expiresAt'])
+      .where('profileId', '>', after)
+      .orderBy('profileId')
+      .limit(MEMBERS_PER_STEP)
+      .execute();
+    const lastDays = new Map(
+      members.flatMap(({ profileId, expiresAt }) =>
+        expiresAt && expiresAt >= eve ? [[profileId, expiresAt]] : [],
+      ),
+    );
+    const decisions = await db
+      .selectFrom('membershipDecisions')
+      .select(['profileId', 'kind', 'startsAt', 'expiresAt'])
+      .where(isIn('profileId', [...lastDays.keys()]))
+      .orderBy('profileId')
+      .orderBy('sequence')
+      .execute();
+    const histories = groupBy(decisions, ({ profileId }) => profileId);
+    for (const [profileId, lastDay] of lastDays) {
+      const terms = termsOf(histories.get(profileId) ?? [], lastDay);
+      const isMemberAtEnd = terms.some(({ start, end }) => start <= until && end >= until);
+      if (terms.some(({ start, end }) => start <= to && end >= from)) figures.active++;
+      if (terms.slice(0, 1).some(startsInRange)) figures.new++;
+      if (terms.slice(1).some(startsInRange)) figures.renewed++;
+      if (!isMemberAtEnd && terms.some(({ end }) => end >= eve && end < until)) figures.lapsed++;
+    }
+    after = members.at(-1)?.profileId;
+  }
+  return figures;
+}

@@ -1,0 +1,193 @@
+import { DateTime } from 'luxon';
+
+import { TICKET_CATEGORIES } from '@contract/support';
+
+import type { Context } from '../../platform/context';
+import { groupBy } from '../../platform/group-by';
+import { OUTCOMES } from '../support/ticket-forms';
+import { countMembers } from './members';
+import type { Period } from './period';
+import { type CountedTicket, listTicketsIn, median } from './tickets';
+import {
+  type ActivityTurnout,
+  countActivities,
+  countCourses,
+  countNationalities,
+  type Turnout,
+} from './turnout';
+
+// The page and the CSV are both made from this, so they cannot differ.
+
+export type Value = number | string;
+
+export interface Figure {
+  name: string;
+  definition: string;
+  value: Value;
+}
+
+/** Its section's first figures, for each of some groups. */
+export interface Breakdown {
+  by: string;
+  rows: [group: string, ...values: Value[]][];
+  /** Too long to show until it is asked for. */
+  isDetail?: boolean;
+}
+
+export interface ReportSection {
+  title: string;
+  figures: Figure[];
+  breakdowns: Breakdown[];
+}
+
+/** A smaller count of tickets could point at one person. */
+const FEWEST_SHOWN = 5;
+
+function figure(name: string, value: Value, definition: string): Figure {
+  return { name, value, definition };
+}
+
+function totalsOf(activities: ActivityTurnout[]): number[] {
+  const sum = (name: keyof Turnout): number =>
+    activities.reduce((total, each) => total + each[name], 0);
+  return [sum('bookings'), sum('attendances'), sum('noShows')];
+}
+
+function activitySection(activities: ActivityTurnout[]): ReportSection {
+  const [bookings = 0, attendances = 0, noShows = 0] = totalsOf(activities);
+  const monthName = (month: string): string =>
+    DateTime.fromISO(month, { locale: 'en-US' }).toFormat('LLL yyyy');
+  const rowsBy = (
+    keyOf: (each: ActivityTurnout) => string,
+    nameOf: (each: ActivityTurnout) => string,
+  ): Breakdown['rows'] =>
+    [...groupBy(activities, keyOf)]
+      .sort(([a], [b]) => a.localeCompare(b, 'en'))
+      .map(([, group]) => [nameOf(group[0] as ActivityTurnout), ...totalsOf(group)]);
+  return {
+    title: 'Activities',
+    figures: [
+      figure(
+        'Bookings',
+        bookings,
+        'For activities that start in the range, walk-ins too. Nothing cancelled counts.',
+      ),
+      figure('Attendances', attendances, 'Bookings marked as here.'),
+      figure(
+        'No-shows',
+        noShows,
+        'Bookings marked absent. Unmarked is not absent, and nor is “I can’t come”.',
+      ),
+    ],
+    breakdowns: [
+      {
+        by: 'Category',
+        rows: rowsBy(
+          ({ category }) => category,
+          ({ category }) => category,
+        ),
+      },
+      {
+        by: 'Month',
+        rows: rowsBy(
+          ({ month }) => month,
+          ({ month }) => monthName(month),
+        ),
+      },
+      {
+        by: 'Month and category',
+        isDetail: true,
+        rows: rowsBy(
+          ({ month, category }) => `${month} ${category}`,
+          ({ month, category }) => `${monthName(month)}, ${category}`,
+        ),
+      },
+    ],
+  };
+}
+
+function ticketSection(tickets: CountedTicket[]): ReportSection {
+  const discreet = ({ length }: unknown[]): Value =>
+    length < FEWEST_SHOWN ? `under ${FEWEST_SHOWN}` : length;
+  const rowsBy = (
+    groups: readonly string[],
+    groupOf: (ticket: CountedTicket) => string,
+  ): Breakdown['rows'] => {
+    const grouped = groupBy(tickets, groupOf);
+    return groups.map((group) => [group, discreet(grouped.get(group) ?? [])]);
+  };
+  const waits = tickets.flatMap(({ minutesToReply }) => minutesToReply ?? []);
+  const NONE = 'None recorded';
+  return {
+    title: 'Tickets',
+    figures: [
+      figure('Tickets', discreet(tickets), 'Opened in the range, by her or by staff.'),
+      figure(
+        'Median minutes to a first reply',
+        waits.length < FEWEST_SHOWN ? `under ${FEWEST_SHOWN} replies` : median(waits),
+        'Of those that she sent and staff have answered, nights included.',
+      ),
+    ],
+    breakdowns: [
+      { by: 'Category', rows: rowsBy(TICKET_CATEGORIES, ({ category }) => category) },
+      { by: 'Outcome', rows: rowsBy([...OUTCOMES, NONE], ({ outcome }) => outcome ?? NONE) },
+    ],
+  };
+}
+
+export async function makeReport(
+  ctx: Context,
+  period: Period,
+  { withTickets }: { withTickets: boolean },
+): Promise<ReportSection[]> {
+  const served = new Set<string>();
+  const members = await countMembers(ctx, period);
+  const activities = await countActivities(ctx, period, served);
+  const courses = await countCourses(ctx, period, served);
+  return [
+    {
+      title: 'Members',
+      figures: [
+        figure('Active', members.active, 'A member on at least one day of the range.'),
+        figure('New', members.new, 'Her first term starts in the range.'),
+        figure('Renewed', members.renewed, 'A later term of hers starts in the range.'),
+        figure(
+          'Lapsed',
+          members.lapsed,
+          'Her first day as a non-member is in the range, and she is not back by its end.',
+        ),
+      ],
+      breakdowns: [],
+    },
+    {
+      title: 'People served',
+      figures: [
+        figure(
+          'People served',
+          served.size,
+          'Marked as here at an activity or a session, each person once. Erased people are left out.',
+        ),
+      ],
+      breakdowns: [{ by: 'Nationality', rows: await countNationalities(ctx.db.read, served) }],
+    },
+    activitySection(activities),
+    {
+      title: 'Courses',
+      figures: [
+        figure(
+          'Courses completed',
+          courses.completed,
+          'Completions that staff confirmed, of courses that end in the range.',
+        ),
+        figure(
+          'Session attendances',
+          courses.attendances,
+          'Marked as here at sessions that start in the range.',
+        ),
+        figure('Session absences', courses.absences, 'Marked absent at those sessions.'),
+      ],
+      breakdowns: [],
+    },
+    ...(withTickets ? [ticketSection(await listTicketsIn(ctx.db.read, period))] : []),
+  ];
+}
