@@ -9,6 +9,15 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/.cache'],
 };
 
+const node = {
+  ...shared,
+  setupFiles: ['<rootDir>/server/testing/import-meta.ts'],
+  // These are published only as ES modules.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(p-limit|yocto-queue|expo-server-sdk|web-push|https-proxy-agent|agent-base|proxy-agent-negotiate)/)',
+  ],
+};
+
 function phone(platform) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   return {
@@ -33,14 +42,19 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     {
-      ...shared,
+      ...node,
       displayName: 'node',
-      setupFiles: ['<rootDir>/server/testing/import-meta.ts'],
       testMatch: ['<rootDir>/{contract,server,src}/**/*.test.ts'],
-      // These are published only as ES modules.
-      transformIgnorePatterns: [
-        '/node_modules/(?!(p-limit|yocto-queue|expo-server-sdk|web-push|https-proxy-agent|agent-base|proxy-agent-negotiate)/)',
-      ],
+      testPathIgnorePatterns: ['/postgres/'],
+    },
+    {
+      ...node,
+      displayName: 'postgres',
+      globalSetup: '<rootDir>/server/testing/postgres-start.ts',
+      setupFilesAfterEnv: ['<rootDir>/server/testing/postgres-each.ts'],
+      testMatch: ['<rootDir>/server/**/*.test.ts'],
+      // These are about SQLite's own files, or use no database.
+      testPathIgnorePatterns: ['/sqlite/', 'full-disk', 'reading.test', 'mail.test'],
     },
     phone('ios'),
     phone('android'),

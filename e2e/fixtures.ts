@@ -1,6 +1,6 @@
 import { expect, test as base } from '@playwright/test';
 
-import { connect } from '../server/platform/db/connection';
+import { connect } from '../server/platform/db/sqlite/connection';
 import { PASSWORD, PIN } from '../server/testing/client';
 import { startCharity } from '../server/testing/command';
 import { startInbox } from '../server/testing/inbox';

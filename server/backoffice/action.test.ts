@@ -1,7 +1,6 @@
 import { APPLICATION, DAY, HOUR, PASSWORD, TICKET } from '../testing/client';
 import { wordsOf } from '../testing/forms';
 import { serverForEachTest, START } from '../testing/harness';
-import { bytesOf } from '../testing/machine';
 
 const server = serverForEachTest();
 const EMAIL = 'caseworker@example.org';
@@ -213,7 +212,7 @@ describe('after the session has ended', () => {
     const body = 'A long "careful"\nreply, နမူနာ';
     const asked = await form.send({ body });
     expect([asked.status, await server.rows('ticketMessages')]).toEqual([401, []]);
-    expect(bytesOf(server.folder).includes(server.staff.formIn(asked, '/login').fields.kept)).toBe(
+    expect((await server.bytes()).includes(server.staff.formIn(asked, '/login').fields.kept)).toBe(
       false,
     );
 

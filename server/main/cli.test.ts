@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdirSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { connect, databaseFile } from '../platform/db/connection';
+import { connect, databaseFile } from '../platform/db/sqlite/connection';
 import { CHARITY, PASSWORD, TICKET } from '../testing/client';
 import { command, newHub, serveSettings, startCharity, startCommand } from '../testing/command';
 import { emptyFolder, removeFolders } from '../testing/machine';

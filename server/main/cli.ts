@@ -17,26 +17,24 @@ import { peopleCsv } from '../features/people/exports';
 import { PASSWORD_RULE } from '../features/staff/password-pages';
 import { addStaff, removeStaff } from '../features/team/service';
 import { type Hub, systemClock, today } from '../platform/context';
-import { backUp } from '../platform/db/backup';
-import { hasDatabase } from '../platform/db/connection';
-import { openDatabase } from '../platform/db/database';
-import { blameDisk, DiskFull } from '../platform/db/disk';
+import { backUp, copyHub } from '../platform/db/backup';
+import { openDatabase } from '../platform/db/open';
+import { blameDisk } from '../platform/db/sqlite/disk';
 import { STAFF_ROLES, type StaffRole } from '../platform/db/tables';
+import { Unavailable } from '../platform/db/unavailable';
 import { SetupError } from '../platform/errors';
-import { readLogo } from '../platform/images';
-import { smtpMailer } from '../platform/mail';
-import { expoCarrier } from '../platform/push/expo';
-import { webCarrier } from '../platform/push/web';
 import {
   folderSettings,
   newFolderSettings,
+  postgresAddress,
   readCharity,
   readEnvironment,
   serveSettings,
 } from '../platform/settings';
 import { serveDemo } from './demo/serve-demo';
-import { listen } from './listen';
 import { restore } from './restore';
+import { openContext, serve } from './serve';
+import { tryMail, tryPush } from './trials';
 
 function checked(schema: z.ZodType<string>, value: string, complaint: string): string {
   const result = schema.safeParse(value);
@@ -69,35 +67,6 @@ async function readPassword(): Promise<string> {
   return checked(newPassword, typed, `The password needs ${PASSWORD_RULE}`);
 }
 
-async function serve(): Promise<void> {
-  const settings = readEnvironment(serveSettings);
-  const charity = readCharity(settings.DATA_DIR);
-  const logo = await readLogo(settings.DATA_DIR, charity);
-  await listen(settings.HOST, settings.PORT, {
-    staffOrigins: [settings.PUBLIC_URL],
-    // An https address means a proxy in front, which is most often on this machine.
-    trustProxy:
-      settings.TRUST_PROXY ?? (settings.PUBLIC_URL.startsWith('https:') ? ['loopback'] : []),
-    logLevel: 'info',
-    makeContext(log) {
-      const db = openDatabase(settings.DATA_DIR, { report: (message) => log.info(message) });
-      return {
-        db,
-        charity,
-        logo,
-        publicUrl: settings.PUBLIC_URL,
-        mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-        carriers: {
-          expo: expoCarrier(settings.EXPO_ACCESS_TOKEN),
-          web: webCarrier(db, settings.PUBLIC_URL, settings.WEB_PUSH_BASE_URL),
-        },
-        log,
-        now: systemClock,
-      };
-    },
-  });
-}
-
 const program = new Command('charity-membership').version(version);
 
 program.command('demo').description('serve a sample charity').action(serveDemo);
@@ -112,17 +81,15 @@ staff
   .addOption(new Option('--role <role>').choices(STAFF_ROLES).makeOptionMandatory())
   .option('--name <name>', 'what colleagues see')
   .action(async (typed: string, { role, name }: { role: StaffRole; name?: string }) => {
-    const { DATA_DIR } = readEnvironment(folderSettings);
+    const storage = readEnvironment(folderSettings);
     const account = {
       email: checkedEmail(typed),
       role,
       name: name === undefined ? name : checkedName(name),
       password: await readPassword(),
     };
-    const isNewHub = !hasDatabase(DATA_DIR);
-    const db = openDatabase(DATA_DIR, { create: true });
+    const db = await openDatabase(storage, { create: true, report: console.log });
     await addStaff(db, account).finally(db.close);
-    if (isNewHub) console.log(`Made a new, empty database in ${DATA_DIR}.`);
     console.log(`${account.email} can now sign in as ${role === 'admin' ? 'an' : 'a'} ${role}.`);
   });
 
@@ -131,16 +98,16 @@ staff
   .description('remove a staff account and end its sessions')
   .action(async (typed: string) => {
     const email = checkedEmail(typed);
-    const db = openDatabase(readEnvironment(folderSettings).DATA_DIR);
+    const db = await openDatabase(readEnvironment(folderSettings));
     await removeStaff(db, email).finally(db.close);
     console.log(`${email} is removed.`);
   });
 
 /** For commands that work on a charity's records, and send nothing. */
 async function withRecords(work: (ctx: Hub) => Promise<void>): Promise<void> {
-  const { DATA_DIR } = readEnvironment(folderSettings);
-  const charity = readCharity(DATA_DIR);
-  const db = openDatabase(DATA_DIR);
+  const storage = readEnvironment(folderSettings);
+  const charity = readCharity(storage.DATA_DIR);
+  const db = await openDatabase(storage);
   await work({ db, charity, now: systemClock }).finally(db.close);
 }
 
@@ -171,22 +138,54 @@ program
 program
   .command('backup <dir>')
   .description('write a complete data folder; safe while serving')
-  .action((target: string) => {
-    backUp(readEnvironment(folderSettings).DATA_DIR, target);
+  .action(async (target: string) => {
+    await backUp(readEnvironment(folderSettings), target);
     console.log(`Backed up to ${target}.`);
   });
 
 program
   .command('restore <dir>')
-  .description('copy a backup into a DATA_DIR that has no database')
+  .description('copy a backup into a DATA_DIR, or a DATABASE_URL, that has no hub')
   .action(async (backup: string) =>
-    console.log(await restore(readEnvironment(newFolderSettings).DATA_DIR, backup)),
+    console.log(await restore(readEnvironment(newFolderSettings), backup)),
   );
+
+program
+  .command('copy <url>')
+  .description('copy the SQLite database in DATA_DIR into an empty PostgreSQL database')
+  .action(async (typed: string) => {
+    const url = checked(postgresAddress, typed, 'The address must start with postgres://.');
+    const rows = await copyHub(readEnvironment(folderSettings).DATA_DIR, url);
+    console.log(
+      `Copied ${rows} rows. Set DATABASE_URL to that address, and serve. Once all is well, delete charity.db from DATA_DIR.`,
+    );
+  });
+
+const TRIES = { mail: tryMail, push: tryPush };
+const DESCRIPTIONS = {
+  mail: 'send a test mail to this address',
+  push: 'send a test push to the phones of this account',
+};
+
+for (const kind of ['mail', 'push'] as const) {
+  program
+    .command(`test-${kind} <email>`)
+    .description(DESCRIPTIONS[kind])
+    .action(async (typed: string) => {
+      const email = checkedEmail(typed);
+      const ctx = await openContext(readEnvironment(serveSettings));
+      console.log(
+        await TRIES[kind](ctx, email).finally(() =>
+          Promise.all([ctx.mailer.close(), ctx.db.close()]),
+        ),
+      );
+    });
+}
 
 program.parseAsync().catch((cause: unknown) => {
   const error = blameDisk(cause) as Error;
   // A system error (no such folder, no permission, disk full) explains itself too.
-  const isPlain = error instanceof SetupError || error instanceof DiskFull || 'code' in error;
+  const isPlain = error instanceof SetupError || error instanceof Unavailable || 'code' in error;
   console.error(isPlain ? error.message : error);
   process.exitCode = 1;
 });

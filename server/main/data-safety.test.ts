@@ -3,7 +3,7 @@ import { readdirSync, statSync, watch } from 'node:fs';
 import { connect as connectSocket } from 'node:net';
 import { join } from 'node:path';
 
-import { connect, databaseFile } from '../platform/db/connection';
+import { connect, databaseFile } from '../platform/db/sqlite/connection';
 import { CHARITY, TICKET } from '../testing/client';
 import { command, startCharity, startCommand } from '../testing/command';
 import { startDrippingServer, startInbox } from '../testing/inbox';

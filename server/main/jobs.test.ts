@@ -1,7 +1,7 @@
 import { CHARITY, DAY, HOUR, PASSWORD, TICKET } from '../testing/client';
 import { startServer } from '../testing/harness';
 import { startDrippingServer, startInbox } from '../testing/inbox';
-import { bytesOf, freePort, removeFolders } from '../testing/machine';
+import { freePort, removeFolders } from '../testing/machine';
 
 const MINUTE = 60_000;
 const DUTY = CHARITY.dutyEmail;
@@ -89,7 +89,7 @@ test('a link that was held up for hours still works for an hour, and after a day
   await after(MINUTE).finally(inbox.stop);
   expect(recipients(inbox)).toEqual([late.email]);
   const [, token] = /#token=(\S+)/.exec(inbox.mails[0].text);
-  expect(bytesOf(server.folder).includes(token)).toBe(false);
+  expect((await server.bytes()).includes(token)).toBe(false);
   server.tick(HOUR - 1);
   expect(
     (await server.guest.post('/auth/reset-password', { token, password: PASSWORD })).status,
@@ -125,7 +125,7 @@ test('a mail server that never finishes holds up neither the scrub nor a stop, a
   await server.staff.must(`/people/${erased.id}/erase`, { confirmEmail: erased.email });
   server.tick(DAY);
   while ((await server.rows('jobs')).length > 1) await server.guest.get('/health');
-  expect(bytesOf(server.folder).includes(erased.email)).toBe(false);
+  expect((await server.bytes()).includes(erased.email)).toBe(false);
 
   await server.stop();
   server = await startServer({ folder: server.folder });

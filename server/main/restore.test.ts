@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { databaseFile } from '../platform/db/connection';
+import { databaseFile } from '../platform/db/sqlite/connection';
 import { charityFile } from '../platform/settings';
 import { CHARITY, PIN, TICKET } from '../testing/client';
 import { command, startCharity, startCommand } from '../testing/command';

@@ -2,6 +2,7 @@ import { formatMemberNo } from '../features/membership/numbers';
 import { listStaff } from '../features/staff/accounts';
 import { restoreInto } from '../platform/db/backup';
 import { increment } from '../platform/db/counters';
+import type { Storage } from '../platform/db/database';
 
 /** More than a charity gives out between two backups. */
 const MEMBER_NUMBERS_SKIPPED = 1000;
@@ -15,8 +16,8 @@ const WAYS_IN = [
 ] as const;
 
 /** Restores a backup, undoes what it would wrongly bring back, and gives what to tell the operator. */
-export function restore(dataDir: string, backup: string): Promise<string> {
-  return restoreInto(dataDir, backup, async (trx) => {
+export function restore(storage: Storage, backup: string): Promise<string> {
+  return restoreInto(storage, backup, async (trx) => {
     // Any of these may have been ended or used since the backup was taken.
     for (const table of WAYS_IN) await trx.deleteFrom(table).execute();
     // A phone may have changed hands. Each registers again when the app next starts.
@@ -26,7 +27,7 @@ export function restore(dataDir: string, backup: string): Promise<string> {
       `  ${email} (${role}) ${name ?? ''}`.trimEnd(),
     );
     return [
-      `Restored into ${dataDir}. The backup is unchanged, and all staff are signed out.`,
+      `Restored into ${storage.DATABASE_URL ? 'DATABASE_URL' : storage.DATA_DIR}. The backup is unchanged, and all staff are signed out.`,
       `New member numbers start at ${formatMemberNo(skippedTo + 1)}.`,
       'These staff can sign in, with the passwords they had then. Use "staff remove" for anyone who has left:',
       ...accounts,

@@ -23,7 +23,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   VALIDATION: 'Some fields need correcting.',
   RATE_LIMITED: 'Too many tries. Wait a while and try again.',
   INTERNAL: 'Something went wrong on our side.',
-  UNAVAILABLE: 'Nothing can be saved now, because the server’s disk is full.',
+  UNAVAILABLE:
+    'Nothing can be saved now, because the server’s disk is full or its database is down.',
 };
 
 interface Details {

@@ -106,9 +106,14 @@ export const addressSettings = z.object({
   PORT: z.coerce.number(BAD_PORT).int(BAD_PORT).min(1, BAD_PORT).max(65535, BAD_PORT).default(3000),
 });
 
-export const newFolderSettings = z.object({ DATA_DIR: words });
+export const postgresAddress = words.regex(/^postgres(ql)?:\/\//, 'must start with postgres://');
 
-export const folderSettings = z.object({
+export const newFolderSettings = z.object({
+  DATA_DIR: words,
+  DATABASE_URL: postgresAddress.optional(),
+});
+
+export const folderSettings = newFolderSettings.extend({
   DATA_DIR: words.refine(
     (folder) => existsSync(charityFile(folder)),
     'must be a folder that holds charity.json',
@@ -142,6 +147,8 @@ export const serveSettings = z.object({
     )
     .optional(),
 });
+
+export type ServeSettings = z.infer<typeof serveSettings>;
 
 function check<Output>(schema: z.ZodType<Output>, values: unknown, prefix = ''): Output {
   const result = schema.safeParse(values, {

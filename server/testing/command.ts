@@ -4,6 +4,7 @@ import { resolve } from 'node:path';
 
 import { clientFor, PASSWORD } from './client';
 import { dataFolder, freePort } from './machine';
+import { storageOf } from './storage';
 
 export const CLI = resolve('dist/cli.js');
 
@@ -27,7 +28,7 @@ export async function serveSettings(overrides = {}) {
   const nowhere = `http://127.0.0.1:${await freePort()}`;
   return {
     PORT,
-    DATA_DIR: dataFolder(),
+    ...(await storageOf(overrides.DATA_DIR ?? dataFolder())),
     PUBLIC_URL: `http://127.0.0.1:${PORT}`,
     SMTP_URL: `smtp://127.0.0.1:${await freePort()}`,
     // Closed too, so that no test can reach a real push service.

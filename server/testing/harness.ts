@@ -1,6 +1,6 @@
 import { addStaff } from '../features/team/service';
 import { buildApp } from '../main/app';
-import { openDatabase } from '../platform/db/database';
+import { openDatabase } from '../platform/db/open';
 import { smtpMailer } from '../platform/mail';
 import { expoCarrier } from '../platform/push/expo';
 import { webCarrier } from '../platform/push/web';
@@ -8,6 +8,7 @@ import { CHARITY, clientFor, PASSWORD } from './client';
 import { startInbox } from './inbox';
 import { dataFolder, freePort, removeFolders } from './machine';
 import { sharedPushService } from './push-service';
+import { storageOf, storedBytes } from './storage';
 
 /** Noon in Singapore. */
 export const START = '2027-06-12T04:00:00.000Z';
@@ -27,7 +28,7 @@ export async function startServer({
   const url = `http://127.0.0.1:${port}`;
   const inbox = await startInbox(smtp);
   const push = await sharedPushService();
-  const db = openDatabase(folder, { create: true });
+  const db = await openDatabase(await storageOf(folder), { create: true });
   const logs = [];
   const routes = [];
   let time = Date.parse(at);
@@ -73,6 +74,7 @@ export async function startServer({
     routes,
     catchUp: jobs.catchUp,
     rows: (table) => ctx.db.read.selectFrom(table).selectAll().execute(),
+    bytes: () => storedBytes(folder),
     staffAs,
     staff: await staffAs('caseworker'),
     tick: (ms) => void (time += ms),

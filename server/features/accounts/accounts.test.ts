@@ -2,7 +2,6 @@ import { readResetToken } from '@contract/accounts';
 
 import { DAY, HOUR, PASSWORD, registration } from '../../testing/client';
 import { refusal, serverForEachTest, START } from '../../testing/harness';
-import { bytesOf } from '../../testing/machine';
 
 const server = serverForEachTest();
 const login = (email, password = PASSWORD) => server.guest.post('/auth/login', { email, password });
@@ -38,7 +37,7 @@ describe('accounts', () => {
       consentedAt: START,
       passwordHash: expect.stringMatching(/^\$argon2id\$/),
     });
-    const bytes = bytesOf(server.folder);
+    const bytes = await server.bytes();
     expect(
       [her.email, PASSWORD, her.accessToken, her.refreshToken].filter((text) =>
         bytes.includes(text),

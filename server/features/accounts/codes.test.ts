@@ -1,6 +1,5 @@
 import { DAY, MINUTE, PASSWORD, PIN, registration, TICKET } from '../../testing/client';
 import { refusal, serverForEachTest } from '../../testing/harness';
-import { bytesOf } from '../../testing/machine';
 
 const server = serverForEachTest();
 
@@ -21,8 +20,8 @@ test('a code gives her the record, once, however she types it', async () => {
   const code = await coordinator.codeFor(id);
   expect(code).toMatch(/^\d{4} \d{4} \d{4}$/);
   expect([
-    bytesOf(server.folder).includes('00417'),
-    bytesOf(server.folder).includes(code.replaceAll(' ', '')),
+    (await server.bytes()).includes('00417'),
+    (await server.bytes()).includes(code.replaceAll(' ', '')),
   ]).toEqual([true, false]);
   expect(refusal(await claim(code, { consent: false }))).toEqual([422, { consent: 'MUST_AGREE' }]);
   expect(refusal(await claim(code, { email: (await server.worker()).email }))).toEqual([

@@ -6,6 +6,7 @@ import { joiningInput } from '@contract/listings';
 import { onlyIn } from '@contract/translations';
 
 import type { Context } from '../../platform/context';
+import { keptAnswers } from '../../platform/http/kept-answers';
 import { GUESTS_TOO, PUBLIC } from '../../platform/http/route-options';
 import { type Api, BY_ID } from '../../platform/http/typed-routes';
 import { optional } from '../../platform/optional-field';
@@ -14,7 +15,7 @@ import { sendCalendar } from '../listings/calendar';
 import { languageQuery } from '../listings/words';
 import { sayCannotCome, takeBackCannotCome } from './attendance';
 import { book, cancelOwnBooking, getActivityDetail } from './bookings';
-import { getActivity, listActivities, listActivityDays } from './service';
+import { findPage, getActivity, listActivityDays } from './service';
 
 const instant = z.iso
   .datetime({ offset: true, ...problem('INVALID_DATE') })
@@ -30,14 +31,19 @@ const activityQuery = pageQuery.extend({
 });
 
 export function activityRoutes(api: Api, ctx: Context): void {
+  const answerPage = keptAnswers();
+
   api.get(
     '/activities',
     {
       ...GUESTS_TOO,
+      compress: false,
       schema: { querystring: activityQuery, response: { 200: activityRecord.array() } },
     },
-    async ({ query: { language, ...filter } }) =>
-      onlyIn(await listActivities(ctx, filter), language),
+    async ({ query }, reply) =>
+      answerPage(reply, await findPage(ctx, query), query.language ?? '', (page) =>
+        onlyIn(page, query.language),
+      ),
   );
 
   api.get(

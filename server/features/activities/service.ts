@@ -1,14 +1,16 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+
 import type { Activity } from '@contract/activities';
 import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
-import { PAGE_SIZE } from '@contract/limits';
 
 import { inZone } from '../../backoffice/times';
 import { type Context, localNow } from '../../platform/context';
-import { compiled, type Query } from '../../platform/db/compiled';
-import type { Database, Reader } from '../../platform/db/database';
+import { compiled, type Query, type Slots } from '../../platform/db/compiled';
+import type { Reader } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
-import type { ActivityRow, Versions } from '../../platform/db/tables';
+import type { ActivityRow, Tables, Versions } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
+import type { Source } from '../../platform/http/kept-answers';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
 import { presentationOf } from '../listings/words';
@@ -51,22 +53,37 @@ export function toActivity(row: ActivityRow): Activity & Versions {
 
 type ListValues = Cursor & { to: Instant; endsAfter: Instant; limit: number; category: string };
 
-function listQuery(inCategory: boolean): Query<ListValues, ActivityRow> {
-  return compiled((db, slot) =>
+function listQueries(inCategory: boolean): {
+  rows: Query<ListValues, ActivityRow>;
+  state: Query<ListValues, { state: string | null }>;
+} {
+  const page = (
+    db: Reader,
+    slot: Slots<ListValues>,
+  ): SelectQueryBuilder<Tables, 'activities', object> =>
     db
       .selectFrom('activities')
-      .selectAll()
       .$if(inCategory, (query) => query.where('category', '=', slot('category')))
       .where((eb) => eb(eb.refTuple('startAt', 'id'), '>', eb.tuple(slot('startAt'), slot('id'))))
       .where('startAt', '<=', slot('to'))
       .where('endAt', '>', slot('endsAfter'))
       .orderBy('startAt')
       .orderBy('id')
-      .limit(slot('limit')),
-  );
+      .limit(slot('limit'));
+  return {
+    rows: compiled((db, slot) => page(db, slot).selectAll()),
+    state: compiled((db, slot) =>
+      db
+        .selectFrom(page(db, slot).select(['id', 'version', 'bookedCount']).as('page'))
+        .select(
+          sql<string | null>`string_agg("id" || ':' || "version" || ':' || "bookedCount", ' ')`.as(
+            'state',
+          ),
+        ),
+    ),
+  };
 }
-const listAll = listQuery(false);
-const listInCategory = listQuery(true);
+const LISTS = { all: listQueries(false), inCategory: listQueries(true) };
 
 const longestActivity = compiled<object, { minutes: number | null }>((db) =>
   db.selectFrom('activities').select((eb) => eb.fn.max('minutes').as('minutes')),
@@ -78,37 +95,23 @@ export async function earliestStartUnderWay(db: Reader, now: Instant): Promise<I
   return addMs(now, -(longest?.minutes ?? 0) * MINUTE_MS);
 }
 
-async function readList(db: Reader, filter: ActivityFilter, now: Instant): Promise<Activity[]> {
+/** One page of the list. All that can change on it shows in `state`, which costs a tenth as much to read. */
+export async function findPage(ctx: Context, filter: ActivityFilter): Promise<Source<Activity[]>> {
+  const [db, now] = [ctx.db.read, ctx.now()];
   const { to = END_OF_TIME, category = '', limit } = filter;
   const from = filter.from ?? (await earliestStartUnderWay(db, now));
   const last = await cursorAfter(db, 'activities', filter.after);
-  const cursor = last.startAt < from ? { startAt: from, id: '' } : last;
-  const list = category ? listInCategory : listAll;
-  const endsAfter = filter.from ? '' : now;
-  return (await list(db, { ...cursor, to, endsAfter, category, limit })).map(toActivity);
-}
-
-const openingPages = new WeakMap<
-  Database,
-  { commit: number; from: Instant; until: Instant; page: Activity[] }
->();
-
-/** Everyone opens on the same page. It is kept until a write, or until one on it ends. */
-async function openingPage(ctx: Context): Promise<Activity[]> {
-  const commit = ctx.db.commitCount();
-  const now = ctx.now();
-  const kept = openingPages.get(ctx.db);
-  if (kept?.commit === commit && kept.from <= now && now < kept.until) return kept.page;
-  const page = await readList(ctx.db.read, { limit: PAGE_SIZE }, now);
-  const until = page.map(({ endAt }) => endAt).sort()[0] ?? END_OF_TIME;
-  openingPages.set(ctx.db, { commit, from: now, until, page });
-  return page;
-}
-
-export function listActivities(ctx: Context, filter: ActivityFilter): Promise<Activity[]> {
-  const { limit, ...narrowing } = filter;
-  const isOpeningPage = limit === PAGE_SIZE && !Object.values(narrowing).some(Boolean);
-  return isOpeningPage ? openingPage(ctx) : readList(ctx.db.read, filter, ctx.now());
+  const { startAt, id } = last.startAt < from ? { startAt: from, id: '' } : last;
+  const values = { startAt, id, to, endsAfter: filter.from ? '' : now, category, limit };
+  const list = category ? LISTS.inCategory : LISTS.all;
+  return {
+    state: (await list.state(db, values))[0]?.state ?? '',
+    async read() {
+      const rows = await list.rows(db, values);
+      const state = rows.map((row) => `${row.id}:${row.version}:${row.bookedCount}`).join(' ');
+      return { state, content: rows.map(toActivity) };
+    },
+  };
 }
 
 const firstStartFrom = compiled<{ from: Instant; now: Instant }, { startAt: Instant }>((db, slot) =>

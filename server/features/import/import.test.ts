@@ -7,7 +7,6 @@ import { LANGUAGES } from '@contract/languages';
 import { APPLICATION, HOUR, PASSWORD } from '../../testing/client';
 import { wordsOf } from '../../testing/forms';
 import { serverForEachTest, startServer } from '../../testing/harness';
-import { bytesOf } from '../../testing/machine';
 import { selectRecords } from '../people/records';
 import { planImport, prepareImport } from './plan';
 
@@ -242,7 +241,7 @@ Sample,E,81230002,087654326,x,y`;
   ]);
   await form.send({ leaveOut: 'on' });
   expect(await people()).toMatchObject([{ permitLast4: '321X' }]);
-  const everything = [preview.text, refused.text, server.logs, bytesOf(server.folder)].join();
+  const everything = [preview.text, refused.text, server.logs, await server.bytes()].join();
   expect(everything).toContain('Sample Findable');
   expect(everything).not.toMatch(/765432/);
 });

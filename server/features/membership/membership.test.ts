@@ -1,7 +1,6 @@
 import { APPLICATION } from '../../testing/client';
 import { wordsOf } from '../../testing/forms';
 import { refusal, serverForEachTest, START } from '../../testing/harness';
-import { bytesOf } from '../../testing/machine';
 
 const server = serverForEachTest();
 let her;
@@ -41,7 +40,7 @@ test('an application waits, cannot be sent twice, and is approved for 12 months'
 test('a whole permit number is refused, and is never echoed, stored or logged', async () => {
   const answer = await apply({ permitLast4: 'G7654321X' });
   expect(refusal(answer)).toEqual([422, { permitLast4: 'INVALID_PERMIT' }]);
-  expect(answer.text + server.logs + bytesOf(server.folder)).not.toContain('7654321');
+  expect(answer.text + server.logs + (await server.bytes())).not.toContain('7654321');
 });
 
 test('she sees why she was rejected, and applying again clears it for her but not for staff', async () => {

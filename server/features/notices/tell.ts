@@ -60,7 +60,7 @@ export async function tellAll(
         .selectFrom(audience.as('audience'))
         .select([
           sql`${lastId} + row_number() over (order by "profileId")`.as('id'),
-          sql.val(eventId).as('eventId'),
+          sql`cast(${eventId} as bigint)`.as('eventId'),
           'profileId',
           sql.val(now).as('createdAt'),
         ]),

@@ -1,7 +1,6 @@
-import { connect } from '../../platform/db/connection';
+import { connect } from '../../platform/db/sqlite/connection';
 import { APPLICATION, DAY, TICKET } from '../../testing/client';
 import { serverForEachTest, START } from '../../testing/harness';
-import { bytesOf } from '../../testing/machine';
 import { smallPhoto } from '../../testing/photos';
 
 const server = serverForEachTest();
@@ -108,14 +107,15 @@ describe('erasure', () => {
       '00008888',
       '1971-03-04',
     ];
-    const left = () => traces.filter((trace) => bytesOf(server.folder).includes(trace));
-    expect(left()).toEqual(traces);
+    const left = () =>
+      server.bytes().then((bytes) => traces.filter((trace) => bytes.includes(trace)));
+    expect(await left()).toEqual(traces);
 
     expect((await erase(her, her.email.toUpperCase())).location).toBe('/staff/people');
     expect((await her.get('/me/profile')).status).toBe(401);
     await server.travelTo(FOUR_AM);
     await server.catchUp();
-    expect(left()).toEqual([]);
+    expect(await left()).toEqual([]);
     const next = await server.worker({ email: her.email });
     await server.staff.admit(next);
     expect((await next.get('/me/membership')).body.memberNo).toBe('M00002');
@@ -159,11 +159,11 @@ describe('erasure', () => {
     await server.travelTo(FOUR_AM);
     await server.catchUp();
     expect((await server.staff.get('')).text).toMatch(/could not yet be removed.*such as a backup/);
-    expect(bytesOf(server.folder).includes(her.email)).toBe(true);
+    expect((await server.bytes()).includes(her.email)).toBe(true);
 
     backup.close();
     server.tick(60_000);
     await server.catchUp();
-    expect(bytesOf(server.folder).includes(her.email)).toBe(false);
+    expect((await server.bytes()).includes(her.email)).toBe(false);
   });
 });

@@ -85,9 +85,11 @@ async function mailsDue(db: Reader, charity: CharitySettings, now: Instant): Pro
 
 export const repeatAlerts: Sweep = async (ctx) => {
   const now = ctx.now();
-  const due = await mailsDue(ctx.db.read, ctx.charity, now);
-  if (due.length === 0) return;
+  if ((await mailsDue(ctx.db.read, ctx.charity, now)).length === 0) return;
   await ctx.db.write(async (trx) => {
+    // Again, since another server may just have seen to it.
+    const due = await mailsDue(trx, ctx.charity, now);
+    if (due.length === 0) return;
     await trx
       .updateTable('tickets')
       .set({ alertedAt: now })

@@ -7,10 +7,10 @@ import type { Ticket, TicketMessage } from '@contract/support';
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
-import { DiskFull } from '../../platform/db/disk';
 import { rowById } from '../../platform/db/row-by-id';
 import { nextSequence } from '../../platform/db/sequence';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
+import { Unavailable } from '../../platform/db/unavailable';
 import { invalid, Refusal } from '../../platform/errors';
 
 const CLOSES_AFTER_MS = 14 * DAY_MS;
@@ -139,7 +139,7 @@ export async function readAndMark<Thread>(
       return thread;
     });
   } catch (error) {
-    if (!(error instanceof DiskFull)) throw error;
+    if (!(error instanceof Unavailable)) throw error;
     ctx.log.error(error.message);
     return read(ctx.db.read);
   }

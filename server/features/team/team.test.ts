@@ -1,7 +1,6 @@
 import { DAY, HOUR, PASSWORD, TICKET } from '../../testing/client';
 import { wordsOf } from '../../testing/forms';
 import { serverForEachTest } from '../../testing/harness';
-import { bytesOf } from '../../testing/machine';
 import { addStaff, removeStaff } from './service';
 
 const server = serverForEachTest();
@@ -27,7 +26,7 @@ test('an invited colleague chooses a password from her mail, once, within a week
   await admin.must('/team', invitation);
   expect((await admin.post('/team', invitation)).status).toBe(422);
   const link = await linkTo('new@example.org');
-  expect(bytesOf(server.folder).includes(link.split('=')[1])).toBe(false);
+  expect((await server.bytes()).includes(link.split('=')[1])).toBe(false);
   expect(wordsOf((await admin.get('/team')).text)).toMatch(/Sample Newcomer.*Invited.*Coordinator/);
   expect((await server.browser().signIn('new@example.org', '')).status).toBe(422);
 

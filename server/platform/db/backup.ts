@@ -16,15 +16,17 @@ import { join } from 'node:path';
 
 import { SetupError } from '../errors';
 import { charityFile, LOGO_FILE } from '../settings';
+import type { Storage, Trx } from './database';
 import {
+  claimFolder,
   connect,
   databaseFile,
   hasDatabase,
   PRIVATE_FILE,
   PRIVATE_FOLDER,
   requireDatabase,
-} from './connection';
-import { openDatabase, type Trx } from './database';
+} from './sqlite/connection';
+import { connectMigrated, openSqlite } from './sqlite/open';
 
 function copyPrivately(from: string, to: string): void {
   copyFileSync(from, to);
@@ -50,31 +52,56 @@ function copySettings(from: string, to: string): void {
   }
 }
 
-export function backUp(dataDir: string, target: string): void {
-  requireDatabase(dataDir);
-  mkdirSync(target, { recursive: true, mode: PRIVATE_FOLDER });
-  if (readdirSync(target).length > 0) {
-    throw new SetupError(`${target} is not empty. Choose a new or an empty folder.`);
-  }
-
-  // Until its last step, an interrupted backup does not look like a data folder.
-  const unfinished = `${databaseFile(target)}.unfinished`;
-  const descriptor = openSync(unfinished, 'wx', PRIVATE_FILE);
+function snapshotSqlite(dataDir: string, folder: string): void {
+  const descriptor = openSync(databaseFile(folder), 'wx', PRIVATE_FILE);
   const sqlite = connect(dataDir);
   try {
-    sqlite.prepare('vacuum into ?').run(unfinished);
+    sqlite.prepare('vacuum into ?').run(databaseFile(folder));
     fsyncSync(descriptor);
   } finally {
     sqlite.close();
     closeSync(descriptor);
   }
-  renameSync(unfinished, databaseFile(target));
-  copySettings(dataDir, target);
 }
 
-/** Copies a backup into `dataDir`, which gets it only once `prepare` has changed the copy. */
+async function snapshotPostgres(url: string, folder: string): Promise<void> {
+  const { copyFromPostgres } = await import('./postgres/transfer');
+  const sqlite = connectMigrated(folder);
+  await copyFromPostgres(url, sqlite).finally(() => sqlite.close());
+}
+
+/** A backup is a data folder on SQLite, from either engine. */
+export async function backUp({ DATA_DIR, DATABASE_URL }: Storage, target: string): Promise<void> {
+  if (!DATABASE_URL) requireDatabase(DATA_DIR);
+  mkdirSync(target, { recursive: true, mode: PRIVATE_FOLDER });
+  if (readdirSync(target).length > 0) {
+    throw new SetupError(`${target} is not empty. Choose a new or an empty folder.`);
+  }
+  // Until its last step, an interrupted backup does not look like a data folder.
+  const unfinished = mkdtempSync(join(target, 'unfinished-'));
+  try {
+    if (DATABASE_URL) await snapshotPostgres(DATABASE_URL, unfinished);
+    else snapshotSqlite(DATA_DIR, unfinished);
+    renameSync(databaseFile(unfinished), databaseFile(target));
+  } finally {
+    rmSync(unfinished, { recursive: true });
+  }
+  copySettings(DATA_DIR, target);
+}
+
+/** Into an empty PostgreSQL database. Gives how many rows. */
+export async function copyHub(dataDir: string, url: string): Promise<number> {
+  requireDatabase(dataDir);
+  // What a running server wrote afterwards would be left behind.
+  claimFolder(dataDir);
+  const { copyToPostgres } = await import('./postgres/transfer');
+  const sqlite = connectMigrated(dataDir);
+  return copyToPostgres(sqlite, url).finally(() => sqlite.close());
+}
+
+/** Brings a backup back. The hub gets it only once `prepare` has changed the copy. */
 export async function restoreInto<Result>(
-  dataDir: string,
+  { DATA_DIR: dataDir, DATABASE_URL }: Storage,
   backup: string,
   prepare: (trx: Trx) => Promise<Result>,
 ): Promise<Result> {
@@ -84,7 +111,7 @@ export async function restoreInto<Result>(
   ) {
     throw new SetupError(`${backup} is not a whole backup. It needs charity.db and charity.json.`);
   }
-  if (hasDatabase(dataDir)) {
+  if (!DATABASE_URL && hasDatabase(dataDir)) {
     throw new SetupError(`DATA_DIR: ${dataDir} has a database already. Restore into a new folder.`);
   }
   mkdirSync(dataDir, { recursive: true, mode: PRIVATE_FOLDER });
@@ -95,10 +122,12 @@ export async function restoreInto<Result>(
       copyPrivately(databaseFile(backup) + ending, databaseFile(unfinished) + ending);
     }
     refuseDamaged(unfinished, backup);
-    const db = openDatabase(unfinished);
+    const db = openSqlite(unfinished);
     const result = await db.write(prepare).finally(db.close);
 
+    if (DATABASE_URL) await copyHub(unfinished, DATABASE_URL);
     copySettings(backup, dataDir);
+    if (DATABASE_URL) return result;
     // The lost database's log would be played into this one.
     for (const ending of ['-wal', '-shm']) rmSync(databaseFile(dataDir) + ending, { force: true });
     renameSync(databaseFile(unfinished), databaseFile(dataDir));

@@ -1,12 +1,13 @@
 import { type Compilable, type CompiledQuery, type RawBuilder, sql } from 'kysely';
 
 import type { Reader, Trx } from './database';
+import { runnerOf } from './dialect';
 
 class Slot<Values> {
   constructor(readonly name: keyof Values) {}
 }
 
-type Slots<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
+export type Slots<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
 
 type Build<Db, Values, Row> = (db: Db, slot: Slots<Values>) => Compilable<Row>;
 
@@ -22,7 +23,7 @@ export function compiledWrite<Values, Row = unknown>(
     const parameters = query.parameters.map((parameter) =>
       parameter instanceof Slot ? values[parameter.name as keyof Values] : parameter,
     );
-    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
+    return (await runnerOf(db)(query.sql, parameters)).rows as Row[];
   };
 }
 

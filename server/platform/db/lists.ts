@@ -2,9 +2,25 @@ import { type AliasedRawBuilder, type Expression, sql, type SqlBool } from 'kyse
 
 // A list goes to the database as one JSON value, so that one SQL text serves for any length.
 
-export function isIn(column: string | Expression<unknown>, values: string[]): Expression<SqlBool> {
+/** PostgreSQL refuses JSON with a NUL or half a surrogate pair, which no stored text has. */
+function toJson(list: unknown[]): string {
+  const json = JSON.stringify(list);
+  if (!/\\u[0d]/.test(json)) return json;
+  return JSON.stringify(list, (_, value: unknown) =>
+    typeof value === 'string' ? value.replace(/[\0\ud800-\udfff]/gu, '\ufffd') : value,
+  );
+}
+
+export function isInJson(
+  column: string | Expression<unknown>,
+  json: string | Expression<string>,
+): Expression<SqlBool> {
   const tested = typeof column === 'string' ? sql.ref(column) : column;
-  return sql`${tested} in (select "value" from json_each(${JSON.stringify(values)}))`;
+  return sql`${tested} in (select "value" from json_each(${json}))`;
+}
+
+export function isIn(column: string | Expression<unknown>, values: string[]): Expression<SqlBool> {
+  return isInJson(column, toJson(values));
 }
 
 /** Text columns of `rows`, as a table to select from. Thousands are then written by one statement. */
@@ -15,6 +31,6 @@ export function asTable<Row, Column extends keyof Row & string>(
   const cells = columns.map(
     (column, index) => sql`"value" ->> ${sql.lit(index)} as ${sql.id(column)}`,
   );
-  const json = JSON.stringify(rows.map((row) => columns.map((column) => row[column])));
+  const json = toJson(rows.map((row) => columns.map((column) => row[column])));
   return sql<Pick<Row, Column>>`(select ${sql.join(cells)} from jsonb_each(${json}))`.as('given');
 }

@@ -1,12 +1,12 @@
 import type { FastifyError, FastifyRequest } from 'fastify';
 
-import { DiskFull } from '../db/disk';
+import { Unavailable } from '../db/unavailable';
 import { Refusal } from '../errors';
 
 /** What to answer for any error. A fault of ours is logged on the way. */
 export function toRefusal(error: unknown, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  if (error instanceof DiskFull) {
+  if (error instanceof Unavailable) {
     request.log.error(error.message);
     return new Refusal('UNAVAILABLE');
   }

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { addMs, type Instant } from '@contract/dates';
 
 import type { Context } from '../context';
+import { compiled } from '../db/compiled';
 import type { Reader } from '../db/database';
+import { isInJson } from '../db/lists';
 import type { JobRow } from '../db/tables';
 import { type JobKind, type Lane, nextJob } from './jobs';
 
@@ -15,7 +17,26 @@ interface Due {
   job: JobRow;
 }
 
+const dueOfKinds = compiled<{ kinds: string; now: Instant }>((db, slot) =>
+  db
+    .selectFrom('jobs')
+    .select('id')
+    .where(isInJson('kind', slot('kinds')))
+    .where('runAt', '<=', slot('now'))
+    .limit(1),
+);
+
+/** Nothing while another server has one of the lane's jobs in hand. */
 async function mostPressing(db: Reader, lane: Lane, now: Instant): Promise<Due | undefined> {
+  const kinds = lane.kinds.map(({ name }) => name);
+  if ((await dueOfKinds(db, { kinds: JSON.stringify(kinds), now })).length === 0) return undefined;
+  const inHand = db
+    .selectFrom('jobs')
+    .select('id')
+    .where('kind', 'in', kinds)
+    .where('runAt', '>', now)
+    .where('lease', 'is not', null);
+  if (await inHand.limit(1).executeTakeFirst()) return undefined;
   for (const kind of lane.kinds) {
     const job = await nextJob(db, kind);
     if (job && job.runAt <= now) return { kind, job };

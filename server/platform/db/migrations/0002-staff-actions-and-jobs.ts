@@ -118,10 +118,12 @@ create index "ticketsQueue" on "tickets" ("urgency" desc, "waitingSince", "id")
   where "status" in ('Open', 'InProgress') or "unreadForStaff" > 0;
 `;
 
-export function staffActionsAndJobs(sqlite: Sqlite.Database): void {
+function carryOver(sqlite: Sqlite.Database): void {
   // A search now drops more invisible characters, so the stored names must too.
   sqlite.function('visible', (name) =>
     String(name).replace(/\p{Default_Ignorable_Code_Point}/gu, ''),
   );
-  sqlite.exec(NEW_PARTS + CARRY_OVER + OLD_PARTS);
+  sqlite.exec(CARRY_OVER);
 }
+
+export const staffActionsAndJobs = [NEW_PARTS, carryOver, OLD_PARTS];

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
-import { SetupError } from '../errors';
+import { SetupError } from '../../errors';
 
 export const PRIVATE_FILE = 0o600;
 export const PRIVATE_FOLDER = 0o700;
@@ -56,4 +56,21 @@ export function connect(dataDir: string): Sqlite.Database {
   sqlite.pragma('foreign_keys = ON');
   sqlite.pragma('secure_delete = ON');
   return sqlite;
+}
+
+/** Holds the folder until this process ends, however it does. */
+export function claimFolder(dataDir: string): void {
+  const file = join(dataDir, 'serving.lock');
+  closeSync(openSync(file, 'a', PRIVATE_FILE));
+  const lock = new Sqlite(file, { timeout: 0 });
+  try {
+    lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch (error) {
+    if ((error as { code: string }).code !== 'SQLITE_BUSY') throw error;
+    throw new SetupError(
+      `DATA_DIR: ${dataDir} is being served. Stop that server first. Several servers need PostgreSQL.`,
+    );
+  }
+  // Or it would be closed once it is garbage.
+  process.once('exit', () => lock.close());
 }

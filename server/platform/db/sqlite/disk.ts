@@ -1,7 +1,9 @@
 import { statfsSync } from 'node:fs';
 
+import { Unavailable } from '../unavailable';
+
 /** The database could not be written, for want of room or because the disk is failing. */
-export class DiskFull extends Error {
+export class DiskFull extends Unavailable {
   constructor(detail: string) {
     super(`The disk that holds DATA_DIR is full, or cannot be written (${detail}).`);
   }

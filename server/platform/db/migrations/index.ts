@@ -1,0 +1,51 @@
+import type Sqlite from 'better-sqlite3';
+
+import { SetupError } from '../../errors';
+import { firstRelease } from './0001-first-release';
+import { staffActionsAndJobs } from './0002-staff-actions-and-jobs';
+import { listingVersions } from './0003-listing-versions';
+import { notices } from './0004-notices';
+import { seriesAndPictures } from './0005-series-and-pictures';
+import { saferSupport } from './0006-safer-support';
+import { peopleAndTeam } from './0007-people-and-team';
+import { attendance } from './0008-attendance';
+
+export interface Applied {
+  name: string;
+  release: string;
+}
+
+export interface Migration extends Applied {
+  /** SQL for both engines. A function carries over data of 0.1.0, which only SQLite can hold. */
+  steps: (string | ((sqlite: Sqlite.Database) => void))[];
+}
+
+/** Append only: a released migration has already run on charities' data. */
+export const MIGRATIONS: Migration[] = [
+  { name: '0001-first-release', release: '0.1.0', steps: [firstRelease] },
+  { name: '0002-staff-actions-and-jobs', release: '0.2.0', steps: staffActionsAndJobs },
+  { name: '0003-listing-versions', release: '0.2.0', steps: [listingVersions] },
+  { name: '0004-notices', release: '0.2.0', steps: [notices] },
+  { name: '0005-series-and-pictures', release: '0.2.0', steps: [seriesAndPictures] },
+  { name: '0006-safer-support', release: '0.2.0', steps: [saferSupport] },
+  { name: '0007-people-and-team', release: '0.2.0', steps: [peopleAndTeam] },
+  { name: '0008-attendance', release: '0.2.0', steps: [attendance] },
+];
+
+export const CREATE_LIST =
+  'create table if not exists "migrations" ("name" text primary key, "release" text not null)';
+
+export function missingMigrations(
+  applied: Applied[],
+  where: string,
+  migrations = MIGRATIONS,
+): Migration[] {
+  const unknown = applied.find(({ name }) => !migrations.some((known) => known.name === name));
+  if (unknown) {
+    throw new SetupError(
+      `${where} is from a newer release, ${unknown.release} (migration ${unknown.name}). ` +
+        'Install that release, or restore a backup from before the upgrade.',
+    );
+  }
+  return migrations.filter(({ name }) => !applied.some((done) => done.name === name));
+}

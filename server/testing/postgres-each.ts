@@ -1,0 +1,4 @@
+import { dropDatabases, usePostgres } from './storage';
+
+usePostgres(JSON.parse(process.env.TEST_POSTGRES));
+afterAll(dropDatabases);
