@@ -50,6 +50,8 @@ export function webCarrier(
     { endpoint, headers, body }: RequestDetails,
     signal: AbortSignal,
   ): Promise<number> {
+    // fetch sets it too, and once Expo's SDK is loaded it refuses a second one.
+    delete headers['Content-Length'];
     const response = await fetch(standInUrl ? endpoint.replace('https:/', standInUrl) : endpoint, {
       method: 'POST',
       headers,
