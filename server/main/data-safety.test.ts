@@ -8,6 +8,7 @@ import { CHARITY, TICKET } from '../testing/client';
 import { command, startCharity, startCommand } from '../testing/command';
 import { startDrippingServer, startInbox } from '../testing/inbox';
 import { emptyFolder, removeFolders } from '../testing/machine';
+import { ask, everyRow, expectKept, onSqlite } from '../testing/storage';
 
 let server;
 let inbox;
@@ -47,35 +48,12 @@ async function startRush(activityCount, goOn, urgency = 'Normal') {
   return { finished };
 }
 
-function inspect(folder, read) {
-  const sqlite = connect(folder);
-  try {
-    return read((sql) => sqlite.prepare(sql).pluck().all(), sqlite);
-  } finally {
-    sqlite.close();
+async function expectSound(storage, ids) {
+  if (!storage.DATABASE_URL) {
+    expect(await ask(storage, 'pragma integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+    expect(await ask(storage, 'pragma foreign_key_check')).toEqual([]);
   }
-}
-
-function expectSound(folder, ids) {
-  inspect(folder, (column) => {
-    expect(column('pragma integrity_check')).toEqual(['ok']);
-    expect(column('pragma foreign_key_check')).toEqual([]);
-    const stored = new Set(column('select id from bookings union select id from tickets'));
-    expect(ids.filter((id) => !stored.has(id))).toEqual([]);
-    expect(
-      column(`select id from activities where bookedCount <>
-        (select count(*) from bookings where activityId = activities.id and status = 'Booked')`),
-    ).toEqual([]);
-  });
-}
-
-function everyRow(folder) {
-  return inspect(folder, (column, sqlite) =>
-    column(`select name from sqlite_schema where type = 'table' order by name`).map((table) => [
-      table,
-      sqlite.prepare(`select * from "${table}" order by 1, 2`).all(),
-    ]),
-  );
+  await expectKept(storage, ids);
 }
 
 test('SIGKILL during a rush, five times, loses nothing that was acknowledged, nor its duty mail', async () => {
@@ -93,7 +71,7 @@ test('SIGKILL during a rush, five times, loses nothing that was acknowledged, no
     expect((await finished).some(({ status }) => status === 'rejected')).toBe(true);
     expect(await server.stop('SIGKILL')).toBeNull();
     server = { ...(await startCommand('serve', env)), staff };
-    expectSound(env.DATA_DIR, acknowledged);
+    await expectSound(env, acknowledged);
   }
   expect(tickets.length).toBeGreaterThan(100);
   await inbox.until((mails) => tickets.every((id) => mails.some(({ text }) => text.includes(id))));
@@ -107,12 +85,12 @@ test('a backup taken under writes is whole, and can be served', async () => {
   const before = [...acknowledged];
   let isBackingUp = true;
   const { finished } = await startRush(300, () => isBackingUp);
-  const { code } = await command(['backup', target], { DATA_DIR: server.env.DATA_DIR });
+  const { code } = await command(['backup', target], server.env);
   isBackingUp = false;
   await finished;
   expect([code, acknowledged.length > before.length]).toEqual([0, true]);
   expect(statSync(databaseFile(target)).mode & 0o777).toBe(0o600);
-  expectSound(target, before);
+  await expectSound({ DATA_DIR: target }, before);
   expect(await command(['backup', target], server.env)).toEqual({
     code: 1,
     output: expect.stringContaining('not empty'),
@@ -120,10 +98,10 @@ test('a backup taken under writes is whole, and can be served', async () => {
 
   const quiet = emptyFolder();
   await command(['backup', quiet], server.env);
-  expect(everyRow(quiet)).toEqual(everyRow(server.env.DATA_DIR));
+  expect(await everyRow({ DATA_DIR: quiet })).toEqual(await everyRow(server.env));
   const schedule = (await people[0].get('/me/schedule')).body;
   await server.stop();
-  server = await startCommand('serve', { ...server.env, DATA_DIR: quiet });
+  server = await startCommand('serve', { ...server.env, DATA_DIR: quiet, DATABASE_URL: undefined });
   expect((await people[0].get('/me/schedule')).body).toEqual(schedule);
 });
 
@@ -142,8 +120,8 @@ test('SIGTERM finishes an open request before the server exits', async () => {
   socket.write(body);
   expect(String(await once(socket, 'data'))).toMatch(/^HTTP\/1.1 201/);
   expect(await exited).toBe(0);
-  expect(inspect(server.env.DATA_DIR, (column) => column('select subject from tickets'))).toEqual([
-    TICKET.subject,
+  expect(await ask(server.env, 'select subject from tickets')).toEqual([
+    { subject: TICKET.subject },
   ]);
 });
 
@@ -158,7 +136,7 @@ test('SIGTERM ends the server beside a mail server that never finishes', async (
   expect((await inbox.take(CHARITY.dutyEmail)).text).toContain(id);
 });
 
-test('the scrub keeps its temporary copy in the data folder', async () => {
+onSqlite('the scrub keeps its temporary copy in the data folder', async () => {
   const { DATA_DIR } = server.env;
   await server.staff.must(`/people/${people[0].id}/erase`, { confirmEmail: people[0].email });
   const changes = on(
@@ -171,5 +149,5 @@ test('the scrub keeps its temporary copy in the data folder', async () => {
     .close();
   for await (const [, name] of changes) if (name.startsWith('etilqs_')) break;
   await server.stop();
-  expect(readdirSync(DATA_DIR).sort()).toEqual(['charity.db', 'charity.json']);
+  expect(readdirSync(DATA_DIR).sort()).toEqual(['charity.db', 'charity.json', 'serving.lock']);
 });

@@ -138,7 +138,7 @@ test('an idle runner writes nothing', async () => {
   await askForReset(await server.worker());
   await after(0);
   await after(DAY);
-  const commits = server.ctx.db.commitCount();
+  const write = jest.spyOn(server.ctx.db, 'write');
   await after(HOUR);
-  expect([recipients().length, server.ctx.db.commitCount()]).toEqual([1, commits]);
+  expect([recipients().length, write.mock.calls]).toEqual([1, []]);
 });

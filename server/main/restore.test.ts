@@ -7,6 +7,7 @@ import { CHARITY, PIN, TICKET } from '../testing/client';
 import { command, startCharity, startCommand } from '../testing/command';
 import { bytesOf, dataFolder, emptyFolder, removeFolders } from '../testing/machine';
 import { smallPhoto } from '../testing/photos';
+import { onSqlite, storageOf } from '../testing/storage';
 
 let server;
 let backup;
@@ -24,6 +25,12 @@ afterEach(async () => {
   removeFolders();
 });
 
+/** With a data folder that is not there yet. */
+async function newStorage() {
+  const storage = await storageOf(emptyFolder());
+  return { ...storage, DATA_DIR: join(storage.DATA_DIR, 'new') };
+}
+
 async function admitAnother(staff) {
   const person = await server.worker();
   await staff.admit(person);
@@ -35,16 +42,15 @@ test('restore leaves the backup alone, signs staff out, lists them, and gives no
   expect(await admitAnother(staff)).toBe('M00002');
   await server.stop();
   const before = bytesOf(backup);
-  const DATA_DIR = join(emptyFolder(), 'new');
-  expect(await command(['restore', backup], { DATA_DIR })).toEqual({
+  const storage = await newStorage();
+  expect(await command(['restore', backup], storage)).toEqual({
     code: 0,
     output: expect.stringMatching(/M01002.*staff remove.*caseworker@example.org \(caseworker\)/s),
   });
-  expect(readdirSync(DATA_DIR).map((name) => statSync(join(DATA_DIR, name)).mode & 0o777)).toEqual([
-    0o600, 0o600,
-  ]);
+  const modeOf = (name) => statSync(join(storage.DATA_DIR, name)).mode & 0o777;
+  expect(new Set(readdirSync(storage.DATA_DIR).map(modeOf))).toEqual(new Set([0o600]));
 
-  server = await startCommand('serve', { ...env, DATA_DIR });
+  server = await startCommand('serve', { ...env, ...storage });
   expect((await her.get('/me/membership')).body.memberNo).toBe('M00001');
   expect((await staff.get('')).location).toBe('/staff/login');
   await staff.signIn('caseworker@example.org');
@@ -52,7 +58,7 @@ test('restore leaves the backup alone, signs staff out, lists them, and gives no
   expect(bytesOf(backup).equals(before)).toBe(true);
 });
 
-test('restore fills a folder that lost its database, and keeps its charity.json', async () => {
+onSqlite('restore fills a folder that lost its database, and keeps its charity.json', async () => {
   const { env } = server;
   await admitAnother(server.staff);
   await server.stop('SIGKILL');
@@ -65,16 +71,16 @@ test('restore fills a folder that lost its database, and keeps its charity.json'
 });
 
 test('restore refuses a folder with a database, and a backup that is not whole', async () => {
-  const refusalOf = async (from, DATA_DIR) => {
-    const { code, output } = await command(['restore', from], { DATA_DIR });
+  const refusalOf = async (from, storage) => {
+    const { code, output } = await command(['restore', from], storage);
     return `${code} ${output}`;
   };
-  const target = emptyFolder();
-  expect(await refusalOf(backup, server.env.DATA_DIR)).toMatch(/^1 .*has a database already/);
+  const target = await storageOf(emptyFolder());
+  expect(await refusalOf(backup, server.env)).toMatch(/^1 .*has a (database|hub) already/);
   expect(await refusalOf(dataFolder(), target)).toMatch(/^1 .*not a whole backup/);
   writeFileSync(databaseFile(backup), readFileSync(databaseFile(backup)).subarray(0, 100_000));
   expect(await refusalOf(backup, target)).toMatch(/^1 .*is damaged/);
-  expect(readdirSync(target)).toEqual([]);
+  expect(readdirSync(target.DATA_DIR)).toEqual([]);
 });
 
 test('photos, private notes and her PIN come back from a backup', async () => {
@@ -83,11 +89,11 @@ test('photos, private notes and her PIN come back from a backup', async () => {
   const { bytes } = await her.get(`${ticket}/photos/${photoId}`);
   await server.staff.must(`${ticket}/note`, { body: 'Called the agency' });
   await her.put('/me/pin', { pin: PIN });
-  const [{ env, staff }, later, DATA_DIR] = [server, emptyFolder(), join(emptyFolder(), 'new')];
+  const [{ env, staff }, later, storage] = [server, emptyFolder(), await newStorage()];
   await command(['backup', later], env);
   await server.stop();
-  await command(['restore', later], { DATA_DIR });
-  server = await startCommand('serve', { ...env, DATA_DIR });
+  await command(['restore', later], storage);
+  server = await startCommand('serve', { ...env, ...storage });
   expect((await her.get(ticket)).status).toBe(403);
   const photo = await her.get(`${ticket}/photos/${photoId}`, undefined, await her.unlock());
   expect([photo.status, photo.bytes]).toEqual([200, bytes]);

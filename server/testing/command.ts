@@ -78,3 +78,10 @@ export async function startCharity(overrides = {}) {
   await staff.signIn('caseworker@example.org');
   return { ...server, staff };
 }
+
+/** Two servers on one PostgreSQL database. What `startCharity` gives is the first. */
+export async function startPair(overrides = {}) {
+  const first = await startCharity(overrides);
+  const second = await startCommand('serve', { ...first.env, PORT: String(await freePort()) });
+  return { ...first, servers: [first, second] };
+}

@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-import { Client } from 'pg';
-
+import { connectPool } from '../platform/db/postgres/connection';
+import { connect } from '../platform/db/sqlite/connection';
 import { bytesOf } from './machine';
 
 let postgres;
@@ -16,9 +16,30 @@ export const isOnPostgres = () => postgres !== undefined;
 export const onSqlite = (...args) => (postgres ? undefined : test(...args));
 
 export async function askPostgres(url, sql) {
-  const client = new Client(url);
-  await client.connect();
-  return (await client.query(sql).finally(() => client.end())).rows;
+  const pool = connectPool(url);
+  return (await pool.query(sql).finally(() => pool.end())).rows;
+}
+
+/** Runs one statement on the database that these settings name. */
+export async function ask({ DATA_DIR, DATABASE_URL }, sql) {
+  if (DATABASE_URL) return askPostgres(DATABASE_URL, sql);
+  const sqlite = connect(DATA_DIR);
+  const statement = sqlite.prepare(sql);
+  const rows = statement.reader ? statement.all() : statement.run();
+  sqlite.close();
+  return rows;
+}
+
+/** Reads as a slow backup does, until the result is called. */
+export async function holdSnapshot({ DATA_DIR, DATABASE_URL }) {
+  if (DATABASE_URL) {
+    const pool = connectPool(DATABASE_URL);
+    await pool.query('begin isolation level repeatable read; select * from profiles');
+    return () => pool.end();
+  }
+  const sqlite = connect(DATA_DIR);
+  sqlite.exec('begin').prepare('select * from profiles').all();
+  return () => sqlite.close();
 }
 
 export async function storageOf(DATA_DIR) {
@@ -48,4 +69,28 @@ export async function storedBytes(folder) {
   );
   const files = join(postgres.folder, 'base', String(oid));
   return Buffer.concat(readdirSync(files).map((name) => readFileSync(join(files, name))));
+}
+
+/** By table, in an order that both engines agree on. */
+export async function everyRow(storage) {
+  const tables = await ask(
+    storage,
+    storage.DATABASE_URL
+      ? `select tablename as name from pg_tables where schemaname = 'public'`
+      : `select name from sqlite_schema where type = 'table'`,
+  );
+  const all = {};
+  for (const { name } of tables)
+    all[name] = await ask(storage, `select * from "${name}" order by 1, 2`);
+  return all;
+}
+
+/** Each of these bookings and tickets is there, and each activity's count is right and within its capacity. */
+export async function expectKept(storage, ids) {
+  const rows = await ask(storage, 'select id from bookings union select id from tickets');
+  const stored = new Set(rows.map(({ id }) => id));
+  expect(ids.filter((id) => !stored.has(id))).toEqual([]);
+  const miscounted = `select id from activities where "bookedCount" > capacity or "bookedCount" <>
+    (select count(*) from bookings where "activityId" = activities.id and status = 'Booked')`;
+  expect(await ask(storage, miscounted)).toEqual([]);
 }

@@ -4,6 +4,7 @@ import { APPLICATION, DAY, PIN, TICKET } from '../../testing/client';
 import { wordsOf } from '../../testing/forms';
 import { serverForEachTest } from '../../testing/harness';
 import { smallPhoto } from '../../testing/photos';
+import { onSqlite } from '../../testing/storage';
 import { getRecord } from './records';
 
 const server = serverForEachTest({ charity: { callingCode: '+65' } });
@@ -271,7 +272,7 @@ test('her data has every kind of record, no secret, and nobody else', async () =
   );
 });
 
-test('no table about a person is unknown to her data, a join and an erasure', async () => {
+onSqlite('no table about a person is unknown to her data, a join and an erasure', async () => {
   const { rows } = await sql`select t.name from sqlite_schema t, pragma_table_info(t.name) c
     where t.type = 'table' and c.name in ('profileId', 'aboutId') order by 1`.execute(
     server.ctx.db.read,

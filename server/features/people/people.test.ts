@@ -1,7 +1,7 @@
-import { connect } from '../../platform/db/sqlite/connection';
 import { APPLICATION, DAY, TICKET } from '../../testing/client';
 import { serverForEachTest, START } from '../../testing/harness';
 import { smallPhoto } from '../../testing/photos';
+import { holdSnapshot, storageOf } from '../../testing/storage';
 
 const server = serverForEachTest();
 
@@ -153,15 +153,14 @@ describe('erasure', () => {
 
   test('beside a slow backup she goes at once, and the scrub is tried until it is done', async () => {
     const her = await server.worker();
-    const backup = connect(server.folder);
-    backup.exec('begin').prepare('select * from profiles').all();
+    const endBackup = await holdSnapshot(await storageOf(server.folder));
     expect((await erase(her)).status).toBe(303);
     await server.travelTo(FOUR_AM);
     await server.catchUp();
     expect((await server.staff.get('')).text).toMatch(/could not yet be removed.*such as a backup/);
     expect((await server.bytes()).includes(her.email)).toBe(true);
 
-    backup.close();
+    await endBackup();
     server.tick(60_000);
     await server.catchUp();
     expect((await server.bytes()).includes(her.email)).toBe(false);

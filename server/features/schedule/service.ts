@@ -64,7 +64,7 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
         eb('session.endAt', '>', eb.ref('removedAt').$notNull()).and(WAS_REMOVED),
       ),
     );
-  return booked.unionAll(enrolled).orderBy('startAt');
+  return booked.unionAll(enrolled).orderBy('startAt').orderBy('id');
 });
 
 export async function getSchedule(

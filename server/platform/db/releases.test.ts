@@ -1,0 +1,76 @@
+import { copyFileSync } from 'node:fs';
+
+import { command } from '../../testing/command';
+import { startServer } from '../../testing/harness';
+import { dataFolder, removeFolders } from '../../testing/machine';
+import { everyRow, storageOf } from '../../testing/storage';
+import { databaseFile } from './sqlite/connection';
+import { openSqlite } from './sqlite/open';
+
+afterEach(removeFolders);
+
+function fromRelease(release) {
+  const folder = dataFolder();
+  copyFileSync(`${__dirname}/fixtures/${release}.db`, databaseFile(folder));
+  return folder;
+}
+
+async function upgraded(folder) {
+  const storage = await storageOf(folder);
+  if (storage.DATABASE_URL)
+    expect((await command(['copy', storage.DATABASE_URL], storage)).code).toBe(0);
+  else await openSqlite(folder).close();
+  return storage;
+}
+
+test('a database from release 0.1.0 opens whole', async () => {
+  const server = await startServer({ folder: (await upgraded(fromRelease('0.1.0'))).DATA_DIR });
+  try {
+    await server.travelTo('2027-01-06T00:00:00Z');
+    const { body } = await server.guest.post('/auth/login', {
+      email: 'member@example.org',
+      password: 'sample123',
+    });
+    const read = async (path) =>
+      (await server.guest.get(path, undefined, { authorization: `Bearer ${body.accessToken}` }))
+        .body;
+    expect(body.profile.fullName).toBe('Sample Member');
+    expect(await read('/me/membership')).toMatchObject({
+      status: 'Active',
+      memberNo: 'M00001',
+      expiresAt: '2028-01-04',
+      permitLast4: '000A',
+    });
+    expect((await read('/activities')).map(({ bookedCount }) => bookedCount)).toEqual([
+      2, 0, 3, 1, 2, 0, 0,
+    ]);
+    expect(
+      (await read('/me/schedule')).map(({ cancelledByOrganiser }) => cancelledByOrganiser),
+    ).toEqual([false, false, true, false, false, false]);
+    const [ticket] = await read('/me/tickets');
+    expect(ticket).toMatchObject({
+      subject: 'My salary is late',
+      status: 'AwaitingUser',
+      unreadForUser: 1,
+    });
+    expect(await read(`/tickets/${ticket.id}/messages`)).toMatchObject([
+      { author: 'Staff', body: expect.stringContaining('We can help') },
+    ]);
+
+    const coordinator = server.browser();
+    await coordinator.signIn('coordinator@example.org', 'sample123');
+    const full = (await read('/courses')).find(({ status }) => status === 'Full');
+    expect((await coordinator.get(`/courses/${full.id}`)).text).toMatch(
+      /Sample Applicant.*Position 1.*Sample Person B.*Position 2/s,
+    );
+  } finally {
+    await server.stop();
+  }
+});
+
+test('a database from release 0.2.0 keeps every row', async () => {
+  const folder = fromRelease('0.2.0');
+  const { migrations, ...before } = await everyRow({ DATA_DIR: folder });
+  expect(before.sessionMarks.length).toBeGreaterThan(0);
+  expect(await everyRow(await upgraded(folder))).toMatchObject(before);
+});
