@@ -1,9 +1,13 @@
 import { z } from 'zod';
 
-import { activityDetailRecord, activityRecord, bookingRecord } from '@contract/activities';
+import {
+  type Activity,
+  activityDetailRecord,
+  activityRecord,
+  bookingRecord,
+} from '@contract/activities';
 import { anyText, problem } from '@contract/fields';
 import { joiningInput } from '@contract/listings';
-import { onlyIn } from '@contract/translations';
 
 import type { Context } from '../../platform/context';
 import { keptAnswers } from '../../platform/http/kept-answers';
@@ -31,7 +35,7 @@ const activityQuery = pageQuery.extend({
 });
 
 export function activityRoutes(api: Api, ctx: Context): void {
-  const answerPage = keptAnswers();
+  const answerPage = keptAnswers<Activity[]>();
 
   api.get(
     '/activities',
@@ -40,10 +44,7 @@ export function activityRoutes(api: Api, ctx: Context): void {
       compress: false,
       schema: { querystring: activityQuery, response: { 200: activityRecord.array() } },
     },
-    async ({ query }, reply) =>
-      answerPage(reply, await findPage(ctx, query), query.language ?? '', (page) =>
-        onlyIn(page, query.language),
-      ),
+    async ({ query }, reply) => answerPage(reply, () => findPage(ctx, query, query.language)),
   );
 
   api.get(

@@ -2,6 +2,8 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Activity } from '@contract/activities';
 import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
+import type { Language } from '@contract/languages';
+import { onlyIn } from '@contract/translations';
 
 import { inZone } from '../../backoffice/times';
 import { type Context, localNow } from '../../platform/context';
@@ -96,7 +98,11 @@ export async function earliestStartUnderWay(db: Reader, now: Instant): Promise<I
 }
 
 /** One page of the list. All that can change on it shows in `state`, which costs a tenth as much to read. */
-export async function findPage(ctx: Context, filter: ActivityFilter): Promise<Source<Activity[]>> {
+export async function findPage(
+  ctx: Context,
+  filter: ActivityFilter,
+  language?: Language,
+): Promise<Source<Activity[]>> {
   const [db, now] = [ctx.db.read, ctx.now()];
   const { to = END_OF_TIME, category = '', limit } = filter;
   const from = filter.from ?? (await earliestStartUnderWay(db, now));
@@ -109,7 +115,7 @@ export async function findPage(ctx: Context, filter: ActivityFilter): Promise<So
     async read() {
       const rows = await list.rows(db, values);
       const state = rows.map((row) => `${row.id}:${row.version}:${row.bookedCount}`).join(' ');
-      return { state, content: rows.map(toActivity) };
+      return { state, content: onlyIn(rows.map(toActivity), language) };
     },
   };
 }

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { gzipSync } from 'node:zlib';
 
 import type { FastifyReply } from 'fastify';
@@ -12,34 +13,53 @@ export interface Source<Content> {
   read(): Promise<{ state: string; content: Content }>;
 }
 
+interface Answer {
+  plain: Buffer;
+  gzipped?: Buffer;
+}
+
 /**
- * Keeps the bytes of answers under their state. That is read from the database for every request,
- * so an answer is never out of date, whatever another server has written.
+ * For a route whose answer depends only on its address. It keeps the bytes under their state, which
+ * is read after each request has arrived, so no answer is out of date, whichever server wrote.
  */
-export function keptAnswers(): <Content>(
+export function keptAnswers<Content>(): (
   reply: FastifyReply,
-  source: Source<Content>,
-  variant: string,
-  shape: (content: Content) => Content,
+  find: () => Promise<Source<Content>>,
 ) => Promise<Content> {
-  const kept = new Map<string, { plain: Buffer; gzipped?: Buffer }>();
+  const kept = new Map<string, Answer & { state: string }>();
+  const notYetRead = new Map<string, Promise<Answer>>();
   let bytes = 0;
-  return async (reply, source, variant, shape) => {
-    let answer = kept.get(variant + source.state);
-    if (!answer) {
-      const { state, content } = await source.read();
-      answer = { plain: Buffer.from(reply.serialize(shape(content)) as string) };
-      if ((bytes += answer.plain.length + state.length) > MOST_BYTES) {
-        kept.clear();
-        bytes = answer.plain.length;
-      }
-      kept.set(variant + state, answer);
+
+  /** Requests that arrive in one turn share one read. */
+  async function readSoon(
+    reply: FastifyReply,
+    find: () => Promise<Source<Content>>,
+  ): Promise<Answer> {
+    const { url } = reply.request;
+    await nextTurn();
+    notYetRead.delete(url);
+    const source = await find();
+    const known = kept.get(url);
+    if (known?.state === source.state) return known;
+    const { state, content } = await source.read();
+    const answer = { state, plain: Buffer.from(reply.serialize(content) as string) };
+    if ((bytes += url.length + state.length + answer.plain.length) > MOST_BYTES) {
+      kept.clear();
+      bytes = 0;
     }
+    kept.set(url, answer);
+    return answer;
+  }
+
+  return async (reply, find) => {
+    const { url, headers } = reply.request;
+    const reading = notYetRead.get(url) ?? readSoon(reply, find);
+    notYetRead.set(url, reading);
+    const answer = await reading;
     reply
       .header('content-type', 'application/json; charset=utf-8')
       .header('vary', 'accept-encoding');
-    if (!TAKES_GZIP.test(reply.request.headers['accept-encoding'] ?? ''))
-      return answer.plain as never;
+    if (!TAKES_GZIP.test(headers['accept-encoding'] ?? '')) return answer.plain as never;
     reply.header('content-encoding', 'gzip');
     return (answer.gzipped ??= gzipSync(answer.plain)) as never;
   };
