@@ -121,6 +121,16 @@ export function sayCannotCome(ctx: Context, profileId: string, id: string): Prom
   });
 }
 
+/** For a new day, of which she has said nothing. Whoever lost her seat must ask for one herself. */
+export async function forgetCannotCome(trx: Trx, activityId: string): Promise<void> {
+  await trx
+    .updateTable('bookings')
+    .set({ cannotCome: 0 })
+    .where('activityId', '=', activityId)
+    .where('seatGiven', '=', 0)
+    .execute();
+}
+
 /** Once her seat is given away she gets only a free one, and never another's. */
 export function takeBackCannotCome(ctx: Context, profileId: string, id: string): Promise<void> {
   return ctx.db.write(async (trx) => {

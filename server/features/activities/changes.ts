@@ -6,6 +6,7 @@ import { termsOf, toMeeting } from '@contract/listings';
 
 import type { Reader, Trx } from '../../platform/db/database';
 import type { ActivityRow, Versions } from '../../platform/db/tables';
+import { refuseToCancelIfAttended } from '../listings/marks';
 import {
   type Editing,
   newsOf,
@@ -72,6 +73,7 @@ export async function cancelActivity(
   now: Instant,
 ): Promise<void> {
   const activity = await getLiveActivity(trx, id);
+  await refuseToCancelIfAttended(trx, [id]);
   await trx
     .updateTable('activities')
     .set({ cancelled: 1, version: activity.version + 1 })

@@ -8,8 +8,10 @@ import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { ActivityRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
+import { changesDay, refuseToMoveIfMarked } from '../listings/marks';
 import { BOOKED, type Editing, type Reason } from '../listings/news';
 import { type Repeat, shiftSpan, shiftTime, WEEK_DAYS } from '../listings/weekly';
+import { forgetCannotCome } from './attendance';
 import {
   cancelActivity,
   deleteActivity,
@@ -152,6 +154,10 @@ export async function editSeries(
     });
   }
   for (const { row, fields } of [{ row: first, fields: edited }, ...edits]) {
+    if (changesDay(row, fields.startAt, zone)) {
+      await refuseToMoveIfMarked(trx, row, zone);
+      await forgetCannotCome(trx, row.id);
+    }
     await editActivity(trx, toActivity(row), fields, editing);
   }
   return later.length;

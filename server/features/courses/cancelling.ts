@@ -2,7 +2,9 @@ import type { Instant } from '@contract/dates';
 import { termsOf } from '@contract/listings';
 
 import type { Trx } from '../../platform/db/database';
+import { isIn } from '../../platform/db/lists';
 import { noLongerApplies } from '../../platform/errors';
+import { refuseToCancelIfAttended } from '../listings/marks';
 import { LIVE, newsOf, type Reason, tellOfChange } from '../listings/news';
 import { nextVersion } from '../listings/versions';
 import { tellAll } from '../notices/tell';
@@ -18,7 +20,11 @@ export async function cancelCourse(
   reason: Reason,
   now: Instant,
 ): Promise<void> {
-  const { version } = await getLiveCourse(trx, id, now);
+  const { version, sessions } = await getLiveCourse(trx, id, now);
+  const notOver = sessions
+    .filter(({ cancelled, endAt }) => !cancelled && endAt > now)
+    .map((session) => session.id);
+  await refuseToCancelIfAttended(trx, notOver);
   await trx
     .updateTable('courses')
     .set({ cancelled: 1, version: version + 1 })
@@ -27,8 +33,7 @@ export async function cancelCourse(
   await trx
     .updateTable('courseSessions')
     .set({ cancelled: 1 })
-    .where('courseId', '=', id)
-    .where('endAt', '>', now)
+    .where(isIn('id', notOver))
     .execute();
   const withWaitlist = trx
     .selectFrom('enrollments')
@@ -52,6 +57,7 @@ export async function cancelSession(
   const session = await getSessionRow(trx, id);
   const course = await getLiveCourse(trx, session.courseId, now);
   if (session.cancelled) throw noLongerApplies('This session is already cancelled.');
+  await refuseToCancelIfAttended(trx, [id]);
   const sessions = course.sessions.filter((other) => other.id !== id);
   const after = termsOf({ ...course, sessions });
   if (after.meetings.length === 0)

@@ -11,11 +11,12 @@ import type { CourseRow, Versions } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
+import { hasMarks } from '../listings/marks';
 import { type Editing, tellOfChange } from '../listings/news';
 import { FIRST_VERSION, nextVersion } from '../listings/versions';
 import { presentationOf } from '../listings/words';
 import { requirePicture } from '../pictures/service';
-import { hasMarks, listSessions, saveSessions, type SessionFields } from './sessions';
+import { listSessions, refuseIfMarksMoved, saveSessions, type SessionFields } from './sessions';
 import { courseSubject, getCourseRow } from './subject';
 import { countWaiting, fillSeats } from './waitlist';
 
@@ -151,6 +152,7 @@ export async function editCourse(
   stored: FullCourse & Versions,
   { sessions, ...fields }: CourseFields,
   { now, isSpelling }: Editing,
+  zone: string,
 ): Promise<void> {
   await requirePicture(trx, fields.pictureId);
   const { id } = stored;
@@ -161,6 +163,7 @@ export async function editCourse(
     .where('id', '=', id)
     .execute();
   await saveSessions(trx, id, sessions);
+  await refuseIfMarksMoved(trx, id, stored.sessions, zone);
   const change = { before: before.meetings, after: after.meetings, isSpelling };
   await tellOfChange(trx, await courseSubject(trx, id), change, now);
   await fillSeats(trx, id, now);

@@ -10,6 +10,7 @@ import { isIn } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
 import type { SessionRow } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
+import { changesDay, hasMarks, refuseToMoveIfMarked } from '../listings/marks';
 
 export interface SessionFields extends Meeting {
   /** The session that this edits, or empty for a new one. Left out, it is worked out. */
@@ -33,23 +34,6 @@ export async function listSessions(db: Reader, courseId: string): Promise<Course
 }
 
 export const getSessionRow = rowById('courseSessions');
-
-/** Those of erased people too. */
-export async function hasMarks(db: Reader, sessionIds: string[]): Promise<boolean> {
-  const mark = await db
-    .selectFrom('sessionMarks')
-    .select('sessionId')
-    .where(isIn('sessionId', sessionIds))
-    .unionAll(
-      db
-        .selectFrom('erasedPlaces')
-        .select('meetingId as sessionId')
-        .where(isIn('meetingId', sessionIds)),
-    )
-    .limit(1)
-    .executeTakeFirst();
-  return mark !== undefined;
-}
 
 /** Tried in this order, each on what is left. */
 const SAME_SESSION: ((typed: SessionFields, stored: CourseSession) => boolean)[] = [
@@ -91,5 +75,21 @@ export async function saveSessions(
       .values({ id: ids.get(session) ?? randomUUID(), courseId, ...changes })
       .onConflict((conflict) => conflict.column('id').doUpdateSet(changes))
       .execute();
+  }
+}
+
+/** For after `saveSessions`, which works out which session each row is. */
+export async function refuseIfMarksMoved(
+  db: Reader,
+  courseId: string,
+  before: CourseSession[],
+  zone: string,
+): Promise<void> {
+  const starts = new Map(
+    (await listSessions(db, courseId)).map(({ id, startAt }) => [id, startAt]),
+  );
+  for (const session of before) {
+    if (changesDay(session, starts.get(session.id) ?? session.startAt, zone))
+      await refuseToMoveIfMarked(db, session, zone);
   }
 }

@@ -127,7 +127,7 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
       async (trx, { id, values }) => {
         const stored = await getLiveCourse(trx, id, ctx.now());
         const editing = { now: ctx.now(), isSpelling: isSpellingOnly(values) };
-        await editCourse(trx, stored, readCourseForm(ctx, values, stored), editing);
+        await editCourse(trx, stored, readCourseForm(ctx, values, stored), editing, zone);
       },
     ),
   });
