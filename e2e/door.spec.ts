@@ -44,6 +44,7 @@ async function volunteerAt(browser, server, name, options = {}) {
   await page.goto(`${server.url}/staff`);
   await self.signIn();
   await page.getByRole('link', { name: 'Sample activity' }).click();
+  await page.waitForURL('**/door');
   return self;
 }
 
@@ -131,6 +132,76 @@ test('a tap outlasts the end of her session, and a refused one says why and is u
     'Her seat was given away, and no other is free.',
   );
   await expect(her.tally).toHaveText('0 of 3 here · 1 absent');
+});
+
+/** Holds back every tap. Gives the way to let them through. */
+async function holdTaps(page) {
+  let letThrough;
+  const held = new Promise((resolve) => (letThrough = resolve));
+  await page.route('**/attendance', (route) => held.then(() => route.continue()));
+  return letThrough;
+}
+
+test('a tap and its undo without signal leave a colleague’s Here alone', async ({
+  browser,
+  server,
+}) => {
+  await crowd(server, 2);
+  const [one, other] = [
+    await volunteerAt(browser, server, 'one'),
+    await volunteerAt(browser, server, 'other'),
+  ];
+  await one.page.context().setOffline(true);
+  for (const index of [0, 1, 0]) await one.here(index).tap();
+  await expect(one.page.getByRole('status')).toContainText('1 tap is not sent');
+  await other.here(0).tap();
+  await expect(other.page.locator('.unsent')).toHaveCount(0);
+  await one.page.context().setOffline(false);
+  for (const { tally } of [one, other]) await expect(tally).toHaveText('2 of 2 here');
+});
+
+test('a tap that hangs says so, warns before leaving, and goes before the rest are absent', async ({
+  browser,
+  server,
+}) => {
+  await crowd(server, 2);
+  const her = await volunteerAt(browser, server, 'one');
+  const letThrough = await holdTaps(her.page);
+  await her.page.getByText('Mark the rest absent').click();
+  await her.here(0).tap();
+  await expect(her.page.getByRole('listitem').first()).toContainText('Sending…');
+  expect(
+    await her.page.evaluate(() => dispatchEvent(new Event('beforeunload', { cancelable: true }))),
+  ).toBe(false);
+  await her.button('Yes, mark them absent').tap();
+  letThrough();
+  await expect(her.tally).toHaveText('1 of 2 here · 1 absent');
+});
+
+test('the rest are not marked absent while a tap is not sent, and she is told', async ({
+  browser,
+  server,
+}) => {
+  await crowd(server, 2);
+  const her = await volunteerAt(browser, server, 'one');
+  await her.page.route('**/attendance', (route) => route.abort());
+  await her.here(0).tap();
+  await her.page.getByText('Mark the rest absent').click();
+  await her.button('Yes, mark them absent').tap();
+  await expect(her.page.getByText('Nobody was marked absent')).toBeVisible();
+});
+
+test('a list that is no longer today’s says so, and undoes a tap', async ({ browser, server }) => {
+  const reason = 'A volunteer works only on today’s lists.';
+  await crowd(server, 1);
+  const her = await volunteerAt(browser, server, 'one');
+  server.sql(
+    `update activities set bookingClosesAt = '2020', startAt = '2020-01-05T02:00:00.000Z', endAt = '2020-01-05T03:00:00.000Z'`,
+  );
+  await expect(her.page.getByRole('status')).toHaveText(reason);
+  await her.here(0).tap();
+  await expect(her.page.getByRole('alert')).toHaveText(reason);
+  await expect(her.here(0)).toHaveAttribute('aria-pressed', 'false');
 });
 
 test('the door list works without script', async ({ browser, server }) => {

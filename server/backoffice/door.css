@@ -127,6 +127,13 @@
   background: #62586a;
 }
 
+/* Filled only once the server has it. */
+.lines .unsent button[aria-pressed='true'] {
+  border-style: dashed;
+  background: #fff;
+  color: #1c5b2e;
+}
+
 /* Its room is kept, so that no other button moves under a thumb. */
 .lines form:has([data-mark='Attended'][aria-pressed='true']) .minor {
   visibility: hidden;
@@ -136,10 +143,15 @@
   display: none;
 }
 
-.lines .note {
+.door .note {
   color: #a3201a;
   font-size: 0.875rem;
   font-weight: 600;
+}
+
+.door .note:not([role='alert']) {
+  color: var(--pico-muted-color);
+  font-weight: 400;
 }
 
 .door .nobody {

@@ -43,6 +43,7 @@ function DoorLine({ door, line, phase }: { door: Door; line: Line; phase: Phase 
     <li
       id={`line-${id}`}
       data-find={[line.searchName, memberNo?.toLowerCase(), phoneEnd].join(' ')}
+      data-paid={paid ? 'on' : ''}
       data-excused={line.cannotCome ? '' : undefined}
     >
       <div className="who">
@@ -64,7 +65,7 @@ function DoorLine({ door, line, phase }: { door: Door; line: Line; phase: Phase 
             Remove
           </button>
         )}
-        {phase.hasStarted && !line.cannotCome && !line.walkIn && (
+        {(isAbsent || (phase.hasStarted && !line.cannotCome && !line.walkIn)) && (
           <button
             className="minor"
             name="status"
@@ -72,6 +73,7 @@ function DoorLine({ door, line, phase }: { door: Door; line: Line; phase: Phase 
             data-mark="NoShow"
             aria-pressed={isAbsent}
             aria-label={`Absent: ${fullName}`}
+            disabled={door.cancelled === 1}
           >
             Absent
           </button>
@@ -94,7 +96,7 @@ function DoorLine({ door, line, phase }: { door: Door; line: Line; phase: Phase 
           data-mark="Attended"
           aria-pressed={isHere}
           aria-label={`Here: ${fullName}`}
-          disabled={!phase.isOpen}
+          disabled={door.cancelled === 1 || !(phase.isOpen || isHere)}
         >
           Here
         </button>

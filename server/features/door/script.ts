@@ -1,18 +1,13 @@
 // Runs in the browser at the door. The list works without it, one page load for each tap.
 
 import { tally } from './tally';
+import { type Tap, withTap } from './taps';
 
 const POLL_MS = 3000;
 const ANSWER_MS = 8000;
 /** A second tap on one button within this is the same tap. */
 const DOUBLE_TAP_MS = 500;
-
-/** A tap that the server has not answered yet. */
-interface Tap {
-  lineId: string;
-  action: string;
-  fields: Record<string, string>;
-}
+const SENDING = 'Sending…';
 
 function part<Part extends HTMLElement>(selector: string, within: ParentNode = document): Part {
   return within.querySelector(selector) as Part;
@@ -26,11 +21,18 @@ const [list, search, trouble] = [
 ];
 const path = door.dataset.path ?? '';
 // Kept across a reload, and a new sign-in. It holds ids alone.
-const taps: Tap[] = JSON.parse(sessionStorage.getItem(path) ?? '[]');
+let waiting = (JSON.parse(sessionStorage.getItem(path) ?? '[]') as Tap[]).reduce(withTap, []);
+let sending: Tap | undefined;
 const refusals = new Map<string, string>();
 /** As the server last gave each line. */
 const sources = new Map(linesIn(list).map((line) => [line.id, line.outerHTML]));
 let fault: 'offline' | 'signedOut' | undefined;
+/** Why the server no longer gives this list, as when a volunteer's day is over. */
+let whyClosed: string | undefined;
+
+function unanswered(): Tap[] {
+  return sending ? [sending, ...waiting] : waiting;
+}
 
 function linesIn(parent: Element): HTMLElement[] {
   return [...parent.children] as HTMLElement[];
@@ -45,29 +47,58 @@ function press(
     Object.assign(button, { ariaPressed: String(isPressed), value: isPressed ? off : on });
 }
 
-function showTap({ lineId, fields: { status, paid } }: Tap): void {
-  const line = document.getElementById(lineId);
-  if (!line) return;
-  if (paid !== undefined) press(line.querySelector('[name=paid]'), paid === 'on', ['on', '']);
-  if (!status) return;
+/** What the server last said of a line, with her taps on top. */
+function marksOf(line: HTMLElement): Tap['fields'] {
+  const saved = {
+    status: part<HTMLInputElement>('[name=was]', line).value,
+    paid: line.dataset.paid ?? '',
+  };
+  return unanswered()
+    .filter(({ lineId }) => lineId === line.id)
+    .reduce((marks, { fields }) => ({ ...marks, ...fields }), saved);
+}
+
+function showNote(within: HTMLElement, note: string | undefined): void {
+  const shown = within.querySelector('.note');
+  if (shown?.textContent === note) return;
+  shown?.remove();
+  if (note)
+    within.append(
+      Object.assign(document.createElement('span'), {
+        className: 'note',
+        role: note === SENDING ? null : 'alert',
+        textContent: note,
+      }),
+    );
+}
+
+function showLine(line: HTMLElement): void {
+  const { status, paid } = marksOf(line);
+  press(line.querySelector('[name=paid]'), paid === 'on', ['on', '']);
   for (const button of line.querySelectorAll<HTMLButtonElement>('[data-mark]'))
     press(button, button.dataset.mark === status, [button.dataset.mark ?? '', 'Booked']);
-  part<HTMLInputElement>('[name=was]', line).value = status;
+  const isUnsent = unanswered().some(({ lineId }) => lineId === line.id);
+  line.classList.toggle('unsent', isUnsent);
+  showNote(part('.who', line), isUnsent ? (fault ? 'Not sent' : SENDING) : refusals.get(line.id));
 }
 
 function showTrouble(): void {
-  const unsent = `${taps.length} ${taps.length === 1 ? 'tap is' : 'taps are'} not sent.`;
+  trouble.hidden = !fault && !whyClosed;
+  if (!fault) {
+    if (whyClosed && trouble.textContent !== whyClosed) trouble.textContent = whyClosed;
+    return;
+  }
+  const { length } = unanswered();
+  const unsent = `${length} ${length === 1 ? 'tap is' : 'taps are'} not sent.`;
   const html =
     fault === 'signedOut'
-      ? `You are signed out. ${taps.length > 0 ? unsent : ''} <a href="${path}">Sign in again</a>`
-      : `No connection. ${taps.length > 0 ? `${unsent} <button type="button">Send again</button>` : 'Your colleagues’ ticks may be missing.'}`;
-  trouble.hidden = !fault;
+      ? `You are signed out. ${length > 0 ? unsent : ''} <a href="${path}">Sign in again</a>`
+      : `No connection. ${length > 0 ? `${unsent} <button type="button">Send again</button>` : 'Your colleagues’ ticks may be missing.'}`;
   if (trouble.innerHTML !== html) trouble.innerHTML = html;
 }
 
 function draw(): void {
-  sessionStorage.setItem(path, JSON.stringify(taps));
-  taps.forEach(showTap);
+  sessionStorage.setItem(path, JSON.stringify(unanswered()));
   const words = search.value
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -76,19 +107,7 @@ function draw(): void {
   const lines = linesIn(list);
   for (const line of lines) {
     line.hidden = !words.every((word) => line.dataset.find?.includes(word));
-    const isUnsent = fault && taps.some(({ lineId }) => lineId === line.id);
-    const note = isUnsent ? 'Not sent' : refusals.get(line.id);
-    const shown = line.querySelector('.note');
-    if (shown?.textContent === note) continue;
-    shown?.remove();
-    if (note)
-      part('.who', line).append(
-        Object.assign(document.createElement('span'), {
-          className: 'note',
-          role: 'alert',
-          textContent: note,
-        }),
-      );
+    showLine(line);
   }
   part('.nobody').hidden = lines.some(({ hidden }) => !hidden);
   const count = tally(
@@ -141,13 +160,11 @@ async function exchange(tap?: Tap): Promise<boolean> {
         ? 'offline'
         : undefined;
     if (fault) return false;
-    if (tap) {
-      sources.delete(tap.lineId);
-      door.dataset.version = '';
-      const why = page.querySelector('[role=alert]') ?? page.querySelector('.heading p');
-      if (!answer.ok) refusals.set(tap.lineId, why?.textContent ?? 'Not saved');
-    }
     const fresh = page.querySelector<HTMLElement>('.door');
+    const reason = page.querySelector(fresh ? '[role=alert]' : '.heading p');
+    const why = answer.ok ? undefined : (reason?.textContent ?? 'That did not work.');
+    if (tap && why) refusals.set(tap.lineId, why);
+    whyClosed = fresh ? undefined : why;
     if (fresh) adopt(fresh);
     return true;
   } catch {
@@ -156,20 +173,23 @@ async function exchange(tap?: Tap): Promise<boolean> {
   }
 }
 
-let isBusy = false;
-
 /** One request at a time, so that taps arrive in order and no answer is older than the last. */
-async function sync(): Promise<void> {
-  if (isBusy) return;
-  isBusy = true;
-  for (let isDone = false; !isDone;) {
-    const [tap] = taps;
-    const hasArrived = await exchange(tap);
-    if (tap && hasArrived) taps.shift();
-    isDone = !hasArrived || taps.length === 0;
+async function sendWaiting(): Promise<void> {
+  let hasArrived: boolean;
+  do {
+    sending = waiting.shift();
+    hasArrived = await exchange(sending);
+    if (!hasArrived) waiting = unanswered().reduce(withTap, []);
+    sending = undefined;
     draw();
-  }
-  isBusy = false;
+  } while (hasArrived && waiting.length > 0);
+}
+
+let round: Promise<void> | undefined;
+
+/** Ends once every tap is answered, or a request has failed. */
+function sync(): Promise<void> {
+  return (round ??= sendWaiting().finally(() => (round = undefined)));
 }
 
 let last = { label: '', at: -Infinity };
@@ -177,15 +197,17 @@ let last = { label: '', at: -Infinity };
 list.addEventListener('submit', (event) => {
   event.preventDefault();
   const [form, button] = [event.target as HTMLFormElement, event.submitter as HTMLButtonElement];
-  const lineId = form.closest('li')?.id ?? '';
+  const line = form.closest('li') as HTMLElement;
+  const lineId = line.id;
   const label = `${lineId} ${button.ariaLabel}`;
   if (label === last.label && event.timeStamp - last.at < DOUBLE_TAP_MS) return;
   last = { label, at: event.timeStamp };
   const fields = {
     ...Object.fromEntries(new FormData(form)),
+    was: marksOf(line).status,
     ...(button.name && { [button.name]: button.value }),
   };
-  taps.push({
+  waiting = withTap(waiting, {
     lineId,
     action: button.getAttribute('formaction') ?? form.action,
     fields: fields as Tap['fields'],
@@ -195,11 +217,23 @@ list.addEventListener('submit', (event) => {
   void sync();
 });
 
-// The rest are not absent while a tap says otherwise.
+/** The rest are not absent while a tap says otherwise, so their form waits for the taps. */
+async function submitAfterTaps(form: HTMLFormElement): Promise<void> {
+  const taps = [...unanswered()];
+  showNote(form, SENDING);
+  await sync();
+  if (unanswered().length > 0 || taps.some(({ lineId }) => refusals.has(lineId)))
+    showNote(
+      form,
+      'Nobody was marked absent, because a tap did not go through. Check the list, and try again.',
+    );
+  else form.submit();
+}
+
 door.addEventListener('submit', (event) => {
-  if (event.defaultPrevented || taps.length === 0) return;
+  if (event.defaultPrevented || unanswered().length === 0) return;
   event.preventDefault();
-  void sync();
+  void submitAfterTaps(event.target as HTMLFormElement);
 });
 
 const walkIn = door.querySelector<HTMLAnchorElement>('[data-walk-in]');
@@ -213,10 +247,7 @@ search.addEventListener('input', () => {
 search.addEventListener('focus', () => search.select());
 trouble.addEventListener('click', () => void sync());
 addEventListener('online', () => void sync());
-addEventListener(
-  'beforeunload',
-  (event) => fault === 'offline' && taps.length > 0 && event.preventDefault(),
-);
+addEventListener('beforeunload', (event) => unanswered().length > 0 && event.preventDefault());
 setInterval(() => document.hidden || void sync(), POLL_MS);
 draw();
-if (taps.length > 0) void sync();
+if (waiting.length > 0) void sync();
