@@ -268,7 +268,10 @@ export async function moveBookings(trx: Trx, from: string, to: string): Promise<
     trx.selectFrom('bookings').where('profileId', '=', profileId).where('status', '=', BOOKED);
   for (const old of await live(from).selectAll().execute()) {
     const [own] = await liveBooking(trx, { activityId: old.activityId, profileId: to });
-    if (own) await release(trx, old.attendance === 'Attended' ? own : old, 'her');
+    if (!own) continue;
+    const [kept, dropped] = old.attendance === 'Attended' ? [old, own] : [own, old];
+    await updateBooking(trx, kept.id, { paid: kept.paid || dropped.paid });
+    await release(trx, dropped, 'her');
   }
   await trx.updateTable('bookings').set({ profileId: to }).where('profileId', '=', from).execute();
   await trx

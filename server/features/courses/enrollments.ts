@@ -10,8 +10,9 @@ import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
 import { nextSequence } from '../../platform/db/sequence';
-import type { EnrollmentRow } from '../../platform/db/tables';
+import type { EnrollmentRow, Flag } from '../../platform/db/tables';
 import { noLongerApplies, Refusal } from '../../platform/errors';
+import { groupBy } from '../../platform/group-by';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
 import { LIVE, newsOf } from '../listings/news';
@@ -97,6 +98,45 @@ export async function listHerCourses(
   );
 }
 
+const everyEnrollment = compiled<Place, EnrollmentRow>((db, slot) =>
+  db
+    .selectFrom('enrollments')
+    .selectAll()
+    .where('profileId', '=', slot('profileId'))
+    .where('courseId', '=', slot('courseId')),
+);
+
+/** Moves her marks, payment and completion to `kept`. A session that she attended under any counts once. */
+async function gatherRecords(
+  trx: Trx,
+  kept: EnrollmentRow,
+  others: EnrollmentRow[],
+): Promise<void> {
+  if (others.length === 0) return;
+  const all = [kept, ...others];
+  const ids = all.map(({ id }) => id);
+  const marks = await trx
+    .deleteFrom('sessionMarks')
+    .where('enrollmentId', 'in', ids)
+    .returningAll()
+    .execute();
+  for (const mark of marks.sort((a, b) => a.attendance.localeCompare(b.attendance))) {
+    await trx
+      .insertInto('sessionMarks')
+      .values({ ...mark, enrollmentId: kept.id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+  const inAny = (flag: 'paid' | 'completed'): Flag => (all.some((row) => row[flag]) ? 1 : 0);
+  await trx.updateTable('enrollments').set({ paid: 0 }).where('id', 'in', ids).execute();
+  await trx
+    .updateTable('enrollments')
+    .set({ paid: inAny('paid'), completed: inAny('completed') })
+    .where('id', '=', kept.id)
+    .execute();
+}
+
+/** If she was in this course before, her record comes with her. */
 export async function addEnrollment(
   trx: Trx,
   place: Place,
@@ -114,7 +154,9 @@ export async function addEnrollment(
     completed: 0,
     createdAt: now,
   };
+  const earlier = await everyEnrollment(trx, place);
   await trx.insertInto('enrollments').values(row).execute();
+  await gatherRecords(trx, row, earlier);
   return row;
 }
 
@@ -206,23 +248,7 @@ export async function releaseFutureEnrollments(
   for (const enrollment of enrollments) await release(trx, enrollment, now);
 }
 
-/** A session that she attended under either counts once. */
-async function mergeRecords(trx: Trx, from: EnrollmentRow, to: EnrollmentRow): Promise<void> {
-  const marks = await trx
-    .deleteFrom('sessionMarks')
-    .where('enrollmentId', 'in', [from.id, to.id])
-    .returningAll()
-    .execute();
-  for (const mark of marks.sort((a, b) => a.attendance.localeCompare(b.attendance))) {
-    await trx
-      .insertInto('sessionMarks')
-      .values({ ...mark, enrollmentId: to.id })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-  }
-  const either = { paid: from.paid || to.paid, completed: from.completed || to.completed };
-  await trx.updateTable('enrollments').set(either).where('id', '=', to.id).execute();
-}
+const BEST_FIRST: EnrollmentRow['status'][] = ['Enrolled', 'Waitlisted', 'Withdrawn'];
 
 /** For two records of one person. Where both have a place, she keeps the better. */
 export async function moveEnrollments(
@@ -231,17 +257,16 @@ export async function moveEnrollments(
   to: string,
   now: Instant,
 ): Promise<void> {
-  for (const { courseId } of await enrollmentsOf(trx, { profileId: from })) {
-    const [[one], [other]] = [
-      await liveEnrollment(trx, { courseId, profileId: from }),
-      await liveEnrollment(trx, { courseId, profileId: to }),
-    ];
-    if (!one || !other) continue;
-    const isBetter =
-      one.status === other.status ? one.sequence < other.sequence : one.status === 'Enrolled';
-    const [kept, dropped] = isBetter ? [one, other] : [other, one];
-    await mergeRecords(trx, dropped, kept);
-    await release(trx, dropped, now);
+  const ofBoth = await trx
+    .selectFrom('enrollments')
+    .selectAll()
+    .where('profileId', 'in', [from, to])
+    .orderBy('sequence')
+    .execute();
+  ofBoth.sort((a, b) => BEST_FIRST.indexOf(a.status) - BEST_FIRST.indexOf(b.status));
+  for (const [kept, ...others] of groupBy(ofBoth, ({ courseId }) => courseId).values()) {
+    if (kept) await gatherRecords(trx, kept, others);
+    for (const other of others) await release(trx, other, now);
   }
   await trx
     .updateTable('enrollments')
