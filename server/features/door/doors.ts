@@ -13,6 +13,7 @@ import type { Flag } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
 import { earliestStartUnderWay } from '../activities/service';
 import { BOOKED } from '../listings/news';
+import { countErasedAttendances } from '../people/past-totals';
 
 /** An activity, or one session of a course. */
 export interface Door extends Meeting {
@@ -176,11 +177,12 @@ export interface Turnout {
   cannotCome: number;
 }
 
+/** Those on its list, and those who came and have since been erased. */
 export async function countTurnout(db: Reader, { kind, id }: Door): Promise<Turnout> {
   const here = sql<number>`count(*) filter (where "attendance" = 'Attended')`.as('here');
   const cannotCome =
     sql<number>`count(*) filter (where "cannotCome" = 1 and "attendance" is null)`.as('cannotCome');
-  return kind === 'activities'
+  const listed = await (kind === 'activities'
     ? db
         .selectFrom('bookings')
         .select([here, cannotCome])
@@ -188,7 +190,10 @@ export async function countTurnout(db: Reader, { kind, id }: Door): Promise<Turn
         .executeTakeFirstOrThrow()
     : db
         .selectFrom('sessionMarks')
+        .innerJoin('enrollments', 'enrollments.id', 'enrollmentId')
         .select([here, sql.lit<number>(0).as('cannotCome')])
         .where('sessionId', '=', id)
-        .executeTakeFirstOrThrow();
+        .where('status', '=', 'Enrolled')
+        .executeTakeFirstOrThrow());
+  return { ...listed, here: listed.here + (await countErasedAttendances(db, [id])) };
 }

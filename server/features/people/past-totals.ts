@@ -1,7 +1,8 @@
 import { dateInZone } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
-import type { Trx } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
+import { isIn } from '../../platform/db/lists';
 import type { Tables } from '../../platform/db/tables';
 import { BOOKED } from '../listings/news';
 import { minutesToReply, selectTicketFacts } from '../support/figures';
@@ -51,4 +52,14 @@ export async function keepPastTotals(ctx: Context, trx: Trx, profileId: string):
       .values({ createdOn, category, outcome, minutesToReply: minutesToReply(ticket) })
       .execute();
   }
+}
+
+export async function countErasedAttendances(db: Reader, meetingIds: string[]): Promise<number> {
+  const places = await db
+    .selectFrom('erasedPlaces')
+    .select('count')
+    .where(isIn('meetingId', meetingIds))
+    .where('outcome', '=', 'Attended')
+    .execute();
+  return places.reduce((sum, { count }) => sum + count, 0);
 }

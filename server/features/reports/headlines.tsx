@@ -7,6 +7,7 @@ import { spanOfDays } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import { isIn } from '../../platform/db/lists';
 import { WEEK_DAYS } from '../listings/weekly';
+import { countErasedAttendances } from '../people/past-totals';
 import { countIn } from '../people/views';
 
 /** For the overview. Each leads to what it counts. */
@@ -26,17 +27,14 @@ export async function headlines(ctx: Context): Promise<ReactElement> {
       .where('cancelled', '=', 0)
       .execute();
   };
-  const { attended } = await db
+  const held = (await activitiesIn(weekAgo, day)).map(({ id }) => id);
+  const { marked } = await db
     .selectFrom('bookings')
-    .select((eb) => eb.fn.countAll<number>().as('attended'))
-    .where(
-      isIn(
-        'activityId',
-        (await activitiesIn(weekAgo, day)).map(({ id }) => id),
-      ),
-    )
+    .select((eb) => eb.fn.countAll<number>().as('marked'))
+    .where(isIn('activityId', held))
     .where('attendance', '=', 'Attended')
     .executeTakeFirstOrThrow();
+  const attended = marked + (await countErasedAttendances(db, held));
   const booked = (await activitiesIn(day, inAWeek)).reduce(
     (sum, { bookedCount }) => sum + bookedCount,
     0,

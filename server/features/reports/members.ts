@@ -25,6 +25,16 @@ function endingOn(terms: Term[], end: PlainDate): Term[] {
   );
 }
 
+/** A term that overlaps the last is the same membership recorded twice, as after a join. */
+function withTerm(terms: Term[], { start, end }: Term): Term[] {
+  const last = terms.at(-1);
+  if (!last || start > last.end) return [...terms, { start, end }];
+  return terms.with(-1, {
+    start: start < last.start ? start : last.start,
+    end: end > last.end ? end : last.end,
+  });
+}
+
 /** Her terms as they turned out. `lastDay` is that of her membership now. */
 function termsOf(decisions: Decided[], lastDay: PlainDate): Term[] {
   let terms: Term[] = [];
@@ -35,7 +45,7 @@ function termsOf(decisions: Decided[], lastDay: PlainDate): Term[] {
       kind === 'Approved' ||
       (kind !== 'Ended' && !last) ||
       (kind === 'Imported' && last && start > last.start);
-    terms = isNewTerm ? [...terms, { start, end }] : endingOn(terms, end);
+    terms = isNewTerm ? withTerm(terms, { start, end }) : endingOn(terms, end);
   }
   return endingOn(decisions.length > 0 ? terms : [{ start: '', end: lastDay }], lastDay);
 }

@@ -60,6 +60,16 @@ test('members', async () => {
   expect(await figures()).toMatchObject({ Active: '11', New: '2', Renewed: '2', Lapsed: '3' });
 });
 
+test('the overlapping terms of two joined records are no renewal', async () => {
+  await server.staff.import('Name,Member from,Expiry,Member no\nSample,2027-01-01,2027-12-31,7');
+  const [{ id: recordId }] = await server.rows('profiles');
+  await go(FIRST);
+  const her = await server.worker();
+  await server.staff.admit(her);
+  await server.staff.must(`/people/${her.id}/join`, { recordId });
+  expect(await figures()).toMatchObject({ Active: '1', New: '0', Renewed: '0', Lapsed: '0' });
+});
+
 test('bookings, people served and courses, which an erasure leaves alone', async () => {
   const people = [];
   for (const nationality of ['Filipino', 'filipino', 'Indonesian', 'Myanmar', 'Indian'])
