@@ -28,7 +28,7 @@ import { addPerson, hasUnseen, matchesFor, SeenMatches } from '../people/adding'
 import { MainDetails } from '../people/details-form';
 import { readPhone } from '../people/phones';
 import { listRecords, type PersonRecord } from '../people/records';
-import { findByMemberNo, findByPhone, findPeople, searchFilter } from '../people/search';
+import { findByExactMemberNo, findByPhone, findPeople, searchFilter } from '../people/search';
 import { type Door, doorPath, openDoor, requireAccess } from './doors';
 
 const MOST_FOUND = 10;
@@ -130,9 +130,17 @@ async function search(
   if (hasRole(staff, 'coordinator')) return listRecords(db, await findPeople(db, term, MOST_FOUND));
   const phone = readPhone(term, ctx.charity.callingCode);
   return listRecords(db, [
-    ...(await findByMemberNo(db, term)),
+    ...(await findByExactMemberNo(db, term)),
     ...(phone ? await findByPhone(db, phone, MOST_FOUND) : []),
   ]);
+}
+
+/** A volunteer who typed a name must not conclude that she is new, and add her twice. */
+function whenNobodyIsFound(staff: StaffMember | null, term = ''): string {
+  if (hasRole(staff, 'coordinator')) return 'Nobody matches. Add her below.';
+  return /\d/.test(term)
+    ? 'Nobody has exactly this number. Check it with her, or add her below.'
+    : 'You cannot search by name. Ask her for her whole member or phone number.';
 }
 
 /** Whom a new person might be. For a volunteer, only those with her phone. */
@@ -156,9 +164,10 @@ function Found(props: {
   button: string;
   doorId: string | undefined;
   day: string;
+  empty: string;
 }): ReactElement {
   return (
-    <List empty="Nobody matches. Add her below.">
+    <List empty={props.empty}>
       {props.people.map(({ id, fullName, memberNo, phone, expiresAt }) => (
         <li key={id} className="compact">
           <div>
@@ -229,7 +238,11 @@ async function addPage(
       </FilterForm>
       {people && (people.length > 0 || !isNewPerson) && (
         <Section title={isNewPerson ? 'Is she one of these?' : 'Found'}>
-          <Found {...{ people, action, button, doorId }} day={today(ctx)} />
+          <Found
+            {...{ people, action, button, doorId }}
+            day={today(ctx)}
+            empty={whenNobodyIsFound(staff, filter?.q)}
+          />
         </Section>
       )}
       <Section title="Someone new">

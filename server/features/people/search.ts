@@ -10,7 +10,7 @@ import type { Reader } from '../../platform/db/database';
 import type { Tables } from '../../platform/db/tables';
 import { optional } from '../../platform/optional-field';
 import { searchable } from '../accounts/search-name';
-import { formatMemberNo, hasNumberIn, numberKey } from '../membership/numbers';
+import { formatMemberNo, hasNumberIn } from '../membership/numbers';
 import type { PersonFields } from './fields';
 import { listRecords, type PersonRecord, selectRecords } from './records';
 
@@ -43,33 +43,34 @@ function matches(eb: ExpressionBuilder<Tables, 'profiles'>, term: string): Expre
   return eb.or(ways);
 }
 
+export async function findByExactMemberNo(db: Reader, term: string): Promise<string[]> {
+  const rows = await selectRecords(db)
+    .where(hasNumberIn([plainCharacters(term)]))
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
 /** As it is written, or with other leading zeros. `orOurs` lets bare digits find one that starts with M. */
 export async function findByMemberNo(
   db: Reader,
   term: string,
   { orOurs = true } = {},
 ): Promise<string[]> {
+  const exact = await findByExactMemberNo(db, term);
   const [, prefix, digits] = /^(m?)0*(\d+)$/i.exec(withoutPhoneSeparators(term)) ?? [];
-  const padded = Array.from(
-    { length: LONGEST_NUMBER },
-    (_, length) => digits?.padStart(length + 1, '0') ?? '',
+  if (exact.length > 0 || !digits) return exact;
+  const padded = Array.from({ length: LONGEST_NUMBER }, (_, length) =>
+    digits.padStart(length + 1, '0'),
   );
-  const written = plainCharacters(term);
   const rows = await selectRecords(db)
     .where(
       hasNumberIn([
-        written,
-        ...(digits
-          ? [
-              ...(orOurs || prefix ? [formatMemberNo(Number(digits))] : []),
-              ...(prefix ? [] : padded),
-            ]
-          : []),
+        ...(orOurs || prefix ? [formatMemberNo(Number(digits))] : []),
+        ...(prefix ? [] : padded),
       ]),
     )
     .execute();
-  const exact = rows.filter(({ memberNo }) => numberKey(memberNo ?? '') === numberKey(written));
-  return (exact.length > 0 ? exact : rows).map(({ id }) => id);
+  return rows.map(({ id }) => id);
 }
 
 /** Reads the name index in steps, and lets other requests in between them. */
