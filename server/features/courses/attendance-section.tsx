@@ -96,11 +96,13 @@ export async function attendanceSection(
       </Section>
       {graduates.length > 0 && (
         <Section title="Completed">
-          <p>
-            <a className="button" href={`/staff/courses/${course.id}/certificates`}>
-              Print certificates
-            </a>
-          </p>
+          {!course.cancelled && (
+            <p>
+              <a className="button" href={`/staff/courses/${course.id}/certificates`}>
+                Print certificates
+              </a>
+            </p>
+          )}
           <ul className="rows">
             {graduates.map(({ enrollmentId, fullName }) => (
               <li key={enrollmentId} className="compact">
@@ -115,7 +117,7 @@ export async function attendanceSection(
           </ul>
         </Section>
       )}
-      {others.length > 0 && (
+      {others.length > 0 && !course.cancelled && (
         <Section title="Who has completed it?">
           <Form action={action} button="Confirm those ticked">
             <p className="quiet">

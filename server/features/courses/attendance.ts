@@ -11,7 +11,6 @@ import { noLongerApplies, Refusal } from '../../platform/errors';
 import { refuseIfFarAhead, requireMemberAtDesk } from '../listings/attendance';
 import { addEnrollment, getEnrollment, liveEnrollment, type Place } from './enrollments';
 import { getLiveCourse } from './service';
-import { getCourseRow } from './subject';
 import { promote, takeSeat } from './waitlist';
 
 /** Of the sessions where attendance was taken. */
@@ -25,7 +24,7 @@ export async function enrollAsStaff(ctx: Context, trx: Trx, place: Place): Promi
   if (course.membersOnly && !existing) await requireMemberAtDesk(ctx, trx, place.profileId);
   if (!(await takeSeat(trx, course.id)))
     throw new Refusal('FULL', {
-      message: `All ${course.capacity} seats are taken. Remove someone, or raise the capacity.`,
+      message: `All ${course.capacity} seats are taken. A coordinator can remove someone, or raise the capacity.`,
     });
   if (existing) await promote(trx, existing, ctx.now());
   return (existing ?? (await addEnrollment(trx, place, 'Enrolled', ctx.now()))).id;
@@ -110,7 +109,7 @@ export async function setCompleted(
 ): Promise<EnrollmentRow> {
   const { courseId } = await getEnrollment(trx, enrollmentId);
   const enrollment = await getStudent(trx, courseId, enrollmentId);
-  if (isCompleted && (await getCourseRow(trx, courseId)).startAt > now)
+  if (isCompleted && (await getLiveCourse(trx, courseId, now)).startAt > now)
     throw noLongerApplies('This course has not started.');
   await trx
     .updateTable('enrollments')

@@ -16,13 +16,13 @@ import { headcount } from '../listings/telling-forms';
 import { getStudent, listGraduates, setCompleted } from './attendance';
 import { coursePage } from './course-page';
 import { getEnrollment } from './enrollments';
-import { getFullCourse } from './service';
+import { getLiveCourse } from './service';
 import { getCourseRow } from './subject';
 
 const LONG_NAME = 40;
 
 async function certificatesPage(ctx: Context, id: string): Promise<ReactElement> {
-  const course = await getFullCourse(ctx.db.read, id, ctx.now());
+  const course = await getLiveCourse(ctx.db.read, id, ctx.now());
   const graduates = await listGraduates(ctx.db.read, id);
   const days = termsOf(course).meetings.map(({ startAt }) =>
     inZone(startAt, ctx.charity.timeZone).toFormat('d LLLL yyyy'),
