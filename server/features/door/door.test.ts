@@ -164,8 +164,13 @@ test('a volunteer has today’s lists alone, with no whole phone, and finds only
   const finds = async (q) =>
     (await words(`${path}/add?door=${id}&q=${q}`, volunteer)).includes('Sample Walker');
   expect(
-    await Promise.all(['00417', '417', '8123 4567', 'Walker', '4567', '41'].map(finds)),
-  ).toEqual([true, true, true, false, false, false]);
+    await Promise.all(['00417', '8123 4567', '417', 'Walker', '4567', '41'].map(finds)),
+  ).toEqual([true, true, false, false, false, false]);
+  await server.staff.addPerson({ fullName: 'Sample Walker', memberNo: 'M00001' });
+  expect(await Promise.all(['m00001', 'M1', '1'].map(finds))).toEqual([true, false, false]);
+  expect(await words(`${path}/add?q=Walker`, volunteer)).toContain(
+    'Ask her for her whole member or phone number.',
+  );
   const asked = await (
     await volunteer.form(`${path}/add?door=${id}`, `${path}/bookings`)
   ).send({ fullName: 'Other', phone: '81234567' });
@@ -185,6 +190,96 @@ test('a volunteer has today’s lists alone, with no whole phone, and finds only
   const { text } = await volunteer.get(`${path}/door`);
   expect(wordsOf(text)).toMatch(/1 of 3 here.*Phone …0000.*No. 00417/);
   expect(text).not.toMatch(/1234567|00000000|1971-|Apr 1990|staff\/people/);
+});
+
+describe('an activity', () => {
+  const move = (path, startsIn) =>
+    server.staff.post(path, server.activityForm({ startsIn, capacity: '2' }));
+
+  test.each(['Attended', 'NoShow'])(
+    'with someone marked %s moves only within its day',
+    async (status) => {
+      const {
+        path,
+        people: [her],
+      } = await crowd(1);
+      await mark(her, status);
+      expect((await move(path, 2 * HOUR)).status).toBe(303);
+      expect(why(await move(path, 7 * DAY))).toEqual([
+        409,
+        expect.stringContaining('cannot move to another day'),
+      ]);
+      await mark(her, 'Booked');
+      expect((await move(path, 7 * DAY)).status).toBe(303);
+    },
+  );
+
+  test('that moves to another day forgets “I can’t come”, unless her seat has gone', async () => {
+    const {
+      path,
+      people: [kept, lost],
+    } = await crowd(2, { capacity: '2' });
+    await lost.post(`${lost.booking}/cannot-come`);
+    await server.staff.must(`${path}/bookings`, { profileId: await server.staff.addPerson() });
+    await kept.post(`${kept.booking}/cannot-come`);
+    await move(path, 2 * HOUR);
+    expect((await kept.mine()).cannotCome).toBe(true);
+    await move(path, 7 * DAY);
+    expect((await kept.mine()).cannotCome).toBeUndefined();
+    expect(await lost.mine()).toMatchObject({ cannotCome: true, seatGiven: true });
+  });
+
+  test('offers the undo of a mark, however far ahead it now is', async () => {
+    const {
+      path,
+      people: [here, absent],
+    } = await crowd(2, { startsIn: 14 * HOUR });
+    await mark(here, 'Attended');
+    await mark(absent, 'NoShow');
+    expect((await move(path, 30 * HOUR)).status).toBe(303);
+    const { text } = await server.staff.get(`${path}/door`);
+    expect(text.match(/<button[^>]*aria-pressed="true"[^>]*>/g)).toEqual([
+      expect.not.stringContaining('disabled'),
+      expect.not.stringContaining('disabled'),
+    ]);
+    for (const her of [here, absent]) expect((await mark(her, 'Booked')).status).toBe(303);
+  });
+
+  test('cannot be cancelled while someone is marked as here', async () => {
+    const {
+      path,
+      people: [her],
+    } = await crowd(1);
+    await mark(her, 'Attended');
+    expect(why(await server.staff.post(`${path}/cancel`))).toEqual([
+      409,
+      expect.stringContaining('Nothing was cancelled'),
+    ]);
+    await mark(her, 'Booked');
+    await server.staff.must(`${path}/cancel`);
+  });
+
+  test('keeps its count on the overview after an erasure', async () => {
+    const {
+      people: [her],
+    } = await crowd(1);
+    await mark(her, 'Attended');
+    await server.staff.must(`/people/${her.id}/erase`, { confirmEmail: her.email });
+    expect(await words('')).toMatch(/1 here, 1 booked.*Attendances, last 7 days 1/);
+  });
+
+  test('keeps Paid when two records of hers are joined', async () => {
+    const {
+      path,
+      people: [her],
+    } = await crowd(1, { fee: '2' });
+    const recordId = await server.staff.addPerson();
+    await server.staff.must(`${path}/bookings`, { profileId: recordId });
+    const { id } = (await server.rows('bookings')).find(({ profileId }) => profileId === recordId);
+    await server.staff.must(`/bookings/${id}/paid`, { paid: 'on' });
+    await server.staff.must(`/people/${her.id}/join`, { recordId });
+    expect(await words(`${path}/door`)).toContain('0 of 1 here · 1 paid');
+  });
 });
 
 describe('“I can’t come”', () => {
@@ -273,7 +368,7 @@ describe('a course', () => {
     } = await course(3, { capacity: '1' });
     await later(DAY, waiting, last);
     const seat = ({ id }) => server.staff.post(`${path}/enrollments`, { profileId: id });
-    expect((await seat(last)).status).toBe(409);
+    expect(why(await seat(last))).toEqual([409, expect.stringContaining('A coordinator can')]);
     await server.staff.must(`/enrollments/${first.enrollmentId}/remove`);
     expect(await words(path)).toContain('Give her a seat');
     await seat(last);
@@ -321,6 +416,82 @@ describe('a course', () => {
     expect(certificates).not.toContain('Sample B');
     await server.staff.must(`/enrollments/${her.enrollmentId}/uncomplete`);
     expect((await her.mine()).status).toBe('Enrolled');
+  });
+
+  test('neither moves nor cancels a session that someone came to', async () => {
+    const {
+      path,
+      people: [her],
+      sessions,
+      attend,
+    } = await course(1);
+    await attend(0, her);
+    const move = async () => {
+      const { fields, send } = await server.staff.form(path);
+      return send({
+        sessionStartAt: fields.sessionStartAt.with(0, server.typed(2 * DAY)),
+        sessionEndAt: fields.sessionEndAt.with(0, server.typed(2 * DAY + HOUR)),
+      });
+    };
+    expect(why(await move())).toEqual([409, expect.stringContaining('cannot move to another day')]);
+    for (const cancelled of [`/sessions/${sessions[0]}`, path])
+      expect(why(await server.staff.post(`${cancelled}/cancel`))).toEqual([
+        409,
+        expect.stringContaining('Nothing was cancelled'),
+      ]);
+    await attend(0, her, 'Enrolled');
+    expect((await move()).status).toBe(303);
+  });
+
+  test('gives her marks back to a student who is removed and enrolled again', async () => {
+    const {
+      path,
+      people: [her],
+      sessions,
+      attend,
+    } = await course(1, { fee: '2' });
+    const session = `/sessions/${sessions[0]}`;
+    await attend(0, her);
+    await server.staff.must(`${session}/paid`, { enrollmentId: her.enrollmentId, paid: 'on' });
+    await server.staff.must(`/enrollments/${her.enrollmentId}/remove`);
+    expect(await words('/today')).toContain('0 here, 0 enrolled');
+    await server.staff.must(`${path}/enrollments`, { profileId: her.id });
+    expect(await words(`${session}/door`)).toContain('1 of 1 here · 1 paid');
+    await attend(0, { enrollmentId: (await her.mine()).id });
+    expect(await words('/reports')).toContain('Session attendances 1');
+  });
+
+  test('gives her the marks of a removed record that is joined to her account', async () => {
+    const {
+      path,
+      people: [her],
+      sessions,
+      attend,
+    } = await course(1);
+    const recordId = await server.staff.addPerson();
+    await server.staff.must(`${path}/enrollments`, { profileId: recordId });
+    const { id } = (await server.rows('enrollments')).find(
+      ({ profileId }) => profileId === recordId,
+    );
+    await attend(0, { enrollmentId: id });
+    await server.staff.must(`/enrollments/${id}/remove`);
+    await server.staff.must(`/people/${her.id}/join`, { recordId });
+    expect((await her.mine()).attended).toEqual([sessions[0]]);
+  });
+
+  test('that is cancelled is not completed, and prints no certificates', async () => {
+    const {
+      path,
+      people: [her, other],
+    } = await course(2);
+    await later(DAY);
+    await server.staff.must(`/enrollments/${her.enrollmentId}/complete`);
+    await server.staff.must(`${path}/cancel`);
+    expect((await server.staff.get(`${path}/certificates`)).status).toBe(409);
+    expect((await server.staff.post(`/enrollments/${other.enrollmentId}/complete`)).status).toBe(
+      409,
+    );
+    expect(await words(path)).not.toMatch(/Print certificates|Who has completed/);
   });
 
   test('keeps its attendance through edits', async () => {
