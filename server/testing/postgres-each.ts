@@ -1,4 +1,4 @@
-import { dropDatabases, usePostgres } from './storage';
+import { dropDatabases, storeOnPostgres } from './storage';
 
-usePostgres(JSON.parse(process.env.TEST_POSTGRES));
+storeOnPostgres(JSON.parse(process.env.TEST_POSTGRES));
 afterAll(dropDatabases);

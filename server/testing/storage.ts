@@ -9,7 +9,7 @@ let postgres;
 const made = new Set();
 
 /** From now on, each data folder has a database on this server. */
-export const usePostgres = (server) => void (postgres = server);
+export const storeOnPostgres = (server) => void (postgres = server);
 export const isOnPostgres = () => postgres !== undefined;
 
 /** For what only one engine has, such as a file that can be damaged. */
