@@ -15,8 +15,8 @@ import { keepTicketsBehindLock } from './api/lock-state';
 import { keepPushRegistered } from './api/push';
 import { queryClient } from './api/query-client';
 import { keepSavedCopy, restoreSavedCopy } from './api/saved-copy';
-import { CrashScreen } from './components/crash-screen';
-import { CurrentCharity } from './components/current-charity';
+import { CrashScreen } from './components/frames/crash-screen';
+import { CurrentCharity } from './components/frames/current-charity';
 import { DEFAULT_LANGUAGE } from './constants/languages';
 import { declareLanguage } from './device/platform';
 import {

@@ -7,7 +7,7 @@ import { now } from '@/device/clock';
 import { onSavedElsewhere } from '@/device/platform';
 import { ifStorageWorks, parseStored } from '@/device/stored-json';
 import { getSession, onSessionChange, viewerOf } from '@/session/store';
-import { type Profile, profileRecord } from '@contract/accounts';
+import { profileRecord } from '@contract/accounts';
 import { addDays } from '@contract/dates';
 import { membershipCardRecord, statusOn } from '@contract/membership';
 
@@ -56,18 +56,17 @@ function hasValidCard(entries: Entry[]): boolean {
   return card !== undefined && statusOn(card, addDays(now().slice(0, 10), -1)) === 'Active';
 }
 
+function isProfileWithPin(key: readonly unknown[], data: unknown): boolean {
+  return key[1] === 'profile' && Boolean(profileRecord.safeParse(data).data?.hasPin);
+}
+
 /** What is kept however old it is. */
 function ageless(entries: Entry[]): string[] {
   // The charity's settings hold the emergency number, and her profile the name on her card.
   const names: QueryName[] = ['charity'];
   if (getSession().status === 'signedIn') names.push('draft');
   // Without it, the phone would not know to keep her drafts behind the PIN.
-  if (
-    entries.some(
-      ({ key, data }) => key[1] === 'profile' && profileRecord.safeParse(data).data?.hasPin,
-    )
-  )
-    names.push('profile');
+  if (entries.some(({ key, data }) => isProfileWithPin(key, data))) names.push('profile');
   if (hasValidCard(entries)) names.push('membership', 'profile');
   return names;
 }
@@ -101,8 +100,7 @@ export async function restoreSavedCopy(mayDelete: boolean): Promise<void> {
 function followOtherTab(name: string, text: string | null): void {
   const key = name.slice(STORAGE_KEYS.savedPrefix.length).split('/');
   const entry = parseStored(entryRecord, text);
-  if (key[1] === 'profile' && !hasPin() && (entry?.data as Partial<Profile> | undefined)?.hasPin)
-    learnOfPin();
+  if (!hasPin() && isProfileWithPin(key, entry?.data)) learnOfPin();
   if (key[1] !== 'draft') return;
   const data = entry && savablePart(key, entry.data);
   isFollowing = true;

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Screen } from '@/components/screen';
-import { StandIn } from '@/components/screen-frame';
-import { SignInInvitation } from '@/components/sign-in-invitation';
+import { SignInInvitation } from '@/components/account/sign-in-invitation';
+import { Screen } from '@/components/frames/screen';
+import { StandIn } from '@/components/frames/screen-frame';
 import { type TextKey, useT } from '@/i18n/translate';
 import { useSession } from '@/session/store';
 

@@ -1,7 +1,7 @@
 import { type ComponentType, createElement, useCallback, useEffect, useState } from 'react';
 
-import { Loaded } from '@/components/loaded';
-import { Screen } from '@/components/screen';
+import { Loaded } from '@/components/basics/loaded';
+import { Screen } from '@/components/frames/screen';
 import { reloadIfOutdated } from '@/device/releases';
 import { useOnline } from '@/device/status';
 

@@ -3,8 +3,8 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { useIsLocked } from '@/api/pin';
-import { QuickExit } from '@/components/quick-exit';
-import { StandIn, TopAction } from '@/components/screen-frame';
+import { StandIn, TopAction } from '@/components/frames/screen-frame';
+import { QuickExit } from '@/components/support/quick-exit';
 import { hideFromAppSwitcher, setHasExited } from '@/device/discretion';
 import { GuestSupport, LockedSupport } from '@/screens/support/locked';
 import { useSession } from '@/session/store';

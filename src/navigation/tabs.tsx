@@ -5,8 +5,8 @@ import {
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
-import { Glyph } from '@/components/glyph';
-import { TabBar } from '@/components/tab-bar';
+import { Glyph } from '@/components/basics/glyph';
+import { TabBar } from '@/components/frames/tab-bar';
 import { STACK_OPTIONS } from '@/constants/app';
 import { BookOpen, CalendarDays, House, type Icon, MessageCircle, User } from '@/constants/icons';
 import { type TextKey, useT } from '@/i18n/translate';

@@ -11,7 +11,7 @@ import { Refusal } from '../../platform/errors';
 import type { CharitySettings } from '../../platform/settings';
 import { listingFacts, readListing } from '../listings/form';
 import { closingFact, readClosing, readSpan } from '../listings/times';
-import { shiftSpan, shiftTime, wholeWeeksPast } from '../listings/weekly';
+import { shiftSpan, shiftTime, WEEK_DAYS, wholeWeeksPast } from '../listings/weekly';
 import { readRepeats } from '../listings/weekly-fields';
 import { line } from '../listings/words';
 import type { CourseFields } from './service';
@@ -151,6 +151,6 @@ export function courseCopy(ctx: Context, course: FullCourse): FormValues {
     ...valuesOf(courseFacts(copy, ctx.charity)),
     sessionId: [],
     // The weeks that it skipped were that term's holidays, so as many sessions follow on without a gap.
-    repeatUntil: weekly && dayOf(shiftTime(startAt, 7 * (sessions.length - 1), zone)),
+    repeatUntil: weekly && dayOf(shiftTime(startAt, WEEK_DAYS * (sessions.length - 1), zone)),
   };
 }

@@ -5,11 +5,11 @@ import { z } from 'zod';
 
 import { useChangePassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
-import { Callout } from '@/components/callout';
-import { Field } from '@/components/field';
-import { FormScreen } from '@/components/form-screen';
-import { NewPasswordFields } from '@/components/new-password-fields';
-import { Screen } from '@/components/screen';
+import { Callout } from '@/components/basics/callout';
+import { Field } from '@/components/forms/field';
+import { FormScreen } from '@/components/forms/form-screen';
+import { NewPasswordFields } from '@/components/forms/new-password-fields';
+import { Screen } from '@/components/frames/screen';
 import { useT } from '@/i18n/translate';
 import { passwordChangeInput, passwordsMatch } from '@contract/accounts';
 

@@ -5,11 +5,11 @@ import { z } from 'zod';
 
 import { useClaim } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
-import { ConsentField } from '@/components/consent-field';
-import { Field } from '@/components/field';
-import { FormScreen } from '@/components/form-screen';
-import { NewPasswordFields } from '@/components/new-password-fields';
-import { Text } from '@/components/text';
+import { Text } from '@/components/basics/text';
+import { ConsentField } from '@/components/forms/consent-field';
+import { Field } from '@/components/forms/field';
+import { FormScreen } from '@/components/forms/form-screen';
+import { NewPasswordFields } from '@/components/forms/new-password-fields';
 import { useLanguage, useT } from '@/i18n/translate';
 import { startOver } from '@/navigation/moves';
 import { claimInput, passwordsMatch } from '@contract/accounts';

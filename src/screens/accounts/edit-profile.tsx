@@ -5,11 +5,11 @@ import { z } from 'zod';
 
 import { useChangeProfile, useProfile } from '@/api/accounts';
 import { submitWith, useEditing } from '@/api/forms';
-import { Field } from '@/components/field';
-import { FormScreen } from '@/components/form-screen';
-import { Loaded } from '@/components/loaded';
-import { ProfileFields } from '@/components/profile-fields';
-import { Screen } from '@/components/screen';
+import { Loaded } from '@/components/basics/loaded';
+import { Field } from '@/components/forms/field';
+import { FormScreen } from '@/components/forms/form-screen';
+import { ProfileFields } from '@/components/forms/profile-fields';
+import { Screen } from '@/components/frames/screen';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
 import { profileDetails } from '@contract/accounts';

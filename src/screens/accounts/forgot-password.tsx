@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 
 import { useForgotPassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
-import { Callout } from '@/components/callout';
-import { Field } from '@/components/field';
-import { FormScreen } from '@/components/form-screen';
-import { Text } from '@/components/text';
+import { Callout } from '@/components/basics/callout';
+import { Text } from '@/components/basics/text';
+import { Field } from '@/components/forms/field';
+import { FormScreen } from '@/components/forms/form-screen';
 import { useT } from '@/i18n/translate';
 import { forgotPasswordInput } from '@contract/accounts';
 

@@ -5,20 +5,20 @@ import { signOut, useChangeLanguage, useProfile } from '@/api/accounts';
 import { useCharity } from '@/api/charity';
 import { useMembership } from '@/api/membership';
 import { useSchedule } from '@/api/schedule';
-import { Button } from '@/components/button';
-import { ErrorCallout } from '@/components/callout';
-import { Card } from '@/components/card';
-import { CompletedCourses } from '@/components/completed-courses';
-import { ConfirmedAction } from '@/components/confirmed-action';
-import { Fact } from '@/components/fact';
-import { FieldFrame } from '@/components/field-frame';
-import { LanguagePicker } from '@/components/language-picker';
-import { LinkRow } from '@/components/link-row';
-import { Loaded } from '@/components/loaded';
-import { commonNationality } from '@/components/nationality-field';
-import { Screen } from '@/components/screen';
-import { SignInInvitation } from '@/components/sign-in-invitation';
-import { Text } from '@/components/text';
+import { LanguagePicker } from '@/components/account/language-picker';
+import { SignInInvitation } from '@/components/account/sign-in-invitation';
+import { Button } from '@/components/basics/button';
+import { ErrorCallout } from '@/components/basics/callout';
+import { Card } from '@/components/basics/card';
+import { ConfirmedAction } from '@/components/basics/confirmed-action';
+import { Fact } from '@/components/basics/fact';
+import { LinkRow } from '@/components/basics/link-row';
+import { Loaded } from '@/components/basics/loaded';
+import { Text } from '@/components/basics/text';
+import { FieldFrame } from '@/components/forms/field-frame';
+import { commonNationality } from '@/components/forms/nationality-field';
+import { Screen } from '@/components/frames/screen';
+import { CompletedCourses } from '@/components/programme/completed-courses';
 import {
   ExternalLink,
   FileText,

@@ -4,12 +4,12 @@ import { useForm } from 'react-hook-form';
 
 import { useIsResetLinkDead, useResetPassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
-import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
-import { ConsentField } from '@/components/consent-field';
-import { Field } from '@/components/field';
-import { FormScreen } from '@/components/form-screen';
-import { Screen } from '@/components/screen';
+import { Button } from '@/components/basics/button';
+import { Callout } from '@/components/basics/callout';
+import { ConsentField } from '@/components/forms/consent-field';
+import { Field } from '@/components/forms/field';
+import { FormScreen } from '@/components/forms/form-screen';
+import { Screen } from '@/components/frames/screen';
 import { useLinkFragment } from '@/device/platform';
 import { ChooseLanguage } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';

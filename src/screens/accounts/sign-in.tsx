@@ -4,10 +4,10 @@ import { useForm } from 'react-hook-form';
 
 import { useSignIn } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
-import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
-import { Field } from '@/components/field';
-import { FormScreen } from '@/components/form-screen';
+import { Button } from '@/components/basics/button';
+import { Callout } from '@/components/basics/callout';
+import { Field } from '@/components/forms/field';
+import { FormScreen } from '@/components/forms/form-screen';
 import { useT } from '@/i18n/translate';
 import { returnAfterSignIn } from '@/navigation/moves';
 import type { ScreenProps } from '@/navigation/routes';

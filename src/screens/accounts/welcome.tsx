@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, use, useEffect } from 'react';
 
-import { BrandPanel } from '@/components/brand-panel';
-import { Button } from '@/components/button';
-import { LanguagePicker } from '@/components/language-picker';
-import { Column, Row } from '@/components/layout';
-import { Mosaic } from '@/components/mosaic';
-import { Screen } from '@/components/screen';
-import { Heading, Text } from '@/components/text';
+import { LanguagePicker } from '@/components/account/language-picker';
+import { Button } from '@/components/basics/button';
+import { Column, Row } from '@/components/basics/layout';
+import { Heading, Text } from '@/components/basics/text';
+import { BrandPanel } from '@/components/frames/brand-panel';
+import { Mosaic } from '@/components/frames/mosaic';
+import { Screen } from '@/components/frames/screen';
 import { COLORS } from '@/constants/theme';
 import { ChooseLanguage } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';

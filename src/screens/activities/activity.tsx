@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { bookingIn, useActivity } from '@/api/activities';
 import { useSchedule } from '@/api/schedule';
-import { LeadFact } from '@/components/fact';
-import { VenueFact } from '@/components/listing-facts';
+import { LeadFact } from '@/components/basics/fact';
+import { VenueFact } from '@/components/programme/listing-facts';
 import { CalendarDays } from '@/constants/icons';
 import { useFormat } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/routes';

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { enrollmentIn, useCourse } from '@/api/courses';
 import { useSchedule } from '@/api/schedule';
-import { CourseProgress } from '@/components/course-progress';
-import { Fact, LeadFact } from '@/components/fact';
-import { VenueFact } from '@/components/listing-facts';
-import { Loaded } from '@/components/loaded';
-import { SessionTimeline } from '@/components/session-timeline';
-import { Heading } from '@/components/text';
+import { Fact, LeadFact } from '@/components/basics/fact';
+import { Loaded } from '@/components/basics/loaded';
+import { Heading } from '@/components/basics/text';
+import { CourseProgress } from '@/components/programme/course-progress';
+import { VenueFact } from '@/components/programme/listing-facts';
+import { SessionTimeline } from '@/components/programme/session-timeline';
 import { CalendarDays, Check, Clock } from '@/constants/icons';
 import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { enrollmentIn, useCourses } from '@/api/courses';
 import { useSchedule } from '@/api/schedule';
-import { CourseCard } from '@/components/course-card';
-import { EmptyState } from '@/components/empty-state';
-import { ListScreen } from '@/components/list-screen';
+import { EmptyState } from '@/components/basics/empty-state';
+import { ListScreen } from '@/components/frames/list-screen';
+import { CourseCard } from '@/components/programme/course-card';
 import { BookOpen } from '@/constants/icons';
 import { useT } from '@/i18n/translate';
 import { hasSeat } from '@contract/schedule';

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { useCharity } from '@/api/charity';
 import { useEnroll, useWithdraw } from '@/api/courses';
-import { Callout } from '@/components/callout';
-import { OverlapWarning } from '@/components/overlap-warning';
-import { Text } from '@/components/text';
+import { Callout } from '@/components/basics/callout';
+import { Text } from '@/components/basics/text';
+import { OverlapWarning } from '@/components/programme/overlap-warning';
 import { Hourglass } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { now } from '@/device/clock';

@@ -6,18 +6,23 @@ import { type KnownMembership, useCharityToday, useMembership } from '@/api/memb
 import { hasUnseenChange, mostPressing, useUpdates } from '@/api/notices';
 import { useSchedule } from '@/api/schedule';
 import { useTickets } from '@/api/support';
-import { Button } from '@/components/button';
-import { CourseCard } from '@/components/course-card';
-import { HomeHeader } from '@/components/home-header';
-import { Column, Row } from '@/components/layout';
-import { LinkRow } from '@/components/link-row';
-import { Loaded } from '@/components/loaded';
-import { NextDayOut, NothingBooked, ScheduleCard, scheduleKey } from '@/components/schedule-card';
-import { Screen } from '@/components/screen';
-import { Shortcut } from '@/components/shortcut';
-import { SignInInvitation } from '@/components/sign-in-invitation';
-import { Heading, Text } from '@/components/text';
-import { UpdateRow } from '@/components/update-row';
+import { SignInInvitation } from '@/components/account/sign-in-invitation';
+import { UpdateRow } from '@/components/account/update-row';
+import { Button } from '@/components/basics/button';
+import { Column, Row } from '@/components/basics/layout';
+import { LinkRow } from '@/components/basics/link-row';
+import { Loaded } from '@/components/basics/loaded';
+import { Shortcut } from '@/components/basics/shortcut';
+import { Heading, Text } from '@/components/basics/text';
+import { HomeHeader } from '@/components/frames/home-header';
+import { Screen } from '@/components/frames/screen';
+import { CourseCard } from '@/components/programme/course-card';
+import {
+  NextDayOut,
+  NothingBooked,
+  ScheduleCard,
+  scheduleKey,
+} from '@/components/programme/schedule-card';
 import { HOME_SCHEDULE_ITEMS, HOME_UPDATES } from '@/constants/app';
 import { BookOpen, CalendarDays, IdCard, Mail, MessageCircle } from '@/constants/icons';
 import { COLORS, SPACE } from '@/constants/theme';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { ALL_ACTIVITIES, useActivities } from '@/api/activities';
-import { ActivityCard } from '@/components/activity-card';
-import { Column } from '@/components/layout';
-import { availabilityOf } from '@/components/status-chips';
-import { Heading } from '@/components/text';
+import { Column } from '@/components/basics/layout';
+import { availabilityOf } from '@/components/basics/status-chips';
+import { Heading } from '@/components/basics/text';
+import { ActivityCard } from '@/components/programme/activity-card';
 import { HOME_SUGGESTIONS } from '@/constants/app';
 import { SUGGESTIONS_FRESH_MS } from '@/constants/timing';
 import { useT } from '@/i18n/translate';

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Write } from '@/api/queries';
-import { WriteButton } from '@/components/button';
-import { ErrorCallout } from '@/components/callout';
-import { ConfirmedAction } from '@/components/confirmed-action';
+import { WriteButton } from '@/components/basics/button';
+import { ErrorCallout } from '@/components/basics/callout';
+import { ConfirmedAction } from '@/components/basics/confirmed-action';
 
 interface Props<Place> {
   /** Undefined while the phone knows that she has a place, but not which. */

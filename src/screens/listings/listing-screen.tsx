@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { type ListingKind, listingPath } from '@/api/listings';
 import type { Listing } from '@/api/newest';
-import { Callout } from '@/components/callout';
-import { Loaded } from '@/components/loaded';
-import { Screen } from '@/components/screen';
-import { ShareButton } from '@/components/share-button';
+import { Callout } from '@/components/basics/callout';
+import { Loaded } from '@/components/basics/loaded';
+import { Screen } from '@/components/frames/screen';
+import { ShareButton } from '@/components/programme/share-button';
 import { Clock } from '@/constants/icons';
 import { now } from '@/device/clock';
 import { useFormat } from '@/i18n/format';

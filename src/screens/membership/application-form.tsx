@@ -5,10 +5,15 @@ import { z } from 'zod';
 
 import { useCharity } from '@/api/charity';
 import { type KnownMembership, useCharityToday } from '@/api/membership';
-import { AgreementField } from '@/components/agreement-field';
-import { DateField, type DateParts, fromDateParts, toDateParts } from '@/components/date-field';
-import { EmergencyFields } from '@/components/emergency-fields';
-import { Field } from '@/components/field';
+import { AgreementField } from '@/components/forms/agreement-field';
+import {
+  DateField,
+  type DateParts,
+  fromDateParts,
+  toDateParts,
+} from '@/components/forms/date-field';
+import { EmergencyFields } from '@/components/forms/emergency-fields';
+import { Field } from '@/components/forms/field';
 import { useT } from '@/i18n/translate';
 import { type Application, applicationInput } from '@contract/membership';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { isPushOn, type PushState, turnPushOff, turnPushOn, usePush } from '@/api/push';
-import { SwitchRow } from '@/components/switch-row';
+import { SwitchRow } from '@/components/basics/switch-row';
 import { Bell } from '@/constants/icons';
 import { type TextKey, useT } from '@/i18n/translate';
 

@@ -2,12 +2,12 @@ import { type ReactElement, useEffect } from 'react';
 
 import { markNoticesRead, useNotices, useUpdates } from '@/api/notices';
 import { useHasPin } from '@/api/pin';
-import { Button } from '@/components/button';
-import { EmptyState } from '@/components/empty-state';
-import { Row } from '@/components/layout';
-import { LinkRow } from '@/components/link-row';
-import { ListScreen } from '@/components/list-screen';
-import { UpdateRow } from '@/components/update-row';
+import { UpdateRow } from '@/components/account/update-row';
+import { Button } from '@/components/basics/button';
+import { EmptyState } from '@/components/basics/empty-state';
+import { Row } from '@/components/basics/layout';
+import { LinkRow } from '@/components/basics/link-row';
+import { ListScreen } from '@/components/frames/list-screen';
 import { Bell, Check, Lock } from '@/constants/icons';
 import { useScreenInView } from '@/device/status';
 import { useT } from '@/i18n/translate';

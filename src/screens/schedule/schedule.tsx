@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { hasUnseenChange, useNotices } from '@/api/notices';
 import { useSchedule } from '@/api/schedule';
-import { Choices } from '@/components/choices';
-import { DayHeading } from '@/components/day-heading';
-import { EmptyState } from '@/components/empty-state';
-import { ListScreen } from '@/components/list-screen';
-import { NothingBooked, ScheduleCard, scheduleKey } from '@/components/schedule-card';
+import { EmptyState } from '@/components/basics/empty-state';
+import { Choices } from '@/components/forms/choices';
+import { ListScreen } from '@/components/frames/list-screen';
+import { DayHeading } from '@/components/programme/day-heading';
+import { NothingBooked, ScheduleCard, scheduleKey } from '@/components/programme/schedule-card';
 import { Clock } from '@/constants/icons';
 import { now } from '@/device/clock';
 import { useT } from '@/i18n/translate';

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/button';
-import { Callout } from '@/components/callout';
-import { Dialog } from '@/components/dialog';
-import { Text } from '@/components/text';
+import { Button } from '@/components/basics/button';
+import { Callout } from '@/components/basics/callout';
+import { Dialog } from '@/components/basics/dialog';
+import { Text } from '@/components/basics/text';
 import { Camera, Images } from '@/constants/icons';
 import { pickPhoto } from '@/device/photos';
 import type { PhotoSource } from '@/device/shrinking';

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 
 import { useProfile } from '@/api/accounts';
 import { useUnlock } from '@/api/pin';
-import { Button } from '@/components/button';
-import { Helplines } from '@/components/helpline-row';
-import { PinPad } from '@/components/pin-pad';
-import { Screen } from '@/components/screen';
-import { SignInInvitation } from '@/components/sign-in-invitation';
-import { Text } from '@/components/text';
+import { SignInInvitation } from '@/components/account/sign-in-invitation';
+import { Button } from '@/components/basics/button';
+import { Text } from '@/components/basics/text';
+import { Screen } from '@/components/frames/screen';
+import { Helplines } from '@/components/support/helpline-row';
+import { PinPad } from '@/components/support/pin-pad';
 import { Plus } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { errorText } from '@/i18n/problems';

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
 import { useHasPin, useRemovePin, useSetPin } from '@/api/pin';
-import { Button, WriteButton } from '@/components/button';
-import { Callout, ErrorCallout } from '@/components/callout';
-import { ConfirmedAction } from '@/components/confirmed-action';
-import { PinPad } from '@/components/pin-pad';
-import { Screen } from '@/components/screen';
-import { Text } from '@/components/text';
+import { Button, WriteButton } from '@/components/basics/button';
+import { Callout, ErrorCallout } from '@/components/basics/callout';
+import { ConfirmedAction } from '@/components/basics/confirmed-action';
+import { Text } from '@/components/basics/text';
+import { Screen } from '@/components/frames/screen';
+import { PinPad } from '@/components/support/pin-pad';
 import { errorText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';

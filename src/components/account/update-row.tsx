@@ -1,0 +1,125 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Ban,
+  Bell,
+  CalendarClock,
+  ChevronRight,
+  CircleCheck,
+  IdCard,
+  Mail,
+  Megaphone,
+} from '@/constants/icons';
+import { COLORS, RADIUS, SIZE, SPACE, TONES } from '@/constants/theme';
+import { useFormat } from '@/i18n/format';
+import { useLanguage, useT } from '@/i18n/translate';
+import type { Update } from '@/types/updates';
+import {
+  FEW_MEETINGS,
+  isSessionCancelled,
+  type Wordable,
+  type Wording,
+  wordNotice,
+} from '@contract/notice-wording';
+import type { NoticeKind } from '@contract/notices';
+
+import { Badge } from '../basics/badge';
+import { Callout } from '../basics/callout';
+import { Card } from '../basics/card';
+import type { ChipLook } from '../basics/chip';
+import { Glyph } from '../basics/glyph';
+import { Column, Row } from '../basics/layout';
+import { LinkedText } from '../basics/linked-text';
+import { Text } from '../basics/text';
+
+const CANCELLED: ChipLook = { icon: Ban, tone: 'danger' };
+const CHANGED: ChipLook = { icon: CalendarClock, tone: 'waiting' };
+
+const LOOKS: Record<NoticeKind, ChipLook> = {
+  ActivityCancelled: CANCELLED,
+  ActivityChanged: CHANGED,
+  BookingCancelled: CANCELLED,
+  CourseCancelled: CANCELLED,
+  CourseChanged: CHANGED,
+  EnrollmentRemoved: CANCELLED,
+  Promoted: { icon: CircleCheck, tone: 'good' },
+  MembershipApproved: { icon: IdCard, tone: 'good' },
+  MembershipRejected: { icon: IdCard, tone: 'plain' },
+  RenewalOpen: { icon: IdCard, tone: 'accent' },
+  Reminder: { icon: Bell, tone: 'accent' },
+  Message: { icon: Megaphone, tone: 'accent' },
+  TicketReply: { icon: Mail, tone: 'accent' },
+};
+
+function useWording(update: Wordable, most?: number): Wording & ChipLook {
+  const voice = { ...useFormat(), t: useT(), language: useLanguage() };
+  return {
+    ...wordNotice(update, voice, most),
+    ...(isSessionCancelled(update) ? CANCELLED : LOOKS[update.kind]),
+  };
+}
+
+interface Props {
+  update: Update;
+  /** For Home, where all are new and room is short. */
+  isBrief?: boolean;
+  onPress(): void;
+}
+
+export function UpdateRow({ update, isBrief, onPress }: Props): ReactElement {
+  const t = useT();
+  const format = useFormat();
+  const { headline, subject, lines, icon, tone } = useWording(
+    update,
+    isBrief ? FEW_MEETINGS : undefined,
+  );
+  const { ink, fill } = TONES[tone];
+  return (
+    <Card onPress={onPress} style={[styles.row, !update.read && { borderColor: ink }]}>
+      <Row>
+        <View style={[styles.badge, { backgroundColor: fill }]}>
+          <Glyph icon={icon} color={ink} />
+        </View>
+        <Column gap="xxs" style={styles.body}>
+          <Text type={subject ? 'label' : 'strong'} color={subject ? ink : COLORS.text}>
+            {headline}
+          </Text>
+          {subject !== undefined && <Text type="strong">{subject}</Text>}
+        </Column>
+        <Glyph icon={ChevronRight} color={COLORS.quiet} />
+      </Row>
+      {lines.length > 0 && <Text type={isBrief ? 'small' : 'body'}>{lines.join('\n')}</Text>}
+      {!isBrief && (
+        <Row wrap>
+          {!update.read && <Badge>{t('isNew')}</Badge>}
+          <Text type="small" color={COLORS.quiet}>
+            {format.dayAndTime(update.createdAt)}
+          </Text>
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+/** An update on the screen of the activity or course that it is about. */
+export function UpdateCallout({ update }: { update: Wordable }): ReactElement {
+  const { headline, lines, icon, tone } = useWording(update);
+  return (
+    <Callout tone={tone} icon={icon} text={headline}>
+      {lines.length > 0 && <LinkedText>{lines.join('\n')}</LinkedText>}
+    </Callout>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACE.sm, padding: SPACE.md },
+  body: { flex: 1 },
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZE.badge,
+    height: SIZE.badge,
+    borderRadius: RADIUS.round,
+  },
+});

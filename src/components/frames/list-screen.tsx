@@ -1,0 +1,77 @@
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useRef,
+  useState,
+} from 'react';
+import { FlatList, View, type ViewToken } from 'react-native';
+
+import { VIEWABILITY } from '@/constants/app';
+import { SPACE } from '@/constants/theme';
+import { useOnline } from '@/device/status';
+import { useT } from '@/i18n/translate';
+import type { PagedRemote } from '@/types/remote';
+
+import { Button } from '../basics/button';
+import { Column } from '../basics/layout';
+import { Loaded } from '../basics/loaded';
+import { HasBeenInView } from '../programme/cover';
+import { ScreenTitle, useScrolling } from './screen';
+import { type FrameProps, ScreenFrame } from './screen-frame';
+
+interface Props<Item> extends FrameProps {
+  title: string;
+  list: PagedRemote<Item>;
+  controls?: ReactNode;
+  empty: ReactNode;
+  keyOf(item: Item): string;
+  renderItem(item: Item, index: number): ReactElement;
+}
+
+export function ListScreen<Item>(props: Props<Item>): ReactElement {
+  const { title, list, controls, empty, keyOf, renderItem, ...frame } = props;
+  const t = useT();
+  const scrolling = useScrolling(frame.hasBack, list.refetch);
+  const loadMore = useOnline() && list.loadMore ? () => void list.loadMore?.() : undefined;
+  const rows = useRef<FlatList<Item>>(null);
+  useScrollToTop(rows as RefObject<FlatList<Item>>);
+  const [seen, setSeen] = useState<ReadonlySet<string>>(new Set());
+  const noteSeen = useCallback(({ viewableItems }: { viewableItems: ViewToken<Item>[] }) => {
+    const keys = viewableItems.map(({ key }) => key);
+    setSeen((before) =>
+      keys.every((key) => before.has(key)) ? before : new Set([...before, ...keys]),
+    );
+  }, []);
+  return (
+    <ScreenFrame {...frame}>
+      <FlatList
+        {...scrolling}
+        ref={rows}
+        data={list.data}
+        viewabilityConfig={VIEWABILITY}
+        onViewableItemsChanged={noteSeen}
+        keyExtractor={keyOf}
+        // Padding, not a gap, which the list would leave out when it measures rows.
+        renderItem={({ item, index }) => (
+          <View style={{ paddingTop: SPACE.sm, gap: SPACE.sm }}>
+            <HasBeenInView value={seen.has(keyOf(item))}>{renderItem(item, index)}</HasBeenInView>
+          </View>
+        )}
+        onEndReached={loadMore}
+        ListHeaderComponent={
+          <Column style={{ paddingBottom: SPACE.xs }}>
+            <ScreenTitle>{title}</ScreenTitle>
+            {controls}
+            <Loaded remote={list}>{(items) => items.length === 0 && empty}</Loaded>
+          </Column>
+        }
+        ListFooterComponent={
+          loadMore && <Button look="link" label={t('showMore')} onPress={loadMore} />
+        }
+      />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { Pencil, Trash, TriangleAlert } from '@/constants/icons';
+import { TONES } from '@/constants/theme';
+import { useT } from '@/i18n/translate';
+
+import { Button } from '../basics/button';
+import { Card } from '../basics/card';
+import { Chip } from '../basics/chip';
+import { ConfirmedAction } from '../basics/confirmed-action';
+import { Row } from '../basics/layout';
+import { Text } from '../basics/text';
+
+interface Props {
+  draft: { subject: string };
+  onOpen(): void;
+  onDiscard(): void;
+}
+
+export function DraftCard({ draft, onOpen, onDiscard }: Props): ReactElement {
+  const t = useT();
+  return (
+    <Card style={{ borderColor: TONES.waiting.ink }}>
+      <Text type="heading">{draft.subject.trim() || t('newTicket')}</Text>
+      <Row>
+        <Chip icon={TriangleAlert} tone="waiting" label={t('notSent')} />
+      </Row>
+      <Row wrap gap="lg">
+        <Button look="outline" icon={Pencil} label={t('finish')} onPress={onOpen} />
+        <ConfirmedAction
+          trigger={(ask) => <Button look="link" icon={Trash} label={t('discard')} onPress={ask} />}
+          title={t('discardTitle')}
+          confirmLabel={t('discardConfirm')}
+          onConfirm={onDiscard}
+          destructive
+          worksOffline
+        >
+          <Text>{t('leaveBody')}</Text>
+        </ConfirmedAction>
+      </Row>
+    </Card>
+  );
+}

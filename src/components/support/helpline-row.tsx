@@ -1,0 +1,79 @@
+import { type ReactElement, use } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Clock } from '@/constants/icons';
+import { HELPLINES } from '@/constants/support';
+import { COLORS, RADIUS, SIZE, SPACE, TONES } from '@/constants/theme';
+import { openOutside } from '@/device/platform';
+import { useLanguage, useT } from '@/i18n/translate';
+import { type Helpline, textIn } from '@contract/charity';
+
+import { BriefFact } from '../basics/fact';
+import { Glyph } from '../basics/glyph';
+import { Column } from '../basics/layout';
+import { Text } from '../basics/text';
+import { Touchable } from '../basics/touchable';
+import { CurrentCharity } from '../frames/current-charity';
+
+interface Props {
+  name: string;
+  number: string;
+  kind: Helpline['kind'];
+  isEmergency?: boolean;
+}
+
+/** The number is written out, for when no dialler opens. */
+function HelplineRow({ name, number, kind, isEmergency }: Props): ReactElement {
+  const t = useT();
+  const { icon, link } = HELPLINES[kind];
+  const { ink, fill } = TONES[isEmergency ? 'danger' : 'accent'];
+  const open = (): void =>
+    openOutside(link + number.replace(kind === 'whatsapp' ? /\D/g : /[ -]/g, ''));
+  return (
+    <Touchable onPress={open} style={[styles.row, { backgroundColor: fill }]}>
+      <Glyph icon={icon} color={ink} size={SIZE.iconLarge} />
+      <Column gap="xxs">
+        <Text type="strong" color={ink}>
+          {name}
+        </Text>
+        <Text type="small" color={ink}>{`${t(`helpline${kind}`)} · ${number}`}</Text>
+      </Column>
+    </Touchable>
+  );
+}
+
+/** Needs no account, no signal and no PIN. */
+export function Helplines(): ReactElement | null {
+  const t = useT();
+  const language = useLanguage();
+  const charity = use(CurrentCharity);
+  if (!charity) return null;
+  return (
+    <Column gap="xs">
+      <HelplineRow name={t('emergency')} number={charity.emergencyNumber} kind="call" isEmergency />
+      {charity.helplines?.map(({ name, ...line }, index) => (
+        <HelplineRow key={index} name={textIn(name, language)} {...line} />
+      ))}
+      <Text type="small" color={COLORS.quiet}>
+        {t('callLogNote')}
+      </Text>
+    </Column>
+  );
+}
+
+export function ReplyHours(): ReactElement | null {
+  const language = useLanguage();
+  const hours = use(CurrentCharity)?.replyHours;
+  return hours ? <BriefFact icon={Clock}>{textIn(hours, language)}</BriefFact> : null;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.sm,
+  },
+});
