@@ -47,7 +47,7 @@ function explain({ code, command, responseCode, message }: SmtpError): string {
 }
 
 /** In our words and the server's codes. The server's own words may quote the recipient. */
-export class MailFailure extends Error {
+class MailFailure extends Error {
   /** The server has said, for good, that it takes no mail for this address. */
   readonly isBadRecipient: boolean;
 

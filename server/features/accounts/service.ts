@@ -43,7 +43,7 @@ export function hasAccount({ passwordHash }: Pick<ProfileRow, 'passwordHash'>): 
   return passwordHash !== null;
 }
 
-export function findByEmail(db: Reader, email: string): Promise<ProfileRow | undefined> {
+function findByEmail(db: Reader, email: string): Promise<ProfileRow | undefined> {
   return db.selectFrom('profiles').selectAll().where('email', '=', email).executeTakeFirst();
 }
 

@@ -27,7 +27,7 @@ import { getActivityRow, toActivity } from './service';
 
 export const ACTIVITIES = { label: 'Activities', href: '/staff/activities' };
 
-export function ActivityTags({
+function ActivityTags({
   activity,
   now,
 }: {

@@ -43,7 +43,7 @@ export function saysCannotCome({
   return cannotCome === 1 && attendance === null;
 }
 
-export function toBooking(row: BookingState): Booking {
+function toBooking(row: BookingState): Booking {
   const { id, activityId, profileId, createdAt } = row;
   return {
     id,

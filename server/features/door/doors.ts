@@ -78,7 +78,7 @@ function selectDoors(db: Reader, kind: DoorKind): SelectQueryBuilder<{ door: Doo
   return db.selectFrom(doors.as('door')).selectAll().select(sql.lit(kind).as('kind')) as never;
 }
 
-export async function getDoor(db: Reader, kind: DoorKind, id: string): Promise<Door> {
+async function getDoor(db: Reader, kind: DoorKind, id: string): Promise<Door> {
   return found(await selectDoors(db, kind).where('id', '=', id).executeTakeFirst());
 }
 

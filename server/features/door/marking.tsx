@@ -34,7 +34,7 @@ function readMark(values: FormValues, stored: Attendance | null | undefined): At
   return ATTENDANCES.find((mark) => mark === status) ?? null;
 }
 
-export async function doorPage(
+async function doorPage(
   ctx: Context,
   kind: DoorKind,
   id: string,

@@ -53,7 +53,7 @@ function statementFor(sql: string): { name: string; text: string } {
 }
 
 /** PostgreSQL's text cannot hold a NUL. No stored value has one, so such an id only has to match nothing. */
-export function withoutNul(value: unknown): unknown {
+function withoutNul(value: unknown): unknown {
   return typeof value === 'string' && value.includes('\0')
     ? value.replaceAll('\0', '\ufffd')
     : value;
