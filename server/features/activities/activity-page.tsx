@@ -27,13 +27,7 @@ import { getActivityRow, toActivity } from './service';
 
 export const ACTIVITIES = { label: 'Activities', href: '/staff/activities' };
 
-function ActivityTags({
-  activity,
-  now,
-}: {
-  activity: Activity;
-  now: Instant;
-}): ReactElement {
+function ActivityTags({ activity, now }: { activity: Activity; now: Instant }): ReactElement {
   const status = (): ReactElement => {
     if (activity.status === 'Cancelled') return <Tag tone="danger">Cancelled</Tag>;
     if (activity.endAt <= now) return <Tag tone="plain">Over</Tag>;

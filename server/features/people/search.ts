@@ -14,7 +14,7 @@ import { formatMemberNo, hasNumberIn } from '../membership/numbers';
 import type { PersonFields } from './fields';
 import { listRecords, type PersonRecord, selectRecords } from './records';
 
-const PEOPLE_PER_STEP = 5000;
+const PEOPLE_PER_STEP = 2000;
 const MAX_WORDS = 8;
 const LONGEST_NUMBER = 10;
 const MATCHES_WEIGHED = 100;

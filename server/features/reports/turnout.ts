@@ -13,9 +13,9 @@ import { searchable } from '../accounts/search-name';
 import { BOOKED } from '../listings/news';
 import type { Period } from './period';
 
-const SEATS_PER_STEP = 10_000;
+const SEATS_PER_STEP = 4000;
 const SESSIONS_PER_STEP = 200;
-const IDS_PER_STEP = 2000;
+const IDS_PER_STEP = 1000;
 
 export interface Turnout {
   bookings: number;

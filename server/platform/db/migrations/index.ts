@@ -9,6 +9,7 @@ import { seriesAndPictures } from './0005-series-and-pictures';
 import { saferSupport } from './0006-safer-support';
 import { peopleAndTeam } from './0007-people-and-team';
 import { attendance } from './0008-attendance';
+import { scheduleIndex } from './0009-schedule-index';
 
 export interface Applied {
   name: string;
@@ -30,6 +31,7 @@ export const MIGRATIONS: Migration[] = [
   { name: '0006-safer-support', release: '0.2.0', steps: [saferSupport] },
   { name: '0007-people-and-team', release: '0.2.0', steps: [peopleAndTeam] },
   { name: '0008-attendance', release: '0.2.0', steps: [attendance] },
+  { name: '0009-schedule-index', release: '0.2.0', steps: [scheduleIndex] },
 ];
 
 export const CREATE_LIST =
