@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import type { SelectQueryBuilder } from 'kysely';
+import { v7 as timeOrderedId } from 'uuid';
 
 import {
   type ActivityDetail,
@@ -104,7 +103,8 @@ const insertBooking = compiledWrite<Booking>((db, slot) =>
 
 /** For a seat that has been taken for her. */
 export async function addBooking(trx: Trx, seat: Seat, now: Instant): Promise<Booking> {
-  const booking: Booking = { id: randomUUID(), ...seat, status: 'Booked', createdAt: now };
+  // In a rush, such ids share a page of their index.
+  const booking: Booking = { id: timeOrderedId(), ...seat, status: 'Booked', createdAt: now };
   await forgetOrganiserCancellation(trx, seat);
   await insertBooking(trx, booking);
   return booking;

@@ -27,11 +27,14 @@ export function connectPool(url: string): Pool {
 }
 
 /** By SQLSTATE: the connection, the sign-in, a lack of room, a shutdown, a timeout, or a standby. */
-const NOT_OURS = /^(08|28|3D|53|57|58|25P03|25006|55P03)/;
+const NOT_OURS = /^(08|28|3D|53|57|58|25P03|25006)/;
+const LOCK_TIMEOUT = '55P03';
 
 /** Without PostgreSQL's `detail`, which holds the row. */
 export function explain(error: unknown): Error {
   const { message, code = '' } = error as DatabaseError;
+  if (code === LOCK_TIMEOUT)
+    return new Unavailable('Another program, such as a backup, is holding the database.');
   if (error instanceof DatabaseError && !NOT_OURS.test(code))
     return new Error(`${message} (${code})`);
   return new Unavailable(`The database in DATABASE_URL cannot be used (${message || code}).`);
