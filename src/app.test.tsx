@@ -73,6 +73,7 @@ test('every screen renders, with no text outside a Text', async () => {
   await screen.findByText('Browse as guest');
   await visit(['Welcome'], 'Browse as guest');
   await visit(['CreateAccount'], 'Repeat password');
+  await visit(['Claim'], 'Code');
   await visit(['ForgotPassword'], 'Send link');
   await visit(['ResetPassword', { token: 'used' }], /already used/);
   await visit(['SignIn'], 'Password');

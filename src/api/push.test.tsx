@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { phone } from 'expo-notifications';
 import { AppState } from 'react-native';
 
+import { connect } from '../../server/platform/db/sqlite/connection';
 import { navigator, startOver } from '../navigation/moves';
 import { serverForPhone, signIn, start, tap } from '../testing/phone';
 import { signOut } from './accounts';

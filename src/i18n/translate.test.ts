@@ -15,7 +15,7 @@ test.each(['id', 'tl', 'my', 'ta'])(
     const texts = TEXTS[language];
     for (const key of sentences)
       expect([key, slots(texts[key])]).toEqual([key, slots(TEXTS.en[key])]);
-    const loanWords = { id: ['email'], tl: ['email', 'password'] }[language] ?? [];
+    const loanWords = { id: ['email'], tl: ['email', 'password', 'code'] }[language] ?? [];
     expect(sentences.filter((key) => flat(texts[key]) === flat(TEXTS.en[key]))).toEqual(loanWords);
     expect([texts.weekdays.length, texts.months.length]).toEqual([7, 12]);
   },

@@ -91,7 +91,6 @@ export async function backUp({ DATA_DIR, DATABASE_URL }: Storage, target: string
 
 /** Into an empty PostgreSQL database. Gives how many rows. */
 export async function copyHub(dataDir: string, url: string): Promise<number> {
-  requireDatabase(dataDir);
   // What a running server wrote afterwards would be left behind.
   claimFolder(dataDir);
   const { copyToPostgres } = await import('./postgres/transfer');

@@ -13,10 +13,14 @@ export function databaseFile(dataDir: string): string {
   return join(dataDir, 'charity.db');
 }
 
-function open(dataDir: string): Sqlite.Database {
+function open(
+  dataDir: string,
+  file = databaseFile(dataDir),
+  timeout = BUSY_TIMEOUT_MS,
+): Sqlite.Database {
   // A scrub's temporary file is a copy of everything. SQLite reads this once, on first use.
   process.env.SQLITE_TMPDIR = dataDir;
-  return new Sqlite(databaseFile(dataDir), { timeout: BUSY_TIMEOUT_MS });
+  return new Sqlite(file, { timeout });
 }
 
 /** A missing file and an empty one count alike. */
@@ -60,9 +64,10 @@ export function connect(dataDir: string): Sqlite.Database {
 
 /** Holds the folder until this process ends, however it does. */
 export function claimFolder(dataDir: string): void {
+  requireDatabase(dataDir);
   const file = join(dataDir, 'serving.lock');
   closeSync(openSync(file, 'a', PRIVATE_FILE));
-  const lock = new Sqlite(file, { timeout: 0 });
+  const lock = open(dataDir, file, 0);
   try {
     lock.exec('pragma journal_mode = memory; begin exclusive');
   } catch (error) {
