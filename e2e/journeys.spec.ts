@@ -237,9 +237,10 @@ test('a rejected applicant sees why and applies again, and a member renews', asy
 test('a caseworker finds a person and erases her', async ({ server, office }) => {
   const her = await server.worker();
   await office.follow('People');
-  await office.fill({ 'Name, email, phone or member number': 'worker' });
+  await office.fill({ 'Name, email, phone or number': 'worker' });
   await office.press('Search');
   await office.follow('Sample Worker');
+  await office.follow('Her data');
   await office.page.getByText('Erase this person').click();
   await office.fill({ 'Type her email to confirm': her.email });
   await office.press('Erase everything about her');
