@@ -26,7 +26,7 @@ export async function tryPush(ctx: Context, email: string): Promise<string> {
     throw new SetupError(
       `${email} has no phone that takes pushes. Sign in to the app, and turn them on under Profile.`,
     );
-  const lines = [];
+  const lines: string[] = [];
   for (const { carrier, address } of devices) {
     const push = {
       to: JSON.parse(address) as PushAddress,

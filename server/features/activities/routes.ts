@@ -44,7 +44,7 @@ export function activityRoutes(api: Api, ctx: Context): void {
       compress: false,
       schema: { querystring: activityQuery, response: { 200: activityRecord.array() } },
     },
-    async ({ query }, reply) => answerPage(reply, () => findPage(ctx, query, query.language)),
+    async ({ query }, reply) => answerPage(reply, () => findPage(ctx, query)),
   );
 
   api.get(

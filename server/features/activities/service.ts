@@ -26,6 +26,7 @@ export interface ActivityFilter extends PageQuery {
   from?: Instant;
   to?: Instant;
   category?: string;
+  language?: Language;
 }
 
 const DAYS_LISTED = 30;
@@ -98,13 +99,9 @@ export async function earliestStartUnderWay(db: Reader, now: Instant): Promise<I
 }
 
 /** One page of the list. All that can change on it shows in `state`, which costs a tenth as much to read. */
-export async function findPage(
-  ctx: Context,
-  filter: ActivityFilter,
-  language?: Language,
-): Promise<Source<Activity[]>> {
+export async function findPage(ctx: Context, filter: ActivityFilter): Promise<Source<Activity[]>> {
   const [db, now] = [ctx.db.read, ctx.now()];
-  const { to = END_OF_TIME, category = '', limit } = filter;
+  const { to = END_OF_TIME, category = '', limit, language } = filter;
   const from = filter.from ?? (await earliestStartUnderWay(db, now));
   const last = await cursorAfter(db, 'activities', filter.after);
   const { startAt, id } = last.startAt < from ? { startAt: from, id: '' } : last;

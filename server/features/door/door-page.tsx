@@ -149,7 +149,7 @@ export function DoorPage(props: {
           <input
             type="search"
             aria-label="Find on this list"
-            placeholder="Name or number"
+            placeholder="Name or no."
             autoComplete="off"
             hidden
           />

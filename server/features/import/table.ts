@@ -23,11 +23,11 @@ export interface Table {
 const ZIP = 'PK\x03\x04';
 const OLD_OFFICE = '\xd0\xcf\x11\xe0';
 const DATE_LIKE = /^(\d{4}-\d\d-\d\d|\d{1,4}([-/.])\d\d?\2\d{1,4}\b)/;
-const PERMIT_DIGITS = 6;
+const FEWEST_PERMIT_DIGITS = 6;
 
 /** For a cell that is not known to be anything else. It could be a permit number of any country. */
 export function discreetly(cell: string): string {
-  const isLong = cell.replace(/\D/g, '').length >= PERMIT_DIGITS;
+  const isLong = cell.replace(/\D/g, '').length >= FEWEST_PERMIT_DIGITS;
   return isLong && !DATE_LIKE.test(cell) ? CUT + cell.slice(-4) : cell;
 }
 

@@ -1,4 +1,4 @@
-import type { Attendance } from '@contract/attendance';
+import { type Attendance, ATTENDANCES } from '@contract/attendance';
 import { dateInZone, type Instant } from '@contract/dates';
 
 import { showDay } from '../../backoffice/times';
@@ -16,7 +16,7 @@ interface Held {
 export async function hasMarks(
   db: Reader,
   meetingIds: string[],
-  marks: Attendance[] = ['Attended', 'NoShow'],
+  marks: readonly Attendance[] = ATTENDANCES,
 ): Promise<boolean> {
   const mark = await db
     .selectFrom('sessionMarks')

@@ -63,11 +63,11 @@ export async function countIn(db: Reader, view: PeopleView, today: PlainDate): P
 /** By name. The test is a subquery, so that the name index leads and nothing is sorted. */
 function byName(db: Reader, view: PeopleView, today: PlainDate): Records {
   const { table, holds }: View = PEOPLE_VIEWS[view];
-  const isIn = sql<boolean>`exists (
+  const holdsForHer = sql<boolean>`exists (
     select 1 from ${sql.table(table)} as "hers" where "hers"."profileId" = "profiles"."id" and ${holds(today)} limit 1 offset 0
   )`;
   return selectRecords(db)
-    .where(table === 'profiles' ? holds(today) : isIn)
+    .where(table === 'profiles' ? holds(today) : holdsForHer)
     .orderBy('searchName')
     .orderBy('profiles.id');
 }

@@ -3,7 +3,7 @@ import type { PhotoSize } from '@contract/pictures';
 
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
-import { found, invalid } from '../../platform/errors';
+import { found, invalid, Refusal } from '../../platform/errors';
 import { fillFrames, type Frame } from '../../platform/images';
 import type { Sweep } from '../../platform/jobs/jobs';
 import { sha256 } from '../../platform/secrets';
@@ -34,12 +34,16 @@ export async function getPicture(db: Reader, id: string, size: PhotoSize): Promi
   )[size];
 }
 
+export function photoIsGone(): Refusal {
+  return invalid({ photo: 'This photo is no longer here. Choose it again, or remove it.' });
+}
+
 export async function requirePicture(db: Reader, id: string | null): Promise<void> {
   if (
     id &&
     !(await db.selectFrom('pictures').select('id').where('id', '=', id).executeTakeFirst())
   ) {
-    throw invalid({ photo: 'This photo is no longer here. Choose it again, or remove it.' });
+    throw photoIsGone();
   }
 }
 

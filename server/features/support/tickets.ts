@@ -11,7 +11,8 @@ import { rowById } from '../../platform/db/row-by-id';
 import { nextSequence } from '../../platform/db/sequence';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
 import { Unavailable } from '../../platform/db/unavailable';
-import { invalid, Refusal } from '../../platform/errors';
+import { Refusal } from '../../platform/errors';
+import { photoIsGone } from '../pictures/service';
 
 const CLOSES_AFTER_MS = 14 * DAY_MS;
 
@@ -108,8 +109,7 @@ async function markPhotoSent(
     .where((eb) => eb.and({ id, ticketId }))
     .returning('id')
     .executeTakeFirst();
-  if (!kept)
-    throw invalid({ photo: 'This photo is no longer here. Choose it again, or remove it.' });
+  if (!kept) throw photoIsGone();
 }
 
 export async function appendMessage(
@@ -125,7 +125,7 @@ export async function appendMessage(
 
 /**
  * One write, so that a message arriving now is either in the result or still unread.
- * On a full disk the thread is still given, and stays unread.
+ * While nothing can be written the thread is still given, and stays unread.
  */
 export async function readAndMark<Thread>(
   ctx: Context,

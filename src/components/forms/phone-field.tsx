@@ -1,15 +1,13 @@
 import { type ReactElement, use, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { SHORTEST_NATIONAL_NUMBER } from '@/constants/app';
 import { useT } from '@/i18n/translate';
 import { withoutPhoneSeparators } from '@contract/fields';
 
 import { CurrentCharity } from '../frames/current-charity';
 import { Field } from './field';
 import { type Bound, useBoundField } from './use-bound-field';
-
-/** With its code, a number has at least this many digits more. */
-const SHORTEST_NATIONAL = 8;
 
 /** Drops the offered code once she turns out to be typing a whole number, or one with a trunk 0. */
 function withoutStrayCode(typed: string, code: string): string {
@@ -19,7 +17,9 @@ function withoutStrayCode(typed: string, code: string): string {
   const whole = `+${withoutPhoneSeparators(rest)}`;
   // An Indian mobile number has ten digits of its own, and may start with 91.
   const isDoubled =
-    code !== '+91' && whole.startsWith(code) && whole.length >= code.length + SHORTEST_NATIONAL;
+    code !== '+91' &&
+    whole.startsWith(code) &&
+    whole.length >= code.length + SHORTEST_NATIONAL_NUMBER;
   return isDoubled ? `+${rest}` : typed;
 }
 

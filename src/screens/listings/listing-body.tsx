@@ -23,7 +23,7 @@ import { AttendanceMark, CompletedChip } from '@/components/programme/attendance
 import { CalendarButton } from '@/components/programme/calendar-button';
 import { Cover } from '@/components/programme/cover';
 import { ListingFacts } from '@/components/programme/listing-facts';
-import { TicketStub } from '@/components/programme/ticket-stub';
+import { SeatStub } from '@/components/programme/seat-stub';
 import { Hourglass } from '@/constants/icons';
 import { now } from '@/device/clock';
 import { useLanguage, useT } from '@/i18n/translate';
@@ -105,13 +105,13 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
       )}
       {hasTicket && (
         <Revealed on={!hadPlace && fresh.length === 0}>
-          <TicketStub
+          <SeatStub
             headline={t(kind === 'activity' ? 'youAreBooked' : 'enrolled')}
             details={`${title}\n${holder ?? ''}`.trim()}
           >
             {whenAndWhere}
             <CalendarButton path={listingPath(kind, id)} />
-          </TicketStub>
+          </SeatStub>
         </Revealed>
       )}
       {position ? (

@@ -18,7 +18,7 @@ interface Props {
 }
 
 /** What she has in hand once a seat is hers. */
-export function TicketStub({ headline, details, children }: Props): ReactElement {
+export function SeatStub({ headline, details, children }: Props): ReactElement {
   useEffect(() => announce(headline), [headline]);
   return (
     <View>
