@@ -74,7 +74,12 @@ export async function startServer({
     routes,
     catchUp: jobs.catchUp,
     rows: (table) => ctx.db.read.selectFrom(table).selectAll().execute(),
-    bytes: () => storedBytes(folder),
+    /** Fails unless they hold text that is known to be there, so that finding none of another means something. */
+    async bytes() {
+      const bytes = await storedBytes(folder);
+      expect(bytes.includes('caseworker@example.org')).toBe(true);
+      return bytes;
+    },
     staffAs,
     staff: await staffAs('caseworker'),
     tick: (ms) => void (time += ms),
