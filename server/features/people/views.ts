@@ -1,11 +1,10 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 
 import { addDays, type PlainDate } from '@contract/dates';
 import { RENEWAL_WINDOW_DAYS } from '@contract/membership';
 
 import type { Reader } from '../../platform/db/database';
+import { inKeyOrder } from '../../platform/db/in-key-order';
 import type { Tables } from '../../platform/db/tables';
 import type { Slice } from '../../platform/paging';
 import { type PersonRecord, type Records, selectRecords } from './records';
@@ -60,16 +59,13 @@ export async function countIn(db: Reader, view: PeopleView, today: PlainDate): P
   return count;
 }
 
-/** By name. The test is a subquery, so that the name index leads and nothing is sorted. */
-function byName(db: Reader, view: PeopleView, today: PlainDate): Records {
+/** The test is a subquery, so that the name index can lead and nothing is sorted. */
+function selectIn(db: Reader, view: PeopleView, today: PlainDate): Records {
   const { table, holds }: View = PEOPLE_VIEWS[view];
   const holdsForHer = sql<boolean>`exists (
     select 1 from ${sql.table(table)} as "hers" where "hers"."profileId" = "profiles"."id" and ${holds(today)} limit 1 offset 0
   )`;
-  return selectRecords(db)
-    .where(table === 'profiles' ? holds(today) : holdsForHer)
-    .orderBy('searchName')
-    .orderBy('profiles.id');
+  return selectRecords(db).where(table === 'profiles' ? holds(today) : holdsForHer);
 }
 
 export function listIn(
@@ -85,26 +81,21 @@ export function listIn(
         .orderBy('expiresAt', order)
         .orderBy('status', order)
         .orderBy('profileId', order)
-    : byName(db, view, today);
+    : selectIn(db, view, today).orderBy('searchName').orderBy('profiles.id');
   return ordered.limit(limit).offset(offset).execute();
 }
 
 const EXPORTED_PER_STEP = 500;
 
-/** By name, in steps that let other requests in. */
-export async function* everyoneIn(
+/** By name. */
+export function everyoneIn(
   db: Reader,
   view: PeopleView,
   today: PlainDate,
 ): AsyncGenerator<PersonRecord[]> {
-  let last: Pick<PersonRecord, 'searchName' | 'id'> | undefined = { searchName: '', id: '' };
-  while (last) {
-    const step: PersonRecord[] = await byName(db, view, today)
-      .where(sql`("searchName", "profiles"."id")`, '>', sql`(${last.searchName}, ${last.id})`)
-      .limit(EXPORTED_PER_STEP)
-      .execute();
-    yield step;
-    last = step.at(-1);
-    await setImmediate();
-  }
+  return inKeyOrder(
+    selectIn(db, view, today),
+    { searchName: '', 'profiles.id': '' },
+    EXPORTED_PER_STEP,
+  );
 }

@@ -1,8 +1,7 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { addDays, type PlainDate } from '@contract/dates';
 
 import { type Context, today } from '../../platform/context';
+import { inKeyOrder } from '../../platform/db/in-key-order';
 import { isIn } from '../../platform/db/lists';
 import type { DecisionRow } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
@@ -63,14 +62,8 @@ export async function countMembers(ctx: Context, { from, to }: Period): Promise<
   const [eve, until] = [addDays(from, -1), to < today(ctx) ? to : today(ctx)];
   const startsInRange = ({ start }: Term): boolean => start >= from && start <= to;
 
-  for (let after: string | undefined = ''; after !== undefined; await setImmediate()) {
-    const members: { profileId: string; expiresAt: PlainDate | null }[] = await db
-      .selectFrom('memberships')
-      .select(['profileId', 'expiresAt'])
-      .where('profileId', '>', after)
-      .orderBy('profileId')
-      .limit(MEMBERS_PER_STEP)
-      .execute();
+  const memberships = db.selectFrom('memberships').select(['profileId', 'expiresAt']);
+  for await (const members of inKeyOrder(memberships, { profileId: '' }, MEMBERS_PER_STEP)) {
     const lastDays = new Map(
       members.flatMap(({ profileId, expiresAt }) =>
         expiresAt && expiresAt >= eve ? [[profileId, expiresAt]] : [],
@@ -92,7 +85,6 @@ export async function countMembers(ctx: Context, { from, to }: Period): Promise<
       if (terms.slice(1).some(startsInRange)) figures.renewed++;
       if (!isMemberAtEnd && terms.some(({ end }) => end >= eve && end < until)) figures.lapsed++;
     }
-    after = members.at(-1)?.profileId;
   }
   return figures;
 }

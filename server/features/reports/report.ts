@@ -7,7 +7,7 @@ import { groupBy } from '../../platform/group-by';
 import { OUTCOMES } from '../support/ticket-forms';
 import { countMembers } from './members';
 import type { Period } from './period';
-import { type CountedTicket, listTicketsIn, median } from './tickets';
+import { countTickets, median, type TicketFigures } from './tickets';
 import {
   type ActivityTurnout,
   countActivities,
@@ -106,22 +106,17 @@ function activitySection(activities: ActivityTurnout[]): ReportSection {
   };
 }
 
-function ticketSection(tickets: CountedTicket[]): ReportSection {
-  const discreet = ({ length }: unknown[]): Value =>
-    length < FEWEST_SHOWN ? `under ${FEWEST_SHOWN}` : length;
-  const rowsBy = (
-    groups: readonly string[],
-    groupOf: (ticket: CountedTicket) => string,
-  ): Breakdown['rows'] => {
-    const grouped = groupBy(tickets, groupOf);
-    return groups.map((group) => [group, discreet(grouped.get(group) ?? [])]);
-  };
-  const waits = tickets.flatMap(({ minutesToReply }) => minutesToReply ?? []);
-  const NONE = 'None recorded';
+function ticketSection({
+  total,
+  byCategory,
+  byOutcome,
+  minutesToReply: waits,
+}: TicketFigures): ReportSection {
+  const discreet = (count = 0): Value => (count < FEWEST_SHOWN ? `under ${FEWEST_SHOWN}` : count);
   return {
     title: 'Tickets',
     figures: [
-      figure('Tickets', discreet(tickets), 'Opened in the range, by her or by staff.'),
+      figure('Tickets', discreet(total), 'Opened in the range, by her or by staff.'),
       figure(
         'Median minutes to a first reply',
         waits.length < FEWEST_SHOWN ? `under ${FEWEST_SHOWN} replies` : median(waits),
@@ -129,8 +124,17 @@ function ticketSection(tickets: CountedTicket[]): ReportSection {
       ),
     ],
     breakdowns: [
-      { by: 'Category', rows: rowsBy(TICKET_CATEGORIES, ({ category }) => category) },
-      { by: 'Outcome', rows: rowsBy([...OUTCOMES, NONE], ({ outcome }) => outcome ?? NONE) },
+      {
+        by: 'Category',
+        rows: TICKET_CATEGORIES.map((category) => [category, discreet(byCategory.get(category))]),
+      },
+      {
+        by: 'Outcome',
+        rows: [...OUTCOMES, null].map((outcome) => [
+          outcome ?? 'None recorded',
+          discreet(byOutcome.get(outcome)),
+        ]),
+      },
     ],
   };
 }
@@ -188,6 +192,6 @@ export async function makeReport(
       ],
       breakdowns: [],
     },
-    ...(withTickets ? [ticketSection(await listTicketsIn(ctx.db.read, period))] : []),
+    ...(withTickets ? [ticketSection(await countTickets(ctx.db.read, period))] : []),
   ];
 }
