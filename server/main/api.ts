@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
 
 import { charityRecord } from '@contract/charity';
@@ -16,11 +15,9 @@ import { guardWithPin, pinRoutes } from '../features/support/pin-routes';
 import { supportRoutes } from '../features/support/routes';
 import type { Context } from '../platform/context';
 import { Refusal, refuseUnknown } from '../platform/errors';
+import { gzipAnswers } from '../platform/http/compression';
 import { PUBLIC } from '../platform/http/route-options';
 import { type Api, withZodSchemas } from '../platform/http/typed-routes';
-
-// Up to this size, one call takes less time and memory than a stream.
-const COMPRESSED_AT_ONCE_BYTES = 64 * 1024;
 
 /** Clients label an empty body with all sorts of types; any other body must be JSON. */
 function acceptJsonOrNothing(api: FastifyInstance): void {
@@ -36,11 +33,7 @@ export async function apiRoutes(scope: FastifyInstance, ctx: Context): Promise<v
   acceptJsonOrNothing(scope);
   const api = withZodSchemas(scope);
   // She pays for every byte.
-  await api.register(compress, {
-    encodings: ['gzip'],
-    globalDecompression: false,
-    syncThreshold: COMPRESSED_AT_ONCE_BYTES,
-  });
+  await gzipAnswers(scope);
 
   api.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');

@@ -161,26 +161,24 @@ program
     );
   });
 
-const TRIES = { mail: tryMail, push: tryPush };
-const DESCRIPTIONS = {
-  mail: 'send a test mail to this address',
-  push: 'send a test push to the phones of this account',
-};
-
-for (const kind of ['mail', 'push'] as const) {
-  program
-    .command(`test-${kind} <email>`)
-    .description(DESCRIPTIONS[kind])
-    .action(async (typed: string) => {
-      const email = checkedEmail(typed);
-      const ctx = await openContext(readEnvironment(serveSettings));
-      console.log(
-        await TRIES[kind](ctx, email).finally(() =>
-          Promise.all([ctx.mailer.close(), ctx.db.close()]),
-        ),
-      );
-    });
+/** Prints what `attempt` gives, with the settings that `serve` would have. */
+async function tryOut(attempt: typeof tryMail, typed: string): Promise<void> {
+  const email = checkedEmail(typed);
+  const ctx = await openContext(readEnvironment(serveSettings));
+  console.log(
+    await attempt(ctx, email).finally(() => Promise.all([ctx.mailer.close(), ctx.db.close()])),
+  );
 }
+
+program
+  .command('test-mail <email>')
+  .description('send a test mail to this address')
+  .action((typed: string) => tryOut(tryMail, typed));
+
+program
+  .command('test-push <email>')
+  .description('send a test push to the phones of this account')
+  .action((typed: string) => tryOut(tryPush, typed));
 
 program.parseAsync().catch((cause: unknown) => {
   const error = blameDisk(cause) as Error;

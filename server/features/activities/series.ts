@@ -6,6 +6,7 @@ import { isUpcoming } from '@contract/schedule';
 import { showDay } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
+import { isIn } from '../../platform/db/lists';
 import type { ActivityRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
 import { changesDay, refuseToMoveIfMarked } from '../listings/marks';
@@ -75,9 +76,10 @@ export async function countBookers(db: Reader, activities: ActivityRow[]): Promi
     .selectFrom('bookings')
     .select((eb) => eb.fn.count<number>('profileId').distinct().as('count'))
     .where(
-      'activityId',
-      'in',
-      activities.map(({ id }) => id),
+      isIn(
+        'activityId',
+        activities.map(({ id }) => id),
+      ),
     )
     .where('status', '=', BOOKED)
     .executeTakeFirstOrThrow();

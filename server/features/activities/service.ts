@@ -56,8 +56,11 @@ export function toActivity(row: ActivityRow): Activity & Versions {
 
 type ListValues = Cursor & { to: Instant; endsAfter: Instant; limit: number; category: string };
 
+/** Changes with anything that the list shows of an activity. */
+const ROW_STATE = sql<string>`"id" || ':' || "version" || ':' || "bookedCount"`.as('state');
+
 function listQueries(inCategory: boolean): {
-  rows: Query<ListValues, ActivityRow>;
+  rows: Query<ListValues, ActivityRow & { state: string }>;
   state: Query<ListValues, { state: string | null }>;
 } {
   const page = (
@@ -74,15 +77,11 @@ function listQueries(inCategory: boolean): {
       .orderBy('id')
       .limit(slot('limit'));
   return {
-    rows: compiled((db, slot) => page(db, slot).selectAll()),
+    rows: compiled((db, slot) => page(db, slot).selectAll().select(ROW_STATE)),
     state: compiled((db, slot) =>
       db
-        .selectFrom(page(db, slot).select(['id', 'version', 'bookedCount']).as('page'))
-        .select(
-          sql<string | null>`string_agg("id" || ':' || "version" || ':' || "bookedCount", ' ')`.as(
-            'state',
-          ),
-        ),
+        .selectFrom(page(db, slot).select(ROW_STATE).as('page'))
+        .select(sql<string | null>`string_agg("state", ' ')`.as('state')),
     ),
   };
 }
@@ -111,7 +110,7 @@ export async function findPage(ctx: Context, filter: ActivityFilter): Promise<So
     state: (await list.state(db, values))[0]?.state ?? '',
     async read() {
       const rows = await list.rows(db, values);
-      const state = rows.map((row) => `${row.id}:${row.version}:${row.bookedCount}`).join(' ');
+      const state = rows.map((row) => row.state).join(' ');
       return { state, content: onlyIn(rows.map(toActivity), language) };
     },
   };

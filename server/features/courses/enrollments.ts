@@ -8,6 +8,7 @@ import type { Instant } from '@contract/dates';
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
+import { isIn } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
 import { nextSequence } from '../../platform/db/sequence';
 import type { EnrollmentRow, Flag } from '../../platform/db/tables';
@@ -117,7 +118,7 @@ async function gatherRecords(
   const ids = all.map(({ id }) => id);
   const marks = await trx
     .deleteFrom('sessionMarks')
-    .where('enrollmentId', 'in', ids)
+    .where(isIn('enrollmentId', ids))
     .returningAll()
     .execute();
   for (const mark of marks.sort((a, b) => a.attendance.localeCompare(b.attendance))) {
@@ -128,7 +129,7 @@ async function gatherRecords(
       .execute();
   }
   const inAny = (flag: 'paid' | 'completed'): Flag => (all.some((row) => row[flag]) ? 1 : 0);
-  await trx.updateTable('enrollments').set({ paid: 0 }).where('id', 'in', ids).execute();
+  await trx.updateTable('enrollments').set({ paid: 0 }).where(isIn('id', ids)).execute();
   await trx
     .updateTable('enrollments')
     .set({ paid: inAny('paid'), completed: inAny('completed') })

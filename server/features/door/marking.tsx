@@ -1,4 +1,3 @@
-import compress from '@fastify/compress';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
@@ -13,6 +12,7 @@ import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import type { BookingRow, EnrollmentRow } from '../../platform/db/tables';
 import { noLongerApplies, parseInput } from '../../platform/errors';
+import { gzipAnswers } from '../../platform/http/compression';
 import { type ById, VOLUNTEER } from '../../platform/http/route-options';
 import { markBooking, markRestAbsent } from '../activities/attendance';
 import { getBooking, release, updateBooking } from '../activities/bookings';
@@ -130,7 +130,7 @@ function sessionTaps(staff: FastifyInstance, ctx: Context): void {
 
 export async function doorLists(staff: FastifyInstance, ctx: Context): Promise<void> {
   // An open list is fetched again after each tap, often on a volunteer's own data.
-  await staff.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await gzipAnswers(staff);
 
   for (const kind of ['activities', 'sessions'] as const) {
     staff.get<ById>(`/${kind}/:id/door`, VOLUNTEER, async (request, reply) => {

@@ -5,6 +5,7 @@ import type { Wordable } from '@contract/notice-wording';
 import type { Notice, NoticeDetails } from '@contract/notices';
 
 import type { Reader, Trx } from '../../platform/db/database';
+import { isIn } from '../../platform/db/lists';
 import type { Flag, Tables } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
 import type { Slice } from '../../platform/paging';
@@ -73,9 +74,10 @@ export async function listUnseen(
   const rows = await unreadNotices(db, ref)
     .select([...NOTICE_COLUMNS, 'profileId', 'told'])
     .where(
-      'profileId',
-      'in',
-      people.map(({ profileId }) => profileId),
+      isIn(
+        'profileId',
+        people.map(({ profileId }) => profileId),
+      ),
     )
     .orderBy('notices.id', 'desc')
     .execute();

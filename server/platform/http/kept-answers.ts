@@ -3,8 +3,9 @@ import { gzipSync } from 'node:zlib';
 
 import type { FastifyReply } from 'fastify';
 
+import { takesGzip } from './compression';
+
 const MOST_BYTES = 4 * 1024 * 1024;
-const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/;
 
 /** Two with the same `state` have the same content. */
 export interface Source<Content> {
@@ -52,14 +53,14 @@ export function keptAnswers<Content>(): (
   }
 
   return async (reply, find) => {
-    const { url, headers } = reply.request;
+    const { url } = reply.request;
     const reading = notYetRead.get(url) ?? readSoon(reply, find);
     notYetRead.set(url, reading);
     const answer = await reading;
     reply
       .header('content-type', 'application/json; charset=utf-8')
       .header('vary', 'accept-encoding');
-    if (!TAKES_GZIP.test(headers['accept-encoding'] ?? '')) return answer.plain as never;
+    if (!takesGzip(reply.request)) return answer.plain as never;
     reply.header('content-encoding', 'gzip');
     return (answer.gzipped ??= gzipSync(answer.plain)) as never;
   };

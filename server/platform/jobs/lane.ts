@@ -29,6 +29,7 @@ const dueOfKinds = compiled<{ kinds: string; now: Instant }>((db, slot) =>
 /** Nothing while another server has one of the lane's jobs in hand. */
 async function mostPressing(db: Reader, lane: Lane, now: Instant): Promise<Due | undefined> {
   const kinds = lane.kinds.map(({ name }) => name);
+  // Nearly every poll ends here, with one query and not one for each kind.
   if ((await dueOfKinds(db, { kinds: JSON.stringify(kinds), now })).length === 0) return undefined;
   const inHand = db
     .selectFrom('jobs')
