@@ -27,9 +27,7 @@ export function courseRoutes(api: Api, ctx: Context): void {
     },
     async ({ query }) => {
       const courses = onlyIn(await listCourses(ctx, query), query.language);
-      return query.with
-        ? Promise.all(courses.map((course) => withSessions(ctx.db.read, course)))
-        : courses;
+      return query.with ? withSessions(ctx.db.read, courses) : courses;
     },
   );
 

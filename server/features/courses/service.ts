@@ -9,6 +9,7 @@ import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { CourseRow, Versions } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
+import { groupBy } from '../../platform/group-by';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
 import { hasMarks } from '../listings/marks';
@@ -101,11 +102,10 @@ export async function getCourse(db: Reader, id: string, now: Instant): Promise<C
   return toCourse(await getCourseRow(db, id), now);
 }
 
-export async function withSessions<Known extends Course>(
-  db: Reader,
-  course: Known,
-): Promise<Known & FullCourse> {
-  return { ...course, sessions: await listSessions(db, course.id) };
+export async function withSessions(db: Reader, courses: Course[]): Promise<FullCourse[]> {
+  const sessions = await listSessions(db, ...courses.map(({ id }) => id));
+  const byCourse = groupBy(sessions, ({ courseId }) => courseId);
+  return courses.map((course) => ({ ...course, sessions: byCourse.get(course.id) ?? [] }));
 }
 
 export async function getFullCourse(
@@ -113,7 +113,7 @@ export async function getFullCourse(
   id: string,
   now: Instant,
 ): Promise<FullCourse & Versions> {
-  return withSessions(db, await getCourse(db, id, now));
+  return { ...(await getCourse(db, id, now)), sessions: await listSessions(db, id) };
 }
 
 export async function getLiveCourse(

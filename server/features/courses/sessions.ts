@@ -6,7 +6,7 @@ import { type Meeting, toMeeting } from '@contract/listings';
 
 import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
-import { isIn } from '../../platform/db/lists';
+import { isIn, isInJson } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
 import type { SessionRow } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
@@ -17,17 +17,18 @@ export interface SessionFields extends Meeting {
   id?: string;
 }
 
-const sessionsOf = compiled<{ courseId: string }, SessionRow>((db, slot) =>
+const sessionsOf = compiled<{ courseIds: string }, SessionRow>((db, slot) =>
   db
     .selectFrom('courseSessions')
     .selectAll()
-    .where('courseId', '=', slot('courseId'))
+    .where(isInJson('courseId', slot('courseIds')))
     .orderBy('startAt')
     .orderBy('id'),
 );
 
-export async function listSessions(db: Reader, courseId: string): Promise<CourseSession[]> {
-  return (await sessionsOf(db, { courseId })).map((row) => ({
+/** Of all these courses, soonest first. */
+export async function listSessions(db: Reader, ...courseIds: string[]): Promise<CourseSession[]> {
+  return (await sessionsOf(db, { courseIds: JSON.stringify(courseIds) })).map((row) => ({
     ...row,
     cancelled: row.cancelled === 1,
   }));
