@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
 
@@ -62,8 +64,11 @@ async function people(
 
 async function viewsWithCounts(ctx: Context): Promise<Record<string, string>> {
   const views: Record<string, string> = {};
-  for (const [view, { name }] of Object.entries(PEOPLE_VIEWS))
+  for (const [view, { name }] of Object.entries(PEOPLE_VIEWS)) {
     views[view] = `${name} (${showCount(await countIn(ctx.db.read, viewNamed(view), today(ctx)))})`;
+    // Each count reads a whole index.
+    await setImmediate();
+  }
   return views;
 }
 

@@ -6,6 +6,8 @@ import { dateInZone } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
+import { inKeyOrder } from '../../platform/db/in-key-order';
+import type { ActivityRow } from '../../platform/db/tables';
 import { isIn } from '../../platform/db/lists';
 import { groupBy } from '../../platform/group-by';
 import { inSteps } from '../../platform/in-steps';
@@ -14,7 +16,7 @@ import { BOOKED } from '../listings/news';
 import type { Period } from './period';
 
 const SEATS_PER_STEP = 4000;
-const SESSIONS_PER_STEP = 200;
+const LISTINGS_PER_STEP = 100;
 const IDS_PER_STEP = 1000;
 
 export interface Turnout {
@@ -49,49 +51,58 @@ function erasedAt(
   return db.selectFrom('erasedPlaces').selectAll().where(isIn('meetingId', ids)).execute();
 }
 
-/** In parts of about so many seats, however those are spread. */
-async function* inPartsBySeats<Item extends { bookedCount: number }>(
-  activities: Item[],
-): AsyncGenerator<Item[]> {
-  let [part, seats]: [Item[], number] = [[], 0];
-  for (const activity of activities) {
-    part.push(activity);
-    seats += activity.bookedCount + 1;
-    if (seats < SEATS_PER_STEP) continue;
-    yield part;
-    [part, seats] = [[], 0];
-    await setImmediate();
+type Held = Pick<ActivityRow, 'id' | 'category' | 'startAt' | 'bookedCount'>;
+
+/** Those held in the period, in parts of about so many seats, however those are spread. */
+async function* activitiesIn(db: Reader, { startAt, endAt }: Period): AsyncGenerator<Held[]> {
+  const held = db
+    .selectFrom('activities')
+    .select(['id', 'category', 'startAt', 'bookedCount'])
+    .where('startAt', '<', endAt)
+    .where('cancelled', '=', 0);
+  let [part, seats]: [Held[], number] = [[], 0];
+  for await (const step of inKeyOrder(held, { startAt, id: '' }, LISTINGS_PER_STEP)) {
+    for (const activity of step) {
+      part.push(activity);
+      seats += activity.bookedCount + 1;
+      if (seats < SEATS_PER_STEP) continue;
+      yield part;
+      [part, seats] = [[], 0];
+      await setImmediate();
+    }
   }
   yield part;
 }
 
-/** One for each activity. Whoever attended is added to `served`. */
+/** One for each month and category. Whoever attended is added to `served`. */
 export async function countActivities(
   ctx: Context,
-  { startAt, endAt }: Period,
+  period: Period,
   served: Set<string>,
 ): Promise<ActivityTurnout[]> {
   const db = ctx.db.read;
-  const activities = await db
-    .selectFrom('activities')
-    .select(['id', 'category', 'startAt', 'bookedCount'])
-    .where('startAt', '>=', startAt)
-    .where('startAt', '<', endAt)
-    .where('cancelled', '=', 0)
-    .execute();
   const turnouts = new Map<string, ActivityTurnout>();
-  function add(id: string, figure: keyof Turnout | undefined, count: number): void {
-    const turnout = turnouts.get(id);
-    if (turnout && figure) turnout[figure] += count;
+  function turnoutOf({ category, startAt }: Held): ActivityTurnout {
+    const month = dateInZone(startAt, ctx.charity.timeZone).slice(0, 7);
+    const key = `${month} ${category}`;
+    const turnout = turnouts.get(key) ?? {
+      category,
+      month,
+      bookings: 0,
+      attendances: 0,
+      noShows: 0,
+    };
+    turnouts.set(key, turnout);
+    return turnout;
   }
-  const figureOf = (mark: string | null): keyof Turnout | undefined => FIGURE_OF[mark ?? ''];
 
-  for await (const part of inPartsBySeats(activities)) {
-    for (const { id, category, startAt: start } of part) {
-      const month = dateInZone(start, ctx.charity.timeZone).slice(0, 7);
-      turnouts.set(id, { category, month, bookings: 0, attendances: 0, noShows: 0 });
+  for await (const part of activitiesIn(db, period)) {
+    const byId = new Map(part.map((activity) => [activity.id, turnoutOf(activity)]));
+    function add(id: string, figure: keyof Turnout | undefined, count: number): void {
+      const turnout = byId.get(id);
+      if (turnout && figure) turnout[figure] += count;
     }
-    const ids = part.map(({ id }) => id);
+    const ids = [...byId.keys()];
     const bookings = db
       .selectFrom('bookings')
       .select(['activityId', COUNT])
@@ -104,15 +115,24 @@ export async function countActivities(
       .where('attendance', 'is not', null)
       .groupBy('attendance');
     for (const { activityId, attendance, count, people } of await marked.execute()) {
-      add(activityId, figureOf(attendance), count);
+      add(activityId, FIGURE_OF[attendance ?? ''], count);
       for (const profileId of people?.split(' ') ?? []) served.add(profileId);
     }
     for (const { meetingId, outcome, count } of await erasedAt(db, ids)) {
       add(meetingId, 'bookings', count);
-      add(meetingId, figureOf(outcome), count);
+      add(meetingId, FIGURE_OF[outcome], count);
     }
   }
   return [...turnouts.values()];
+}
+
+async function* idsInSteps(query: {
+  execute(): Promise<{ id: string }[]>;
+}): AsyncGenerator<string[]> {
+  yield* inSteps(
+    (await query.execute()).map(({ id }) => id),
+    LISTINGS_PER_STEP,
+  );
 }
 
 /** Whoever attended is added to `served`. */
@@ -122,33 +142,28 @@ export async function countCourses(
   served: Set<string>,
 ): Promise<CourseFigures> {
   const db = ctx.db.read;
-  const sessions = await db
+  const counted: { outcome: string; count: number }[] = [];
+  const ended = db
+    .selectFrom('courses')
+    .select('id')
+    .where('endAt', '>', startAt)
+    .where('endAt', '<=', endAt);
+  for await (const ids of idsInSteps(ended)) {
+    const { count } = await db
+      .selectFrom('enrollments')
+      .select(COUNT)
+      .where(isIn('courseId', ids))
+      .where('completed', '=', 1)
+      .executeTakeFirstOrThrow();
+    counted.push({ outcome: 'Completed', count }, ...(await erasedAt(db, ids)));
+  }
+  const sessions = db
     .selectFrom('courseSessions')
     .select('id')
     .where('startAt', '>=', startAt)
     .where('startAt', '<', endAt)
-    .where('cancelled', '=', 0)
-    .execute();
-  const ended = (
-    await db
-      .selectFrom('courses')
-      .select('id')
-      .where('endAt', '>', startAt)
-      .where('endAt', '<=', endAt)
-      .execute()
-  ).map(({ id }) => id);
-  const completed = await db
-    .selectFrom('enrollments')
-    .select(COUNT)
-    .where(isIn('courseId', ended))
-    .where('completed', '=', 1)
-    .executeTakeFirstOrThrow();
-
-  const counted = [{ outcome: 'Completed', ...completed }, ...(await erasedAt(db, ended))];
-  for await (const ids of inSteps(
-    sessions.map(({ id }) => id),
-    SESSIONS_PER_STEP,
-  )) {
+    .where('cancelled', '=', 0);
+  for await (const ids of idsInSteps(sessions)) {
     const marks = await db
       .selectFrom('sessionMarks')
       .innerJoin('enrollments', 'enrollments.id', 'enrollmentId')
@@ -156,9 +171,11 @@ export async function countCourses(
       .where(isIn('sessionId', ids))
       .groupBy('attendance')
       .execute();
-    for (const profileId of marks.flatMap(({ people }) => people?.split(' ') ?? []))
-      served.add(profileId);
-    counted.push(...marks, ...(await erasedAt(db, ids)));
+    for (const { outcome, count, people } of marks) {
+      counted.push({ outcome, count });
+      for (const profileId of people?.split(' ') ?? []) served.add(profileId);
+    }
+    counted.push(...(await erasedAt(db, ids)));
   }
   const total = (wanted: string): number =>
     counted.reduce((sum, { outcome, count }) => sum + (outcome === wanted ? count : 0), 0);
