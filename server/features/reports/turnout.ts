@@ -42,7 +42,12 @@ const FIGURE_OF: Record<string, keyof Turnout> = { Attended: 'attendances', NoSh
 const COUNT = sql<number>`count(*)`.as('count');
 const PEOPLE = sql<
   string | null
->`string_agg("profileId", ' ') filter (where "attendance" = 'Attended')`.as('people');
+>`string_agg('"' || "profileId" || '"', ',') filter (where "attendance" = 'Attended')`.as('people');
+
+/** Parsed and not split, because a part of a split text keeps the whole of it in memory. */
+function addPeople(served: Set<string>, people: string | null): void {
+  for (const profileId of JSON.parse(`[${people ?? ''}]`) as string[]) served.add(profileId);
+}
 
 function erasedAt(
   db: Reader,
@@ -116,7 +121,7 @@ export async function countActivities(
       .groupBy('attendance');
     for (const { activityId, attendance, count, people } of await marked.execute()) {
       add(activityId, FIGURE_OF[attendance ?? ''], count);
-      for (const profileId of people?.split(' ') ?? []) served.add(profileId);
+      addPeople(served, people);
     }
     for (const { meetingId, outcome, count } of await erasedAt(db, ids)) {
       add(meetingId, 'bookings', count);
@@ -173,7 +178,7 @@ export async function countCourses(
       .execute();
     for (const { outcome, count, people } of marks) {
       counted.push({ outcome, count });
-      for (const profileId of people?.split(' ') ?? []) served.add(profileId);
+      addPeople(served, people);
     }
     counted.push(...(await erasedAt(db, ids)));
   }
