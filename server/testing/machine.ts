@@ -27,10 +27,19 @@ export function bytesOf(folder) {
   return Buffer.concat(readdirSync(folder).map((name) => readFileSync(join(folder, name))));
 }
 
+// A port is chosen some time before it is used. So each process has a block of its own, below those
+// that the system hands out, and no other test can take one meanwhile.
+const PORTS_IN_BLOCK = 100;
+const FIRST_PORT = 11_000 + (process.pid % 200) * PORTS_IN_BLOCK;
+let portsGiven = 0;
+
 export async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address();
-  await once(server.close(), 'close');
-  return port;
+  for (let tries = 0; tries < PORTS_IN_BLOCK; tries++) {
+    const port = FIRST_PORT + (portsGiven++ % PORTS_IN_BLOCK);
+    const server = createServer().listen(port, '127.0.0.1');
+    if (!(await once(server, 'listening').catch(() => false))) continue;
+    await once(server.close(), 'close');
+    return port;
+  }
+  throw new Error(`No port is free among the ${PORTS_IN_BLOCK} from ${FIRST_PORT}.`);
 }
