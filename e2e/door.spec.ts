@@ -79,7 +79,7 @@ test('two volunteers check in 40 people and a walk-in, one of them losing the si
   for (let index = 10; index < 30; index++) {
     await other.page
       .getByLabel('Find on this list')
-      .fill(index % 2 ? String(1000 + index) : `GUEST ${1000 + index}`);
+      .fill(`${['', 'GUEST ', '8000 ', '+65 8000-'][index % 4]}${1000 + index}`);
     await expect(other.page.getByRole('listitem')).toHaveCount(1);
     await other.here(index).tap();
   }

@@ -97,16 +97,22 @@ function showTrouble(): void {
   if (trouble.innerHTML !== html) trouble.innerHTML = html;
 }
 
-function draw(): void {
-  sessionStorage.setItem(path, JSON.stringify(unanswered()));
-  const words = search.value
+/** The list has only the end of each phone number, so a whole one is matched by that. */
+function fits(typed: string, facts = ''): boolean {
+  const words = typed
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
     .split(/\s+/);
+  const phoneEnd = /^\+?\d{3,}(\d{4})$/.exec(words.join('').replace(/[()-]/g, ''))?.[1];
+  return words.every((word) => facts.includes(word)) || facts.split(' ').at(-1) === phoneEnd;
+}
+
+function draw(): void {
+  sessionStorage.setItem(path, JSON.stringify(unanswered()));
   const lines = linesIn(list);
   for (const line of lines) {
-    line.hidden = !words.every((word) => line.dataset.find?.includes(word));
+    line.hidden = !fits(search.value, line.dataset.find);
     showLine(line);
   }
   part('.nobody').hidden = lines.some(({ hidden }) => !hidden);
