@@ -124,13 +124,34 @@ test('a file does not undo what staff decided, unless it goes beyond it', async 
   ).toMatch(/Her term gets shorter.*Check the year/);
 });
 
-test('someone with only a name and phone is known again after a correction, and after a join', async () => {
-  const rows = 'Sample A,81110000,,,31/12/2027,\nSample B,82220000,,,31/12/2027,';
-  await bring(rows);
-  const [first, second] = await people();
-  await server.staff.must(`/people/${first.id}`, { phone: '89990000' });
-  await server.staff.must(`/people/${(await server.worker()).id}/join`, { recordId: second.id });
-  expect(await previewOf(rows)).toMatch(/To add 0 To update 1 Unchanged 1/);
+test.each([
+  ['a phone', ['81110000,,', '82220000,,']],
+  ['an email', [',a@exmaple.org,', ',b@example.org,']],
+  ['a number too', ['81110000,a@exmaple.org,1', '82220000,b@example.org,2']],
+])(
+  'a row with %s is known again after a correction, which stays, and after a join',
+  async (_, ways) => {
+    const rows = (year) => `Sample A,${ways[0]},31/12/${year},\nSample B,${ways[1]},31/12/${year},`;
+    await bring(rows(2027));
+    const [first, second] = await people();
+    const corrected = { fullName: 'Corrected Name', phone: '+6589990000', email: 'a@example.org' };
+    await server.staff.must(`/people/${first.id}`, corrected);
+    const her = await server.worker({ fullName: 'Other Name' });
+    await server.staff.must(`/people/${her.id}/join`, { recordId: second.id });
+    expect(await previewOf(rows(2027))).toMatch(/To add 0 To update 0 Unchanged 2 Refused 0/);
+    await bring(rows(2028));
+    expect(await people()).toMatchObject([
+      { ...corrected, expiresAt: '2028-12-31' },
+      { id: her.id, expiresAt: '2028-12-31' },
+    ]);
+  },
+);
+
+test('a row about someone else does not change the term of an account that has its number', async () => {
+  await server.staff.admit(await server.worker());
+  expect(await previewOf('Other Name,81110000,,M00001,31/12/2029,')).toMatch(
+    /To update 0 Unchanged 0 Refused 1.*It matches Sample Worker, but has another name and phone/,
+  );
 });
 
 test('rows match by number, then email, then name with phone, and an empty cell erases nothing', async () => {
@@ -184,7 +205,7 @@ test('of someone with an account, a row changes only the membership, which settl
   await her.post('/me/membership', APPLICATION);
   const [profile] = await server.rows('profiles');
   await bring('Sample Worker,81230000,other@example.org,0042,31/12/2027,01/01/1970');
-  await bring('Other Name,89990000,other@example.org,0042,30/11/2027,01/01/1970');
+  await bring(`Other Name,89990000,${her.email},0042,30/11/2027,01/01/1970`);
   expect(await server.rows('profiles')).toEqual([profile]);
   expect((await her.get('/me/membership')).body).toMatchObject({
     status: 'Active',

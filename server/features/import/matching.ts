@@ -21,6 +21,8 @@ export interface Match {
 
 /** Bounds the work for a file in which thousands share one name and phone. */
 const RIVALS_KEPT = 20;
+/** 96 bits. A longer key would make a large import slower. */
+const KEY_LENGTH = 16;
 
 type Fields = Partial<PersonFields>;
 
@@ -46,9 +48,12 @@ function areToldApart(one: Fields, other: Fields): boolean {
   );
 }
 
-/** For a row that has only a name and phone to go by. It finds her after either has been corrected. */
+/** Who the row says that she is. It finds her again after any of that has been corrected here. */
 export function importKeyOf(fields: Fields): string | undefined {
-  return fields.memberNo || fields.email ? undefined : sha256(`${nameOf(fields)} ${fields.phone}`);
+  const { phone, email } = fields;
+  return phone || email
+    ? sha256(`${nameOf(fields)} ${phone} ${email}`).slice(0, KEY_LENGTH)
+    : undefined;
 }
 
 function isRepeatOf(row: Row, earlier: Row): boolean {

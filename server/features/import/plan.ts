@@ -20,7 +20,6 @@ import {
   TERM_FIELDS,
   tidy,
 } from '../people/fields';
-import type { PersonRecord } from '../people/records';
 import { type PersonChange, prepareSave, type Save } from '../people/saving';
 import { Finder } from './finder';
 import { importKeyOf, matchRows } from './matching';
@@ -44,13 +43,27 @@ export interface Plan {
   finder: Finder;
 }
 
+const IDENTITY: PersonField[] = ['fullName', 'phone', 'email'];
+
+/** The row has the name, phone and email that an earlier import gave her. Whatever differs now was corrected here. */
+function isAsImported({ before, importedAs }: Omit<Planned, 'changes'>): boolean {
+  return importedAs !== undefined && importedAs === before?.importedAs;
+}
+
 /** Her number never changes. With an account, nothing but her membership does. */
-function changesTo(before: PersonRecord, fields: Partial<PersonFields>): Partial<PersonFields> {
+function changesIn(match: Omit<Planned, 'changes'>): Partial<PersonFields> {
+  const { before, row } = match;
+  if (!before) return row.fields;
+  const isFixed = (field: PersonField): boolean => {
+    if (field === 'memberNo') return Boolean(before.memberNo);
+    return before.usesApp
+      ? !TERM_FIELDS.includes(field)
+      : IDENTITY.includes(field) && isAsImported(match);
+  };
   const changes: Record<string, string> = {};
-  for (const [field, value] of Object.entries(fields) as [PersonField, string][]) {
+  for (const [field, value] of Object.entries(row.fields) as [PersonField, string][]) {
     const stored = before[field];
-    const isFixed = field === 'memberNo' ? stored : before.usesApp && !TERM_FIELDS.includes(field);
-    if (!isFixed && value !== stored && value !== tidy(stored ?? '')) changes[field] = value;
+    if (!isFixed(field) && value !== stored && value !== tidy(stored ?? '')) changes[field] = value;
   }
   return changes;
 }
@@ -83,8 +96,9 @@ async function keepDecisions(db: Reader, planned: Planned[]): Promise<number> {
 }
 
 /** A word more or less, or another order, is the same name. */
-function hasOtherName({ before, row }: Planned): boolean {
-  if (!before || before.fullName === row.fields.fullName) return false;
+function hasOtherName(planned: Planned): boolean {
+  const { before, row } = planned;
+  if (!before || before.fullName === row.fields.fullName || isAsImported(planned)) return false;
   const [one = [], other = []] = [before.fullName, row.fields.fullName ?? ''].map((name) =>
     searchable(name)
       .split(/[\s,.-]+/)
@@ -94,11 +108,11 @@ function hasOtherName({ before, row }: Planned): boolean {
 }
 
 /** With another name and another phone, a mistyped number is likelier than so great a change. */
-function wouldReplaceHer(planned: Planned): boolean {
-  const { before, changes, row } = planned;
+function isSomeoneElse(planned: Planned): boolean {
+  const [before, { phone, email }] = [planned.before, planned.row.fields];
   return (
-    Boolean(before?.phone && changes.phone) &&
-    (!before?.email || before.email !== row.fields.email) &&
+    Boolean(before?.phone && phone && before.phone !== phone) &&
+    (!email || email !== before?.email) &&
     hasOtherName(planned)
   );
 }
@@ -131,13 +145,10 @@ export async function planImport(ctx: Hub, rows: Row[]): Promise<Plan> {
   )) {
     if (refusal) plan.refused.push({ ...row, reasons: [refusal] });
     else if (isRepeat) plan.unchanged++;
-    else
-      planned.push({
-        row,
-        before,
-        changes: before ? changesTo(before, row.fields) : row.fields,
-        importedAs: importKeyOf(row.fields),
-      });
+    else {
+      const match = { row, before, importedAs: importKeyOf(row.fields) };
+      planned.push({ ...match, changes: changesIn(match) });
+    }
   }
   const kept = await keepDecisions(ctx.db.read, planned);
   if (kept > 0)
@@ -151,9 +162,9 @@ export async function planImport(ctx: Hub, rows: Row[]): Promise<Plan> {
     const reasons = reasonsFor(
       implausible(each.changes, each.before, day, ctx.charity.callingCode),
     );
-    if (wouldReplaceHer(each))
+    if (isSomeoneElse(each))
       reasons.push(
-        `It matches ${each.before?.fullName}, but has another name and phone. If it is she, correct her page first.`,
+        `It matches ${each.before?.fullName}, but has another name and phone. If it is she, correct the row or her page first.`,
       );
     each.doubt = doubtAbout(each, farAhead);
     if (reasons.length > 0) plan.refused.push({ ...each.row, reasons });

@@ -58,6 +58,7 @@ test.each(
     semicolons: `sep=;\n${CLEAN.replaceAll(',', ';')}`,
     tabs: CLEAN.replaceAll(',', '\t'),
     'a byte order mark and CRLF': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
+    totals: `${CLEAN}Total members,,2,,\nGrand total: 2,,,,\n,SUBTOTAL,"1,250.00",,\n`,
     'titles and empty rows': `Members, 2027; all\n\n,,,,\n${CLEAN.replaceAll('\n', '\n,,,,\n\n')}`,
     'headings on each page': CLEAN.replace('\nန', `\n${HEADINGS}\nန`),
     'quotes and padding': CLEAN.replace(/[^,\n]+/g, ' " $&\u00a0"'),

@@ -24,6 +24,8 @@ const ZIP = 'PK\x03\x04';
 const OLD_OFFICE = '\xd0\xcf\x11\xe0';
 const DATE_LIKE = /^(\d{4}-\d\d-\d\d|\d{1,4}([-/.])\d\d?\2\d{1,4}\b)/;
 const FEWEST_PERMIT_DIGITS = 6;
+/** Its cells that are not empty: a label, and counts or sums too short to be a phone. */
+const TOTAL_ROW = /^((grand |sub[ -]?)?totals?|jumlah)\b[^\t@]*(\t\$?\d{1,3}(,?\d{3})?(\.\d+)?)*$/i;
 
 /** For a cell that is not known to be anything else. It could be a permit number of any country. */
 export function discreetly(cell: string): string {
@@ -74,19 +76,23 @@ export async function readTable(bytes: Buffer | 'tooLarge'): Promise<Table> {
   const headingRow = sheet.rows[start - 1]?.join();
 
   const rows: TableRow[] = [];
+  const totals: number[] = [];
   let number = start;
   for await (const step of inSteps(sheet.rows.slice(start), ROWS_PER_STEP)) {
     for (const row of step) {
       number++;
       const cells = row.map((cell) => cell && withoutPermitNumbers(unguarded(tidy(cell))));
-      if (cells.some(Boolean) && row.join() !== headingRow) rows.push({ number, cells });
+      const filled = cells.filter(Boolean).join('\t');
+      if (TOTAL_ROW.test(filled)) totals.push(number);
+      else if (filled && row.join() !== headingRow) rows.push({ number, cells });
     }
   }
   if (rows.length > MAX_ROWS) throw tooLarge();
   const others = sheets.filter((other) => other !== sheet).map(({ name }) => `“${name}”`);
-  const notes =
-    others.length > 0
-      ? [`Only the sheet “${sheet.name}” is read, and not ${others.join(' or ')}.`]
-      : [];
+  const notes = [
+    others.length > 0 && `Only the sheet “${sheet.name}” is read, and not ${others.join(' or ')}.`,
+    totals.length > 0 &&
+      `Rows that are totals, and are passed over: ${totals.length}, the first being row ${totals[0]}.`,
+  ].filter((note) => note !== false);
   return { headings, rows, notes };
 }

@@ -58,7 +58,7 @@ function merged(
     fields[field] = (field in changes ? changes : before)?.[field] ?? null;
   after.language ??= 'en';
   after.searchName = before && !changes.fullName ? before.searchName : searchable(after.fullName);
-  after.importedAs = before?.importedAs ?? importedAs ?? null;
+  after.importedAs = importedAs ?? before?.importedAs ?? null;
   after.status = before?.status ?? 'None';
   after.rejectReason = before?.rejectReason ?? null;
   const { expiresAt } = changes;
