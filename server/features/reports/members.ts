@@ -1,4 +1,4 @@
-import { addDays, type PlainDate } from '@contract/dates';
+import { addDays, dateInZone, type PlainDate } from '@contract/dates';
 
 import { type Context, today } from '../../platform/context';
 import { inKeyOrder } from '../../platform/db/in-key-order';
@@ -8,6 +8,8 @@ import { groupBy } from '../../platform/group-by';
 import type { Period } from './period';
 
 const MEMBERS_PER_STEP = 1000;
+/** An import that adds more than this to her term renews it. */
+const LONGEST_CORRECTION_DAYS = 31;
 
 interface Term {
   /** Empty where an import did not say. */
@@ -15,7 +17,7 @@ interface Term {
   end: PlainDate;
 }
 
-type Decided = Pick<DecisionRow, 'kind' | 'startsAt' | 'expiresAt'>;
+type Decided = Pick<DecisionRow, 'kind' | 'startsAt' | 'expiresAt' | 'decidedAt'>;
 
 function endingOn(terms: Term[], end: PlainDate): Term[] {
   const begun = terms.filter(({ start }) => start <= end);
@@ -34,17 +36,31 @@ function withTerm(terms: Term[], { start, end }: Term): Term[] {
   });
 }
 
+/** Undefined where the decision only moves the end of her last term. */
+function startOfNewTerm(
+  { kind, startsAt, decidedAt }: Decided,
+  end: PlainDate,
+  last: Term | undefined,
+  zone: string,
+): PlainDate | undefined {
+  const start = startsAt ?? '';
+  if (kind === 'Approved' || !last) return kind === 'Ended' ? undefined : start;
+  if (kind !== 'Imported') return undefined;
+  if (start > last.start) return start;
+  if (end <= addDays(last.end, LONGEST_CORRECTION_DAYS)) return undefined;
+  // A renewal whose row gives no start. The days for which she had lapsed by then stay so.
+  const [next, imported] = [addDays(last.end, 1), decidedAt ? dateInZone(decidedAt, zone) : ''];
+  return imported > next && imported <= end ? imported : next;
+}
+
 /** Her terms as they turned out. `lastDay` is that of her membership now. */
-function termsOf(decisions: Decided[], lastDay: PlainDate): Term[] {
+function termsOf(decisions: Decided[], lastDay: PlainDate, zone: string): Term[] {
   let terms: Term[] = [];
-  for (const { kind, startsAt, expiresAt: end } of decisions) {
+  for (const decision of decisions) {
+    const end = decision.expiresAt;
     if (!end) continue;
-    const [start, last] = [startsAt ?? '', terms.at(-1)];
-    const isNewTerm =
-      kind === 'Approved' ||
-      (kind !== 'Ended' && !last) ||
-      (kind === 'Imported' && last && start > last.start);
-    terms = isNewTerm ? withTerm(terms, { start, end }) : endingOn(terms, end);
+    const start = startOfNewTerm(decision, end, terms.at(-1), zone);
+    terms = start === undefined ? endingOn(terms, end) : withTerm(terms, { start, end });
   }
   return endingOn(decisions.length > 0 ? terms : [{ start: '', end: lastDay }], lastDay);
 }
@@ -71,14 +87,14 @@ export async function countMembers(ctx: Context, { from, to }: Period): Promise<
     );
     const decisions = await db
       .selectFrom('membershipDecisions')
-      .select(['profileId', 'kind', 'startsAt', 'expiresAt'])
+      .select(['profileId', 'kind', 'startsAt', 'expiresAt', 'decidedAt'])
       .where(isIn('profileId', [...lastDays.keys()]))
       .orderBy('profileId')
       .orderBy('sequence')
       .execute();
     const histories = groupBy(decisions, ({ profileId }) => profileId);
     for (const [profileId, lastDay] of lastDays) {
-      const terms = termsOf(histories.get(profileId) ?? [], lastDay);
+      const terms = termsOf(histories.get(profileId) ?? [], lastDay, ctx.charity.timeZone);
       const isMemberAtEnd = terms.some(({ start, end }) => start <= until && end >= until);
       if (terms.some(({ start, end }) => start <= to && end >= from)) figures.active++;
       if (terms.slice(0, 1).some(startsInRange)) figures.new++;

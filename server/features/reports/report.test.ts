@@ -245,3 +245,19 @@ test.each([
   const { status, text } = await server.staff.get(`/reports.csv?${range}`);
   expect([status, text.includes(`value="${range.slice(-10)}"`)]).toEqual([422, true]);
 });
+
+test('a renewal by import counts as one, and leaves the days for which she had lapsed', async () => {
+  const bring = (days) =>
+    server.staff.import(
+      ['Name,Expiry,Member no', ...days.map((day, index) => `Sample,${day},${index}`)].join('\n'),
+    );
+  await bring(['2027-07-10', '2027-07-10', '2027-07-31', '2027-07-20']);
+  await go('2027-07-15T12:00');
+  // Still lapsed, back after a gap, renewed in time, and a day corrected.
+  await bring(['2027-07-10', '2028-07-14', '2028-07-31', '2027-07-21']);
+  await go('2027-09-10T12:00');
+  const told = { Active: '4', New: '0', Renewed: '2', Lapsed: '2' };
+  expect(await figures()).toMatchObject(told);
+  await bring(['2028-09-09']);
+  expect(await figures()).toMatchObject(told);
+});
