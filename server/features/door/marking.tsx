@@ -34,6 +34,11 @@ function readMark(values: FormValues, stored: Attendance | null | undefined): At
   return ATTENDANCES.find((mark) => mark === status) ?? null;
 }
 
+/** What the log calls a tap. */
+const markAction = (values: FormValues): string =>
+  `attendance.${ATTENDANCES.find((mark) => mark === values.status) ?? 'undo'}`;
+const payAction = ({ paid }: FormValues): string => (paid ? 'attendance.pay' : 'attendance.unpay');
+
 async function doorPage(
   ctx: Context,
   kind: DoorKind,
@@ -49,12 +54,12 @@ function bookingTaps(staff: FastifyInstance, ctx: Context): void {
     (await getBooking(ctx.db.read, id)).activityId;
   function tap(
     path: string,
-    name: string,
+    nameOf: (values: FormValues) => string,
     run: (trx: Trx, booking: BookingRow, values: FormValues) => Promise<void>,
   ): void {
     staffAction(staff, ctx, `/bookings/:id/${path}`, {
       access: 'volunteer',
-      outcome: { name, says: '' },
+      outcome: (values) => ({ name: nameOf(values), says: '' }),
       async run(trx, { id, values, staff: me }) {
         const booking = await getBooking(trx, id);
         await openDoor(ctx, trx, me, 'activities', booking.activityId);
@@ -67,29 +72,31 @@ function bookingTaps(staff: FastifyInstance, ctx: Context): void {
     });
   }
 
-  tap('attendance', 'attendance.mark', (trx, { id, attendance }, values) =>
+  tap('attendance', markAction, (trx, { id, attendance }, values) =>
     markBooking(trx, id, readMark(values, attendance), ctx.now()),
   );
-  tap('paid', 'attendance.pay', (trx, { id }, { paid }) =>
-    updateBooking(trx, id, { paid: paid ? 1 : 0 }),
+  tap('paid', payAction, (trx, { id }, { paid }) => updateBooking(trx, id, { paid: paid ? 1 : 0 }));
+  tap(
+    'take-back',
+    () => 'booking.takeBack',
+    async (trx, booking) => {
+      if (booking.status === 'Cancelled') return;
+      if (!booking.walkIn || booking.attendance === 'Attended')
+        throw noLongerApplies('Only a walk-in who is not marked as here can be removed.');
+      await release(trx, booking, 'her');
+    },
   );
-  tap('take-back', 'booking.takeBack', async (trx, booking) => {
-    if (booking.status === 'Cancelled') return;
-    if (!booking.walkIn || booking.attendance === 'Attended')
-      throw noLongerApplies('Only a walk-in who is not marked as here can be removed.');
-    await release(trx, booking, 'her');
-  });
 }
 
 function sessionTaps(staff: FastifyInstance, ctx: Context): void {
   function tap(
     path: string,
-    name: string,
+    nameOf: (values: FormValues) => string,
     run: (trx: Trx, student: EnrollmentRow, posted: Posted) => Promise<unknown>,
   ): void {
     staffAction(staff, ctx, `/sessions/:id/${path}`, {
       access: 'volunteer',
-      outcome: { name, says: '' },
+      outcome: (values) => ({ name: nameOf(values), says: '' }),
       async run(trx, posted) {
         const { listingId } = await openDoor(ctx, trx, posted.staff, 'sessions', posted.id);
         const student = await getStudent(
@@ -105,7 +112,7 @@ function sessionTaps(staff: FastifyInstance, ctx: Context): void {
     });
   }
 
-  tap('attendance', 'attendance.mark', async (trx, student, { id, values }) => {
+  tap('attendance', markAction, async (trx, student, { id, values }) => {
     const stored = await trx
       .selectFrom('sessionMarks')
       .select('attendance')
@@ -119,7 +126,7 @@ function sessionTaps(staff: FastifyInstance, ctx: Context): void {
       ctx.now(),
     );
   });
-  tap('paid', 'attendance.pay', (trx, { id }, { values }) =>
+  tap('paid', payAction, (trx, { id }, { values }) =>
     trx
       .updateTable('enrollments')
       .set({ paid: values.paid ? 1 : 0 })

@@ -9,8 +9,11 @@ const WORDS: Record<string, string> = {
   'activity.restAbsent': 'Marked the rest of an activity absent',
   'booking.add': 'Booked for her',
   'booking.takeBack': 'Took a walk-in off the list',
-  'attendance.mark': 'Marked her attendance',
-  'attendance.pay': 'Marked whether she has paid',
+  'attendance.Attended': 'Marked her as here',
+  'attendance.NoShow': 'Marked her absent',
+  'attendance.undo': 'Took back her mark',
+  'attendance.pay': 'Marked her as paid',
+  'attendance.unpay': 'Marked her as not paid',
   'session.restAbsent': 'Marked the rest of a session absent',
   'enrollment.add': 'Gave her a seat in a course',
   'enrollment.complete': 'Confirmed that she completed a course',
@@ -65,21 +68,6 @@ const WORDS: Record<string, string> = {
   'team.link': 'Mailed a colleague a link',
 };
 
-const PAGES: Record<string, string> = {
-  activity: 'activities',
-  course: 'courses',
-  ticket: 'tickets',
-  team: 'team',
-};
-
 export function wordAction(action: string): string {
   return WORDS[action] ?? action;
-}
-
-/** Undefined for a record that has no page of its own. */
-export function pageOfRecord(action: string, recordId: string | null): string | undefined {
-  const [kind = '', verb] = action.split('.');
-  return PAGES[kind] && recordId && verb !== 'delete'
-    ? `/staff/${PAGES[kind]}/${recordId}`
-    : undefined;
 }

@@ -19,7 +19,8 @@ import { ADMIN } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
 import type { Slice } from '../../platform/paging';
 import { findPeople, searchFilter } from '../people/search';
-import { pageOfRecord, wordAction } from '../staff/log-words';
+import { wordAction } from '../staff/log-words';
+import { findLoggedRecords, type LoggedRecord } from './log-records';
 import { listTeam } from './service';
 
 const MOST_PEOPLE = 200;
@@ -57,12 +58,23 @@ async function listLog(
   return lines.orderBy('at', 'desc').orderBy('staffLog.id').limit(limit).offset(offset).execute();
 }
 
-function LogLine({ line, who, zone }: { line: Line; who: string; zone: string }): ReactElement {
-  const [words, page] = [wordAction(line.action), pageOfRecord(line.action, line.recordId)];
+function LogLine(props: {
+  line: Line;
+  record?: LoggedRecord;
+  who: string;
+  zone: string;
+}): ReactElement {
+  const { line, record, who, zone } = props;
   return (
     <li>
       <div>
-        {page ? <a href={page}>{words}</a> : <strong>{words}</strong>}
+        <strong>{wordAction(line.action)}</strong>
+        {record && (
+          <>
+            {' '}
+            · <a href={record.page}>{record.name}</a>
+          </>
+        )}
         <small>{`${who} · ${showTime(line.at, zone)}`}</small>
       </div>
       {line.profileId && <a href={`/staff/people/${line.profileId}`}>{line.fullName}</a>}
@@ -80,6 +92,14 @@ export function logPage(staff: FastifyInstance, ctx: Context): void {
     const { rows, hasMore } = await readPage(query.page, async (slice) =>
       filter ? listLog(ctx, filter, slice) : [],
     );
+    const records = await findLoggedRecords(
+      ctx.db.read,
+      rows.flatMap(({ recordId }) => recordId ?? []),
+    );
+    const recordOf = ({ action, recordId: id }: Line): LoggedRecord | undefined =>
+      action.startsWith('team.') && id
+        ? { id, name: names[id] ?? '', page: `/staff/team/${id}` }
+        : records.get(id ?? '');
     return show(
       reply.code(filter ? 200 : 422),
       <Page title="Log" intro="Who did what, and when. Nothing that was typed is kept here.">
@@ -104,6 +124,7 @@ export function logPage(staff: FastifyInstance, ctx: Context): void {
               <LogLine
                 key={line.id}
                 line={line}
+                record={recordOf(line)}
                 who={names[line.staffId ?? ''] ?? BY_COMMAND}
                 zone={ctx.charity.timeZone}
               />

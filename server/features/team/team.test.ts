@@ -156,3 +156,30 @@ test('an admin reads the log by person, colleague and the charity’s day', asyn
   ]);
   expect((await admin.get('/log?from=20277-01-01')).status).toBe(422);
 });
+
+test('a line of the log names its record, and says which mark was made', async () => {
+  const [id, profileId] = [
+    await server.staff.activity({ startsIn: 0 }),
+    await server.staff.addPerson(),
+  ];
+  await server.staff.must(`/activities/${id}/bookings`, { profileId });
+  const [booking] = await server.rows('bookings');
+  for (const status of ['Attended', 'Booked', 'NoShow'])
+    await server.staff.must(`/bookings/${booking.id}/attendance`, { status });
+  await server.staff.must(`/courses/${await server.staff.course()}/enrollments`, { profileId });
+  await admin.must('/team', {
+    email: 'new@example.org',
+    name: 'Sample Colleague',
+    role: 'volunteer',
+  });
+  const { text } = await admin.get('/log');
+  for (const line of [
+    'Marked her as here · Sample activity',
+    'Took back her mark · Sample activity',
+    'Marked her absent · Sample activity',
+    'Gave her a seat in a course · Sample course',
+    'Invited a colleague · Sample Colleague',
+  ])
+    expect(wordsOf(text)).toContain(line);
+  expect(text).toContain(`href="/staff/activities/${id}"`);
+});
