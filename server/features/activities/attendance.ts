@@ -1,9 +1,12 @@
+import type { SelectQueryBuilder } from 'kysely';
+
 import { canCancel } from '@contract/activities';
 import type { Attendance } from '@contract/attendance';
 import type { Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
-import type { Trx } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
+import type { Tables } from '../../platform/db/tables';
 import { noLongerApplies, Refusal } from '../../platform/errors';
 import { refuseIfFarAhead, requireMemberAtDesk } from '../listings/attendance';
 import { BOOKED } from '../listings/news';
@@ -21,9 +24,11 @@ import { getLiveActivity } from './service';
 
 // Someone who is absent, or cannot come, keeps her seat until staff need it for somebody else.
 
-async function findSeat(trx: Trx, activityId: string): Promise<boolean> {
-  if (await takeSeat(trx, activityId)) return true;
-  const unused = await trx
+function unusedSeats(
+  db: Reader,
+  activityId: string,
+): SelectQueryBuilder<Tables, 'bookings', { id: string }> {
+  return db
     .selectFrom('bookings')
     .select('id')
     .where('activityId', '=', activityId)
@@ -34,7 +39,16 @@ async function findSeat(trx: Trx, activityId: string): Promise<boolean> {
         eb('attendance', '=', 'NoShow'),
         eb('attendance', 'is', null).and('cannotCome', '=', 1),
       ]),
-    )
+    );
+}
+
+export async function countUnusedSeats(db: Reader, activityId: string): Promise<number> {
+  return (await unusedSeats(db, activityId).execute()).length;
+}
+
+async function findSeat(trx: Trx, activityId: string): Promise<boolean> {
+  if (await takeSeat(trx, activityId)) return true;
+  const unused = await unusedSeats(trx, activityId)
     // A no-show may only be late, so her seat goes last.
     .orderBy('cannotCome', 'desc')
     .orderBy('createdAt', 'desc')

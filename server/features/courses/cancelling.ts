@@ -8,6 +8,7 @@ import { refuseToCancelIfAttended } from '../listings/marks';
 import { LIVE, newsOf, type Reason, tellOfChange } from '../listings/news';
 import { nextVersion } from '../listings/versions';
 import { tellAll } from '../notices/tell';
+import { listGraduates } from './attendance';
 import { getLiveCourse, summarise } from './service';
 import { getSessionRow } from './sessions';
 import { courseSubject } from './subject';
@@ -24,6 +25,12 @@ export async function cancelCourse(
   const notOver = sessions
     .filter(({ cancelled, endAt }) => !cancelled && endAt > now)
     .map((session) => session.id);
+  if (notOver.length === 0)
+    throw noLongerApplies('This course is over, so it cannot be cancelled.');
+  if ((await listGraduates(trx, id)).length > 0)
+    throw noLongerApplies(
+      'Nothing was cancelled, because someone has completed this course and would lose her certificate. Take that back first.',
+    );
   await refuseToCancelIfAttended(trx, notOver);
   await trx
     .updateTable('courses')

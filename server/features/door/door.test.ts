@@ -111,7 +111,9 @@ test('a walk-in gets in after closing, takes a no-show’s seat, and is refused 
     });
   expect(why(await walkIn())).toEqual([409, expect.stringContaining('All 1 seats are taken')]);
   expect(await server.rows('profiles')).toHaveLength(1);
+  expect(await words(`${path}/add`)).toContain('0 seats available');
   await mark(absent, 'NoShow');
+  expect(await words(`${path}/add`)).toContain('1 seat available');
   expect((await walkIn()).location).toMatch(/door#line-/);
   expect(await words(`${path}/door`)).toMatch(
     /1 of 2 here · 1 absent.*Seat given away.*Sample Walker Phone …4567 Walk-in/,
@@ -479,19 +481,33 @@ describe('a course', () => {
     expect((await her.mine()).attended).toEqual([sessions[0]]);
   });
 
-  test('that is cancelled is not completed, and prints no certificates', async () => {
+  test('is either cancelled or completed, and never both', async () => {
     const {
       path,
       people: [her, other],
     } = await course(2);
     await later(DAY);
     await server.staff.must(`/enrollments/${her.enrollmentId}/complete`);
+    expect(why(await server.staff.post(`${path}/cancel`))).toEqual([
+      409,
+      expect.stringContaining('would lose her certificate'),
+    ]);
+    await server.staff.must(`/enrollments/${her.enrollmentId}/uncomplete`);
     await server.staff.must(`${path}/cancel`);
     expect((await server.staff.get(`${path}/certificates`)).status).toBe(409);
     expect((await server.staff.post(`/enrollments/${other.enrollmentId}/complete`)).status).toBe(
       409,
     );
     expect(await words(path)).not.toMatch(/Print certificates|Who has completed/);
+  });
+
+  test('that is over cannot be cancelled', async () => {
+    const { path } = await course(1);
+    await later(100 * DAY);
+    expect(why(await server.staff.post(`${path}/cancel`))).toEqual([
+      409,
+      expect.stringContaining('is over'),
+    ]);
   });
 
   test('keeps its attendance through edits', async () => {

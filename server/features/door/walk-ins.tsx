@@ -19,7 +19,7 @@ import type { Reader, Trx } from '../../platform/db/database';
 import { invalid, noLongerApplies, Refusal } from '../../platform/errors';
 import { type ById, VOLUNTEER } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
-import { bookAsStaff, markBooking } from '../activities/attendance';
+import { bookAsStaff, countUnusedSeats, markBooking } from '../activities/attendance';
 import { getActivityRow } from '../activities/service';
 import { enrollAsStaff, markSession } from '../courses/attendance';
 import { getFullCourse } from '../courses/service';
@@ -37,6 +37,7 @@ const walkInFilter = searchFilter.extend({ door: optional(anyText) });
 
 interface Listing {
   title: string;
+  /** With those that staff can give away. */
   seatsFree: number;
   meetings: Meeting[];
 }
@@ -49,7 +50,8 @@ const KINDS = {
     outcome: { name: 'booking.add', says: 'She is booked.' },
     async get(_ctx: Context, db: Reader, id: string): Promise<Listing> {
       const row = await getActivityRow(db, id);
-      return { title: row.title, seatsFree: row.capacity - row.bookedCount, meetings: [row] };
+      const seatsFree = row.capacity - row.bookedCount + (await countUnusedSeats(db, id));
+      return { title: row.title, seatsFree, meetings: [row] };
     },
     async seat(
       ctx: Context,
@@ -219,7 +221,7 @@ async function addPage(
   return (
     <Page
       title={isHere ? 'Walk-in' : `${KINDS[kind].verb} someone`}
-      intro={`${listing.title} · ${listing.seatsFree} ${listing.seatsFree === 1 ? 'seat' : 'seats'} free`}
+      intro={`${listing.title} · ${listing.seatsFree} ${listing.seatsFree === 1 ? 'seat' : 'seats'} available`}
       back={
         door
           ? { label: 'Door list', href: doorPath(door) }
@@ -274,10 +276,12 @@ async function personIn(
 ): Promise<string> {
   if (!('fullName' in values)) {
     const [person] = await listRecords(trx, [firstValue(values, 'profileId') ?? '']);
-    if (!person) throw invalid({ profileId: 'Nobody has this id.' });
+    if (!person) throw noLongerApplies('Her record is no longer here. Look for her again.');
     return person.id;
   }
   const { fullName, phone, language } = values;
+  // This form has no email or member number, which could stand in for it.
+  if (!firstValue(values, 'phone')?.trim()) throw invalid({ phone: 'REQUIRED' });
   const isMember = hasRole(staff, 'coordinator') ? values.isMember : undefined;
   const id = await addPerson(ctx, trx, { fullName, phone, language, isMember }, staff.id);
   if (hasUnseen(matches, values))

@@ -68,7 +68,7 @@ export function membershipForms(
       const memberNo = await approve(ctx, trx, about, parseInput(approvalForm, values).expiresAt);
       if (!values.andNext) return undefined;
       const isLast = !(await nextApplicant(trx, about.profileId));
-      return `${memberNo} is approved. ${isLast ? 'No other application waits.' : 'This is the next application.'}`;
+      return `Approved, with the number ${memberNo}. ${isLast ? 'No other application waits.' : 'This is the next application.'}`;
     },
   );
   decision(

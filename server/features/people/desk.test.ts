@@ -263,6 +263,7 @@ test('her data has every kind of record, no secret, and nobody else', async () =
     'A private note',
     'Bring &lt;b',
     'expo',
+    'Signed in until',
     'Wrote a private note',
   ])
     expect(text).toContain(part);

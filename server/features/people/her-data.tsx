@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { ReactElement } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
@@ -15,7 +16,7 @@ import { getCaseFile } from '../support/casework';
 import { getPhoto } from '../support/photos';
 import { listTickets } from '../support/service';
 import { FIELD_LABELS, type PersonField } from './fields';
-import { listBookingsOf, listEnrollmentsOf } from './places';
+import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
 
 const ALL = { limit: Number.MAX_SAFE_INTEGER, offset: 0 };
 
@@ -44,6 +45,10 @@ async function ticketParts(ctx: Context, profileId: string): Promise<Part[]> {
   return parts;
 }
 
+function withYesOrNo({ cancelled, paid, ...place }: Place): object {
+  return { ...place, calledOff: cancelled && true, paid: paid && true };
+}
+
 async function gather(ctx: Context, profileId: string): Promise<Part[]> {
   const db = ctx.db.read;
   const profile = await getProfileRow(db, profileId);
@@ -61,7 +66,7 @@ async function gather(ctx: Context, profileId: string): Promise<Part[]> {
     .leftJoin('pushDevices', 'pushDevices.sessionId', 'refreshTokens.sessionId')
     .select((eb) => [
       'carrier as pushesThrough',
-      eb.fn.max('refreshTokens.expiresAt').as('expiresAt'),
+      eb.fn.max('refreshTokens.expiresAt').as('signedInUntil'),
     ])
     .where('refreshTokens.profileId', '=', profileId)
     .groupBy(['refreshTokens.sessionId', 'carrier']);
@@ -70,7 +75,11 @@ async function gather(ctx: Context, profileId: string): Promise<Part[]> {
     .innerJoin('sessionMarks', 'enrollmentId', 'enrollments.id')
     .innerJoin('courseSessions', 'courseSessions.id', 'sessionId')
     .innerJoin('courses', 'courses.id', 'enrollments.courseId')
-    .select(['title', 'courseSessions.startAt', 'attendance'])
+    .select([
+      'title',
+      'courseSessions.startAt',
+      sql`case "attendance" when 'NoShow' then 'Absent' else 'Attended' end`.as('status'),
+    ])
     .where('profileId', '=', profileId)
     .orderBy('courseSessions.startAt');
   const log = db
@@ -93,8 +102,8 @@ async function gather(ctx: Context, profileId: string): Promise<Part[]> {
     ['Membership', [membership]],
     ['Waiting application', application ? [application] : []],
     ['Membership history', decisions],
-    ['Bookings', await listBookingsOf(db, profileId, ALL)],
-    ['Courses', await listEnrollmentsOf(db, profileId)],
+    ['Bookings', (await listBookingsOf(db, profileId, ALL)).map(withYesOrNo)],
+    ['Courses', (await listEnrollmentsOf(db, profileId)).map(withYesOrNo)],
     ['Attendance at courses', await marks.execute()],
     ...(await ticketParts(ctx, profileId)),
     ['Notices', notices],
