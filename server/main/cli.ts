@@ -18,7 +18,7 @@ import { PASSWORD_RULE } from '../features/staff/password-pages';
 import { addStaff, removeStaff } from '../features/team/service';
 import { type Hub, systemClock, today } from '../platform/context';
 import { backUp, copyHub } from '../platform/db/backup';
-import { openDatabase } from '../platform/db/open';
+import { describeStorage, openDatabase } from '../platform/db/open';
 import { blameDisk } from '../platform/db/sqlite/disk';
 import { STAFF_ROLES, type StaffRole } from '../platform/db/tables';
 import { Unavailable } from '../platform/db/unavailable';
@@ -26,6 +26,7 @@ import { SetupError } from '../platform/errors';
 import {
   folderSettings,
   newFolderSettings,
+  POSTGRES_RULE,
   postgresAddress,
   readCharity,
   readEnvironment,
@@ -139,8 +140,9 @@ program
   .command('backup <dir>')
   .description('write a complete data folder; safe while serving')
   .action(async (target: string) => {
-    await backUp(readEnvironment(folderSettings), target);
-    console.log(`Backed up to ${target}.`);
+    const storage = readEnvironment(folderSettings);
+    await backUp(storage, target);
+    console.log(`Backed up to ${target}, from ${describeStorage(storage)}.`);
   });
 
 program
@@ -154,7 +156,7 @@ program
   .command('copy <url>')
   .description('copy the SQLite database in DATA_DIR into an empty PostgreSQL database')
   .action(async (typed: string) => {
-    const url = checked(postgresAddress, typed, 'The address must start with postgres://.');
+    const url = checked(postgresAddress, typed, `The address ${POSTGRES_RULE}.`);
     const rows = await copyHub(readEnvironment(folderSettings).DATA_DIR, url);
     console.log(
       `Copied ${rows} rows. Set DATABASE_URL to that address, and serve. Once all is well, delete charity.db from DATA_DIR.`,
@@ -185,5 +187,6 @@ program.parseAsync().catch((cause: unknown) => {
   // A system error (no such folder, no permission, disk full) explains itself too.
   const isPlain = error instanceof SetupError || error instanceof Unavailable || 'code' in error;
   console.error(isPlain ? error.message : error);
-  process.exitCode = 1;
+  // By itself, since a connection that failed halfway can stay open for a minute.
+  process.stderr.write('', () => process.exit(1));
 });

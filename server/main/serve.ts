@@ -1,5 +1,5 @@
 import { type Context, type Log, systemClock } from '../platform/context';
-import { openDatabase } from '../platform/db/open';
+import { describeStorage, openDatabase } from '../platform/db/open';
 import { readLogo } from '../platform/images';
 import { smtpMailer } from '../platform/mail';
 import { expoCarrier } from '../platform/push/expo';
@@ -47,4 +47,5 @@ export async function serve(): Promise<void> {
     logLevel: 'info',
     makeContext: (log: Log) => Object.assign(ctx, { log }),
   });
+  ctx.log.info(`The database is ${describeStorage(settings)}.`);
 }

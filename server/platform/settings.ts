@@ -106,7 +106,13 @@ export const addressSettings = z.object({
   PORT: z.coerce.number(BAD_PORT).int(BAD_PORT).min(1, BAD_PORT).max(65535, BAD_PORT).default(3000),
 });
 
-export const postgresAddress = words.regex(/^postgres(ql)?:\/\//, 'must start with postgres://');
+export const POSTGRES_RULE =
+  'must be like postgres://user:password@host/database, with special characters in the password percent-encoded';
+
+export const postgresAddress = words.regex(
+  /^postgres(ql)?:\/\/([^/?#]*@)?(\[[\w:]+\]|[^/?#@:]*)(:\d+)?([/?][^#@]*)?$/,
+  POSTGRES_RULE,
+);
 
 export const newFolderSettings = z.object({
   DATA_DIR: words,

@@ -14,3 +14,8 @@ export async function openDatabase(
   const { openPostgres } = await import('./postgres/open');
   return openPostgres(DATABASE_URL, options);
 }
+
+/** After `copy` there are two, and the operator must be able to see which is in use. */
+export function describeStorage({ DATA_DIR, DATABASE_URL }: Storage): string {
+  return DATABASE_URL ? 'PostgreSQL' : `SQLite in ${DATA_DIR}`;
+}

@@ -1,19 +1,24 @@
 import { DatabaseError, Pool, type PoolClient, types } from 'pg';
 
+import { sha256 } from '../../secrets';
 import type { Run } from '../dialect';
 import { Unavailable } from '../unavailable';
 
 const CONNECTIONS = 10;
 const CONNECT_MS = 5000;
+/** Then it is closed, which leaves room for a backup where connections are few. */
+const IDLE_MS = 30_000;
 
 const NUMBERS: number[] = [types.builtins.INT8, types.builtins.NUMERIC];
 
-export function connectPool(url: string): Pool {
+/** With `answerWithinMs`, a connection that has gone silent fails its query, and is replaced. */
+export function connectPool(url: string, answerWithinMs?: number): Pool {
   const pool = new Pool({
     connectionString: url,
     max: CONNECTIONS,
     connectionTimeoutMillis: CONNECT_MS,
-    idleTimeoutMillis: 0,
+    idleTimeoutMillis: IDLE_MS,
+    query_timeout: answerWithinMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECT_MS,
     types: {
@@ -26,15 +31,21 @@ export function connectPool(url: string): Pool {
   return pool;
 }
 
-/** By SQLSTATE: the connection, the sign-in, a lack of room, a shutdown, a timeout, or a standby. */
-const NOT_OURS = /^(08|28|3D|53|57|58|25P03|25006)/;
-const LOCK_TIMEOUT = '55P03';
+/** By SQLSTATE: the connection, the sign-in, a missing schema or right, a lack of room, a shutdown, a timeout, or a standby. */
+const NOT_OURS = /^(08|28|3D|3F|42501|53|57|58|25P03|25006)/;
+
+const POOLED_WRONGLY =
+  'The pooler in DATABASE_URL loses prepared statements. Use session mode, or the database’s own address.';
+const CAUSES: Record<string, string> = {
+  '55P03': 'Another program, such as a backup, is holding the database.',
+  '42P05': POOLED_WRONGLY,
+  '26000': POOLED_WRONGLY,
+};
 
 /** Without PostgreSQL's `detail`, which holds the row. */
 export function explain(error: unknown): Error {
   const { message, code = '' } = error as DatabaseError;
-  if (code === LOCK_TIMEOUT)
-    return new Unavailable('Another program, such as a backup, is holding the database.');
+  if (CAUSES[code]) return new Unavailable(CAUSES[code]);
   if (error instanceof DatabaseError && !NOT_OURS.test(code))
     return new Error(`${message} (${code})`);
   return new Unavailable(`The database in DATABASE_URL cannot be used (${message || code}).`);
@@ -50,7 +61,8 @@ function statementFor(sql: string): { name: string; text: string } {
       .replaceAll('json_each(?)', 'json_array_elements_text(cast(? as json))')
       .replaceAll('jsonb_each(?)', 'jsonb_array_elements(cast(? as jsonb))')
       .replaceAll('?', () => `$${++count}`);
-    statements.set(sql, (statement = { name: `s${statements.size}`, text }));
+    // By its text, so that behind a pooler no server can run another's statement by mistake.
+    statements.set(sql, (statement = { name: sha256(text), text }));
   }
   return statement;
 }
@@ -102,4 +114,16 @@ export async function inSession<Result>(
     client.release(true);
     throw error;
   }
+}
+
+/** For long work, on a connection that nothing else uses and that no time limit of the role's cuts short. */
+export function connected<Result>(
+  url: string,
+  work: (session: Session) => Promise<Result>,
+): Promise<Result> {
+  const pool = connectPool(url);
+  return inSession(pool, async (session) => {
+    await session.execute('set statement_timeout = 0');
+    return work(session);
+  }).finally(() => pool.end());
 }

@@ -28,6 +28,7 @@ test('copy moves a stopped hub whole, once, with everyone still signed in', asyn
   expect(await copy()).toEqual({ code: 1, output: expect.stringContaining('has a hub already') });
 
   server = await startCommand('serve', { ...env, ...storage });
+  await server.printed(/The database is PostgreSQL/);
   expect((await her.get(photo)).bytes).toEqual(bytes);
   expect((await staff.get(ticket)).text).toContain('နမူနာ Sample');
   const next = await server.worker();

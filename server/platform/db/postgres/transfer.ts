@@ -2,8 +2,8 @@ import type Sqlite from 'better-sqlite3';
 
 import { SetupError } from '../../errors';
 import { type Applied, missingMigrations } from '../migrations/index';
-import { connectPool, inSession, type Session } from './connection';
-import { beginAlone, hasHub, migrate } from './open';
+import { connected } from './connection';
+import { beginAlone, findHub, migrate } from './schema';
 
 // Every row, from one engine to the other. Both ends have the same migrations, and so the same tables.
 
@@ -38,19 +38,11 @@ function insertion({ name, columns }: Table, rows: number): string {
   return `insert into "${name}" ("${columns.join('","')}") values ${Array(rows).fill(row).join()}`;
 }
 
-async function connected<Result>(
-  url: string,
-  work: (session: Session) => Promise<Result>,
-): Promise<Result> {
-  const pool = connectPool(url);
-  return inSession(pool, work).finally(() => pool.end());
-}
-
 /** All or nothing. Gives how many rows. */
 export function copyToPostgres(sqlite: Sqlite.Database, url: string): Promise<number> {
   return connected(url, async (session) => {
-    await session.execute(...beginAlone({ isLong: true }));
-    if (await hasHub(session))
+    await session.execute(...beginAlone({ waitSeconds: 60, silentSeconds: 60 }));
+    if (await findHub(session))
       throw new SetupError(
         'That PostgreSQL database has a hub already. Give the address of an empty one.',
       );
@@ -80,7 +72,7 @@ export function copyFromPostgres(url: string, sqlite: Sqlite.Database): Promise<
   return connected(url, async (session) => {
     const { execute } = session;
     await execute('begin isolation level repeatable read read only');
-    if (!(await hasHub(session)))
+    if (!(await findHub(session)))
       throw new SetupError('DATABASE_URL: that database has no hub to back up.');
     if (
       missingMigrations(
