@@ -20,9 +20,9 @@ import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
 
 const ALL = { limit: Number.MAX_SAFE_INTEGER, offset: 0 };
 
-/** They mean nothing outside the database, or would let someone act as her. */
+/** They mean nothing outside the database, say what another says, or would let someone act as her. */
 const LEFT_OUT =
-  /^(id|key|sequence|searchName|staffEmail|openedBy|importedAs|unreadFor\w+|isUnread)$|(Id|[hH]ash|Key)$/;
+  /^(id|key|sequence|searchName|staffEmail|openedBy|importedAs|author|sentAt|unreadFor\w+|isUnread)$|(Id|[hH]ash|Key)$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 const STYLE = `body{max-width:48rem;margin:2rem auto;padding:0 1rem;font:1rem/1.7 system-ui}

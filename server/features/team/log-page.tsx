@@ -68,13 +68,8 @@ function LogLine(props: {
   return (
     <li>
       <div>
-        <strong>{wordAction(line.action)}</strong>
-        {record && (
-          <>
-            {' '}
-            · <a href={record.page}>{record.name}</a>
-          </>
-        )}
+        <strong>{wordAction(line.action) + (record ? ': ' : '')}</strong>
+        {record && <a href={record.page}>{record.name}</a>}
         <small>{`${who} · ${showTime(line.at, zone)}`}</small>
       </div>
       {line.profileId && <a href={`/staff/people/${line.profileId}`}>{line.fullName}</a>}

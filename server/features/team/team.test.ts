@@ -174,11 +174,11 @@ test('a line of the log names its record, and says which mark was made', async (
   });
   const { text } = await admin.get('/log');
   for (const line of [
-    'Marked her as here · Sample activity',
-    'Took back her mark · Sample activity',
-    'Marked her absent · Sample activity',
-    'Gave her a seat in a course · Sample course',
-    'Invited a colleague · Sample Colleague',
+    'Marked her as here: Sample activity',
+    'Took back her mark: Sample activity',
+    'Marked her absent: Sample activity',
+    'Gave her a seat in a course: Sample course',
+    'Invited a colleague: Sample Colleague',
   ])
     expect(wordsOf(text)).toContain(line);
   expect(text).toContain(`href="/staff/activities/${id}"`);
