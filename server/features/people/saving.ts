@@ -103,7 +103,8 @@ export function prepareSave(ctx: Hub, people: PersonChange[], staffId: string | 
   const statements = [
     upsert(
       'profiles',
-      changedIn(IN_PROFILE),
+      // Its largest indexes are by name.
+      changedIn(IN_PROFILE).sort((a, b) => (a.searchName < b.searchName ? -1 : 1)),
       ['id', 'createdAt'],
       ['searchName', 'importedAs', ...IN_PROFILE],
     ),
