@@ -147,6 +147,12 @@ test.each([
   },
 );
 
+test('a name that the file itself mends is taken', async () => {
+  await bring('sample pena,81110000,,,,');
+  await bring('Sample Peña,81110000,,,,');
+  expect(await people()).toMatchObject([{ fullName: 'Sample Peña' }]);
+});
+
 test('a row about someone else does not change the term of an account that has its number', async () => {
   await server.staff.admit(await server.worker());
   expect(await previewOf('Other Name,81110000,,M00001,31/12/2029,')).toMatch(

@@ -49,11 +49,8 @@ function areToldApart(one: Fields, other: Fields): boolean {
 }
 
 /** Who the row says that she is. It finds her again after any of that has been corrected here. */
-export function importKeyOf(fields: Fields): string | undefined {
-  const { phone, email } = fields;
-  return phone || email
-    ? sha256(`${nameOf(fields)} ${phone} ${email}`).slice(0, KEY_LENGTH)
-    : undefined;
+export function importKeyOf({ fullName, phone, email }: Fields): string | undefined {
+  return phone || email ? sha256(`${fullName} ${phone} ${email}`).slice(0, KEY_LENGTH) : undefined;
 }
 
 function isRepeatOf(row: Row, earlier: Row): boolean {

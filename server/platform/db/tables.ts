@@ -24,7 +24,7 @@ export interface ProfileRow {
   phone: string | null;
   nationality: string | null;
   language: Language;
-  /** A hash of the name and phone that a row had, where it had nothing else to know her again by. */
+  /** A hash of the name, phone and email in the imported row that last set her details. */
   importedAs?: string | null;
   pinHash: string | null;
   /** Wrong PINs since the last right one. */
