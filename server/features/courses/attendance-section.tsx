@@ -96,13 +96,11 @@ export async function attendanceSection(
       </Section>
       {graduates.length > 0 && (
         <Section title="Completed">
-          {!course.cancelled && (
-            <p>
-              <a className="button" href={`/staff/courses/${course.id}/certificates`}>
-                Print certificates
-              </a>
-            </p>
-          )}
+          <p>
+            <a className="button" href={`/staff/courses/${course.id}/certificates`}>
+              Print certificates
+            </a>
+          </p>
           <ul className="rows">
             {graduates.map(({ enrollmentId, fullName }) => (
               <li key={enrollmentId} className="compact">
