@@ -91,10 +91,6 @@ export function logPage(staff: FastifyInstance, ctx: Context): void {
       ctx.db.read,
       rows.flatMap(({ recordId }) => recordId ?? []),
     );
-    const recordOf = ({ action, recordId: id }: Line): LoggedRecord | undefined =>
-      action.startsWith('team.') && id
-        ? { id, name: names[id] ?? '', page: `/staff/team/${id}` }
-        : records.get(id ?? '');
     return show(
       reply.code(filter ? 200 : 422),
       <Page title="Log" intro="Who did what, and when. Nothing that was typed is kept here.">
@@ -119,7 +115,7 @@ export function logPage(staff: FastifyInstance, ctx: Context): void {
               <LogLine
                 key={line.id}
                 line={line}
-                record={recordOf(line)}
+                record={records.get(line.recordId ?? '')}
                 who={names[line.staffId ?? ''] ?? BY_COMMAND}
                 zone={ctx.charity.timeZone}
               />

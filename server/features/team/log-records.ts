@@ -1,5 +1,6 @@
 import { type AliasedRawBuilder, sql } from 'kysely';
 
+import { nameOf } from '../../backoffice/viewer';
 import type { Reader } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 
@@ -55,6 +56,12 @@ export async function findLoggedRecords(
       .select(['id', sql.lit('The ticket').as('name'), pageOf('tickets', 'id')])
       .where(isIn('id', ids))
       .execute(),
+    db
+      .selectFrom('staff')
+      .select(['id', 'name', 'email', pageOf('team', 'id')])
+      .where(isIn('id', ids))
+      .execute()
+      .then((team) => team.map((colleague) => ({ ...colleague, name: nameOf(colleague) }))),
   ]);
   return new Map(found.flat().map((record) => [record.id, record]));
 }
