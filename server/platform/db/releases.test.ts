@@ -1,11 +1,12 @@
 import { copyFileSync } from 'node:fs';
 
-import { command } from '../../testing/command';
 import { startServer } from '../../testing/harness';
 import { dataFolder, removeFolders } from '../../testing/machine';
-import { everyRow, storageOf } from '../../testing/storage';
-import { databaseFile } from './sqlite/connection';
-import { openSqlite } from './sqlite/open';
+import { ask, everyRow, storageOf } from '../../testing/storage';
+import { MIGRATIONS } from './migrations/index';
+import { openDatabase } from './open';
+import { copyToPostgres } from './postgres/transfer';
+import { connect, databaseFile } from './sqlite/connection';
 
 afterEach(removeFolders);
 
@@ -15,11 +16,17 @@ function fromRelease(release) {
   return folder;
 }
 
+/** On PostgreSQL the rows first go into that release's own tables, so that the upgrade runs there. */
 async function upgraded(folder) {
   const storage = await storageOf(folder);
-  if (storage.DATABASE_URL)
-    expect((await command(['copy', storage.DATABASE_URL], storage)).code).toBe(0);
-  else await openSqlite(folder).close();
+  if (storage.DATABASE_URL) {
+    const sqlite = connect(folder);
+    await copyToPostgres(sqlite, storage.DATABASE_URL).finally(() => sqlite.close());
+  }
+  const applied = async () => (await ask(storage, 'select * from migrations')).length;
+  expect(await applied()).toBeLessThan(MIGRATIONS.length);
+  await (await openDatabase(storage)).close();
+  expect(await applied()).toBe(MIGRATIONS.length);
   return storage;
 }
 
@@ -73,4 +80,14 @@ test('a database from release 0.2.0 keeps every row', async () => {
   const { migrations, ...before } = await everyRow({ DATA_DIR: folder });
   expect(before.sessionMarks.length).toBeGreaterThan(0);
   expect(await everyRow(await upgraded(folder))).toMatchObject(before);
+});
+
+test('a step that works its values out in code runs on either engine', async () => {
+  const folder = fromRelease('0.1.0');
+  await ask({ DATA_DIR: folder }, `update profiles set searchName = 'sam\u00adple'`);
+  const { profiles, activities } = await everyRow(await upgraded(folder));
+  expect(new Set(profiles.map(({ searchName }) => searchName))).toEqual(new Set(['sample']));
+  expect(activities.map(({ minutes }) => minutes)).toEqual(
+    activities.map(({ startAt, endAt }) => (Date.parse(endAt) - Date.parse(startAt)) / 60_000 + 1),
+  );
 });

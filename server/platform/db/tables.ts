@@ -90,6 +90,8 @@ export interface LogRow {
   recordId: string | null;
   profileId: string | null;
   requestHash: string | null;
+  /** What the next page said, for a repeat. The key to it is only in the staff's form. */
+  sealedMessage: Buffer | null;
   at: Instant;
 }
 
@@ -246,6 +248,8 @@ export interface EventRow {
   details: string;
   /** After this, a push is of no use. */
   expiresAt: Instant;
+  /** Shared by the events of one staff action, which reach her in one push. */
+  batch: number | null;
 }
 
 export interface NoticeRow {
@@ -257,8 +261,8 @@ export interface NoticeRow {
   /** Leads the index by person, so that new notices sit together there until a job has filed them. */
   filed: Flag;
   read: Flag;
-  /** Staff have reached her some other way. */
-  told: Flag;
+  /** Zero until staff have reached her some other way. Then the id of the notice that they ticked. */
+  told: number;
   createdAt: Instant;
 }
 

@@ -1,4 +1,6 @@
-import type Sqlite from 'better-sqlite3';
+import { MINUTE_MS } from '@contract/dates';
+
+import type { Rewrite } from './step';
 
 const NEW_PARTS = `
 create table "jobs" (
@@ -91,11 +93,9 @@ insert into "membershipDecisions" ("profileId", "sequence", "kind", "reason")
   select "profileId", 2, 'Rejected', "rejectReason"
   from "memberships" where "rejectReason" is not null;
 
-update "activities" set "minutes" = (unixepoch("endAt") - unixepoch("startAt")) / 60 + 1;
-
 -- Only the first opening was recorded. What she wrote after it, and after the last reply, may
 -- never have been shown.
-update "tickets" set "unreadForStaff" = ("openedByStaffAt" is null) + (
+update "tickets" set "unreadForStaff" = (case when "openedByStaffAt" is null then 1 else 0 end) + (
   select count(*) from "ticketMessages" as "hers"
   where "ticketId" = "tickets"."id" and "author" = 'User'
     and "sentAt" >= coalesce("openedByStaffAt", '')
@@ -104,8 +104,6 @@ update "tickets" set "unreadForStaff" = ("openedByStaffAt" is null) + (
       where "ticketId" = "hers"."ticketId" and "author" = 'Staff' and "sequence" > "hers"."sequence"
     )
 );
-
-update "profiles" set "searchName" = visible("searchName") where "searchName" <> visible("searchName");
 `;
 
 const OLD_PARTS = `
@@ -118,12 +116,25 @@ create index "ticketsQueue" on "tickets" ("urgency" desc, "waitingSince", "id")
   where "status" in ('Open', 'InProgress') or "unreadForStaff" > 0;
 `;
 
-function carryOver(sqlite: Sqlite.Database): void {
-  // A search now drops more invisible characters, so the stored names must too.
-  sqlite.function('visible', (name) =>
-    String(name).replace(/\p{Default_Ignorable_Code_Point}/gu, ''),
-  );
-  sqlite.exec(CARRY_OVER);
-}
+const LENGTHS: Rewrite<{ id: string; startAt: string; endAt: string }> = {
+  read: 'select "id", "startAt", "endAt" from "activities"',
+  write: 'update "activities" set "minutes" = ? where "id" = ?',
+  values: (rows) =>
+    rows.map(({ id, startAt, endAt }) => [
+      Math.floor((Date.parse(endAt) - Date.parse(startAt)) / MINUTE_MS) + 1,
+      id,
+    ]),
+};
 
-export const staffActionsAndJobs = [NEW_PARTS, carryOver, OLD_PARTS];
+/** A search drops invisible characters, so the stored names must too. */
+const SEARCH_NAMES: Rewrite<{ id: string; searchName: string }> = {
+  read: 'select "id", "searchName" from "profiles"',
+  write: 'update "profiles" set "searchName" = ? where "id" = ?',
+  values: (rows) =>
+    rows.flatMap(({ id, searchName }) => {
+      const visible = searchName.replace(/\p{Default_Ignorable_Code_Point}/gu, '');
+      return visible === searchName ? [] : [[visible, id]];
+    }),
+};
+
+export const staffActionsAndJobs = [NEW_PARTS, CARRY_OVER, LENGTHS, SEARCH_NAMES, OLD_PARTS];

@@ -1,5 +1,3 @@
-import type Sqlite from 'better-sqlite3';
-
 import { SetupError } from '../../errors';
 import { firstRelease } from './0001-first-release';
 import { staffActionsAndJobs } from './0002-staff-actions-and-jobs';
@@ -10,6 +8,8 @@ import { saferSupport } from './0006-safer-support';
 import { peopleAndTeam } from './0007-people-and-team';
 import { attendance } from './0008-attendance';
 import { scheduleIndex } from './0009-schedule-index';
+import { currentNews } from './0010-current-news';
+import type { Step } from './step';
 
 export interface Applied {
   name: string;
@@ -17,8 +17,8 @@ export interface Applied {
 }
 
 export interface Migration extends Applied {
-  /** SQL for both engines. A function carries over data of 0.1.0, which only SQLite can hold. */
-  steps: (string | ((sqlite: Sqlite.Database) => void))[];
+  /** In SQL that both engines take. */
+  steps: Step[];
 }
 
 /** Append only: a released migration has already run on charities' data. */
@@ -32,6 +32,7 @@ export const MIGRATIONS: Migration[] = [
   { name: '0007-people-and-team', release: '0.2.0', steps: [peopleAndTeam] },
   { name: '0008-attendance', release: '0.2.0', steps: [attendance] },
   { name: '0009-schedule-index', release: '0.2.0', steps: [scheduleIndex] },
+  { name: '0010-current-news', release: '0.3.0', steps: [currentNews] },
 ];
 
 export const CREATE_LIST =

@@ -1,5 +1,6 @@
 import { SetupError } from '../../errors';
-import { type Applied, CREATE_LIST, missingMigrations } from '../migrations/index';
+import { type Applied, CREATE_LIST, MIGRATIONS, missingMigrations } from '../migrations/index';
+import type { Step } from '../migrations/step';
 import type { Session } from './connection';
 
 /** Any number, as long as every server uses the same. */
@@ -37,8 +38,13 @@ export async function findHub({ execute }: Session): Promise<string | undefined>
   return list?.schema;
 }
 
+async function applyStep({ execute, run }: Session, step: Step): Promise<void> {
+  if (typeof step === 'string') return void (await execute(inPostgresTypes(step)));
+  for (const values of step.values(await execute<never>(step.read))) await run(step.write, values);
+}
+
 /** Inside `beginAlone`, so that servers may start together. */
-export async function migrate(session: Session): Promise<void> {
+export async function migrate(session: Session, migrations = MIGRATIONS): Promise<void> {
   const { execute, run } = session;
   const [setting] = await execute<{ server_encoding: string }>('show server_encoding');
   if (setting?.server_encoding !== 'UTF8')
@@ -51,8 +57,9 @@ export async function migrate(session: Session): Promise<void> {
   for (const { name, release, steps } of missingMigrations(
     applied,
     'The database in DATABASE_URL',
+    migrations,
   )) {
-    await execute(...steps.filter((step) => typeof step === 'string').map(inPostgresTypes));
+    for (const step of steps) await applyStep(session, step);
     await run('insert into "migrations" values (?, ?)', [name, release]);
   }
 }

@@ -1,7 +1,7 @@
 import type Sqlite from 'better-sqlite3';
 
 import { SetupError } from '../../errors';
-import { type Applied, missingMigrations } from '../migrations/index';
+import { type Applied, MIGRATIONS, missingMigrations } from '../migrations/index';
 import { connected } from './connection';
 import { beginAlone, findHub, migrate } from './schema';
 
@@ -46,7 +46,11 @@ export function copyToPostgres(sqlite: Sqlite.Database, url: string): Promise<nu
       throw new SetupError(
         'That PostgreSQL database has a hub already. Give the address of an empty one.',
       );
-    await migrate(session);
+    const applied = sqlite.prepare('select "name" from "migrations"').pluck().all();
+    await migrate(
+      session,
+      MIGRATIONS.filter(({ name }) => applied.includes(name)),
+    );
     await session.execute('delete from "counters"');
     let count = 0;
     sqlite.exec('begin');

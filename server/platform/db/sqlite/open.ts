@@ -4,12 +4,19 @@ import { commitQueue, type Transaction } from '../commit-queue';
 import type { Database, OpenOptions } from '../database';
 import { queriesThrough } from '../dialect';
 import { type Applied, CREATE_LIST, MIGRATIONS, missingMigrations } from '../migrations/index';
+import type { Step } from '../migrations/step';
 import { connect, hasDatabase, requireDatabase } from './connection';
 import { DiskFull, requireRoom } from './disk';
 import { rewriteFile } from './rewrite-file';
 import { runnerOn } from './statements';
 
 const ROOM_BYTES = 256 * 1024;
+
+function applyStep(sqlite: Sqlite.Database, step: Step): void {
+  if (typeof step === 'string') return void sqlite.exec(step);
+  const write = sqlite.prepare(step.write);
+  for (const values of step.values(sqlite.prepare<[], never>(step.read).all())) write.run(values);
+}
 
 /** Applies what is missing in one transaction, so a failure leaves the database as it was. */
 export function migrate(sqlite: Sqlite.Database, migrations = MIGRATIONS): void {
@@ -19,10 +26,7 @@ export function migrate(sqlite: Sqlite.Database, migrations = MIGRATIONS): void 
       .prepare<[], Applied>('select * from "migrations"')
       .all();
     for (const { name, release, steps } of missingMigrations(applied, sqlite.name, migrations)) {
-      for (const step of steps) {
-        if (typeof step === 'string') sqlite.exec(step);
-        else step(sqlite);
-      }
+      for (const step of steps) applyStep(sqlite, step);
       sqlite.prepare('insert into "migrations" values (?, ?)').run(name, release);
     }
   });
