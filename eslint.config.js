@@ -45,6 +45,10 @@ const NOT_IN_HERMES = 'A phone’s engine, Hermes, does not have this.';
 const COLOUR =
   '/^(#[0-9a-f]{3,8}|(rgb|hsl)a?\\(.*|white|black|red|green|blue|gr[ae]y|transparent)$/i';
 
+const NO_COLOURS = [`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=${COLOUR}]`].map(
+  (selector) => ({ selector, message: 'Take colours from src/constants.' }),
+);
+
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', '.cache', 'test-results']),
   expo,
@@ -116,11 +120,22 @@ module.exports = defineConfig([
     files: ['src/**'],
     ignores: ['src/constants/**', ...TESTS],
     rules: {
+      'no-restricted-syntax': ['error', ...NO_COLOURS],
+    },
+  },
+  {
+    files: ['src/{components,screens,navigation,i18n}/**'],
+    ignores: TESTS,
+    rules: {
       'no-restricted-syntax': [
         'error',
-        ...[`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=${COLOUR}]`].map((selector) => ({
+        ...NO_COLOURS,
+        ...[
+          'NewExpression[callee.name=Date][arguments.length=0]',
+          'MemberExpression[object.name=Date][property.name=now]',
+        ].map((selector) => ({
           selector,
-          message: 'Take colours from src/constants.',
+          message: 'Take the time from useNow, which follows the clock.',
         })),
       ],
     },

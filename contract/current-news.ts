@@ -1,44 +1,148 @@
-import { meetingsOnlyIn, termsDiffer } from './listings';
-import type { Notice, NoticeKind } from './notices';
+import { currentChanges } from './current-changes';
+import { addMs, DAY_MS, type Instant, type PlainDate } from './dates';
+import { type Meeting, termsOf, toMeeting } from './listings';
+import { canApply, type MembershipCard } from './membership';
+import { type Claim, NOTICES } from './notice-kinds';
+import { listingOf, type Notice, type Update } from './notices';
+import { isUpcoming, type ScheduleItem } from './schedule';
+import type { Translations } from './translations';
 
-/** After one of these, what she was told earlier of her place or its times no longer holds. */
-const DECISIVE: NoticeKind[] = [
-  'ActivityCancelled',
-  'BookingCancelled',
-  'CourseCancelled',
-  'EnrollmentRemoved',
-  'Promoted',
-];
+// Updates is her history. Anywhere else, news shows only while the record still bears it out and
+// its day is not over. Her screens, her pushes and the staff's lists all ask here.
 
-export function listingOf(notice: Notice): string | undefined {
-  return notice.activityId ?? notice.courseId;
+/** For news that is about no day. */
+export const NEWS_LASTS_MS = 7 * DAY_MS;
+
+/** An activity or course, as it stands for her. An activity is one session. */
+export interface Standing {
+  title: string;
+  translations?: Translations;
+  fee: number;
+  /** Soonest first. */
+  sessions: (Meeting & { cancelled?: boolean })[];
+  cancelled: boolean;
+  /** She is booked, enrolled or waiting. */
+  hasPlace: boolean;
+  hasSeat: boolean;
 }
 
-/** Two changes to one meeting, as one. Undefined if they are about different ones. */
-function joined(older: Notice, newer: Notice): Notice | undefined {
-  const [between, replaced] = [older.meetings ?? [], newer.before ?? []];
-  const untouched = meetingsOnlyIn(between, replaced);
-  const isActivity = older.kind === 'ActivityChanged';
-  if (!older.before || (!isActivity && untouched.length === between.length)) return undefined;
-  // An activity is one meeting, even if its venue's spelling was mended between the two.
-  const before = isActivity
-    ? older.before
-    : [...older.before, ...meetingsOnlyIn(replaced, between)];
-  const meetings = [...(isActivity ? [] : untouched), ...(newer.meetings ?? [])];
-  const isMovedBack = !termsDiffer({ fee: 0, meetings: before }, { fee: 0, meetings });
-  return isMovedBack ? newer : { ...newer, before, meetings };
+/** News of a part that is left out is not borne out. */
+export interface Records {
+  now: Instant;
+  standingOf?(listingId: string): Standing | undefined;
+  /** On a phone, a notice can arrive before the listings that it changed. It is then believed. */
+  isAheadOfListings?(notice: Notice): boolean;
+  membership?: MembershipCard & { today: PlainDate };
+  plansOn?(day: PlainDate): ScheduleItem[];
 }
 
-/** Of notices that are newest first, what still holds. */
-export function currentNews<News extends Notice>(notices: News[]): News[] {
-  const current: News[] = [];
-  for (const notice of notices) {
-    const listing = notice.kind !== 'Message' && listingOf(notice);
-    const later = current.filter((other) => listing && listingOf(other) === listing);
-    if (later.some(({ kind }) => DECISIVE.includes(kind))) continue;
-    const newer = later.find((other) => other.before && joined(notice, other));
-    if (newer) current[current.indexOf(newer)] = { ...newer, ...joined(notice, newer) };
-    else current.push(notice);
+/** Gives what to put in place of the notice's own details, if it still holds. */
+type Test = (notice: Notice, records: Records, standing?: Standing) => Partial<Update> | false;
+
+function isRecent({ createdAt }: Notice, now: Instant): boolean {
+  return now < addMs(createdAt, NEWS_LASTS_MS);
+}
+
+function isOn({ sessions }: Standing, now: Instant): boolean {
+  return sessions.some((session) => isUpcoming(session, now));
+}
+
+/** The next time that it is held. */
+function nextOf(standing: Standing, now: Instant): Meeting[] {
+  return termsOf(standing)
+    .meetings.filter((meeting) => isUpcoming(meeting, now))
+    .slice(0, 1);
+}
+
+function holdsIf(isTrue: unknown, details: Partial<Update> = {}): Partial<Update> | false {
+  return Boolean(isTrue) && details;
+}
+
+const TESTS: Record<Claim, Test> = {
+  cancelled: (notice, { now }, standing) =>
+    holdsIf(standing ? standing.cancelled && isOn(standing, now) : isRecent(notice, now)),
+  takenOff(notice, { now }, standing) {
+    // Nothing is kept of a place on a waitlist, or of a course that was then deleted.
+    if (!standing) return holdsIf(isRecent(notice, now));
+    const meetings = notice.activityId ? standing.sessions.map(toMeeting) : undefined;
+    return holdsIf(!standing.hasPlace && !standing.cancelled && isOn(standing, now), { meetings });
+  },
+  seated(_notice, { now }, standing) {
+    const meetings = standing?.hasSeat && !standing.cancelled ? nextOf(standing, now) : [];
+    return holdsIf(meetings.length > 0, { meetings, fee: standing?.fee });
+  },
+  // What is left of each is worked out from them all, by `currentChanges`.
+  changed: (_notice, _records, standing) => holdsIf(standing?.hasPlace && !standing.cancelled),
+  // One that was sent afterwards, such as of a bag that was found, is about no day.
+  message: (notice, { now }, standing) =>
+    holdsIf(
+      standing?.hasPlace &&
+        (isOn(standing, notice.createdAt) ? isOn(standing, now) : isRecent(notice, now)),
+    ),
+  approved: (_notice, { membership }) => holdsIf(membership?.status === 'Active'),
+  rejected: (_notice, { membership }) => holdsIf(membership?.rejectReason),
+  renewable: (_notice, { membership }) =>
+    holdsIf(membership?.status === 'Active' && canApply(membership, membership.today)),
+  plans({ day = '' }, { now, plansOn }) {
+    const plans = plansOn?.(day).filter((plan) => isUpcoming(plan, now));
+    return holdsIf(plans?.length, { plans });
+  },
+  // It is read when its reply is.
+  reply: () => ({}),
+};
+
+/** Notices with the same topic answer one question, such as whether she has a seat, so the newest is enough. */
+function topicOf(notice: Notice): string {
+  const { claim, screen } = NOTICES[notice.kind];
+  if (screen === 'membership') return screen;
+  const isOfHerPlace = claim === 'seated' || claim === 'takenOff';
+  return (isOfHerPlace && listingOf(notice)) || notice.id;
+}
+
+function asItStands(notice: Notice, records: Records): Update[] {
+  const [id, { now }] = [listingOf(notice), records];
+  if (id && records.isAheadOfListings?.(notice)) {
+    const meetings = [...(notice.before ?? []), ...(notice.meetings ?? [])];
+    const isOver = meetings.length > 0 && !meetings.some((meeting) => isUpcoming(meeting, now));
+    return isOver ? [] : [notice];
   }
-  return current;
+  const standing = id ? records.standingOf?.(id) : undefined;
+  const details = TESTS[NOTICES[notice.kind].claim](notice, records, standing);
+  const words = standing && { title: standing.title, translations: standing.translations };
+  return details ? [{ ...notice, ...words, ...details }] : [];
+}
+
+/** Of her notices, newest first, those that still hold, each with what the record says now. */
+export function currentNews(notices: Notice[], records: Records): Update[] {
+  const topics = new Set<string>();
+  const changes = new Map<string, Notice[]>();
+  const news: Update[] = [];
+  for (const notice of notices) {
+    if (topics.has(topicOf(notice))) continue;
+    topics.add(topicOf(notice));
+    const [id, current] = [listingOf(notice), asItStands(notice, records)];
+    if (id && NOTICES[notice.kind].claim === 'changed' && !records.isAheadOfListings?.(notice))
+      changes.set(id, [...(changes.get(id) ?? []), ...current]);
+    else news.push(...current);
+  }
+  for (const [id, ofListing] of changes) {
+    const standing = records.standingOf?.(id);
+    if (standing) news.push(...currentChanges(ofListing, termsOf(standing), records.now));
+  }
+  return news.sort((a, b) => Number(b.id) - Number(a.id));
+}
+
+/** News that could cost her a journey comes first, the soonest at the top. The rest keeps its order. */
+export function mostPressingFirst(news: Update[], { now, standingOf }: Records): Update[] {
+  const dueAt = (update: Update): number => {
+    const { claim, screen } = NOTICES[update.kind];
+    if (screen !== 'listing' || claim === 'message') return Number.MAX_SAFE_INTEGER;
+    const named = [...(update.before ?? []), ...(update.meetings ?? [])];
+    const meetings = named.length > 0 ? named : standingOf?.(listingOf(update) ?? '')?.sessions;
+    const starts = (meetings ?? [])
+      .filter((meeting) => isUpcoming(meeting, now))
+      .map(({ startAt }) => Date.parse(startAt));
+    return Math.min(...starts, Number.MAX_SAFE_INTEGER - 1);
+  };
+  return [...news].sort((a, b) => dueAt(a) - dueAt(b));
 }

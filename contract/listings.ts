@@ -6,6 +6,11 @@ import type { Instant } from './dates';
 import { problem } from './fields';
 import { isUpcoming, type TimeSpan } from './schedule';
 
+export function showPrice(amount: number, currency: string | undefined, free: string): string {
+  if (amount === 0) return free;
+  return `${currency ?? ''} ${amount.toFixed(Number.isInteger(amount) ? 0 : 2)}`.trim();
+}
+
 /** `version` is the activity's or course's, as she saw it. */
 export const joiningInput = z.object({ version: z.int(problem('INVALID')).optional() });
 
@@ -25,6 +30,14 @@ export interface Terms {
 
 export function toMeeting({ startAt, endAt, venue }: Meeting): Meeting {
   return { startAt, endAt, venue };
+}
+
+export function isSameTime(first: TimeSpan | undefined, second: TimeSpan | undefined): boolean {
+  return first?.startAt === second?.startAt && first?.endAt === second?.endAt;
+}
+
+export function isSameMeeting(first: Meeting | undefined, second: Meeting | undefined): boolean {
+  return isSameTime(first, second) && first?.venue === second?.venue;
 }
 
 export function termsOf(

@@ -3,24 +3,9 @@ import { z } from 'zod';
 import { problem } from './fields';
 import { MAX_PAGE_SIZE } from './limits';
 import { meetingRecord } from './listings';
+import { NOTICE_KINDS } from './notice-kinds';
+import type { ScheduleItem } from './schedule';
 import { translationsRecord } from './translations';
-
-export const NOTICE_KINDS = [
-  'ActivityCancelled',
-  'ActivityChanged',
-  'BookingCancelled',
-  'CourseCancelled',
-  'CourseChanged',
-  'EnrollmentRemoved',
-  'Promoted',
-  'MembershipApproved',
-  'MembershipRejected',
-  'RenewalOpen',
-  'Reminder',
-  'Message',
-  'TicketReply',
-] as const;
-export type NoticeKind = (typeof NOTICE_KINDS)[number];
 
 export const REASONS = ['Weather', 'TooFew', 'TrainerAway'] as const;
 
@@ -36,6 +21,9 @@ const detailsRecord = z.object({
   meetings: meetingRecord.array().optional(),
   /** What a change replaced. */
   before: meetingRecord.array().optional(),
+  /** What a seat costs, and what it cost before a change. */
+  fee: z.number().optional(),
+  feeBefore: z.number().optional(),
   reason: z.enum(REASONS).optional(),
   /** The staff's own words: a message, or a reason. */
   text: z.string().optional(),
@@ -48,12 +36,24 @@ export const noticeRecord = detailsRecord.extend({
   id: z.string(),
   kind: z.enum(NOTICE_KINDS),
   read: z.boolean(),
+  /** Staff have reached her with it some other way. */
+  told: z.boolean().optional(),
   createdAt: z.string(),
   activityId: z.string().optional(),
   courseId: z.string().optional(),
   ticketId: z.string().optional(),
 });
 export type Notice = z.infer<typeof noticeRecord>;
+
+/** A notice, ready to show. */
+export interface Update extends Notice {
+  /** For a reminder: what she still has on its day. */
+  plans?: ScheduleItem[];
+}
+
+export function listingOf(notice: { activityId?: string; courseId?: string }): string | undefined {
+  return notice.activityId ?? notice.courseId;
+}
 
 export const readNoticesInput = z.object({
   ids: z

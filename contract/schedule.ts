@@ -22,6 +22,8 @@ export type ScheduleItem = z.infer<typeof scheduleItemRecord>;
 export const placesRecord = z.object({
   activities: activityDetailRecord.array(),
   courses: courseDetailRecord.array(),
+  /** They reflect every notice up to this id. */
+  asOfNotice: z.string().optional(),
 });
 export type Places = z.infer<typeof placesRecord>;
 

@@ -1,4 +1,5 @@
-import { DAY, HOUR, TICKET } from '../server/testing/client';
+import { APPLICATION, DAY, HOUR, PASSWORD, TICKET } from '../server/testing/client';
+import { smallPhoto } from '../server/testing/photos';
 import { expect, test } from './fixtures';
 
 test('Back keeps a half-typed reply, and does not bring back one that was sent', async ({
@@ -68,4 +69,103 @@ test('a half-typed reply outlasts saving a note and the triage', async ({ server
   await office.press('Send reply');
   await expect(page.getByRole('status')).toHaveText('Your reply is sent.');
   await expect(page.getByLabel('Reply')).toHaveValue('');
+});
+
+test('a double click on Approve and next approves one, and names her', async ({
+  server,
+  office,
+}) => {
+  const { page } = office;
+  const people = [
+    await server.worker({ fullName: 'Sample Ann' }),
+    await server.worker({ fullName: 'Sample Bea' }),
+  ];
+  for (const her of people) await her.post('/me/membership', APPLICATION);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.goto(`${server.url}/staff/people/${people[0].id}`);
+  // Held 200 ms in, however slow this machine is.
+  await page.addInitScript(() =>
+    addEventListener('animationstart', () => {
+      for (const animation of document.getAnimations()) {
+        animation.pause();
+        animation.currentTime = 200;
+      }
+    }),
+  );
+  await office.press('Approve and next');
+  await expect(page.getByRole('status')).toContainText('Sample Ann is approved');
+  const next = page.getByRole('button', { name: 'Approve and next' });
+  await next.click({ force: true });
+  await page.evaluate(() => document.getAnimations().forEach((animation) => animation.finish()));
+  expect((await people[1].get('/me/membership')).body.status).toBe('Pending');
+  await next.click();
+  await expect(page.getByRole('status')).toContainText('Sample Bea is approved');
+});
+
+test('choices and a photo outlast another form, a lost signal and the end of the session', async ({
+  server,
+  office,
+}) => {
+  const { page } = office;
+  const her = await server.worker();
+  const { id } = (await her.post('/me/tickets', TICKET)).body;
+  await page.goto(`${server.url}/staff/tickets/${id}`);
+  await page
+    .getByLabel('Photo', { exact: true })
+    .setInputFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await smallPhoto() });
+  await page.getByLabel('Urgency').selectOption('Urgent');
+  await office.fill({ 'Private note': 'Ask the agency' });
+  await page.context().setOffline(true);
+  await office.press('Save private note');
+  await expect(page.getByRole('alert')).toContainText('The server did not answer');
+  await page.context().setOffline(false);
+  await page.context().clearCookies();
+  await office.press('Save private note');
+  await office.fill({ Email: 'caseworker@example.org', Password: PASSWORD });
+  await office.press('Sign in');
+  await office.press('Save private note');
+  await expect(page.getByRole('status')).toContainText('Your note is saved');
+  await office.press('Send reply');
+  await expect(page.getByRole('status')).toHaveText('Your reply is sent.');
+  await office.press('Save triage');
+  await expect(page.getByRole('status')).toHaveText('The triage is saved.');
+  expect((await her.get(`/tickets/${id}`)).body.urgency).toBe('Urgent');
+  expect((await her.get(`/tickets/${id}/messages`)).body).toMatchObject([
+    { photoId: expect.any(String) },
+  ]);
+});
+
+test('an edit outlasts a message and a cancelled session, and is listed once its form has gone', async ({
+  server,
+  office,
+}) => {
+  const { page } = office;
+  const path = `/courses/${await server.staff.course({ repeatUntil: server.typed(17 * DAY).slice(0, 10) })}`;
+  await (await server.worker()).post(`${path}/enrollments`);
+  await page.goto(`${server.url}/staff${path}#edit`);
+  await office.fill({ 'Session 3 venue': 'Garden' });
+  await page.getByLabel('Members only').check();
+  await office.follow('Messages');
+  await office.fill({ 'Message to everyone with a seat': 'Bring a pen' });
+  await office.press('Send to 1 person');
+  await expect(page.getByRole('status')).toContainText('Your message is sent');
+  await office.follow('Sessions');
+  await page.getByText('Cancel session', { exact: true }).first().click();
+  await page.getByRole('button', { name: 'Yes, cancel this session' }).first().click();
+  await expect(page.getByRole('status')).toContainText('The session is cancelled');
+  await office.follow('Edit');
+  await office.press('Save changes');
+  await expect(page.getByRole('alert')).toContainText('Cancelled');
+  await office.press('Save changes');
+  await expect(page.getByRole('status')).toContainText('Your changes are saved');
+  expect((await server.guest.get(path)).body).toMatchObject({
+    membersOnly: true,
+    sessions: [{ cancelled: true }, { venue: 'Room 2' }, { venue: 'Garden' }],
+  });
+
+  await office.follow('Edit');
+  await office.fill({ Prerequisites: 'A notebook' });
+  await page.getByText('Cancel this course').click();
+  await office.press('Yes, cancel the course');
+  await expect(page.locator('.typed')).toHaveText('PrerequisitesA notebook');
 });

@@ -8,7 +8,7 @@ import type { Reader, Trx } from '../platform/db/database';
 import type { StaffRole } from '../platform/db/tables';
 import { Refusal } from '../platform/errors';
 import { cookieOptions } from '../platform/http/cookies';
-import { sha256 } from '../platform/secrets';
+import { seal, sha256, unseal } from '../platform/secrets';
 import {
   firstValue,
   type FormValues,
@@ -85,22 +85,28 @@ function carryOut<Prepared>(
   const { name, ...outcome } =
     typeof action.outcome === 'function' ? action.outcome(values) : action.outcome;
   const isFromOurPage = HIDDEN.key in values;
-  // The key is random and is not stored, so the hash gives away nothing that was typed.
-  const requestHash = isFromOurPage ? sha256(JSON.stringify([name, id, values])) : null;
+  // The page's key is random and is not stored, so the log gives away nothing that was typed.
+  const secret = sha256(JSON.stringify([name, id, values]));
+  const requestHash = isFromOurPage ? sha256(secret) : null;
   return ctx.db.write(async (trx) => {
     // Her role was checked when the request began, and an upload can take minutes.
     const me = await getStaffRow(trx, staff.id);
     if (me.removed) throw new Refusal('UNAUTHORIZED');
     requireRole(me, action.access ?? 'coordinator');
     const earlier = requestHash && (await findLogged(trx, requestHash));
-    if (earlier) return { ...outcome, recordId: earlier.recordId ?? id };
+    if (earlier) {
+      const says = earlier.sealedMessage ? unseal(earlier.sealedMessage, secret) : outcome.says;
+      return { recordId: earlier.recordId ?? id, says };
+    }
     if (isFromOurPage && action.shown) refuseIfStale(values, await action.shown(trx, id, values));
 
     const { says = outcome.says, ...touched }: Touched = {
       recordId: id,
       ...(await action.run(trx, posted, prepared)),
     };
-    await log(trx, { ...touched, staffId: staff.id, action: name, at: ctx.now(), requestHash });
+    const sealedMessage = isFromOurPage && says !== outcome.says ? seal(says, secret) : null;
+    const line = { staffId: staff.id, action: name, at: ctx.now(), requestHash, sealedMessage };
+    await log(trx, { ...touched, ...line });
     return { recordId: touched.recordId ?? id, says };
   });
 }
@@ -144,7 +150,8 @@ export function staffAction<Prepared = void>(
     const [next = '', anchor] = leadsTo.split(/(?=#)/);
     // Back to the same page of a long list, if that is where she was.
     const from = ifStaffPage(firstValue(readForm(request.body), HIDDEN.page));
-    if (done.says) reply.setCookie(DONE_COOKIE, done.says, cookieOptions(ctx, '/staff', MINUTE_MS));
+    // The space keeps an empty message from deleting the cookie.
+    reply.setCookie(DONE_COOKIE, `${done.says} `, cookieOptions(ctx, '/staff', MINUTE_MS));
     return reply.redirect((from?.startsWith(`${next}?`) ? from : next) + (anchor ?? ''), 303);
   });
 }
@@ -154,7 +161,7 @@ export function reportOutcomes(scope: FastifyInstance, ctx: Context): void {
   scope.addHook('preHandler', async (request, reply) => {
     const done = request.cookies[DONE_COOKIE];
     if (request.method !== 'GET' || !done) return;
-    request.done = done;
+    request.done = done.trim();
     reply.clearCookie(DONE_COOKIE, cookieOptions(ctx, '/staff'));
   });
 }

@@ -2,7 +2,7 @@ import { type InputHTMLAttributes, type ReactElement, use, useId } from 'react';
 
 import { type FieldCode, isFieldCode } from '@contract/errors';
 
-import { allValues, CurrentForm, firstValue } from './form-state';
+import { allValues, CurrentForm, firstValue, HIDDEN } from './form-state';
 
 const PROBLEMS: Partial<Record<FieldCode, string>> = {
   REQUIRED: 'Fill this in.',
@@ -34,6 +34,13 @@ interface ControlProps {
   'aria-describedby': string | undefined;
 }
 
+/** A field that repeats has one, without its number. A form that only filters has none. */
+function CarriedLabel({ name, label, index }: FieldProps): ReactElement | null {
+  if (index || !(HIDDEN.key in use(CurrentForm).values)) return null;
+  const text = index === 0 ? label.replace(' 1 ', ' ') : label;
+  return <input type="hidden" name={HIDDEN.label + name} value={text} />;
+}
+
 function Field(props: FieldProps & { control(props: ControlProps): ReactElement }): ReactElement {
   const { name, label, hint, index, control } = props;
   const { values, errors } = use(CurrentForm);
@@ -54,6 +61,7 @@ function Field(props: FieldProps & { control(props: ControlProps): ReactElement 
         'aria-describedby': note ? `${id}.note` : undefined,
       })}
       {note && <small id={`${id}.note`}>{note}</small>}
+      <CarriedLabel {...{ name, label, index }} />
     </div>
   );
 }

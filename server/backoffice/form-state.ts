@@ -27,6 +27,8 @@ export const HIDDEN = {
   key: '_key',
   page: '_page',
   shown: '_shown',
+  /** Followed by a field's name. It names what was typed once the form is no longer there. */
+  label: '_label.',
 } as const;
 
 export const CurrentForm = createContext<FormState>({ values: {}, errors: {} });

@@ -4,7 +4,7 @@ import type { Reader, Trx } from '../platform/db/database';
 import type { LogRow } from '../platform/db/tables';
 
 export type LogLine = Pick<LogRow, 'staffId' | 'action' | 'at'> &
-  Partial<Pick<LogRow, 'recordId' | 'profileId' | 'requestHash'>>;
+  Partial<Pick<LogRow, 'recordId' | 'profileId' | 'requestHash' | 'sealedMessage'>>;
 
 /** Stands in for a name where a line has no `staffId`. */
 export const BY_COMMAND = 'A command on the server';
@@ -20,10 +20,10 @@ export async function log(trx: Trx, line: LogLine): Promise<void> {
 export function findLogged(
   db: Reader,
   requestHash: string,
-): Promise<Pick<LogRow, 'recordId'> | undefined> {
+): Promise<Pick<LogRow, 'staffId' | 'recordId' | 'sealedMessage'> | undefined> {
   return db
     .selectFrom('staffLog')
-    .select('recordId')
+    .select(['staffId', 'recordId', 'sealedMessage'])
     .where('requestHash', '=', requestHash)
     .executeTakeFirst();
 }
@@ -32,7 +32,7 @@ export function findLogged(
 export async function forgetInLog(trx: Trx, profileId: string): Promise<void> {
   await trx
     .updateTable('staffLog')
-    .set({ recordId: null, profileId: null })
+    .set({ recordId: null, profileId: null, sealedMessage: null })
     .where('profileId', '=', profileId)
     .execute();
 }

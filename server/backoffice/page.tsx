@@ -13,7 +13,7 @@ interface PageProps {
   back?: { label: string; href: string };
   actions?: ReactNode;
   narrow?: boolean;
-  /** For tabs, and for parts of a form that follow what is typed. */
+  /** For tabs, for a page with several forms to fill in, and for parts of a form that follow what is typed. */
   usesScript?: boolean;
   /** The address of a script that only this page needs. */
   ownScript?: string;
@@ -22,7 +22,7 @@ interface PageProps {
 
 export function Page(props: PageProps): ReactElement {
   const { title, tabTitle = title, intro, back, actions, narrow, children } = props;
-  const { staff, frame, done, returned, isFormGone } = use(Viewer);
+  const { staff, frame, done, returned, isFormGone, followsPost } = use(Viewer);
   return (
     <html lang="en" data-theme="light">
       <head>
@@ -35,7 +35,10 @@ export function Page(props: PageProps): ReactElement {
       </head>
       <body className={staff && frame ? 'framed' : undefined}>
         {staff && frame && <Sidebar frame={frame} />}
-        <main className={narrow ? 'container narrow' : 'container'}>
+        <main
+          className={narrow ? 'container narrow' : 'container'}
+          data-settling={followsPost || undefined}
+        >
           {!staff && frame?.logo && <img className="logo" src={frame.logo} alt="" />}
           {back && (
             <a className="back" href={back.href}>

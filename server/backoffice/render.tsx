@@ -19,6 +19,7 @@ export function show(reply: FastifyReply, page: ReactElement): FastifyReply {
     frame,
     url: pageAddress(reply.request),
     formKey: newToken(),
+    followsPost: reply.request.method === 'POST' || Boolean(returned) || typeof done === 'string',
   };
   const render = (isFormGone: boolean): string =>
     renderToStaticMarkup(<Viewer value={{ ...visit, isFormGone }}>{page}</Viewer>);

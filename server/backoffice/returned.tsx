@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { allValues, type FormValues, type ReturnedForm } from './form-state';
+import { allValues, firstValue, type FormValues, HIDDEN, type ReturnedForm } from './form-state';
 import { Section } from './parts';
 
 /** Why a form has come back. */
@@ -32,19 +32,14 @@ export function ReturnedNotice({ returned }: { returned: ReturnedForm }): ReactE
   );
 }
 
-const READABLE_NAMES: Record<string, string> = { body: 'Message' };
-
-export function readableName(field: string): string {
-  const words = field.replace(/[A-Z]/g, ' $&').toLowerCase();
-  return READABLE_NAMES[field] ?? words.charAt(0).toUpperCase() + words.slice(1);
-}
-
-/** For when the form itself cannot be shown. */
+/** For when the form itself cannot be shown. A post that no page drew has only its fields' names. */
 export function TypedText({ values }: { values: FormValues }): ReactElement | null {
+  const labelOf = (name: string): string | undefined =>
+    HIDDEN.key in values ? firstValue(values, HIDDEN.label + name) : name;
   const typed = Object.keys(values)
     .filter((name) => !/^_|Id$/.test(name))
-    .map((name) => [readableName(name), allValues(values, name).join('\n').trim()])
-    .filter(([, text]) => text);
+    .map((name) => [labelOf(name), allValues(values, name).join('\n').trim()])
+    .filter(([label, text]) => label && text);
   if (typed.length === 0) return null;
   return (
     <Section title="What you typed">

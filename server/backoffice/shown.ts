@@ -78,8 +78,9 @@ function merge(values: FormValues, now: Shown, before: Map<string, string>): For
 
   const keyOf = (row: FormRow): string => Object.values(row)[0] ?? '';
   const kept = rowsOf(values, Object.keys(rowsIn(now)[0] ?? {})).flatMap<FormRow>((row) => {
-    const present = now[keyOf(row)]?.row;
-    if (present) return update(keyOf(row), row, present);
+    const fact = now[keyOf(row)];
+    // One with no row, such as a cancelled session, can no longer be edited.
+    if (fact) return fact.row ? update(keyOf(row), row, fact.row) : [];
     // Either she has added it, or a colleague has removed it. Then it stays only if she edited it.
     return digestOf({ row }) === before.get(keyOf(row)) ? [] : row;
   });

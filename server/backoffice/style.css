@@ -424,6 +424,24 @@ section > form + form {
 .facts.typed {
   grid-template-columns: 1fr;
 }
+/* The second click of a double click must not land on the page that the first one led to. */
+main[data-settling] {
+  /* Important, or a browser that is asked for less motion would cut it short. */
+  animation: settling 0.5s !important;
+}
+@keyframes settling {
+  from,
+  to {
+    pointer-events: none;
+  }
+}
+
+.news {
+  display: block;
+  margin-top: 0.25rem;
+  color: var(--pico-color);
+}
+
 .was {
   display: block;
   color: var(--pico-muted-color);

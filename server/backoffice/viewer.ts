@@ -64,7 +64,7 @@ declare module 'fastify' {
     frame: Frame | null;
     /** Set it, and the next page shown has this form as it was typed. */
     returned: ReturnedForm | null;
-    /** What the action that led here did. */
+    /** What the action that led here did. Empty where the page shows that by itself. */
     done: string | null;
   }
 }
@@ -74,6 +74,8 @@ export interface Visit extends Pick<FastifyRequest, 'staff' | 'frame' | 'returne
   /** The page's own address, also when it answers a post. */
   url: string;
   formKey: string;
+  /** It has taken the place of a page whose button was just clicked. */
+  followsPost: boolean;
   /** The returned form is no longer on the page, so what was typed must be shown apart. */
   isFormGone: boolean;
 }
@@ -85,6 +87,7 @@ export const Viewer = createContext<Visit>({
   frame: null,
   url: '',
   formKey: '',
+  followsPost: false,
   isFormGone: false,
 });
 

@@ -7,7 +7,8 @@ import { receiptsJob } from '../features/notices/receipts';
 import { pushJob } from '../features/notices/sender';
 import { scrubJob } from '../features/people/jobs';
 import { deleteUnusedPictures } from '../features/pictures/service';
-import { plansToRemindOf, remindOfTomorrow } from '../features/schedule/jobs';
+import { remindOfTomorrow } from '../features/schedule/jobs';
+import { readNewsToPush } from '../features/schedule/news';
 import { staffLinkJob } from '../features/staff/jobs';
 import { dutyMailJob, dutyRepeatJob, escalationJob, repeatAlerts } from '../features/support/jobs';
 import { deleteUnsentPhotos } from '../features/support/photos';
@@ -33,13 +34,13 @@ export const LANES: Lane[] = [
   },
   {
     trouble: `Pushes are not reaching phones. ${PUSHES_WAIT}`,
-    kinds: [pushJob('expo', plansToRemindOf)],
+    kinds: [pushJob('expo', readNewsToPush)],
     firstPauseMs: 1000,
     longestPauseMs: MINUTE_MS,
   },
   {
     trouble: `Pushes are not reaching some browsers. ${PUSHES_WAIT}`,
-    kinds: [pushJob('web', plansToRemindOf)],
+    kinds: [pushJob('web', readNewsToPush)],
     firstPauseMs: 1000,
     longestPauseMs: MINUTE_MS,
   },

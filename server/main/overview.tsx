@@ -8,6 +8,7 @@ import { show } from '../backoffice/render';
 import { showTime } from '../backoffice/times';
 import { hasRole } from '../backoffice/viewer';
 import { todaySections } from '../features/door/today';
+import { stillToTell } from '../features/listings/telling-sections';
 import { Applicants } from '../features/membership/applicants';
 import { listApplicants } from '../features/membership/service';
 import { scrubJob } from '../features/people/jobs';
@@ -102,6 +103,7 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
             )}
           </Section>
         )}
+        {await stillToTell(ctx)}
         <Section title="Applications and renewals">
           <Applicants applicants={applicants.rows} zone={timeZone} />
           {applicants.hasMore && (

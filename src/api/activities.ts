@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type InfiniteData, useQuery } from '@tanstack/react-query';
 
-import type { DateRange } from '@/constants/app';
-import { localDate, now } from '@/device/clock';
+import { type DateRange, MOST_DAYS_OF_ONE_ACTIVITY } from '@/constants/app';
+import { localDate } from '@/device/calendar';
+import { useNow } from '@/device/clock';
 import type { PagedRemote, Remote } from '@/types/remote';
 import type { Activity, Booking } from '@contract/activities';
 import type { Instant, PlainDate } from '@contract/dates';
@@ -10,7 +11,7 @@ import { PAGE_SIZE } from '@contract/limits';
 import { isUpcoming, type Places } from '@contract/schedule';
 
 import { api, publicApi } from './client';
-import { periodOf } from './date-ranges';
+import { daysOf, periodOf } from './date-ranges';
 import { sharedKey } from './keys';
 import { inOrder, useListing, useListings, usePlaceWrite } from './listings';
 import type { Write } from './queries';
@@ -24,14 +25,14 @@ export interface ActivityFilter {
   category: string;
 }
 
-function matching(activities: Activity[], { range, category }: ActivityFilter): Activity[] {
-  const moment = now();
-  const { from = '', to } = periodOf(range, moment);
+function matching(
+  activities: Activity[],
+  { range, category }: ActivityFilter,
+  now: Instant,
+): Activity[] {
+  const { from = now, to } = periodOf(range, now);
   return activities
-    .filter(
-      (activity) =>
-        isUpcoming(activity, moment) && activity.startAt >= from && (!to || activity.startAt <= to),
-    )
+    .filter((activity) => isUpcoming(activity, from) && (!to || activity.startAt <= to))
     .filter((activity) => !category || activity.category === category);
 }
 
@@ -48,17 +49,21 @@ function savedActivities(): Activity[] | undefined {
 
 /** Filtered here too: saved ones end, and one may have moved since the server picked it. */
 export function useActivities(filter: ActivityFilter, freshMs = 0): PagedRemote<Activity> {
-  const { range, category } = filter;
+  const now = useNow();
+  const { from, to } = periodOf(filter.range, now);
+  const category = filter.category || undefined;
   const list = useListings<Activity>(
     'activity',
-    isFiltered(filter) ? sharedKey('filteredActivities', range, category) : sharedKey('activities'),
-    () => ({ ...periodOf(range, now()), category: category || undefined }),
+    isFiltered(filter)
+      ? sharedKey('filteredActivities', from, to, category)
+      : sharedKey('activities'),
+    () => ({ endsAfter: from, to, category }),
     freshMs,
   );
-  if (list.data) return { ...list, data: matching(list.data, filter) };
+  if (list.data) return { ...list, data: matching(list.data, filter, now) };
   // The saved list stands in until the server answers, but cannot say that there is nothing past its end.
   const saved = savedActivities();
-  const standIn = saved && matching(saved, filter);
+  const standIn = saved && matching(saved, filter, now);
   return {
     ...list,
     data: standIn?.length === 0 && saved && saved.length >= PAGE_SIZE ? undefined : standIn,
@@ -67,14 +72,19 @@ export function useActivities(filter: ActivityFilter, freshMs = 0): PagedRemote<
 
 /** The days that have something on. Those of the saved list stand in while the server cannot say. */
 export function useActivityDays(): PlainDate[] {
+  const now = useNow();
+  const today = localDate(now);
   const { data = [] } = useQuery({
-    queryKey: sharedKey('activityDays'),
+    queryKey: sharedKey('activityDays', today),
     queryFn: async () => (await publicApi.get<Instant[]>('/activity-days')).data,
     subscribed: useIsFocused(),
   });
-  const saved = savedActivities()?.filter((activity) => isUpcoming(activity, now())) ?? [];
-  const days = [...data, ...saved.map(({ startAt }) => startAt)].map(localDate);
-  return [...new Set(days)].filter((day) => day >= localDate(now())).sort();
+  const saved = savedActivities()?.filter((activity) => isUpcoming(activity, now)) ?? [];
+  const days = [
+    ...data.map(localDate),
+    ...saved.flatMap((activity) => daysOf(activity, now).slice(0, MOST_DAYS_OF_ONE_ACTIVITY)),
+  ];
+  return [...new Set(days)].filter((day) => day >= today).sort();
 }
 
 export function useActivity(id: string): Remote<Activity> {

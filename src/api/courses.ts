@@ -1,20 +1,26 @@
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
+import { useOnline } from '@/device/status';
 import type { PagedRemote, Remote } from '@/types/remote';
 import { type Enrollment, isCourseOver, type ListedCourse } from '@contract/courses';
 import type { Places } from '@contract/schedule';
 
 import { api } from './client';
 import { sharedKey } from './keys';
-import { useListing, useListings, usePlaceWrite } from './listings';
+import { inOrder, useListing, useListings, usePlaceWrite } from './listings';
 import type { Write } from './queries';
-import { replacePlace } from './schedule';
+import { replacePlace, useSchedule } from './schedule';
 
-/** Each comes with its sessions, so that it opens whole offline. */
+/** Each comes with its sessions, so that it opens whole offline. Her own stand in for a list that cannot be had. */
 export function useCourses(): PagedRemote<ListedCourse> {
   const list = useListings<ListedCourse>('course', sharedKey('courses'), () => ({
     with: 'sessions',
   }));
-  return { ...list, data: list.data?.filter((course) => !isCourseOver(course, now())) };
+  const [now, isOnline, { places }] = [useNow(), useOnline(), useSchedule()];
+  const notOver = (courses: ListedCourse[]): ListedCourse[] =>
+    courses.filter((course) => !isCourseOver(course, now));
+  if (list.data) return { ...list, data: notOver(list.data) };
+  const hers = notOver(inOrder([places.courses]));
+  return { ...list, data: hers.length > 0 && (list.error || !isOnline) ? hers : undefined };
 }
 
 export function useCourse(id: string): Remote<ListedCourse> {

@@ -1,6 +1,7 @@
 import type { DateRange } from '@/constants/app';
-import { localDate, startOfDay } from '@/device/clock';
-import { addDays, type Instant, type PlainDate } from '@contract/dates';
+import { localDate, startOfDay } from '@/device/calendar';
+import { addDays, addMs, daysBetween, type Instant, type PlainDate } from '@contract/dates';
+import type { TimeSpan } from '@contract/schedule';
 
 export interface Period {
   from?: Instant;
@@ -38,4 +39,11 @@ export function periodOf(range: DateRange | PlainDate, now: Instant): Period {
         new Date(startOfDay(addDays(range, 1))),
       );
   }
+}
+
+/** The days, from now, on which any of it falls. */
+export function daysOf({ startAt, endAt }: TimeSpan, now: Instant): PlainDate[] {
+  const first = localDate(startAt > now ? startAt : now);
+  const count = daysBetween(first, localDate(addMs(endAt, -1))) + 1;
+  return Array.from({ length: count }, (_, index) => addDays(first, index));
 }

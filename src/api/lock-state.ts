@@ -3,6 +3,7 @@ import type { InfiniteData } from '@tanstack/react-query';
 import type { QueryName } from '@/constants/storage';
 import { getLock, lockSupport, onLockChange, watchLeaving } from '@/session/support-lock';
 import type { Profile } from '@contract/accounts';
+import { showsWithoutPin } from '@contract/notice-kinds';
 import type { Notice } from '@contract/notices';
 
 import { ownKey } from './keys';
@@ -36,8 +37,8 @@ const OF_TICKETS: unknown[] = ['tickets', 'thread', 'photo'] satisfies QueryName
 function forgetTickets(): void {
   queryClient.removeQueries({ predicate: ({ queryKey }) => OF_TICKETS.includes(queryKey[1]) });
   const notices = queryClient.getQueryData<InfiniteData<Notice[]>>(ownKey('notices'));
-  if (!notices?.pages.flat().some(({ ticketId }) => ticketId)) return;
-  const pages = notices.pages.map((page) => page.filter(({ ticketId }) => !ticketId));
+  if (!notices || notices.pages.flat().every(showsWithoutPin)) return;
+  const pages = notices.pages.map((page) => page.filter(showsWithoutPin));
   queryClient.setQueryData(ownKey('notices'), { ...notices, pages });
 }
 

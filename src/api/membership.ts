@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import type { Remote } from '@/types/remote';
 import { dateInZone, type PlainDate } from '@contract/dates';
 import {
@@ -20,7 +20,7 @@ import { refetch, updateCached, useOwnQuery, type Write } from './queries';
 export type KnownMembership = MembershipCard & Partial<Membership>;
 
 export function useCharityToday(): PlainDate {
-  return dateInZone(now(), useCharity()?.timeZone ?? 'UTC');
+  return dateInZone(useNow(), useCharity()?.timeZone ?? 'UTC');
 }
 
 /** A saved card expires on its date even if the phone stays offline. */

@@ -1,20 +1,18 @@
 import type { InfiniteData } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
-import { now } from '@/device/clock';
+import { NEWS_POLL_MS } from '@/constants/timing';
+import { useScreenInView } from '@/device/status';
 import { useSession } from '@/session/store';
 import type { PagedRemote } from '@/types/remote';
-import type { Update } from '@/types/updates';
-import { currentNews, listingOf } from '@contract/current-news';
 import { MAX_PAGE_SIZE } from '@contract/limits';
-import { type Notice, NOTICE_KINDS } from '@contract/notices';
-import { isUpcoming, plansOn, type ScheduleItem } from '@contract/schedule';
+import { NOTICE_KINDS } from '@contract/notice-kinds';
+import type { Notice } from '@contract/notices';
 
-import { useCharity } from './charity';
 import { api } from './client';
 import { ownKey } from './keys';
 import { refetch, updateCached, usePages } from './queries';
 import { queryClient } from './query-client';
-import { useSchedule } from './schedule';
 
 type Pages = InfiniteData<Notice[]>;
 
@@ -31,24 +29,6 @@ export function useNotices(): PagedRemote<Notice> {
   });
   // A newer server may send kinds that this version cannot word.
   return { ...remote, data: pages?.flat().filter(({ kind }) => NOTICE_KINDS.includes(kind)) };
-}
-
-/** Her notices, ready to show. A reminder lists what is still on, and goes once nothing is. */
-export function useUpdates(): PagedRemote<Update> {
-  const notices = useNotices();
-  const schedule = useSchedule();
-  const zone = useCharity()?.timeZone ?? 'UTC';
-  const upcoming = schedule.data?.filter((item) => isUpcoming(item, now())) ?? [];
-  return {
-    ...notices,
-    data: notices.data
-      ?.map((notice): Update =>
-        notice.day ? { ...notice, plans: plansOn(upcoming, notice.day, zone) } : notice,
-      )
-      // A reply that she has read leaves no trace outside Support.
-      .filter(({ plans, kind, read }) => plans?.length !== 0 && !(kind === 'TicketReply' && read)),
-    refetch: () => Promise.all([notices.refetch(), schedule.refetch()]),
-  };
 }
 
 /** At once on the phone. If the server is not told, they come back unread, and she reads them twice. */
@@ -70,29 +50,25 @@ export function markNoticesRead(notices: Notice[]): void {
   }
 }
 
-/** What leads Home. News that could cost her a journey comes first, the soonest at the top. A reply has its row from her tickets. */
-export function mostPressing(updates: Update[]): Update[] {
-  const rank = (update: Update): number =>
-    Number(update.kind === 'Message' || update.title === undefined);
-  const startOf = ({ before, meetings }: Update): number =>
-    Date.parse((before?.[0] ?? meetings?.[0])?.startAt ?? '') || 0;
-  return currentNews(updates.filter(({ read, kind }) => !read && kind !== 'TicketReply')).sort(
-    (a, b) => rank(a) - rank(b) || startOf(a) - startOf(b),
-  );
-}
-
-/** Whether it has moved, and she has not yet seen that. */
-export function hasUnseenChange(notices: Notice[] | undefined, item: ScheduleItem): boolean {
-  return (notices ?? []).some(
-    (notice) =>
-      !notice.read &&
-      notice.before &&
-      listingOf(notice) === (item.activityId ?? item.courseId) &&
-      (item.activityId || notice.meetings?.some(({ startAt }) => startAt === item.startAt)),
-  );
-}
-
 /** A push says that something has changed, but not what. */
 export function refetchAfterPush(): void {
   void queryClient.invalidateQueries();
+}
+
+/** Asks for the newest alone, which costs her little. */
+async function lookForNews(): Promise<void> {
+  const { data } = await api.get<Notice[]>('/me/notices', { params: { limit: 1 } });
+  const known = queryClient.getQueryData<Pages>(ownKey('notices'))?.pages[0]?.[0];
+  if (Number(data[0]?.id) > Number(known?.id ?? 0)) refetchAfterPush();
+}
+
+/** For a phone that gets no pushes, while a screen stays in view. */
+export function useLookingForNews(): void {
+  const { status } = useSession();
+  const isLooking = useScreenInView() && status === 'signedIn';
+  useEffect(() => {
+    if (!isLooking) return undefined;
+    const timer = setInterval(() => void lookForNews().catch(() => undefined), NEWS_POLL_MS);
+    return () => clearInterval(timer);
+  }, [isLooking]);
 }

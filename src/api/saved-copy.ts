@@ -3,7 +3,6 @@ import type { Query, QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-que
 
 import { OWNERS, type QueryName, STORAGE_KEYS } from '@/constants/storage';
 import { SAVED_DATA_MS } from '@/constants/timing';
-import { now } from '@/device/clock';
 import { onSavedElsewhere } from '@/device/platform';
 import { ifStorageWorks, parseStored } from '@/device/stored-json';
 import { getSession, onSessionChange, viewerOf } from '@/session/store';
@@ -53,7 +52,10 @@ function hasValidCard(entries: Entry[]): boolean {
   const saved = entries.find(({ key }) => key[1] === 'membership' && mayKeep(key));
   const card = membershipCardRecord.safeParse(saved?.data).data;
   // By yesterday's date, which is safe in any zone. The screen itself goes by the charity's.
-  return card !== undefined && statusOn(card, addDays(now().slice(0, 10), -1)) === 'Active';
+  return (
+    card !== undefined &&
+    statusOn(card, addDays(new Date().toISOString().slice(0, 10), -1)) === 'Active'
+  );
 }
 
 function isProfileWithPin(key: readonly unknown[], data: unknown): boolean {

@@ -84,6 +84,7 @@ export function replacePlace(
   { activities = [], courses = [] }: Partial<Places> = {},
 ): void {
   updateCached<KnownPlaces>(ownKey('schedule'), (places = NO_PLACES) => ({
+    ...places,
     activities: [...places.activities.filter((activity) => activity.id !== id), ...activities],
     courses: [...places.courses.filter((course) => course.id !== id), ...courses],
     bare: places.bare?.filter((item) => (item.activityId ?? item.courseId) !== id),

@@ -43,6 +43,9 @@ export const DATE_RANGES = [
 ] as const;
 export type DateRange = (typeof DATE_RANGES)[number];
 
+/** So that one that lasts months does not fill the strip of days. */
+export const MOST_DAYS_OF_ONE_ACTIVITY = 14;
+
 export const STACK_OPTIONS = {
   headerShown: false,
   // On the web a screen scrolls only with this, and a detached list loses her place.

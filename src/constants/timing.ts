@@ -11,6 +11,10 @@ export const CHARITY_FRESH_MS = 10 * MINUTE_MS;
 /** Home's offers are no reason to pay for the whole list each time that she comes back to it. */
 export const SUGGESTIONS_FRESH_MS = 10 * MINUTE_MS;
 export const SAVED_DATA_MS = 30 * DAY_MS;
+/** How often screens look at the clock. They are drawn again only when the minute has changed. */
+export const CLOCK_CHECK_MS = 5_000;
+/** How often a screen that shows news asks whether there is more. */
+export const NEWS_POLL_MS = 15_000;
 export const DIALOG_FADE_MS = 150;
 
 /** A dialog ignores taps this long, so that the second of a double tap does not answer it. */

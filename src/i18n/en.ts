@@ -153,7 +153,6 @@ export const en = {
   seatsLeft: { one: '%{count} seat left', other: '%{count} seats left' },
   capacity: 'Total seats',
   full: 'Full',
-  free: 'Free',
   payAtVenue: 'Pay at the venue',
   everyone: 'Everyone can join',
   membersOnly: 'Members only',

@@ -1,7 +1,9 @@
-import { localDate, now, startOfDay, twoDigits } from '@/device/clock';
+import { localDate, startOfDay, twoDigits } from '@/device/calendar';
+import { useNow } from '@/device/clock';
 import { type CourseSession, weeklySession } from '@contract/courses';
 import { daysBetween, type Instant, type PlainDate } from '@contract/dates';
 import type { Language } from '@contract/languages';
+import { showPrice } from '@contract/listings';
 import type { TimeSpan } from '@contract/schedule';
 
 import { textsIn, translator, useLanguage } from './translate';
@@ -29,7 +31,7 @@ export interface Format {
 const NO_BREAK_SPACE = '\u00a0';
 
 /** Moments are shown in the phone's zone. Plain dates are shown as they are. */
-export function formatter(language: Language): Format {
+export function formatter(language: Language, now: Instant): Format {
   const t = translator(language);
   const { weekdays, everyWeekday, months } = textsIn(language);
 
@@ -44,7 +46,7 @@ export function formatter(language: Language): Format {
   };
   const day = (instant: Instant): string => {
     const values = parts(instant);
-    return values.year === parts(now()).year
+    return values.year === parts(now).year
       ? t('formatDay', values)
       : `${values.weekday} ${t('formatDate', values)}`;
   };
@@ -61,10 +63,7 @@ export function formatter(language: Language): Format {
   const hours = ({ startAt, endAt }: TimeSpan): string =>
     `${time(startAt)} – ${day(startAt) === day(endAt) ? time(endAt) : dayAndTime(endAt)}`;
 
-  const price: Format['price'] = (amount, currency = '') =>
-    amount === 0
-      ? t('free')
-      : `${currency} ${amount.toFixed(Number.isInteger(amount) ? 0 : 2)}`.trim();
+  const price: Format['price'] = (amount, currency) => showPrice(amount, currency, t('free'));
 
   return {
     parts,
@@ -78,7 +77,7 @@ export function formatter(language: Language): Format {
     },
     weekday: (date) => day(startOfDay(date)),
     distance(instant) {
-      const days = daysBetween(localDate(now()), localDate(instant));
+      const days = daysBetween(localDate(now), localDate(instant));
       return days > 1 ? t('inDays', { days }) : t(days === 1 ? 'tomorrow' : 'today');
     },
     rhythm(sessions = []) {
@@ -86,7 +85,7 @@ export function formatter(language: Language): Format {
       const first = weeklySession(sessions, (session) => `${weekdayOf(session)} ${hours(session)}`);
       return first && { days: everyWeekday[weekdayOf(first)] ?? '', hours: hours(first) };
     },
-    start: (instant) => t(instant > now() ? 'startsOn' : 'startedOn', { day: day(instant) }),
+    start: (instant) => t(instant > now ? 'startsOn' : 'startedOn', { day: day(instant) }),
     price,
     fee: (amount, currency) =>
       price(amount, currency) + (amount === 0 ? '' : ` · ${t('payAtVenue')}`),
@@ -94,5 +93,5 @@ export function formatter(language: Language): Format {
 }
 
 export function useFormat(): Format {
-  return formatter(useLanguage());
+  return formatter(useLanguage(), useNow());
 }

@@ -148,7 +148,6 @@ export const id: Texts = {
   seatsLeft: { one: 'Sisa %{count} tempat', other: 'Sisa %{count} tempat' },
   capacity: 'Jumlah tempat',
   full: 'Penuh',
-  free: 'Gratis',
   payAtVenue: 'Bayar di tempat',
   everyone: 'Semua boleh ikut',
   membersOnly: 'Khusus anggota',

@@ -146,7 +146,6 @@ export const my: Texts = {
   seatsLeft: { one: '%{count} နေရာ ကျန်သည်', other: '%{count} နေရာ ကျန်သည်' },
   capacity: 'နေရာ စုစုပေါင်း',
   full: 'ပြည့်ပြီ',
-  free: 'အခမဲ့',
   payAtVenue: 'ရောက်မှ ပေးပါ',
   everyone: 'အားလုံး ပါဝင်နိုင်သည်',
   membersOnly: 'အသင်းဝင် သီးသန့်',

@@ -149,7 +149,6 @@ export const ta: Texts = {
   seatsLeft: { one: '%{count} இடம் உள்ளது', other: '%{count} இடங்கள் உள்ளன' },
   capacity: 'மொத்த இடங்கள்',
   full: 'இடம் இல்லை',
-  free: 'இலவசம்',
   payAtVenue: 'நேரில் செலுத்தவும்',
   everyone: 'அனைவரும் சேரலாம்',
   membersOnly: 'உறுப்பினர் மட்டும்',

@@ -150,7 +150,6 @@ export const tl: Texts = {
   seatsLeft: { one: '%{count} puwesto pa', other: '%{count} puwesto pa' },
   capacity: 'Kabuuang puwesto',
   full: 'Puno na',
-  free: 'Libre',
   payAtVenue: 'Magbayad doon',
   everyone: 'Puwedeng sumali ang lahat',
   membersOnly: 'Miyembro lang',

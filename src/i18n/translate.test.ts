@@ -37,7 +37,7 @@ test.each([
     startAt: new Date(2090, 0, 1, 0, 5).toISOString(),
     endAt: new Date(2090, 0, 1, 13).toISOString(),
   };
-  expect(formatter(language).span(span)).toBe(expected);
+  expect(formatter(language, '2027-06-12T04:00:00.000Z').span(span)).toBe(expected);
 });
 
 test('counts, names with special characters and unknown error codes read properly', () => {

@@ -1,10 +1,4 @@
-import type { Notice } from '@contract/notices';
 import type { ScheduleItem } from '@contract/schedule';
-
-export interface Update extends Notice {
-  /** For a reminder: what she still has on its day. */
-  plans?: ScheduleItem[];
-}
 
 /** What an activity's or course's picture is chosen by. A course has no category. */
 export interface Pictured {

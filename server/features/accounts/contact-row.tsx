@@ -8,14 +8,24 @@ interface ContactRowProps {
   target?: '_blank';
   contact: Contact;
   note?: string;
+  /** Under her phone and language. */
+  below?: ReactNode;
   children?: ReactNode;
 }
 
-export function ContactRow({ id, target, contact, note, children }: ContactRowProps): ReactElement {
+export function ContactRow({
+  id,
+  target,
+  contact,
+  note,
+  below,
+  children,
+}: ContactRowProps): ReactElement {
   const detail = (
     <>
       <Phone number={contact.phone} />
       {` · ${LANGUAGE_NAMES[contact.language]}${note ? ` · ${note}` : ''}`}
+      {below}
     </>
   );
   return (

@@ -18,10 +18,9 @@ import { showFee } from '../listings/form';
 import { Summary } from '../listings/summary';
 import { ReasonFields, WhoWillBeTold } from '../listings/telling-forms';
 import { tellingTabs } from '../listings/telling-sections';
-import { countUntold } from '../listings/unseen';
 import { listAttendees, saysCannotCome } from './bookings';
 import { wasBooked } from './changes';
-import { activityFacts, ActivityForm, type Reaches, ReachField } from './form';
+import { activityFacts, ActivityForm, type Reaches, ReachField, weekFacts } from './form';
 import { countBookers, laterIn, listSeries } from './series';
 import { getActivityRow, toActivity } from './service';
 
@@ -48,7 +47,6 @@ export function ActivityRowLink(props: {
   zone: string;
   now: Instant;
   title?: string;
-  untold?: number;
 }): ReactElement {
   const { activity, zone, now, title = activity.title } = props;
   return (
@@ -57,7 +55,6 @@ export function ActivityRowLink(props: {
       title={title}
       detail={`${showHours(activity, zone)} · ${activity.venue}`}
     >
-      {Boolean(props.untold) && <Tag tone="waiting">{`${props.untold} to tell`}</Tag>}
       <ActivityTags activity={activity} now={now} />
       <Fullness taken={activity.bookedCount} of={activity.capacity} />
     </Row>
@@ -163,16 +160,11 @@ export async function activityPage(
       )}
     </>
   );
-  const untold = await Promise.all(
-    series.map((week) => (week.id === id ? 0 : countUntold(db, { activityId: week.id }))),
-  );
-  const untoldInSeries = untold.reduce((sum, count) => sum + count, 0);
   const weeks = series.length > 1 && (
     <Section title="The weekly series">
       <List empty="">
-        {series.map((week, index) => (
+        {series.map((week) => (
           <ActivityRowLink
-            untold={untold[index]}
             key={week.id}
             activity={toActivity(week)}
             title={showDay(week.startAt, zone)}
@@ -181,6 +173,20 @@ export async function activityPage(
           />
         ))}
       </List>
+      {later.length > 0 && !row.cancelled && (
+        <Confirm
+          summary="Make the later ones like this one"
+          action={`/staff/activities/${id}/make-alike`}
+          button="Yes, make them alike"
+          tone="outline"
+          shown={{ ...shown, ...weekFacts(later, charity) }}
+        >
+          <p>
+            Each later one keeps its day, and gets everything else from this one: hours, venue, fee,
+            capacity, words and photo. Whoever has booked is told of a new time, venue or fee.
+          </p>
+        </Confirm>
+      )}
     </Section>
   );
   const edit = !row.cancelled && (
@@ -216,7 +222,7 @@ export async function activityPage(
         tabs={[
           { id: 'people', name: 'Booked', content: await attendeeSection(ctx, activity, request) },
           ...telling.tabs,
-          { id: 'series', name: 'Series', count: untoldInSeries, content: weeks },
+          { id: 'series', name: 'Series', content: weeks },
           { id: 'edit', name: 'Edit', content: edit },
         ]}
       />

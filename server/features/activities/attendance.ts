@@ -3,13 +3,15 @@ import type { SelectQueryBuilder } from 'kysely';
 import { canCancel } from '@contract/activities';
 import type { Attendance } from '@contract/attendance';
 import type { Instant } from '@contract/dates';
+import { termsOf } from '@contract/listings';
 
 import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { Tables } from '../../platform/db/tables';
 import { noLongerApplies, Refusal } from '../../platform/errors';
 import { refuseIfFarAhead, requireMemberAtDesk } from '../listings/attendance';
-import { BOOKED } from '../listings/news';
+import { BOOKED, seatNews } from '../listings/news';
+import { tell } from '../notices/tell';
 import {
   addBooking,
   getBooking,
@@ -20,6 +22,7 @@ import {
   takeSeat,
   updateBooking,
 } from './bookings';
+import { activitySubject } from './changes';
 import { getLiveActivity } from './service';
 
 // Someone who is absent, or cannot come, keeps her seat until staff need it for somebody else.
@@ -58,7 +61,7 @@ async function findSeat(trx: Trx, activityId: string): Promise<boolean> {
   return unused !== undefined;
 }
 
-/** At any time, after closing too. Gives the booking's id, which may be one that she had. */
+/** At any time, after closing too, and she is told. Gives the booking's id, which may be one that she had. */
 export async function bookAsStaff(
   ctx: Context,
   trx: Trx,
@@ -67,8 +70,13 @@ export async function bookAsStaff(
 ): Promise<string> {
   const activity = await getLiveActivity(trx, seat.activityId);
   const [existing] = await liveBooking(trx, seat);
+  const tellHer = (): Promise<void> => {
+    const news = seatNews(activitySubject(activity), 'Booked', termsOf(activity), ctx.now());
+    return tell(trx, seat.profileId, news, ctx.now(), { isAtDoor: walkIn });
+  };
   if (existing) {
     if (existing.attendance === 'Attended') return existing.id;
+    if (existing.cannotCome || existing.seatGiven) await tellHer();
     await updateBooking(trx, existing.id, { cannotCome: 0 });
     await setAttendance(trx, existing.id, null);
     return existing.id;
@@ -81,6 +89,7 @@ export async function bookAsStaff(
   }
   const { id } = await addBooking(trx, seat, ctx.now());
   if (walkIn) await updateBooking(trx, id, { walkIn: 1 });
+  await tellHer();
   return id;
 }
 

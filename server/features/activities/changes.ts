@@ -57,12 +57,7 @@ export async function editActivity(
     .where('id', '=', stored.id)
     .execute();
   const subject = activitySubject(await getActivity(trx, stored.id));
-  await tellOfChange(
-    trx,
-    subject,
-    { before: before.meetings, after: after.meetings, isSpelling },
-    now,
-  );
+  await tellOfChange(trx, subject, { before, after, isSpelling }, now);
 }
 
 /** Its bookings stay as they are, so that it keeps its place in her schedule. */

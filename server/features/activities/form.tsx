@@ -22,7 +22,8 @@ import { type Repeat, WEEK_DAYS, wholeWeeksPast } from '../listings/weekly';
 import { readRepeats, ShowDaysButton, WeeklyFields } from '../listings/weekly-fields';
 import { line, LINE_HINT, TitleFields, TranslationFields } from '../listings/words';
 import { CoverField } from '../pictures/photo-field';
-import { type Reach, shiftActivity } from './series';
+import { shiftActivity } from './carrying';
+import type { Reach } from './series';
 import { type ActivityFields, toActivity } from './service';
 
 /** An activity keeps its category even after the charity stops offering it. */
@@ -151,7 +152,7 @@ export function ActivityForm({
       {reaches && (
         <ReachField
           {...reaches}
-          hint="Later ones get what you change here. Save with no change to make them all like this one."
+          hint="Later ones get each thing that you change, unless they have their own."
         />
       )}
       <TitleFields />

@@ -31,6 +31,7 @@ const activityQuery = pageQuery.extend({
   ...languageQuery.shape,
   from: optional(instant),
   to: optional(instant),
+  endsAfter: optional(instant),
   category: optional(anyText),
 });
 

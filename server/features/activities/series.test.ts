@@ -14,6 +14,8 @@ const clock = (instant, zone = ZONE) => DateTime.fromISO(instant, { zone }).toFo
 const all = async () => (await server.guest.get('/activities')).body;
 const column = async (name) => (await all()).map((activity) => activity[name]);
 const edit = async ({ id }, fields) => (await server.staff.form(`/activities/${id}`)).send(fields);
+const said = async (answer) =>
+  wordsOf(/role="status">(.*?)<\/p>/.exec((await server.staff.follow(answer)).text)[1]);
 
 async function fourWeeks(fields = {}) {
   const id = await server.staff.activity({ ...FIRST, repeatUntil: '2027-11-07', ...fields });
@@ -126,10 +128,62 @@ test('a week’s own day and time outlast what is not about them, and a slip can
   expect(clock((await column('bookingClosesAt'))[2])).toBe('10-31 13:00');
 
   await edit(weeks[1], { venue: 'Garden' });
-  expect((await server.staff.follow(await edit(weeks[1], { applyTo: 'later' }))).text).toContain(
-    'for 3 days',
-  );
+  expect(await said(await edit(weeks[1], { applyTo: 'later' }))).toContain('You changed nothing');
+  expect(await column('venue')).toEqual(['Hall', 'Garden', 'Hall', 'Hall']);
+  const page = `/activities/${weeks[1].id}`;
+  const alike = await (await server.staff.form(page, `${page}/make-alike`)).send();
+  expect(await said(alike)).toContain('That changed 2 days');
   expect(await column('venue')).toEqual(['Hall', 'Garden', 'Garden', 'Garden']);
+  expect(await starts()).toEqual(['10-17 11:00', '10-24 11:00', '10-31 11:00', '11-07 11:00']);
+});
+
+test('mending a venue’s spelling leaves a week’s own venue alone, and says so, also to a double click', async () => {
+  const weeks = await fourWeeks();
+  await edit(weeks[2], { venue: 'Garden' });
+  const form = await server.staff.form(`/activities/${weeks[0].id}`);
+  for (const _click of [1, 2]) {
+    expect(
+      await said(await form.send({ venue: 'Main hall', sameVenue: 'on', applyTo: 'later' })),
+    ).toBe('Your changes are saved, for 3 days. Sun 31 Oct 2027 kept its own venue.');
+  }
+  expect(await column('venue')).toEqual(['Main hall', 'Main hall', 'Garden', 'Main hall']);
+});
+
+test('each language is a value of its own', async () => {
+  const weeks = await fourWeeks({ title_my: 'အက' });
+  await edit(weeks[2], { title_my: 'ပွဲ' });
+  await edit(weeks[0], { title_tl: 'Sayaw', applyTo: 'later' });
+  await edit(weeks[1], { title_my: '', applyTo: 'later' });
+  const tl = { title: 'Sayaw' };
+  expect(await column('translations')).toEqual([
+    { tl, my: { title: 'အက' } },
+    { tl },
+    { tl, my: { title: 'ပွဲ' } },
+    { tl },
+  ]);
+});
+
+test('a postponed week stays when the series changes its day, and no two weeks meet on one', async () => {
+  const weeks = await fourWeeks({ bookingClosesAt: '2027-10-16T20:00' });
+  const on = (day) => ({ startAt: `2027-${day}T10:00`, endAt: `2027-${day}T12:00` });
+  await edit(weeks[1], on('10-30'));
+  const refused = await edit(weeks[0], { ...on('10-16'), applyTo: 'later' });
+  expect(wordsOf(refused.text)).toContain('two of the series would be on Sat 30 Oct 2027');
+
+  await edit(weeks[1], on('10-28'));
+  expect(await said(await edit(weeks[0], { ...on('10-16'), applyTo: 'later' }))).toContain(
+    'Thu 28 Oct 2027 kept its own day.',
+  );
+  expect((await column('startAt')).map((time) => clock(time))).toEqual([
+    '10-16 10:00',
+    '10-28 10:00',
+    '10-30 10:00',
+    '11-06 10:00',
+  ]);
+  expect((await column('bookingClosesAt')).map((time) => clock(time)).slice(2)).toEqual([
+    '10-29 20:00',
+    '11-05 20:00',
+  ]);
 });
 
 test('a colleague’s change to a later one, a mistyped year and a span over a week each stop the form', async () => {

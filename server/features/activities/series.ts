@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
-import { addMs, dateInZone, DAY_MS, daysBetween, type PlainDate } from '@contract/dates';
+import { addMs, DAY_MS, type Instant } from '@contract/dates';
 import { isUpcoming } from '@contract/schedule';
 
 import { showDay } from '../../backoffice/times';
@@ -8,11 +9,13 @@ import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 import type { ActivityRow } from '../../platform/db/tables';
-import { invalid, noLongerApplies } from '../../platform/errors';
+import { invalid, noLongerApplies, Refusal } from '../../platform/errors';
+import { groupBy } from '../../platform/group-by';
 import { changesDay, refuseToMoveIfMarked } from '../listings/marks';
 import { BOOKED, type Editing, type Reason } from '../listings/news';
-import { type Repeat, shiftSpan, shiftTime, WEEK_DAYS } from '../listings/weekly';
+import type { Repeat } from '../listings/weekly';
 import { forgetCannotCome } from './attendance';
+import { carryOver, madeAlike, shiftActivity } from './carrying';
 import {
   cancelActivity,
   deleteActivity,
@@ -20,17 +23,11 @@ import {
   publishActivity,
   wasBooked,
 } from './changes';
-import { type ActivityFields, getActivityRow, toActivity } from './service';
+import { type ActivityFields, fieldsOf, getActivityRow, toActivity } from './service';
 
 const ALMOST_A_YEAR_MS = 330 * DAY_MS;
 
 export type Reach = 'this' | 'later';
-
-export function shiftActivity(fields: ActivityFields, days: number, zone: string): ActivityFields {
-  const span = shiftSpan(fields, days, zone);
-  const closesAt = shiftTime(fields.bookingClosesAt, days, zone);
-  return { ...fields, ...span, bookingClosesAt: closesAt < span.startAt ? closesAt : span.startAt };
-}
 
 /** Gives the id of the first. */
 export async function publishSeries(
@@ -86,58 +83,60 @@ export async function countBookers(db: Reader, activities: ActivityRow[]): Promi
   return count;
 }
 
-type Times = Pick<ActivityFields, 'startAt' | 'endAt' | 'bookingClosesAt'>;
-
-function leadOf({ startAt, bookingClosesAt }: Times): number {
-  return Date.parse(startAt) - Date.parse(bookingClosesAt);
+interface WeekEdit {
+  row: ActivityRow;
+  fields: ActivityFields;
 }
 
-/** The edited one's times, on the later one's day or, if the day was changed, in its week. */
-function timesFor(
-  from: ActivityRow,
-  edited: ActivityFields,
-  later: ActivityRow,
+/** Saves those that differ, or none. Gives how many. */
+async function saveWeeks(
+  trx: Trx,
+  all: WeekEdit[],
+  editing: Editing,
   zone: string,
-): Times {
-  const dayOf = ({ startAt }: Times): PlainDate => dateInZone(startAt, zone);
-  const apart = daysBetween(dayOf(from), dayOf(later));
-  const days =
-    dayOf(edited) === dayOf(from) ? apart : Math.max(Math.round(apart / WEEK_DAYS), 1) * WEEK_DAYS;
-  const { startAt, endAt, bookingClosesAt } = shiftActivity(edited, days, zone);
-  return { startAt, endAt, bookingClosesAt };
+): Promise<number> {
+  const edits = all.filter(({ row, fields }) => !isDeepStrictEqual(fieldsOf(row), fields));
+  const overfull = edits.filter(({ row, fields }) => row.bookedCount > fields.capacity);
+  if (overfull.length > 0) {
+    const named = overfull.map(({ row }) => `${showDay(row.startAt, zone)} (${row.bookedCount})`);
+    const message = `Nothing was changed. Capacity cannot be below the seats taken on ${named.join(', ')}.`;
+    throw new Refusal('VALIDATION', { message });
+  }
+  for (const { row, fields } of edits) {
+    if (changesDay(row, fields.startAt, zone)) {
+      await refuseToMoveIfMarked(trx, row, zone);
+      await forgetCannotCome(trx, row.id);
+    }
+    await editActivity(trx, toActivity(row), fields, editing);
+  }
+  return edits.length;
 }
 
-/**
- * Carries over only what was changed, so that a week with its own venue keeps it when the title is
- * mended. With nothing changed, she can only mean that the later ones should be like this one.
- */
-function carryOver(
-  from: ActivityRow,
-  edited: ActivityFields,
-  later: ActivityRow,
-  zone: string,
-): ActivityFields {
-  const names = Object.keys(edited) as (keyof ActivityFields)[];
-  const changed = names.filter((name) => edited[name] !== from[name]);
-  const times = timesFor(from, edited, later, zone);
-  if (changed.length === 0) return { ...edited, ...times };
-  const fields = Object.fromEntries(
-    names.map((name) => [name, (changed.includes(name) ? edited : later)[name]]),
-  ) as ActivityFields;
-  const { startAt, endAt } =
-    changed.includes('startAt') || changed.includes('endAt') ? times : later;
-  const lead = leadOf(leadOf(edited) === leadOf(from) ? later : times);
-  return { ...fields, startAt, endAt, bookingClosesAt: addMs(startAt, -lead) };
+/** A week that keeps its own day may be where another is being moved to. */
+function refuseIfDaysCollide(edits: WeekEdit[], zone: string): void {
+  const byDay = groupBy(edits, ({ fields }) => showDay(fields.startAt, zone));
+  for (const [day, weeks] of byDay) {
+    if (new Set(weeks.map(({ row }) => showDay(row.startAt, zone))).size > 1)
+      throw invalid({
+        startAt: `Nothing was changed, because two of the series would be on ${day}. Move or cancel one of them first.`,
+      });
+  }
 }
 
-/** This and the next give how many later ones they reached. */
+export interface SeriesOutcome {
+  /** How many weeks were changed. */
+  count: number;
+  /** The later ones that kept a value of their own. */
+  exceptions: { startAt: Instant; kept: string[] }[];
+}
+
 export async function editSeries(
   ctx: Context,
   trx: Trx,
   id: string,
   edited: ActivityFields,
   { reach, ...editing }: Editing & { reach: Reach },
-): Promise<number> {
+): Promise<SeriesOutcome> {
   const zone = ctx.charity.timeZone;
   const [first, ...later] = await within(trx, id, reach);
   const isYearLater =
@@ -147,24 +146,29 @@ export async function editSeries(
       startAt: 'This moves people who have booked by about a year. Check the year.',
     });
   }
-  const edits = later.map((row) => ({ row, fields: carryOver(first, edited, row, zone) }));
-  const overfull = edits.filter(({ row, fields }) => row.bookedCount > fields.capacity);
-  if (overfull.length > 0) {
-    const named = overfull.map(({ row }) => `${showDay(row.startAt, zone)} (${row.bookedCount})`);
-    throw invalid({
-      capacity: `Nothing was changed. Capacity cannot be below the seats taken on ${named.join(', ')}.`,
-    });
-  }
-  for (const { row, fields } of [{ row: first, fields: edited }, ...edits]) {
-    if (changesDay(row, fields.startAt, zone)) {
-      await refuseToMoveIfMarked(trx, row, zone);
-      await forgetCannotCome(trx, row.id);
-    }
-    await editActivity(trx, toActivity(row), fields, editing);
-  }
-  return later.length;
+  const carried = later.map((row) => ({
+    row,
+    ...carryOver({ before: first, after: edited }, fieldsOf(row), zone),
+  }));
+  const edits = [{ row: first, fields: edited }, ...carried];
+  refuseIfDaysCollide(edits, zone);
+  return {
+    count: await saveWeeks(trx, edits, editing, zone),
+    exceptions: carried
+      .filter(({ kept }) => kept.length > 0)
+      .map(({ fields, kept }) => ({ startAt: fields.startAt, kept })),
+  };
 }
 
+/** Gives how many differed. Each keeps its day. */
+export async function makeLaterAlike(ctx: Context, trx: Trx, id: string): Promise<number> {
+  const zone = ctx.charity.timeZone;
+  const [model, ...later] = await within(trx, id, 'later');
+  const edits = later.map((row) => ({ row, fields: madeAlike(fieldsOf(row), model, zone) }));
+  return saveWeeks(trx, edits, { now: ctx.now() }, zone);
+}
+
+/** Gives how many later ones it reached. */
 export async function cancelSeries(
   ctx: Context,
   trx: Trx,

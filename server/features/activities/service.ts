@@ -25,12 +25,18 @@ export type ActivityFields = Omit<
 export interface ActivityFilter extends PageQuery {
   from?: Instant;
   to?: Instant;
+  endsAfter?: Instant;
   category?: string;
   language?: Language;
 }
 
 const DAYS_LISTED = 30;
 const END_OF_TIME = '9999-12-31T23:59:59.999Z';
+
+export function fieldsOf(row: ActivityRow): ActivityFields {
+  const { id, seriesId, bookedCount, cancelled, minutes, version, termsVersion, ...fields } = row;
+  return fields;
+}
 
 export function toActivity(row: ActivityRow): Activity & Versions {
   const seatStatus = row.bookedCount < row.capacity ? 'Open' : 'Full';
@@ -99,12 +105,13 @@ export async function earliestStartUnderWay(db: Reader, now: Instant): Promise<I
 
 /** One page of the list. All that can change on it shows in `state`, which costs a tenth as much to read. */
 export async function findPage(ctx: Context, filter: ActivityFilter): Promise<Source<Activity[]>> {
-  const [db, now] = [ctx.db.read, ctx.now()];
+  const db = ctx.db.read;
+  const { endsAfter = filter.from ? '' : ctx.now() } = filter;
   const { to = END_OF_TIME, category = '', limit, language } = filter;
-  const from = filter.from ?? (await earliestStartUnderWay(db, now));
+  const from = filter.from ?? (await earliestStartUnderWay(db, endsAfter));
   const last = await cursorAfter(db, 'activities', filter.after);
   const { startAt, id } = last.startAt < from ? { startAt: from, id: '' } : last;
-  const values = { startAt, id, to, endsAfter: filter.from ? '' : now, category, limit };
+  const values = { startAt, id, to, endsAfter, category, limit };
   const list = category ? LISTS.inCategory : LISTS.all;
   return {
     state: (await list.state(db, values))[0]?.state ?? '',

@@ -10,8 +10,10 @@ import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { List, Section } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
+import type { Shown } from '../../backoffice/shown';
 import { showDay } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
+import type { Reader } from '../../platform/db/database';
 import { groupBy } from '../../platform/group-by';
 import type { ById } from '../../platform/http/route-options';
 import { messageAction } from '../listings/staff';
@@ -35,10 +37,33 @@ import {
   deleteSeries,
   editSeries,
   listSeries,
+  makeLaterAlike,
   publishSeries,
+  type Reach,
+  type SeriesOutcome,
   within,
 } from './series';
 import { activitiesForStaff, getActivity, getActivityRow, getLiveActivity } from './service';
+
+/** The message travels in a cookie, which has little room. */
+const EXCEPTIONS_NAMED = 12;
+
+function dayCount(count: number): string {
+  return count === 1 ? '1 day' : `${count} days`;
+}
+
+function wordOutcome({ count, exceptions }: SeriesOutcome, zone: string): string {
+  if (count === 0)
+    return 'You changed nothing. To make the later ones like this one, use the button under Series.';
+  const byValues = groupBy(exceptions.slice(0, EXCEPTIONS_NAMED), ({ kept }) => kept.join(', '));
+  const leftAlone = [...byValues].map(([values, weeks]) => {
+    const days = weeks.map(({ startAt }) => showDay(startAt, zone)).join(', ');
+    return ` ${days} kept ${weeks.length === 1 ? 'its' : 'their'} own ${values}.`;
+  });
+  const more = exceptions.length - EXCEPTIONS_NAMED;
+  const rest = more > 0 ? ` So did ${more} more: see Series.` : '';
+  return `Your changes are saved, for ${dayCount(count)}.${leftAlone.join('')}${rest}`;
+}
 
 function Programme({
   activities,
@@ -135,12 +160,14 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
     page: () => newPage(),
   });
 
+  async function shownWithin(db: Reader, id: string, reach: Reach): Promise<Shown> {
+    const [, ...later] = await within(db, id, reach);
+    return { ...(await onItsPage.shown(db, id)), ...weekFacts(later, charity) };
+  }
+
   staffAction(staff, ctx, '/activities/:id', {
     ...onItsPage,
-    async shown(db, id, values) {
-      const [, ...later] = await within(db, id, readReach(values));
-      return { ...(await onItsPage.shown(db, id)), ...weekFacts(later, charity) };
-    },
+    shown: (db, id, values) => shownWithin(db, id, readReach(values)),
     upload: coverUpload(ctx),
     ...telling(
       { name: 'activity.edit', says: 'Your changes are saved.' },
@@ -151,8 +178,23 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
           isSpelling: isSpellingOnly(values),
           reach: readReach(values),
         };
-        const later = await editSeries(ctx, trx, id, fields, editing);
-        return later > 0 ? `Your changes are saved, for ${later + 1} days.` : undefined;
+        const outcome = await editSeries(ctx, trx, id, fields, editing);
+        return editing.reach === 'later' ? wordOutcome(outcome, charity.timeZone) : undefined;
+      },
+    ),
+  });
+
+  staffAction(staff, ctx, '/activities/:id/make-alike', {
+    ...onItsPage,
+    shown: (db, id) => shownWithin(db, id, 'later'),
+    ...telling(
+      { name: 'activity.makeAlike', says: 'The later ones were already like this one.' },
+      async (trx, { id }) => {
+        await getLiveActivity(trx, id);
+        const count = await makeLaterAlike(ctx, trx, id);
+        return count > 0
+          ? `The later ones are now like this one. That changed ${dayCount(count)}.`
+          : undefined;
       },
     ),
   });

@@ -11,13 +11,18 @@ import { noLongerApplies, Refusal } from '../../platform/errors';
 import { refuseIfFarAhead, requireMemberAtDesk } from '../listings/attendance';
 import { addEnrollment, getEnrollment, liveEnrollment, type Place } from './enrollments';
 import { getLiveCourse } from './service';
-import { promote, takeSeat } from './waitlist';
+import { promote, takeSeat, tellOfSeat } from './waitlist';
 
 /** Of the sessions where attendance was taken. */
 export const SHARE_TO_COMPLETE = 3 / 4;
 
-/** At any time, after the start too, and from the waitlist. Gives the enrollment's id. */
-export async function enrollAsStaff(ctx: Context, trx: Trx, place: Place): Promise<string> {
+/** At any time, after the start too, and from the waitlist. She is told. Gives the enrollment's id. */
+export async function enrollAsStaff(
+  ctx: Context,
+  trx: Trx,
+  place: Place,
+  { walkIn = false } = {},
+): Promise<string> {
   const course = await getLiveCourse(trx, place.courseId, ctx.now());
   const [existing] = await liveEnrollment(trx, place);
   if (existing?.status === 'Enrolled') return existing.id;
@@ -26,7 +31,8 @@ export async function enrollAsStaff(ctx: Context, trx: Trx, place: Place): Promi
     throw new Refusal('FULL', {
       message: `All ${course.capacity} seats are taken. A coordinator can remove someone, or raise the capacity.`,
     });
-  if (existing) await promote(trx, existing, ctx.now());
+  if (existing) await promote(trx, existing.id, ctx.now());
+  await tellOfSeat(trx, place, existing ? 'Promoted' : 'Booked', ctx.now(), { isAtDoor: walkIn });
   return (existing ?? (await addEnrollment(trx, place, 'Enrolled', ctx.now()))).id;
 }
 

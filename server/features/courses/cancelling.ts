@@ -6,6 +6,7 @@ import { isIn } from '../../platform/db/lists';
 import { noLongerApplies } from '../../platform/errors';
 import { refuseToCancelIfAttended } from '../listings/marks';
 import { LIVE, newsOf, type Reason, tellOfChange } from '../listings/news';
+import { movedClosing } from '../listings/times';
 import { nextVersion } from '../listings/versions';
 import { tellAll } from '../notices/tell';
 import { listGraduates } from './attendance';
@@ -66,17 +67,21 @@ export async function cancelSession(
   if (session.cancelled) throw noLongerApplies('This session is already cancelled.');
   await refuseToCancelIfAttended(trx, [id]);
   const sessions = course.sessions.filter((other) => other.id !== id);
-  const after = termsOf({ ...course, sessions });
+  const [before, after] = [termsOf(course), termsOf({ ...course, sessions })];
   if (after.meetings.length === 0)
     throw noLongerApplies('This is its only session. Cancel the course instead.');
   await trx.updateTable('courseSessions').set({ cancelled: 1 }).where('id', '=', id).execute();
+  const summary = summarise(after.meetings);
+  const enrollClosesAt = movedClosing(
+    { ...course, closesAt: course.enrollClosesAt },
+    summary.startAt,
+  );
   await trx
     .updateTable('courses')
-    .set({ ...summarise(after.meetings), ...nextVersion(course, termsOf(course), after) })
+    .set({ ...summary, enrollClosesAt, ...nextVersion(course, before, after) })
     .where('id', '=', course.id)
     .execute();
-  const change = { ...reason, before: [session], after: [] };
-  await tellOfChange(trx, await courseSubject(trx, course.id), change, now);
+  await tellOfChange(trx, await courseSubject(trx, course.id), { ...reason, before, after }, now);
   // If it was the first, the course has not started after all.
   await fillSeats(trx, course.id, now);
 }

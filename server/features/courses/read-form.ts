@@ -1,11 +1,12 @@
 import { type CourseSession, type FullCourse, weeklySession } from '@contract/courses';
 import { addMs, dateInZone, type Instant, type PlainDate } from '@contract/dates';
 import { text } from '@contract/fields';
+import { isUpcoming } from '@contract/schedule';
 
 import { FormCheck, type Unchecked } from '../../backoffice/form-check';
 import { type FormRow, type FormValues, rowsOf } from '../../backoffice/form-state';
 import { editable, type Fact, type Shown, valuesOf } from '../../backoffice/shown';
-import { inZone, showHours, showSpan, toInputValue } from '../../backoffice/times';
+import { inZone, showDay, showHours, showSpan, toInputValue } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
 import type { CharitySettings } from '../../platform/settings';
@@ -55,6 +56,8 @@ function readSessions(
         { start, end, typed: [sessionStartAt, sessionEndAt] },
         stored,
       );
+      if (stored.some(({ id, cancelled }) => id === sessionId && cancelled))
+        form.refuse(start, 'This session has been cancelled. Empty its row.');
       const venue = form.read(`sessionVenue.${index}`, line, sessionVenue);
 
       const identity = `${span.startAt} ${venue?.toLowerCase()}`;
@@ -72,6 +75,12 @@ function readSessions(
     const { startAt, endAt, venue } = sessions[index] ?? {};
     return startAt && endAt ? { ...shiftSpan({ startAt, endAt }, days, zone), venue, id: '' } : [];
   });
+  const passed = repeats.filter((repeat) => !isUpcoming(repeat, ctx.now())).at(-1);
+  if (passed)
+    form.refuse(
+      'repeatUntil',
+      `This would add sessions that are already over, up to ${showDay(passed.startAt, zone)}. Untick those days.`,
+    );
   if (sessions.length + repeats.length > MAX_SESSIONS) form.refuse('repeatUntil', TOO_MANY);
   return [...sessions, ...repeats];
 }
@@ -111,12 +120,18 @@ export function courseFacts(course: FullCourse, charity: CharitySettings): Shown
         },
       },
     ]);
+  const cancelled = course.sessions
+    .filter((session) => session.cancelled)
+    .map((session): [string, Fact] => [
+      session.id,
+      { label: `The session of ${showSpan(session, zone)}`, text: 'Cancelled' },
+    ]);
   return {
     ...listingFacts(course, charity),
     ...editable('prerequisites', 'Prerequisites', course.prerequisites),
     ...closingFact('enrollClosesAt', 'Enrollment closes', { startAt, closesAt }, zone),
     sessionsCount: { label: 'Number of sessions', text: String(sessions.length) },
-    ...Object.fromEntries(sessions),
+    ...Object.fromEntries([...sessions, ...cancelled]),
   };
 }
 

@@ -164,8 +164,7 @@ export async function editCourse(
     .execute();
   await saveSessions(trx, id, sessions);
   await refuseIfMarksMoved(trx, id, stored.sessions, zone);
-  const change = { before: before.meetings, after: after.meetings, isSpelling };
-  await tellOfChange(trx, await courseSubject(trx, id), change, now);
+  await tellOfChange(trx, await courseSubject(trx, id), { before, after, isSpelling }, now);
   await fillSeats(trx, id, now);
 }
 

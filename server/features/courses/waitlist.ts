@@ -1,14 +1,13 @@
 import type { Instant } from '@contract/dates';
-import { toMeeting } from '@contract/listings';
-import { isUpcoming } from '@contract/schedule';
+import { termsOf } from '@contract/listings';
 
 import { compiled, compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { EnrollmentRow } from '../../platform/db/tables';
-import { newsOf } from '../listings/news';
+import { seatNews } from '../listings/news';
 import { tell } from '../notices/tell';
 import { listSessions } from './sessions';
-import { courseSubject } from './subject';
+import { courseSubject, getCourseRow } from './subject';
 
 const seatIfFree = compiledWrite<{ courseId: string; now: Instant }>((db, slot) =>
   db
@@ -26,27 +25,27 @@ export async function takeSeat(trx: Trx, courseId: string, now: Instant = ''): P
   return (await seatIfFree(trx, { courseId, now })).length > 0;
 }
 
-/** For a seat that has been taken for her. She is told of its next session. */
-export async function promote(
+/** She is told of its next session. */
+export async function tellOfSeat(
   trx: Trx,
-  { id, courseId, profileId }: Pick<EnrollmentRow, 'id' | 'courseId' | 'profileId'>,
+  { courseId, profileId }: Pick<EnrollmentRow, 'courseId' | 'profileId'>,
+  kind: 'Booked' | 'Promoted',
   now: Instant,
+  telling?: { isAtDoor: boolean },
 ): Promise<void> {
+  const { feeCents } = await getCourseRow(trx, courseId);
+  const terms = termsOf({ fee: feeCents / 100, sessions: await listSessions(trx, courseId) });
+  const news = seatNews(await courseSubject(trx, courseId), kind, terms, now);
+  await tell(trx, profileId, news, now, telling);
+}
+
+/** For a seat that has been taken for her. */
+export async function promote(trx: Trx, id: string, now: Instant): Promise<void> {
   await trx
     .updateTable('enrollments')
     .set({ status: 'Enrolled', promotedAt: now })
     .where('id', '=', id)
     .execute();
-  const meetings = (await listSessions(trx, courseId))
-    .filter((session) => !session.cancelled && isUpcoming(session, now))
-    .slice(0, 1)
-    .map(toMeeting);
-  await tell(
-    trx,
-    profileId,
-    newsOf(await courseSubject(trx, courseId), 'Promoted', { meetings }),
-    now,
-  );
 }
 
 /** Gives free seats to the front of the waitlist. Whatever frees a seat calls this. */
@@ -60,7 +59,8 @@ export async function fillSeats(trx: Trx, courseId: string, now: Instant): Promi
     .execute();
   for (const enrollment of waiting) {
     if (!(await takeSeat(trx, courseId, now))) return;
-    await promote(trx, enrollment, now);
+    await promote(trx, enrollment.id, now);
+    await tellOfSeat(trx, enrollment, 'Promoted', now);
   }
 }
 

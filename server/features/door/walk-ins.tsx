@@ -85,7 +85,7 @@ const KINDS = {
       profileId: string,
       door?: Door,
     ): Promise<string> {
-      const id = await enrollAsStaff(ctx, trx, { courseId, profileId });
+      const id = await enrollAsStaff(ctx, trx, { courseId, profileId }, { walkIn: Boolean(door) });
       if (door)
         await markSession(trx, await getSessionRow(trx, door.id), id, 'Attended', ctx.now());
       return id;

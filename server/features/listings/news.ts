@@ -2,8 +2,10 @@ import { sql } from 'kysely';
 
 import type { Instant } from '@contract/dates';
 import { plainCharacters } from '@contract/fields';
-import { type Meeting, meetingsOnlyIn, toMeeting } from '@contract/listings';
-import type { NoticeDetails, NoticeKind } from '@contract/notices';
+import { type Meeting, meetingsOnlyIn, type Terms, toMeeting } from '@contract/listings';
+import type { NoticeKind } from '@contract/notice-kinds';
+import type { NoticeDetails } from '@contract/notices';
+import { isUpcoming } from '@contract/schedule';
 import type { Translations } from '@contract/translations';
 
 import type { Reader, Trx } from '../../platform/db/database';
@@ -69,11 +71,15 @@ export interface Editing {
 }
 
 interface Change extends Reason, Pick<Editing, 'isSpelling'> {
-  before: Meeting[];
-  after: Meeting[];
+  before: Terms;
+  after: Terms;
 }
 
-/** Tells of the times and venues that differ and are not over. */
+function inOrder(meetings: Meeting[]): Meeting[] {
+  return meetings.map(toMeeting).sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+}
+
+/** Tells of the times, venues and fee that differ, unless all that they are about is over. */
 export async function tellOfChange(
   trx: Trx,
   subject: Subject,
@@ -81,24 +87,34 @@ export async function tellOfChange(
   now: Instant,
 ): Promise<void> {
   const nameOf = isSpelling ? (): string => '' : wordsOf;
-  const [gone, added] = [
-    meetingsOnlyIn(before, after, nameOf),
-    meetingsOnlyIn(after, before, nameOf),
-  ];
-  const endAt = [...gone, ...added]
-    .map((meeting) => meeting.endAt)
-    .sort()
-    .at(-1);
-  if (!endAt) return;
-  const inOrder = (meetings: Meeting[]): Meeting[] =>
-    meetings.map(toMeeting).sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
-  const kind = subject.ref.activityId ? 'ActivityChanged' : 'CourseChanged';
-  const news = newsOf({ ...subject, endAt }, kind, {
-    ...reason,
-    before: inOrder(gone),
-    meetings: inOrder(added),
-  });
-  await tellAll(trx, seatHolders(trx, subject.ref), news, now);
+  const gone = inOrder(meetingsOnlyIn(before.meetings, after.meetings, nameOf));
+  const added = inOrder(meetingsOnlyIn(after.meetings, before.meetings, nameOf));
+  const next = inOrder(after.meetings).find((meeting) => isUpcoming(meeting, now));
+  const say = async (details: NoticeDetails, endAt: Instant): Promise<void> => {
+    const kind = subject.ref.activityId ? 'ActivityChanged' : 'CourseChanged';
+    const news = newsOf({ ...subject, endAt }, kind, details);
+    await tellAll(trx, seatHolders(trx, subject.ref), news, now);
+  };
+  const fees = next && before.fee !== after.fee && { fee: after.fee, feeBefore: before.fee };
+  const ends = [...gone, ...added].map(({ endAt }) => endAt);
+  // With a fee, a notice needs a meeting that is on, or it would read as a cancellation.
+  const isOneNotice = fees && added.length > 0;
+  if (isOneNotice) ends.push(subject.endAt);
+  const endAt = ends.sort().at(-1);
+  if (endAt)
+    await say({ ...reason, before: gone, meetings: added, ...(isOneNotice && fees) }, endAt);
+  if (fees && !isOneNotice) await say({ ...fees, before: [next], meetings: [next] }, subject.endAt);
+}
+
+/** For a seat that staff or the waitlist gave her, on terms that she may never have seen. */
+export function seatNews(
+  subject: Subject,
+  kind: 'Booked' | 'Promoted',
+  { fee, meetings }: Terms,
+  now: Instant,
+): News {
+  const next = meetings.filter((meeting) => isUpcoming(meeting, now)).slice(0, 1);
+  return newsOf(subject, kind, { meetings: next, fee });
 }
 
 export async function sendMessage(

@@ -3,29 +3,32 @@ import type { FastifyInstance } from 'fastify';
 import { replyInput } from '@contract/support';
 
 import { type StaffAction, staffAction } from '../../backoffice/action';
+import { firstValue, HIDDEN, ifStaffPage } from '../../backoffice/form-state';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { parseInput } from '../../platform/errors';
 import { sendMessage, type Subject } from './news';
 import { headcount } from './telling-forms';
 import { pageOf } from './telling-sections';
-import { getListingNotice, markTold } from './unseen';
+import { getListingNotice, markTold, unmarkTold } from './unseen';
 
 /** Draws an activity's or a course's page. Those features are above this one, and hand it in. */
 type ListingPages = Record<'activity' | 'course', StaffAction['page']>;
 
 export function toldForms(staff: FastifyInstance, ctx: Context, pages: ListingPages): void {
   const ticks = [
-    { path: 'told', told: 1, says: 'She is ticked as told.' },
-    { path: 'untold', told: 0, says: 'The tick is taken back.' },
+    { path: 'told', mark: markTold, says: 'She is ticked as told.' },
+    { path: 'untold', mark: unmarkTold, says: 'The tick is taken back.' },
   ] as const;
-  for (const { path, told, says } of ticks) {
+  for (const { path, mark, says } of ticks) {
     staffAction(staff, ctx, `/notices/:id/${path}`, {
       outcome: { name: `notice.${path}`, says },
-      run: async (trx, { id }) => ({ profileId: await markTold(trx, id, told) }),
-      async next(id) {
+      run: async (trx, { id }) => ({ profileId: await mark(trx, id) }),
+      async next(id, { values }) {
         const { ref, profileId } = await getListingNotice(ctx.db.read, id);
-        return `${pageOf(ref)}#tell-${profileId}`;
+        // Every week of a series shows the list, so the notice may be another week's.
+        const page = ifStaffPage(firstValue(values, HIDDEN.page))?.split('?')[0] ?? pageOf(ref);
+        return `${page}#tell-${profileId}`;
       },
       async page(id, request) {
         const { activityId, courseId } = (await getListingNotice(ctx.db.read, id)).ref;

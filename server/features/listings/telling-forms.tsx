@@ -11,7 +11,7 @@ import { Form } from '../../backoffice/form';
 import type { FormValues } from '../../backoffice/form-state';
 import { parseInput } from '../../platform/errors';
 import { optional } from '../../platform/optional-field';
-import { countTold } from '../notices/tell';
+import { tellTogether } from '../notices/tell';
 import type { Reason } from './news';
 
 const MAX_REASON = 500;
@@ -46,7 +46,7 @@ export function telling(
     outcome,
     async run(trx, posted) {
       let { says } = outcome;
-      const count = await countTold(
+      const count = await tellTogether(
         trx,
         async () => void (says = (await run(trx, posted)) || says),
       );
@@ -100,7 +100,8 @@ export function WhoWillBeTold({ toTell }: { toTell: ToTell }): ReactElement | nu
   return (
     <div className="notice waiting">
       <p>
-        If you change a time or venue, <WillBeTold toTell={toTell} />. Other edits tell nobody.
+        If you change a time, a venue or the fee, <WillBeTold toTell={toTell} />. Other edits tell
+        nobody.
       </p>
       <Checkbox
         name="sameVenue"

@@ -1,35 +1,53 @@
 import type { FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
-import { currentNews } from '@contract/current-news';
-import { wordNotice } from '@contract/notice-wording';
+import { FEW_MEETINGS, wordNotice, wordTogether } from '@contract/notice-wording';
+import { listingOf, type Update } from '@contract/notices';
 
 import { Form } from '../../backoffice/form';
 import { Pager, readListQuery, readPage } from '../../backoffice/lists';
-import { List, Section, Tag } from '../../backoffice/parts';
+import { List, Row, Section, Tag } from '../../backoffice/parts';
 import type { Tab } from '../../backoffice/tabs';
 import { showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
+import type { CharitySettings } from '../../platform/settings';
+import type { Contact } from '../accounts/contact';
 import { ContactRow } from '../accounts/contact-row';
-import { voiceOf } from '../notices/push-text';
+import { asText, voiceOf } from '../notices/push-text';
 import type { ListingRef } from './news';
 import { headcount, MessageForm } from './telling-forms';
-import { countUntold, listSent, listUnseen, type Sent, type Unseen } from './unseen';
+import { isUntold, listContacts, listSent, listUntold, readUnseen, type Sent } from './unseen';
 
-export function pageOf({ activityId, courseId }: ListingRef): string {
+const OVERVIEW = { lists: 10, names: 5 };
+
+export function pageOf({ activityId, courseId }: Pick<Update, keyof ListingRef>): string {
   return activityId ? `/staff/activities/${activityId}` : `/staff/courses/${courseId}`;
 }
 
-function UnseenRow({ person, zone }: { person: Unseen; zone: string }): ReactElement {
-  const { notices, isTold, phone, language, profileId } = person;
-  const news = currentNews(notices);
-  const headlines = news.map((notice) => wordNotice(notice, voiceOf('en', zone)).headline);
-  const inHerLanguage = news
-    .map((notice) => wordNotice(notice, voiceOf(language, zone)))
-    .map(({ headline, subject, lines }) => [`${headline}: ${subject}`, ...lines].join('\n'))
-    .join('\n\n');
+function UnseenRow({
+  person,
+  news,
+  charity,
+}: {
+  person: Contact;
+  news: Update[];
+  charity: CharitySettings;
+}): ReactElement {
+  const { phone, language, profileId } = person;
+  const isTold = !news.some(isUntold);
+  const toSay = isTold ? news : news.filter(isUntold);
+  const newestId = Math.max(...news.map(({ id }) => Number(id)));
+  const inEnglish = wordTogether(toSay, voiceOf('en', charity), FEW_MEETINGS).map(
+    ({ headline, lines }) => (
+      <span key={headline + lines[0]} className="news prose">
+        <strong>{headline}</strong>
+        {lines.map((line) => `\n${line}`)}
+      </span>
+    ),
+  );
+  const inHerLanguage = wordTogether(toSay, voiceOf(language, charity)).map(asText).join('\n\n');
   return (
-    <ContactRow contact={person} note={[...new Set(headlines)].join(', ')} id={`tell-${profileId}`}>
+    <ContactRow contact={person} below={inEnglish} id={`tell-${profileId}`}>
       {phone && (
         <>
           <a className="button outline" href={`tel:${phone}`}>
@@ -46,7 +64,7 @@ function UnseenRow({ person, zone }: { person: Unseen; zone: string }): ReactEle
         </>
       )}
       <Form
-        action={`/staff/notices/${notices[0]?.id}/${isTold ? 'untold' : 'told'}`}
+        action={`/staff/notices/${newestId}/${isTold ? 'untold' : 'told'}`}
         button={isTold ? 'Told (undo)' : 'Told'}
         tone={isTold ? 'ticked' : 'unticked'}
       />
@@ -54,14 +72,14 @@ function UnseenRow({ person, zone }: { person: Unseen; zone: string }): ReactEle
   );
 }
 
-function SentRow({ sent, zone }: { sent: Sent; zone: string }): ReactElement {
-  const { headline, lines } = wordNotice(sent, voiceOf('en', zone));
+function SentRow({ sent, charity }: { sent: Sent; charity: CharitySettings }): ReactElement {
+  const { headline, lines } = wordNotice(sent, voiceOf('en', charity));
   return (
     <li>
       <div className="prose">
         <strong>{headline}</strong>
         {lines.map((line) => `\n${line}`)}
-        <small>{showTime(sent.createdAt, zone)}</small>
+        <small>{showTime(sent.createdAt, charity.timeZone)}</small>
       </div>
       <Tag
         tone={sent.seenBy === sent.people ? 'good' : 'plain'}
@@ -74,7 +92,7 @@ export interface Telling {
   untold: number;
   /** Who has not yet seen her news, and the message form with what was sent. */
   tabs: Tab[];
-  /** The tab to open on, while anyone is still to be told. */
+  /** The tab to open on, while anyone is still to be told of more than a seat that staff gave her. */
   first: string | undefined;
 }
 
@@ -84,10 +102,16 @@ export async function tellingTabs(
   seats: number,
   request: FastifyRequest,
 ): Promise<Telling> {
-  const [db, zone] = [ctx.db.read, ctx.charity.timeZone];
+  const [db, charity] = [ctx.db.read, ctx.charity];
   const query = readListQuery(request, 'tellPage');
-  const { rows, hasMore } = await readPage(query.page, (slice) => listUnseen(db, ref, slice));
-  const [untold, sent] = [await countUntold(db, ref), await listSent(db, ref)];
+  const [news, sent] = [await readUnseen(db, ref, ctx.now()), await listSent(db, ref)];
+  const { rows, hasMore } = await readPage(query.page, (slice) =>
+    listContacts(db, [...news.keys()], slice),
+  );
+  const untold = [...news.values()].filter((hers) => hers.some(isUntold)).length;
+  const isPressing = [...news.values()]
+    .flat()
+    .some((each) => !each.told && each.kind !== 'Booked' && listingOf(each) === listingOf(ref));
   const unseen =
     rows.length === 0 && query.page === 1 ? null : (
       <Section title="People to tell">
@@ -98,7 +122,12 @@ export async function tellingTabs(
         </p>
         <List empty="Nobody more.">
           {rows.map((person) => (
-            <UnseenRow key={person.profileId} person={person} zone={zone} />
+            <UnseenRow
+              key={person.profileId}
+              person={person}
+              news={news.get(person.profileId) ?? []}
+              charity={charity}
+            />
           ))}
         </List>
         <Pager query={query} hasMore={hasMore} />
@@ -111,7 +140,7 @@ export async function tellingTabs(
         {sent.length > 0 && (
           <ul className="rows sent">
             {sent.map((each) => (
-              <SentRow key={each.id} sent={each} zone={zone} />
+              <SentRow key={each.id} sent={each} charity={charity} />
             ))}
           </ul>
         )}
@@ -119,10 +148,40 @@ export async function tellingTabs(
     );
   return {
     untold,
-    first: untold > 0 ? 'tell' : undefined,
+    first: isPressing ? 'tell' : undefined,
     tabs: [
       { id: 'tell', name: 'To tell', count: untold, content: unseen },
       { id: 'messages', name: 'Messages', content: messages },
     ],
   };
+}
+
+/** For the overview. Nothing, once everyone has seen her news or been told. */
+export async function stillToTell(ctx: Context): Promise<ReactElement | null> {
+  const lists = await listUntold(ctx.db.read, ctx.now());
+  if (lists.length === 0) return null;
+  const rows = lists.slice(0, OVERVIEW.lists).map(async ({ first, profileIds }) => {
+    const some = await listContacts(ctx.db.read, profileIds, { limit: OVERVIEW.names, offset: 0 });
+    const more = profileIds.length - some.length;
+    const names = some.map(({ fullName }) => fullName).join(', ');
+    const { headline, subject = '' } = wordNotice(first, voiceOf('en', ctx.charity));
+    return (
+      <Row
+        key={first.id}
+        href={`${pageOf(first)}#tell`}
+        title={subject}
+        detail={`${headline} · ${names}${more > 0 ? ` and ${more} more` : ''}`}
+      >
+        <Tag tone="waiting">{`${profileIds.length} to tell`}</Tag>
+      </Row>
+    );
+  });
+  return (
+    <Section title="People to tell">
+      <List empty="">{await Promise.all(rows)}</List>
+      {lists.length > OVERVIEW.lists && (
+        <p className="quiet">{`${lists.length - OVERVIEW.lists} more follow, once these are done.`}</p>
+      )}
+    </Section>
+  );
 }

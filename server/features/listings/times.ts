@@ -1,4 +1,4 @@
-import { addMs, addYears, dateInZone, DAY_MS, type Instant } from '@contract/dates';
+import { addMs, addYears, dateInZone, DAY_MS, daysBetween, type Instant } from '@contract/dates';
 import type { TimeSpan } from '@contract/schedule';
 
 import { FormCheck, type Unchecked } from '../../backoffice/form-check';
@@ -6,6 +6,7 @@ import { editable, type Shown } from '../../backoffice/shown';
 import { localTime, showTime, toInputValue } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import { optional } from '../../platform/optional-field';
+import { shiftTime } from './weekly';
 
 // The commonest slip is the year, so a time that was just typed must be a likely one.
 // A time that the record already has is never refused: an old record must stay editable.
@@ -30,6 +31,15 @@ function unlikely(ctx: Context, time: Instant): string | undefined {
   return undefined;
 }
 
+/** Where a start was moved to another day and its end forgotten. What lasts days may be meant to grow. */
+function endFollowing({ startAt, endAt }: TimeSpan, stored: TimeSpan[], zone: string): Instant {
+  const was = stored.find((span) => span.endAt === endAt && addMs(span.startAt, DAY_MS) > endAt);
+  if (!was || (startAt >= was.startAt && startAt < endAt)) return endAt;
+  const days = daysBetween(dateInZone(was.startAt, zone), dateInZone(startAt, zone));
+  const followed = shiftTime(endAt, days, zone);
+  return followed > startAt ? followed : endAt;
+}
+
 /** `stored` are the times that the record has now. */
 export function readSpan(
   ctx: Context,
@@ -39,7 +49,7 @@ export function readSpan(
 ): Unchecked<TimeSpan> {
   const time = localTime(ctx.charity.timeZone);
   const startAt = form.read(start, time, typed?.[0]);
-  const endAt = form.read(end, time, typed?.[1]);
+  let endAt = form.read(end, time, typed?.[1]);
   const sameStart = stored.filter((span) => span.startAt === startAt);
   const problem = startAt && sameStart.length === 0 && unlikely(ctx, startAt);
   if (problem) {
@@ -51,7 +61,11 @@ export function readSpan(
     return { startAt: undefined, endAt };
   }
   if (startAt && endAt && !sameStart.some((span) => span.endAt === endAt)) {
+    const isNewStart = sameStart.length === 0;
+    if (isNewStart) endAt = endFollowing({ startAt, endAt }, stored, ctx.charity.timeZone);
     if (endAt <= startAt) form.refuse(end, 'The end must be after the start.');
+    else if (isNewStart && endAt <= ctx.now())
+      form.refuse(start, 'These hours have already passed. Check the day, and am or pm.');
     if (endAt > addMs(startAt, LONGEST_MS))
       form.refuse(end, 'This is a year or more after the start. Check the year.');
   }
@@ -61,6 +75,10 @@ export function readSpan(
 interface Closing {
   startAt: Instant;
   closesAt: Instant;
+}
+
+export function movedClosing({ startAt, closesAt }: Closing, newStart: Instant): Instant {
+  return addMs(closesAt, Date.parse(newStart) - Date.parse(startAt));
 }
 
 /** Empty means the start. Left as it was, it moves as far as the start has. */
@@ -73,9 +91,7 @@ export function readClosing(
 ): Instant | undefined {
   const closesAt = form.read(name, optional(localTime(ctx.charity.timeZone)));
   if (!closesAt) return startAt;
-  if (closesAt === stored?.closesAt) {
-    return startAt && addMs(closesAt, Date.parse(startAt) - Date.parse(stored.startAt));
-  }
+  if (closesAt === stored?.closesAt) return startAt && movedClosing(stored, startAt);
   if (closesAt < addMs(ctx.now(), -CLOSED_AT_MOST_DAYS_AGO * DAY_MS))
     form.refuse(name, 'This is over a month ago. Check the year.');
   if (startAt && closesAt > startAt) form.refuse(name, 'This cannot be later than the start.');

@@ -1,24 +1,23 @@
-import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Instant } from '@contract/dates';
 import type { Wordable } from '@contract/notice-wording';
-import type { Notice, NoticeDetails } from '@contract/notices';
+import { listingOf, type NoticeDetails, type Update } from '@contract/notices';
 
 import type { Reader, Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
-import type { Flag, Tables } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
+import { groupBy } from '../../platform/group-by';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
-import { NOTICE_COLUMNS, noticeNumber, toNotice } from '../notices/service';
+import { FILED_OR_NOT, noticeNumber } from '../notices/service';
+import { readCurrentNews } from './current';
 import type { ListingRef } from './news';
 
-/** A person who has not opened something that she was told of this listing. */
-export interface Unseen extends Contact {
-  /** Newest first. */
-  notices: Notice[];
-  isTold: boolean;
-}
+// Who has not opened her news. A weekly series has one list, with one line for each person.
+
+/** By her id. */
+export type UnseenNews = Map<string, Update[]>;
 
 export interface Sent extends Wordable {
   id: number;
@@ -29,70 +28,91 @@ export interface Sent extends Wordable {
 
 const SENT_SHOWN = 20;
 
-function isAbout({ activityId, courseId }: ListingRef): Expression<SqlBool> {
-  return activityId
-    ? sql`"events"."activityId" = ${activityId}`
-    : sql`"events"."courseId" = ${courseId}`;
+/** Its own id, and those of the other weeks of its series. */
+async function idsOnList(db: Reader, { activityId, courseId }: ListingRef): Promise<string[]> {
+  if (activityId === undefined) return [courseId];
+  const weeks = await db
+    .selectFrom('activities')
+    .select('id')
+    .where(
+      'seriesId',
+      '=',
+      db.selectFrom('activities').select('seriesId').where('id', '=', activityId),
+    )
+    .execute();
+  return weeks.length > 0 ? weeks.map(({ id }) => id) : [activityId];
 }
 
-function unreadNotices(
-  db: Reader,
-  ref: ListingRef,
-): SelectQueryBuilder<Tables, 'events' | 'notices', object> {
-  return db
-    .selectFrom('events')
-    .innerJoin('notices', 'notices.eventId', 'events.id')
-    .where(isAbout(ref))
-    .where('read', '=', 0);
+export async function readUnseen(db: Reader, ref: ListingRef, now: Instant): Promise<UnseenNews> {
+  return readCurrentNews(db, now, await idsOnList(db, ref));
 }
 
-/** How many have neither opened their news nor been reached by staff. */
-export async function countUntold(db: Reader, ref: ListingRef): Promise<number> {
-  const { count } = await unreadNotices(db, ref)
-    .select((eb) => eb.fn.count<number>('profileId').distinct().as('count'))
-    .where('told', '=', 0)
-    .executeTakeFirstOrThrow();
-  return count;
+export function isUntold({ told }: Update): boolean {
+  return !told;
 }
 
 /** By name, told or not, so that a tick moves nobody on the page. */
-export async function listUnseen(
+export function listContacts(
   db: Reader,
-  ref: ListingRef,
+  profileIds: string[],
   { limit, offset }: Slice,
-): Promise<Unseen[]> {
-  const people = await db
+): Promise<Contact[]> {
+  return db
     .selectFrom('profiles')
     .select(CONTACT_COLUMNS)
-    .where('id', 'in', unreadNotices(db, ref).select('profileId'))
+    .where(isIn('id', profileIds))
     .orderBy('searchName')
     .orderBy('id')
     .limit(limit)
     .offset(offset)
     .execute();
-  if (people.length === 0) return [];
-  const rows = await unreadNotices(db, ref)
-    .select([...NOTICE_COLUMNS, 'profileId', 'told'])
-    .where(
-      isIn(
-        'profileId',
-        people.map(({ profileId }) => profileId),
-      ),
-    )
-    .orderBy('notices.id', 'desc')
+}
+
+export interface UntoldList {
+  /** The soonest of its news. */
+  first: Update;
+  profileIds: string[];
+}
+
+/** Every list on which somebody has neither opened her news nor been reached, soonest first. */
+export async function listUntold(db: Reader, now: Instant): Promise<UntoldList[]> {
+  const listings = await db
+    .selectFrom('events')
+    .leftJoin('activities', 'activities.id', 'activityId')
+    .select(['activityId', 'courseId', 'seriesId'])
+    .distinct()
+    .where('expiresAt', '>', now)
+    .where((eb) => eb('activityId', 'is not', null).or('courseId', 'is not', null))
     .execute();
-  return people.map((person) => {
-    const hers = rows.filter(({ profileId }) => profileId === person.profileId);
-    return { ...person, notices: hers.map(toNotice), isTold: hers.every(({ told }) => told) };
-  });
+  const listOf = new Map(
+    listings.map(({ activityId, courseId, seriesId }) => {
+      const id = activityId ?? courseId ?? '';
+      return [id, seriesId ?? id];
+    }),
+  );
+  const untold = [...(await readCurrentNews(db, now, [...listOf.keys()]))]
+    .flatMap(([profileId, news]) =>
+      news.filter(isUntold).map((update) => ({ profileId, update, at: startOf(update) })),
+    )
+    .sort((a, b) => a.at - b.at);
+  return [...groupBy(untold, ({ update }) => listOf.get(listingOf(update) ?? '')).values()].map(
+    (lines) => ({
+      first: lines[0].update,
+      profileIds: [...new Set(lines.map(({ profileId }) => profileId))],
+    }),
+  );
+}
+
+function startOf({ before, meetings, createdAt }: Update): number {
+  return Date.parse((before?.[0] ?? meetings?.[0])?.startAt ?? createdAt);
 }
 
 /** What went to everyone, latest first. */
-export async function listSent(db: Reader, ref: ListingRef): Promise<Sent[]> {
+export async function listSent(db: Reader, { activityId, courseId }: ListingRef): Promise<Sent[]> {
   const latest = db
     .selectFrom('events')
     .select('id')
-    .where(isAbout(ref))
+    .where(activityId ? 'activityId' : 'courseId', '=', activityId ?? courseId)
     // Not `is null`, for which the index of all events by person would be chosen.
     .where(sql`coalesce("aboutId", '')`, '=', '')
     .orderBy('id', 'desc')
@@ -117,30 +137,53 @@ export async function listSent(db: Reader, ref: ListingRef): Promise<Sent[]> {
 export async function getListingNotice(
   db: Reader,
   id: string,
-): Promise<{ profileId: string; ref: ListingRef }> {
-  const { profileId, activityId, courseId } = found(
+): Promise<{ profileId: string; told: number; ref: ListingRef }> {
+  const { profileId, told, activityId, courseId } = found(
     await db
       .selectFrom('notices')
       .innerJoin('events', 'events.id', 'eventId')
-      .select(['profileId', 'activityId', 'courseId'])
+      .select(['profileId', 'told', 'activityId', 'courseId'])
       .where('notices.id', '=', noticeNumber(id))
       .executeTakeFirst(),
   );
   return {
     profileId,
+    told,
     ref: activityId ? { activityId } : { courseId: found(courseId ?? undefined) },
   };
 }
 
-/** Covers this notice and her earlier ones about the listing, and none that came after the page was shown. */
-export async function markTold(trx: Trx, id: string, told: Flag): Promise<string> {
-  const { profileId, ref } = await getListingNotice(trx, id);
+async function setTold(
+  trx: Trx,
+  { profileId, ref }: { profileId: string; ref: ListingRef },
+  { from, to, upTo }: { from: number; to: number; upTo: number },
+): Promise<void> {
+  const ids = await idsOnList(trx, ref);
+  const onList = trx
+    .selectFrom('events')
+    .select('id')
+    .where((eb) => eb.or([isIn('activityId', ids), isIn('courseId', ids)]));
   await trx
     .updateTable('notices')
-    .set({ told })
+    .set({ told: to })
+    .where(FILED_OR_NOT)
     .where('profileId', '=', profileId)
-    .where('id', '<=', noticeNumber(id))
-    .where('eventId', 'in', trx.selectFrom('events').select('id').where(isAbout(ref)))
+    .where('told', '=', from)
+    .where('id', '<=', upTo)
+    .where('eventId', 'in', onList)
     .execute();
-  return profileId;
+}
+
+/** Covers this notice and her earlier ones on its list, and none that came after the page was shown. Gives her id. */
+export async function markTold(trx: Trx, id: string): Promise<string> {
+  const [notice, number] = [await getListingNotice(trx, id), noticeNumber(id)];
+  await setTold(trx, notice, { from: 0, to: number, upTo: number });
+  return notice.profileId;
+}
+
+/** Takes back the tick that covers this notice, and no earlier one. Gives her id. */
+export async function unmarkTold(trx: Trx, id: string): Promise<string> {
+  const notice = await getListingNotice(trx, id);
+  await setTold(trx, notice, { from: notice.told, to: 0, upTo: Number.MAX_SAFE_INTEGER });
+  return notice.profileId;
 }

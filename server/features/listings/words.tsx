@@ -25,7 +25,7 @@ export const LINE_HINT = `Up to ${MAX_LINE} characters.`;
 const description = text({ min: 0, max: MAX_DESCRIPTION });
 const PARTS = { title: text({ min: 0, max: MAX_LINE }), description };
 
-const FIELDS = TRANSLATED.flatMap((language) =>
+export const TRANSLATION_FIELDS = TRANSLATED.flatMap((language) =>
   (['title', 'description'] as const).map((part) => ({
     language,
     part,
@@ -48,12 +48,12 @@ export function readWords(
   stored?: Words,
 ): Unchecked<Pick<ActivityRow, keyof Words>> {
   const translations: Translations = {};
-  for (const { language, part, name } of FIELDS) {
+  for (const { language, part, name } of TRANSLATION_FIELDS) {
     const words = form.read(
       name,
       PARTS[part].default(stored?.translations?.[language]?.[part] ?? ''),
     );
-    if (words) translations[language] = { ...translations[language], [part]: words };
+    translations[language] = { ...translations[language], [part]: words };
   }
   return {
     title: form.read('title', line),
@@ -62,7 +62,13 @@ export function readWords(
   };
 }
 
-export function storedTranslations(translations: Translations): string | null {
+/** Without what is empty, and in one order, so that the same words are always the same text. */
+export function storedTranslations(given: Translations): string | null {
+  const translations: Translations = {};
+  for (const { language, part } of TRANSLATION_FIELDS) {
+    const words = given[language]?.[part];
+    if (words) translations[language] = { ...translations[language], [part]: words };
+  }
   return Object.keys(translations).length > 0 ? JSON.stringify(translations) : null;
 }
 
@@ -82,7 +88,7 @@ export function wordFacts({ title, description, translations }: Words): Shown {
       ...editable('title', 'Title', title),
       ...editable('description', 'Description', description),
     },
-    ...FIELDS.map(({ language, part, name, label }) =>
+    ...TRANSLATION_FIELDS.map(({ language, part, name, label }) =>
       editable(name, label, translations?.[language]?.[part] ?? ''),
     ),
   );
@@ -106,7 +112,7 @@ export function TitleFields(): ReactElement {
 export function TranslationFields(): ReactElement {
   const { values } = use(CurrentForm);
   const given = TRANSLATED.filter((each) =>
-    FIELDS.some(({ language, name }) => language === each && values[name]),
+    TRANSLATION_FIELDS.some(({ language, name }) => language === each && values[name]),
   );
   return (
     <details className="more" open={given.length > 0}>
@@ -117,7 +123,7 @@ export function TranslationFields(): ReactElement {
       <p className="quiet">
         She sees English wherever you leave one empty. Mend these too when you change the English.
       </p>
-      {FIELDS.map(({ language, part, name, label }) =>
+      {TRANSLATION_FIELDS.map(({ language, part, name, label }) =>
         part === 'title' ? (
           <Input key={name} name={name} label={label} lang={language} />
         ) : (

@@ -66,9 +66,11 @@ export function membershipForms(
     { name: 'membership.approve', says: 'Approved. Her card is in her app.' },
     async (trx, about, values) => {
       const memberNo = await approve(ctx, trx, about, parseInput(approvalForm, values).expiresAt);
-      if (!values.andNext) return undefined;
+      const { fullName } = await getProfileRow(trx, about.profileId);
+      const approved = `${fullName} is approved, with the number ${memberNo}.`;
+      if (!values.andNext) return `${approved} Her card is in her app.`;
       const isLast = !(await nextApplicant(trx, about.profileId));
-      return `Approved, with the number ${memberNo}. ${isLast ? 'No other application waits.' : 'This is the next application.'}`;
+      return `${approved} ${isLast ? 'No other application waits.' : 'This is the next application.'}`;
     },
   );
   decision(

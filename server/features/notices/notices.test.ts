@@ -247,6 +247,103 @@ test('staff see who has not seen it, with the one they took off, and tick whom t
   expect(await toTell()).toContain('3 people');
 });
 
+const whatsApp = async (path) =>
+  [...(await server.staff.get(path)).text.matchAll(/wa\.me\/\d+\?text=([^"]*)/g)].map(([, text]) =>
+    decodeURIComponent(text).replace(/[^\S\n]/g, ' '),
+  );
+
+async function seat(her, path, fields = {}) {
+  const action = `${path}/${path.includes('courses') ? 'enrollments' : 'bookings'}?person=${her.id}`;
+  const form = await server.staff.form(`${path}/add?q=${her.phone.slice(1)}`, action);
+  expect((await form.send(fields)).status).toBe(303);
+}
+
+test('whenever staff book or enroll her she is told, and a cancelled booking is no longer news', async () => {
+  const her = await server.worker();
+  const { path, bookings } = await bookedBy(her);
+  await server.staff.must(`/bookings/${bookings[0]}/cancel`);
+  await seat(her, path);
+  await seat(her, path);
+  expect(await whatsApp(path)).toEqual([
+    'You have a seat now: Sample activity\nTue, 15 Jun, 12:00 pm – 2:00 pm\nHall',
+  ]);
+  const course = await courseOf([], { fee: '12.5' });
+  await seat(her, course.path);
+  expect(await whatsApp(course.path)).toEqual([expect.stringMatching(/Room 1\nSGD 12.50$/)]);
+  expect(await kinds(her)).toEqual(['Booked', 'Booked', 'BookingCancelled']);
+});
+
+test('a walk-in is told too, and is nobody to call', async () => {
+  const [her, id] = [await server.worker(), await server.staff.activity({ startsIn: HOUR })];
+  await seat(her, `/activities/${id}`, { doorId: id });
+  expect(await her.notices()).toMatchObject([{ kind: 'Booked', told: true }]);
+  expect(await words('')).not.toContain('People to tell');
+});
+
+test('a second move compares with what she was last told, also after a later tick is undone', async () => {
+  const her = await server.worker();
+  const { path } = await bookedBy(her);
+  const tick = async (verb) => server.staff.must(`/notices/${(await her.notices())[0].id}/${verb}`);
+  await edit(path, { venue: 'Garden' });
+  await tick('told');
+  await edit(path, { venue: 'Roof' });
+  await tick('told');
+  await tick('untold');
+  await edit(path, { venue: 'Library' });
+  expect(await whatsApp(path)).toEqual([expect.stringMatching(/Now: Library\nBefore: Garden$/)]);
+});
+
+test('a new fee is told, and never so that it reads as a cancelled session', async () => {
+  const her = await server.worker();
+  const [activity, course] = [await bookedBy(her), await courseOf([her])];
+  await edit(activity.path, { fee: '5' });
+  expect(await whatsApp(activity.path)).toEqual([
+    'The fee has changed: Sample activity\nTue, 15 Jun, 12:00 pm – 2:00 pm\nNow: SGD 5\nBefore: Free',
+  ]);
+  const form = await server.staff.form(course.path);
+  const emptied = ['sessionStartAt', 'sessionEndAt', 'sessionVenue'].map((name) => [
+    name,
+    [form.fields[name][0], ''],
+  ]);
+  await form.send({ ...Object.fromEntries(emptied), fee: '8' });
+  expect((await whatsApp(course.path))[0]).toMatch(
+    /^The fee has changed.*Now: SGD 8.*A session is cancelled.*22 Jun/s,
+  );
+});
+
+test('the overview names who is still to be told, until she is, or its day is over', async () => {
+  const people = [
+    await server.worker({ fullName: 'Sample Ann' }),
+    await server.worker({ fullName: 'Sample Bea' }),
+  ];
+  const { path } = await bookedBy(...people);
+  await server.staff.must(`${path}/cancel`);
+  expect(await words('')).toMatch(
+    /People to tell Sample activity Cancelled.* Sample Ann, Sample Bea 2 to tell/,
+  );
+  await server.staff.must(`/notices/${(await people[0].notices())[0].id}/told`);
+  expect(await words('')).toMatch(/· Sample Bea 1 to tell/);
+  await server.travelTo('2027-06-15T06:00:00Z');
+  expect(`${await words('')} ${await words(path)}`).not.toContain('People to tell');
+});
+
+test('a session that a colleague cancelled stays so, however often an older form is saved', async () => {
+  const { path, sessions } = await courseOf([]);
+  const form = await server.staff.form(path);
+  await server.staff.must(`/sessions/${sessions[1].id}/cancel`);
+  const held = await form.send({ title: 'Mended', sessionVenue: ['Room 1', 'Room 9'] });
+  expect(wordsOf(held.text)).toMatch(/The session of Tue 22 Jun 2027, 12:00 – 13:00: Cancelled/);
+  expect((await server.staff.formIn(held, path).send()).status).toBe(303);
+  const bare = Object.entries(form.fields).filter(([name]) => !name.startsWith('_'));
+  expect((await server.staff.post(path, Object.fromEntries(bare))).text).toContain(
+    'This session has been cancelled',
+  );
+  expect((await server.guest.get(path)).body).toMatchObject({
+    title: 'Mended',
+    sessions: [{ cancelled: false }, { cancelled: true, venue: 'Room 2' }],
+  });
+});
+
 test('a message needs words and someone to read them', async () => {
   const { path } = await bookedBy();
   expect((await server.staff.post(`${path}/message`, { body: ' ' })).status).toBe(422);

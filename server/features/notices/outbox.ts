@@ -22,6 +22,16 @@ export async function addSoleJob(trx: Trx, kind: { name: string }, now: Instant)
   await addJob(trx, kind, now, {});
 }
 
+/** Her first notice of a batch is pushed, and speaks for the rest. */
+const LEADS_ITS_BATCH = sql<boolean>`not exists (
+  select 1 from "events" as "own"
+  join "events" as "earlier" on "earlier"."batch" = "own"."batch" and "earlier"."id" < "own"."id"
+  where "own"."id" = "notices"."eventId" and exists (
+    select 1 from "notices" as "hers"
+    where "hers"."eventId" = "earlier"."id" and "hers"."profileId" = "notices"."profileId"
+  )
+)`;
+
 async function queuePushes(trx: Trx, these: Expression<SqlBool>, now: Instant): Promise<void> {
   for (const [carrier, job] of Object.entries(PUSH_JOBS)) {
     const { numInsertedOrUpdatedRows } = await trx
@@ -35,6 +45,7 @@ async function queuePushes(trx: Trx, these: Expression<SqlBool>, now: Instant): 
           .whereRef('pushDevices.profileId', '=', 'notices.profileId')
           .select(['carrier', 'notices.id', 'sessionId'])
           .where(these)
+          .where(LEADS_ITS_BATCH)
           .where('carrier', '=', carrier as CarrierName),
       )
       .executeTakeFirstOrThrow();

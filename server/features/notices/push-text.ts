@@ -1,13 +1,20 @@
 import type { Language } from '@contract/languages';
+import { NOTICES } from '@contract/notice-kinds';
 import { noticesEn, type NoticeTexts } from '@contract/notice-texts/en';
 import { noticesId } from '@contract/notice-texts/id';
 import { noticesMy } from '@contract/notice-texts/my';
 import { noticesTa } from '@contract/notice-texts/ta';
 import { noticesTl } from '@contract/notice-texts/tl';
-import { FEW_MEETINGS, type Voice, type Wordable, wordNotice } from '@contract/notice-wording';
-import type { NoticeKind } from '@contract/notices';
+import {
+  FEW_MEETINGS,
+  type Voice,
+  type Wordable,
+  type Wording,
+  wordTogether,
+} from '@contract/notice-wording';
 
 import type { Push } from '../../platform/push/carrier';
+import type { CharitySettings } from '../../platform/settings';
 
 const TEXTS: Record<Language, NoticeTexts> = {
   en: noticesEn,
@@ -21,16 +28,15 @@ const LOCALES: Record<Language, string> = { en: 'en-SG', id: 'id', tl: 'fil', my
 /** The name under the app's icon, which says nothing of the charity. */
 const DISCREET_TITLE = 'Community Hub';
 
-// Others read her lock screen. A rejection shares the text, so that it does not give a ticket away.
-const DISCREET: NoticeKind[] = ['TicketReply', 'MembershipRejected'];
-
 // A push may hold 4,096 bytes, and a letter may take four.
 const LONGEST_TITLE = 150;
 const LONGEST_BODY = 500;
 
+type Locale = Pick<CharitySettings, 'timeZone' | 'currency'>;
+
 const voices = new Map<string, Voice>();
 
-function makeVoice(language: Language, timeZone: string): Voice {
+function makeVoice(language: Language, { timeZone, currency }: Locale): Voice {
   const format = (options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
     new Intl.DateTimeFormat(LOCALES[language], { timeZone, numberingSystem: 'latn', ...options });
   const DAY = { weekday: 'short', day: 'numeric', month: 'short' } as const;
@@ -46,6 +52,7 @@ function makeVoice(language: Language, timeZone: string): Voice {
   };
   return {
     language,
+    currency,
     t: (key) => TEXTS[language][key],
     hours,
     span: (span) => `${day.format(new Date(span.startAt))}, ${hours(span)}`,
@@ -54,9 +61,9 @@ function makeVoice(language: Language, timeZone: string): Voice {
 }
 
 /** Times are the charity's: the server does not know her phone's zone. */
-export function voiceOf(language: Language, timeZone: string): Voice {
-  const key = `${language} ${timeZone}`;
-  const voice = voices.get(key) ?? makeVoice(language, timeZone);
+export function voiceOf(language: Language, charity: Locale): Voice {
+  const key = `${language} ${charity.timeZone} ${charity.currency}`;
+  const voice = voices.get(key) ?? makeVoice(language, charity);
   voices.set(key, voice);
   return voice;
 }
@@ -66,10 +73,16 @@ function clip(text: string, longest: number): string {
   return letters.length > longest ? `${letters.slice(0, longest).join('')}…` : text;
 }
 
-export function pushText(notice: Wordable, voice: Voice): Pick<Push, 'title' | 'body'> {
-  if (DISCREET.includes(notice.kind))
+export function asText({ headline, subject, lines }: Wording): string {
+  return [`${headline}: ${subject}`, ...lines].join('\n');
+}
+
+export function pushText(news: Wordable[], voice: Voice): Pick<Push, 'title' | 'body'> {
+  const [first, ...others] = wordTogether(news, voice, FEW_MEETINGS);
+  if (!first || news.some(({ kind }) => NOTICES[kind].shows !== 'onLockScreen'))
     return { title: DISCREET_TITLE, body: voice.t('somethingNew') };
-  const { headline, subject, lines } = wordNotice(notice, voice, FEW_MEETINGS);
+  const { headline, subject } = first;
+  const lines = [...first.lines, ...others.map(asText)];
   if (!subject) return { title: DISCREET_TITLE, body: headline };
   if (lines.length === 0) return { title: clip(subject, LONGEST_TITLE), body: headline };
   return {

@@ -132,7 +132,7 @@ test('after a SIGKILL in the middle of sending, it arrives', async () => {
   }
 });
 
-test('news that waited out an outage arrives in order, without what is over or read', async () => {
+test('news that waited out an outage says what holds now, without what is over or read', async () => {
   const [her, reader] = [await withPhone(), await withPhone()];
   server.push.answer = () => 500;
   const [soon, later] = [
@@ -148,10 +148,39 @@ test('news that waited out an outage arrives in order, without what is over or r
   server.push.answer = () => undefined;
   await after(180 * MINUTE);
   expect(server.push.sent.map(({ body }) => body)).toEqual([
-    expect.stringMatching(/^Tue, 15 Jun.*\nNow: Garden\nBefore: Hall$/),
-    expect.stringContaining('Now: Roof'),
+    expect.stringMatching(/^Tue, 15 Jun.*\nNow: Roof\nBefore: Hall$/),
   ]);
   expect(await server.rows('pushes')).toEqual([]);
+});
+
+test('a change or a cancellation of six weeks is one push, and one line for staff to tick', async () => {
+  await server.staff.activity({ repeatUntil: server.typed(38 * DAY).slice(0, 10) });
+  const weeks = (await server.guest.get('/activities')).body.map(({ id }) => `/activities/${id}`);
+  const [every, some] = [await withPhone(), await withPhone()];
+  for (const week of weeks) await every.post(`${week}/bookings`);
+  for (const week of weeks.slice(4)) await some.post(`${week}/bookings`);
+  const pushesTo = (her) => server.push.sent.filter(({ to }) => to === her.token);
+
+  await (await server.staff.form(weeks[0])).send({ venue: 'Garden', applyTo: 'later' });
+  await after(0);
+  await server.staff.must(`${weeks[0]}/cancel`, { reason: 'Weather', applyTo: 'later' });
+  await after(0);
+  const days = (count) => `^(Tue, .*\n){${count}}`;
+  for (const [her, count] of [
+    [every, 6],
+    [some, 2],
+  ]) {
+    expect(pushesTo(her).map(({ body }) => body)).toEqual([
+      expect.stringMatching(`${days(count)}Now: Garden\nBefore: Hall$`),
+      expect.stringMatching(`${days(count)}Because of the weather.$`),
+    ]);
+  }
+
+  const page = await server.staff.get(weeks[2]);
+  const ticks = page.text.match(/(?<=action="\/staff)\/notices\/\d+\/told/g);
+  expect(ticks).toHaveLength(2);
+  for (const tick of ticks) await server.staff.formIn(page, tick).send();
+  expect(await overview()).not.toContain('to tell');
 });
 
 test('bad tokens stop nobody else’s, and dead ones are dropped on tickets and on receipts', async () => {

@@ -1,13 +1,13 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
-import { DAY_MS, type PlainDate } from '@contract/dates';
+import { DAY_MS } from '@contract/dates';
 import type { Language } from '@contract/languages';
-import type { PushAddress } from '@contract/notices';
-import type { ScheduleItem } from '@contract/schedule';
+import type { Notice, PushAddress, Update } from '@contract/notices';
 
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import type { CarrierName, Tables } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
 import type { JobKind } from '../../platform/jobs/jobs';
 import { failureAmong, type Outcome, type Push, PUSHES_AT_ONCE } from '../../platform/push/carrier';
 import { dropDevice } from './devices';
@@ -19,12 +19,15 @@ import { NOTICE_COLUMNS, toNotice } from './service';
 /** The longest that Apple, Google and the browser makers keep a push. */
 const LONGEST_TTL_MS = 28 * DAY_MS;
 
-/** What a reminder for `day` should list now. Her schedule is read by a feature above this one. */
-export type Reminding = (
-  ctx: Context,
-  her: { profileId: string; language: Language },
-  day: PlainDate,
-) => Promise<ScheduleItem[]>;
+export interface Recipient {
+  profileId: string;
+  language: Language;
+  /** What her push is to be about, newest first. */
+  notices: Notice[];
+}
+
+/** Gives each recipient's notices that still hold, most pressing first. Her records are read by a feature above this one. */
+export type NewsReader = (ctx: Context, recipients: Recipient[]) => Promise<Update[][]>;
 
 type Waiting = Tables['pushes'];
 
@@ -53,51 +56,58 @@ function nextWaiting(db: Reader, after: Waiting): Promise<Waiting[]> {
     .execute();
 }
 
-/** Worded only now, and left out if she has signed out, has read it, or it is over. */
+/** Worded only now, and left out if she has signed out or has read it, or if it no longer holds. */
 async function stillDue(
   ctx: Context,
   range: Expression<SqlBool>,
-  reminding: Reminding,
+  readNews: NewsReader,
 ): Promise<Ready[]> {
   const now = ctx.now();
   const rows = await ctx.db.read
     .selectFrom('pushes')
-    .innerJoin('notices', 'notices.id', 'noticeId')
-    .innerJoin('events', 'events.id', 'eventId')
     .innerJoin('pushDevices as device', 'device.sessionId', 'pushes.sessionId')
-    .innerJoin('profiles', 'profiles.id', 'notices.profileId')
-    .select([...NOTICE_COLUMNS, 'pushes.carrier', 'pushes.sessionId', 'events.expiresAt'])
-    .select(['notices.profileId', 'language', 'hash', 'address'])
+    .innerJoin('notices as lead', 'lead.id', 'noticeId')
+    .innerJoin('profiles', 'profiles.id', 'lead.profileId')
+    .innerJoin('events as cause', 'cause.id', 'lead.eventId')
+    .leftJoin('events as batched', 'batched.batch', 'cause.batch')
+    .innerJoin('events', (join) =>
+      join.on('events.id', '=', sql<number>`coalesce("batched"."id", "cause"."id")`),
+    )
+    .innerJoin('notices', (join) =>
+      join
+        .onRef('notices.eventId', '=', 'events.id')
+        .onRef('notices.profileId', '=', 'lead.profileId'),
+    )
+    .select([...NOTICE_COLUMNS, 'events.expiresAt', 'notices.profileId', 'language'])
+    .select(['pushes.carrier', 'noticeId', 'pushes.sessionId', 'hash', 'address'])
     .where(range)
     .whereRef('device.carrier', '=', 'pushes.carrier')
-    .where('read', '=', 0)
+    .where('notices.read', '=', 0)
     .where('events.expiresAt', '>', now)
     .orderBy('noticeId')
+    .orderBy('notices.id', 'desc')
     .execute();
-  const ready: Ready[] = [];
-  for (const row of rows) {
-    const notice = toNotice(row);
-    const plans = notice.day ? await reminding(ctx, row, notice.day) : undefined;
-    if (plans?.length === 0) continue;
-    const ttlMs = Math.min(
-      Date.parse(plans?.[0]?.startAt ?? row.expiresAt) - Date.parse(now),
-      LONGEST_TTL_MS,
-    );
+  const pushes = [
+    ...groupBy(rows, ({ noticeId, sessionId }) => `${noticeId} ${sessionId}`).values(),
+  ];
+  const news = await readNews(
+    ctx,
+    pushes.map((batch) => ({ ...batch[0], notices: batch.map(toNotice) })),
+  );
+  return pushes.flatMap((batch, index) => {
+    const [{ carrier, noticeId, sessionId, hash, address, language }] = batch;
+    const hers = news[index] ?? [];
+    if (!hers[0]) return [];
+    const lastsUntil = Math.max(...batch.map(({ expiresAt }) => Date.parse(expiresAt)));
+    const endsAt = hers[0].plans?.[0] ? Date.parse(hers[0].plans[0].startAt) : lastsUntil;
     const push = {
-      ...pushText({ ...notice, plans }, voiceOf(row.language, ctx.charity.timeZone)),
-      to: JSON.parse(row.address) as PushAddress,
-      data: { noticeId: notice.id },
-      ttlSeconds: Math.floor(ttlMs / 1000),
+      ...pushText(hers, voiceOf(language, ctx.charity)),
+      to: JSON.parse(address) as PushAddress,
+      data: { noticeId: hers[0].id },
+      ttlSeconds: Math.floor(Math.min(endsAt - Date.parse(now), LONGEST_TTL_MS) / 1000),
     };
-    ready.push({
-      carrier: row.carrier,
-      noticeId: row.id,
-      sessionId: row.sessionId,
-      hash: row.hash,
-      push,
-    });
-  }
-  return ready;
+    return { carrier, noticeId, sessionId, hash, push };
+  });
 }
 
 /** Leaves in the outbox only what is to be tried again. */
@@ -123,7 +133,7 @@ function settle(
 }
 
 /** Sends all that waits for one carrier. A device that fails holds up no other. */
-export function pushJob(carrier: CarrierName, reminding: Reminding): JobKind {
+export function pushJob(carrier: CarrierName, readNews: NewsReader): JobKind {
   return {
     ...PUSH_JOBS[carrier],
     async run(ctx, _job, signal) {
@@ -134,7 +144,7 @@ export function pushJob(carrier: CarrierName, reminding: Reminding): JobKind {
         const [first, last] = [waiting[0], waiting.at(-1)];
         if (!first || !last) break;
         const range = between(first, last);
-        const ready = await stillDue(ctx, range, reminding);
+        const ready = await stillDue(ctx, range, readNews);
         const outcomes =
           ready.length > 0
             ? await ctx.carriers[carrier].send(

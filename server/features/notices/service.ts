@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
 
-import type { Notice, NoticeDetails, NoticeKind } from '@contract/notices';
+import { NOTICE_KINDS, showsWithoutPin } from '@contract/notice-kinds';
+import type { Notice, NoticeDetails } from '@contract/notices';
 
 import type { Context } from '../../platform/context';
 import { compiled, compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
+import { isInJson } from '../../platform/db/lists';
 import type { EventRow, NoticeRow } from '../../platform/db/tables';
 import { invalid } from '../../platform/errors';
 import type { PageQuery } from '../../platform/paging';
@@ -12,6 +14,7 @@ import type { PageQuery } from '../../platform/paging';
 export const NOTICE_COLUMNS = [
   'notices.id',
   'notices.read',
+  'notices.told',
   'events.kind',
   'events.activityId',
   'events.courseId',
@@ -21,9 +24,9 @@ export const NOTICE_COLUMNS = [
 ] as const;
 
 // Always true. It lets a search by person use the index that starts with this column.
-const FILED_OR_NOT = sql<boolean>`"filed" in (0, 1)`;
+export const FILED_OR_NOT = sql<boolean>`"filed" in (0, 1)`;
 
-type StoredNotice = Pick<NoticeRow, 'id' | 'read' | 'createdAt'> &
+type StoredNotice = Pick<NoticeRow, 'id' | 'read' | 'told' | 'createdAt'> &
   Pick<EventRow, 'kind' | 'activityId' | 'courseId' | 'ticketId' | 'details'>;
 
 export function toNotice(row: StoredNotice): Notice {
@@ -31,6 +34,7 @@ export function toNotice(row: StoredNotice): Notice {
     id: String(row.id),
     kind: row.kind,
     read: row.read === 1,
+    told: row.told > 0 || undefined,
     createdAt: row.createdAt,
     activityId: row.activityId ?? undefined,
     courseId: row.courseId ?? undefined,
@@ -44,9 +48,11 @@ interface Asker {
   isLocked: boolean;
 }
 
-/** Locked, nothing tells that she has a ticket. */
-function kindLeftOut(isLocked: boolean): NoticeKind {
-  return (isLocked ? 'TicketReply' : '') as NoticeKind;
+const WITHOUT_PIN = NOTICE_KINDS.filter((kind) => showsWithoutPin({ kind }));
+
+/** As a JSON list. Locked, nothing tells that she has a ticket. */
+function kindsShown(isLocked: boolean): string {
+  return JSON.stringify(isLocked ? WITHOUT_PIN : NOTICE_KINDS);
 }
 
 /** Zero, which no notice has, for anything that is not an id. */
@@ -55,7 +61,7 @@ export function noticeNumber(id: string): number {
 }
 
 const noticesBefore = compiled<
-  { profileId: string; id: number; limit: number; leftOut: NoticeKind },
+  { profileId: string; id: number; limit: number; kinds: string },
   StoredNotice
 >((db, slot) =>
   db
@@ -65,7 +71,7 @@ const noticesBefore = compiled<
     .where(FILED_OR_NOT)
     .where('profileId', '=', slot('profileId'))
     .where('notices.id', '<', slot('id'))
-    .where('kind', '<>', slot('leftOut'))
+    .where(isInJson('kind', slot('kinds')))
     .orderBy('notices.id', 'desc')
     .limit(slot('limit')),
 );
@@ -77,21 +83,20 @@ export async function listNotices(
 ): Promise<Notice[]> {
   const id = after === undefined ? Number.MAX_SAFE_INTEGER : noticeNumber(after);
   if (id === 0) throw invalid({ after: 'INVALID' });
-  return (await noticesBefore(db, { profileId, id, limit, leftOut: kindLeftOut(isLocked) })).map(
+  return (await noticesBefore(db, { profileId, id, limit, kinds: kindsShown(isLocked) })).map(
     toNotice,
   );
 }
 
-const markRead = compiledWrite<{ id: number; profileId: string; leftOut: NoticeKind }>((db, slot) =>
+const markRead = compiledWrite<{ id: number; profileId: string; kinds: string }>((db, slot) =>
   db
     .updateTable('notices')
     .set({ read: 1 })
     .where('id', '=', slot('id'))
     .where((eb) =>
-      eb(
+      isInJson(
         eb.selectFrom('events').select('kind').whereRef('events.id', '=', 'eventId'),
-        '<>',
-        slot('leftOut'),
+        slot('kinds'),
       ),
     )
     .where('profileId', '=', slot('profileId')),
@@ -105,8 +110,17 @@ export async function markNoticesRead(
 ): Promise<void> {
   await ctx.db.write(async (trx) => {
     for (const id of ids)
-      await markRead(trx, { id: noticeNumber(id), profileId, leftOut: kindLeftOut(isLocked) });
+      await markRead(trx, { id: noticeNumber(id), profileId, kinds: kindsShown(isLocked) });
   });
+}
+
+const noticeCounter = compiled<object, { value: number }>((db) =>
+  db.selectFrom('counters').select('value').where('name', '=', 'notice'),
+);
+
+/** Whatever is read after this reflects every notice up to that id. */
+export async function lastNoticeId(db: Reader): Promise<string> {
+  return String((await noticeCounter(db, {}))[0]?.value ?? 0);
 }
 
 export async function forgetNotices(trx: Trx, profileId: string): Promise<void> {

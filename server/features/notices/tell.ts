@@ -1,6 +1,7 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import { addMs, DAY_MS, type Instant } from '@contract/dates';
+import { NEWS_LASTS_MS } from '@contract/current-news';
+import { addMs, type Instant } from '@contract/dates';
 import type { Notice, NoticeDetails } from '@contract/notices';
 
 import type { Context } from '../../platform/context';
@@ -9,8 +10,6 @@ import type { Reader, Trx } from '../../platform/db/database';
 import type { Tables } from '../../platform/db/tables';
 import { addSoleJob, filingJob } from './outbox';
 
-/** For news that is about no date. */
-const NEWS_LASTS_MS = 7 * DAY_MS;
 const TOLD_PER_WRITE = 500;
 
 export interface News extends Pick<Notice, 'kind' | 'activityId' | 'courseId' | 'ticketId'> {
@@ -72,10 +71,19 @@ export async function tellAll(
   return count;
 }
 
-/** For news that concerns her alone. */
-export async function tell(trx: Trx, profileId: string, news: News, now: Instant): Promise<void> {
+/** For news that concerns her alone. At the door staff have said it to her, and need not call. */
+export async function tell(
+  trx: Trx,
+  profileId: string,
+  news: News,
+  now: Instant,
+  { isAtDoor = false } = {},
+): Promise<void> {
   const her = trx.selectFrom('profiles').select('id as profileId').where('id', '=', profileId);
-  await tellAll(trx, her, { ...news, aboutId: profileId }, now);
+  const count = await tellAll(trx, her, { ...news, aboutId: profileId }, now);
+  if (count === 0 || !isAtDoor) return;
+  const id = await increment(trx, 'notice', 0);
+  await trx.updateTable('notices').set({ told: id }).where('id', '=', id).execute();
 }
 
 /** For a sweep. Tells those of `audience` who have not been told under `key`, in small writes. */
@@ -102,10 +110,18 @@ export async function tellOnce(
   }
 }
 
-/** How many people `work` tells, of however many things. */
-export async function countTold(trx: Trx, work: () => Promise<void>): Promise<number> {
-  const lastId = await increment(trx, 'notice', 0);
+/** Whatever `work` tells her, of however many weeks, comes in one push. Gives how many people it tells. */
+export async function tellTogether(trx: Trx, work: () => Promise<void>): Promise<number> {
+  const [lastEventId, lastId] = [
+    await increment(trx, 'event', 0),
+    await increment(trx, 'notice', 0),
+  ];
   await work();
+  await trx
+    .updateTable('events')
+    .set({ batch: lastEventId + 1 })
+    .where('id', '>', lastEventId)
+    .execute();
   const { count } = await trx
     .selectFrom('notices')
     .select((eb) => eb.fn.count<number>('profileId').distinct().as('count'))

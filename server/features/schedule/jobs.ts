@@ -1,18 +1,17 @@
-import { DateTime } from 'luxon';
+import { sql } from 'kysely';
+import type { DateTime } from 'luxon';
 
-import { plansOn } from '@contract/schedule';
+import type { Instant } from '@contract/dates';
 
 import { type Context, localNow } from '../../platform/context';
 import type { Sweep } from '../../platform/jobs/jobs';
 import { BOOKED } from '../listings/news';
-import type { Reminding } from '../notices/sender';
 import { tellOnce } from '../notices/tell';
-import { getSchedule } from './service';
 
 const REMINDER_HOUR = 19;
 
 /** The day that reminders are about, from 7 pm until midnight. At other times none is due. */
-function dayToRemindOf(ctx: Context): DateTime | undefined {
+export function dayToRemindOf(ctx: Context): DateTime | undefined {
   const now = localNow(ctx);
   return now.hour >= REMINDER_HOUR ? now.plus({ days: 1 }).startOf('day') : undefined;
 }
@@ -26,7 +25,7 @@ export const remindOfTomorrow: Sweep = async (ctx) => {
   const booked = read
     .selectFrom('activities')
     .innerJoin('bookings', 'bookings.activityId', 'activities.id')
-    .select('profileId')
+    .select(['profileId', 'createdAt as since'])
     .where((eb) => eb.between('startAt', from, to))
     .where('cancelled', '=', 0)
     .where('status', '=', BOOKED)
@@ -34,18 +33,26 @@ export const remindOfTomorrow: Sweep = async (ctx) => {
   const enrolled = read
     .selectFrom('courseSessions')
     .innerJoin('enrollments', 'enrollments.courseId', 'courseSessions.courseId')
-    .select('profileId')
+    .select(['profileId', sql<Instant>`coalesce("promotedAt", "createdAt")`.as('since')])
     .where((eb) => eb.between('startAt', from, to))
     .where('cancelled', '=', 0)
     .where('status', '=', 'Enrolled');
-  await tellOnce(ctx, booked.union(enrolled), {
-    kind: 'Reminder',
-    key: `Reminder ${day}`,
-    details: { day },
-  });
-};
+  const plans = read.selectFrom(booked.unionAll(enrolled).as('plans')).groupBy('profileId');
+  const key = `Reminder ${day}`;
 
-export const plansToRemindOf: Reminding = async (ctx, { profileId, language }, day) =>
-  dayToRemindOf(ctx)?.toISODate() === day
-    ? plansOn(await getSchedule(ctx.db.read, profileId, language), day, ctx.charity.timeZone)
-    : [];
+  // Where all that her reminder was about has gone, what she has booked since needs a new one.
+  const outdated = read
+    .selectFrom('events')
+    .innerJoin('notices', 'eventId', 'events.id')
+    .innerJoin(
+      plans.select((eb) => ['profileId', eb.fn.min('since').as('since')]).as('hers'),
+      'hers.profileId',
+      'notices.profileId',
+    )
+    .select('notices.id')
+    .where('key', '=', key)
+    .whereRef('notices.createdAt', '<', 'hers.since');
+  if (await outdated.limit(1).executeTakeFirst())
+    await ctx.db.write((trx) => trx.deleteFrom('notices').where('id', 'in', outdated).execute());
+  await tellOnce(ctx, plans.select('profileId'), { kind: 'Reminder', key, details: { day } });
+};

@@ -121,6 +121,20 @@ test('a reminder that an outage held up lists only what is still on, and is drop
   ]);
 });
 
+test('a booking that takes the place of all that she was reminded of gets a reminder of its own', async () => {
+  await start();
+  const { path } = await booked('Rained off', from(13, 10));
+  await at('2027-06-12T19:00');
+  await server.staff.must(`${path}/cancel`);
+  await at('2027-06-12T20:00');
+  await booked('Instead', from(13, 14));
+  await at('2027-06-12T20:01');
+  await booked('As well', from(13, 16));
+  await at('2027-06-12T20:02');
+  expect(reminders().map(({ body }) => body.split(' · ')[1])).toEqual(['Rained off', 'Instead']);
+  expect(await ofKind('Reminder')).toMatchObject([{ read: false }]);
+});
+
 test('a restart makes up for 7 pm until midnight, and never repeats', async () => {
   await start();
   await booked('Sunday', from(13, 10));

@@ -2,6 +2,7 @@
 const WORDS: Record<string, string> = {
   'activity.publish': 'Published an activity',
   'activity.edit': 'Edited an activity',
+  'activity.makeAlike': 'Made a series’ later weeks alike',
   'activity.cancel': 'Cancelled an activity',
   'activity.delete': 'Deleted an activity',
   'activity.message': 'Sent a message about an activity',

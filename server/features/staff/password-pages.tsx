@@ -7,7 +7,7 @@ import { LENGTHS } from '@contract/limits';
 import { staffAction } from '../../backoffice/action';
 import { Input } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
-import { type FormValues, readForm } from '../../backoffice/form-state';
+import { firstValue, type FormValues, HIDDEN, readForm } from '../../backoffice/form-state';
 import { Page } from '../../backoffice/page';
 import { Facts, Section } from '../../backoffice/parts';
 import { sendBack, show } from '../../backoffice/render';
@@ -112,9 +112,11 @@ export function passwordPages(staff: FastifyInstance, ctx: Context): void {
     const visitor = visitorOf(request);
     try {
       const { token: link, password } = parseInput(resetPasswordInput, request.body);
-      refuseIfTheyDiffer(readForm(request.body));
+      const values = readForm(request.body);
+      refuseIfTheyDiffer(values);
+      const pageKey = firstValue(values, HIDDEN.key);
       const token = link.trim().replace(/^.*token=/, '');
-      const email = await resetStaffPassword(ctx, { token, password }, visitor);
+      const email = await resetStaffPassword(ctx, { token, password, pageKey }, visitor);
       await enter(ctx, reply, { email, password }, visitor);
     } catch (error) {
       return sendBack(reply, error, newPasswordPage);

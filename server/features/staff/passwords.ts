@@ -1,7 +1,8 @@
 import type { PasswordReset } from '@contract/accounts';
 import type { Instant } from '@contract/dates';
 
-import { log } from '../../backoffice/log';
+import { findLogged, log } from '../../backoffice/log';
+import { getStaffRow } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { StaffRow } from '../../platform/db/tables';
@@ -28,32 +29,38 @@ export function requestStaffReset(ctx: Context, email: string, address: string):
   });
 }
 
-async function ownerOf(db: Reader, token: string, now: Instant): Promise<StaffRow> {
-  const owner = await db
+function ownerOf(db: Reader, token: string, now: Instant): Promise<StaffRow | undefined> {
+  return db
     .selectFrom('staffTokens')
     .innerJoin('staff', 'staff.id', 'staffId')
     .selectAll('staff')
     .where('hash', '=', sha256(token))
     .where('expiresAt', '>', now)
     .executeTakeFirst();
-  if (!owner) throw invalid({ token: 'This link is used, or too old. Ask for a new one below.' });
-  return owner;
 }
 
-/** Gives her email. */
+/** Gives her email. The same page may send it twice, which `pageKey` shows: the second time changes nothing. */
 export async function resetStaffPassword(
   ctx: Context,
-  { token, password }: PasswordReset,
+  { token, password, pageKey }: PasswordReset & { pageKey: string | undefined },
   visitor: Visitor,
 ): Promise<string> {
+  const requestHash = pageKey && sha256(JSON.stringify([pageKey, token, password]));
+  async function whoseRepeat(db: Reader): Promise<string> {
+    const staffId = requestHash && (await findLogged(db, requestHash))?.staffId;
+    if (staffId) return (await getStaffRow(db, staffId)).email;
+    throw invalid({ token: 'This link is used, or too old. Ask for a new one below.' });
+  }
   // A made-up token is turned away before it can cost a hash.
-  await ownerOf(ctx.db.read, token, ctx.now());
+  if (!(await ownerOf(ctx.db.read, token, ctx.now()))) return whoseRepeat(ctx.db.read);
   const passwordHash = await hashPassword(password);
   return ctx.db.write(async (trx) => {
     const account = await ownerOf(trx, token, ctx.now());
+    if (!account) return whoseRepeat(trx);
     await storePassword(trx, account, passwordHash);
     await rememberPlaces(trx, account.id, visitor, ctx.now());
-    await log(trx, { staffId: account.id, action: 'staff.resetPassword', at: ctx.now() });
+    const action = 'staff.resetPassword';
+    await log(trx, { staffId: account.id, action, at: ctx.now(), requestHash });
     return account.email;
   });
 }

@@ -3,7 +3,7 @@ import type { Instant, PlainDate } from '@contract/dates';
 import type { Language } from '@contract/languages';
 import type { Meeting } from '@contract/listings';
 import type { MemberDetails } from '@contract/membership';
-import type { NoticeKind } from '@contract/notices';
+import type { NoticeKind } from '@contract/notice-kinds';
 import type { NewTicket } from '@contract/support';
 
 export type Flag = 0 | 1;

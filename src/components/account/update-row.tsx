@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
@@ -14,7 +14,7 @@ import {
 import { COLORS, RADIUS, SIZE, SPACE, TONES } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
-import type { Update } from '@/types/updates';
+import { type Claim, NOTICES } from '@contract/notice-kinds';
 import {
   FEW_MEETINGS,
   isSessionCancelled,
@@ -22,7 +22,7 @@ import {
   type Wording,
   wordNotice,
 } from '@contract/notice-wording';
-import type { NoticeKind } from '@contract/notices';
+import type { Update } from '@contract/notices';
 
 import { Badge } from '../basics/badge';
 import { Callout } from '../basics/callout';
@@ -32,31 +32,29 @@ import { Glyph } from '../basics/glyph';
 import { Column, Row } from '../basics/layout';
 import { LinkedText } from '../basics/linked-text';
 import { Text } from '../basics/text';
+import { CurrentCharity } from '../frames/current-charity';
 
 const CANCELLED: ChipLook = { icon: Ban, tone: 'danger' };
-const CHANGED: ChipLook = { icon: CalendarClock, tone: 'waiting' };
 
-const LOOKS: Record<NoticeKind, ChipLook> = {
-  ActivityCancelled: CANCELLED,
-  ActivityChanged: CHANGED,
-  BookingCancelled: CANCELLED,
-  CourseCancelled: CANCELLED,
-  CourseChanged: CHANGED,
-  EnrollmentRemoved: CANCELLED,
-  Promoted: { icon: CircleCheck, tone: 'good' },
-  MembershipApproved: { icon: IdCard, tone: 'good' },
-  MembershipRejected: { icon: IdCard, tone: 'plain' },
-  RenewalOpen: { icon: IdCard, tone: 'accent' },
-  Reminder: { icon: Bell, tone: 'accent' },
-  Message: { icon: Megaphone, tone: 'accent' },
-  TicketReply: { icon: Mail, tone: 'accent' },
+const LOOKS: Record<Claim, ChipLook> = {
+  cancelled: CANCELLED,
+  takenOff: CANCELLED,
+  seated: { icon: CircleCheck, tone: 'good' },
+  changed: { icon: CalendarClock, tone: 'waiting' },
+  message: { icon: Megaphone, tone: 'accent' },
+  approved: { icon: IdCard, tone: 'good' },
+  rejected: { icon: IdCard, tone: 'plain' },
+  renewable: { icon: IdCard, tone: 'accent' },
+  plans: { icon: Bell, tone: 'accent' },
+  reply: { icon: Mail, tone: 'accent' },
 };
 
 function useWording(update: Wordable, most?: number): Wording & ChipLook {
-  const voice = { ...useFormat(), t: useT(), language: useLanguage() };
+  const currency = use(CurrentCharity)?.currency;
+  const voice = { ...useFormat(), t: useT(), language: useLanguage(), currency };
   return {
     ...wordNotice(update, voice, most),
-    ...(isSessionCancelled(update) ? CANCELLED : LOOKS[update.kind]),
+    ...(isSessionCancelled(update) ? CANCELLED : LOOKS[NOTICES[update.kind].claim]),
   };
 }
 

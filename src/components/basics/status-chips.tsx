@@ -15,10 +15,10 @@ import {
   TriangleAlert,
   Users,
 } from '@/constants/icons';
-import { now } from '@/device/clock';
 import { type TextKey, useT } from '@/i18n/translate';
 import { type Activity, isBookingClosed } from '@contract/activities';
 import { type Course, courseStatus } from '@contract/courses';
+import type { Instant } from '@contract/dates';
 import { isCancelled } from '@contract/listings';
 import type { MembershipStatus } from '@contract/membership';
 import { isUpcoming } from '@contract/schedule';
@@ -82,16 +82,13 @@ export interface Availability {
   seatsLeft: number;
 }
 
-export function availabilityOf(listing: Activity | Course): Availability {
-  const moment = now();
+export function availabilityOf(listing: Activity | Course, now: Instant): Availability {
   const isActivity = 'bookedCount' in listing;
   const seatsLeft = listing.capacity - (isActivity ? listing.bookedCount : listing.enrolledCount);
   const obstacle = (): Obstacle | undefined => {
     if (isCancelled(listing)) return CANCELLED;
-    if (isActivity && listing.startAt <= moment && isUpcoming(listing, moment)) return UNDER_WAY;
-    if (
-      isActivity ? isBookingClosed(listing, moment) : courseStatus(listing, moment) === 'Closed'
-    ) {
+    if (isActivity && listing.startAt <= now && isUpcoming(listing, now)) return UNDER_WAY;
+    if (isActivity ? isBookingClosed(listing, now) : courseStatus(listing, now) === 'Closed') {
       return { icon: Lock, tone: 'plain', text: isActivity ? 'bookingClosed' : 'enrollmentClosed' };
     }
     return seatsLeft > 0 ? undefined : FULL;

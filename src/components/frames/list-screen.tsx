@@ -38,12 +38,10 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
   const loadMore = useOnline() && list.loadMore ? () => void list.loadMore?.() : undefined;
   const rows = useRef<FlatList<Item>>(null);
   useScrollToTop(rows as RefObject<FlatList<Item>>);
-  const [seen, setSeen] = useState<ReadonlySet<string>>(new Set());
+  // By position, since a list says nothing when new rows take the places of those in view.
+  const [lastSeen, setLastSeen] = useState(-1);
   const noteSeen = useCallback(({ viewableItems }: { viewableItems: ViewToken<Item>[] }) => {
-    const keys = viewableItems.map(({ key }) => key);
-    setSeen((before) =>
-      keys.every((key) => before.has(key)) ? before : new Set([...before, ...keys]),
-    );
+    setLastSeen((before) => Math.max(before, ...viewableItems.map(({ index }) => index ?? -1)));
   }, []);
   return (
     <ScreenFrame {...frame}>
@@ -57,7 +55,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
         // Padding, not a gap, which the list would leave out when it measures rows.
         renderItem={({ item, index }) => (
           <View style={{ paddingTop: SPACE.sm, gap: SPACE.sm }}>
-            <HasBeenInView value={seen.has(keyOf(item))}>{renderItem(item, index)}</HasBeenInView>
+            <HasBeenInView value={index <= lastSeen}>{renderItem(item, index)}</HasBeenInView>
           </View>
         )}
         onEndReached={loadMore}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { localDate } from '@/device/clock';
+import { localDate } from '@/device/calendar';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import type { CourseDetail } from '@contract/courses';

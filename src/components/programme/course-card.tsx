@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { CircleCheck, Hourglass } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import type { ListedCourse } from '@contract/courses';
@@ -22,6 +22,7 @@ interface Props {
 }
 
 export function CourseCard({ course, isEnrolled, waitlistPos }: Props): ReactElement {
+  const now = useNow();
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
@@ -40,7 +41,7 @@ export function CourseCard({ course, isEnrolled, waitlistPos }: Props): ReactEle
       <Text type="small" color={COLORS.quiet}>
         {t('sessionsCount', { count: course.sessionsCount })}
       </Text>
-      <CardFacts listing={course} hidesSeats={hasSeat && course.startAt <= now()} />
+      <CardFacts listing={course} hidesSeats={hasSeat && course.startAt <= now} />
       {hasSeat && <Chip icon={CircleCheck} tone="good" label={t('enrolled')} />}
       {waitlistPos && !course.cancelled ? (
         <Chip icon={Hourglass} tone="waiting" label={t('waitlisted', { position: waitlistPos })} />

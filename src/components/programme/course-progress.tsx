@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useT } from '@/i18n/translate';
 import type { CourseSession } from '@contract/courses';
 import { isUpcoming } from '@contract/schedule';
@@ -19,9 +19,10 @@ export function CourseProgress({
   attended?: string[];
   sessions?: CourseSession[];
 }): ReactElement | null {
+  const now = useNow();
   const t = useT();
   const all = sessions.filter(({ cancelled }) => !cancelled);
-  const held = all.filter((session) => !isUpcoming(session, now())).length;
+  const held = all.filter((session) => !isUpcoming(session, now)).length;
   if (held === 0) return null;
   return (
     <Column gap="xs" style={styles.whole}>

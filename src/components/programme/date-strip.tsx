@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { DATE_RANGES, type DateRange } from '@/constants/app';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { now, startOfDay } from '@/device/clock';
+import { startOfDay } from '@/device/calendar';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import type { PlainDate } from '@contract/dates';
@@ -30,6 +31,7 @@ function Day({
   isChosen: boolean;
   onPress(): void;
 }): ReactElement {
+  const now = useNow();
   const format = useFormat();
   const { weekday, day, month, year } = format.parts(startOfDay(date));
   const [ink, quiet] = isChosen ? [COLORS.onAccent, COLORS.onAccent] : [COLORS.text, COLORS.quiet];
@@ -48,7 +50,7 @@ function Day({
         {String(day)}
       </Text>
       <Text type="tab" color={quiet}>
-        {year === format.parts(now()).year ? month : `${month} ${year}`}
+        {year === format.parts(now).year ? month : `${month} ${year}`}
       </Text>
     </Touchable>
   );

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { COLORS, SPACE } from '@/constants/theme';
-import { localDate, now } from '@/device/clock';
+import { localDate } from '@/device/calendar';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { daysBetween, type Instant } from '@contract/dates';
 
@@ -16,9 +17,10 @@ export function DayHeading({
   day: Instant;
   previous: Instant | undefined;
 }): ReactElement | null {
+  const now = useNow();
   const format = useFormat();
   if (previous && localDate(previous) === localDate(day)) return null;
-  const daysAhead = daysBetween(localDate(now()), localDate(day));
+  const daysAhead = daysBetween(localDate(now), localDate(day));
   return (
     <Row wrap style={{ paddingTop: previous ? SPACE.sm : 0, rowGap: 0 }}>
       <Heading>{format.day(day)}</Heading>

@@ -2,6 +2,7 @@ import { type ReactElement, use } from 'react';
 
 import { MAP_SEARCH_URL } from '@/constants/app';
 import { Hourglass, MapPin, Star, Users, Wallet } from '@/constants/icons';
+import { useNow } from '@/device/clock';
 import { openOutside } from '@/device/platform';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
@@ -61,7 +62,7 @@ export function CardFacts({
 }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const availability = availabilityOf(listing);
+  const availability = availabilityOf(listing, useNow());
   return (
     <>
       <BriefFact icon={Wallet} isSmall>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { CalendarDays, Clock, MapPin } from '@/constants/icons';
 import { COLORS, SPACE } from '@/constants/theme';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import type { Pictured, Plan } from '@/types/updates';
@@ -70,6 +70,7 @@ export function ScheduleCard({ item, showsDay, isChanged }: Props): ReactElement
 }
 
 export function NextDayOut({ item, isChanged }: Props): ReactElement {
+  const now = useNow();
   const t = useT();
   const format = useFormat();
   return (
@@ -83,7 +84,7 @@ export function NextDayOut({ item, isChanged }: Props): ReactElement {
           <Chip
             icon={CalendarDays}
             tone="accent"
-            label={item.startAt <= now() ? t('underWay') : format.distance(item.startAt)}
+            label={item.startAt <= now ? t('underWay') : format.distance(item.startAt)}
           />
         </Row>
         <Text type="heading">{item.title}</Text>

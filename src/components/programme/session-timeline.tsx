@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import type { CourseSession } from '@contract/courses';
@@ -21,15 +21,16 @@ export function SessionTimeline({
   sessions: CourseSession[];
   attended?: string[];
 }): ReactElement {
+  const now = useNow();
   const t = useT();
   const format = useFormat();
-  const next = sessions.find((session) => !session.cancelled && isUpcoming(session, now()));
+  const next = sessions.find((session) => !session.cancelled && isUpcoming(session, now));
   const placeOf = (session: CourseSession | undefined): string | undefined =>
     session && `${format.hours(session)} ${session.venue}`;
   return (
     <View role="list">
       {sessions.map((session, index) => {
-        const isHeld = !session.cancelled && !isUpcoming(session, now());
+        const isHeld = !session.cancelled && !isUpcoming(session, now);
         const isNext = session === next;
         return (
           <Row key={session.id} role="listitem" gap="md" style={styles.row}>

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { ALL_ACTIVITIES, isFiltered, useActivities, useActivityDays } from '@/api/activities';
+import { periodOf } from '@/api/date-ranges';
 import { useSchedule } from '@/api/schedule';
 import { Button } from '@/components/basics/button';
 import { EmptyState } from '@/components/basics/empty-state';
@@ -11,21 +12,22 @@ import { CategoryChips } from '@/components/programme/category-chips';
 import { DateStrip } from '@/components/programme/date-strip';
 import { DayHeading } from '@/components/programme/day-heading';
 import { CalendarDays } from '@/constants/icons';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useT } from '@/i18n/translate';
 import type { Activity } from '@contract/activities';
 import type { Instant } from '@contract/dates';
 import { hasSeat } from '@contract/schedule';
 
-/** One that started on an earlier day, and is still on, is under today. */
-function dayOf({ startAt }: Activity): Instant {
-  return startAt > now() ? startAt : now();
-}
-
 export function ActivitiesScreen(): ReactElement {
+  const now = useNow();
   const t = useT();
   const schedule = useSchedule();
-  const [filter, setFilter] = useState(ALL_ACTIVITIES);
+  const [chosen, setFilter] = useState(ALL_ACTIVITIES);
+  const { from = now, to } = periodOf(chosen.range, now);
+  // A day that was chosen yesterday is no longer there to let go of.
+  const filter = to && to < now ? { ...chosen, range: ALL_ACTIVITIES.range } : chosen;
+  // One that started earlier, and is still on, is under the first day shown.
+  const dayOf = ({ startAt }: Activity): Instant => (startAt > from ? startAt : from);
   const list = useActivities(filter);
   const days = useActivityDays();
   return (

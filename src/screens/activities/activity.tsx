@@ -5,6 +5,7 @@ import { useSchedule } from '@/api/schedule';
 import { LeadFact } from '@/components/basics/fact';
 import { VenueFact } from '@/components/programme/listing-facts';
 import { CalendarDays } from '@/constants/icons';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import type { ScreenProps } from '@/navigation/routes';
 import { hasSeat } from '@contract/schedule';
@@ -13,6 +14,7 @@ import { ListingScreen } from '../listings/listing-screen';
 import { Book, CancelBooking, CannotCome, hasWordOnComing } from './booking-actions';
 
 export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement {
+  const now = useNow();
   const format = useFormat();
   const { id } = route.params;
   const remote = useActivity(id);
@@ -25,7 +27,7 @@ export function ActivityScreen({ route }: ScreenProps<'Activity'>): ReactElement
       footer={
         remote.data &&
         (isBooked ? (
-          hasWordOnComing(remote.data, bookingIn(places, id)) && (
+          hasWordOnComing(remote.data, bookingIn(places, id), now) && (
             <CannotCome activity={remote.data} />
           )
         ) : (

@@ -9,7 +9,7 @@ import { Text } from '@/components/basics/text';
 import { OverlapWarning } from '@/components/programme/overlap-warning';
 import { UserX } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import {
@@ -19,6 +19,7 @@ import {
   cancelDeadline,
   isBookingClosed,
 } from '@contract/activities';
+import type { Instant } from '@contract/dates';
 import { isCancelled } from '@contract/listings';
 import { findClashes, type ScheduleItem } from '@contract/schedule';
 import { translated } from '@contract/translations';
@@ -31,10 +32,11 @@ interface Props {
 }
 
 export function Book({ activity, schedule }: Props & { schedule: ScheduleItem[] }): ReactElement {
+  const now = useNow();
   const t = useT();
   const format = useFormat();
   const charity = useCharity();
-  const isClosed = isBookingClosed(activity, now());
+  const isClosed = isBookingClosed(activity, now);
   const isFull = activity.status === 'Full';
   return (
     <JoinAction
@@ -51,7 +53,7 @@ export function Book({ activity, schedule }: Props & { schedule: ScheduleItem[] 
       <Text type="strong">{translated(activity, useLanguage()).title}</Text>
       <Text>{`${format.span(activity)}\n${activity.venue}\n${format.fee(activity.fee, charity?.currency)}`}</Text>
       <OverlapWarning clashes={findClashes(schedule, [activity])} />
-      {canCancel(activity, now()) ? (
+      {canCancel(activity, now) ? (
         <Text>{t('cancelUntil', { time: format.dayAndTime(cancelDeadline(activity)) })}</Text>
       ) : (
         <Callout tone="waiting" text={t('lateBookingWarning')} />
@@ -61,12 +63,13 @@ export function Book({ activity, schedule }: Props & { schedule: ScheduleItem[] 
 }
 
 export function CancelBooking({ activity }: Props): ReactElement | null {
+  const now = useNow();
   const t = useT();
   const language = useLanguage();
   const cancel = useCancelBooking(activity.id);
   const booking = bookingIn(useSchedule().places, activity.id);
-  if (now() >= activity.startAt || isCancelled(activity)) return null;
-  if (!canCancel(activity, now()))
+  if (now >= activity.startAt || isCancelled(activity)) return null;
+  if (!canCancel(activity, now))
     return (
       <Text color={COLORS.quiet} centered>
         {t('tooLateToCancel')}
@@ -86,9 +89,13 @@ export function CancelBooking({ activity }: Props): ReactElement | null {
 }
 
 /** Whether `CannotCome` has anything to ask or to say. */
-export function hasWordOnComing(activity: Activity, booking: Booking | undefined): boolean {
+export function hasWordOnComing(
+  activity: Activity,
+  booking: Booking | undefined,
+  now: Instant,
+): boolean {
   if (booking?.cannotCome || booking?.seatGiven) return true;
-  return booking?.status !== 'Attended' && !canCancel(activity, now()) && now() < activity.startAt;
+  return booking?.status !== 'Attended' && !canCancel(activity, now) && now < activity.startAt;
 }
 
 export function CannotCome({ activity }: Props): ReactElement {

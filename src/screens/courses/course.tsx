@@ -9,7 +9,7 @@ import { CourseProgress } from '@/components/programme/course-progress';
 import { VenueFact } from '@/components/programme/listing-facts';
 import { SessionTimeline } from '@/components/programme/session-timeline';
 import { CalendarDays, Check, Clock } from '@/constants/icons';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
@@ -29,11 +29,12 @@ function WhenAndWhere({
   course: ListedCourse;
   isEnrolled: boolean;
 }): ReactElement {
+  const now = useNow();
   const t = useT();
   const format = useFormat();
   const rhythm = format.rhythm(course.sessions);
   const { meetings } = termsOf(course);
-  const next = meetings.find((meeting) => isUpcoming(meeting, now())) ?? meetings[0];
+  const next = meetings.find((meeting) => isUpcoming(meeting, now)) ?? meetings[0];
   const starts = format.start(course.startAt);
   return (
     <>
@@ -45,7 +46,7 @@ function WhenAndWhere({
       <LeadFact
         icon={CalendarDays}
         detail={
-          isEnrolled && next && course.startAt <= now() && isUpcoming(next, now())
+          isEnrolled && next && course.startAt <= now && isUpcoming(next, now)
             ? `${t('nextSession')}: ${format.day(next.startAt)}`
             : starts
         }

@@ -7,7 +7,7 @@ import { Text } from '@/components/basics/text';
 import { OverlapWarning } from '@/components/programme/overlap-warning';
 import { Hourglass } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import {
@@ -29,10 +29,11 @@ interface Props {
 }
 
 export function Enroll({ course, schedule }: Props & { schedule: ScheduleItem[] }): ReactElement {
+  const now = useNow();
   const t = useT();
   const format = useFormat();
   const charity = useCharity();
-  const status = courseStatus(course, now());
+  const status = courseStatus(course, now);
   const isClosed = status === 'Closed';
   return (
     <JoinAction
@@ -58,10 +59,11 @@ export function Withdraw({
   course,
   enrollment,
 }: Props & { enrollment: Enrollment | undefined }): ReactElement | null {
+  const now = useNow();
   const t = useT();
   const withdraw = useWithdraw(course.id);
-  if (course.cancelled || isCourseOver(course, now())) return null;
-  if (!canWithdraw(enrollment ?? { status: 'Enrolled' }, course, now())) {
+  if (course.cancelled || isCourseOver(course, now)) return null;
+  if (!canWithdraw(enrollment ?? { status: 'Enrolled' }, course, now)) {
     return (
       <Text color={COLORS.quiet} centered>
         {t('tooLateToWithdraw')}

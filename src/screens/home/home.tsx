@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useProfile } from '@/api/accounts';
+import { isChangedIn } from '@/api/her-records';
 import { type KnownMembership, useCharityToday, useMembership } from '@/api/membership';
-import { hasUnseenChange, mostPressing, useUpdates } from '@/api/notices';
+import { useUnreadNews } from '@/api/news';
+import { useNotices } from '@/api/notices';
 import { useSchedule } from '@/api/schedule';
 import { useTickets } from '@/api/support';
 import { SignInInvitation } from '@/components/account/sign-in-invitation';
@@ -26,14 +28,15 @@ import {
 import { HOME_SCHEDULE_ITEMS, HOME_UPDATES } from '@/constants/app';
 import { BookOpen, CalendarDays, IdCard, Mail, MessageCircle } from '@/constants/icons';
 import { COLORS, SPACE } from '@/constants/theme';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import { openUpdate } from '@/navigation/updates';
 import { useSession } from '@/session/store';
-import type { Plan, Update } from '@/types/updates';
+import type { Plan } from '@/types/updates';
 import { type CourseDetail, isCourseOver } from '@contract/courses';
 import { canApply, hasTerm, renewalOpensOn } from '@contract/membership';
+import type { Update } from '@contract/notices';
 import { isUpcoming } from '@contract/schedule';
 
 import { Suggestions } from './suggestions';
@@ -53,9 +56,10 @@ function Shortcuts(): ReactElement {
 }
 
 /** A cancelled one is shown only in a place that no real booking needs. */
-function ComingUp({ schedule, updates }: { schedule: Plan[]; updates: Update[] }): ReactElement {
+function ComingUp({ schedule, news }: { schedule: Plan[]; news: Update[] }): ReactElement {
+  const now = useNow();
   const chosen = schedule
-    .filter((item) => isUpcoming(item, now()))
+    .filter((item) => isUpcoming(item, now))
     .sort((a, b) => Number(a.cancelledByOrganiser) - Number(b.cancelledByOrganiser))
     .slice(0, HOME_SCHEDULE_ITEMS);
   if (chosen.length === 0) return <NothingBooked />;
@@ -64,12 +68,7 @@ function ComingUp({ schedule, updates }: { schedule: Plan[]; updates: Update[] }
       {chosen.map((item, index) => {
         const Shown = index === 0 && !item.cancelledByOrganiser ? NextDayOut : ScheduleCard;
         return (
-          <Shown
-            key={scheduleKey(item)}
-            item={item}
-            isChanged={hasUnseenChange(updates, item)}
-            showsDay
-          />
+          <Shown key={scheduleKey(item)} item={item} isChanged={isChangedIn(news, item)} showsDay />
         );
       })}
     </Column>
@@ -77,10 +76,10 @@ function ComingUp({ schedule, updates }: { schedule: Plan[]; updates: Update[] }
 }
 
 function Waitlists({ courses }: { courses: CourseDetail[] }): ReactElement | null {
+  const now = useNow();
   const t = useT();
   const waiting = courses.filter(
-    (course) =>
-      course.myEnrollment?.waitlistPos && !course.cancelled && !isCourseOver(course, now()),
+    (course) => course.myEnrollment?.waitlistPos && !course.cancelled && !isCourseOver(course, now),
   );
   if (waiting.length === 0) return null;
   return (
@@ -118,6 +117,7 @@ function Renewal({ membership }: { membership: KnownMembership }): ReactElement 
 }
 
 export function HomeScreen(): ReactElement {
+  const now = useNow();
   const t = useT();
   const navigation = useNavigation();
   const { status } = useSession();
@@ -125,8 +125,9 @@ export function HomeScreen(): ReactElement {
   const membership = useMembership();
   const schedule = useSchedule();
   const tickets = useTickets();
-  const updates = useUpdates();
-  const unread = mostPressing(updates.data ?? []);
+  const notices = useNotices();
+  const today = useCharityToday();
+  const unread = useUnreadNews(membership.data && { ...membership.data, today });
   const title = profile.data ? t('greeting', { name: profile.data.fullName }) : t('greetingGuest');
   const isMember = membership.data?.status === 'Active';
 
@@ -141,12 +142,14 @@ export function HomeScreen(): ReactElement {
   }
 
   const hasPlans = schedule.data?.some(
-    (item) => !item.cancelledByOrganiser && isUpcoming(item, now()),
+    (item) => !item.cancelledByOrganiser && isUpcoming(item, now),
   );
   return (
     <Screen
       onRefresh={() =>
-        Promise.all([profile, membership, updates, tickets].map(({ refetch }) => refetch()))
+        Promise.all(
+          [profile, membership, notices, schedule, tickets].map(({ refetch }) => refetch()),
+        )
       }
     >
       <HomeHeader greeting={title} status={membership.data?.status} unread={unread.length} />
@@ -180,9 +183,7 @@ export function HomeScreen(): ReactElement {
           }
         />
       </Row>
-      <Loaded remote={schedule}>
-        {(items) => <ComingUp schedule={items} updates={updates.data ?? []} />}
-      </Loaded>
+      <Loaded remote={schedule}>{(items) => <ComingUp schedule={items} news={unread} />}</Loaded>
       <Shortcuts />
       <Waitlists courses={schedule.places.courses} />
       <Suggestions schedule={schedule.data} isMember={isMember} />

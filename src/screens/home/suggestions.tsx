@@ -7,6 +7,7 @@ import { Heading } from '@/components/basics/text';
 import { ActivityCard } from '@/components/programme/activity-card';
 import { HOME_SUGGESTIONS } from '@/constants/app';
 import { SUGGESTIONS_FRESH_MS } from '@/constants/timing';
+import { useNow } from '@/device/clock';
 import { useT } from '@/i18n/translate';
 import { findClashes, type ScheduleItem } from '@contract/schedule';
 
@@ -18,11 +19,12 @@ interface Props {
 
 /** A few that she could book now: with a seat, at a time when she is free, and no two alike. */
 export function Suggestions({ schedule, isMember }: Props): ReactElement | null {
+  const now = useNow();
   const t = useT();
   const open = (useActivities(ALL_ACTIVITIES, SUGGESTIONS_FRESH_MS).data ?? []).filter(
     (activity) =>
       schedule &&
-      !availabilityOf(activity).obstacle &&
+      !availabilityOf(activity, now).obstacle &&
       (isMember || !activity.membersOnly) &&
       !schedule.some(({ activityId }) => activityId === activity.id) &&
       findClashes(schedule, [activity]).length === 0,

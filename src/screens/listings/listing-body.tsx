@@ -5,6 +5,7 @@ import { bookingIn } from '@/api/activities';
 import { enrollmentIn } from '@/api/courses';
 import { type ListingKind, listingPath } from '@/api/listings';
 import type { Listing } from '@/api/newest';
+import { useRecords } from '@/api/news';
 import { mayOfferPush, turnPushOff, turnPushOn, usePush } from '@/api/push';
 import { useSchedule } from '@/api/schedule';
 import { PushOffer } from '@/components/account/push-offer';
@@ -25,19 +26,20 @@ import { Cover } from '@/components/programme/cover';
 import { ListingFacts } from '@/components/programme/listing-facts';
 import { SeatStub } from '@/components/programme/seat-stub';
 import { Hourglass } from '@/constants/icons';
-import { now } from '@/device/clock';
 import { useLanguage, useT } from '@/i18n/translate';
-import { currentNews, listingOf } from '@contract/current-news';
+import { currentNews } from '@contract/current-news';
 import { isCancelled, isOver } from '@contract/listings';
-import type { NoticeKind } from '@contract/notices';
+import { NOTICES } from '@contract/notice-kinds';
+import { listingOf, type Notice } from '@contract/notices';
 import { hasSeat } from '@contract/schedule';
 import { translated } from '@contract/translations';
 
 import { useSeen } from '../notices/use-seen';
 
 /** These say more than the rest of the screen does, and so stay after she has read them. */
-const LASTING: NoticeKind[] = ['Message', 'ActivityCancelled', 'CourseCancelled'];
-const TAKEN_OFF: NoticeKind[] = ['BookingCancelled', 'EnrollmentRemoved'];
+function lasts({ kind }: Notice): boolean {
+  return NOTICES[kind].claim === 'message' || NOTICES[kind].claim === 'cancelled';
+}
 
 interface Props {
   kind: ListingKind;
@@ -46,6 +48,8 @@ interface Props {
 }
 
 export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElement {
+  const records = useRecords();
+  const { now } = records;
   const t = useT();
   const push = usePush();
   const categoryOf = useCategories();
@@ -55,10 +59,16 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
   const { title, description } = translated(listing, useLanguage());
 
   const notices = useSeen((notice) => listingOf(notice) === id);
-  const fresh = currentNews(notices.filter(({ read }) => !read));
-  const lasting = notices.filter((notice) => notice.read && LASTING.includes(notice.kind));
+  const fresh = currentNews(
+    notices.filter(({ read }) => !read),
+    records,
+  );
+  const lasting = currentNews(
+    notices.filter((notice) => notice.read && lasts(notice)),
+    records,
+  );
 
-  const isOn = !isCancelled(listing) && !isOver(listing, now());
+  const isOn = !isCancelled(listing) && !isOver(listing, now);
   const [booking, enrollment] = [bookingIn(places, id), enrollmentIn(places, id)];
   const hasTicket = isOn && hasSeat(schedule, id) && !booking?.cannotCome && !booking?.seatGiven;
   const position = isOn && enrollment?.waitlistPos;
@@ -76,8 +86,8 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
       <Column gap="sm">
         <ScreenTitle>{title}</ScreenTitle>
         <Row wrap gap="xs">
-          {!(kind === 'course' && hasSeat(schedule, id) && listing.startAt <= now()) && (
-            <AvailabilityChip {...availabilityOf(listing)} />
+          {!(kind === 'course' && hasSeat(schedule, id) && listing.startAt <= now) && (
+            <AvailabilityChip {...availabilityOf(listing, now)} />
           )}
           <AttendanceMark attended={booking?.status === 'Attended'} />
           {enrollment?.status === 'Completed' && <CompletedChip />}
@@ -98,7 +108,7 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
           ))}
         </Revealed>
       )}
-      {wasTakenOff && !fresh.some((notice) => TAKEN_OFF.includes(notice.kind)) && (
+      {wasTakenOff && !fresh.some((notice) => NOTICES[notice.kind].claim === 'takenOff') && (
         <UpdateCallout
           update={{ kind: kind === 'activity' ? 'BookingCancelled' : 'EnrollmentRemoved' }}
         />
@@ -117,7 +127,7 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
       {position ? (
         <Revealed on={!hadPlace}>
           <Callout tone="waiting" icon={Hourglass} text={t('waitlisted', { position })} spoken>
-            <Text>{t(now() < listing.startAt ? 'waitlistNote' : 'beganWithoutYou')}</Text>
+            <Text>{t(now < listing.startAt ? 'waitlistNote' : 'beganWithoutYou')}</Text>
           </Callout>
         </Revealed>
       ) : null}

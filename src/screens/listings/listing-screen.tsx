@@ -7,7 +7,7 @@ import { Loaded } from '@/components/basics/loaded';
 import { Screen } from '@/components/frames/screen';
 import { ShareButton } from '@/components/programme/share-button';
 import { Clock } from '@/constants/icons';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import type { Remote } from '@/types/remote';
@@ -35,6 +35,7 @@ export function ListingScreen<Item extends Listing>({
   whenAndWhere,
   rest,
 }: Props<Item>): ReactElement {
+  const now = useNow();
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
@@ -45,7 +46,7 @@ export function ListingScreen<Item extends Listing>({
       path={listingPath(kind, known.id)}
     />
   );
-  const isPast = known && !isCancelled(known) && isOver(known, now());
+  const isPast = known && !isCancelled(known) && isOver(known, now);
   return (
     <Screen
       hasBack

@@ -20,7 +20,7 @@ import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import { canApply, hasTerm, type MembershipStatus, renewalOpensOn } from '@contract/membership';
-import type { NoticeKind } from '@contract/notices';
+import { NOTICES } from '@contract/notice-kinds';
 
 import { useSeen } from '../notices/use-seen';
 import { ApplicationFields, startingValues, useApplicationForm } from './application-form';
@@ -56,10 +56,8 @@ function Reason({ status, reason }: { status: MembershipStatus; reason: string }
   );
 }
 
-const ANNOUNCED: NoticeKind[] = ['MembershipApproved', 'MembershipRejected', 'RenewalOpen'];
-
 function Standing({ membership }: { membership: KnownMembership }): ReactElement {
-  useSeen(({ kind }) => ANNOUNCED.includes(kind));
+  useSeen(({ kind }) => NOTICES[kind].screen === 'membership');
   const t = useT();
   const format = useFormat();
   const profile = useProfile();

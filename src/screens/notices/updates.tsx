@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 
-import { markNoticesRead, useNotices, useUpdates } from '@/api/notices';
+import { useUpdates } from '@/api/news';
+import { markNoticesRead, useNotices } from '@/api/notices';
 import { useHasPin } from '@/api/pin';
 import { UpdateRow } from '@/components/account/update-row';
 import { Button } from '@/components/basics/button';

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import { hasUnseenChange, useNotices } from '@/api/notices';
+import { isChangedIn } from '@/api/her-records';
+import { useUnreadNews } from '@/api/news';
 import { useSchedule } from '@/api/schedule';
 import { EmptyState } from '@/components/basics/empty-state';
 import { Choices } from '@/components/forms/choices';
@@ -8,7 +9,7 @@ import { ListScreen } from '@/components/frames/list-screen';
 import { DayHeading } from '@/components/programme/day-heading';
 import { NothingBooked, ScheduleCard, scheduleKey } from '@/components/programme/schedule-card';
 import { Clock } from '@/constants/icons';
-import { now } from '@/device/clock';
+import { useNow } from '@/device/clock';
 import { useT } from '@/i18n/translate';
 import { isUpcoming } from '@contract/schedule';
 
@@ -17,11 +18,11 @@ const VIEWS = ['upcoming', 'past'] as const;
 export function ScheduleScreen(): ReactElement {
   const t = useT();
   const schedule = useSchedule();
-  const notices = useNotices().data;
+  const news = useUnreadNews();
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
 
-  const moment = now();
-  const items = schedule.data?.filter((item) => isUpcoming(item, moment) === (view === 'upcoming'));
+  const now = useNow();
+  const items = schedule.data?.filter((item) => isUpcoming(item, now) === (view === 'upcoming'));
   if (view === 'past') items?.reverse();
   return (
     <ListScreen
@@ -44,7 +45,7 @@ export function ScheduleScreen(): ReactElement {
       renderItem={(item, index) => (
         <>
           <DayHeading day={item.startAt} previous={items?.[index - 1]?.startAt} />
-          <ScheduleCard item={item} isChanged={hasUnseenChange(notices, item)} />
+          <ScheduleCard item={item} isChanged={isChangedIn(news, item)} />
         </>
       )}
     />

@@ -1,0 +1,181 @@
+import type { Instant } from '@contract/dates';
+import { wordNotice } from '@contract/notice-wording';
+
+import { showDate, showTime } from '../../backoffice/times';
+import type { Context } from '../../platform/context';
+import { getProfileRow } from '../accounts/service';
+import { getMembershipFile } from '../membership/decisions';
+import { describeDecision, describeDetails, whoDecided } from '../membership/facts';
+import { voiceOf } from '../notices/push-text';
+import { listNotices } from '../notices/service';
+import { wordAction } from '../staff/log-words';
+import { getCaseFile } from '../support/casework';
+import { getPhoto } from '../support/photos';
+import { listTickets } from '../support/service';
+import { CONTACT_WISHES } from '../support/ticket-forms';
+import { COMEBACKS, STATUSES } from '../support/ticket-list';
+import { FIELD_LABELS, PERSON_FIELDS, showField } from './fields';
+import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
+import { getRecord } from './records';
+
+// Each field is named here, with its label. A column that is not named is never printed.
+
+const ALL = { limit: Number.MAX_SAFE_INTEGER, offset: 0 };
+const WRITERS = { User: 'Her', Staff: 'Staff', note: 'Staff, as a private note' };
+
+/** Values by their labels. A buffer is a photo. */
+export type Entry = Record<string, string | boolean | Buffer | null | undefined>;
+export type Part = [title: string, entries: Entry[]];
+
+type Gatherer = (ctx: Context, profileId: string, time: ShowTime) => Promise<Part[]>;
+type ShowTime = (instant: Instant | null) => string | null;
+
+const details: Gatherer = async (ctx, profileId, time) => {
+  const db = ctx.db.read;
+  const [record, profile] = [await getRecord(db, profileId), await getProfileRow(db, profileId)];
+  const { membership, application, decisions } = await getMembershipFile(ctx, db, profileId);
+  const { termsAgreedAt = null } =
+    (await db
+      .selectFrom('memberships')
+      .select('termsAgreedAt')
+      .where('profileId', '=', profileId)
+      .executeTakeFirst()) ?? {};
+  const fields = PERSON_FIELDS.map((name) => [FIELD_LABELS[name], showField(name, record[name])]);
+  const account = {
+    'On record since': time(profile.createdAt),
+    'Gave her consent': time(profile.consentedAt),
+    'Has a password': profile.passwordHash !== null,
+    'Has a PIN': profile.pinHash !== null,
+    'Wrong PINs in a row': profile.pinFailures > 0 ? String(profile.pinFailures) : null,
+  };
+  const standing = {
+    Status: membership.status,
+    'Last applied': time(membership.appliedAt),
+    'Agreed to the terms': time(termsAgreedAt),
+    'Reason that staff gave': membership.rejectReason,
+  };
+  return [
+    ['Profile', [{ ...Object.fromEntries(fields), ...account }]],
+    ['Membership', [standing]],
+    [
+      'Waiting application',
+      application ? [{ Sent: time(application.appliedAt), ...describeDetails(application) }] : [],
+    ],
+    [
+      'Membership history',
+      decisions.map((decision) => ({
+        Decision: describeDecision(decision),
+        'Who and when': whoDecided(decision, ctx.charity.timeZone),
+      })),
+    ],
+  ];
+};
+
+const programme: Gatherer = async ({ db: { read: db } }, profileId, time) => {
+  const toEntry = (place: Place): Entry => ({
+    Title: place.title,
+    Starts: time(place.startAt),
+    Status: place.status,
+    Joined: time(place.createdAt),
+    'Called off': place.cancelled ? true : null,
+    Paid: place.paid ? true : null,
+  });
+  const marks = await db
+    .selectFrom('enrollments')
+    .innerJoin('sessionMarks', 'enrollmentId', 'enrollments.id')
+    .innerJoin('courseSessions', 'courseSessions.id', 'sessionId')
+    .innerJoin('courses', 'courses.id', 'enrollments.courseId')
+    .select(['title', 'courseSessions.startAt', 'attendance'])
+    .where('profileId', '=', profileId)
+    .orderBy('courseSessions.startAt')
+    .execute();
+  return [
+    ['Bookings', (await listBookingsOf(db, profileId, ALL)).map(toEntry)],
+    ['Courses', (await listEnrollmentsOf(db, profileId)).map(toEntry)],
+    [
+      'Attendance at courses',
+      marks.map(({ title, startAt, attendance }) => ({
+        Course: title,
+        Session: time(startAt),
+        Mark: attendance === 'NoShow' ? 'Absent' : 'Attended',
+      })),
+    ],
+  ];
+};
+
+const tickets: Gatherer = async (ctx, profileId, time) => {
+  const db = ctx.db.read;
+  const parts: Part[] = [];
+  for (const { id: ticketId } of await listTickets(db, profileId, ctx.now())) {
+    const { ticket, thread } = await getCaseFile(db, ticketId, ctx.now());
+    const facts = {
+      Category: ticket.category,
+      Urgency: ticket.urgency,
+      'Contact her by': CONTACT_WISHES[ticket.contactMethod],
+      Status: STATUSES[ticket.status].name,
+      'Shown in her app': !ticket.hidden,
+      Opened: time(ticket.createdAt),
+      'Last changed': time(ticket.updatedAt),
+      'Follow up on': showDate(ticket.followUpOn),
+      'Back in the queue': ticket.cameBack && COMEBACKS[ticket.cameBack],
+      Resolved: time(ticket.resolvedAt),
+      Outcome: ticket.outcome,
+    };
+    const entries = thread.map(async ({ kind, staffName, at, body, photoId }) => ({
+      From: WRITERS[kind],
+      Name: staffName,
+      When: time(at),
+      Text: body,
+      Photo: photoId && (await getPhoto(db, { id: photoId, ticketId })),
+    }));
+    parts.push([`Ticket: ${ticket.subject}`, [facts, ...(await Promise.all(entries))]]);
+  }
+  return parts;
+};
+
+const traces: Gatherer = async ({ db: { read: db }, charity }, profileId, time) => {
+  const notices = await listNotices(db, { profileId, isLocked: false }, ALL);
+  const signIns = await db
+    .selectFrom('refreshTokens')
+    .leftJoin('pushDevices', 'pushDevices.sessionId', 'refreshTokens.sessionId')
+    .select((eb) => ['carrier', eb.fn.max('refreshTokens.expiresAt').as('until')])
+    .where('refreshTokens.profileId', '=', profileId)
+    .groupBy(['refreshTokens.sessionId', 'carrier'])
+    .execute();
+  const log = await db
+    .selectFrom('staffLog')
+    .leftJoin('staff', 'staff.id', 'staffId')
+    .select(['at', 'action', 'name'])
+    .where('profileId', '=', profileId)
+    .orderBy('at')
+    .execute();
+  return [
+    [
+      'Notices',
+      notices.map((notice) => {
+        const { headline, subject, lines } = wordNotice(notice, voiceOf('en', charity));
+        const text = [headline, subject, ...lines].filter(Boolean).join('\n');
+        return { Sent: time(notice.createdAt), Notice: text, Read: notice.read };
+      }),
+    ],
+    [
+      'Phones and browsers where she is signed in',
+      signIns.map(({ carrier, until }) => ({
+        'Signed in until': time(until),
+        'Pushes go through': carrier,
+      })),
+    ],
+    [
+      'What staff did with her records',
+      log.map(({ at, action, name }) => ({ When: time(at), What: wordAction(action), Who: name })),
+    ],
+  ];
+};
+
+export async function gatherParts(ctx: Context, profileId: string): Promise<Part[]> {
+  const time: ShowTime = (instant) => instant && showTime(instant, ctx.charity.timeZone);
+  const parts: Part[] = [];
+  for (const gather of [details, programme, tickets, traces])
+    parts.push(...(await gather(ctx, profileId, time)));
+  return parts;
+}
