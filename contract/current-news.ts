@@ -132,8 +132,11 @@ export function currentNews(notices: Notice[], records: Records): Update[] {
   return news.sort((a, b) => Number(b.id) - Number(a.id));
 }
 
+/** `dueAt` is when it next matters, in milliseconds. */
+export type Pressing = Update & { dueAt: number };
+
 /** News that could cost her a journey comes first, the soonest at the top. The rest keeps its order. */
-export function mostPressingFirst(news: Update[], { now, standingOf }: Records): Update[] {
+export function mostPressingFirst(news: Update[], { now, standingOf }: Records): Pressing[] {
   const dueAt = (update: Update): number => {
     const { claim, screen } = NOTICES[update.kind];
     if (screen !== 'listing' || claim === 'message') return Number.MAX_SAFE_INTEGER;
@@ -144,5 +147,7 @@ export function mostPressingFirst(news: Update[], { now, standingOf }: Records):
       .map(({ startAt }) => Date.parse(startAt));
     return Math.min(...starts, Number.MAX_SAFE_INTEGER - 1);
   };
-  return [...news].sort((a, b) => dueAt(a) - dueAt(b));
+  return news
+    .map((update) => ({ ...update, dueAt: dueAt(update) }))
+    .sort((a, b) => a.dueAt - b.dueAt);
 }

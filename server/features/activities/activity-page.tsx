@@ -162,17 +162,6 @@ export async function activityPage(
   );
   const weeks = series.length > 1 && (
     <Section title="The weekly series">
-      <List empty="">
-        {series.map((week) => (
-          <ActivityRowLink
-            key={week.id}
-            activity={toActivity(week)}
-            title={showDay(week.startAt, zone)}
-            zone={zone}
-            now={now}
-          />
-        ))}
-      </List>
       {later.length > 0 && !row.cancelled && (
         <Confirm
           summary="Make the later ones like this one"
@@ -187,6 +176,17 @@ export async function activityPage(
           </p>
         </Confirm>
       )}
+      <List empty="">
+        {series.map((week) => (
+          <ActivityRowLink
+            key={week.id}
+            activity={toActivity(week)}
+            title={showDay(week.startAt, zone)}
+            zone={zone}
+            now={now}
+          />
+        ))}
+      </List>
     </Section>
   );
   const edit = !row.cancelled && (

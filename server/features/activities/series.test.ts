@@ -144,7 +144,7 @@ test('mending a venue’s spelling leaves a week’s own venue alone, and says s
   for (const _click of [1, 2]) {
     expect(
       await said(await form.send({ venue: 'Main hall', sameVenue: 'on', applyTo: 'later' })),
-    ).toBe('Your changes are saved, for 3 days. Sun 31 Oct 2027 kept its own venue.');
+    ).toBe('Your changes are saved, for 3 days. Left with its own venue: 31 Oct.');
   }
   expect(await column('venue')).toEqual(['Main hall', 'Main hall', 'Garden', 'Main hall']);
 });
@@ -172,7 +172,7 @@ test('a postponed week stays when the series changes its day, and no two weeks m
 
   await edit(weeks[1], on('10-28'));
   expect(await said(await edit(weeks[0], { ...on('10-16'), applyTo: 'later' }))).toContain(
-    'Thu 28 Oct 2027 kept its own day.',
+    'Left with its own day: 28 Oct.',
   );
   expect((await column('startAt')).map((time) => clock(time))).toEqual([
     '10-16 10:00',

@@ -11,7 +11,7 @@ import { Page } from '../../backoffice/page';
 import { List, Section } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import type { Shown } from '../../backoffice/shown';
-import { showDay } from '../../backoffice/times';
+import { inZone, showDay } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { groupBy } from '../../platform/group-by';
@@ -57,11 +57,11 @@ function wordOutcome({ count, exceptions }: SeriesOutcome, zone: string): string
     return 'You changed nothing. To make the later ones like this one, use the button under Series.';
   const byValues = groupBy(exceptions.slice(0, EXCEPTIONS_NAMED), ({ kept }) => kept.join(', '));
   const leftAlone = [...byValues].map(([values, weeks]) => {
-    const days = weeks.map(({ startAt }) => showDay(startAt, zone)).join(', ');
-    return ` ${days} kept ${weeks.length === 1 ? 'its' : 'their'} own ${values}.`;
+    const days = weeks.map(({ startAt }) => inZone(startAt, zone).toFormat('d LLL')).join(', ');
+    return ` Left with ${weeks.length === 1 ? 'its' : 'their'} own ${values}: ${days}.`;
   });
   const more = exceptions.length - EXCEPTIONS_NAMED;
-  const rest = more > 0 ? ` So did ${more} more: see Series.` : '';
+  const rest = more > 0 ? ` Series shows the other ${more}.` : '';
   return `Your changes are saved, for ${dayCount(count)}.${leftAlone.join('')}${rest}`;
 }
 

@@ -1,8 +1,12 @@
 import { sql } from 'kysely';
 
-import { currentNews, mostPressingFirst, type Standing } from '@contract/current-news';
+import {
+  currentNews,
+  mostPressingFirst,
+  type Pressing,
+  type Standing,
+} from '@contract/current-news';
 import type { Instant } from '@contract/dates';
-import type { Update } from '@contract/notices';
 
 import type { Reader } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
@@ -81,7 +85,7 @@ export async function readCurrentNews(
   now: Instant,
   listingIds: string[],
   profileIds?: string[],
-): Promise<Map<string, [Update, ...Update[]]>> {
+): Promise<Map<string, Pressing[]>> {
   const rows = await db
     .selectFrom('events')
     .innerJoin('notices', 'notices.eventId', 'events.id')
@@ -91,7 +95,7 @@ export async function readCurrentNews(
     .where(profileIds ? isIn('profileId', profileIds) : sql.lit(true))
     .orderBy('notices.id', 'desc')
     .execute();
-  const current = new Map<string, [Update, ...Update[]]>();
+  const current = new Map<string, Pressing[]>();
   if (rows.length === 0) return current;
 
   const ids = [...new Set(rows.map(({ activityId, courseId }) => activityId ?? courseId ?? ''))];
@@ -102,8 +106,8 @@ export async function readCurrentNews(
       return listing && { ...listing, hasPlace: hasSeat !== undefined, hasSeat: hasSeat === true };
     };
     const records = { now, standingOf };
-    const [first, ...rest] = mostPressingFirst(currentNews(hers.map(toNotice), records), records);
-    if (first) current.set(profileId, [first, ...rest]);
+    const news = mostPressingFirst(currentNews(hers.map(toNotice), records), records);
+    if (news.length > 0) current.set(profileId, news);
   }
   return current;
 }

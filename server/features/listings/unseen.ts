@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 
+import type { Pressing } from '@contract/current-news';
 import type { Instant } from '@contract/dates';
 import type { Wordable } from '@contract/notice-wording';
 import { listingOf, type NoticeDetails, type Update } from '@contract/notices';
@@ -17,7 +18,7 @@ import type { ListingRef } from './news';
 // Who has not opened her news. A weekly series has one list, with one line for each person.
 
 /** By her id. */
-export type UnseenNews = Map<string, Update[]>;
+export type UnseenNews = Map<string, Pressing[]>;
 
 export interface Sent extends Wordable {
   id: number;
@@ -91,20 +92,14 @@ export async function listUntold(db: Reader, now: Instant): Promise<UntoldList[]
     }),
   );
   const untold = [...(await readCurrentNews(db, now, [...listOf.keys()]))]
-    .flatMap(([profileId, news]) =>
-      news.filter(isUntold).map((update) => ({ profileId, update, at: startOf(update) })),
-    )
-    .sort((a, b) => a.at - b.at);
+    .flatMap(([profileId, news]) => news.filter(isUntold).map((update) => ({ profileId, update })))
+    .sort((a, b) => a.update.dueAt - b.update.dueAt);
   return [...groupBy(untold, ({ update }) => listOf.get(listingOf(update) ?? '')).values()].map(
     (lines) => ({
       first: lines[0].update,
       profileIds: [...new Set(lines.map(({ profileId }) => profileId))],
     }),
   );
-}
-
-function startOf({ before, meetings, createdAt }: Update): number {
-  return Date.parse((before?.[0] ?? meetings?.[0])?.startAt ?? createdAt);
 }
 
 /** What went to everyone, latest first. */

@@ -60,18 +60,36 @@ function useWording(update: Wordable, most?: number): Wording & ChipLook {
 
 interface Props {
   update: Update;
-  /** For Home, where all are new and room is short. */
-  isBrief?: boolean;
   onPress(): void;
 }
 
-export function UpdateRow({ update, isBrief, onPress }: Props): ReactElement {
+/** For Home, where all are new, and her next day out must stay in view below them. */
+export function NewsRow({ update, onPress }: Props): ReactElement {
+  const { headline, subject, lines, icon, tone } = useWording(update, FEW_MEETINGS);
+  const { ink, fill } = TONES[tone];
+  return (
+    <Card onPress={onPress} style={[styles.news, { backgroundColor: fill, borderColor: fill }]}>
+      <Row>
+        <Glyph icon={icon} color={ink} />
+        <View style={styles.body}>
+          <Row wrap gap="xs" style={styles.heading}>
+            <Text type="label" color={ink}>
+              {headline}
+            </Text>
+            {subject !== undefined && <Text type="label">{subject}</Text>}
+          </Row>
+          {lines.length > 0 && <Text type="small">{lines.join('\n')}</Text>}
+        </View>
+        <Glyph icon={ChevronRight} color={COLORS.quiet} />
+      </Row>
+    </Card>
+  );
+}
+
+export function UpdateRow({ update, onPress }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { headline, subject, lines, icon, tone } = useWording(
-    update,
-    isBrief ? FEW_MEETINGS : undefined,
-  );
+  const { headline, subject, lines, icon, tone } = useWording(update);
   const { ink, fill } = TONES[tone];
   return (
     <Card onPress={onPress} style={[styles.row, !update.read && { borderColor: ink }]}>
@@ -87,15 +105,13 @@ export function UpdateRow({ update, isBrief, onPress }: Props): ReactElement {
         </Column>
         <Glyph icon={ChevronRight} color={COLORS.quiet} />
       </Row>
-      {lines.length > 0 && <Text type={isBrief ? 'small' : 'body'}>{lines.join('\n')}</Text>}
-      {!isBrief && (
-        <Row wrap>
-          {!update.read && <Badge>{t('isNew')}</Badge>}
-          <Text type="small" color={COLORS.quiet}>
-            {format.dayAndTime(update.createdAt)}
-          </Text>
-        </Row>
-      )}
+      {lines.length > 0 && <Text>{lines.join('\n')}</Text>}
+      <Row wrap>
+        {!update.read && <Badge>{t('isNew')}</Badge>}
+        <Text type="small" color={COLORS.quiet}>
+          {format.dayAndTime(update.createdAt)}
+        </Text>
+      </Row>
     </Card>
   );
 }
@@ -112,6 +128,8 @@ export function UpdateCallout({ update }: { update: Wordable }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.sm, padding: SPACE.md },
+  news: { padding: SPACE.sm, minHeight: SIZE.touch, justifyContent: 'center' },
+  heading: { rowGap: 0 },
   body: { flex: 1 },
   badge: {
     alignItems: 'center',

@@ -9,7 +9,7 @@ import { useNotices } from '@/api/notices';
 import { useSchedule } from '@/api/schedule';
 import { useTickets } from '@/api/support';
 import { SignInInvitation } from '@/components/account/sign-in-invitation';
-import { UpdateRow } from '@/components/account/update-row';
+import { NewsRow } from '@/components/account/update-row';
 import { Button } from '@/components/basics/button';
 import { Column, Row } from '@/components/basics/layout';
 import { LinkRow } from '@/components/basics/link-row';
@@ -154,12 +154,7 @@ export function HomeScreen(): ReactElement {
     >
       <HomeHeader greeting={title} status={membership.data?.status} unread={unread.length} />
       {unread.slice(0, HOME_UPDATES).map((update) => (
-        <UpdateRow
-          key={update.id}
-          update={update}
-          onPress={() => openUpdate(navigation, update)}
-          isBrief
-        />
+        <NewsRow key={update.id} update={update} onPress={() => openUpdate(navigation, update)} />
       ))}
       {/* No subject or category: she may be showing Home to her employer. */}
       {tickets.data
