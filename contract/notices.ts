@@ -51,8 +51,11 @@ export interface Update extends Notice {
   plans?: ScheduleItem[];
 }
 
-export function listingOf(notice: { activityId?: string; courseId?: string }): string | undefined {
-  return notice.activityId ?? notice.courseId;
+export function listingOf(about: {
+  activityId?: string | null;
+  courseId?: string | null;
+}): string | undefined {
+  return about.activityId ?? about.courseId ?? undefined;
 }
 
 export const readNoticesInput = z.object({

@@ -7,6 +7,7 @@ import {
   type Standing,
 } from '@contract/current-news';
 import type { Instant } from '@contract/dates';
+import { listingOf } from '@contract/notices';
 
 import type { Reader } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
@@ -98,7 +99,7 @@ export async function readCurrentNews(
   const current = new Map<string, Pressing[]>();
   if (rows.length === 0) return current;
 
-  const ids = [...new Set(rows.map(({ activityId, courseId }) => activityId ?? courseId ?? ''))];
+  const ids = [...new Set(rows.flatMap((row) => listingOf(row) ?? []))];
   const [listings, places] = [await readListings(db, ids), await readPlaces(db, ids, profileIds)];
   for (const [profileId, hers] of groupBy(rows, (row) => row.profileId)) {
     const standingOf = (id: string): Standing | undefined => {

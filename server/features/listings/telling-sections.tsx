@@ -18,7 +18,7 @@ import type { ListingRef } from './news';
 import { headcount, MessageForm } from './telling-forms';
 import { isUntold, listContacts, listSent, listUntold, readUnseen, type Sent } from './unseen';
 
-const OVERVIEW = { lists: 10, names: 5 };
+const OVERVIEW = { lists: 8, names: 5 };
 
 export function pageOf({ activityId, courseId }: Pick<Update, keyof ListingRef>): string {
   return activityId ? `/staff/activities/${activityId}` : `/staff/courses/${courseId}`;
@@ -158,7 +158,7 @@ export async function tellingTabs(
 
 /** For the overview. Nothing, once everyone has seen her news or been told. */
 export async function stillToTell(ctx: Context): Promise<ReactElement | null> {
-  const lists = await listUntold(ctx.db.read, ctx.now());
+  const lists = await listUntold(ctx.db.read, ctx.now(), OVERVIEW.lists + 1);
   if (lists.length === 0) return null;
   const rows = lists.slice(0, OVERVIEW.lists).map(async ({ first, profileIds }) => {
     const some = await listContacts(ctx.db.read, profileIds, { limit: OVERVIEW.names, offset: 0 });
@@ -180,7 +180,7 @@ export async function stillToTell(ctx: Context): Promise<ReactElement | null> {
     <Section title="People to tell">
       <List empty="">{await Promise.all(rows)}</List>
       {lists.length > OVERVIEW.lists && (
-        <p className="quiet">{`${lists.length - OVERVIEW.lists} more follow, once these are done.`}</p>
+        <p className="quiet">Later ones follow, once these are done.</p>
       )}
     </Section>
   );

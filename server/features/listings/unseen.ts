@@ -29,6 +29,11 @@ export interface Sent extends Wordable {
 
 const SENT_SHOWN = 20;
 
+// Written into the SQL, because a partial index is not used for a bound value.
+const HAS_UNTOLD = sql<boolean>`exists (
+  select 1 from "notices" where "eventId" = "events"."id" and "read" = 0 and "told" = 0
+)`;
+
 /** Its own id, and those of the other weeks of its series. */
 async function idsOnList(db: Reader, { activityId, courseId }: ListingRef): Promise<string[]> {
   if (activityId === undefined) return [courseId];
@@ -75,31 +80,35 @@ export interface UntoldList {
   profileIds: string[];
 }
 
-/** Every list on which somebody has neither opened her news nor been reached, soonest first. */
-export async function listUntold(db: Reader, now: Instant): Promise<UntoldList[]> {
-  const listings = await db
+/** The `most` soonest lists on which somebody has neither opened her news nor been reached. */
+export async function listUntold(db: Reader, now: Instant, most: number): Promise<UntoldList[]> {
+  const candidates = await db
     .selectFrom('events')
     .leftJoin('activities', 'activities.id', 'activityId')
     .select(['activityId', 'courseId', 'seriesId'])
-    .distinct()
     .where('expiresAt', '>', now)
     .where((eb) => eb('activityId', 'is not', null).or('courseId', 'is not', null))
+    .where(HAS_UNTOLD)
+    .orderBy('expiresAt')
     .execute();
-  const listOf = new Map(
-    listings.map(({ activityId, courseId, seriesId }) => {
-      const id = activityId ?? courseId ?? '';
-      return [id, seriesId ?? id];
-    }),
-  );
-  const untold = [...(await readCurrentNews(db, now, [...listOf.keys()]))]
-    .flatMap(([profileId, news]) => news.filter(isUntold).map((update) => ({ profileId, update })))
-    .sort((a, b) => a.update.dueAt - b.update.dueAt);
-  return [...groupBy(untold, ({ update }) => listOf.get(listingOf(update) ?? '')).values()].map(
-    (lines) => ({
-      first: lines[0].update,
-      profileIds: [...new Set(lines.map(({ profileId }) => profileId))],
-    }),
-  );
+  const lists: UntoldList[] = [];
+  for (const events of groupBy(
+    candidates,
+    (event) => event.seriesId ?? listingOf(event),
+  ).values()) {
+    const ids = new Set(events.flatMap((event) => listingOf(event) ?? []));
+    const people = [...(await readCurrentNews(db, now, [...ids]))].flatMap(([profileId, news]) =>
+      news
+        .filter(isUntold)
+        .slice(0, 1)
+        .map((update) => ({ profileId, update })),
+    );
+    const [soonest] = people.sort((a, b) => a.update.dueAt - b.update.dueAt);
+    if (soonest)
+      lists.push({ first: soonest.update, profileIds: people.map((her) => her.profileId) });
+    if (lists.length === most) break;
+  }
+  return lists;
 }
 
 /** What went to everyone, latest first. */
