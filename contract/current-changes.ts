@@ -39,15 +39,19 @@ function netSteps<Value>(
   });
 }
 
+/** A session that kept its time is paired with itself, and the rest in the order of their times. */
+function stepsOf(notice: Notice): Step<Meeting>[] {
+  const { before = [], meetings = [] } = notice;
+  const added = [...meetings];
+  const take = (index: number): Meeting | undefined =>
+    index < 0 ? undefined : added.splice(index, 1)[0];
+  const kept = before.map((from) => take(added.findIndex((to) => isSameTime(from, to))));
+  const moves = before.map((from, index) => ({ notice, from, to: kept[index] ?? take(0) }));
+  return [...moves, ...added.map((to) => ({ notice, from: undefined, to }))];
+}
+
 function netMoves(notices: Notice[], meetings: Meeting[]): Step<Meeting>[] {
-  const steps = notices.flatMap((notice) => {
-    const { before = [], meetings: after = [] } = notice;
-    return Array.from({ length: Math.max(before.length, after.length) }, (_, index) => ({
-      notice,
-      from: before[index],
-      to: after[index],
-    })).filter(({ from, to }) => !isSameMeeting(from, to));
-  });
+  const steps = notices.flatMap(stepsOf).filter(({ from, to }) => !isSameMeeting(from, to));
   const find = (isWanted: typeof isSameMeeting, wanted: Meeting | undefined): Meeting | undefined =>
     meetings.find((meeting) => isWanted(meeting, wanted));
   return netSteps(steps, {

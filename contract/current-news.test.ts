@@ -11,6 +11,7 @@ const change = (before, meetings, more?) => ({ kind: 'CourseChanged', before, me
 const moved = (from, to, more?) => change([at(from)], [at(to)], more);
 const fee = (feeBefore, fee) => moved('Hall', 'Hall', { feeBefore, fee });
 const said = (kind, more?) => ({ kind, ...more });
+const ofActivity = (notice) => ({ ...notice, activityId: 'a', courseId: undefined });
 const held = (...sessions) => ({ sessions });
 const NO_PLACE = { hasPlace: false, hasSeat: false };
 
@@ -30,6 +31,30 @@ test.each([
     [moved('Garden', 'Roof'), moved('Hall', 'Garden')],
     held(at('Roof')),
     [moved('Hall', 'Roof')],
+  ],
+  [
+    'a session that kept its time is not taken for the one that went',
+    [change([at('A', 10), at('A', 17)], [at('B', 17)]), fee(0, 5)].reverse(),
+    { ...held(at('B', 17)), fee: 5 },
+    [change([at('A', 17)], [at('B', 17)], { fee: 5 }), change([at('A', 10)], [])],
+  ],
+  [
+    'a cancellation names the day that she last knew, until that is over',
+    [said('ActivityCancelled'), change([at('A', 10)], [at('A', 7)])].map(ofActivity),
+    { ...held(at('A', 7)), cancelled: true },
+    [said('ActivityCancelled', { meetings: [at('A', 10)] })],
+  ],
+  [
+    'whoever was taken off is still told not to come once it is cancelled',
+    [ofActivity(said('BookingCancelled'))],
+    { ...NO_PLACE, cancelled: true },
+    [said('ActivityCancelled', { meetings: [at('Hall')] })],
+  ],
+  [
+    'a cancellation outdates a message, but not a later one',
+    [said('Message', { text: 'Sorry' }), said('CourseCancelled'), said('Message')],
+    { cancelled: true },
+    [said('Message', { text: 'Sorry' }), said('CourseCancelled')],
   ],
   [
     'a move back is still news',
@@ -116,12 +141,6 @@ test.each([
     [said('CourseCancelled'), moved('Roof', 'Hall'), said('Booked')],
     { cancelled: true },
     [said('CourseCancelled')],
-  ],
-  [
-    '“not the course” ends when the course is cancelled',
-    [said('EnrollmentRemoved')],
-    { ...NO_PLACE, cancelled: true },
-    [],
   ],
   [
     'all is over with its last day',

@@ -1,6 +1,6 @@
 import { currentChanges } from './current-changes';
 import { addMs, DAY_MS, type Instant, type PlainDate } from './dates';
-import { type Meeting, termsOf, toMeeting } from './listings';
+import { isSameTime, type Meeting, termsOf, toMeeting } from './listings';
 import { canApply, type MembershipCard } from './membership';
 import { type Claim, NOTICES } from './notice-kinds';
 import { listingOf, type Notice, type Update } from './notices';
@@ -26,7 +26,7 @@ export interface Standing {
   hasSeat: boolean;
 }
 
-/** News of a part that is left out is not borne out. */
+/** Leave out a part, and no news about that part is shown. */
 export interface Records {
   now: Instant;
   standingOf?(listingId: string): Standing | undefined;
@@ -36,8 +36,11 @@ export interface Records {
   plansOn?(day: PlainDate): ScheduleItem[];
 }
 
+/** `formerly` are the times that it was moved from, without her knowing. */
+type Expected = Standing & { formerly: Meeting[] };
+
 /** Gives what to put in place of the notice's own details, if it still holds. */
-type Test = (notice: Notice, records: Records, standing?: Standing) => Partial<Update> | false;
+type Test = (notice: Notice, records: Records, standing?: Expected) => Partial<Update> | false;
 
 function isRecent({ createdAt }: Notice, now: Instant): boolean {
   return now < addMs(createdAt, NEWS_LASTS_MS);
@@ -58,14 +61,28 @@ function holdsIf(isTrue: unknown, details: Partial<Update> = {}): Partial<Update
   return Boolean(isTrue) && details;
 }
 
+/** News that she should not come lasts while she might, on a day that it has or had. */
+function notToCome(notice: Notice, standing: Expected, now: Instant): Partial<Update> | false {
+  const days = [...standing.formerly, ...(notice.meetings ?? []), ...standing.sessions]
+    .filter((day, index, all) => all.findIndex((other) => isSameTime(day, other)) === index)
+    .filter((day) => isUpcoming(day, now))
+    .sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
+  return holdsIf(days.length > 0, notice.activityId ? { meetings: days.map(toMeeting) } : {});
+}
+
 const TESTS: Record<Claim, Test> = {
   cancelled: (notice, { now }, standing) =>
-    holdsIf(standing ? standing.cancelled && isOn(standing, now) : isRecent(notice, now)),
+    standing
+      ? standing.cancelled && notToCome(notice, standing, now)
+      : holdsIf(isRecent(notice, now)),
   takenOff(notice, { now }, standing) {
     // Nothing is kept of a place on a waitlist, or of a course that was then deleted.
     if (!standing) return holdsIf(isRecent(notice, now));
-    const meetings = notice.activityId ? standing.sessions.map(toMeeting) : undefined;
-    return holdsIf(!standing.hasPlace && !standing.cancelled && isOn(standing, now), { meetings });
+    const details = !standing.hasPlace && notToCome(notice, standing, now);
+    if (!details || !standing.cancelled) return details;
+    // Its own wording says that only her place is cancelled.
+    const kind = notice.activityId ? 'ActivityCancelled' : 'CourseCancelled';
+    return { ...details, kind, reason: undefined, text: undefined };
   },
   seated(_notice, { now }, standing) {
     const meetings = standing?.hasSeat && !standing.cancelled ? nextOf(standing, now) : [];
@@ -87,7 +104,7 @@ const TESTS: Record<Claim, Test> = {
     const plans = plansOn?.(day).filter((plan) => isUpcoming(plan, now));
     return holdsIf(plans?.length, { plans });
   },
-  // It is read when its reply is.
+  // Opening the ticket marks it as read, so an unread one always holds.
   reply: () => ({}),
 };
 
@@ -99,7 +116,7 @@ function topicOf(notice: Notice): string {
   return (isOfHerPlace && listingOf(notice)) || notice.id;
 }
 
-function asItStands(notice: Notice, records: Records): Update[] {
+function asItStands(notice: Notice, records: Records, formerly: Meeting[]): Update[] {
   const [id, { now }] = [listingOf(notice), records];
   if (id && records.isAheadOfListings?.(notice)) {
     const meetings = [...(notice.before ?? []), ...(notice.meetings ?? [])];
@@ -107,7 +124,11 @@ function asItStands(notice: Notice, records: Records): Update[] {
     return isOver ? [] : [notice];
   }
   const standing = id ? records.standingOf?.(id) : undefined;
-  const details = TESTS[NOTICES[notice.kind].claim](notice, records, standing);
+  const details = TESTS[NOTICES[notice.kind].claim](
+    notice,
+    records,
+    standing && { ...standing, formerly },
+  );
   const words = standing && { title: standing.title, translations: standing.translations };
   return details ? [{ ...notice, ...words, ...details }] : [];
 }
@@ -116,12 +137,19 @@ function asItStands(notice: Notice, records: Records): Update[] {
 export function currentNews(notices: Notice[], records: Records): Update[] {
   const topics = new Set<string>();
   const changes = new Map<string, Notice[]>();
+  const cancelled = new Set<string>();
   const news: Update[] = [];
   for (const notice of notices) {
-    if (topics.has(topicOf(notice))) continue;
+    const [id, { claim }] = [listingOf(notice), NOTICES[notice.kind]];
+    // A cancellation outdates all that was said before it, such as "See you on Sunday".
+    if (topics.has(topicOf(notice)) || (id && cancelled.has(id))) continue;
     topics.add(topicOf(notice));
-    const [id, current] = [listingOf(notice), asItStands(notice, records)];
-    if (id && NOTICES[notice.kind].claim === 'changed' && !records.isAheadOfListings?.(notice))
+    if (id && claim === 'cancelled') cancelled.add(id);
+    const formerly = notices.flatMap((other) =>
+      listingOf(other) === id && !other.told ? (other.before ?? []) : [],
+    );
+    const current = asItStands(notice, records, formerly);
+    if (id && claim === 'changed' && !records.isAheadOfListings?.(notice))
       changes.set(id, [...(changes.get(id) ?? []), ...current]);
     else news.push(...current);
   }

@@ -53,7 +53,7 @@ const KINDS = {
     screen: 'membership',
     shows: 'onLockScreen',
   },
-  // Its push is then the same as a reply's, which so gives no ticket away.
+  // Its push reads like that of a reply to a ticket, so that push proves nothing to an onlooker.
   MembershipRejected: {
     headline: 'noticeRejected',
     claim: 'rejected',

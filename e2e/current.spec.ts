@@ -142,3 +142,19 @@ test('Courses, first opened with no signal, shows her own', async ({ phone, serv
   await phone.tab('Courses');
   await expect(phone.card(/Sample course.*Enrolled/s)).toBeVisible();
 });
+
+test('many edits of a long series do not push tomorrow’s cancellation off Home', async ({
+  phone,
+  server,
+}) => {
+  const her = await server.worker();
+  const repeatUntil = server.typed(190 * DAY).slice(0, 10);
+  const series = `/activities/${await server.staff.activity({ ...on(server, 3), repeatUntil })}`;
+  for (const { id } of (await her.get('/activities')).body)
+    await her.post(`/activities/${id}/bookings`);
+  const { path } = await booked(server, her, { ...on(server, 1), title: 'Sample outing' });
+  await server.staff.must(`${path}/cancel`);
+  for (const fee of [5, 8]) await (await server.staff.form(series)).send({ fee, applyTo: 'later' });
+  await phone.signIn(her);
+  await expect(phone.card(/^Cancelled by organiser Sample outing/)).toBeVisible();
+});

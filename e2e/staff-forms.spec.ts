@@ -1,5 +1,6 @@
 import { APPLICATION, DAY, HOUR, PASSWORD, TICKET } from '../server/testing/client';
 import { smallPhoto } from '../server/testing/photos';
+import { command } from '../server/testing/command';
 import { expect, test } from './fixtures';
 
 test('Back keeps a half-typed reply, and does not bring back one that was sent', async ({
@@ -168,4 +169,56 @@ test('an edit outlasts a message and a cancelled session, and is listed once its
   await page.getByText('Cancel this course').click();
   await office.press('Yes, cancel the course');
   await expect(page.locator('.typed')).toHaveText('PrerequisitesA notebook');
+});
+
+test('a draft is not shown to someone else who signs in', async ({ server, office }) => {
+  const { page } = office;
+  const { id } = (await (await server.worker()).post('/me/tickets', TICKET)).body;
+  await page.goto(`${server.url}/staff/tickets/${id}`);
+  await office.fill({ Reply: 'Go to the shelter', 'Private note': 'Ask the agency' });
+  await page.context().clearCookies();
+  await office.press('Save private note');
+  const add = ['staff', 'add', 'coordinator@example.org', '--role', 'coordinator'];
+  await command(add, server.env, PASSWORD);
+  await office.fill({ Email: 'coordinator@example.org', Password: PASSWORD });
+  await office.press('Sign in');
+  await expect(page.getByText('needs the role')).toBeVisible();
+  await expect(page.getByText(/shelter|agency/)).toHaveCount(0);
+});
+
+test('a reply whose answer was lost goes once, though a note is saved in between', async ({
+  server,
+  office,
+}) => {
+  const { page } = office;
+  const her = await server.worker();
+  const { id } = (await her.post('/me/tickets', TICKET)).body;
+  await page.goto(`${server.url}/staff/tickets/${id}`);
+  await office.fill({ Reply: 'We will call you', 'Private note': 'Ask the agency' });
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/staff/tickets/*/*', loseAnswer, { times: 1 });
+  await office.press('Send reply');
+  await expect(page.getByRole('alert')).toContainText('The server did not answer');
+  await office.press('Save private note');
+  await expect(page.getByRole('status')).toContainText('Your note is saved');
+  await office.press('Send reply');
+  await expect(page.getByLabel('Reply')).toHaveValue('');
+  expect((await her.get(`/tickets/${id}/messages`)).body).toHaveLength(1);
+});
+
+test('what was typed for one applicant is named as hers on the next one’s page', async ({
+  server,
+  office,
+}) => {
+  const { page } = office;
+  for (const fullName of ['Sample Ann', 'Sample Bea']) {
+    await (await server.worker({ fullName })).post('/me/membership', APPLICATION);
+  }
+  await page.goto(`${server.url}/staff/people?view=applicants`);
+  await office.follow('Sample Ann');
+  await office.fill({ 'Reason for rejecting': 'Unreadable' });
+  await office.press('Approve and next');
+  await expect(page.getByRole('heading', { name: /on the page “Sample Ann”/ })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sample Ann');
 });

@@ -13,8 +13,6 @@ interface PageProps {
   back?: { label: string; href: string };
   actions?: ReactNode;
   narrow?: boolean;
-  /** For tabs, for a page with several forms to fill in, and for parts of a form that follow what is typed. */
-  usesScript?: boolean;
   /** The address of a script that only this page needs. */
   ownScript?: string;
   children: ReactNode;
@@ -30,10 +28,10 @@ export function Page(props: PageProps): ReactElement {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${tabTitle} · Back office`}</title>
         <link rel="stylesheet" href="/back-office.css" />
-        {props.usesScript && <script type="module" src="/back-office.js" blocking="render" />}
+        <script type="module" src="/back-office.js" blocking="render" />
         {props.ownScript && <script type="module" src={props.ownScript} blocking="render" />}
       </head>
-      <body className={staff && frame ? 'framed' : undefined}>
+      <body className={staff && frame ? 'framed' : undefined} data-staff={staff?.id}>
         {staff && frame && <Sidebar frame={frame} />}
         <main
           className={narrow ? 'container narrow' : 'container'}
@@ -71,7 +69,7 @@ export function Page(props: PageProps): ReactElement {
   );
 }
 
-/** For a page that uses script. Without that, the browser's own Print does the same. */
+/** Without script, the browser's own Print does the same. */
 export function PrintButton(): ReactElement {
   return (
     <button type="button" className="button outline" data-print hidden>

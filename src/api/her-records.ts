@@ -32,7 +32,8 @@ export function recordsOf({
       }
     );
   }
-  return { standingOf, isAheadOfListings: ({ id }) => Number(id) > Number(asOfNotice ?? 0) };
+  // What release 0.2.0 saved does not say how new it is, and counts as up to date.
+  return { standingOf, isAheadOfListings: ({ id }) => Number(id) > Number(asOfNotice ?? id) };
 }
 
 /** Whether her current news has a change to this day of hers. */

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+
+import { MAX_UNREAD_NOTICES } from '@/constants/app';
 import { useNow } from '@/device/clock';
 import type { PagedRemote } from '@/types/remote';
 import { currentNews, mostPressingFirst, type Records } from '@contract/current-news';
@@ -21,9 +24,11 @@ export function useRecords(): Records {
 /** What she has not opened and still holds, most pressing first. A reply has its row from her tickets. */
 export function useUnreadNews(membership?: Records['membership']): Update[] {
   const records = { ...useRecords(), membership };
-  const unread = (useNotices().data ?? []).filter(
-    ({ read, kind }) => !read && NOTICES[kind].screen !== 'ticket',
-  );
+  const { data = [], error, loadMore } = useNotices();
+  // Edits of a long series can fill a page, and tomorrow's news may lie behind them.
+  const mayHaveMore = data.at(-1)?.read === false && data.length < MAX_UNREAD_NOTICES && !error;
+  useEffect(() => void (mayHaveMore && loadMore?.()), [mayHaveMore, loadMore]);
+  const unread = data.filter(({ read, kind }) => !read && NOTICES[kind].screen !== 'ticket');
   return mostPressingFirst(currentNews(unread, records), records);
 }
 

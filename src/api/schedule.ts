@@ -18,7 +18,7 @@ export interface KnownPlaces extends Places {
   bare?: ScheduleItem[];
 }
 
-const NO_PLACES: KnownPlaces = { activities: [], courses: [] };
+const NO_PLACES: KnownPlaces = { activities: [], courses: [], asOfNotice: '0' };
 
 async function fetchPlaces(language: Language): Promise<KnownPlaces> {
   const turn = nextTurn();

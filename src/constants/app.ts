@@ -15,6 +15,9 @@ export const HOME_SCHEDULE_ITEMS = 3;
 export const HOME_UPDATES = 2;
 export const HOME_SUGGESTIONS = 3;
 
+/** How far back the phone looks through unread notices for news that still holds. */
+export const MAX_UNREAD_NOTICES = 400;
+
 /** Followed by a venue. It opens the phone's map app if there is one, and otherwise a web page. */
 export const MAP_SEARCH_URL = 'https://www.google.com/maps/search/?api=1&query=';
 

@@ -3,6 +3,18 @@
 
 type Control = HTMLInputElement | HTMLTextAreaElement | HTMLSelectElement;
 
+interface Unsent {
+  forms: HTMLFormElement[];
+  /** Of the page that they were on. */
+  heading: string;
+  /** Whoever typed them. Nobody else is shown them. */
+  staffId: string | undefined;
+}
+
+function headingOf(page: Document): string {
+  return page.querySelector('h1')?.textContent ?? '';
+}
+
 function controlsOf(form: HTMLFormElement): Control[] {
   return [...form.querySelectorAll<Control>(':is(input, textarea, select):not([name^="_"])')];
 }
@@ -41,6 +53,8 @@ function copyEdits(old: HTMLFormElement, fresh: HTMLFormElement): boolean {
     const mustAgree = control.type === 'hidden' || isEdited(control);
     return twin?.name === control.name && (!mustAgree || drawn(twin) === drawn(control));
   };
+  // One whose answer was lost keeps its key, so that sending it again does nothing twice.
+  if (old.querySelector('.unanswered')) return false;
   if (isReturned(old) || from.length !== to.length || !from.every(fits)) return false;
   from.forEach((control, index) => {
     if (isEdited(control)) to[index]?.replaceWith(Object.assign(control, { id: to[index].id }));
@@ -55,7 +69,7 @@ function element(tag: string, className: string, ...content: (Node | string)[]):
 }
 
 /** For forms that the new page does not have. */
-function listTyped(forms: HTMLFormElement[]): void {
+function listTyped(forms: HTMLFormElement[], from: string): void {
   const typed = forms.flatMap((form) =>
     controlsOf(form)
       .filter((control) => !isBox(control) && !/hidden|password|file/.test(control.type))
@@ -66,13 +80,14 @@ function listTyped(forms: HTMLFormElement[]): void {
       }),
   );
   if (typed.length === 0) return;
-  const heading = element('h2', '', 'What you typed, and did not send');
+  const where = from === headingOf(document) ? '' : ` on the page “${from}”`;
+  const heading = element('h2', '', `What you typed${where}, and did not send`);
   const section = element('section', '', heading, element('dl', 'facts typed', ...typed));
   document.querySelector('main > .notice, main > .heading')?.after(section);
 }
 
 /** Where the record has changed under it, the old form stays whole, and sending it says what changed. */
-function restore(forms: HTMLFormElement[]): void {
+function restore({ forms, heading }: Unsent): void {
   const gone = forms.filter((old) => {
     const fresh = [...document.forms].find(
       (form) => form.getAttribute('action') === old.getAttribute('action'),
@@ -83,7 +98,7 @@ function restore(forms: HTMLFormElement[]): void {
       control.closest('details')?.setAttribute('open', '');
     return false;
   });
-  listTyped(gone);
+  listTyped(gone, heading);
 }
 
 async function post(form: HTMLFormElement, button: HTMLElement | null): Promise<Response> {
@@ -105,28 +120,36 @@ function sayNotSent(form: HTMLFormElement): void {
   form.querySelector('.buttons')?.before(notice);
 }
 
+/** Another page gets its own place in the history, so that Back leads to this one. */
+function showAddress(answer: Response, isSamePage: boolean): void {
+  const url = answer.redirected ? answer.url + (isSamePage ? location.hash : '') : location.href;
+  if (isSamePage) return history.replaceState(history.state, '', url);
+  history.replaceState({ isSwapped: true }, '');
+  history.pushState({ isSwapped: true }, '', url);
+}
+
+addEventListener('popstate', ({ state }) => state?.isSwapped && location.reload());
+
 /** `startPage` is for the page that takes this one's place. */
 export function keepUnsentForms(startPage: () => void): void {
   /** Kept while the sign-in page is shown in between. */
-  let waiting: HTMLFormElement[] = [];
+  let waiting: Unsent | undefined;
   let isSending = false;
 
   async function send(form: HTMLFormElement, button: HTMLElement | null): Promise<void> {
     const answer = await post(form, button);
     const page = new DOMParser().parseFromString(await answer.text(), 'text/html');
     if (!page.querySelector('main')) throw new Error('This is not one of our pages.');
-    const unsent = [...waiting, ...othersUnsent(form)];
-    if (answer.redirected) {
-      const isSamePage = new URL(answer.url).pathname === location.pathname;
-      history.replaceState(null, '', answer.url + (isSamePage ? location.hash : ''));
-    }
+    const [heading, staffId] = [headingOf(document), document.body.dataset.staff];
+    const unsent = waiting ?? { forms: othersUnsent(form), heading, staffId };
+    const isSamePage = headingOf(page) === heading;
+    showAddress(answer, isSamePage);
     document.title = page.title;
     document.body.replaceWith(page.body);
     startPage();
-    const isSignedIn = document.body.classList.contains('framed');
-    waiting = isSignedIn ? [] : unsent;
-    if (isSignedIn) restore(unsent);
-    scrollTo(0, 0);
+    waiting = document.body.dataset.staff ? undefined : unsent;
+    if (!waiting && document.body.dataset.staff === unsent.staffId) restore(unsent);
+    if (!isSamePage || document.querySelector('main > .notice')) scrollTo(0, 0);
     document.querySelector<HTMLElement>('[autofocus]')?.focus();
   }
 
@@ -135,7 +158,7 @@ export function keepUnsentForms(startPage: () => void): void {
 
   addEventListener('submit', (event) => {
     const form = event.target as HTMLFormElement;
-    const hasOthers = waiting.length + othersUnsent(form).length > 0;
+    const hasOthers = waiting !== undefined || othersUnsent(form).length > 0;
     if (!hasOthers || form.method !== 'post' || !form.closest('main')) return;
     event.preventDefault();
     if (isSending) return;

@@ -104,7 +104,7 @@ export async function activityPage(
   const row = await getActivityRow(db, id);
   const activity = toActivity(row);
   const series = await listSeries(db, row);
-  const later = laterIn(series, row);
+  const later = laterIn(series, row, now);
   const toTell = isUpcoming(row, now) ? row.bookedCount : 0;
   const reaches: Reaches = {
     later: later.length,
@@ -201,7 +201,6 @@ export async function activityPage(
     <Page
       title={activity.title}
       back={ACTIVITIES}
-      usesScript
       intro={<ActivityTags activity={activity} now={now} />}
       actions={actions}
     >

@@ -1,8 +1,8 @@
-import { dateInZone, daysBetween, type Instant, MINUTE_MS, type PlainDate } from '@contract/dates';
+import { type Instant, MINUTE_MS } from '@contract/dates';
 import type { Translations } from '@contract/translations';
 
 import { inZone } from '../../backoffice/times';
-import { movedClosing } from '../listings/times';
+import { daysApart, movedClosing } from '../listings/times';
 import { shiftSpan, shiftTime, WEEK_DAYS } from '../listings/weekly';
 import { presentationOf, storedTranslations, TRANSLATION_FIELDS } from '../listings/words';
 import type { ActivityFields } from './service';
@@ -26,11 +26,6 @@ export function shiftActivity(fields: ActivityFields, days: number, zone: string
   return { ...fields, ...span, bookingClosesAt: closesAt < span.startAt ? closesAt : span.startAt };
 }
 
-function daysApart(from: Times, to: Times, zone: string): number {
-  const dayOf = ({ startAt }: Times): PlainDate => dateInZone(startAt, zone);
-  return daysBetween(dayOf(from), dayOf(to));
-}
-
 /** By the charity's clocks, so that weeks are alike on both sides of daylight saving. */
 function minutesOnClock(from: Instant, to: Instant, zone: string): number {
   const onClock = (instant: Instant): number =>
@@ -40,12 +35,12 @@ function minutesOnClock(from: Instant, to: Instant, zone: string): number {
 
 /** The model's hours, on the week's own day. */
 function onDayOf(week: ActivityFields, model: ActivityFields, zone: string): Times {
-  return shiftActivity(model, daysApart(model, week, zone), zone);
+  return shiftActivity(model, daysApart(model.startAt, week.startAt, zone), zone);
 }
 
 /** As long before `startAt` as it is in `times`. */
-function closingLike(times: Times, startAt: Instant): Instant {
-  return movedClosing({ ...times, closesAt: times.bookingClosesAt }, startAt);
+function closingLike(times: Times, startAt: Instant, zone: string): Instant {
+  return movedClosing({ ...times, closesAt: times.bookingClosesAt }, startAt, zone);
 }
 
 const PLAIN: Record<Exclude<keyof ActivityFields, keyof Times | 'translations'>, string> = {
@@ -88,14 +83,14 @@ const VALUES: Value[] = [
       `${inZone(startAt, zone).toFormat('HH:mm')} ${minutesOnClock(startAt, endAt, zone)}`,
     copy(model, week, zone) {
       const { startAt, endAt } = onDayOf(week, model, zone);
-      return { startAt, endAt, bookingClosesAt: closingLike(week, startAt) };
+      return { startAt, endAt, bookingClosesAt: closingLike(week, startAt, zone) };
     },
   },
   {
     label: 'closing time',
     of: ({ startAt, bookingClosesAt }, zone) => minutesOnClock(bookingClosesAt, startAt, zone),
     copy: (model, week, zone) => ({
-      bookingClosesAt: closingLike(onDayOf(week, model, zone), week.startAt),
+      bookingClosesAt: closingLike(onDayOf(week, model, zone), week.startAt, zone),
     }),
   },
 ];
@@ -134,8 +129,9 @@ export function carryOver(
   const changed = VALUES.filter((value) => value.of(before, zone) !== value.of(after, zone));
   const kept = changed.filter((value) => !isAlike(value, before) && !isAlike(value, after));
 
-  const days = daysApart(before, after, zone);
-  const hasWeekdayOf = (other: Times): boolean => daysApart(other, week, zone) % WEEK_DAYS === 0;
+  const days = daysApart(before.startAt, after.startAt, zone);
+  const hasWeekdayOf = (other: Times): boolean =>
+    daysApart(other.startAt, week.startAt, zone) % WEEK_DAYS === 0;
   const moved = shiftActivity(week, hasWeekdayOf(before) ? days : 0, zone);
   const keepsDay = days !== 0 && !hasWeekdayOf(before) && !hasWeekdayOf(after);
   return {

@@ -317,3 +317,38 @@ test('in any zone, every repeat is on the same weekday, has a length, and keeps 
     numRuns: 60,
   });
 });
+
+test('a move across daylight saving keeps the closing at its hour', async () => {
+  const weeks = await fourWeeks({
+    startAt: '2027-10-30T10:00',
+    endAt: '2027-10-30T12:00',
+    bookingClosesAt: '2027-10-29T18:00',
+  });
+  await edit(weeks[0], { startAt: '2027-10-31T10:00', applyTo: 'later' });
+  expect((await column('bookingClosesAt')).map((time) => clock(time))).toEqual([
+    '10-30 18:00',
+    '11-06 18:00',
+  ]);
+});
+
+test('no week is moved onto another, or into the past, and what was held stays as it was', async () => {
+  const weeks = await fourWeeks();
+  for (const applyTo of ['this', 'later']) {
+    const refused = await edit(weeks[1], { startAt: FIRST.startAt, applyTo });
+    expect(wordsOf(refused.text)).toContain('would be on Sun 17 Oct 2027 at the same time');
+  }
+  await edit(weeks[2], { startAt: '2027-10-31T18:00', endAt: '2027-10-31T20:00' });
+  await server.travelTo('2027-10-31T14:00:00Z');
+  const path = `/activities/${weeks[0].id}`;
+  const refused = await (await server.staff.form(path, `${path}/make-alike`)).send({});
+  expect(wordsOf(refused.text)).toContain('the one on Sun 31 Oct 2027 would already be over');
+
+  await edit(weeks[0], { venue: 'Garden', applyTo: 'later' });
+  const venueOf = async ({ id }) => (await server.guest.get(`/activities/${id}`)).body.venue;
+  expect(await Promise.all(weeks.map(venueOf))).toEqual([
+    'Garden',
+    weeks[1].venue,
+    'Garden',
+    'Garden',
+  ]);
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { addMs, DAY_MS, type Instant } from '@contract/dates';
-import { isUpcoming } from '@contract/schedule';
+import { isUpcoming, overlaps } from '@contract/schedule';
 
 import { showDay } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
@@ -10,7 +10,6 @@ import type { Reader, Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 import type { ActivityRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies, Refusal } from '../../platform/errors';
-import { groupBy } from '../../platform/group-by';
 import { changesDay, refuseToMoveIfMarked } from '../listings/marks';
 import { BOOKED, type Editing, type Reason } from '../listings/news';
 import type { Repeat } from '../listings/weekly';
@@ -55,17 +54,21 @@ export async function listSeries(db: Reader, { seriesId }: ActivityRow): Promise
     .execute();
 }
 
-export function laterIn(series: ActivityRow[], { startAt }: ActivityRow): ActivityRow[] {
-  return series.filter((other) => other.startAt > startAt && !other.cancelled);
+/** What is over stays as it was held. */
+export function laterIn(series: ActivityRow[], row: ActivityRow, now: Instant): ActivityRow[] {
+  return series.filter(
+    (other) => other.startAt > row.startAt && !other.cancelled && isUpcoming(other, now),
+  );
 }
 
 export async function within(
   db: Reader,
   id: string,
   reach: Reach,
+  now: Instant,
 ): Promise<[ActivityRow, ...ActivityRow[]]> {
   const row = await getActivityRow(db, id);
-  return [row, ...(reach === 'later' ? laterIn(await listSeries(db, row), row) : [])];
+  return [row, ...(reach === 'later' ? laterIn(await listSeries(db, row), row, now) : [])];
 }
 
 export async function countBookers(db: Reader, activities: ActivityRow[]): Promise<number> {
@@ -88,6 +91,29 @@ interface WeekEdit {
   fields: ActivityFields;
 }
 
+/** Staff typed the times of one week at most, and have not seen where the others would land. */
+async function refuseImpossibleMoves(
+  db: Reader,
+  edits: WeekEdit[],
+  now: Instant,
+  zone: string,
+): Promise<void> {
+  const moves = edits.filter(({ row, fields }) => row.startAt !== fields.startAt);
+  if (!moves[0]) return;
+  const series = (await listSeries(db, moves[0].row))
+    .filter(({ cancelled }) => !cancelled)
+    .map((week) => ({ ...week, ...edits.find(({ row }) => row.id === week.id)?.fields }));
+  for (const { row, fields } of moves) {
+    const day = showDay(fields.startAt, zone);
+    const problem = !isUpcoming(fields, now)
+      ? `the one on ${day} would already be over. Change that one by itself first`
+      : series.some((other) => other.id !== row.id && overlaps(other, fields)) &&
+        `two of the series would be on ${day} at the same time. Move or cancel one of them first`;
+    if (problem)
+      throw new Refusal('VALIDATION', { message: `Nothing was changed, because ${problem}.` });
+  }
+}
+
 /** Saves those that differ, or none. Gives how many. */
 async function saveWeeks(
   trx: Trx,
@@ -102,6 +128,7 @@ async function saveWeeks(
     const message = `Nothing was changed. Capacity cannot be below the seats taken on ${named.join(', ')}.`;
     throw new Refusal('VALIDATION', { message });
   }
+  await refuseImpossibleMoves(trx, edits, editing.now, zone);
   for (const { row, fields } of edits) {
     if (changesDay(row, fields.startAt, zone)) {
       await refuseToMoveIfMarked(trx, row, zone);
@@ -110,17 +137,6 @@ async function saveWeeks(
     await editActivity(trx, toActivity(row), fields, editing);
   }
   return edits.length;
-}
-
-/** A week that keeps its own day may be where another is being moved to. */
-function refuseIfDaysCollide(edits: WeekEdit[], zone: string): void {
-  const byDay = groupBy(edits, ({ fields }) => showDay(fields.startAt, zone));
-  for (const [day, weeks] of byDay) {
-    if (new Set(weeks.map(({ row }) => showDay(row.startAt, zone))).size > 1)
-      throw invalid({
-        startAt: `Nothing was changed, because two of the series would be on ${day}. Move or cancel one of them first.`,
-      });
-  }
 }
 
 export interface SeriesOutcome {
@@ -138,7 +154,7 @@ export async function editSeries(
   { reach, ...editing }: Editing & { reach: Reach },
 ): Promise<SeriesOutcome> {
   const zone = ctx.charity.timeZone;
-  const [first, ...later] = await within(trx, id, reach);
+  const [first, ...later] = await within(trx, id, reach, ctx.now());
   const isYearLater =
     edited.startAt > addMs(first.startAt, ALMOST_A_YEAR_MS) && isUpcoming(first, ctx.now());
   if (isYearLater && [first, ...later].some(({ bookedCount }) => bookedCount > 0)) {
@@ -151,7 +167,6 @@ export async function editSeries(
     ...carryOver({ before: first, after: edited }, fieldsOf(row), zone),
   }));
   const edits = [{ row: first, fields: edited }, ...carried];
-  refuseIfDaysCollide(edits, zone);
   return {
     count: await saveWeeks(trx, edits, editing, zone),
     exceptions: carried
@@ -163,7 +178,7 @@ export async function editSeries(
 /** Gives how many differed. Each keeps its day. */
 export async function makeLaterAlike(ctx: Context, trx: Trx, id: string): Promise<number> {
   const zone = ctx.charity.timeZone;
-  const [model, ...later] = await within(trx, id, 'later');
+  const [model, ...later] = await within(trx, id, 'later', ctx.now());
   const edits = later.map((row) => ({ row, fields: madeAlike(fieldsOf(row), model, zone) }));
   return saveWeeks(trx, edits, { now: ctx.now() }, zone);
 }
@@ -176,7 +191,7 @@ export async function cancelSeries(
   reason: Reason,
   reach: Reach,
 ): Promise<number> {
-  const rows = await within(trx, id, reach);
+  const rows = await within(trx, id, reach, ctx.now());
   for (const row of rows) await cancelActivity(trx, row.id, reason, ctx.now());
   return rows.length - 1;
 }
@@ -187,7 +202,7 @@ export async function deleteSeries(
   id: string,
   reach: Reach,
 ): Promise<void> {
-  for (const row of await within(trx, id, reach)) {
+  for (const row of await within(trx, id, reach, ctx.now())) {
     if (await wasBooked(trx, row)) {
       const day = showDay(row.startAt, ctx.charity.timeZone);
       throw noLongerApplies(

@@ -90,7 +90,7 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
   const { charity } = ctx;
 
   const newPage = (initial?: FormValues): ReactElement => (
-    <Page title="New activity" back={ACTIVITIES} usesScript intro={initial && COPY_NOTE}>
+    <Page title="New activity" back={ACTIVITIES} intro={initial && COPY_NOTE}>
       <section>
         <ActivityForm charity={charity} initial={initial} />
       </section>
@@ -161,7 +161,7 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
   });
 
   async function shownWithin(db: Reader, id: string, reach: Reach): Promise<Shown> {
-    const [, ...later] = await within(db, id, reach);
+    const [, ...later] = await within(db, id, reach, ctx.now());
     return { ...(await onItsPage.shown(db, id)), ...weekFacts(later, charity) };
   }
 

@@ -61,6 +61,7 @@ export async function cancelSession(
   id: string,
   reason: Reason,
   now: Instant,
+  zone: string,
 ): Promise<void> {
   const session = await getSessionRow(trx, id);
   const course = await getLiveCourse(trx, session.courseId, now);
@@ -75,6 +76,7 @@ export async function cancelSession(
   const enrollClosesAt = movedClosing(
     { ...course, closesAt: course.enrollClosesAt },
     summary.startAt,
+    zone,
   );
   await trx
     .updateTable('courses')

@@ -39,7 +39,6 @@ async function certificatesPage(ctx: Context, id: string): Promise<ReactElement>
       }
       back={{ label: course.title, href: `/staff/courses/${id}#attendance` }}
       actions={graduates.length > 0 && <PrintButton />}
-      usesScript
     >
       {graduates.map(({ id: enrollmentId, fullName }) => (
         <div key={enrollmentId} className="certificate">

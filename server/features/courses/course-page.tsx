@@ -250,7 +250,6 @@ export async function coursePage(
     <Page
       title={course.title}
       back={COURSES}
-      usesScript
       intro={<CourseTags course={course} />}
       actions={actions}
     >

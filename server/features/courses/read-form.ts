@@ -50,13 +50,10 @@ function readSessions(
     ({ sessionId, sessionStartAt, sessionEndAt, sessionVenue }, index) => {
       if (`${sessionStartAt}${sessionEndAt}${sessionVenue}`.trim() === '') return [];
       const [start, end] = [`sessionStartAt.${index}`, `sessionEndAt.${index}`];
-      const span = readSpan(
-        ctx,
-        form,
-        { start, end, typed: [sessionStartAt, sessionEndAt] },
-        stored,
-      );
-      if (stored.some(({ id, cancelled }) => id === sessionId && cancelled))
+      // A program may post sessions without their ids. Any stored one may then be meant.
+      const own = stored.filter(({ id }) => id === sessionId || !('sessionId' in form.values));
+      const span = readSpan(ctx, form, { start, end, typed: [sessionStartAt, sessionEndAt] }, own);
+      if (own.some(({ id, cancelled }) => id === sessionId && cancelled))
         form.refuse(start, 'This session has been cancelled. Empty its row.');
       const venue = form.read(`sessionVenue.${index}`, line, sessionVenue);
 

@@ -36,7 +36,7 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
   const zone = ctx.charity.timeZone;
 
   const newPage = (initial?: FormValues): ReactElement => (
-    <Page title="New course" back={COURSES} usesScript intro={initial && COPY_NOTE}>
+    <Page title="New course" back={COURSES} intro={initial && COPY_NOTE}>
       <section>
         <CourseForm charity={ctx.charity} initial={initial} />
       </section>
@@ -164,7 +164,8 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
     shown: async (db, id) => sessionFacts(await getSessionRow(db, id), zone),
     ...telling(
       { name: 'session.cancel', says: 'The session is cancelled.' },
-      (trx, { id, values }) => cancelSession(trx, id, readReason(values), ctx.now()),
+      (trx, { id, values }) =>
+        cancelSession(trx, id, readReason(values), ctx.now(), ctx.charity.timeZone),
     ),
   });
 

@@ -140,7 +140,6 @@ export function DoorPage(props: {
           ? { label: 'Today', href: '/staff/today' }
           : { label: 'That day', href: `/staff/today?day=${dateInZone(door.startAt, zone)}` }
       }
-      usesScript
       ownScript="/door.js"
     >
       {returned && returned.action !== restAction && <ReturnedNotice returned={returned} />}

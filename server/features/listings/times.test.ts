@@ -22,6 +22,7 @@ test('hours that have passed today cannot be published or moved to, but what is 
 
 test.each([
   ['a day back', 2, '2027-06-14T12:00', 2],
+  ['to the afternoon before', 2, '2027-06-14T16:00', 2],
   ['a week on', 2, '2027-06-22T12:00', 2],
   ['an hour back', 2, '2027-06-15T11:00', 3],
   ['past midnight, into its own hours', 14, '2027-06-16T00:30', 1.5],
@@ -68,4 +69,12 @@ test('endsAfter finds a camp by its second day, and from still bounds the start'
   const [from, to] = ['2027-06-15T16:00:00Z', '2027-06-16T15:59:59Z'];
   expect(await read(`/activities?endsAfter=${from}&to=${to}`)).toMatchObject([{ id }]);
   expect(await read(`/activities?from=${from}&to=${to}`)).toEqual([]);
+});
+
+test('a session that moves into a cancelled one’s hours takes its own end along', async () => {
+  const path = `/courses/${await server.staff.course()}`;
+  const [first] = (await read(path)).sessions;
+  await server.staff.must(`/sessions/${first.id}/cancel`);
+  await edit(path, { sessionStartAt: server.typed(3 * DAY) });
+  expect((await read(path)).sessions).toMatchObject([{ endAt: first.endAt }]);
 });

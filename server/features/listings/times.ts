@@ -31,16 +31,29 @@ function unlikely(ctx: Context, time: Instant): string | undefined {
   return undefined;
 }
 
-/** Where a start was moved to another day and its end forgotten. What lasts days may be meant to grow. */
+export function daysApart(from: Instant, to: Instant, zone: string): number {
+  return daysBetween(dateInZone(from, zone), dateInZone(to, zone));
+}
+
+/** `time`, moved as far on the charity's clocks as a start is moved from `from` to `to`. */
+function movedAlong(time: Instant, from: Instant, to: Instant, zone: string): Instant {
+  const days = daysApart(from, to, zone);
+  const rest = Date.parse(to) - Date.parse(shiftTime(from, days, zone));
+  return addMs(shiftTime(time, days, zone), rest);
+}
+
+/**
+ * An end that was left alone follows a start that moved to another day. Not for a camp of several
+ * days, where an earlier start may be meant to lengthen it.
+ */
 function endFollowing({ startAt, endAt }: TimeSpan, stored: TimeSpan[], zone: string): Instant {
   const was = stored.find((span) => span.endAt === endAt && addMs(span.startAt, DAY_MS) > endAt);
   if (!was || (startAt >= was.startAt && startAt < endAt)) return endAt;
-  const days = daysBetween(dateInZone(was.startAt, zone), dateInZone(startAt, zone));
-  const followed = shiftTime(endAt, days, zone);
-  return followed > startAt ? followed : endAt;
+  const isSameDay = daysApart(was.startAt, startAt, zone) === 0;
+  return isSameDay ? endAt : movedAlong(endAt, was.startAt, startAt, zone);
 }
 
-/** `stored` are the times that the record has now. */
+/** `stored` has the times that this activity or session has now, unless it is new. */
 export function readSpan(
   ctx: Context,
   form: FormCheck,
@@ -77,8 +90,13 @@ interface Closing {
   closesAt: Instant;
 }
 
-export function movedClosing({ startAt, closesAt }: Closing, newStart: Instant): Instant {
-  return addMs(closesAt, Date.parse(newStart) - Date.parse(startAt));
+export function movedClosing(
+  { startAt, closesAt }: Closing,
+  newStart: Instant,
+  zone: string,
+): Instant {
+  const moved = movedAlong(closesAt, startAt, newStart, zone);
+  return moved < newStart ? moved : newStart;
 }
 
 /** Empty means the start. Left as it was, it moves as far as the start has. */
@@ -91,7 +109,8 @@ export function readClosing(
 ): Instant | undefined {
   const closesAt = form.read(name, optional(localTime(ctx.charity.timeZone)));
   if (!closesAt) return startAt;
-  if (closesAt === stored?.closesAt) return startAt && movedClosing(stored, startAt);
+  if (closesAt === stored?.closesAt)
+    return startAt && movedClosing(stored, startAt, ctx.charity.timeZone);
   if (closesAt < addMs(ctx.now(), -CLOSED_AT_MOST_DAYS_AGO * DAY_MS))
     form.refuse(name, 'This is over a month ago. Check the year.');
   if (startAt && closesAt > startAt) form.refuse(name, 'This cannot be later than the start.');

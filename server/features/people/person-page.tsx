@@ -142,7 +142,6 @@ export async function personPage(
       back={{ label: 'People', href: '/staff/people' }}
       intro={<PersonTags person={her} today={today(ctx)} />}
       actions={actions}
-      usesScript
     >
       <div className="summary">
         <Facts

@@ -189,7 +189,6 @@ function ReportsPage(props: {
         period && `${ctx.charity.name}, ${showDate(period.from)} through ${showDate(period.to)}`
       }
       actions={actions}
-      usesScript
     >
       <nav className="views" aria-label="Ranges">
         {Object.entries(presets(ctx)).map(([name, range]) => (

@@ -200,13 +200,10 @@ function expectTrue(notice, record) {
   const standing = [isOff(record), hasPlace];
   seen.add(notice.kind);
   if (notice.kind === 'ActivityCancelled')
-    expect([isOff(record), isAhead(record)]).toEqual([true, true]);
+    expect([isOff(record), notice.meetings.every(isAhead)]).toEqual([true, true]);
   else if (/BookingCancelled|EnrollmentRemoved/.test(notice.kind)) {
-    expect([...standing, (record.sessions ?? [record]).some(isAhead)]).toEqual([
-      false,
-      false,
-      true,
-    ]);
+    const days = record.sessions ?? notice.meetings;
+    expect([...standing, days.some(isAhead)]).toEqual([false, false, true]);
   } else if (notice.kind === 'Booked') {
     expect([...standing, notice.meetings, notice.fee]).toEqual([
       false,
@@ -237,8 +234,6 @@ function expectTold(knows, record, news, line, schedule) {
     ]);
   const upcoming = meetingsOf(record).filter(isAhead);
   if (!isGoing) {
-    // Whoever was taken off before it was cancelled is not expected, and has that in Updates.
-    if (!placeIn(record) && isOff(record)) return;
     expect(untold.map(({ kind }) => kind)).toEqual([expect.stringMatching(/Cancelled|Removed/)]);
     return expectCall('Cancelled by organiser');
   }

@@ -57,7 +57,7 @@ function ForgotPage({ isSent }: { isSent?: boolean }): ReactElement {
 
 function NewPasswordPage({ charity }: { charity: string }): ReactElement {
   return (
-    <Page title="Choose your password" intro={charity} narrow usesScript>
+    <Page title="Choose your password" intro={charity} narrow>
       <Form action="/staff/new-password" button="Save, and sign in">
         <Input name="token" label="The link from your mail" autoComplete="off" required />
         <NewPasswordFields />

@@ -92,7 +92,6 @@ export async function ticketPage(
     <Page
       title={ticket.subject}
       tabTitle="Ticket"
-      usesScript
       back={{ label: 'Tickets', href: '/staff/tickets' }}
       intro={<TicketTags ticket={{ ...ticket, unreadForStaff: 0 }} />}
       actions={actions}
