@@ -226,7 +226,7 @@ test.describe('a message goes with its cause', () => {
     await phone.tap('Book');
     await phone.sees('Members only — apply for membership');
     await phone.sees('Your application is waiting for staff. You can join when they approve it.');
-    await server.staff.must(path, server.activityForm());
+    await server.staff.must(path, { membersOnly: [] });
     await phone.book();
     await phone.sees('You are booked');
   });

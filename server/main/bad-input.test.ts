@@ -261,7 +261,7 @@ async function call({ method, path }, her, fields) {
   if (path.startsWith('/staff'))
     // Choosing a password would sign the admin's browser in as someone else.
     return (path.endsWith('/new-password') ? server.browser() : server.staff)[
-      isRead ? 'get' : 'post'
+      isRead ? 'get' : 'postBare'
     ](address.slice('/staff'.length), fields);
   const body =
     typeof fields === 'string'

@@ -73,7 +73,7 @@ async function callApi({ method, path }, person, body?) {
 
 function callStaff({ method, path }, browser, fields = {}, headers?) {
   const page = path.replace('/staff', '');
-  return method === 'GET' ? browser.get(page) : browser.post(page, fields, headers);
+  return method === 'GET' ? browser.get(page) : browser.postBare(page, fields, headers);
 }
 
 test('every route that is not declared public refuses a guest', async () => {
@@ -158,8 +158,10 @@ test.each(STAFF_ROLES)('a %s reaches what her role allows, and no more', async (
   ids.sessions = (await server.guest.get(`/courses/${ids.courses}`)).body.sessions[0].id;
   const colleague = await server.staffAs(role);
   const isBelow = (other) => STAFF_ROLES.indexOf(role) < STAFF_ROLES.indexOf(other);
+  const crashes = [];
   for (const route of table('/staff')) {
     const { status, text } = await callStaff(route, colleague);
+    if (status >= 500) crashes.push(`${route.name} ${status}`);
     expect([route.name, status === 403]).toEqual([route.name, isBelow(lowestRoleFor(route.url))]);
     if (!isBelow('caseworker')) continue;
     for (const secret of [ids.tickets, TICKET.subject, TICKET.description, 'Secret note'])
@@ -168,6 +170,7 @@ test.each(STAFF_ROLES)('a %s reaches what her role allows, and no more', async (
     if (isBelow('coordinator'))
       expect(text).not.toMatch(/6500000000|Apr 1990|1990-04|staff\/people|\.csv/);
   }
+  expect(crashes).toEqual([]);
 });
 
 test('every staff form refuses a missing or foreign Origin', async () => {

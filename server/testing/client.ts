@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { DateTime } from 'luxon';
 
-import { fieldsOf } from './forms';
+import { pageWithForm } from './form-pages';
+import { fieldsOf, findForm, wordsOf } from './forms';
 
 export const PASSWORD = 'correct horse 1';
 export const PIN = '2580';
@@ -52,8 +53,17 @@ export function registration(overrides = {}) {
   };
 }
 
-/** Talks to a running server over HTTP, as the app and a staff member's browser do. */
-export function clientFor(url, now = Date.now) {
+/** Gives the id at the end of the redirect with which a staff form succeeds. */
+function successOf(path, { status, location, text }) {
+  if (status !== 303 || location === '/staff/login') throw new Error(`${path}: ${status} ${text}`);
+  return location.split('/').at(-1);
+}
+
+/**
+ * Talks to a running server over HTTP, as the app and a staff member's browser do. `ask` runs SQL on
+ * its database, only to learn on which page a form is.
+ */
+export function clientFor(url, now = Date.now, ask?) {
   async function send(method, path, headers, body?) {
     const response = await fetch(url + path, { method, headers, body, redirect: 'manual' });
     const bytes = Buffer.from(await response.arrayBuffer());
@@ -170,12 +180,40 @@ export function clientFor(url, now = Date.now) {
       }
       return answer;
     }
+
+    /** Opens the page that holds the form, and fills it in. */
+    async function fillIn(path, typed) {
+      const page = await pageWithForm(path, typed, ask);
+      const { status, text } = await self.get(page);
+      const form = findForm(text, path, typed);
+      if (!form) throw new Error(`${page} (${status}) has no form for ${path}: ${wordsOf(text)}`);
+      return { address: form.address, fields: { ...form.fields, ...typed } };
+    }
+
+    /** Sends a form again, as a double click does, which must lead where `answer` did. */
+    async function confirmSuccess({ address, fields }, answer) {
+      const id = successOf(address, answer);
+      const cookiesBefore = [...cookies];
+      const again = await self.postBare(address, fields);
+      if (again.location !== answer.location)
+        throw new Error(`${address}, sent twice: ${again.status} ${again.location ?? again.text}`);
+      // The next page is to say what the first one did.
+      for (const [name, value] of cookiesBefore) cookies.set(name, value);
+      return id;
+    }
+
     const self = {
       cookies,
       address,
       visit,
       get: (path) => visit('GET', `/staff${path}`),
-      post(path, fields = {}, headers: object = { origin }) {
+      /** Posts the form as its page draws it, with `typed` filled in. Fails if it is not there. */
+      async post(path, typed = {}, headers?) {
+        const form = await fillIn(path, typed);
+        return self.postBare(form.address, form.fields, headers);
+      },
+      /** Posts these fields alone, as a script does, which skips the repeat and stale checks. */
+      postBare(path, fields = {}, headers: object = { origin }) {
         const pairs = Object.entries(fields).flatMap(([name, values]) =>
           [values].flat().map((value) => [name, String(value)]),
         );
@@ -186,42 +224,54 @@ export function clientFor(url, now = Date.now) {
           String(new URLSearchParams(pairs)),
         );
       },
-      /** Posts as a browser does a form with a file. */
-      upload(path, fields, bytes, name = 'photo.jpg', fileField = 'photo') {
+      /** As `post`, for a form with a file. */
+      async upload(path, typed, ...file) {
+        const form = await fillIn(path, typed);
+        return self.uploadBare(form.address, form.fields, ...file);
+      },
+      uploadBare(path, fields, bytes, name = 'photo.jpg', fileField = 'photo') {
         const body = new FormData();
         body.append(fileField, new Blob([bytes]), name);
         for (const [field, values] of Object.entries(fields))
           if (field !== fileField) for (const value of [values].flat()) body.append(field, value);
         return visit('POST', `/staff${path}`, { origin }, body);
       },
-      signIn: (email, password = PASSWORD) => self.post('/login', { email, password }),
+      signIn: (email, password = PASSWORD) => self.postBare('/login', { email, password }),
       /** The form with this action on a page that was given, ready to be filled in and sent. */
       formIn({ text }, action) {
         const fields = fieldsOf(text, action);
         return {
           fields,
-          send: (typed = {}, button = action) => self.post(button, { ...fields, ...typed }),
+          send: (typed = {}, button = action) => self.postBare(button, { ...fields, ...typed }),
         };
       },
       form: async (page, action = page) => self.formIn(await self.get(page), action),
       /** Follows an answer that must be a redirect. */
       follow: ({ location }) => self.get(location.replace('/staff', '')),
-      /** Posts a form that must succeed, and gives the id at the end of its redirect. */
-      async must(path, fields = {}) {
-        const { status, location, text } = await self.post(path, fields);
-        if (status !== 303 || location === '/staff/login')
-          throw new Error(`${path}: ${status} ${text}`);
-        return location.split('/').at(-1);
+      /** As `post`, but twice, and it must succeed. Gives the id at the end of its redirect. */
+      async must(path, typed = {}) {
+        const form = await fillIn(path, typed);
+        return confirmSuccess(form, await self.postBare(form.address, form.fields));
       },
+      /** As `postBare`, and it must succeed. */
+      mustBare: async (path, fields = {}) => successOf(path, await self.postBare(path, fields)),
       activity: (fields = {}) => self.must('/activities', activityForm(fields)),
       course: (fields = {}) => self.must('/courses', courseForm(fields)),
-      addPerson: (fields = {}) =>
-        self.must('/people', { fullName: 'Sample Visitor', phone: '+6580000001', ...fields }),
+      /** Asked whether she is someone who is here already, it says that she is not. */
+      async addPerson(fields = {}) {
+        const typed = { fullName: 'Sample Visitor', phone: '+6580000001', ...fields };
+        const form = await fillIn('/people', typed);
+        let answer = await self.postBare(form.address, form.fields);
+        if (answer.status === 409) {
+          form.fields = fieldsOf(answer.text, form.address);
+          answer = await self.postBare(form.address, form.fields);
+        }
+        return confirmSuccess(form, answer);
+      },
       codeFor: async (id) =>
         /id="code"[^>]*>([^<]+)/.exec((await self.post(`/people/${id}/code`)).text)[1],
       /** Uploads a spreadsheet, and gives its preview. */
-      preview: async (bytes) =>
-        self.upload('/import', (await self.form('/import')).fields, bytes, 'members.csv', 'file'),
+      preview: (bytes) => self.upload('/import', {}, bytes, 'members.csv', 'file'),
       /** Uploads a spreadsheet and imports it. Gives the page that follows. */
       async import(bytes, typed = {}) {
         const answer = await self.formIn(await self.preview(bytes), '/import').send(typed);

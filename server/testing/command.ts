@@ -1,10 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
+import { databaseFile, PRIVATE_FILE } from '../platform/db/sqlite/connection';
 import { clientFor, PASSWORD } from './client';
 import { dataFolder, freePort } from './machine';
-import { storageOf } from './storage';
+import { ask, storageOf } from './storage';
 
 export const CLI = resolve('dist/cli.js');
 
@@ -51,7 +53,7 @@ export async function startCommand(name, env, cwd?) {
   }
   await printed(/listening|Ctrl\+C/);
   return {
-    ...clientFor(`http://127.0.0.1:${env.PORT}`),
+    ...clientFor(`http://127.0.0.1:${env.PORT}`, Date.now, (sql) => ask(env, sql)),
     env,
     printed,
     pid: run.child.pid,
@@ -63,10 +65,21 @@ export async function startCommand(name, env, cwd?) {
   };
 }
 
+/** The file that `staff add` made for the first hub on SQLite. A copy saves starting the command again. */
+let firstHubFile;
+
 /** Settings for a new hub that has a caseworker. */
 export async function newHub(overrides = {}) {
   const env = await serveSettings(overrides);
-  await command(['staff', 'add', 'caseworker@example.org', '--role', 'caseworker'], env, PASSWORD);
+  const file = !env.DATABASE_URL && databaseFile(env.DATA_DIR);
+  if (file && firstHubFile) {
+    writeFileSync(file, firstHubFile, { flag: 'wx', mode: PRIVATE_FILE });
+    return env;
+  }
+  const add = ['staff', 'add', 'caseworker@example.org', '--role', 'caseworker'];
+  const { code, output } = await command(add, env, PASSWORD);
+  if (code !== 0) throw new Error(`Could not make a hub: ${output}`);
+  if (file) firstHubFile = readFileSync(file);
   return env;
 }
 

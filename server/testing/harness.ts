@@ -8,10 +8,13 @@ import { CHARITY, clientFor, PASSWORD } from './client';
 import { startInbox } from './inbox';
 import { dataFolder, freePort, removeFolders } from './machine';
 import { sharedPushService } from './push-service';
-import { storageOf, storedBytes } from './storage';
+import { ask, storageOf, storedBytes, templateMadeBy } from './storage';
 
 /** Noon in Singapore. */
 export const START = '2027-06-12T04:00:00.000Z';
+
+const migrate = async (storage) => (await openDatabase(storage, { create: true })).close();
+let migrated;
 
 /** The real server, database and mail, with a clock that the test moves. */
 export async function startServer({
@@ -28,7 +31,8 @@ export async function startServer({
   const url = `http://127.0.0.1:${port}`;
   const inbox = await startInbox(smtp);
   const push = await sharedPushService();
-  const db = await openDatabase(await storageOf(folder), { create: true });
+  const storage = await storageOf(folder, await (migrated ??= templateMadeBy(migrate)));
+  const db = await openDatabase(storage, { create: true });
   const logs = [];
   const routes = [];
   let time = Date.parse(at);
@@ -54,7 +58,11 @@ export async function startServer({
   // A browser's spare connection would keep a stop waiting.
   app.addHook('preClose', async () => app.server.closeAllConnections());
   await app.listen({ port, host: '127.0.0.1' });
-  const client = clientFor(url, () => time);
+  const client = clientFor(
+    url,
+    () => time,
+    (sql) => ask(storage, sql),
+  );
 
   async function staffAs(role) {
     const email = `${role}@example.org`;

@@ -5,6 +5,8 @@ import { connectPool } from '../platform/db/postgres/connection';
 import { connect } from '../platform/db/sqlite/connection';
 import { bytesOf } from './machine';
 
+const EMPTY = 'template0';
+
 let postgres;
 const made = new Set();
 
@@ -19,6 +21,12 @@ export async function askPostgres(url, sql) {
   const pool = connectPool(url);
   return (await pool.query(sql).finally(() => pool.end())).rows;
 }
+
+const askServer = (sql) => askPostgres(`${postgres.url}/postgres`, sql);
+
+/** Sorted by a language, as most hosted databases are, and not by bytes. */
+const createDatabase = (name, template) =>
+  askServer(`create database "${name}" template "${template}" locale_provider icu icu_locale 'en'`);
 
 /** Runs one statement on the database that these settings name. */
 export async function ask({ DATA_DIR, DATABASE_URL }, sql) {
@@ -42,19 +50,28 @@ export async function holdSnapshot({ DATA_DIR, DATABASE_URL }) {
   return () => sqlite.close();
 }
 
-export async function storageOf(DATA_DIR) {
+/** On PostgreSQL, the first call for a folder makes its database: an empty one, or a copy of `template`. */
+export async function storageOf(DATA_DIR, template = EMPTY) {
   if (!postgres) return { DATA_DIR };
   const name = basename(DATA_DIR);
-  // Sorted by a language, as most hosted databases are, and not by bytes.
-  const create = `create database "${name}" template template0 locale_provider icu icu_locale 'en'`;
-  if (!made.has(name)) await askPostgres(`${postgres.url}/postgres`, create);
+  if (!made.has(name)) await createDatabase(name, template);
   made.add(name);
   return { DATA_DIR, DATABASE_URL: `${postgres.url}/${name}` };
 }
 
+/** The name of a database that `prepare` fills once. Each process has its own, so none waits for another. */
+export async function templateMadeBy(prepare) {
+  if (!postgres) return undefined;
+  const name = `template-${process.pid}`;
+  if ((await askServer(`select from pg_database where datname = '${name}'`)).length === 0) {
+    await createDatabase(name, EMPTY);
+    await prepare({ DATABASE_URL: `${postgres.url}/${name}` });
+  }
+  return name;
+}
+
 export async function dropDatabases() {
-  for (const name of made)
-    await askPostgres(`${postgres.url}/postgres`, `drop database "${name}" with (force)`);
+  for (const name of made) await askServer(`drop database "${name}" with (force)`);
   made.clear();
 }
 

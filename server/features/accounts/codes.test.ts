@@ -76,7 +76,7 @@ test('guessing is stopped, also with the right code, and only at that address', 
 test('for an account only a caseworker gives a code or changes the email; it ends her sessions and leaves her PIN', async () => {
   const [her, coordinator] = [await server.worker(), await server.staffAs('coordinator')];
   await her.put('/me/pin', { pin: PIN });
-  expect((await coordinator.post(`/people/${her.id}/code`)).status).toBe(403);
+  expect((await coordinator.postBare(`/people/${her.id}/code`)).status).toBe(403);
   expect((await coordinator.post(`/people/${her.id}`, { email: 'mine@example.org' })).status).toBe(
     403,
   );
@@ -101,7 +101,7 @@ test('a coordinator’s code reaches no ticket, and dies once she has an account
   const coordinator = await server.staffAs('coordinator');
   const id = await coordinator.addPerson({ email: 'hers@example.org' });
   const ticket = await server.staff.must(`/people/${id}/tickets`, TICKET);
-  expect((await server.staff.post(`/tickets/${ticket}/show`)).status).toBe(409);
+  expect((await server.staff.postBare(`/tickets/${ticket}/show`)).status).toBe(409);
   const code = await coordinator.codeFor(id);
   await server.guest.post('/auth/forgot-password', { email: 'hers@example.org' });
   const token = /token=(\S+)/.exec((await server.inbox.take('hers@example.org')).text)[1];

@@ -256,7 +256,7 @@ describe('bookings', () => {
     const [her, id] = [await server.worker(), await server.staff.activity({ startsIn: HOUR })];
     const booking = (await book(her, id)).body;
     expect(await server.staff.must(`/bookings/${booking.id}/cancel`)).toBe(id);
-    expect((await server.staff.post(`/bookings/${booking.id}/cancel`)).status).toBe(409);
+    expect((await server.staff.postBare(`/bookings/${booking.id}/cancel`)).status).toBe(409);
     const { title, startAt, endAt, venue } = await read(id);
     const item = { kind: 'Activity', activityId: id, title, startAt, endAt, venue };
     expect(await schedule(her)).toEqual([{ ...item, cancelledByOrganiser: true }]);
@@ -276,8 +276,10 @@ describe('bookings', () => {
     expect((await server.staff.get(`/activities/${id}`)).text).toMatch(
       /People to tell.*\+6500001234/s,
     );
-    expect((await server.staff.post(`/activities/${id}/cancel`)).status).toBe(409);
-    expect((await server.staff.post(`/activities/${id}`, server.activityForm())).status).toBe(409);
+    expect((await server.staff.postBare(`/activities/${id}/cancel`)).status).toBe(409);
+    expect((await server.staff.postBare(`/activities/${id}`, server.activityForm())).status).toBe(
+      409,
+    );
   });
 
   test('capacity cannot drop below the seats taken', async () => {

@@ -80,7 +80,7 @@ test('an edit keeps the sessions’ ids, and the closing time moves with the fir
   ]);
 
   // With no ids in the post, a session is known by its start, or else by its place.
-  await server.staff.must(path, server.courseForm({ startsIn: 17 * DAY }));
+  await server.staff.mustBare(path, server.courseForm({ startsIn: 17 * DAY }));
   expect(await ids()).toEqual([first, second]);
 });
 
@@ -172,9 +172,9 @@ test('only an empty course can be deleted', async () => {
     id,
     people: [her],
   } = await fullCourse(1);
-  expect((await server.staff.post(`/courses/${id}/delete`)).status).toBe(409);
+  expect((await server.staff.postBare(`/courses/${id}/delete`)).status).toBe(409);
   await server.staff.must(`${her.leave}/remove`);
-  expect((await server.staff.post(`${her.leave}/remove`)).status).toBe(409);
-  expect((await server.staff.post(`/courses/${id}/delete`)).location).toBe('/staff/courses');
+  expect((await server.staff.postBare(`${her.leave}/remove`)).status).toBe(409);
+  expect((await server.staff.postBare(`/courses/${id}/delete`)).location).toBe('/staff/courses');
   expect((await her.get(`/courses/${id}`)).status).toBe(404);
 });

@@ -27,8 +27,8 @@ async function crowd(count, fields = {}) {
   }
   return { id, path: `/activities/${id}`, people };
 }
-const mark = ({ booking }, status, fields = {}, staff = server.staff) =>
-  staff.post(`${booking}/attendance`, { status, ...fields });
+const mark = ({ booking }, status, fields = {}) =>
+  server.staff.post(`${booking}/attendance`, { status, ...fields });
 
 test('Today has what is on in the charity’s day, and leads the overview', async () => {
   for (const [title, startsIn] of [
@@ -59,7 +59,7 @@ test('marks reach her booking, can be undone, and can be corrected days later', 
     'Attended',
     true,
   ]);
-  expect((await server.staff.post(`${path}/rest-absent`)).status).toBe(409);
+  expect((await server.staff.postBare(`${path}/rest-absent`)).status).toBe(409);
   await later(HOUR, her, other);
   await server.staff.must(`${path}/rest-absent`);
   expect([(await her.mine()).status, (await other.mine()).status]).toEqual(['Attended', 'NoShow']);
@@ -127,7 +127,7 @@ test('a walk-in gets in after closing, takes a no-show’s seat, and is refused 
   await mark({ booking }, 'Booked');
   await server.staff.must(`${booking}/take-back`);
   expect((await mark(absent, 'Attended')).status).toBe(303);
-  expect((await server.staff.post(`${absent.booking}/take-back`)).status).toBe(409);
+  expect((await server.staff.postBare(`${absent.booking}/take-back`)).status).toBe(409);
 });
 
 test('members-only holds at the door, unless staff make her a member there', async () => {
@@ -158,10 +158,11 @@ test('a volunteer has today’s lists alone, with no whole phone, and finds only
   expect((await volunteer.get('')).location).toBe('/staff/today');
   for (const page of [`${tomorrow.path}/door`, `${tomorrow.path}/add`, '/today?day=2027-06-13'])
     expect((await volunteer.get(page)).status).toBe(403);
-  expect((await mark(tomorrow.people[0], 'Attended', {}, volunteer)).status).toBe(403);
-  expect((await volunteer.post(`${tomorrow.path}/bookings`, { profileId: walker })).status).toBe(
-    403,
-  );
+  const tap = `${tomorrow.people[0].booking}/attendance`;
+  expect((await volunteer.postBare(tap, { status: 'Attended' })).status).toBe(403);
+  expect(
+    (await volunteer.postBare(`${tomorrow.path}/bookings`, { profileId: walker })).status,
+  ).toBe(403);
 
   const finds = async (q) =>
     (await words(`${path}/add?door=${id}&q=${q}`, volunteer)).includes('Sample Walker');
@@ -178,7 +179,7 @@ test('a volunteer has today’s lists alone, with no whole phone, and finds only
   ).send({ fullName: 'Other', phone: '81234567' });
   expect(wordsOf(asked.text)).toMatch(/Is she one of these\? Sample Walker/);
   await volunteer.formIn(asked, `${path}/bookings?person=${walker}`).send();
-  await volunteer.must(`${path}/bookings`, {
+  await volunteer.mustBare(`${path}/bookings`, {
     fullName: 'Sample New',
     phone: '89990000',
     isMember: 'on',
@@ -392,7 +393,9 @@ describe('a course', () => {
       sessions,
       attend,
     } = await course(2);
-    expect((await server.staff.post(`/enrollments/${her.enrollmentId}/complete`)).status).toBe(409);
+    expect((await server.staff.postBare(`/enrollments/${her.enrollmentId}/complete`)).status).toBe(
+      409,
+    );
     await later(22 * DAY, her, other);
     for (const week of [0, 1, 2]) await attend(week, her);
     for (const week of [0, 3]) await attend(week, other);
@@ -487,7 +490,7 @@ describe('a course', () => {
       people: [her, other],
     } = await course(2);
     await later(DAY);
-    await server.staff.must(`/enrollments/${her.enrollmentId}/complete`);
+    await server.staff.mustBare(`/enrollments/${her.enrollmentId}/complete`);
     expect(why(await server.staff.post(`${path}/cancel`))).toEqual([
       409,
       expect.stringContaining('would lose her certificate'),
@@ -495,16 +498,16 @@ describe('a course', () => {
     await server.staff.must(`/enrollments/${her.enrollmentId}/uncomplete`);
     await server.staff.must(`${path}/cancel`);
     expect((await server.staff.get(`${path}/certificates`)).status).toBe(409);
-    expect((await server.staff.post(`/enrollments/${other.enrollmentId}/complete`)).status).toBe(
-      409,
-    );
+    expect(
+      (await server.staff.postBare(`/enrollments/${other.enrollmentId}/complete`)).status,
+    ).toBe(409);
     expect(await words(path)).not.toMatch(/Print certificates|Who has completed/);
   });
 
   test('that is over cannot be cancelled', async () => {
     const { path } = await course(1);
     await later(100 * DAY);
-    expect(why(await server.staff.post(`${path}/cancel`))).toEqual([
+    expect(why(await server.staff.postBare(`${path}/cancel`))).toEqual([
       409,
       expect.stringContaining('is over'),
     ]);

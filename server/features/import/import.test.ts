@@ -343,7 +343,7 @@ test('export and then import changes nothing, and fills an empty hub with the sa
     { requiredKeys: ['fullName', 'phone'] },
   );
   const samples = fc.sample(person, { seed: 13, numRuns: 300 });
-  for (const fields of samples) await server.staff.post('/people', fields);
+  for (const fields of samples) await server.staff.postBare('/people', fields);
   for (const fullName of fc.sample(words, { seed: 14, numRuns: 10 }))
     await server.staff.admit(await server.worker({ fullName }));
   expect((await people()).length).toBeGreaterThan(250);

@@ -129,9 +129,12 @@ test('at the door, the seats in use never exceed capacity, whatever is marked, u
           if (action === 'walkIn') return staff.post(`${path}/bookings`, { profileId: her.id });
           if (action === 'cannotCome') return her.post(`${booking}/cannot-come`);
           if (action === 'takeBack') return her.delete(`${booking}/cannot-come`);
-          return staff.post(action === 'cancel' ? `${booking}/cancel` : `${booking}/attendance`, {
-            status: action,
-          });
+          return staff.postBare(
+            action === 'cancel' ? `${booking}/cancel` : `${booking}/attendance`,
+            {
+              status: action,
+            },
+          );
         }),
       );
       expect(answers.filter(({ status }) => status >= 500)).toEqual([]);

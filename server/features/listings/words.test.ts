@@ -16,7 +16,7 @@ test.each(['activity', 'course'])(
     const list = kind === 'course' ? '/courses' : '/activities';
     const path = `${list}/${await server.staff[kind](WORDS)}`;
     // As a program written for 0.1.0 would edit it.
-    await server.staff.must(path, server[`${kind}Form`]());
+    await server.staff.mustBare(path, server[`${kind}Form`]());
     const translationsIn = async (query) =>
       (await server.guest.get(list + query)).body[0].translations;
     expect((await server.guest.get(path)).body).toMatchObject({

@@ -33,7 +33,7 @@ test('an application waits, cannot be sent twice, and is approved for 12 months'
     startsAt: '2027-06-12',
     expiresAt: '2028-06-11',
   });
-  expect((await decide('approve')).status).toBe(409);
+  expect((await server.staff.postBare(`/people/${her.id}/approve`)).status).toBe(409);
   expect((await server.staff.get('')).text).not.toContain(her.id);
 });
 
@@ -177,7 +177,10 @@ describe('a member through 2028-06-11', () => {
       { status: 'Expired', memberNo: 'M00001', rejectReason: 'Approved by mistake' },
       403,
     ]);
-    expect((await decide('end-membership', { reason: 'Again' })).status).toBe(409);
+    const again = await server.staff.postBare(`/people/${her.id}/end-membership`, {
+      reason: 'Again',
+    });
+    expect(again.status).toBe(409);
 
     await decide('last-day', { expiresAt: '2028-06-11' });
     expect([await mine(), await book()]).toMatchObject([

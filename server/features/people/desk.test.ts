@@ -140,7 +140,7 @@ test('“Approve and next” goes through the waiting, and back to one that was 
 
 test('staff renew someone who has no app, only when she could', async () => {
   const id = await server.staff.addPerson({ expiresAt: '2027-07-13' });
-  expect((await server.staff.post(`/people/${id}/admit`)).status).toBe(409);
+  expect((await server.staff.postBare(`/people/${id}/admit`)).status).toBe(409);
   await server.travelTo(Date.parse(server.ctx.now()) + DAY);
   await server.staff.must(`/people/${id}/admit`);
   expect(await record(id)).toMatchObject({
@@ -178,7 +178,7 @@ describe('joining', () => {
     expect(await words(`/people/${her.id}`, coordinator)).toMatch(
       /ask a caseworker.*Sample Worker Senior.*00417/,
     );
-    expect((await coordinator.post(`/people/${her.id}/join`, { recordId })).status).toBe(403);
+    expect((await coordinator.postBare(`/people/${her.id}/join`, { recordId })).status).toBe(403);
     await (await server.staff.form(`/people/${her.id}`, `/people/${her.id}/join`)).send();
 
     expect((await her.get('/me/membership')).body).toMatchObject({
@@ -203,7 +203,7 @@ describe('joining', () => {
       /charity’s records, through 31 Dec 2027.*Older booking/,
     );
     expect(await server.rows('profiles')).toHaveLength(1);
-    expect((await server.staff.post(`/people/${her.id}/join`, { recordId })).status).toBe(409);
+    expect((await server.staff.postBare(`/people/${her.id}/join`, { recordId })).status).toBe(409);
   });
 
   test('a lapsed record leaves her application waiting, under her old number', async () => {
@@ -233,7 +233,9 @@ describe('joining', () => {
   test('two accounts are never joined', async () => {
     const [her, other] = [await server.worker(), await server.worker()];
     for (const recordId of [other.id, her.id])
-      expect((await server.staff.post(`/people/${her.id}/join`, { recordId })).status).toBe(409);
+      expect((await server.staff.postBare(`/people/${her.id}/join`, { recordId })).status).toBe(
+        409,
+      );
   });
 });
 

@@ -85,7 +85,7 @@ test('a photo outlasts a refused form and an edit that does not name it, until i
   );
   const { location } = await server.staff.formIn(refused, '/activities').send({ capacity: '5' });
   const path = location.replace('/staff', '');
-  await server.staff.must(path, server.activityForm({ startsIn: 9 * DAY }));
+  await server.staff.mustBare(path, server.activityForm({ startsIn: 9 * DAY }));
   await server.staff.upload(path, (await server.staff.form(path)).fields, '', '');
   await server.travelTo('2027-06-14T04:00Z');
   await server.catchUp();
@@ -101,7 +101,7 @@ test('a photo outlasts a refused form and an edit that does not name it, until i
 test('after the session has ended nothing is stored, and the form comes back asking for the photo', async () => {
   const form = await newForm({ title: 'Typed title' });
   server.tick(DAY);
-  const signIn = await server.staff.upload('/activities', form, photo, 'garden.jpg');
+  const signIn = await server.staff.uploadBare('/activities', form, photo, 'garden.jpg');
   expect([signIn.status, await server.rows('pictures')]).toEqual([401, []]);
   const back = await server.staff.follow(
     await server.staff

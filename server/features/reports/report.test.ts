@@ -152,7 +152,7 @@ test('bookings, people served and courses, which an erasure leaves alone', async
           status: index ? 'NoShow' : 'Attended',
         });
     }
-    await server.staff.must(`/enrollments/${always}/complete`);
+    await server.staff.mustBare(`/enrollments/${always}/complete`);
   }
 
   const split = (group, ...values) =>

@@ -146,7 +146,7 @@ test('alerts repeat as one mail, escalate from half an hour, and stop once seen'
 
 test('a case that came by phone reaches her app only when staff choose', async () => {
   const ticket = `/tickets/${await server.staff.must(`/people/${her.id}/tickets`, TICKET)}`;
-  const reply = () => server.staff.post(`${ticket}/reply`, { body: 'We called the agency.' });
+  const reply = () => server.staff.postBare(`${ticket}/reply`, { body: 'We called the agency.' });
   expect((await reply()).status).toBe(409);
   expect(await listed('/tickets?view=mine')).toEqual([ticket]);
   await (await server.staff.form(ticket, `${ticket}/status`)).send({ outcome: 'Referred on' });

@@ -191,11 +191,11 @@ describe('she writes “I am locked in” while a caseworker has the ticket open
   test.each([
     [
       'a reply that no page led to',
-      () => server.staff.must(`/tickets/${id}/reply`, { body: 'Bye' }),
+      () => server.staff.mustBare(`/tickets/${id}/reply`, { body: 'Bye' }),
     ],
     [
       'a resolving that no page led to',
-      () => server.staff.must(`/tickets/${id}/status`, { status: 'Resolved' }),
+      () => server.staff.mustBare(`/tickets/${id}/status`, { status: 'Resolved' }),
     ],
     ['Mark resolved on her phone', () => her.post(`/tickets/${id}/resolve`)],
   ])('after %s it stays in the queue, Unread, until it is shown', async (_, act) => {

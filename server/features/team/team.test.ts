@@ -71,7 +71,7 @@ test('a change of password needs the old one, ends her other sessions, and is ne
   ).toEqual([303, 303]);
   expect([await isSignedIn(here), await isSignedIn(elsewhere)]).toEqual([true, false]);
 
-  const { text } = await elsewhere.post('/account', { ...form.fields, ...typed });
+  const { text } = await elsewhere.postBare('/account', { ...form.fields, ...typed });
   const kept = Buffer.from(/name="kept" value="(.*?)"/.exec(text)[1], 'base64url');
   expect(`${text} ${kept}`).toMatch(/_form/);
   expect(`${text} ${kept}`).not.toMatch(/horse/);
@@ -119,8 +119,8 @@ test('the last admin cannot be removed, by any way, nor by two who remove each o
   const second = await idOf('caseworker');
   await admin.must(`/team/${second}`, { role: 'admin' });
   await Promise.all([
-    admin.post(`/team/${second}/disable`),
-    server.staff.post(`/team/${id}/disable`),
+    admin.postBare(`/team/${second}/disable`),
+    server.staff.postBare(`/team/${id}/disable`),
   ]);
   expect([await isSignedIn(admin), await isSignedIn(server.staff)].sort()).toEqual([false, true]);
 });

@@ -95,7 +95,7 @@ const RACES = {
   async 'approving twice'() {
     const her = await pair.worker();
     await her.post('/me/membership', APPLICATION);
-    await atOnce((_, index) => pair.desks[index].post(`/people/${her.id}/approve`));
+    await atOnce((_, index) => pair.desks[index].postBare(`/people/${her.id}/approve`));
     return [await count(`"membershipDecisions" where "profileId" = '${her.id}'`), 1];
   },
 };
