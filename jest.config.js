@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Expo's own fetch needs a phone. Without it, tests reach the server through Node's.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -11,7 +13,8 @@ const shared = {
 
 const node = {
   ...shared,
-  setupFiles: ['<rootDir>/server/testing/import-meta.ts'],
+  setupFiles: ['<rootDir>/server/testing/as-built.ts'],
+  transform: { '\\.(js|tsx?)$': '<rootDir>/scripts/jest-esbuild.js' },
   // These are published only as ES modules.
   transformIgnorePatterns: [
     '/node_modules/(?!(p-limit|yocto-queue|expo-server-sdk|web-push|https-proxy-agent|agent-base|proxy-agent-negotiate)/)',
@@ -39,6 +42,8 @@ function phone(platform) {
 }
 
 module.exports = {
+  // More than there are cores, since many tests wait out a real timeout.
+  maxWorkers: Math.ceil(availableParallelism() * 1.5),
   testTimeout: 60_000,
   projects: [
     {

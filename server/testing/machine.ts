@@ -27,10 +27,11 @@ export function bytesOf(folder) {
   return Buffer.concat(readdirSync(folder).map((name) => readFileSync(join(folder, name))));
 }
 
-// A port is chosen some time before it is used. So each process has a block of its own, below those
+// A port is chosen some time before it is used. So each worker has a block of its own, below those
 // that the system hands out, and no other test can take one meanwhile.
 const PORTS_IN_BLOCK = 100;
-const FIRST_PORT = 11_000 + (process.pid % 200) * PORTS_IN_BLOCK;
+const WORKER = Number(process.env.JEST_WORKER_ID ?? process.env.TEST_PARALLEL_INDEX ?? 0);
+const FIRST_PORT = 11_000 + ((process.ppid + WORKER) % 200) * PORTS_IN_BLOCK;
 let portsGiven = 0;
 
 export async function freePort() {
