@@ -1,10 +1,14 @@
 const { defineConfig } = require('@playwright/test');
 
-const { findChromium } = require('./scripts/browser');
+const { findChromium, findHeadlessShell } = require('./scripts/browser');
+
+// The headless shell refuses notifications, so these need the whole browser.
+const WITH_NOTIFICATIONS = ['screens.spec.ts', 'updates.spec.ts'];
 
 module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 90_000,
@@ -17,6 +21,17 @@ module.exports = defineConfig({
     timezoneId: 'Asia/Singapore',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
   },
+  projects: [
+    {
+      name: 'chromium',
+      testMatch: WITH_NOTIFICATIONS,
+      use: { launchOptions: { executablePath: findChromium() } },
+    },
+    {
+      name: 'shell',
+      testIgnore: WITH_NOTIFICATIONS,
+      use: { launchOptions: { executablePath: findHeadlessShell() ?? findChromium() } },
+    },
+  ],
 });

@@ -1,28 +1,20 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, test as base } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { LANGUAGES } from '../contract/languages';
 import { TRANSLATED } from '../contract/translations';
 import { SAMPLE_CHARITY } from '../server/main/demo/sample-charity';
 import { SAMPLE_ACTIVITIES, SAMPLE_COURSES } from '../server/main/demo/sample-programme';
 import { DAY } from '../server/testing/client';
-import { serveSettings, startCommand } from '../server/testing/command';
-import { emptyFolder, removeFolders } from '../server/testing/machine';
 import { smallPhoto } from '../server/testing/photos';
 import { LANGUAGE_NAMES } from '../src/constants/languages';
 import { TEXTS } from '../src/testing/texts';
+import { test } from './demo';
 import { phoneOn, signInAsStaff } from './fixtures';
 
-// Walks every screen of the demo at 320 px, and leaves a picture of each in test-results.
+// Walks every screen of the demo at 320 px. With WALK_PICTURES=1 it leaves a picture of each in
+// test-results, and otherwise only of those that fail.
 
-const test = base.extend({
-  demo: async ({}, provide) => {
-    const demo = await startCommand('demo', await serveSettings(), emptyFolder());
-    await provide(demo);
-    await demo.stop('SIGKILL');
-    removeFolders();
-  },
-});
 test.use({
   viewport: {
     width: Number(process.env.WALK_WIDTH ?? 320),
@@ -71,8 +63,22 @@ function textsCutOff() {
   return cut;
 }
 
+const WANTS_PICTURES = process.env.WALK_PICTURES === '1';
+
+const takePicture = (page, name) =>
+  page.screenshot({ path: test.info().outputPath(`${name}.png`), fullPage: true });
+
+async function accessFaults(page) {
+  const { violations } = await new AxeBuilder({ page })
+    // Otherwise it opens a window for each check, to join results from frames that no page here has.
+    .setLegacyMode()
+    .options({ rules: { 'target-size': { enabled: true } } })
+    .analyze();
+  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+}
+
 function inspector(page, { withAxe }) {
-  let count = 10;
+  let count = 9;
   return async (name) => {
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await page.waitForFunction(() =>
@@ -80,21 +86,13 @@ function inspector(page, { withAxe }) {
         (part) => !part.querySelector('h2') || getComputedStyle(part).opacity === '1',
       ),
     );
-    await page.screenshot({
-      path: test.info().outputPath(`${count++}-${name}.png`),
-      fullPage: true,
-    });
-    expect.soft(await page.evaluate(textsCutOff), name).toEqual([]);
-    if (!withAxe) return;
-    const { violations } = await new AxeBuilder({ page })
-      .options({ rules: { 'target-size': { enabled: true } } })
-      .analyze();
-    expect
-      .soft(
-        violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-        name,
-      )
-      .toEqual([]);
+    const faults = [
+      ...(await page.evaluate(textsCutOff)).map((text) => `Cut off: ${text}`),
+      ...(withAxe ? await accessFaults(page) : []),
+    ];
+    count++;
+    if (WANTS_PICTURES || faults.length > 0) await takePicture(page, `${count}-${name}`);
+    expect.soft(faults, name).toEqual([]);
   };
 }
 
@@ -267,7 +265,7 @@ function staffWalk(page) {
     async visit(name, ...links) {
       for (const link of links) await page.getByRole('link', { name: link }).first().click();
       await page.waitForLoadState();
-      await page.screenshot({ path: test.info().outputPath(`closed-${name}.png`), fullPage: true });
+      if (WANTS_PICTURES) await takePicture(page, `closed-${name}`);
       await page.evaluate(() =>
         document.querySelectorAll('details').forEach((part) => (part.open = true)),
       );
