@@ -1,10 +1,13 @@
 // Uses Node alone, because it runs before anything is installed.
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+/** No build holds any of it, so a change to it needs no new one. */
+const TEST_CODE = /\.test\.tsx?$|[\\/]testing[\\/]/;
 
 /** Runs a command line, and stops the script if it fails. */
 export function run(command, env = {}) {
@@ -20,6 +23,21 @@ export function run(command, env = {}) {
   }
 }
 
+/** Runs a command line beside others, so its output is held back until it ends. Gives whether it passed. */
+export async function runAside(command) {
+  const child = spawn(command, {
+    shell: true,
+    stdio: ['ignore', 'pipe', 'pipe'],
+    env: { ...process.env, ...QUIET_EXPO },
+  });
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => output.push(data));
+  const [status] = await once(child, 'close');
+  for (const data of output) process.stderr.write(data);
+  if (status !== 0) console.error(`Failed: ${command}`);
+  return status === 0;
+}
+
 export function filesIn(path) {
   if (statSync(path).isFile()) return [path];
   return readdirSync(path)
@@ -30,7 +48,8 @@ export function filesIn(path) {
 /** Does `work` unless `output` is there and `stamp` shows it was made from exactly these inputs. */
 export async function whenChanged({ stamp, inputs, output, message }, work) {
   const hash = createHash('sha256').update(process.versions.modules);
-  for (const file of inputs.flatMap(filesIn)) hash.update(file).update(readFileSync(file));
+  const files = inputs.flatMap(filesIn).filter((file) => !TEST_CODE.test(file));
+  for (const file of files) hash.update(file).update(readFileSync(file));
   const digest = hash.digest('hex');
   if (existsSync(output) && existsSync(stamp) && readFileSync(stamp, 'utf8') === digest) return;
   console.error(message);
