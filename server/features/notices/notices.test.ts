@@ -100,8 +100,8 @@ test('a moved session is told to those enrolled, and a cancelled course to the w
   ]);
 
   expect(refusal(await her.post(`${path}/enrollments`))).toEqual([409, 'CLOSED']);
-  expect((await server.staff.post(`${path}/cancel`)).status).toBe(409);
-  expect((await server.staff.post(path, server.courseForm())).status).toBe(409);
+  expect((await server.staff.postBare(`${path}/cancel`)).status).toBe(409);
+  expect((await server.staff.postBare(path, server.courseForm())).status).toBe(409);
   await server.staff.must(`/enrollments/${enrollments[0]}/remove`);
   expect([(await kinds(her)).length, await kinds(waiting)]).toEqual([3, ['CourseCancelled']]);
 });
@@ -135,10 +135,10 @@ test('a cancelled session stays in her schedule, marked, also through an edit', 
     cancelled: false,
   });
   for (const { id } of sessions)
-    expect((await server.staff.post(`/sessions/${id}/cancel`)).status).toBe(409);
+    expect((await server.staff.postBare(`/sessions/${id}/cancel`)).status).toBe(409);
 
   // A row at its time brings it back.
-  await server.staff.must(path, server.courseForm());
+  await server.staff.mustBare(path, server.courseForm());
   expect((await her.get(path)).body.sessions).toEqual(sessions);
   expect((await her.notices())[0]).toMatchObject({ before: [], meetings: [{ venue: 'Room 1' }] });
 });
@@ -162,7 +162,7 @@ test('removed from a course, she sees her place cancelled until she enrolls agai
   ]).toEqual([[], []]);
 
   await server.staff.must(`/enrollments/${enrollments[1]}/remove`);
-  await server.staff.must(`${path}/delete`);
+  await server.staff.mustBare(`${path}/delete`);
   const [notice] = await next.notices();
   expect([notice.kind, notice.title, notice.courseId]).toEqual([
     'EnrollmentRemoved',
@@ -194,7 +194,7 @@ test('decisions on her membership, and replies, are told with nothing of what wa
   const notices = await her.notices();
   expect(notices.map(({ read }) => read)).toEqual([false, true, false, false]);
   // A coordinator who guesses its number learns nothing.
-  expect((await server.staff.post(`/notices/${notices[0].id}/told`)).status).toBe(404);
+  expect((await server.staff.postBare(`/notices/${notices[0].id}/told`)).status).toBe(404);
 });
 
 test('notices come in pages, and only she can mark hers read', async () => {
@@ -243,7 +243,7 @@ test('staff see who has not seen it, with the one they took off, and tick whom t
 
   // A tick on a page from before the next change does not cover that change.
   await edit(path, { venue: 'Roof' });
-  await server.staff.must(`${tick}/told`);
+  await server.staff.mustBare(`${tick}/told`);
   expect(await toTell()).toContain('3 people');
 });
 
@@ -346,8 +346,8 @@ test('a session that a colleague cancelled stays so, however often an older form
 
 test('a message needs words and someone to read them', async () => {
   const { path } = await bookedBy();
-  expect((await server.staff.post(`${path}/message`, { body: ' ' })).status).toBe(422);
-  const { status, text } = await server.staff.post(`${path}/message`, { body: 'Typed words' });
+  expect((await server.staff.postBare(`${path}/message`, { body: ' ' })).status).toBe(422);
+  const { status, text } = await server.staff.postBare(`${path}/message`, { body: 'Typed words' });
   expect([status, text.includes('Typed words')]).toEqual([409, true]);
 });
 
@@ -358,7 +358,7 @@ test('an activity can be deleted unless someone is booked, or was taken off by s
   await her.delete(`/bookings/${left.bookings[0]}`);
   await server.staff.must(`/bookings/${takenOff.bookings[0]}/cancel`);
   for (const { path } of [booked, takenOff])
-    expect((await server.staff.post(`${path}/delete`)).status).toBe(409);
+    expect((await server.staff.postBare(`${path}/delete`)).status).toBe(409);
   await server.staff.must(`${left.path}/delete`);
   expect((await her.get(left.path)).status).toBe(404);
 });

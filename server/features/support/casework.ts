@@ -200,7 +200,8 @@ export async function triage(
     throw invalid({ ownerId: 'Choose a caseworker.' });
   }
   if (changes.followUpOn && changes.followUpOn !== row.followUpOn) await dealWith(trx, acting);
-  await updateTicket(trx, ticketId, changes);
+  if (Object.values(changes).some((value) => value !== undefined))
+    await updateTicket(trx, ticketId, changes);
   // Or its new owner would not know of it.
   const isHandedOver = changes.ownerId && ![row.ownerId, staffId].includes(changes.ownerId);
   if (isHandedOver && !isInQueue(await getTicketRow(trx, ticketId)))
