@@ -18,6 +18,8 @@ export interface ProfileRow {
   email: string | null;
   /** Null for someone whom staff added or imported, until she gets into the app. */
   passwordHash: string | null;
+  /** A slow hash of her last change of password, by which a repeat of it is known. */
+  passwordChangeHash?: string | null;
   fullName: string;
   /** The name without case or accents, for the people search. */
   searchName: string;
@@ -225,6 +227,8 @@ export interface JobRow {
   recordId: string | null;
   /** Whose erasure removes the job. */
   profileId: string | null;
+  /** JSON, for what no record holds. If it is personal, `profileId` must be set. */
+  details: string | null;
   /** When it is due or, while it is being worked on, when its lease ends. */
   runAt: Instant;
   lease: string | null;
