@@ -29,7 +29,12 @@ interface SmtpError extends Error {
   responseCode?: number;
 }
 
-function explain({ code, command, responseCode, message }: SmtpError): string {
+function refusesRecipient({ command, responseCode = 0 }: SmtpError): boolean {
+  return command === 'RCPT TO' && responseCode >= 550;
+}
+
+function explain(error: SmtpError): string {
+  const { code, command, responseCode, message } = error;
   if (code === 'EAUTH' || responseCode === 530) {
     return 'The mail server refuses the user or password in SMTP_URL';
   }
@@ -37,6 +42,7 @@ function explain({ code, command, responseCode, message }: SmtpError): string {
     return 'The mail server in SMTP_URL offers no STARTTLS, and nothing is sent unencrypted';
   }
   if (command === 'MAIL FROM') return 'The mail server refuses mail from MAIL_FROM';
+  if (refusesRecipient(error)) return 'The mail server refuses mail to this address';
   if (responseCode) return 'The mail server refuses the mail';
   if (code === 'ETIMEDOUT' || code === 'EABORT')
     return 'The mail server in SMTP_URL does not answer in time';
@@ -53,7 +59,7 @@ class MailFailure extends Error {
 
   constructor(error: SmtpError) {
     super(`${explain(error)} (${error.responseCode ?? error.code ?? 'no code'}).`);
-    this.isBadRecipient = error.command === 'RCPT TO' && (error.responseCode ?? 0) >= 550;
+    this.isBadRecipient = refusesRecipient(error);
   }
 }
 

@@ -3,6 +3,7 @@ import type { Reader, Trx } from '../../platform/db/database';
 import type { StaffRow } from '../../platform/db/tables';
 import { forgetPlaces } from '../../platform/known-places';
 import { clearAttempts } from '../../platform/rate-limits';
+import { dropUnsentLink } from './jobs';
 
 export function findStaff(db: Reader, email: string): Promise<StaffRow | undefined> {
   return db
@@ -31,6 +32,7 @@ export async function storePassword(
 ): Promise<void> {
   await trx.updateTable('staff').set({ passwordHash }).where('id', '=', id).execute();
   await trx.deleteFrom('staffTokens').where('staffId', '=', id).execute();
+  await dropUnsentLink(trx, id);
   await trx
     .deleteFrom('staffSessions')
     .where('staffId', '=', id)

@@ -1,7 +1,8 @@
 import { addMs, DAY_MS, HOUR_MS } from '@contract/dates';
 
 import { getStaffRow } from '../../backoffice/viewer';
-import type { JobKind } from '../../platform/jobs/jobs';
+import type { Reader, Trx } from '../../platform/db/database';
+import { type JobKind, NEVER } from '../../platform/jobs/jobs';
 import { givesUpOnLink } from '../../platform/mail';
 import { newToken, sha256 } from '../../platform/secrets';
 
@@ -40,4 +41,33 @@ export const staffLinkJob: JobKind = {
     if (mail) await ctx.mailer.send(mail, signal);
   },
   givesUp: givesUpOnLink,
+  keepsFailure: true,
 };
+
+export interface UnsentLink {
+  /** Null until a try has failed. */
+  cause: string | null;
+  isGivenUp: boolean;
+}
+
+/** By the id of the colleague whom each is for. */
+export async function listUnsentLinks(db: Reader): Promise<Map<string | null, UnsentLink>> {
+  const jobs = await db
+    .selectFrom('jobs')
+    .select(['recordId', 'lastError', 'runAt'])
+    .where('kind', '=', staffLinkJob.name)
+    .execute();
+  return new Map(
+    jobs.map((job) => [job.recordId, { cause: job.lastError, isGivenUp: job.runAt === NEVER }]),
+  );
+}
+
+/** Leaves one that is being sent at this moment. */
+export async function dropUnsentLink(trx: Trx, staffId: string): Promise<void> {
+  await trx
+    .deleteFrom('jobs')
+    .where('kind', '=', staffLinkJob.name)
+    .where('recordId', '=', staffId)
+    .where('lease', 'is', null)
+    .execute();
+}

@@ -13,10 +13,12 @@ import { hashPassword } from '../../platform/passwords';
 import { countAttempt } from '../../platform/rate-limits';
 import { sha256 } from '../../platform/secrets';
 import { findStaff, storePassword } from './accounts';
-import { staffLinkJob } from './jobs';
+import { dropUnsentLink, staffLinkJob } from './jobs';
 
-export function mailLink(trx: Trx, staffId: string, now: Instant): Promise<void> {
-  return addJob(trx, staffLinkJob, now, { recordId: staffId, key: `staffLink ${staffId}` });
+/** It takes the place of one that failed. */
+export async function mailLink(trx: Trx, staffId: string, now: Instant): Promise<void> {
+  await dropUnsentLink(trx, staffId);
+  await addJob(trx, staffLinkJob, now, { recordId: staffId, key: `staffLink ${staffId}` });
 }
 
 /** Answers and counts alike for every email, so nobody learns who is on the team. */

@@ -18,6 +18,7 @@ import { STAFF_ROLES, type StaffRole, type StaffRow } from '../../platform/db/ta
 import { parseInput } from '../../platform/errors';
 import { ADMIN, type ById } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
+import { listUnsentLinks, type UnsentLink } from '../staff/jobs';
 import { mailLink } from '../staff/passwords';
 import { changeColleague, invite, listTeam } from './service';
 
@@ -47,15 +48,38 @@ function colleagueFacts(colleague: StaffRow): Shown {
   };
 }
 
-function ColleagueTags({ colleague }: { colleague: StaffRow }): ReactElement {
+interface ColleagueProps {
+  colleague: StaffRow;
+  unsent: UnsentLink | undefined;
+}
+
+function ColleagueTags({ colleague, unsent }: ColleagueProps): ReactElement {
   const standing = standingOf(colleague);
   return (
     <>
       {standing !== 'Active' && (
         <Tag tone={colleague.removed ? 'danger' : 'waiting'}>{standing}</Tag>
       )}{' '}
+      {unsent && (
+        <Tag tone={unsent.cause ? 'danger' : 'waiting'}>
+          {unsent.cause ? 'Mail failed' : 'Sending mail'}
+        </Tag>
+      )}{' '}
       <Tag tone="plain">{ROLES[colleague.role].split(':')[0]}</Tag>
     </>
+  );
+}
+
+function MailFailure({ colleague, unsent }: ColleagueProps): ReactElement | null {
+  if (!unsent?.cause) return null;
+  const mail = colleague.passwordHash ? 'password link' : 'invitation';
+  const next = unsent.isGivenUp
+    ? 'Mail it again or, if the address is wrong, invite the right one and disable the wrong one.'
+    : 'It is tried again for a day.';
+  return (
+    <p className="notice danger">
+      {`The ${mail} to ${colleague.email} failed. ${unsent.cause} ${next}`}
+    </p>
   );
 }
 
@@ -75,18 +99,22 @@ function ColleagueFields(): ReactElement {
 }
 
 async function teamPage(ctx: Context): Promise<ReactElement> {
+  const [team, unsent] = [await listTeam(ctx.db.read), await listUnsentLinks(ctx.db.read)];
   return (
     <Page title="Team">
+      {team.map((colleague) => (
+        <MailFailure key={colleague.id} colleague={colleague} unsent={unsent.get(colleague.id)} />
+      ))}
       <section>
         <List empty="">
-          {(await listTeam(ctx.db.read)).map((colleague) => (
+          {team.map((colleague) => (
             <Row
               key={colleague.id}
               href={`/staff/team/${colleague.id}`}
               title={nameOf(colleague)}
               detail={colleague.email}
             >
-              <ColleagueTags colleague={colleague} />
+              <ColleagueTags colleague={colleague} unsent={unsent.get(colleague.id)} />
             </Row>
           ))}
         </List>
@@ -103,6 +131,7 @@ async function teamPage(ctx: Context): Promise<ReactElement> {
 
 async function colleaguePage(ctx: Context, id: string): Promise<ReactElement> {
   const colleague = await getStaffRow(ctx.db.read, id);
+  const unsent = (await listUnsentLinks(ctx.db.read)).get(id);
   const [page, shown] = [`/staff/team/${id}`, colleagueFacts(colleague)];
   const linkButton = {
     Active: 'Mail a password link',
@@ -135,11 +164,12 @@ async function colleaguePage(ctx: Context, id: string): Promise<ReactElement> {
       back={{ label: 'Team', href: '/staff/team' }}
       intro={
         <>
-          {colleague.email} <ColleagueTags colleague={colleague} />
+          {colleague.email} <ColleagueTags colleague={colleague} unsent={unsent} />
         </>
       }
       actions={actions}
     >
+      <MailFailure colleague={colleague} unsent={unsent} />
       <Section title="Name and role">
         <Form action={page} button="Save" shown={shown}>
           <ColleagueFields />
@@ -160,7 +190,7 @@ export function teamPages(staff: FastifyInstance, ctx: Context): void {
     access: 'admin',
     outcome: {
       name: 'team.invite',
-      says: 'The invitation is on its way. It works for seven days.',
+      says: 'The invitation is saved. Reload this page to see whether its mail went out.',
     },
     run: async (trx, { values }) => ({
       recordId: await invite(trx, parseInput(invitationForm, values), ctx.now()),
@@ -197,7 +227,10 @@ export function teamPages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/team/:id/link', {
     ...onColleague,
-    outcome: { name: 'team.link', says: 'The mail is on its way.' },
+    outcome: {
+      name: 'team.link',
+      says: 'The mail is queued. Reload this page to see whether it went out.',
+    },
     async run(trx, { id }) {
       await changeColleague(trx, id, { removed: 0 });
       await mailLink(trx, id, ctx.now());

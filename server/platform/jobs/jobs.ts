@@ -13,7 +13,12 @@ export interface JobKind {
   run(ctx: Context, job: JobRow, signal: AbortSignal): Promise<void>;
   /** Left out, the job is tried until it is done. */
   givesUp?(job: JobRow, error: Error, now: Instant): boolean;
+  /** One that is given up stays, never due, so that a page can say why it failed. */
+  keepsFailure?: boolean;
 }
+
+/** The `runAt` of a job that was given up and kept. */
+export const NEVER: Instant = '9999-12-31T00:00:00.000Z';
 
 /** The jobs of one service. They run one at a time, and hold up no other service's. */
 export interface Lane {
@@ -28,7 +33,9 @@ export interface Lane {
 /** Looks for what the clock has made due. It writes only if it finds something. */
 export type Sweep = (ctx: Context) => Promise<void>;
 
-type JobDetails = Partial<Pick<JobRow, 'id' | 'key' | 'recordId' | 'profileId' | 'runAt'>>;
+type JobDetails = Partial<
+  Pick<JobRow, 'id' | 'key' | 'recordId' | 'profileId' | 'details' | 'runAt'>
+>;
 
 /** Call it in the write that causes the job, so that neither is stored without the other. */
 export async function addJob(
@@ -72,6 +79,7 @@ export async function failureIn(db: Reader, lane: Lane): Promise<string | undefi
       lane.kinds.map(({ name }) => name),
     )
     .where('failures', '>', 0)
+    .where('runAt', '<', NEVER)
     .orderBy('runAt', 'desc')
     .limit(1)
     .executeTakeFirst();

@@ -7,7 +7,7 @@ import { compiled } from '../db/compiled';
 import type { Reader } from '../db/database';
 import { isInJson } from '../db/lists';
 import type { JobRow } from '../db/tables';
-import { type JobKind, type Lane, nextJob } from './jobs';
+import { type JobKind, type Lane, NEVER, nextJob } from './jobs';
 
 /** How long a crash can keep a job from being tried again. A live runner keeps renewing it. */
 const LEASE_MS = 9_000;
@@ -54,6 +54,7 @@ async function hurryKindsBefore(ctx: Context, lane: Lane, kind: JobKind): Promis
         .set({ runAt: ctx.now() })
         .where('kind', '=', name)
         .where('failures', '>', 0)
+        .where('runAt', '<', NEVER)
         .where('lease', 'is', null)
         .execute(),
     );
@@ -70,7 +71,7 @@ function claim(ctx: Context, lane: Lane): Promise<Due | undefined> {
   });
 }
 
-/** False if it is to be tried again. */
+/** False if it failed and is still stored. */
 async function attempt(
   ctx: Context,
   lane: Lane,
@@ -99,9 +100,9 @@ async function attempt(
     ctx.log.error(
       `The job ${kind.name} failed, and ${isLast ? 'is given up' : 'will be tried again'}. ${error.message}`,
     );
-    if (!isLast) {
+    if (!isLast || kind.keepsFailure) {
       const pause = Math.min(lane.firstPauseMs * 2 ** job.failures, lane.longestPauseMs);
-      const runAt = addMs(ctx.now(), pause);
+      const runAt = isLast ? NEVER : addMs(ctx.now(), pause);
       await change({ runAt, lease: null, failures: job.failures + 1, lastError: error.message });
       return false;
     }
