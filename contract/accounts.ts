@@ -12,7 +12,7 @@ import {
   text,
   withoutPhoneSeparators,
 } from './fields';
-import { type Language, LANGUAGES } from './languages';
+import { LANGUAGES } from './languages';
 import { LENGTHS } from './limits';
 
 export const profileRecord = z.object({
@@ -42,18 +42,26 @@ export const profileDetails = z.object({
   language: oneOf(LANGUAGES),
 });
 
+export const typedDetails = profileDetails.pick({ fullName: true, phone: true, nationality: true });
+export type TypedDetails = z.infer<typeof typedDetails>;
+
+const languageInUse = z.object({
+  language: oneOf(LANGUAGES).optional(),
+  /** She did not pick it: the app only started in it. */
+  languageIsDefault: z.boolean(problem('INVALID')).optional(),
+});
+export type LanguageInUse = z.infer<typeof languageInUse>;
+
 export const registrationInput = profileDetails.extend({
   password: newPassword,
   consent: agreement,
+  languageIsDefault: languageInUse.shape.languageIsDefault,
 });
 export type Registration = z.infer<typeof registrationInput>;
 
 export const claimInput = registrationInput
   .pick({ email: true, password: true, consent: true })
-  .extend({
-    code: requiredText.overwrite(withoutPhoneSeparators),
-    language: oneOf(LANGUAGES).optional(),
-  });
+  .extend({ code: requiredText.overwrite(withoutPhoneSeparators), ...languageInUse.shape });
 export type Claim = z.infer<typeof claimInput>;
 
 export const profileChangeInput = profileDetails.extend({ currentPassword: anyText }).partial();
@@ -66,10 +74,15 @@ export const refreshInput = z.object({ refreshToken: requiredText });
 
 export const forgotPasswordInput = z.object({ email });
 
+export const resetRequestInput = forgotPasswordInput.extend(languageInUse.shape);
+export type ResetRequest = z.infer<typeof resetRequestInput>;
+
 export const resetPasswordInput = z.object({
   token: requiredText,
   password: newPassword,
   consent: agreement.optional(),
+  /** She did not type the details that the link carries. */
+  notMyDetails: z.boolean(problem('INVALID')).optional(),
 });
 export type PasswordReset = z.infer<typeof resetPasswordInput>;
 
@@ -80,21 +93,6 @@ export const passwordChangeInput = z.object({
   password: newPassword,
 });
 export type PasswordChange = z.infer<typeof passwordChangeInput>;
-
-const FIRST = 'first-';
-
-/**
- * A reset token starts with her language, so that even a dead link can say so in it. It also says
- * whether she has yet to consent, as someone whom staff added has.
- */
-export function resetTokenFor(language: Language, needsConsent: boolean, secret: string): string {
-  return `${language}-${needsConsent ? FIRST : ''}${secret}`;
-}
-
-export function readResetToken(token: string): { language?: Language; needsConsent: boolean } {
-  const language = LANGUAGES.find((each) => token.startsWith(`${each}-`));
-  return { language, needsConsent: token.startsWith(`${language}-${FIRST}`) };
-}
 
 /** For a form that asks for a new password twice. */
 export const passwordsMatch = z.refine<{ password: string; repeated: string }>(

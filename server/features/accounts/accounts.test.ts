@@ -1,4 +1,4 @@
-import { readResetToken } from '@contract/accounts';
+import { readResetToken } from '@contract/reset-token';
 
 import { DAY, HOUR, PASSWORD, registration } from '../../testing/client';
 import { refusal, serverForEachTest, START } from '../../testing/harness';

@@ -10,6 +10,7 @@ import type { Visitor } from '../../platform/known-places';
 import { hashPassword } from '../../platform/passwords';
 import { countAttempt, refuseAtLimit } from '../../platform/rate-limits';
 import { sha256 } from '../../platform/secrets';
+import { languageFor } from './own-choices';
 import { regainAccount } from './passwords';
 import { admit, getProfileRow, refuseTakenEmail } from './service';
 
@@ -66,7 +67,7 @@ function isGoodGuess(ctx: Context, code: string, address: string): Promise<boole
 
 export async function claim(
   ctx: Context,
-  { code, email, password, consent, language }: Claim,
+  { code, email, password, consent, ...inUse }: Claim,
   visitor: Visitor,
 ): Promise<SignedIn> {
   const wrong = invalid({ code: 'WRONG_CODE' });
@@ -77,12 +78,12 @@ export async function claim(
     const { profileId } = (await findCode(trx, code, now)) ?? {};
     if (!profileId) throw wrong;
     await refuseTakenEmail(trx, email, profileId);
+    const her = (): Promise<ProfileRow> => getProfileRow(trx, profileId);
     await trx
       .updateTable('profiles')
-      .set({ email, language })
+      .set({ email, language: languageFor(await her(), inUse) })
       .where('id', '=', profileId)
       .execute();
-    const her = (): Promise<ProfileRow> => getProfileRow(trx, profileId);
     await regainAccount(trx, await her(), { passwordHash, consent }, now);
     return admit(trx, await her(), visitor, now);
   });

@@ -1,15 +1,17 @@
 import type { PasswordChange, PasswordReset } from '@contract/accounts';
 import type { Instant } from '@contract/dates';
+import { readResetToken } from '@contract/reset-token';
 
 import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { ProfileRow } from '../../platform/db/tables';
 import { invalid } from '../../platform/errors';
 import { rememberPlaces, type Visitor } from '../../platform/known-places';
-import { hashPassword, recheckPassword } from '../../platform/passwords';
+import { hashPassword, passwordMatches, recheckPassword } from '../../platform/passwords';
 import { clearAttempts } from '../../platform/rate-limits';
 import { sha256 } from '../../platform/secrets';
-import { dropResetLinks, getProfileRow } from './service';
+import { saveOwnDetails } from './own-choices';
+import { dropResetLinks, getProfileRow, hasAccount } from './service';
 import { endOtherSessions, endSessions, type Session } from './sessions';
 
 async function ownerOf(db: Reader, token: string, now: Instant): Promise<ProfileRow> {
@@ -28,8 +30,17 @@ export async function checkResetToken(ctx: Context, token: string): Promise<void
   await ownerOf(ctx.db.read, token, ctx.now());
 }
 
-async function setPassword(trx: Trx, profileId: string, passwordHash: string): Promise<void> {
-  await trx.updateTable('profiles').set({ passwordHash }).where('id', '=', profileId).execute();
+async function setPassword(
+  trx: Trx,
+  profileId: string,
+  passwordHash: string,
+  passwordChangeHash: string | null = null,
+): Promise<void> {
+  await trx
+    .updateTable('profiles')
+    .set({ passwordHash, passwordChangeHash })
+    .where('id', '=', profileId)
+    .execute();
   await dropResetLinks(trx, [profileId]);
   await trx.deleteFrom('claimCodes').where('profileId', '=', profileId).execute();
 }
@@ -63,29 +74,69 @@ export async function resetPassword(
   const passwordHash = await hashPassword(reset.password);
   await ctx.db.write(async (trx) => {
     const owner = await ownerOf(trx, reset.token, ctx.now());
+    if (!hasAccount(owner) && !reset.notMyDetails) {
+      const { language = owner.language, typed } = readResetToken(reset.token);
+      await saveOwnDetails(trx, owner.id, { ...typed, language });
+    }
     await regainAccount(trx, owner, { passwordHash, consent: reset.consent }, ctx.now());
     // Or whoever is guessing could lock her out again before she has signed in.
     await rememberPlaces(trx, owner.id, visitor, ctx.now());
   });
 }
 
-/** Ends her other sessions. A repeat succeeds, since the first answer may never have arrived. */
+/** It names the hash that it led to, so it matches nothing once the password has changed again. */
+function describeChange(change: PasswordChange, passwordHash: string | null): string {
+  return JSON.stringify([change.currentPassword, change.password, passwordHash]);
+}
+
+/** Does `work` unless her password has changed since `checked` was read. Says whether it did. */
+function ifStillHers(
+  ctx: Context,
+  checked: ProfileRow,
+  work: (trx: Trx) => Promise<void>,
+): Promise<boolean> {
+  return ctx.db.write(async (trx) => {
+    // A reset meanwhile must not be undone by a session that it ended.
+    if ((await getProfileRow(trx, checked.id)).passwordHash !== checked.passwordHash) return false;
+    await work(trx);
+    return true;
+  });
+}
+
+async function makeChange(
+  ctx: Context,
+  session: Session,
+  change: PasswordChange,
+): Promise<boolean> {
+  const her = await getProfileRow(ctx.db.read, session.profileId);
+  if (!(await recheckPassword(ctx, 'workers', her, change.currentPassword))) return false;
+  const passwordHash = await hashPassword(change.password);
+  const changeHash = await hashPassword(describeChange(change, passwordHash));
+  return ifStillHers(ctx, her, async (trx) => {
+    await setPassword(trx, her.id, passwordHash, changeHash);
+    await endOtherSessions(trx, session);
+  });
+}
+
+async function repeatChange(
+  ctx: Context,
+  session: Session,
+  change: PasswordChange,
+): Promise<boolean> {
+  const her = await getProfileRow(ctx.db.read, session.profileId);
+  return (
+    (await passwordMatches(her.passwordChangeHash, describeChange(change, her.passwordHash))) &&
+    ifStillHers(ctx, her, (trx) => endOtherSessions(trx, session))
+  );
+}
+
+/** Ends her other sessions. An exact repeat succeeds, since the first answer may never have arrived. */
 export async function changePassword(
   ctx: Context,
   session: Session,
-  { currentPassword, password }: PasswordChange,
+  change: PasswordChange,
 ): Promise<void> {
-  const before = await getProfileRow(ctx.db.read, session.profileId);
-  const wrong = invalid({ currentPassword: 'WRONG_PASSWORD' });
-  if (!(await recheckPassword(ctx, 'workers', before, currentPassword))) {
-    if (await recheckPassword(ctx, 'workers', before, password)) return;
-    throw wrong;
-  }
-  const passwordHash = await hashPassword(password);
-  await ctx.db.write(async (trx) => {
-    // A reset meanwhile must not be undone by a session that it ended.
-    if ((await getProfileRow(trx, before.id)).passwordHash !== before.passwordHash) throw wrong;
-    await setPassword(trx, before.id, passwordHash);
-    await endOtherSessions(trx, session);
-  });
+  const isChanged =
+    (await makeChange(ctx, session, change)) || (await repeatChange(ctx, session, change));
+  if (!isChanged) throw invalid({ currentPassword: 'WRONG_PASSWORD' });
 }

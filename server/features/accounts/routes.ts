@@ -4,13 +4,13 @@ import type { FastifyReply } from 'fastify';
 import {
   claimInput,
   credentialsInput,
-  forgotPasswordInput,
   passwordChangeInput,
   profileChangeInput,
   profileRecord,
   refreshInput,
   registrationInput,
   resetPasswordInput,
+  resetRequestInput,
   resetTokenInput,
   signedInRecord,
   tokensRecord,
@@ -87,9 +87,9 @@ export function accountRoutes(api: Api, ctx: Context): void {
 
   api.post(
     '/auth/forgot-password',
-    { ...PUBLIC, schema: { body: forgotPasswordInput } },
+    { ...PUBLIC, schema: { body: resetRequestInput } },
     async ({ body, ip }, reply) => {
-      await ctx.db.write((trx) => mailResetLink(trx, { ...body, address: ip }, ctx.now()));
+      await ctx.db.write((trx) => mailResetLink(trx, body, ip, ctx.now()));
       reply.code(204);
     },
   );

@@ -75,14 +75,19 @@ export async function register(
   registration: Registration,
   visitor: Visitor,
 ): Promise<SignedIn> {
-  const { fullName, email, phone, nationality, language, password } = registration;
+  const { fullName, email, phone, nationality, language, languageIsDefault, password } =
+    registration;
   await ctx.db.write((trx) => countAttempt(trx, 'address', visitor.address, ctx.now()));
   const passwordHash = await hashPassword(password);
   const signedIn = await ctx.db.write(async (trx) => {
     const [owner, now] = [await findByEmail(trx, email), ctx.now()];
     if (owner && hasAccount(owner)) throw invalid({ email: 'EMAIL_TAKEN' });
     // Staff have a record with this email. Only its mailbox can tell that it is hers.
-    if (owner) return mailResetLink(trx, { email, address: visitor.address }, now);
+    if (owner) {
+      const typed = { fullName, phone, nationality };
+      const request = { email, language, languageIsDefault, typed };
+      return mailResetLink(trx, request, visitor.address, now);
+    }
     const row: ProfileRow = {
       id: randomUUID(),
       email,
