@@ -53,11 +53,11 @@ test('she edits her details, and is asked before typed text is lost', async ({ p
   await phone.signIn(await server.worker());
   await phone.tab('Profile');
   await phone.tap('Edit my details');
-  await phone.fill({ 'Mobile number': '9123 4567', Email: 'changed@example.org' });
+  await phone.fill({ 'Mobile number': '9123', Email: 'changed@example.org' });
   await phone.tap('Back');
   await phone.tap('Keep writing');
   await phone.tap('Save');
-  await phone.sees('Add + and the country code, like +65.');
+  await phone.sees('This is not a phone number. Please check it.');
   await phone.fill({ 'Mobile number': '+65 9123 4567', 'Your password': 'wrong' });
   await phone.tap('Save');
   await phone.sees('This password is incorrect.');

@@ -143,14 +143,17 @@ for (const language of LANGUAGES) {
       await phone.open('/create-account');
       await phone.choose(t.nationalityFilipino);
       const password = { [t.password]: 'sample123', [t.repeatPassword]: 'sample123' };
+      await visit('countries', phone.card(`${t.country}: `).click(), t.countryOther);
+      await phone.tap(t.close);
       await phone.fill({
         [t.fullName]: 'Sample',
-        [t.phone]: '+6500000000',
+        [t.phone]: '9170000000',
         [t.email]: 'known@example.org',
         ...password,
       });
       await page.getByRole('checkbox').click();
-      await visit('link-sent', phone.tap(t.createAccount), t.fieldLINK_SENT);
+      await visit('number-question', phone.tap(t.createAccount), t.numberTitle);
+      await visit('link-sent', phone.tap(t.numberIsRight), t.fieldLINK_SENT);
       await demo.printed(/#token=\S+\n/);
       await visit(
         'first-password',

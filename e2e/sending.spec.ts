@@ -130,7 +130,7 @@ test.describe('at 320 by 568', () => {
       [{ Password: PASSWORD, 'Repeat password': PASSWORD }, 'Please tick this box to continue.'],
       [
         { 'Mobile number': '1', 'Repeat password': PASSWORD },
-        'Add + and the country code, like +65.',
+        'This is not a phone number. Please check it.',
       ],
     ]) {
       await phone.fill(typed);

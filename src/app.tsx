@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -20,25 +20,29 @@ import { CurrentCharity } from './components/frames/current-charity';
 import { DEFAULT_LANGUAGE } from './constants/languages';
 import { declareLanguage } from './device/platform';
 import {
-  ChooseLanguage,
   LanguageIsMissing,
+  LanguageWish,
   restoreLanguage,
-  saveLanguage,
   useLoadedLanguage,
+  useWantedLanguage,
+  type WantedLanguage,
 } from './i18n/chosen-language';
 import { CurrentLanguage, loadLanguage } from './i18n/translate';
 import { Navigation } from './navigation/navigation';
 import { restoreSession } from './session/store';
 
 interface Languages {
-  wanted: Language;
+  wanted: WantedLanguage;
   /** English, if hers could not be fetched. */
   shown: Language;
 }
 
 async function restoreLanguages(): Promise<Languages> {
   const wanted = await restoreLanguage();
-  return { wanted, shown: (await loadLanguage(wanted)) ? wanted : DEFAULT_LANGUAGE };
+  return {
+    wanted,
+    shown: (await loadLanguage(wanted.language)) ? wanted.language : DEFAULT_LANGUAGE,
+  };
 }
 
 /** Reads only what is on the phone: the first screen never waits for the API. */
@@ -58,25 +62,18 @@ function Started({ first }: { first: Languages }): ReactElement {
   // Fetched at every start, so that the emergency number is there when the signal is not.
   const charity = useCharity();
 
-  const [wanted, setWanted] = useState(first.wanted);
-  const profileLanguage = useProfileLanguage();
-  if (profileLanguage && profileLanguage !== wanted) setWanted(profileLanguage);
-  const { language, isMissing } = useLoadedLanguage(wanted, first.shown);
+  const wish = useWantedLanguage(first.wanted, useProfileLanguage());
+  const { language, isMissing } = useLoadedLanguage(wish.wanted.language, first.shown);
   useEffect(() => declareLanguage(language), [language]);
   const fetchedIn = useRef(language);
   useEffect(() => {
     if (fetchedIn.current !== language) void refetchInNewLanguage();
     fetchedIn.current = language;
   }, [language]);
-  useEffect(() => profileLanguage && saveLanguage(profileLanguage), [profileLanguage]);
-  const choose = useCallback((chosen: Language) => {
-    setWanted(chosen);
-    saveLanguage(chosen);
-  }, []);
 
   return (
     <CurrentLanguage value={language}>
-      <ChooseLanguage value={choose}>
+      <LanguageWish value={wish}>
         <LanguageIsMissing value={isMissing}>
           <View role="main" style={{ flex: 1 }}>
             <ErrorBoundary fallback={<CrashScreen emergencyNumber={charity?.emergencyNumber} />}>
@@ -86,7 +83,7 @@ function Started({ first }: { first: Languages }): ReactElement {
             </ErrorBoundary>
           </View>
         </LanguageIsMissing>
-      </ChooseLanguage>
+      </LanguageWish>
     </CurrentLanguage>
   );
 }

@@ -11,6 +11,7 @@ import type {
   Profile,
   ProfileChange,
   Registration,
+  ResetRequest,
   SignedIn,
 } from '@contract/accounts';
 import type { Language } from '@contract/languages';
@@ -63,7 +64,8 @@ async function enterTakenAccount(
   taken: ApiError,
   wasTriedHere: boolean,
 ): Promise<boolean> {
-  const { email: _email, password: _password, consent: _consent, ...details } = registration;
+  const { fullName, phone, nationality, language, languageIsDefault } = registration;
+  const details = { fullName, phone, nationality, ...(!languageIsDefault && { language }) };
   const replacedAccount = await enterIfHers(registration, taken);
   // She may have corrected something between the tries. If this fails, Profile shows what is stored.
   if (wasTriedHere) changeProfile(details).catch(() => undefined);
@@ -90,7 +92,7 @@ export function signOut(): void {
   endLeftSessionsOnServer();
 }
 
-export function useForgotPassword(): Write<{ email: string }> {
+export function useForgotPassword(): Write<ResetRequest> {
   return useMutation({ mutationFn: (body) => publicApi.post('/auth/forgot-password', body) });
 }
 

@@ -27,9 +27,6 @@ export const NATIONALITIES = {
   nationalitySriLankan: 'Sri Lankan',
 } as const;
 
-/** After its country code, a phone number has at least this many digits. */
-export const SHORTEST_NATIONAL_NUMBER = 8;
-
 /** A card counts as in view from its first pixel. */
 export const VIEWABILITY = { itemVisiblePercentThreshold: 0 } as const;
 

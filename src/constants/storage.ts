@@ -4,6 +4,8 @@ export const STORAGE_KEYS = {
   leftSessions: 'left',
   account: 'account',
   language: 'language',
+  /** Set while that language is one that she picked as a guest. */
+  languageIsPicked: 'picked',
   push: 'push',
   /** In a browser tab's own storage, under a name that tells nothing. */
   hasExited: 'view',

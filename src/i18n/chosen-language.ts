@@ -1,17 +1,41 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
-import { createContext, useEffect, useState } from 'react';
+import { createContext, use, useCallback, useEffect, useState } from 'react';
 
 import { DEFAULT_LANGUAGE, LANGUAGE_ALIASES } from '@/constants/languages';
 import { STORAGE_KEYS } from '@/constants/storage';
 import { RECONNECT_MS } from '@/constants/timing';
 import { ifStorageWorks } from '@/device/stored-json';
+import type { LanguageInUse } from '@contract/accounts';
 import { type Language, LANGUAGES } from '@contract/languages';
 
 import { loadLanguage } from './translate';
 
-/** Sets the language that is used while nobody is signed in. */
-export const ChooseLanguage = createContext<(language: Language) => void>(saveLanguage);
+export interface WantedLanguage {
+  language: Language;
+  /** False if it only came from the phone, a link or the last account. */
+  isPicked: boolean;
+}
+
+interface Wishing {
+  wanted: WantedLanguage;
+  /** Sets the language that is used while nobody is signed in. */
+  choose(language: Language): void;
+  /** The same, unless she has picked one. */
+  suggest(language: Language): void;
+}
+
+export const LanguageWish = createContext<Wishing>({
+  wanted: { language: DEFAULT_LANGUAGE, isPicked: false },
+  choose: () => undefined,
+  suggest: () => undefined,
+});
+
+/** For a request by which a guest may become someone whom staff already know. */
+export function useLanguageInUse(): Required<LanguageInUse> {
+  const { language, isPicked } = use(LanguageWish).wanted;
+  return { language, languageIsDefault: !isPicked };
+}
 
 function firstKnownLanguage(codes: (string | null | undefined)[]): Language {
   const known = codes.map(
@@ -20,13 +44,39 @@ function firstKnownLanguage(codes: (string | null | undefined)[]): Language {
   return known.find(Boolean) ?? DEFAULT_LANGUAGE;
 }
 
-export async function restoreLanguage(): Promise<Language> {
-  const chosen = await ifStorageWorks(AsyncStorage.getItem(STORAGE_KEYS.language));
-  return firstKnownLanguage([chosen, ...getLocales().map(({ languageCode }) => languageCode)]);
+export async function restoreLanguage(): Promise<WantedLanguage> {
+  const [saved, picked] = await Promise.all(
+    [STORAGE_KEYS.language, STORAGE_KEYS.languageIsPicked].map((key) =>
+      ifStorageWorks(AsyncStorage.getItem(key)),
+    ),
+  );
+  const ofPhone = getLocales().map(({ languageCode }) => languageCode);
+  return { language: firstKnownLanguage([saved, ...ofPhone]), isPicked: Boolean(picked) };
 }
 
-export function saveLanguage(language: Language): void {
+function saveLanguage({ language, isPicked }: WantedLanguage): void {
+  const key = STORAGE_KEYS.languageIsPicked;
   void ifStorageWorks(AsyncStorage.setItem(STORAGE_KEYS.language, language));
+  void ifStorageWorks(isPicked ? AsyncStorage.setItem(key, 'yes') : AsyncStorage.removeItem(key));
+}
+
+/** Her profile's language comes first, then one that she picked, and then any other. */
+export function useWantedLanguage(first: WantedLanguage, ofProfile: Language | undefined): Wishing {
+  const [wanted, setWanted] = useState(first);
+  if (ofProfile && (ofProfile !== wanted.language || wanted.isPicked))
+    setWanted({ language: ofProfile, isPicked: false });
+  useEffect(() => {
+    // Unsaved, the app goes on following the phone's own language.
+    if (wanted !== first || ofProfile) saveLanguage(wanted);
+  }, [wanted, first, ofProfile]);
+  return {
+    wanted,
+    choose: useCallback((language) => setWanted({ language, isPicked: true }), []),
+    suggest: useCallback(
+      (language) => setWanted((now) => (now.isPicked ? now : { language, isPicked: false })),
+      [],
+    ),
+  };
 }
 
 /** True while the language that she chose could not be fetched. */

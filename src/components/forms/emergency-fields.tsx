@@ -5,13 +5,17 @@ import { useT } from '@/i18n/translate';
 import type { EmergencyContact } from '@contract/membership';
 
 import { Field } from './field';
+import { homeCodeOf } from './phone-entry';
 import { PhoneField } from './phone-field';
 import type { Bound } from './use-bound-field';
 
 export function EmergencyFields<Values extends EmergencyContact, Output>({
   control,
+  nationality,
 }: {
   control: Control<Values, unknown, Output>;
+  /** Hers. The contact is most often at home. */
+  nationality: string | undefined;
 }): ReactElement {
   const t = useT();
   const bind = (name: keyof EmergencyContact): Bound<Values, Output> => ({
@@ -22,7 +26,7 @@ export function EmergencyFields<Values extends EmergencyContact, Output>({
   return (
     <>
       <Field {...bind('emergencyName')} kind="privateLine" />
-      <PhoneField {...bind('emergencyPhone')} />
+      <PhoneField {...bind('emergencyPhone')} firstCode={homeCodeOf(nationality)} />
     </>
   );
 }

@@ -20,7 +20,6 @@ const KINDS = {
   text: { autoCapitalize: 'words', autoCorrect: false },
   name: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'name' },
   email: { ...EXACT, inputMode: 'email', autoComplete: 'email' },
-  phone: { inputMode: 'tel', autoComplete: 'off' },
   code: { ...PRIVATE, autoCapitalize: 'characters' },
   digits: { ...PRIVATE, inputMode: 'numeric' },
   privateLine: PRIVATE,
@@ -37,8 +36,6 @@ const KINDS = {
 interface Props<Values extends FieldValues, Output> extends Bound<Values, Output> {
   kind?: keyof typeof KINDS;
   hint?: string;
-  /** Shows and changes the value in another way. */
-  typing?: Pick<InputProps, 'value' | 'onChangeText'>;
   /** Stands beside the input. */
   action?: ReactNode;
   onSubmit?(): void;
@@ -47,7 +44,7 @@ interface Props<Values extends FieldValues, Output> extends Bound<Values, Output
 export function Field<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
-  const { label, kind = 'text', hint, typing, action, onSubmit } = props;
+  const { label, kind = 'text', hint, action, onSubmit } = props;
   const t = useT();
   const { ref, value, onChange, onBlur, problem } = useBoundField(props);
   const [isShown, setShown] = useState(false);
@@ -70,7 +67,6 @@ export function Field<Values extends FieldValues, Output>(
           problem={problem}
           secureTextEntry={isSecret && !isShown}
           onChangeText={onChange}
-          {...typing}
           onFocus={() => setFocus(true)}
           onBlur={() => {
             setFocus(false);

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { type Control, type FieldValues, useFormState } from 'react-hook-form';
 
 import { useT } from '@/i18n/translate';
@@ -7,7 +7,7 @@ import type { Failure } from '@/types/remote';
 import { Button, type ButtonProps, WriteButton } from '../basics/button';
 import { Callout, ErrorCallout } from '../basics/callout';
 import { Screen } from '../frames/screen';
-import { CurrentForm } from './form-status';
+import { CurrentForm, type Hold, HoldSending } from './form-status';
 import { LeaveGuard } from './leave-guard';
 
 interface Props<Values extends FieldValues, Output> {
@@ -30,18 +30,24 @@ export function FormScreen<Values extends FieldValues, Output>(
   const { title, hasBack = true, control, write, button, triesOffline, guardsLeaving } = props;
   const t = useT();
   const { errors, dirtyFields, submitCount } = useFormState({ control });
+  const hold = useRef<Hold>(undefined);
+  const holdSending = useCallback((next: Hold) => {
+    hold.current = next;
+    return () => void (hold.current = undefined);
+  }, []);
+  const press = (): void => (hold.current ? hold.current(button.onPress) : button.onPress());
   const Submit = triesOffline ? Button : WriteButton;
   const footer = (
     <>
       {Object.keys(errors).length > 0 && <Callout tone="danger" text={t('errorVALIDATION')} />}
       {write.error?.code !== 'VALIDATION' && <ErrorCallout error={write.error} />}
-      <Submit {...button} busy={write.isPending} />
+      <Submit {...button} onPress={press} busy={write.isPending} />
     </>
   );
   return (
     <Screen hasBack={hasBack} title={title} footer={footer}>
       <CurrentForm value={{ isSending: write.isPending, tries: submitCount }}>
-        {props.children}
+        <HoldSending value={holdSending}>{props.children}</HoldSending>
       </CurrentForm>
       {guardsLeaving && (
         <LeaveGuard when={!write.isPending && Object.keys(dirtyFields).length > 0} />

@@ -7,3 +7,8 @@ interface FormStatus {
 }
 
 export const CurrentForm = createContext<FormStatus>({ isSending: false, tries: 0 });
+
+export type Hold = (send: () => void) => void;
+
+/** Lets a field come between the form's button and the sending. Gives the way to let go. */
+export const HoldSending = createContext<(hold: Hold) => () => void>(() => () => undefined);

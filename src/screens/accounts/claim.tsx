@@ -10,7 +10,8 @@ import { ConsentField } from '@/components/forms/consent-field';
 import { Field } from '@/components/forms/field';
 import { FormScreen } from '@/components/forms/form-screen';
 import { NewPasswordFields } from '@/components/forms/new-password-fields';
-import { useLanguage, useT } from '@/i18n/translate';
+import { useLanguageInUse } from '@/i18n/chosen-language';
+import { useT } from '@/i18n/translate';
 import { startOver } from '@/navigation/moves';
 import { claimInput, passwordsMatch } from '@contract/accounts';
 import { problem } from '@contract/fields';
@@ -28,9 +29,9 @@ const EMPTY = { code: '', email: '', password: '', repeated: '', consent: false 
 
 export function ClaimScreen(): ReactElement {
   const t = useT();
-  const language = useLanguage();
+  const inUse = useLanguageInUse();
   const claim = useClaim(() => startOver('Tabs', 'Membership'));
-  const schema = typedFields.transform(({ repeated: _, ...details }) => ({ ...details, language }));
+  const schema = typedFields.transform(({ repeated: _, ...details }) => ({ ...details, ...inUse }));
   const form = useForm({ resolver: zodResolver(schema), defaultValues: EMPTY });
   const { control } = form;
   return (

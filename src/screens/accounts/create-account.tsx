@@ -17,8 +17,8 @@ import { NewPasswordFields } from '@/components/forms/new-password-fields';
 import { ProfileFields } from '@/components/forms/profile-fields';
 import { Screen } from '@/components/frames/screen';
 import { Mail } from '@/constants/icons';
-import { ChooseLanguage } from '@/i18n/chosen-language';
-import { useLanguage, useT } from '@/i18n/translate';
+import { LanguageWish, useLanguageInUse } from '@/i18n/chosen-language';
+import { useT } from '@/i18n/translate';
 import { returnAfterSignIn } from '@/navigation/moves';
 import type { ScreenProps } from '@/navigation/routes';
 import { passwordsMatch, registrationInput } from '@contract/accounts';
@@ -40,11 +40,11 @@ const EMPTY = {
 
 export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>): ReactElement {
   const t = useT();
-  const language = useLanguage();
+  const inUse = useLanguageInUse();
   const register = useRegister((replacedAccount) =>
     returnAfterSignIn(replacedAccount, ['Activity', 'Course']),
   );
-  const schema = typedFields.transform(({ repeated: _, ...details }) => ({ ...details, language }));
+  const schema = typedFields.transform(({ repeated: _, ...details }) => ({ ...details, ...inUse }));
   const form = useForm({ resolver: zodResolver(schema), defaultValues: EMPTY });
   const { control } = form;
   const isTaken = form.formState.errors.email?.message === 'EMAIL_TAKEN';
@@ -96,7 +96,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
       )}
       <NewPasswordFields control={control} />
       <FieldFrame label={t('preferredLanguage')}>
-        <LanguagePicker onChange={use(ChooseLanguage)} />
+        <LanguagePicker onChange={use(LanguageWish).choose} />
       </FieldFrame>
       <ConsentField control={control} />
     </FormScreen>

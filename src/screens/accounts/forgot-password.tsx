@@ -8,14 +8,16 @@ import { Callout } from '@/components/basics/callout';
 import { Text } from '@/components/basics/text';
 import { Field } from '@/components/forms/field';
 import { FormScreen } from '@/components/forms/form-screen';
+import { useLanguageInUse } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
 import { forgotPasswordInput } from '@contract/accounts';
 
 export function ForgotPasswordScreen(): ReactElement {
   const t = useT();
+  const inUse = useLanguageInUse();
   const request = useForgotPassword();
   const form = useForm({
-    resolver: zodResolver(forgotPasswordInput),
+    resolver: zodResolver(forgotPasswordInput.transform((typed) => ({ ...typed, ...inUse }))),
     defaultValues: { email: '' },
   });
   const submit = submitWith(form, request);

@@ -5,6 +5,7 @@ import { signOut, useChangeLanguage, useProfile } from '@/api/accounts';
 import { useCharity } from '@/api/charity';
 import { useMembership } from '@/api/membership';
 import { useSchedule } from '@/api/schedule';
+import { DetailFacts } from '@/components/account/detail-facts';
 import { LanguagePicker } from '@/components/account/language-picker';
 import { SignInInvitation } from '@/components/account/sign-in-invitation';
 import { Button } from '@/components/basics/button';
@@ -16,13 +17,11 @@ import { LinkRow } from '@/components/basics/link-row';
 import { Loaded } from '@/components/basics/loaded';
 import { Text } from '@/components/basics/text';
 import { FieldFrame } from '@/components/forms/field-frame';
-import { commonNationality } from '@/components/forms/nationality-field';
 import { Screen } from '@/components/frames/screen';
 import { CompletedCourses } from '@/components/programme/completed-courses';
 import {
   ExternalLink,
   FileText,
-  Globe,
   IdCard,
   KeyRound,
   Lock,
@@ -31,12 +30,11 @@ import {
   Pencil,
   Phone,
   Trash,
-  User,
 } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { openOutside } from '@/device/platform';
 import { useOnline } from '@/device/status';
-import { ChooseLanguage } from '@/i18n/chosen-language';
+import { LanguageWish } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
 import { startOver } from '@/navigation/moves';
 import { useSession } from '@/session/store';
@@ -50,23 +48,10 @@ function Details({ profile }: { profile: Profile }): ReactElement {
   const isOnline = useOnline();
   const changeLanguage = useChangeLanguage();
   const membership = useMembership().data;
-  const nationality = commonNationality(profile.nationality);
   return (
     <>
       <Card>
-        <Fact icon={User} label={t('fullName')}>
-          {profile.fullName}
-        </Fact>
-        {profile.phone !== '' && (
-          <Fact icon={Phone} label={t('phone')}>
-            {profile.phone}
-          </Fact>
-        )}
-        {profile.nationality !== '' && (
-          <Fact icon={Globe} label={t('nationality')}>
-            {nationality ? t(nationality) : profile.nationality}
-          </Fact>
-        )}
+        <DetailFacts {...profile} />
         <Fact icon={Mail} label={t('email')}>
           {profile.email}
         </Fact>
@@ -131,7 +116,7 @@ export function ProfileScreen(): ReactElement {
   const { status } = useSession();
   const profile = useProfile();
   const charity = useCharity();
-  const chooseLanguage = use(ChooseLanguage);
+  const chooseLanguage = use(LanguageWish).choose;
   const isSignedIn = status === 'signedIn';
   return (
     <Screen title={t('profile')} onRefresh={isSignedIn ? profile.refetch : undefined}>

@@ -1,21 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, use, useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useIsResetLinkDead, useResetPassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
+import { DetailFacts } from '@/components/account/detail-facts';
 import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
+import { Card } from '@/components/basics/card';
+import { Heading } from '@/components/basics/text';
+import { Choices } from '@/components/forms/choices';
 import { ConsentField } from '@/components/forms/consent-field';
 import { Field } from '@/components/forms/field';
 import { FormScreen } from '@/components/forms/form-screen';
 import { Screen } from '@/components/frames/screen';
 import { useLinkFragment } from '@/device/platform';
-import { ChooseLanguage } from '@/i18n/chosen-language';
+import { LanguageWish } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
 import { startOver } from '@/navigation/moves';
 import type { ScreenProps } from '@/navigation/routes';
-import { readResetToken, resetPasswordInput } from '@contract/accounts';
+import { resetPasswordInput } from '@contract/accounts';
+import { readResetToken } from '@contract/reset-token';
 
 type Props = ScreenProps<'ResetPassword'>;
 
@@ -24,13 +29,14 @@ function NewPassword({
   navigation,
 }: { token: string } & Pick<Props, 'navigation'>): ReactElement {
   const t = useT();
-  const chooseLanguage = use(ChooseLanguage);
+  const { suggest } = use(LanguageWish);
   const reset = useResetPassword();
-  const { language, needsConsent } = readResetToken(token);
+  const { language, needsConsent, typed } = readResetToken(token);
   const form = useForm({
     resolver: zodResolver(resetPasswordInput),
-    values: { token, password: '', consent: needsConsent ? false : undefined },
+    values: { token, password: '', notMyDetails: false, consent: needsConsent ? false : undefined },
   });
+  const notMyDetails = useWatch({ control: form.control, name: 'notMyDetails' });
   const [wasUnanswered, setUnanswered] = useState(false);
   if (reset.error?.code === 'NO_CONNECTION' && !wasUnanswered) setUnanswered(true);
   const isDead = useIsResetLinkDead(token) || reset.error?.fields.token !== undefined;
@@ -39,20 +45,21 @@ function NewPassword({
 
   // The link opens in a browser, which does not know the language that she uses in the app.
   useEffect(() => {
-    if (language) chooseLanguage(language);
-  }, [language, chooseLanguage]);
+    if (language) suggest(language);
+  }, [language, suggest]);
 
-  const title = t('newPassword');
+  const title = t(typed ? 'createAccount' : 'newPassword');
 
   if (reset.isSuccess) {
     return (
       <Screen title={title} footer={<Button label={t('signIn')} onPress={signIn} />}>
-        <Callout tone="good" text={t('passwordChanged')} spoken />
+        <Callout tone="good" text={t(typed ? 'accountReady' : 'passwordChanged')} spoken />
       </Screen>
     );
   }
   if (isDead) {
-    const askAgain = (): void => navigation.replace('ForgotPassword');
+    // A link from Forgot password would not carry her details.
+    const askAgain = (): void => navigation.replace(typed ? 'CreateAccount' : 'ForgotPassword');
     return (
       <Screen
         title={title}
@@ -60,7 +67,7 @@ function NewPassword({
           <>
             <Button
               look={wasUnanswered ? 'outline' : 'main'}
-              label={t('forgotPassword')}
+              label={t(typed ? 'createAccount' : 'forgotPassword')}
               onPress={askAgain}
             />
             <Button
@@ -87,6 +94,19 @@ function NewPassword({
       write={reset}
       button={{ label: t('save'), onPress: submit }}
     >
+      {typed && (
+        <Card>
+          <Heading>{t('yourDetailsTitle')}</Heading>
+          <DetailFacts {...typed} />
+          <Choices
+            label={t('yourDetailsTitle')}
+            options={['detailsAreMine', 'detailsAreNotMine']}
+            labelOf={t}
+            value={notMyDetails ? 'detailsAreNotMine' : 'detailsAreMine'}
+            onChange={(answer) => form.setValue('notMyDetails', answer === 'detailsAreNotMine')}
+          />
+        </Card>
+      )}
       <Field
         control={form.control}
         name="password"

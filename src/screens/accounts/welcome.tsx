@@ -9,7 +9,7 @@ import { BrandPanel } from '@/components/frames/brand-panel';
 import { Mosaic } from '@/components/frames/mosaic';
 import { Screen } from '@/components/frames/screen';
 import { COLORS } from '@/constants/theme';
-import { ChooseLanguage } from '@/i18n/chosen-language';
+import { LanguageWish } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
 import { startOver } from '@/navigation/moves';
 import type { ScreenProps } from '@/navigation/routes';
@@ -44,7 +44,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
         </>
       }
     >
-      <LanguagePicker onChange={use(ChooseLanguage)} />
+      <LanguagePicker onChange={use(LanguageWish).choose} />
       <BrandPanel fillsScreen>
         <Mosaic />
         <Column gap="sm">

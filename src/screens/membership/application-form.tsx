@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { useProfile } from '@/api/accounts';
 import { useCharity } from '@/api/charity';
 import { type KnownMembership, useCharityToday } from '@/api/membership';
 import { AgreementField } from '@/components/forms/agreement-field';
@@ -45,6 +46,7 @@ export function useApplicationForm(): ApplicationForm {
 export function ApplicationFields({ control }: Pick<ApplicationForm, 'control'>): ReactElement {
   const t = useT();
   const charity = useCharity();
+  const nationality = useProfile().data?.nationality;
   return (
     <>
       <DateField control={control} name="dateOfBirth" label={t('dateOfBirth')} />
@@ -56,7 +58,7 @@ export function ApplicationFields({ control }: Pick<ApplicationForm, 'control'>)
         label={t('permitLast4')}
         hint={t('permitHint')}
       />
-      <EmergencyFields control={control} />
+      <EmergencyFields control={control} nationality={nationality} />
       <AgreementField
         control={control}
         name="agreeToTerms"

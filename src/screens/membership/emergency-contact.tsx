@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useProfile } from '@/api/accounts';
 import { submitWith, useEditing } from '@/api/forms';
 import { useChangeEmergencyContact, useMembership } from '@/api/membership';
 import { Callout } from '@/components/basics/callout';
@@ -20,6 +21,7 @@ export function EmergencyContactScreen(): ReactElement {
   const t = useT();
   const isOnline = useOnline();
   const membership = useMembership();
+  const nationality = useProfile().data?.nationality;
   const change = useChangeEmergencyContact();
   const { emergencyName, emergencyPhone } = membership.data ?? {};
   const stored = useMemo(
@@ -56,7 +58,7 @@ export function EmergencyContactScreen(): ReactElement {
       ) : (
         <Text>{t('emergencyContactBody')}</Text>
       )}
-      <EmergencyFields control={form.control} />
+      <EmergencyFields control={form.control} nationality={nationality} />
     </FormScreen>
   );
 }
