@@ -33,8 +33,11 @@ async function buildWeb() {
 
 function buildCommand() {
   return build({
-    entryPoints: ['server/main/cli.ts'],
-    outfile: 'dist/cli.js',
+    entryPoints: {
+      cli: 'server/main/cli.ts',
+      'table-reader': 'server/features/import/reader-main.ts',
+    },
+    outdir: 'dist',
     bundle: true,
     platform: 'node',
     target: 'node20',

@@ -1,15 +1,17 @@
 import { isUtf8 } from 'node:buffer';
-import { Readable } from 'node:stream';
-import { setImmediate } from 'node:timers/promises';
+import { pipeline } from 'node:stream/promises';
 
-import { CsvError, type Options, parse } from 'csv-parse';
+import { CsvError, type InfoRecord, type Options, parse } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 
 import { countHeadings } from './columns';
-import { MAX_LINES, MAX_ROWS, TITLE_ROWS, tooLarge, unreadable } from './limits';
+import { MAX_LINES, MB, TITLE_ROWS, tooHeavy, tooLarge, unreadable } from './limits';
+import { Sheet } from './sheet';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const BYTES_PER_STEP = 64 * 1024;
+const BYTES_PER_STEP = 256 * 1024;
+/** The parser holds a whole row, and each comma in it is a cell. */
+const MAX_ROW_MB = 4;
 const SAVE_AS = 'In Excel, choose Save As, and then “Excel Workbook (xlsx)” or “CSV UTF-8”.';
 
 function optionsFor(delimiter: string): Options {
@@ -19,6 +21,7 @@ function optionsFor(delimiter: string): Options {
     bom: true,
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
+    skip_empty_lines: true,
     trim: delimiter !== '\t',
   };
 }
@@ -41,32 +44,35 @@ function findDelimiter(start: Buffer): string {
   return scored.sort((a, b) => b.headings - a.headings || b.cells - a.cells)[0]?.delimiter ?? ',';
 }
 
-/** Empty rows stay, so that each row has the number that a spreadsheet shows. */
-export async function readCsv(bytes: Buffer): Promise<string[][]> {
+export async function readCsv(bytes: Buffer): Promise<Sheet> {
   // UTF-16 of plain letters is valid UTF-8, with a NUL in every other byte.
   if (!isUtf8(bytes) || bytes.includes(0))
     throw unreadable(`This file is not UTF-8 text, so its names could be misread. ${SAVE_AS}`);
-  async function* inParts(): AsyncGenerator<Buffer> {
+  const sheet = new Sheet();
+  let lastRowEnd = 0;
+  function keep(cells: string[], info: InfoRecord): null {
+    if (info.records > MAX_LINES) throw tooLarge();
+    sheet.add({ number: info.records + info.empty_lines, cells, width: cells.length });
+    lastRowEnd = info.bytes;
+    return null;
+  }
+  const options = optionsFor(findDelimiter(bytes.subarray(0, BYTES_PER_STEP)));
+  const parser = parse({ ...options, on_record: keep });
+  function* inParts(): Generator<Buffer> {
     for (let start = 0; start < bytes.length; start += BYTES_PER_STEP) {
+      if (start - lastRowEnd > MAX_ROW_MB * MB)
+        throw tooHeavy(`has a row of over ${MAX_ROW_MB} MB`);
       yield bytes.subarray(start, start + BYTES_PER_STEP);
-      await setImmediate();
     }
   }
-  const parser = parse(optionsFor(findDelimiter(bytes.subarray(0, BYTES_PER_STEP))));
-  const rows: string[][] = [];
-  let filled = 0;
   try {
-    for await (const row of Readable.from(inParts()).pipe(parser) as AsyncIterable<string[]>) {
-      rows.push(row);
-      if (row.some(Boolean)) filled++;
-      if (filled > MAX_ROWS + TITLE_ROWS || rows.length > MAX_LINES) throw tooLarge();
-    }
+    await pipeline(inParts, parser.resume());
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     // Not the parser's own words, which quote the cell.
     throw unreadable(
-      `Row ${Number(error.records) + 1} has a quotation mark (") out of place. Remove it, or open the file in Excel and save it again.`,
+      `Row ${Number(error.records) + Number(error.empty_lines) + 1} has a quotation mark (") out of place. Remove it, or open the file in Excel and save it again.`,
     );
   }
-  return rows;
+  return sheet;
 }

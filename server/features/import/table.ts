@@ -1,14 +1,17 @@
-import { unguarded } from '../../platform/csv';
-import { inSteps } from '../../platform/in-steps';
-import { CUT, tidy, withoutPermitNumbers } from '../people/fields';
-import { countHeadings } from './columns';
-import { readCsv } from './csv';
-import { MAX_BYTES, MAX_ROWS, ROWS_PER_STEP, TITLE_ROWS, tooLarge, unreadable } from './limits';
-import { readXlsx, type Sheet } from './xlsx';
+import { execFile, type ExecFileException } from 'node:child_process';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+
+import pLimit from 'p-limit';
+
+import { CUT } from '../people/fields';
+import { MAX_BYTES, READER_LIMITS, tooHeavy, tooLarge, unreadable } from './limits';
+import { fromParts } from './table-parts';
 
 export interface TableRow {
   /** As a spreadsheet shows it. */
   number: number;
+  /** Up to the last that is not empty. */
   cells: string[];
 }
 
@@ -20,12 +23,16 @@ export interface Table {
   notes: string[];
 }
 
-const ZIP = 'PK\x03\x04';
-const OLD_OFFICE = '\xd0\xcf\x11\xe0';
+/** The reader's exit code when what it printed is why the file cannot be used. */
+export const REFUSED = 65;
+
+const READER = join(__dirname, 'table-reader.js');
+/** Each holds its file in memory meanwhile. */
+const MAX_WAITING = 2;
+const oneAtATime = pLimit(1);
+
 const DATE_LIKE = /^(\d{4}-\d\d-\d\d|\d{1,4}([-/.])\d\d?\2\d{1,4}\b)/;
 const FEWEST_PERMIT_DIGITS = 6;
-/** Its cells that are not empty: a label, and counts or sums too short to be a phone. */
-const TOTAL_ROW = /^((grand |sub[ -]?)?totals?|jumlah)\b[^\t@]*(\t\$?\d{1,3}(,?\d{3})?(\.\d+)?)*$/i;
 
 /** For a cell that is not known to be anything else. It could be a permit number of any country. */
 export function discreetly(cell: string): string {
@@ -33,66 +40,41 @@ export function discreetly(cell: string): string {
   return isLong && !DATE_LIKE.test(cell) ? CUT + cell.slice(-4) : cell;
 }
 
-async function readSheets(bytes: Buffer): Promise<Sheet[]> {
-  const signature = bytes.toString('latin1', 0, 4);
-  if (signature === OLD_OFFICE)
-    throw unreadable(
-      'This is an old xls file, or it has a password. Save it as xlsx, with no password.',
-    );
-  return signature === ZIP ? readXlsx(bytes) : [{ name: '', rows: await readCsv(bytes) }];
-}
-
-/** Where its data starts. A file with no headings has its columns numbered. */
-function findHeadings(rows: string[][]): { headings: string[]; start: number } {
-  const top = rows.slice(0, TITLE_ROWS);
-  const counts = top.map(countHeadings);
-  const best = Math.max(...counts);
-  const index =
-    best >= 2
-      ? counts.indexOf(best)
-      : Math.max(
-          top.findIndex((row) => row.filter(Boolean).length >= 2),
-          0,
-        );
-  const row = (top[index] ?? []).map(tidy);
-  const isData = best < 2 && row.some((cell) => /@|\d{4}/.test(cell));
-  return {
-    headings: row.map((cell, column) => (!isData && discreetly(cell)) || `Column ${column + 1}`),
-    start: isData ? index : index + 1,
-  };
-}
-
-export async function readTable(bytes: Buffer | 'tooLarge'): Promise<Table> {
-  if (bytes === 'tooLarge' || bytes.length > MAX_BYTES) throw tooLarge();
-  const sheets = (await readSheets(bytes)).filter(({ rows }) =>
-    rows.some((row) => row.some(Boolean)),
+/** A process, since a thread that runs out of memory can take the server with it. */
+async function runReader(
+  bytes: Buffer,
+  { seconds, heapMb }: typeof READER_LIMITS,
+): Promise<Buffer> {
+  const running = promisify(execFile)(
+    process.execPath,
+    [`--max-old-space-size=${heapMb}`, '--max-semi-space-size=4', READER],
+    { encoding: 'buffer', maxBuffer: Infinity, timeout: seconds * 1000 },
   );
-  const sheet =
-    sheets.find(({ rows }) => rows.slice(0, TITLE_ROWS).some((row) => countHeadings(row) >= 2)) ??
-    sheets[0];
-  if (!sheet) throw unreadable('This file is empty.');
-  const { headings, start } = findHeadings(sheet.rows);
-  // A printed list repeats its headings on each page.
-  const headingRow = sheet.rows[start - 1]?.join();
-
-  const rows: TableRow[] = [];
-  const totals: number[] = [];
-  let number = start;
-  for await (const step of inSteps(sheet.rows.slice(start), ROWS_PER_STEP)) {
-    for (const row of step) {
-      number++;
-      const cells = row.map((cell) => cell && withoutPermitNumbers(unguarded(tidy(cell))));
-      const filled = cells.filter(Boolean).join('\t');
-      if (TOTAL_ROW.test(filled)) totals.push(number);
-      else if (filled && row.join() !== headingRow) rows.push({ number, cells });
-    }
+  // The pipe breaks if the reader ends early, and its exit says why.
+  running.child.stdin?.on('error', () => {}).end(bytes);
+  try {
+    return (await running).stdout;
+  } catch (error) {
+    const { code, killed, signal, stdout } = error as ExecFileException;
+    if (code === REFUSED) throw unreadable(String(stdout));
+    if (killed) throw tooHeavy(`takes over ${seconds} seconds to read`);
+    throw signal ? tooHeavy('takes too much memory to read') : error;
   }
-  if (rows.length > MAX_ROWS) throw tooLarge();
-  const others = sheets.filter((other) => other !== sheet).map(({ name }) => `“${name}”`);
-  const notes = [
-    others.length > 0 && `Only the sheet “${sheet.name}” is read, and not ${others.join(' or ')}.`,
-    totals.length > 0 &&
-      `Rows that are totals, and are passed over: ${totals.length}, the first being row ${totals[0]}.`,
-  ].filter((note) => note !== false);
-  return { headings, rows, notes };
+}
+
+function* linesOf(output: Buffer): Generator<string> {
+  for (let start = 0, end; (end = output.indexOf('\n', start)) >= 0; start = end + 1)
+    yield output.toString('utf8', start, end);
+}
+
+export async function readTable(
+  bytes: Buffer | 'tooLarge',
+  limits = READER_LIMITS,
+): Promise<Table> {
+  if (bytes === 'tooLarge' || bytes.length > MAX_BYTES) throw tooLarge();
+  if (oneAtATime.activeCount + oneAtATime.pendingCount > MAX_WAITING)
+    throw unreadable('Other files are being read. Choose yours again in a minute.');
+  const table = await oneAtATime(async () => fromParts(linesOf(await runReader(bytes, limits))));
+  if (!table) throw new Error('The reader gave only part of a table.');
+  return table;
 }

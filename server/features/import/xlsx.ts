@@ -1,107 +1,116 @@
-import { setImmediate } from 'node:timers/promises';
+import { posix } from 'node:path';
 
-import { unzipSync, zipSync } from 'fflate';
+import { unzipSync } from 'fflate';
 
 import { Refusal } from '../../platform/errors';
-import { MAX_BYTES, MAX_LINES, tooLarge, unreadable } from './limits';
+import { MAX_COLUMNS, MB, TITLE_ROWS, tooHeavy, unreadable } from './limits';
+import { Sheet, type SheetRow } from './sheet';
+import { cellsIn, indexTexts } from './xlsx-cells';
+import { readFormats, type Show } from './xlsx-formats';
+import { valuesOf } from './xlsx-values';
+import { attributesOf, tagsIn, unescaped } from './xml';
 
-const MAX_UNPACKED_BYTES = 8 * MAX_BYTES;
-const MAX_CELLS = 10_000_000;
+/** Unpacked. These are buffers, which the limit on the heap does not count. */
+const MAX_PART_MB = { sheet: 140, other: 32 };
+const MAX_SHEETS = 100;
+const SHEETS_NAMED = 5;
+const LONGEST_SHEET_NAME = 31;
 
-export interface Sheet {
+interface Tab {
   name: string;
-  rows: string[][];
+  path: string;
 }
 
-type Parts = Record<string, Uint8Array>;
-
-function textOf(part: Uint8Array | undefined): string {
-  return new TextDecoder().decode(part);
+interface Workbook {
+  bytes: Buffer;
+  /** Without charts, and those that are hidden. */
+  tabs: Tab[];
+  formats: (Show | undefined)[];
+  sharedText(index: number): string;
 }
 
-function unpack(bytes: Buffer): Parts {
-  let size = 0;
-  return unzipSync(bytes, {
+function unpack(bytes: Buffer, path: string, maxMb = MAX_PART_MB.other): Buffer {
+  const { [path]: part } = unzipSync(bytes, {
     filter({ name, originalSize }) {
-      if (!/^xl\/(_rels\/|worksheets\/)?[^/]+\.(xml|rels)$/.test(name)) return false;
-      if ((size += originalSize) > MAX_UNPACKED_BYTES) throw tooLarge();
-      return true;
+      if (name === path && originalSize > maxMb * MB) throw tooHeavy();
+      return name === path;
     },
   });
+  if (!part) throw new Error(`There is no ${path}.`);
+  return Buffer.from(part.buffer, part.byteOffset, part.length);
 }
 
-/** The reader fills in every cell up to the farthest, so one stray value could take all memory. */
-function refuseIfVast(sheet: string): void {
-  let [rows, columns] = [0, 0];
-  for (const [, letters = '', row] of sheet.matchAll(/ r="([A-Z]+)(\d+)"[^>]*(?<!\/)>/g)) {
-    rows = Number(row);
-    columns = Math.max(
-      columns,
-      [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0),
-    );
+function openWorkbook(bytes: Buffer): Workbook {
+  const book = String(unpack(bytes, 'xl/workbook.xml'));
+  const sheets = tagsIn(book, 'sheet').map(attributesOf);
+  if (sheets.length > MAX_SHEETS) throw tooHeavy(`has over ${MAX_SHEETS} sheets`);
+  const parts = tagsIn(String(unpack(bytes, 'xl/_rels/workbook.xml.rels')), 'Relationship')
+    .map(attributesOf)
+    .map(({ Id, Type = '', Target = '' }) => ({
+      id: Id,
+      kind: posix.basename(Type),
+      path: posix.resolve('/xl', Target).slice(1),
+    }));
+  function optional(kind: string): Buffer {
+    const part = parts.find((each) => each.kind === kind);
+    return part ? unpack(bytes, part.path) : Buffer.alloc(0);
   }
-  if (rows > MAX_LINES || rows * columns > MAX_CELLS) throw tooLarge();
+  return {
+    bytes,
+    tabs: sheets.flatMap(({ id, name = '', state = 'visible' }) => {
+      const { kind, path = '' } = parts.find((part) => part.id === id) ?? {};
+      return kind === 'worksheet' && state === 'visible' ? { name: unescaped(name), path } : [];
+    }),
+    formats: readFormats(String(optional('styles')), /date1904=["'](true|1)/.test(book)),
+    sharedText: indexTexts(optional('sharedStrings')),
+  };
 }
 
-/** By style: how a format such as 00000 or "M"0000 shows a number. */
-function paddedStyles(styles: string): (((digits: string) => string) | undefined)[] {
-  const attribute = (tag: string, name: string): string | undefined =>
-    new RegExp(` ${name}="(.*?)"`).exec(tag)?.[1];
-  const formats = new Map(
-    styles
-      .match(/<numFmt [^>]*>/g)
-      ?.map((tag) => [attribute(tag, 'numFmtId'), attribute(tag, 'formatCode')]),
-  );
-  return (/<cellXfs.*?<\/cellXfs>/s.exec(styles)?.[0].match(/<xf\b[^>]*>/g) ?? []).map((tag) => {
-    const format = formats.get(attribute(tag, 'numFmtId')) ?? '';
-    const [, prefix = '', zeros] =
-      /^((?:&quot;[\w /-]*&quot;|\\[\w /-]|-)*)(00+)$/.exec(format) ?? [];
-    return zeros
-      ? (digits) => prefix.replace(/&quot;|\\/g, '') + digits.padStart(zeros.length, '0')
-      : undefined;
-  });
-}
-
-/** The reader gives 123 for a cell that shows 00123, and not its format. So such cells become text first. */
-async function withNumbersAsShown(parts: Parts): Promise<Parts> {
-  const styles = paddedStyles(textOf(parts['xl/styles.xml']));
-  for (const name of Object.keys(parts).filter((each) => each.startsWith('xl/worksheets/'))) {
-    await setImmediate();
-    const sheet = textOf(parts[name]);
-    refuseIfVast(sheet);
-    if (!styles.some(Boolean)) continue;
-    const shown = sheet.replace(
-      /<c (r="\w+") s="(\d+)"(?: t="n")?>(?:<f[^>]*\/>|<f[^<]*<\/f>)?<v>(\d+)<\/v>/g,
-      (cell, address: string, style: string, digits: string) => {
-        const pad = styles[Number(style)];
-        return pad ? `<c ${address} t="str"><v>${pad(digits)}</v>` : cell;
-      },
-    );
-    parts[name] = Buffer.from(shown);
+/** Stops once the sheet has `enough` rows. */
+async function readTab(workbook: Workbook, { path }: Tab, enough = Infinity): Promise<Sheet> {
+  const cells = cellsIn(unpack(workbook.bytes, path, MAX_PART_MB.sheet), workbook.formats);
+  const sheet = new Sheet();
+  // Every row of a workbook has all its columns.
+  let current: SheetRow = { number: 0, cells: [], width: Infinity };
+  for await (const values of valuesOf(cells, workbook.sharedText)) {
+    for (const { row, column, text } of values) {
+      if (row !== current.number) {
+        sheet.add(current);
+        if (sheet.rows.length === enough) return sheet;
+        current = { ...current, number: row, cells: [] };
+      }
+      // All that is too far right shares one place.
+      const place = Math.min(column - 1, MAX_COLUMNS);
+      while (current.cells.length <= place) current.cells.push('');
+      current.cells[place] ||= text;
+    }
   }
-  return parts;
+  sheet.add(current);
+  return sheet;
 }
 
-/** A date is the sheet's own clock time, so it gets no zone. Its fraction of a day can fall just short. */
-function cellText(cell: unknown): string {
-  if (!(cell instanceof Date)) return String(cell ?? '');
-  return new Date(Math.round(cell.getTime() / 1000) * 1000).toJSON()?.slice(0, 16) ?? 'Not a date';
+/** The first sheet that has headings or, failing that, anything. Only their tops are read for this. */
+async function chooseTab(workbook: Workbook): Promise<{ tab?: Tab; note?: string }> {
+  if (workbook.tabs.length <= 1) return { tab: workbook.tabs[0] };
+  const [filled, headed]: [Tab[], Tab[]] = [[], []];
+  for (const each of workbook.tabs) {
+    const top = await readTab(workbook, each, TITLE_ROWS);
+    if (top.rows.length > 0) filled.push(each);
+    if (top.headingRow) headed.push(each);
+  }
+  const tab = headed[0] ?? filled[0];
+  if (!tab || filled.length === 1) return { tab };
+  const quoted = ({ name }: Tab): string => `“${name.slice(0, LONGEST_SHEET_NAME)}”`;
+  const others = filled.filter((other) => other !== tab).map(quoted);
+  const rest = others.length > SHEETS_NAMED ? `the other ${others.length}` : others.join(' or ');
+  return { tab, note: `Only the sheet ${quoted(tab)} is read, and not ${rest}.` };
 }
 
-export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
-  // Loaded only here, so that a server which never imports does not hold it in memory.
-  const { default: readSheets } = await import('read-excel-file/node');
+export async function readXlsx(bytes: Buffer): Promise<{ sheet: Sheet; note?: string }> {
   try {
-    const parts = await withNumbersAsShown(unpack(bytes));
-    const tags = textOf(parts['xl/workbook.xml']).match(/<(\w+:)?sheet [^>]*>/g) ?? [];
-    const plain = zipSync(parts, { level: 0 });
-    const sheets = await readSheets(Buffer.from(plain.buffer, plain.byteOffset, plain.length));
-    return sheets
-      .filter((_, index) => !/state="(veryH|h)idden"/.test(tags[index] ?? ''))
-      .map(({ sheet, data }) => ({
-        name: sheet,
-        rows: data.map((row) => row.map(cellText)),
-      }));
+    const workbook = openWorkbook(bytes);
+    const { tab, note } = await chooseTab(workbook);
+    return { sheet: tab ? await readTab(workbook, tab) : new Sheet(), note };
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw unreadable(

@@ -1,0 +1,24 @@
+import { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+import { Refusal } from '../../platform/errors';
+import { parseTable } from './parse-table';
+import { REFUSED } from './table';
+import { toParts } from './table-parts';
+
+// The program that `readTable` starts. It takes a file as its input, and prints its table.
+
+async function main(): Promise<void> {
+  try {
+    const table = await parseTable(await buffer(process.stdin));
+    Readable.from(toParts(table))
+      .map((part: string) => `${part}\n`)
+      .pipe(process.stdout);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    process.stdout.write(error.message);
+    process.exitCode = REFUSED;
+  }
+}
+
+void main();
