@@ -1,5 +1,5 @@
+import { readFileSync } from 'node:fs';
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 
 import { Refusal } from '../../platform/errors';
 import { parseTable } from './parse-table';
@@ -8,9 +8,11 @@ import { toParts } from './table-parts';
 
 // The program that `readTable` starts. It takes a file as its input, and prints its table.
 
+const STANDARD_INPUT = 0;
+
 async function main(): Promise<void> {
   try {
-    const table = await parseTable(await buffer(process.stdin));
+    const table = await parseTable(readFileSync(STANDARD_INPUT));
     Readable.from(toParts(table))
       .map((part: string) => `${part}\n`)
       .pipe(process.stdout);

@@ -28,7 +28,7 @@ export const REFUSED = 65;
 
 const READER = join(__dirname, 'table-reader.js');
 /** Each holds its file in memory meanwhile. */
-const MAX_WAITING = 2;
+const MAX_WAITING = 1;
 const oneAtATime = pLimit(1);
 
 const DATE_LIKE = /^(\d{4}-\d\d-\d\d|\d{1,4}([-/.])\d\d?\2\d{1,4}\b)/;

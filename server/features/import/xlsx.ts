@@ -11,7 +11,7 @@ import { valuesOf } from './xlsx-values';
 import { attributesOf, tagsIn, unescaped } from './xml';
 
 /** Unpacked. These are buffers, which the limit on the heap does not count. */
-const MAX_PART_MB = { sheet: 140, other: 32 };
+const MAX_PART_MB = { sheet: 100, other: 32 };
 const MAX_SHEETS = 100;
 const SHEETS_NAMED = 5;
 const LONGEST_SHEET_NAME = 31;
