@@ -98,6 +98,7 @@ const TESTS: Record<Claim, Test> = {
     ),
   approved: (_notice, { membership }) => holdsIf(membership?.status === 'Active'),
   rejected: (_notice, { membership }) => holdsIf(membership?.rejectReason),
+  cardChanged: (notice, { now, membership }) => holdsIf(membership && isRecent(notice, now)),
   renewable: (_notice, { membership }) =>
     holdsIf(membership?.status === 'Active' && canApply(membership, membership.today)),
   plans({ day = '' }, { now, plansOn }) {

@@ -19,12 +19,18 @@ export const membershipCardRecord = z.object({
 export type MembershipCard = z.infer<typeof membershipCardRecord>;
 export type MembershipStatus = MembershipCard['status'];
 
-export const membershipRecord = membershipCardRecord.extend({
-  id: z.string().nullable(),
-  profileId: z.string(),
+const appliedDetailsRecord = z.object({
   dateOfBirth: z.string().nullable(),
   employerDistrict: z.string().nullable(),
   permitLast4: z.string().nullable(),
+});
+
+export const membershipRecord = membershipCardRecord.extend({
+  id: z.string().nullable(),
+  profileId: z.string(),
+  ...appliedDetailsRecord.shape,
+  /** Of an application that waits or was rejected. */
+  lastSent: appliedDetailsRecord.optional(),
   emergencyName: z.string().nullable(),
   emergencyPhone: z.string().nullable(),
   appliedAt: z.string().nullable(),

@@ -9,6 +9,7 @@ export type Claim =
   | 'message'
   | 'approved'
   | 'rejected'
+  | 'cardChanged'
   | 'renewable'
   | 'plans'
   | 'reply';
@@ -57,6 +58,12 @@ const KINDS = {
   MembershipRejected: {
     headline: 'noticeRejected',
     claim: 'rejected',
+    screen: 'membership',
+    shows: 'inApp',
+  },
+  MembershipChanged: {
+    headline: 'noticeMembershipChanged',
+    claim: 'cardChanged',
     screen: 'membership',
     shows: 'inApp',
   },

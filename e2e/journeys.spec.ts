@@ -104,7 +104,7 @@ test.describe('on a phone in another zone', () => {
     const her = await server.worker();
     await server.staff.admit(her);
     await server.staff.activity();
-    server.sql(`update memberships set expiresAt = '2090-03-01';
+    server.sql(`update terms set expiresAt = '2090-03-01';
       update activities set startAt = '2090-01-01T02:00:00.000Z', endAt = '2090-01-01T04:00:00.000Z'`);
     await phone.signIn(her);
     await phone.card(/^Membership/).click();

@@ -13,6 +13,7 @@ export const noticesEn = {
   noticeSeat: 'You have a seat now',
   noticeApproved: 'Your membership is approved',
   noticeRejected: 'Staff have answered your application',
+  noticeMembershipChanged: 'Staff have changed your membership',
   noticeRenewal: 'You can renew your membership now',
   noticeReminder: 'Reminder',
   noticeMessage: 'Message from staff',

@@ -15,6 +15,7 @@ export const noticesId: NoticeTexts = {
   noticeSeat: 'Anda sudah dapat tempat',
   noticeApproved: 'Keanggotaan Anda disetujui',
   noticeRejected: 'Staf sudah menjawab permohonan Anda',
+  noticeMembershipChanged: 'Staf mengubah keanggotaan Anda',
   noticeRenewal: 'Keanggotaan Anda sudah bisa diperpanjang',
   noticeReminder: 'Pengingat',
   noticeMessage: 'Pesan dari staf',

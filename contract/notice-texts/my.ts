@@ -15,6 +15,7 @@ export const noticesMy: NoticeTexts = {
   noticeSeat: 'သင် နေရာရပါပြီ',
   noticeApproved: 'အသင်းဝင်ခွင့် ရပါပြီ',
   noticeRejected: 'သင့်လျှောက်လွှာကို ဝန်ထမ်းက အကြောင်းပြန်ထားသည်',
+  noticeMembershipChanged: 'သင့်အသင်းဝင်မှုကို ဝန်ထမ်းက ပြောင်းလဲထားသည်',
   noticeRenewal: 'အသင်းဝင် သက်တမ်း တိုးနိုင်ပါပြီ',
   noticeReminder: 'သတိပေးချက်',
   noticeMessage: 'ဝန်ထမ်းထံမှ စာ',

@@ -15,6 +15,7 @@ export const noticesTa: NoticeTexts = {
   noticeSeat: 'உங்களுக்கு இடம் கிடைத்துவிட்டது',
   noticeApproved: 'உங்கள் உறுப்பினர் விண்ணப்பம் ஏற்கப்பட்டது',
   noticeRejected: 'உங்கள் விண்ணப்பத்திற்குப் பதில் வந்துள்ளது',
+  noticeMembershipChanged: 'உங்கள் உறுப்பினர் விவரம் மாற்றப்பட்டுள்ளது',
   noticeRenewal: 'உறுப்பினர் அட்டையை இப்போது புதுப்பிக்கலாம்',
   noticeReminder: 'நினைவூட்டல்',
   noticeMessage: 'பணியாளரின் செய்தி',

@@ -15,6 +15,7 @@ export const noticesTl: NoticeTexts = {
   noticeSeat: 'May puwesto ka na',
   noticeApproved: 'Aprubado na ang pagiging miyembro mo',
   noticeRejected: 'May sagot na ang staff sa aplikasyon mo',
+  noticeMembershipChanged: 'Binago ng staff ang iyong pagiging miyembro',
   noticeRenewal: 'Puwede mo nang i-renew ang pagiging miyembro',
   noticeReminder: 'Paalala',
   noticeMessage: 'Mensahe mula sa staff',

@@ -30,7 +30,7 @@ describe('a double click is one action, shown as success', () => {
     },
     async 'membership.approve'() {
       await her.post('/me/membership', APPLICATION);
-      return [`/people/${her.id}`, `/people/${her.id}/approve`, {}, 'Approved.'];
+      return [`/people/${her.id}`, `/people/${her.id}/approve`, {}, 'Sample Worker is approved'];
     },
     async 'enrollment.remove'() {
       const path = `/courses/${await server.staff.course()}`;
@@ -79,6 +79,8 @@ test('the log says who did what to which record and when, and nothing that was t
   expect(await logged()).toEqual([
     {
       id: expect.any(String),
+      sealedMessage: null,
+      summary: null,
       staffId,
       action: 'ticket.reply',
       recordId: path.split('/')[2],

@@ -41,12 +41,14 @@ export interface Outcome {
 export interface Posted {
   /** The `:id` of the path, if it has one. */
   id: string;
+  /** Its `:part`, for a form about one part of that record. */
+  part?: string;
   values: FormValues;
   staff: StaffSession;
 }
 
 /** For the log. The record is the path's unless it is given; `profileId` is whom it is about. */
-type Touched = Pick<LogLine, 'recordId' | 'profileId'> & {
+type Touched = Pick<LogLine, 'recordId' | 'profileId' | 'summary'> & {
   /** For the next page, where the work knows more than `outcome` does. */
   says?: string;
 };
@@ -120,40 +122,44 @@ export function staffAction<Prepared = void>(
 ): void {
   const { access, maxUploadBytes } = action;
   const config = { access, maxUploadBytes, isStaffAction: true } as const;
-  scope.post<{ Params: { id?: string } }>(path, { config }, async (request, reply) => {
-    const {
-      staff,
-      params: { id = '' },
-    } = request;
-    if (!staff) throw new Refusal('UNAUTHORIZED');
-    let done: { says: string; leadsTo(): Next | Promise<Next> };
-    try {
-      if (request.upload)
-        request.body = {
-          ...(request.body as object),
-          ...(await action.upload?.(request.upload, id)),
-        };
-      const values = readForm(request.body);
-      if (action.isRedraw?.(values)) {
-        request.returned = returnedForm(request);
-        return show(reply, await action.page(id, request));
+  scope.post<{ Params: { id?: string; part?: string } }>(
+    path,
+    { config },
+    async (request, reply) => {
+      const {
+        staff,
+        params: { id = '', part },
+      } = request;
+      if (!staff) throw new Refusal('UNAUTHORIZED');
+      let done: { says: string; leadsTo(): Next | Promise<Next> };
+      try {
+        if (request.upload)
+          request.body = {
+            ...(request.body as object),
+            ...(await action.upload?.(request.upload, id)),
+          };
+        const values = readForm(request.body);
+        if (action.isRedraw?.(values)) {
+          request.returned = returnedForm(request);
+          return show(reply, await action.page(id, request));
+        }
+        const posted = { id, part, values, staff };
+        const prepared = (await action.prepare?.(posted)) as Prepared;
+        const { recordId, says } = await carryOut(ctx, action, posted, prepared);
+        done = { says, leadsTo: () => action.next(recordId, posted, prepared) };
+      } catch (error) {
+        return sendBack(reply, error, () => action.page(id, request));
       }
-      const posted = { id, values, staff };
-      const prepared = (await action.prepare?.(posted)) as Prepared;
-      const { recordId, says } = await carryOut(ctx, action, posted, prepared);
-      done = { says, leadsTo: () => action.next(recordId, posted, prepared) };
-    } catch (error) {
-      return sendBack(reply, error, () => action.page(id, request));
-    }
-    const leadsTo = await done.leadsTo();
-    if (typeof leadsTo !== 'string') return show(reply, leadsTo);
-    const [next = '', anchor] = leadsTo.split(/(?=#)/);
-    // Back to the same page of a long list, if that is where she was.
-    const from = ifStaffPage(firstValue(readForm(request.body), HIDDEN.page));
-    // The space keeps an empty message from deleting the cookie.
-    reply.setCookie(DONE_COOKIE, `${done.says} `, cookieOptions(ctx, '/staff', MINUTE_MS));
-    return reply.redirect((from?.startsWith(`${next}?`) ? from : next) + (anchor ?? ''), 303);
-  });
+      const leadsTo = await done.leadsTo();
+      if (typeof leadsTo !== 'string') return show(reply, leadsTo);
+      const [next = '', anchor] = leadsTo.split(/(?=#)/);
+      // Back to the same page of a long list, if that is where she was.
+      const from = ifStaffPage(firstValue(readForm(request.body), HIDDEN.page));
+      // The space keeps an empty message from deleting the cookie.
+      reply.setCookie(DONE_COOKIE, `${done.says} `, cookieOptions(ctx, '/staff', MINUTE_MS));
+      return reply.redirect((from?.startsWith(`${next}?`) ? from : next) + (anchor ?? ''), 303);
+    },
+  );
 }
 
 /** Lets the page after an action say what was done, once. */

@@ -18,6 +18,8 @@ interface FormProps {
   hasFile?: boolean;
   /** They follow the main button, which must come first to be the one that Enter presses. */
   otherButtons?: ReactNode;
+  /** A long list that belongs to the form, and would push its buttons out of sight. */
+  below?: ReactNode;
   children?: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function Form({
   initial,
   hasFile,
   otherButtons,
+  below,
   children,
 }: FormProps): ReactElement {
   const { url, formKey, staff } = use(Viewer);
@@ -66,11 +69,12 @@ export function Form({
           <Hidden key={name} name={name} />
         ))}
         {children}
+        <div className="buttons">
+          <button className={tone}>{button}</button>
+          {otherButtons}
+        </div>
+        {below}
       </CurrentForm>
-      <div className="buttons">
-        <button className={tone}>{button}</button>
-        {otherButtons}
-      </div>
     </form>
   );
 }

@@ -4,12 +4,12 @@ import type { Reader, Trx } from '../platform/db/database';
 import type { LogRow } from '../platform/db/tables';
 
 export type LogLine = Pick<LogRow, 'staffId' | 'action' | 'at'> &
-  Partial<Pick<LogRow, 'recordId' | 'profileId' | 'requestHash' | 'sealedMessage'>>;
+  Partial<Pick<LogRow, 'recordId' | 'profileId' | 'requestHash' | 'sealedMessage' | 'summary'>>;
 
 /** Stands in for a name where a line has no `staffId`. */
 export const BY_COMMAND = 'A command on the server';
 
-/** Who did what, to which record, and when. Ids only, never anything that was typed. */
+/** Who did what, to which record, and when. Ids and counts only, never anything that was typed. */
 export async function log(trx: Trx, line: LogLine): Promise<void> {
   await trx
     .insertInto('staffLog')

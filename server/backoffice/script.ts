@@ -22,3 +22,10 @@ function startPage(): void {
 
 startPage();
 keepUnsentForms(startPage);
+
+// A page that answered a post, such as an import's preview, would be asked for with that post again
+// on Back. So once it is left, its place in the history becomes the page that the form was on.
+addEventListener('submit', () => {
+  const page = document.querySelector<HTMLInputElement>('form[data-returned] [name=_page]')?.value;
+  if (page?.startsWith('/staff')) history.replaceState(history.state, '', page + location.hash);
+});

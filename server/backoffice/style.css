@@ -635,3 +635,25 @@ label.radio.checkbox {
 .rows > li.compact > :first-child {
   flex-basis: 8rem;
 }
+
+.sentence {
+  display: block;
+}
+.sentence::first-letter {
+  text-transform: uppercase;
+}
+
+.details-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(18rem, 100%), 1fr));
+  column-gap: var(--pico-grid-column-gap);
+}
+
+.import-rows {
+  margin-top: 1.5rem;
+  padding-top: 1.25rem;
+  border-top: 1px solid var(--line);
+}
+.import-rows .checkbox {
+  margin: 0;
+}

@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import { finished } from 'node:stream/promises';
 
 import multipart from '@fastify/multipart';
@@ -37,7 +36,7 @@ async function readParts(request: FastifyRequest): Promise<void> {
     // Someone who is signed out gets her text back, but may not fill our memory.
     if (!request.staff || !value) await finished(part.file.resume());
     else {
-      const file = await buffer(part.file);
+      const file = Buffer.concat(await part.file.toArray());
       request.upload = part.file.truncated ? 'tooLarge' : file;
     }
   }

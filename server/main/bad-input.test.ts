@@ -29,7 +29,7 @@ const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.rep
 
 // The rest need new records after each success.
 const REPEATABLE =
-  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|note|triage|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid/;
+  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|terms|member-no|note|triage|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid/;
 
 const API_QUERY = {
   from: START,
@@ -232,6 +232,10 @@ const GOOD = {
   'POST /staff/people/:id/reject': () => ({ rejectReason: 'No' }),
   'POST /staff/people/:id/last-day': (her) =>
     server.staff.admit(her).then(() => ({ expiresAt: '2028-01-01' })),
+  'POST /staff/people/:id/terms/:part': (her) =>
+    server.staff.admit(her).then(() => ({ startsAt: '2027-01-01', expiresAt: '2028-01-01' })),
+  'POST /staff/people/:id/member-no': ({ id }) => ({ memberNo: id.slice(0, 8) }),
+  'POST /staff/people/:id/undo': (her) => server.staff.admit(her).then(() => ({})),
   'POST /staff/people/:id/end-membership': (her) =>
     server.staff.admit(her).then(() => ({ reason: 'No' })),
   'POST /staff/people/:id/erase': ({ email }) => ({ confirmEmail: email }),

@@ -10,8 +10,8 @@ import { LENGTHS } from '@contract/limits';
 
 import { version } from '../../package.json';
 import { log } from '../backoffice/log';
-import { importFile } from '../features/import/command';
-import { DATE_ORDERS, type DateOrder } from '../features/import/dates';
+import { importFile, type ImportOptions } from '../features/import/command';
+import { DATE_ORDERS } from '../features/import/dates';
 import { MAX_BYTES } from '../features/import/limits';
 import { peopleCsv } from '../features/people/exports';
 import { PASSWORD_RULE } from '../features/staff/password-pages';
@@ -116,8 +116,9 @@ program
   .command('import <file>')
   .description('import members from CSV or xlsx, all or nothing')
   .option('--dry-run', 'say what it would do, and save nothing')
+  .option('--replace', 'also replace details that differ from those here')
   .addOption(new Option('--dates <order>', 'how to read 03/04/2027').choices(DATE_ORDERS))
-  .action((file: string, options: { dryRun?: boolean; dates?: DateOrder }) =>
+  .action((file: string, options: ImportOptions) =>
     withRecords(async (ctx) => {
       const bytes = statSync(file).size > MAX_BYTES ? 'tooLarge' : readFileSync(file);
       console.log(await importFile(ctx, bytes, options));

@@ -4,6 +4,7 @@ import { logoPath } from '@contract/pictures';
 
 import { MOST_COUNTED } from '../backoffice/sidebar';
 import { type Frame, hasRole, type MenuItem, type StaffMember } from '../backoffice/viewer';
+import { IS_WAITING } from '../features/membership/service';
 import { IN_QUEUE } from '../features/support/queue';
 import type { Context } from '../platform/context';
 import { compiled, type Query } from '../platform/db/compiled';
@@ -58,7 +59,7 @@ const SECTIONS: MenuSection[] = [
     href: '/staff/people',
     pages: /^\/staff\/(people|import)/,
     icon: 'M12 12a4 4 0 1 0 0-8 4 4 0 0 0 0 8zM5 20c0-3 3-5 7-5s7 2 7 5',
-    count: countOf((db) => db.selectFrom('applications').select('profileId')),
+    count: countOf((db) => db.selectFrom('applications').select('profileId').where(IS_WAITING)),
   },
   { name: 'Activities', href: '/staff/activities', icon: 'M4 6h16v14H4zM4 11h16M8 3v5M16 3v5' },
   {

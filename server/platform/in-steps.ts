@@ -7,3 +7,15 @@ export async function* inSteps<Item>(items: Item[], size: number): AsyncGenerato
     yield items.slice(start, start + size);
   }
 }
+
+const ITEMS_PER_TURN = 1000;
+
+/** As `map`, for a list that is long enough to keep other requests waiting. */
+export async function mapInSteps<Item, Result>(
+  items: Item[],
+  work: (item: Item) => Result,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for await (const step of inSteps(items, ITEMS_PER_TURN)) results.push(...step.map(work));
+  return results;
+}

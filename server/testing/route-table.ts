@@ -28,6 +28,7 @@ export async function oneOfEach(server) {
   };
   ids.messages = (await owner.post(`/tickets/${ids.tickets}/messages`, { body: 'Hello' })).body.id;
   await server.staff.must(`/activities/${activities}/message`, { body: 'Hello' });
+  ids.terms = '1';
   ids.notices = (await owner.get('/me/notices')).body[0].id;
   ids.sessions = (await owner.get(`/courses/${courses}`)).body.sessions[1].id;
   // Only its bytes matter to a route, and making a real one for every record would be slow.

@@ -97,8 +97,10 @@ export async function everyRow(storage) {
       : `select name from sqlite_schema where type = 'table'`,
   );
   const all = {};
-  for (const { name } of tables)
-    all[name] = await ask(storage, `select * from "${name}" order by 1, 2`);
+  for (const { name } of tables) {
+    const order = name === 'erasedNumbers' ? '1' : '1, 2';
+    all[name] = await ask(storage, `select * from "${name}" order by ${order}`);
+  }
   return all;
 }
 

@@ -115,7 +115,12 @@ test('the closing time moves with the start, unless it was edited too', async ()
 test('the list is what is not over, by start, and filters by dates and category', async () => {
   await server.staff.activity({ title: 'later', startsIn: 9 * DAY, category: 'Sport' });
   await server.staff.activity({ title: 'soon', startsIn: HOUR });
-  await server.staff.activity({ title: 'past', startsIn: -5 * HOUR });
+  await server.staff.activity({
+    title: 'past',
+    startsIn: -5 * HOUR,
+    endAt: server.typed(HOUR / 2),
+  });
+  server.tick(HOUR / 2);
   expect(await titles()).toEqual(['soon', 'later']);
   expect(await titles('?category=&from=&limit=')).toEqual(['soon', 'later']);
   expect(await titles('?category=Sport')).toEqual(['later']);

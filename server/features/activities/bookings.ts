@@ -272,6 +272,8 @@ export async function moveBookings(trx: Trx, from: string, to: string): Promise<
     const [kept, dropped] = old.attendance === 'Attended' ? [old, own] : [own, old];
     await updateBooking(trx, kept.id, { paid: kept.paid || dropped.paid });
     await release(trx, dropped, 'her');
+    // She cancelled nothing, and her page must not say that she did.
+    await trx.deleteFrom('bookings').where('id', '=', dropped.id).execute();
   }
   await trx.updateTable('bookings').set({ profileId: to }).where('profileId', '=', from).execute();
   await trx

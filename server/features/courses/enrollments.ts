@@ -267,7 +267,11 @@ export async function moveEnrollments(
   ofBoth.sort((a, b) => BEST_FIRST.indexOf(a.status) - BEST_FIRST.indexOf(b.status));
   for (const [kept, ...others] of groupBy(ofBoth, ({ courseId }) => courseId).values()) {
     if (kept) await gatherRecords(trx, kept, others);
-    for (const other of others) await release(trx, other, now);
+    for (const other of others.filter(({ status }) => status !== 'Withdrawn')) {
+      await release(trx, other, now);
+      // She withdrew from nothing, and her page must not say that she did.
+      await trx.deleteFrom('enrollments').where('id', '=', other.id).execute();
+    }
   }
   await trx
     .updateTable('enrollments')

@@ -11,6 +11,7 @@ import { showSpan } from '../../backoffice/times';
 import { hasRole } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import { sha256 } from '../../platform/secrets';
+import { searchable } from '../accounts/search-name';
 import { isFarAhead } from '../listings/attendance';
 import { showFee } from '../listings/form';
 import { type Door, doorPath, isToday, type Line, listingPage } from './doors';
@@ -42,7 +43,7 @@ function DoorLine({ door, line, phase }: { door: Door; line: Line; phase: Phase 
   return (
     <li
       id={`line-${id}`}
-      data-find={[line.searchName, memberNo?.toLowerCase(), phoneEnd].join(' ')}
+      data-find={[line.searchName, memberNo && searchable(memberNo), phoneEnd].join(' ')}
       data-paid={paid ? 'on' : ''}
       data-excused={line.cannotCome ? '' : undefined}
     >

@@ -31,8 +31,8 @@ const mark = ({ booking }, status, fields = {}) =>
   server.staff.post(`${booking}/attendance`, { status, ...fields });
 
 test('Today has what is on in the charity’s day, and leads the overview', async () => {
+  await server.staff.activity({ title: 'Early', startsIn: -12 * HOUR, endAt: server.typed(HOUR) });
   for (const [title, startsIn] of [
-    ['Early', -12 * HOUR],
     ['Late', 12 * HOUR - MINUTE],
     ['Tomorrow', 12 * HOUR],
   ])
@@ -189,7 +189,7 @@ test('a volunteer has today’s lists alone, with no whole phone, and finds only
   expect(
     (await server.rows('profiles')).find(({ fullName }) => fullName === 'Sample New').email,
   ).toBeNull();
-  expect((await server.rows('memberships')).filter(({ expiresAt }) => expiresAt)).toEqual([]);
+  expect(await server.rows('terms')).toEqual([]);
   const { text } = await volunteer.get(`${path}/door`);
   expect(wordsOf(text)).toMatch(/1 of 3 here.*Phone …0000.*No. 00417/);
   expect(text).not.toMatch(/1234567|00000000|1971-|Apr 1990|staff\/people/);

@@ -102,9 +102,10 @@ function fits(typed: string, facts = ''): boolean {
   const words = typed
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
+    .replace(/['‘’`.,-]/g, '')
     .toLowerCase()
     .split(/\s+/);
-  const phoneEnd = /^\+?\d{3,}(\d{4})$/.exec(words.join('').replace(/[()-]/g, ''))?.[1];
+  const phoneEnd = /^\+?\d{3,}(\d{4})$/.exec(words.join('').replace(/[()]/g, ''))?.[1];
   return words.every((word) => facts.includes(word)) || facts.split(' ').at(-1) === phoneEnd;
 }
 

@@ -1,58 +1,28 @@
-import { searchable } from '../accounts/search-name';
-import { FIELD_LABELS, type PersonField } from '../people/fields';
-
-export const COLUMN_LABELS = { ...FIELD_LABELS, givenName: 'First name', familyName: 'Last name' };
+import { folded } from '../accounts/search-name';
+import { type FieldRules, FIELDS, type PersonField } from '../people/fields';
 
 export type Column = PersonField | 'givenName' | 'familyName';
+
+export const COLUMNS: Record<Column, Pick<FieldRules, 'label' | 'headings' | 'type'>> = {
+  ...FIELDS,
+  givenName: { label: 'First name', headings: ['(first|given)names?'] },
+  familyName: { label: 'Last name', headings: ['(last|family|sur)name'] },
+};
 
 /** What each column of a file holds. Empty for one that is not imported. */
 export type Columns = (Column | '')[];
 
-const NUMBER = '(no|nos|nr|num|number)';
-const HER = '(members?|membership|workers?|fdws?|mdws?|helpers?|clients?)?';
-const PHONE = '(mobile|hp|handphone|cell|cellphone|mobilephone)';
-const OTHER_PHONE = '(phone|tel|telephone|contact|contactphone|whatsapp)';
-const KIN = '(emergency|emergencycontact|nextofkin|nok)';
-const PERMIT = '(work)?(permit|wp|fin|nric)';
-
 // Whole headings, so that "Employer name" and "Permit expiry" are not taken for hers.
-// Where two headings fit one field, the earlier line wins.
-const HEADINGS: [Column, string][] = [
-  ['fullName', `${HER}(full)?name(asin\\w+|ofmember|ofworker)?|nama(lengkap)?`],
-  ['givenName', '(first|given)names?'],
-  ['familyName', '(last|family|sur)name'],
-  ['phone', `${HER}${PHONE}${NUMBER}?1?`],
-  ['phone', `${HER}${OTHER_PHONE}${NUMBER}?1?`],
-  ['email', `${HER}email(address|id)?1?`],
-  ['nationality', 'nationality|citizenship'],
-  ['nationality', '(home)?country(oforigin)?'],
-  ['language', '(preferred)?language'],
-  ['memberNo', `(member|membership|mem|membercard|membershipcard)(${NUMBER}|id)`],
-  ['startsAt', `startsat|${HER}(start(s|date)?|since|from|validfrom)`],
-  ['startsAt', 'join(ed|date|edon|ingdate|eddate)|date(of)?join(ed|ing)'],
-  [
-    'expiresAt',
-    `expiresat|${HER}(exp(iry|ires|iration)?(date|on)?|dateofexpiry|valid(until|till|to|through|thru)|through|until)`,
-  ],
-  ['expiresAt', `${HER}(end(s|date)?|lastday|renewal(date|due))`],
-  ['dateOfBirth', 'dob|dateofbirth|birth(date|day)|born'],
-  ['employerDistrict', '(employers?)?(district|area)'],
-  ['permitLast4', `${PERMIT}(${PERMIT})?${NUMBER}?(last(4|four)(digits|characters)?|endsin)?`],
-  ['emergencyName', `${KIN}(name|person)`],
-  ['emergencyPhone', `${KIN}(${PHONE}|phone|tel)${NUMBER}?|${KIN}${NUMBER}`],
-  ['emergencyName', KIN],
-];
-const PATTERNS = HEADINGS.map(([column, pattern]) => ({
-  column,
-  pattern: new RegExp(`^(${pattern})$`),
-}));
+const PATTERNS = (Object.keys(COLUMNS) as Column[]).flatMap((column) =>
+  COLUMNS[column].headings.map((pattern) => ({ column, pattern: new RegExp(`^(${pattern})$`) })),
+);
 
 const HARMLESS_REMARK =
   /\(([dmy./ -]+|\+?\d+|sg|local|full|optional|required|if any|whatsapp|mobile|years?|last \w+( \w+)?|as (in|per) [^)]*|with [^)]*code)\)/g;
 
 /** Its place among the patterns, or -1. Only a remark that cannot mean somebody else's is dropped. */
 function rankOf(heading: string): number {
-  const plain = searchable(heading.slice(0, 100))
+  const plain = folded(heading.slice(0, 100))
     .replace(HARMLESS_REMARK, '')
     .replace('#', 'no')
     .replace(/[^a-z\d]/g, '');
@@ -81,7 +51,7 @@ export function guessColumns(headings: string[]): Columns {
 /** Why rows cannot be read with these columns, if they cannot. */
 export function faultIn(columns: Columns): string | undefined {
   const twice = columns.find((column, index) => column && columns.indexOf(column) < index);
-  if (twice) return `Two columns are both “${COLUMN_LABELS[twice]}”.`;
+  if (twice) return `Two columns are both “${COLUMNS[twice].label}”.`;
   if (!columns.includes('fullName') && !columns.includes('givenName'))
     return 'No column is “Name”.';
   if (!columns.some((column) => column === 'phone' || column === 'email' || column === 'memberNo'))

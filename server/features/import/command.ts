@@ -3,9 +3,11 @@ import type { Hub } from '../../platform/context';
 import { SetupError } from '../../platform/errors';
 import { guessColumns } from './columns';
 import type { DateOrder } from './dates';
-import { describeChanges, planImport, type Planned, prepareImport, summarise } from './plan';
+import { isEmpty, planImport, type Planned } from './plan';
 import { readRows } from './rows';
+import { countPlanned, numbersIn, saveImport, summarise } from './saving';
 import { readTable } from './table';
+import { describeDifferences, describeFilling, nameIn, notesOn } from './wording';
 
 const ROWS_PRINTED = 20;
 
@@ -14,10 +16,16 @@ const CURES = {
   dates: 'Say which comes first, with --dates day-first or --dates month-first.',
 };
 
-function listed(verb: string, planned: Planned[]): string[] {
+export interface ImportOptions {
+  dryRun?: boolean;
+  replace?: boolean;
+  dates?: DateOrder;
+}
+
+function listed(verb: string, planned: Planned[], describe = describeFilling): string[] {
   const lines = planned.slice(0, ROWS_PRINTED).map((each) => {
-    const { row, before } = each;
-    return `Row ${row.number} ${verb} ${(before ?? row.fields).fullName}. ${describeChanges(each).join('; ')}${each.doubt ? ` (${each.doubt})` : ''}`;
+    const doubt = each.doubt ? ` (${each.doubt})` : '';
+    return `Row ${each.row.number} ${verb} ${nameIn(each)}. ${describe(each).join('; ')}${doubt}`;
   });
   return planned.length > ROWS_PRINTED
     ? [...lines, `And ${planned.length - ROWS_PRINTED} more.`]
@@ -28,7 +36,7 @@ function listed(verb: string, planned: Planned[]): string[] {
 export async function importFile(
   ctx: Hub,
   bytes: Buffer | 'tooLarge',
-  { dryRun, dates }: { dryRun?: boolean; dates?: DateOrder },
+  { dryRun, replace: isReplacing = false, dates }: ImportOptions,
 ): Promise<string> {
   const table = await readTable(bytes);
   const columns = guessColumns(table.headings);
@@ -46,21 +54,32 @@ export async function importFile(
       ].join('\n'),
     );
   }
-  if (!dryRun && plan.added.length + plan.updated.length > 0) {
-    const save = await prepareImport(ctx, plan, null);
+  const selection = { isReplacing, skipped: new Set<number>() };
+  const counts = countPlanned(plan, selection);
+  const summary = summarise(counts);
+  if (!dryRun && counts.added + counts.updated > 0) {
+    const numbers = await numbersIn(table, columns);
     await ctx.db.write(async (trx) => {
-      await save(trx);
-      await log(trx, { staffId: null, action: 'people.import', at: ctx.now() });
+      await saveImport(ctx, trx, plan, { ...selection, numbers, staffId: null });
+      await log(trx, { staffId: null, action: 'people.import', at: ctx.now(), summary });
     });
   }
-  const isShown = ({ doubt }: Planned): unknown => dryRun ?? doubt;
+  const shown = plan.rows.filter(({ doubt, filling }) => (dryRun ?? doubt) && !isEmpty(filling));
+  const differing = plan.rows.filter(({ replacing }) => replacing);
+  const advice = `People whose differing details are kept: ${differing.length}. To replace those, add --replace.`;
   return [
     ...reading.notes,
-    ...plan.notes,
-    ...listed('adds', plan.added.filter(isShown)),
-    ...listed('updates', plan.updated.filter(isShown)),
-    dryRun
-      ? `A dry run, so nothing was saved: ${summarise(plan)}.`
-      : `Imported: ${summarise(plan)}.`,
+    ...notesOn(plan),
+    ...listed(
+      'adds',
+      shown.filter(({ before }) => !before),
+    ),
+    ...listed(
+      'updates',
+      shown.filter(({ before }) => before),
+    ),
+    ...listed(isReplacing ? 'replaces details of' : 'differs from', differing, describeDifferences),
+    ...(differing.length > 0 && !isReplacing ? [advice] : []),
+    dryRun ? `A dry run, so nothing was saved: ${summary}.` : `Imported: ${summary}.`,
   ].join('\n');
 }

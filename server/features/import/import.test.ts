@@ -8,7 +8,8 @@ import { APPLICATION, HOUR, PASSWORD } from '../../testing/client';
 import { wordsOf } from '../../testing/forms';
 import { serverForEachTest, startServer } from '../../testing/harness';
 import { selectRecords } from '../people/records';
-import { planImport, prepareImport } from './plan';
+import { planImport } from './plan';
+import { saveImport } from './saving';
 
 const charity = { callingCode: '+65' };
 const server = serverForEachTest({ charity });
@@ -19,7 +20,9 @@ const said = ({ text }) => /role="(status|alert)"[^>]*>(<p>)?([^<]*)/.exec(text)
 const bring = async (rows, typed?) => said(await server.staff.import(HEADINGS + rows, typed));
 const previewOf = async (rows) => wordsOf((await server.staff.preview(HEADINGS + rows)).text);
 const stored = () =>
-  Promise.all(['profiles', 'memberships', 'membershipDecisions', 'applications'].map(server.rows));
+  Promise.all(
+    ['profiles', 'memberships', 'terms', 'membershipDecisions', 'applications'].map(server.rows),
+  );
 
 test('the preview spells out what will happen, and saves nothing', async () => {
   await server.staff.addPerson({ fullName: 'Sample Known', phone: '81110000' });
@@ -90,9 +93,11 @@ test('a plan is not carried out once someone in it has changed', async () => {
     { number: 2, cells: [], fields, problems: {}, reasons: [] },
   ]);
   await server.worker({ email: fields.email });
-  await expect(server.ctx.db.write(await prepareImport(server.ctx, plan, null))).rejects.toThrow(
-    'changed meanwhile',
-  );
+  await expect(
+    server.ctx.db.write((trx) =>
+      saveImport(server.ctx, trx, plan, { skipped: new Set(), numbers: [] }),
+    ),
+  ).rejects.toThrow('changed meanwhile');
 });
 
 test('importing again changes nothing, also after a renewal, and tells nobody', async () => {
@@ -116,12 +121,12 @@ test('a file does not undo what staff decided, unless it goes beyond it', async 
   await server.staff.must(`/people/${id}/end-membership`, { reason: 'Sample' });
   for (const day of ['30/06/2026', '31/12/2027'])
     expect(await previewOf(`Sample A,81230000,,,${day},`)).toMatch(
-      /To update 0 Unchanged 1.*staff have decided another here: 1/,
+      /To update 0 Unchanged 1.*Differs:.*Member through: .*here: 11 Jun 2027/,
     );
   await bring('Sample A,81230000,,,31/12/2028,');
   expect(
     await previewOf('Sample A,81230000,,,30/11/2028,\nSample B,81230001,,,30/11/2072,'),
-  ).toMatch(/Her term gets shorter.*Check the year/);
+  ).toMatch(/Differs: Member through: 30 Nov 2028 .here: 31 Dec 2028.*Check the year/);
 });
 
 test.each([
@@ -147,16 +152,18 @@ test.each([
   },
 );
 
-test('a name that the file itself mends is taken', async () => {
+test('a name that the file mends is taken if staff tick Replace', async () => {
   await bring('sample pena,81110000,,,,');
   await bring('Sample Peña,81110000,,,,');
+  expect(await people()).toMatchObject([{ fullName: 'sample pena' }]);
+  await bring('Sample Peña,81110000,,,,', { replace: 'on' });
   expect(await people()).toMatchObject([{ fullName: 'Sample Peña' }]);
 });
 
 test('a row about someone else does not change the term of an account that has its number', async () => {
   await server.staff.admit(await server.worker());
   expect(await previewOf('Other Name,81110000,,M00001,31/12/2029,')).toMatch(
-    /To update 0 Unchanged 0 Refused 1.*It matches Sample Worker, but has another name and phone/,
+    /To update 0 Unchanged 0 Refused 1.*number is that of Sample Worker, who has another name/,
   );
 });
 
@@ -165,8 +172,10 @@ test('rows match by number, then email, then name with phone, and an empty cell 
     'Sample A,81110000,,a1,,01/01/1990\nSample B,82220000,b@example.org,,,\nSample C,83330000,,,,\nSample D,,,0042,,',
   );
   const next =
-    'Sample Renamed,,,A1,,\nSample B,89990000,B@Example.org,,,\nSAMPLE  C,+65 8333 0000,c@example.org,,,\nSample D,84440000,,42,,\nSample Friend,83330000,,,,';
-  expect(await bring(next)).toBe('Imported: 1 added, 4 updated, 0 unchanged, 0 refused.');
+    'Sample A Renamed,,,A1,,\nSample B,89990000,B@Example.org,,,\nSAMPLE  C,+65 8333 0000,c@example.org,,,\nSample D,84440000,,42,,\nSample Friend,83330000,,,,';
+  expect(await bring(next, { replace: 'on' })).toBe(
+    'Imported: 1 added, 4 updated, 0 unchanged, 0 refused.',
+  );
   expect(
     (await people()).map(({ fullName, phone, email, memberNo, dateOfBirth }) => [
       fullName,
@@ -176,13 +185,15 @@ test('rows match by number, then email, then name with phone, and an empty cell 
       dateOfBirth,
     ]),
   ).toEqual([
+    ['Sample A Renamed', '+6581110000', null, 'a1', '1990-01-01'],
     ['Sample B', '+6589990000', 'b@example.org', null, null],
     ['SAMPLE C', '+6583330000', 'c@example.org', null, null],
     ['Sample D', '+6584440000', null, '0042', null],
     ['Sample Friend', '+6583330000', null, null, null],
-    ['Sample Renamed', '+6581110000', null, 'a1', '1990-01-01'],
   ]);
-  expect(await previewOf('Other Name,,,A1,,')).toContain('Same person? The row says Other Name');
+  expect(await previewOf('Other Name,81110000,,A1,,')).toContain(
+    'Same person? The row says Other Name',
+  );
 });
 
 test.each([
@@ -196,9 +207,11 @@ test.each([
     /Row 2 has the same name and phone/,
   ],
   ['Sample A,,b@example.org,1,,', /number is that of Sample A, but its email is that of Sample B/],
-  ['Sample B,,b@example.org,9,,', /Sample B has this email and the member number 2/],
-  ['Sample A,81110000,,9,,', /Sample A has this name and phone and the member number 1/],
-  ['Sample X,89990000,,1,,', /It matches Sample A, but has another name and phone/],
+  ['Sample X,,b@example.org,9,,', /email is that of Sample B, who has another name/],
+  ['Sample A,81110000,,2,,', /number is that of Sample B, who has another name/],
+  ['Sample X,,,1,,', /number is that of Sample A, who has another name/],
+  ['Sample X,,,9,#N/A,', /Refused 1.*Member through is the error #N\/A/],
+  ['Sample X,#REF!,,9,,', /Refused 1.*Phone is the error #REF!/],
   ['Sample X,,,9,,01/01/2020', /Date of birth is 1 Jan 2020, and she must be 16/],
   ['Sample X,,,9,31/12/2207,', /Member through is 31 Dec 2207. Check the year/],
 ])('the doubtful rows %j are refused', async (rows, cause) => {
@@ -206,7 +219,7 @@ test.each([
   expect(await previewOf(rows)).toMatch(cause);
 });
 
-test('of someone with an account, a row changes only the membership, which settles her application', async () => {
+test('a row keeps the details of someone with an account, and its term settles her application', async () => {
   const her = await server.worker({ phone: '+6581230000' });
   await her.post('/me/membership', APPLICATION);
   const [profile] = await server.rows('profiles');
@@ -217,7 +230,7 @@ test('of someone with an account, a row changes only the membership, which settl
     status: 'Active',
     renewalPending: false,
     memberNo: '0042',
-    expiresAt: '2027-11-30',
+    expiresAt: '2027-12-31',
     dateOfBirth: APPLICATION.dateOfBirth,
   });
 });
@@ -354,7 +367,7 @@ test('export and then import changes nothing, and fills an empty hub with the sa
     await empty.staff.import(exported);
     const tidied = async (hub) =>
       (await people(hub))
-        .map(({ id, searchName, usesApp, importedAs, ...fields }) =>
+        .map(({ id, searchName, usesApp, ...fields }) =>
           JSON.stringify({ ...fields, fullName: fields.fullName.replace(/\s+/g, ' ') }),
         )
         .sort();

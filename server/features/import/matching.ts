@@ -1,25 +1,36 @@
+import type { Reader } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 import { groupBy } from '../../platform/group-by';
+import { mapInSteps } from '../../platform/in-steps';
 import { sha256 } from '../../platform/secrets';
-import { searchable } from '../accounts/search-name';
-import { hasNumberIn, numberKey } from '../membership/numbers';
-import { PERSON_FIELDS, type PersonFields, tidy } from '../people/fields';
-import type { PersonRecord } from '../people/records';
-import type { Finder } from './finder';
+import { isSameName, searchable } from '../accounts/search-name';
+import { hasNumberIn, numberKey, withoutZeros } from '../membership/numbers';
+import { PERSON_FIELDS, type PersonFields } from '../people/fields';
+import { tidy } from '../people/readers';
+import { type PersonRecord, selectRecords } from '../people/records';
+import { type Finder, recordsWhere } from './finder';
 import type { Row } from './rows';
 
-// Works out whom each row is about: by member number, then email, then name with phone.
+// Works out whom each row is about: by member number with name, then email, then name with phone.
 
 export interface Match {
   row: Row;
+  searchName: string;
+  importKey: string;
   /** Left out, she is new. */
   before?: PersonRecord;
+  /** An earlier import had this row's name, phone and email for her. */
+  isKnown?: boolean;
+  /** Someone else, who has the row's member number. */
+  numberHolder?: PersonRecord;
+  /** If she is new, those here who have her phone or her name. */
+  neighbours: PersonRecord[];
   /** It says only what an earlier row says. */
   isRepeat?: boolean;
   refusal?: string;
 }
 
-/** Bounds the work for a file in which thousands share one name and phone. */
+/** Bounds the work for a file in which thousands share one name or phone. */
 const RIVALS_KEPT = 20;
 /** 96 bits. A longer key would make a large import slower. */
 const KEY_LENGTH = 16;
@@ -29,13 +40,10 @@ type Fields = Partial<PersonFields>;
 const numberOf = ({ memberNo }: Fields): string | undefined =>
   memberNo ? numberKey(memberNo) : undefined;
 const emailOf = ({ email }: Fields): string | null | undefined => email;
-const nameOf = ({ fullName = '' }: Fields): string => searchable(fullName);
 
-/** Excel drops leading zeros, so 417 does not contradict 00417. */
-const withoutZeros = (fields: Fields): string | undefined => numberOf(fields)?.replace(/^0+/, '');
-
-function hasOtherNumber(one: Fields, other: Fields): boolean {
-  return Boolean(one.memberNo && other.memberNo) && withoutZeros(one) !== withoutZeros(other);
+export function hasOtherNumber(one: Fields, other: Fields): boolean {
+  if (!one.memberNo || !other.memberNo) return false;
+  return withoutZeros(one.memberNo) !== withoutZeros(other.memberNo);
 }
 
 function isExportOf(record: PersonRecord, fields: Fields): boolean {
@@ -48,9 +56,10 @@ function areToldApart(one: Fields, other: Fields): boolean {
   );
 }
 
-/** Who the row says that she is. It finds her again after any of that has been corrected here. */
-export function importKeyOf({ fullName, phone, email }: Fields): string | undefined {
-  return phone || email ? sha256(`${fullName} ${phone} ${email}`).slice(0, KEY_LENGTH) : undefined;
+/** Who the row says that she is. Stored keys depend on this form, so it cannot change. */
+function importKeyOf({ fullName, phone, email, memberNo }: Fields): string {
+  const who = phone || email ? `${phone} ${email}` : memberNo;
+  return sha256(`${fullName} ${who}`).slice(0, KEY_LENGTH);
 }
 
 function isRepeatOf(row: Row, earlier: Row): boolean {
@@ -58,111 +67,166 @@ function isRepeatOf(row: Row, earlier: Row): boolean {
 }
 
 /** Of rows that share a number or an email and differ, nothing tells which is right. */
-function refuseTwins(groups: Map<string, Match[]>, what: string): void {
-  for (const [first, ...others] of groups.values()) {
+async function refuseTwins(groups: Map<string, Match[]>, what: string): Promise<void> {
+  await mapInSteps([...groups.values()], ([first, ...others]) => {
     const rival = first && others.find(({ row }) => !isRepeatOf(row, first.row));
     if (first && rival) first.refusal ??= `Row ${rival.row.number} has the same ${what}.`;
     for (const other of others) {
       if (rival) other.refusal ??= `Row ${first?.row.number} has the same ${what}.`;
       else other.isRepeat = true;
     }
-  }
+  });
 }
 
 const isOpen = ({ before, isRepeat, refusal }: Match): boolean => !before && !isRepeat && !refusal;
 
-function numberClash({ fullName, memberNo }: PersonRecord, by: string): string {
-  return `${fullName} has this ${by} and the member number ${memberNo}, which never changes. If this is someone else, leave out the ${by.split(' ').at(-1)}.`;
+interface Matching {
+  finder: Finder;
+  matches: Match[];
+  /** The row that each stored person is matched to. */
+  claims: Map<string, Match>;
+  /** Those whom earlier imports saved, by the key of their row. */
+  imported: Map<string, PersonRecord[]>;
 }
 
-/** The row that each stored person is matched to. */
-type Claims = Map<string, Match>;
-
-function claim(claims: Claims, match: Match, record: PersonRecord): void {
-  const earlier = claims.get(record.id);
-  if (earlier) match.refusal ??= `Row ${earlier.row.number} is about ${record.fullName} too.`;
-  else claims.set(record.id, Object.assign(match, { before: record }));
+function wasImportedAs({ imported }: Matching, match: Match, { id }: PersonRecord): boolean {
+  return imported.get(match.importKey)?.some((record) => record.id === id) ?? false;
 }
 
-async function matchByNumber(finder: Finder, matches: Match[], claims: Claims): Promise<void> {
-  const byNumber = groupBy(matches, ({ row }) => numberOf(row.fields));
-  refuseTwins(byNumber, 'member number');
-  for (const record of await finder.lookUp(byNumber.keys(), hasNumberIn)) {
-    const [match] = byNumber.get(numberOf(record) ?? '') ?? [];
-    if (match) claim(claims, match, record);
+function claim(matching: Matching, match: Match, record: PersonRecord): void {
+  const earlier = matching.claims.get(record.id);
+  if (earlier) {
+    match.refusal ??= `Row ${earlier.row.number} is about ${record.fullName} too.`;
+    return;
   }
+  Object.assign(match, { before: record, isKnown: wasImportedAs(matching, match, record) });
+  matching.claims.set(record.id, match);
 }
 
-async function matchByEmail(finder: Finder, matches: Match[], claims: Claims): Promise<void> {
-  const byEmail = groupBy(matches, ({ row }) => emailOf(row.fields));
-  refuseTwins(byEmail, 'email');
+/** A number can be mistyped, or given to a walk-in meanwhile, so something else must agree too. */
+async function matchByNumber(matching: Matching): Promise<void> {
+  const byNumber = groupBy(matching.matches, ({ row }) => numberOf(row.fields));
+  await refuseTwins(byNumber, 'member number');
+  const holders = await matching.finder.lookUp(byNumber.keys(), recordsWhere(hasNumberIn));
+  await mapInSteps(holders, (record) => {
+    const [match] = byNumber.get(numberOf(record) ?? '') ?? [];
+    if (!match) return;
+    const { fullName = '', phone, email } = match.row.fields;
+    const isHers =
+      isSameName(fullName, record.fullName) ||
+      (email && email === record.email) ||
+      (phone && phone === record.phone) ||
+      wasImportedAs(matching, match, record);
+    if (isHers) claim(matching, match, record);
+    else match.numberHolder = record;
+  });
+}
+
+async function matchByEmail(matching: Matching): Promise<void> {
+  const byEmail = groupBy(matching.matches, ({ row }) => emailOf(row.fields));
+  await refuseTwins(byEmail, 'email');
   const unknown = [...byEmail].flatMap(([email, [match]]) =>
-    match?.before?.email === email ? [] : email,
+    match.before?.email === email ? [] : email,
   );
-  for (const record of await finder.lookUp(unknown, (step) => isIn('email', step))) {
+  const owners = await matching.finder.lookUp(
+    unknown,
+    recordsWhere((step) => isIn('email', step)),
+  );
+  await mapInSteps(owners, (record) => {
     const [match] = byEmail.get(record.email ?? '') ?? [];
-    if (!match) continue;
+    if (!match) return;
+    const { fields } = match.row;
     if (match.before)
       match.refusal ??= `Its member number is that of ${match.before.fullName}, but its email is that of ${record.fullName}.`;
-    else if (hasOtherNumber(record, match.row.fields))
-      match.refusal ??= numberClash(record, 'email');
-    else claim(claims, match, record);
-  }
+    else if (isSameName(fields.fullName ?? '', record.fullName)) claim(matching, match, record);
+    else if (wasImportedAs(matching, match, record)) claim(matching, match, record);
+    else if (
+      hasOtherNumber(record, fields) ||
+      (fields.phone && record.phone && fields.phone !== record.phone)
+    )
+      match.refusal ??= `Its email is that of ${record.fullName}, who has another name and number. If this is someone else, leave out the email.`;
+    else claim(matching, match, record);
+  });
 }
 
 /** `alike` are those stored with her name and phone, and `rivals` the new rows that have them. */
-function chooseAmong(alike: PersonRecord[], rivals: Match[], match: Match, claims: Claims): void {
+function chooseAmong(
+  matching: Matching,
+  match: Match,
+  alike: PersonRecord[],
+  rivals: Match[],
+): void {
   const { fields } = match.row;
-  const free = alike.filter(({ id }) => !claims.has(id));
+  const free = alike.filter(({ id }) => !matching.claims.has(id));
   const fitting = free.filter((record) => !hasOtherNumber(record, fields));
-  const her =
-    fitting.length === 1 ? fitting[0] : fitting.find((record) => isExportOf(record, fields));
-  const twin = [...rivals, ...alike.flatMap(({ id }) => claims.get(id) ?? [])].find(
+  const [only, another] = fitting.length > 0 ? fitting : free;
+  const her = another ? fitting.find((record) => isExportOf(record, fields)) : only;
+  const twin = [...rivals, ...alike.flatMap(({ id }) => matching.claims.get(id) ?? [])].find(
     ({ row }) => !areToldApart(row.fields, fields),
   );
-  if (her) claim(claims, match, her);
-  else if (fitting.length > 1)
+  if (her) claim(matching, match, her);
+  else if (another)
     match.refusal = 'Several people here have this name and phone. Add her member number or email.';
-  else if (free[0]) match.refusal = numberClash(free[0], 'name and phone');
   else if (twin && isRepeatOf(match.row, twin.row)) match.isRepeat = true;
   else if (twin) match.refusal = `Row ${twin.row.number} has the same name and phone.`;
 }
 
-async function matchByName(finder: Finder, matches: Match[], claims: Claims): Promise<void> {
-  const byName = groupBy(matches.filter(isOpen), ({ row }) => nameOf(row.fields));
-  const stored = await finder.lookUp(byName.keys(), (step) => isIn('searchName', step));
-  const byPhone = groupBy(stored, ({ searchName, phone }) => phone && `${searchName} ${phone}`);
-  const byDigits = groupBy(
-    stored,
-    (record) => record.memberNo && `${record.searchName} ${withoutZeros(record)}`,
+async function matchByName(matching: Matching): Promise<void> {
+  const { finder, imported } = matching;
+  const open = matching.matches.filter(isOpen);
+  const namesakes = await finder.lookUp(
+    new Set(open.map(({ searchName }) => searchName)),
+    recordsWhere((step) => isIn('searchName', step)),
   );
-  const open = [...byName.values()].flat();
-  const known = await finder.lookUp(
-    open.flatMap(({ row }) => importKeyOf(row.fields) ?? []),
-    (step) => isIn('importedAs', step),
+  const sharers = await finder.lookUp(
+    new Set(open.flatMap(({ row }) => row.fields.phone ?? [])),
+    recordsWhere((step) => isIn('phone', step)),
   );
-  const byKey = groupBy(known, ({ importedAs }) => importedAs);
-  for (const [name, namesakes] of byName) {
-    const newcomers = new Map<unknown, Match[]>();
-    for (const match of namesakes) {
-      const { fields } = match.row;
-      const alike =
-        byDigits.get(`${name} ${withoutZeros(fields)}`) ??
-        byPhone.get(`${name} ${fields.phone}`) ??
-        byKey.get(importKeyOf(fields) ?? '') ??
-        [];
-      const rivals = newcomers.get(fields.phone) ?? [];
-      chooseAmong(alike, rivals, match, claims);
-      if (fields.phone && isOpen(match))
-        newcomers.set(fields.phone, [...rivals.slice(-RIVALS_KEPT), match]);
-    }
-  }
+  const withDigits = (name: string, { memberNo }: Fields): string =>
+    memberNo ? `${name} ${withoutZeros(memberNo)}` : '';
+  const byDigits = groupBy(namesakes, (record) => withDigits(record.searchName, record));
+  const byBoth = groupBy(sharers, ({ searchName, phone }) => `${searchName} ${phone}`);
+  const byName = groupBy(namesakes, ({ searchName }) => searchName);
+  const byPhone = groupBy(sharers, ({ phone }) => phone);
+
+  const newcomers = new Map<string, Match[]>();
+  await mapInSteps(open, (match) => {
+    const { searchName, importKey, row } = match;
+    const both = `${searchName} ${row.fields.phone}`;
+    const alike =
+      byDigits.get(withDigits(searchName, row.fields)) ??
+      byBoth.get(both) ??
+      imported.get(importKey);
+    const rivals = newcomers.get(both) ?? [];
+    chooseAmong(matching, match, alike ?? [], rivals);
+    if (!isOpen(match)) return;
+    if (row.fields.phone) newcomers.set(both, [...rivals.slice(-RIVALS_KEPT), match]);
+    match.neighbours = [byPhone.get(row.fields.phone ?? ''), byName.get(searchName)].flatMap(
+      (records) => records?.slice(0, RIVALS_KEPT) ?? [],
+    );
+  });
+}
+
+function listImported(db: Reader, keys: string[]): Promise<(PersonRecord & { key: string })[]> {
+  return selectRecords(db)
+    .innerJoin('importedRows', 'importedRows.profileId', 'profiles.id')
+    .select('key')
+    .where(isIn('key', keys))
+    .orderBy('key')
+    .orderBy('profiles.id')
+    .execute();
 }
 
 export async function matchRows(finder: Finder, rows: Row[]): Promise<Match[]> {
-  const matches: Match[] = rows.map((row) => ({ row }));
-  const claims: Claims = new Map();
-  for (const pass of [matchByNumber, matchByEmail, matchByName])
-    await pass(finder, matches, claims);
+  const matches = await mapInSteps(rows, (row): Match => ({
+    row,
+    searchName: searchable(row.fields.fullName ?? ''),
+    importKey: importKeyOf(row.fields),
+    neighbours: [],
+  }));
+  const known = await finder.lookUp(new Set(matches.map((each) => each.importKey)), listImported);
+  const imported = groupBy(known, ({ key }) => key);
+  const matching = { finder, matches, imported, claims: new Map<string, Match>() };
+  for (const pass of [matchByNumber, matchByEmail, matchByName]) await pass(matching);
   return matches;
 }

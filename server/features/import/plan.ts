@@ -1,218 +1,179 @@
-import { setTimeout } from 'node:timers/promises';
-
-import { sql } from 'kysely';
+import { createHash } from 'node:crypto';
 
 import { addYears, type PlainDate } from '@contract/dates';
 
-import { showCount } from '../../backoffice/parts';
 import { type Hub, today } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
-import { noLongerApplies, type Refusal } from '../../platform/errors';
-import { searchable } from '../accounts/search-name';
-import { LONGEST_TERM_YEARS } from '../membership/decisions';
-import {
-  FIELD_LABELS,
-  implausible,
-  type PersonField,
-  type PersonFields,
-  showField,
-  TERM_FIELDS,
-  tidy,
-} from '../people/fields';
-import { type PersonChange, prepareSave, type Save } from '../people/saving';
+import { groupBy } from '../../platform/group-by';
+import { mapInSteps } from '../../platform/in-steps';
+import { isSameName } from '../accounts/search-name';
+import { erasedKey, listErased } from '../membership/numbers';
+import { readTerms } from '../membership/state';
+import { LONGEST_TERM_YEARS } from '../membership/terms';
+import type { PersonField, PersonFields } from '../people/fields';
+import { whatIsAlike } from '../people/likely-matches';
+import { implausible } from '../people/plausible';
+import { type Change, changeFor, NO_PAST, type Past } from './changes';
 import { Finder } from './finder';
-import { importKeyOf, matchRows } from './matching';
+import { type Match, matchRows } from './matching';
 import { reasonsFor, type Row } from './rows';
 
-const BREATH_MS = 5;
-
-export interface Planned extends PersonChange {
-  row: Row;
-  /** Why staff should look at it. Such rows come first. */
+export interface Planned extends Pick<Match, 'row' | 'before' | 'importKey' | 'isKnown'> {
+  /** What is saved in any case. */
+  filling: Change;
+  /** What is saved in its place if staff choose to replace. Left out where that is the same. */
+  replacing?: Change;
+  /** Why staff should look at it. */
   doubt?: string;
 }
 
-/** What an import would do. */
+/** What an import could do. Staff may still leave rows out, and choose whether to replace. */
 export interface Plan {
-  added: Planned[];
-  updated: Planned[];
-  unchanged: number;
+  rows: Planned[];
+  /** How many rows only repeat an earlier one. */
+  repeats: number;
   refused: Row[];
-  notes: string[];
+  /** Left out, because the holder of their number was erased. */
+  erased: Row[];
+  /** Of all that would be saved, so that an import can tell whether this is what was previewed. */
+  digest: string;
   finder: Finder;
 }
 
-const IDENTITY: PersonField[] = ['fullName', 'phone', 'email'];
-
-/** The row has the name, phone and email that an earlier import gave her. Whatever differs now was corrected here. */
-function isAsImported({ before, importedAs }: Omit<Planned, 'changes'>): boolean {
-  return importedAs !== undefined && importedAs === before?.importedAs;
+export function isEmpty({ changes, terms }: Change): boolean {
+  return !terms && Object.keys(changes).length === 0;
 }
 
-/** Her number never changes. With an account, nothing but her membership does. */
-function changesIn(match: Omit<Planned, 'changes'>): Partial<PersonFields> {
-  const { before, row } = match;
-  if (!before) return row.fields;
-  const isFixed = (field: PersonField): boolean => {
-    if (field === 'memberNo') return Boolean(before.memberNo);
-    return before.usesApp
-      ? !TERM_FIELDS.includes(field)
-      : IDENTITY.includes(field) && isAsImported(match);
-  };
-  const changes: Record<string, string> = {};
-  for (const [field, value] of Object.entries(row.fields) as [PersonField, string][]) {
-    const stored = before[field];
-    if (!isFixed(field) && value !== stored && value !== tidy(stored ?? '')) changes[field] = value;
-  }
-  return changes;
+/** What replacing would change beyond filling. */
+export function differencesIn({ filling, replacing }: Planned): Partial<PersonFields> {
+  const all = Object.entries(replacing?.changes ?? {}) as [PersonField, string | null][];
+  return Object.fromEntries(all.filter(([field, value]) => filling.changes[field] !== value));
 }
 
-/** A file does not undo what staff last decided here. It can only give a last day beyond any that she has had. Gives how many it kept. */
-async function keepDecisions(db: Reader, planned: Planned[]): Promise<number> {
-  const moved = planned.filter(({ before, changes }) => before?.expiresAt && changes.expiresAt);
-  const decided = await db
+async function listPasts(db: Reader, ids: string[]): Promise<[string, Past][]> {
+  const terms = await readTerms(db, ids);
+  const given = await db
     .selectFrom('membershipDecisions')
-    .select((eb) => ['profileId', eb.fn.max('expiresAt').as('latest')])
-    .where(
-      isIn(
-        'profileId',
-        moved.map(({ before }) => before?.id ?? ''),
-      ),
-    )
-    .where('kind', '<>', 'Rejected')
+    .select((eb) => ['profileId', eb.fn.max<PlainDate | null>('expiresAt').as('furthestDay')])
+    .where(isIn('profileId', ids))
+    // An undone import still counts, or the same file would do it again.
+    .where((eb) => eb('undoneAt', 'is', null).or('kind', '=', 'Imported'))
     .groupBy('profileId')
-    .having(sql`max("sequence")`, '=', sql`max("sequence") filter (where "kind" <> 'Imported')`)
     .execute();
-  const latest = new Map(decided.map((each) => [each.profileId, each.latest]));
-  const kept = moved.filter(
-    ({ before, changes }) => (changes.expiresAt ?? '') <= (latest.get(before?.id ?? '') ?? ''),
-  );
-  for (const { changes } of kept) {
-    delete changes.expiresAt;
-    delete changes.startsAt;
-  }
-  return kept.length;
+  const furthest = new Map(given.map((each) => [each.profileId, each.furthestDay]));
+  return ids.map((id) => [id, { terms: terms.get(id) ?? [], furthestDay: furthest.get(id) ?? '' }]);
 }
 
-/** A word more or less, or another order, is the same name. */
-function hasOtherName(planned: Planned): boolean {
-  const { before, row } = planned;
-  if (!before || before.fullName === row.fields.fullName || isAsImported(planned)) return false;
-  const [one = [], other = []] = [before.fullName, row.fields.fullName ?? ''].map((name) =>
-    searchable(name)
-      .split(/[\s,.-]+/)
-      .filter(Boolean),
-  );
-  return !one.every((word) => other.includes(word)) && !other.every((word) => one.includes(word));
+/** Only for those whose row gives other days than their record has. */
+async function readPasts(finder: Finder, matches: Match[]): Promise<Map<string, Past>> {
+  const ids = matches.flatMap(({ before, row: { fields } }) => {
+    const { startsAt = before?.startsAt, expiresAt = before?.expiresAt } = fields;
+    return before && (startsAt !== before.startsAt || expiresAt !== before.expiresAt)
+      ? before.id
+      : [];
+  });
+  return new Map(await finder.lookUp(ids, listPasts));
 }
 
-/** With another name and another phone, a mistyped number is likelier than so great a change. */
-function isSomeoneElse(planned: Planned): boolean {
-  const [before, { phone, email }] = [planned.before, planned.row.fields];
+function pastOf({ before }: Match, pasts: Map<string, Past>): Past {
+  if (!before) return NO_PAST;
+  const { id, startsAt, expiresAt } = before;
+  if (!expiresAt) return pasts.get(id) ?? NO_PAST;
   return (
-    Boolean(before?.phone && phone && before.phone !== phone) &&
-    (!email || email !== before?.email) &&
-    hasOtherName(planned)
+    pasts.get(id) ?? { terms: [{ startsAt, expiresAt, endReason: null }], furthestDay: expiresAt }
   );
 }
 
-function doubtAbout(planned: Planned, farAhead: PlainDate): string | undefined {
-  const {
-    before,
-    row,
-    changes: { expiresAt },
-  } = planned;
-  if (hasOtherName(planned)) return `Same person? The row says ${row.fields.fullName}`;
-  if (expiresAt && expiresAt < (before?.expiresAt ?? '')) return 'Her term gets shorter';
-  return expiresAt && expiresAt > farAhead ? 'Check the year of her last day' : undefined;
+function doubtAbout(match: Match, filling: Change, farAhead: PlainDate): string | undefined {
+  const { before, isKnown, neighbours, row } = match;
+  const { fullName = '' } = row.fields;
+  if (before && !isKnown && !isSameName(fullName, before.fullName))
+    return `Same person? The row says ${fullName}`;
+  for (const other of neighbours) {
+    const alike = whatIsAlike(row.fields, other);
+    if (alike.length > 0) return `May be here already, as ${other.fullName}: ${alike.join(', ')}`;
+  }
+  return (filling.changes.expiresAt ?? '') > farAhead
+    ? 'Check the year of her last day'
+    : undefined;
 }
 
-export async function planImport(ctx: Hub, rows: Row[]): Promise<Plan> {
-  const finder = new Finder(ctx.db.read);
-  const plan: Plan = {
-    added: [],
-    updated: [],
-    unchanged: 0,
-    finder,
-    notes: [],
-    refused: rows.filter(({ reasons }) => reasons.length > 0),
-  };
-  const planned: Planned[] = [];
-  for (const { row, before, isRepeat, refusal } of await matchRows(
-    finder,
-    rows.filter(({ reasons }) => reasons.length === 0),
-  )) {
-    if (refusal) plan.refused.push({ ...row, reasons: [refusal] });
-    else if (isRepeat) plan.unchanged++;
-    else {
-      const match = { row, before, importedAs: importKeyOf(row.fields) };
-      planned.push({ ...match, changes: changesIn(match) });
-    }
+/** Of new people in the file who share a phone, one may be the other under a longer name. */
+function doubtSharedPhones(rows: Planned[]): void {
+  const added = rows.filter(({ before }) => !before);
+  for (const [first, ...others] of groupBy(added, ({ row }) => row.fields.phone).values()) {
+    for (const other of others) other.doubt ??= `Row ${first.row.number} has the same phone`;
   }
-  const kept = await keepDecisions(ctx.db.read, planned);
-  if (kept > 0)
-    plan.notes.push(
-      `Rows whose last day is not used, because staff have decided another here: ${showCount(kept)}.`,
-    );
+}
 
-  const day = today(ctx);
+/** A row can have a number that someone else holds only if this file gives that person another. */
+function numberProblem({ numberHolder, before }: Match, renumbered: Set<string>): string[] {
+  if (!numberHolder || (before?.memberNo && renumbered.has(numberHolder.id))) return [];
+  return [
+    `Its member number is that of ${numberHolder.fullName}, who has another name. Correct the row, or the name or number on that person’s page.`,
+  ];
+}
+
+export async function planImport(ctx: Hub, all: Row[]): Promise<Plan> {
+  const [finder, day, digest] = [new Finder(ctx.db.read), today(ctx), createHash('sha256')];
   const farAhead = addYears(day, LONGEST_TERM_YEARS);
-  for (const each of planned) {
-    const reasons = reasonsFor(
-      implausible(each.changes, each.before, day, ctx.charity.callingCode),
-    );
-    if (isSomeoneElse(each))
-      reasons.push(
-        `It matches ${each.before?.fullName}, but has another name and phone. If it is she, correct the row or her page first.`,
-      );
-    each.doubt = doubtAbout(each, farAhead);
-    if (reasons.length > 0) plan.refused.push({ ...each.row, reasons });
-    else if (!each.before) plan.added.push(each);
-    else if (Object.keys(each.changes).length > 0) plan.updated.push(each);
-    else plan.unchanged++;
-  }
-  for (const list of [plan.added, plan.updated])
-    list.sort((a, b) => Number(!a.doubt) - Number(!b.doubt));
-  plan.refused.sort((a, b) => a.number - b.number);
-  return plan;
-}
-
-export function changedMeanwhile(): Refusal {
-  return noLongerApplies(
-    'Nothing was imported, because the people here or your choices changed meanwhile. Check, and try again.',
+  const matches = await matchRows(
+    finder,
+    all.filter(({ reasons }) => reasons.length === 0),
   );
+  const pasts = await readPasts(finder, matches);
+  const newNumbers = matches.flatMap(({ before, numberHolder, row }) =>
+    before || numberHolder ? [] : (row.fields.memberNo ?? []),
+  );
+  const erased = new Set(await finder.lookUp(newNumbers, listErased));
+  const renumbered = new Set(
+    matches.flatMap(({ before, row: { fields } }) =>
+      before && fields.memberNo && fields.memberNo !== before.memberNo ? before.id : [],
+    ),
+  );
+
+  const refused = all.filter(({ reasons }) => reasons.length > 0);
+  const plan = { rows: [] as Planned[], repeats: 0, refused, erased: [] as Row[], finder };
+  await mapInSteps(matches, (match) => {
+    const { row, before, importKey, isKnown, refusal, numberHolder } = match;
+    const { memberNo } = row.fields;
+    if (refusal) return refused.push({ ...row, reasons: [refusal] });
+    if (match.isRepeat) return plan.repeats++;
+    if (!before && !numberHolder && memberNo && erased.size > 0 && erased.has(erasedKey(memberNo)))
+      return plan.erased.push(row);
+
+    const change = (isReplacing: boolean): Change =>
+      changeFor(before, pastOf(match, pasts), row.fields, { isReplacing, today: day });
+    const filling = change(false);
+    const fullest = before ? change(true) : filling;
+    const reasons = [
+      ...numberProblem(match, renumbered),
+      ...reasonsFor(
+        implausible(
+          { ...fullest.changes, ...daysIfNew(row, fullest) },
+          before,
+          day,
+          ctx.charity.callingCode,
+        ),
+      ),
+    ];
+    if (reasons.length > 0) return refused.push({ ...row, reasons });
+    const changes = JSON.stringify([filling, before && fullest]);
+    const replacing =
+      before && JSON.stringify(filling) !== JSON.stringify(fullest) ? fullest : undefined;
+    // With her record where it would change, since the preview shows what is replaced.
+    digest.update(`${row.number} ${before?.id} ${changes} ${replacing && JSON.stringify(before)}`);
+    const doubt = doubtAbout(match, filling, farAhead);
+    return plan.rows.push({ row, before, importKey, isKnown, filling, replacing, doubt });
+  });
+  doubtSharedPhones(plan.rows);
+  refused.sort((a, b) => a.number - b.number);
+  return { ...plan, digest: digest.digest('base64url') };
 }
 
-/** Call it before the write, and what it gives inside. */
-export async function prepareImport(ctx: Hub, plan: Plan, staffId: string | null): Promise<Save> {
-  const save = prepareSave(ctx, [...plan.added, ...plan.updated], staffId);
-  // Whoever has waited for that is served now, and need not wait for the write as well.
-  await setTimeout(BREATH_MS);
-  return async (trx) => {
-    if (!(await plan.finder.wouldSeeTheSame(trx))) throw changedMeanwhile();
-    return save(trx);
-  };
-}
-
-export function summarise({ added, updated, unchanged, refused }: Plan): string {
-  const counts = {
-    added: added.length,
-    updated: updated.length,
-    unchanged,
-    refused: refused.length,
-  };
-  return Object.entries(counts)
-    .map(([what, count]) => `${showCount(count)} ${what}`)
-    .join(', ');
-}
-
-/** With dates spelled out. */
-export function describeChanges({ before, changes }: Planned): string[] {
-  return (Object.entries(changes) as [PersonField, string][])
-    .filter(([field]) => before ?? field !== 'fullName')
-    .map(([field, value]) => {
-      const was = before?.[field] ? ` (was ${showField(field, before[field])})` : '';
-      return `${FIELD_LABELS[field]}: ${showField(field, value)}${was}`;
-    });
+/** The row's own days are judged, unless they change nothing. */
+function daysIfNew({ fields }: Row, { changes }: Change): Partial<PersonFields> {
+  const { startsAt, expiresAt } = fields;
+  return changes.startsAt || changes.expiresAt ? { startsAt, expiresAt } : {};
 }

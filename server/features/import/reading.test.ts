@@ -244,7 +244,7 @@ test('a heading that may be about somebody else, or about her permit, is not gue
     'Email (Sponsor)',
     'Expiry date (WP)',
     'Renewal date (dd/mm/yy)',
-    'Card No',
+    'Permit card No',
   ];
   expect(guessColumns(headings)).toEqual(['fullName', 'phone', '', '', '', 'expiresAt', '']);
 });

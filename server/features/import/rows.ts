@@ -5,14 +5,13 @@ import { showCount } from '../../backoffice/parts';
 import { type Hub, today } from '../../platform/context';
 import { inSteps } from '../../platform/in-steps';
 import {
-  DATE_FIELDS,
-  FIELD_LABELS,
+  FIELDS,
   type PersonField,
   type PersonFields,
   type Problems,
   readFields,
 } from '../people/fields';
-import { type Column, COLUMN_LABELS, type Columns, faultIn } from './columns';
+import { type Column, COLUMNS, type Columns, faultIn } from './columns';
 import { type Calendar, type DateOrder, looksSwapped, readDate, weighDates } from './dates';
 import { ROWS_PER_STEP } from './limits';
 import { discreetly, type Table, type TableRow } from './table';
@@ -35,8 +34,11 @@ export type Reading =
   | { question: { about: 'columns' | 'dates'; text: string } };
 
 /** What people and spreadsheets write for "nothing". */
-const BLANK =
-  /^([-–—.?]+|#?n[/.]a\.?|nil|none|null|unknown|tb[acd]|pending|#(ref!|value!|name\?|div\/0!))$/i;
+const BLANK = /^([-–—.?]+|n[/.]a\.?|nil|none|null|unknown|tb[acd]|pending)$/i;
+
+/** A formula that failed, or a column too narrow when it was saved. Something was meant to be there. */
+const CELL_ERROR =
+  /^(#(n\/a|name\?|getting_data|(ref|value|div\/0|num|null|spill|calc)!|#{2,})|err:\d{3})$/i;
 
 const LANGUAGE_WORDS: [Language, RegExp][] = [
   ['en', /^(en\b|eng|inggris)/i],
@@ -52,12 +54,12 @@ function isBlank(cell: string, column: Column): boolean {
   // Nil and Na are names too.
   return !column.endsWith('Name')
     ? BLANK.test(cell) || /^na$/i.test(cell)
-    : /^(-+|#?n\/a)$/i.test(cell);
+    : /^(-+|n\/a)$/i.test(cell);
 }
 
 export function reasonsFor(problems: Problems): string[] {
   return Object.entries(problems).map(
-    ([field, problem]) => `${FIELD_LABELS[field as PersonField]} ${problem}.`,
+    ([field, problem]) => `${FIELDS[field as PersonField].label} ${problem}.`,
   );
 }
 
@@ -77,9 +79,13 @@ function readRow(
     return { ...row, fields: {}, problems: {}, reasons: [reason] };
   }
   const typed: Partial<Record<Column, string>> = {};
+  const errors: string[] = [];
   columns.forEach((column, index) => {
     const cell = row.cells[index];
-    if (column && cell && !isBlank(cell, column)) typed[column] = cell;
+    if (!column || !cell) return;
+    if (CELL_ERROR.test(cell))
+      errors.push(`${COLUMNS[column].label} is the error ${cell}. Mend the cell, or empty it.`);
+    else if (!isBlank(cell, column)) typed[column] = cell;
   });
   const { givenName = '', familyName = '', fullName = givenName, language } = typed;
   const dateProblems: Problems = {};
@@ -105,7 +111,7 @@ function readRow(
   if (/^\d{4}-\d\d-\d\dT/.test(fields.memberNo ?? ''))
     problems.memberNo = 'was made a date by Excel. Format the column as Text, and type it again';
 
-  const reasons = reasonsFor(problems);
+  const reasons = [...errors, ...reasonsFor(problems)];
   if (!fields.fullName && !problems.fullName) reasons.push('It has no name.');
   if (!typed.phone && !typed.email && !typed.memberNo)
     reasons.push('It needs a phone, an email or a member number.');
@@ -126,9 +132,17 @@ export async function readRows(
 ): Promise<Reading> {
   const fault = faultIn(columns);
   if (fault) return { question: { about: 'columns', text: fault } };
+  const numberColumn = columns.indexOf('memberNo');
+  const couldBePermits =
+    /^\W*(card|no\W*kartu)/i.test(table.headings[numberColumn] ?? '') &&
+    table.rows.some(({ cells }) => /^\d{8,9}$/.test(cells[numberColumn] ?? ''));
+  if (couldBePermits) {
+    const text = `“${table.headings[numberColumn]}” could hold work permit numbers, which are never kept whole. If they are member numbers, name the column “Member no.” in the file.`;
+    return { question: { about: 'columns', text } };
+  }
   const dates = new Set<string>();
   for (const [index, column] of columns.entries()) {
-    if (!DATE_FIELDS.some((field) => field === column)) continue;
+    if (!column || COLUMNS[column].type !== 'date') continue;
     const cells = table.rows.map((row) => row.cells[index] ?? '');
     for (const cell of [table.headings[index] ?? '', ...cells]) dates.add(cell);
     if (!chosen && looksSwapped([...new Set(cells)])) {
@@ -145,7 +159,7 @@ export async function readRows(
     rows.push(...step.map((row) => readRow(row, columns, calendar, ctx.charity.callingCode)));
 
   const used = columns.flatMap((column, index) =>
-    column ? `“${table.headings[index]}” as ${COLUMN_LABELS[column]}` : [],
+    column ? `“${table.headings[index]}” as ${COLUMNS[column].label}` : [],
   );
   const unused = table.headings.filter(
     (_, index) => !columns[index] && table.rows.some(({ cells }) => cells[index]),

@@ -1,5 +1,5 @@
 import { unguarded } from '../../platform/csv';
-import { CUT, tidy, withoutPermitNumbers } from '../people/fields';
+import { CUT, tidy, withoutPermitNumbers } from '../people/readers';
 import { countHeadings } from './columns';
 import {
   MAX_CELL_LENGTH,

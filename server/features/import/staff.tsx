@@ -1,6 +1,8 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
+import { plainCharacters } from '@contract/fields';
+
 import { staffAction } from '../../backoffice/action';
 import { sendDownload } from '../../backoffice/downloads';
 import { Input } from '../../backoffice/fields';
@@ -11,14 +13,23 @@ import { Section, showCount } from '../../backoffice/parts';
 import { sendBack, show } from '../../backoffice/render';
 import type { Context } from '../../platform/context';
 import { type CsvRow, toCsv } from '../../platform/csv';
-import { inSteps } from '../../platform/in-steps';
-import { type Column, COLUMN_LABELS, type Columns, guessColumns } from './columns';
+import { invalid } from '../../platform/errors';
+import { inSteps, mapInSteps } from '../../platform/in-steps';
+import { type Column, COLUMNS, type Columns, guessColumns } from './columns';
 import { DATE_ORDERS } from './dates';
 import { keepDraft, openDraft } from './drafts';
 import { MAX_BYTES, MAX_MB, MAX_ROWS, ROWS_PER_STEP, unreadable } from './limits';
-import { changedMeanwhile, planImport, prepareImport, summarise } from './plan';
+import { type Plan, planImport } from './plan';
 import { digestOf, IMPORT, Preview, type Upload } from './preview';
 import { isShifted, readRows, type Row } from './rows';
+import {
+  changedMeanwhile,
+  countPlanned,
+  numbersIn,
+  saveImport,
+  type Selection,
+  summarise,
+} from './saving';
 import { discreetly, readTable } from './table';
 
 /** Of a work permit's own number, which has no letters. */
@@ -32,7 +43,7 @@ async function readUpload(ctx: Context, values: FormValues): Promise<Upload | un
   const chosen = allValues(values, 'column');
   const choices = {
     columns: table.headings.map((_, index) =>
-      Object.hasOwn(COLUMN_LABELS, chosen[index] ?? '') ? (chosen[index] as Column) : '',
+      Object.hasOwn(COLUMNS, chosen[index] ?? '') ? (chosen[index] as Column) : '',
     ),
     order: DATE_ORDERS.find((order) => order === values.dates),
   };
@@ -50,6 +61,20 @@ async function readPlanned(ctx: Context, values: FormValues): Promise<Required<U
   if (!upload) throw unreadable(CHOOSE_FILE);
   if (!upload.plan) throw unreadable('Nothing was imported. Answer the question first.');
   return { ...upload, plan: upload.plan };
+}
+
+function readSelection(values: FormValues, { rows, refused, erased }: Plan): Selection {
+  const typed = plainCharacters(firstValue(values, 'skipRows') ?? '').match(/[^\s,;]+/g) ?? [];
+  const inFile = new Set(
+    [...rows.map(({ row }) => row), ...refused, ...erased].map((row) => row.number),
+  );
+  const unknown = typed.find((number) => !inFile.has(Number(number)));
+  if (unknown)
+    throw invalid({
+      skipRows: `“${unknown.slice(0, 20)}” is not the number of a row with a person.`,
+    });
+  const skipped = new Set([...typed, ...allValues(values, 'skipRow')].map(Number));
+  return { isReplacing: Boolean(values.replace), skipped };
 }
 
 function FileForm(): ReactElement {
@@ -74,7 +99,10 @@ function FileForm(): ReactElement {
             a member.
           </li>
           <li>You see what would change before anything is saved. Nobody is sent anything.</li>
-          <li>Someone who is here already is updated, and an empty cell erases nothing.</li>
+          <li>
+            For someone who is here already, it fills empty fields and extends her term. It replaces
+            nothing unless you tick that.
+          </li>
           <li>Of a work permit, only the last 4 characters are kept.</li>
         </ul>
       </Section>
@@ -128,19 +156,21 @@ export function importPages(staff: FastifyInstance, ctx: Context): void {
       };
     },
     isRedraw: ({ preview }) => preview === 'on',
-    async prepare({ values, staff: { id: staffId } }) {
+    async prepare({ values }) {
       const upload = await readPlanned(ctx, values);
-      return { upload, save: await prepareImport(ctx, upload.plan, staffId) };
+      return { upload, numbers: await numbersIn(upload.table, upload.choices.columns) };
     },
-    async run(trx, { values }, { upload, save }) {
+    async run(trx, { values, staff: { id: staffId } }, { upload, numbers }) {
       const { plan } = upload;
       if (values._previewed !== digestOf(upload, plan)) throw changedMeanwhile();
       if (plan.refused.length > 0 && !values.leaveOut)
         throw unreadable(
           'Nothing was imported. Mend the refused rows, or tick the box to leave them out.',
         );
-      await save(trx);
-      return { recordId: null, says: `Imported: ${summarise(plan)}.` };
+      const selection = readSelection(values, plan);
+      await saveImport(ctx, trx, plan, { ...selection, numbers, staffId });
+      const summary = summarise(countPlanned(plan, selection));
+      return { recordId: null, summary, says: `Imported: ${summary}.` };
     },
     next: () => '/staff/people',
     page: (_id, request) => importPage(ctx, request),
@@ -149,7 +179,7 @@ export function importPages(staff: FastifyInstance, ctx: Context): void {
   staff.post('/import/refused.csv', async (request, reply) => {
     try {
       const { table, choices, plan } = await readPlanned(ctx, readForm(request.body));
-      const lines = plan.refused.map((row) => [
+      const lines = await mapInSteps(plan.refused, (row) => [
         row.number,
         row.reasons.join(' '),
         ...refusedCells(row, choices.columns),

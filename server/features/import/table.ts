@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 import pLimit from 'p-limit';
 
-import { CUT } from '../people/fields';
+import { CUT } from '../people/readers';
 import { MAX_BYTES, READER_LIMITS, tooHeavy, tooLarge, unreadable } from './limits';
 import { fromParts } from './table-parts';
 

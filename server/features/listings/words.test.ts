@@ -82,12 +82,13 @@ test('a calendar file has every session, in her language, with typed text kept a
 
 test('the days that have something on are the charity’s, without what is over', async () => {
   for (const [startAt, endAt] of [
-    ['12T09:00', '12T10:00'],
+    ['12T09:00', '12T12:30'],
     ['13T00:00', '13T01:00'],
     ['13T23:00', '14T01:00'],
     ['20T07:00', '20T08:00'],
   ])
     await server.staff.activity({ startAt: `2027-06-${startAt}`, endAt: `2027-06-${endAt}` });
+  await server.travelTo('2027-06-12T12:30:00+08:00');
   expect((await server.guest.get('/activity-days')).body).toEqual([
     '2027-06-12T16:00:00.000Z',
     '2027-06-19T23:00:00.000Z',

@@ -1,145 +1,66 @@
-import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 
-import { type RawBuilder, sql } from 'kysely';
+import type { PlainDate } from '@contract/dates';
+import { canApply, nextTerm } from '@contract/membership';
+import type { NoticeKind } from '@contract/notice-kinds';
 
-import { addDays, addYears, type PlainDate } from '@contract/dates';
-import {
-  canApply,
-  hasTerm,
-  type Membership,
-  nextTerm,
-  RENEWAL_WINDOW_DAYS,
-} from '@contract/membership';
-
-import { showDate } from '../../backoffice/times';
 import { type Hub, today } from '../../platform/context';
-import type { Reader, Trx } from '../../platform/db/database';
-import { asTable, isIn } from '../../platform/db/lists';
-import type { ApplicationRow, DecisionRow, MembershipRow } from '../../platform/db/tables';
-import { invalid, noLongerApplies } from '../../platform/errors';
-import { getProfile } from '../accounts/service';
+import type { Trx } from '../../platform/db/database';
+import type { DecisionRow } from '../../platform/db/tables';
+import { noLongerApplies } from '../../platform/errors';
 import { tell } from '../notices/tell';
-import { takeMemberNos } from './numbers';
+import { type Decided, saveDecisions } from './history';
+import { claimMemberNo, takeMemberNos } from './numbers';
 import { getMembership } from './service';
-
-export const LONGEST_TERM_YEARS = 5;
-
-export type Decision = DecisionRow & { staffName: string | null; staffEmail: string | null };
-
-/** All that staff decide by. */
-export interface MembershipFile {
-  membership: Membership;
-  /** The one that waits, if one does. */
-  application: ApplicationRow | undefined;
-  /** Latest first. */
-  decisions: Decision[];
-}
-
-export async function getMembershipFile(
-  ctx: Hub,
-  db: Reader,
-  profileId: string,
-): Promise<MembershipFile> {
-  await getProfile(db, profileId);
-  return {
-    membership: await getMembership(ctx, db, profileId),
-    application: await db
-      .selectFrom('applications')
-      .selectAll()
-      .where('profileId', '=', profileId)
-      .executeTakeFirst(),
-    decisions: await db
-      .selectFrom('membershipDecisions')
-      .leftJoin('staff', 'staff.id', 'staffId')
-      .selectAll('membershipDecisions')
-      .select(['name as staffName', 'email as staffEmail'])
-      .where('profileId', '=', profileId)
-      .orderBy('sequence', 'desc')
-      .execute(),
-  };
-}
+import {
+  detailsOf,
+  type MembershipState,
+  readState,
+  type SentApplication,
+  waitingIn,
+  withTerms,
+} from './state';
+import { checkLastDay, corrected, ended, withNewTerm } from './terms';
 
 /** Who decides about whom. Nobody is known for a command on the server. */
 export type Case = Pick<DecisionRow, 'profileId' | 'staffId'>;
 
-/** The statement that adds one for each of `terms`, which names nobody twice. */
-export function newDecisions(
-  terms: Pick<DecisionRow, 'profileId' | 'startsAt' | 'expiresAt'>[],
-  {
-    kind,
-    staffId,
-    reason,
-    decidedAt,
-  }: Pick<DecisionRow, 'kind' | 'staffId' | 'reason' | 'decidedAt'>,
-): RawBuilder<unknown> {
-  return sql`insert into "membershipDecisions" ("profileId", "startsAt", "expiresAt", "kind", "staffId", "reason", "decidedAt", "sequence")
-    select "given".*, ${kind}, ${staffId}, ${reason}, ${decidedAt},
-      (select coalesce(max("sequence"), 0) + 1 from "membershipDecisions" where "profileId" = "given"."profileId")
-    from ${asTable(terms, ['profileId', 'startsAt', 'expiresAt'])}`;
-}
-
-async function record(
+async function decide(
   ctx: Hub,
   trx: Trx,
-  about: Case,
-  kind: DecisionRow['kind'],
-  changes: Partial<MembershipRow>,
+  { profileId, staffId }: Case,
+  decided: Omit<Decided, 'profileId'>,
+  news: NoticeKind | false,
 ): Promise<void> {
-  await trx
-    .insertInto('memberships')
-    .values({ id: randomUUID(), profileId: about.profileId, status: 'None', ...changes })
-    .onConflict((conflict) => conflict.column('profileId').doUpdateSet(changes))
-    .execute();
-  const { rejectReason: reason = null, startsAt = null, expiresAt = null } = changes;
-  await newDecisions([{ ...about, startsAt, expiresAt }], {
-    ...about,
-    kind,
-    reason,
-    decidedAt: ctx.now(),
-  }).execute(trx);
+  await saveDecisions(trx, [{ ...decided, profileId }], { staffId, now: ctx.now() });
+  if (news) await tell(trx, profileId, { kind: news }, ctx.now());
 }
 
-async function takeApplication(trx: Trx, profileId: string): Promise<ApplicationRow> {
-  const application = await trx
-    .deleteFrom('applications')
-    .where('profileId', '=', profileId)
-    .returningAll()
-    .executeTakeFirst();
+function requireWaiting(state: MembershipState): SentApplication {
+  const application = waitingIn(state);
   if (!application) throw noLongerApplies('No application of hers is waiting.');
   return application;
-}
-
-function checkTerm(startsAt: PlainDate, expiresAt: PlainDate): void {
-  const start = `The term starts on ${showDate(startsAt)}`;
-  if (expiresAt < startsAt) throw invalid({ expiresAt: `${start}, so it cannot end earlier.` });
-  if (expiresAt > addYears(startsAt, LONGEST_TERM_YEARS)) {
-    throw invalid({
-      expiresAt: `${start}, and cannot be over ${LONGEST_TERM_YEARS} years long. Check the year.`,
-    });
-  }
 }
 
 async function startTerm(
   ctx: Hub,
   trx: Trx,
   about: Case,
+  before: MembershipState,
   lastDay: PlainDate | undefined,
-  application?: ApplicationRow,
 ): Promise<string> {
-  const membership = await getMembership(ctx, trx, about.profileId);
-  const term = nextTerm(membership.expiresAt, today(ctx));
-  const expiresAt = lastDay ?? term.expiresAt;
-  checkTerm(term.startsAt, expiresAt);
-  const memberNo = membership.memberNo ?? (await takeMemberNos(trx, 1)).join();
-  await record(ctx, trx, about, 'Approved', {
-    ...application,
-    status: 'Active',
+  const usual = nextTerm(before.terms.at(-1)?.expiresAt ?? null, today(ctx));
+  const days = { ...usual, expiresAt: lastDay ?? usual.expiresAt };
+  checkLastDay(days, today(ctx));
+  const memberNo = before.memberNo ?? (await takeMemberNos(trx, 1)).join();
+  const after = {
+    ...before,
+    ...detailsOf(waitingIn(before) ?? before),
     memberNo,
-    startsAt: term.startsAt,
-    expiresAt,
-    rejectReason: null,
-  });
-  await tell(trx, about.profileId, { kind: 'MembershipApproved' }, ctx.now());
+    terms: withNewTerm(before.terms, days),
+    application: null,
+  };
+  await decide(ctx, trx, about, { kind: 'Approved', before, after, days }, 'MembershipApproved');
   return memberNo;
 }
 
@@ -150,7 +71,9 @@ export async function approve(
   about: Case,
   lastDay?: PlainDate,
 ): Promise<string> {
-  return startTerm(ctx, trx, about, lastDay, await takeApplication(trx, about.profileId));
+  const before = await readState(trx, about.profileId);
+  requireWaiting(before);
+  return startTerm(ctx, trx, about, before, lastDay);
 }
 
 /** At the desk, with no application, whenever she could have sent one. Gives her member number. */
@@ -162,72 +85,59 @@ export async function admitMember(
 ): Promise<string> {
   if (!canApply(await getMembership(ctx, trx, about.profileId), today(ctx)))
     throw noLongerApplies('She has an application waiting, or it is too early to renew.');
-  return startTerm(ctx, trx, about, lastDay);
-}
-
-/** For when she turns out to have a term already. Near its end, her application stays, as a renewal. */
-export async function settleApplications(ctx: Hub, trx: Trx, profileIds: string[]): Promise<void> {
-  const settled = await trx
-    .selectFrom('applications')
-    .innerJoin('memberships', 'memberships.profileId', 'applications.profileId')
-    .select('applications.profileId')
-    .where(isIn('applications.profileId', profileIds))
-    .where('expiresAt', '>', addDays(today(ctx), RENEWAL_WINDOW_DAYS))
-    .execute();
-  for (const { profileId } of settled) {
-    const application = await takeApplication(trx, profileId);
-    await trx
-      .updateTable('memberships')
-      .set(application)
-      .where('profileId', '=', profileId)
-      .execute();
-  }
+  return startTerm(ctx, trx, about, await readState(trx, about.profileId), lastDay);
 }
 
 /** A rejected renewal leaves the running term, and the approved details, alone. */
-export async function reject(ctx: Hub, trx: Trx, about: Case, rejectReason: string): Promise<void> {
-  const { status } = await getMembership(ctx, trx, about.profileId);
-  await takeApplication(trx, about.profileId);
-  await record(ctx, trx, about, 'Rejected', {
-    rejectReason,
-    ...(status === 'Pending' && { status: 'Rejected' }),
-  });
-  await tell(trx, about.profileId, { kind: 'MembershipRejected' }, ctx.now());
+export async function reject(ctx: Hub, trx: Trx, about: Case, reason: string): Promise<void> {
+  const before = await readState(trx, about.profileId);
+  const after = { ...before, application: { ...requireWaiting(before), rejectReason: reason } };
+  await decide(ctx, trx, about, { kind: 'Rejected', before, after, reason }, 'MembershipRejected');
 }
 
-/** Also takes back an ending, or a renewal that was approved by mistake. */
-export async function correctLastDay(
+export interface Correction {
+  /** Counted from her first. Left out, her latest. */
+  term?: number;
+  startsAt?: PlainDate;
+  expiresAt: PlainDate;
+}
+
+export async function correctTerm(
   ctx: Hub,
   trx: Trx,
   about: Case,
-  expiresAt: PlainDate,
+  given: Correction,
 ): Promise<void> {
-  const { membership, decisions } = await getMembershipFile(ctx, trx, about.profileId);
-  if (!hasTerm(membership.status)) throw noLongerApplies('She has no term to correct.');
-  const start = membership.startsAt ?? today(ctx);
-  const startsAt = expiresAt < start && start > today(ctx) ? today(ctx) : start;
-  checkTerm(startsAt, expiresAt);
-  const wasEnded = decisions[0]?.kind === 'Ended';
-  await record(ctx, trx, about, 'Corrected', {
-    startsAt,
-    expiresAt,
-    ...(wasEnded && { rejectReason: null }),
-  });
+  const before = await readState(trx, about.profileId);
+  if (before.terms.length === 0) throw noLongerApplies('She has no term to correct.');
+  const index = (given.term ?? before.terms.length) - 1;
+  const terms = corrected(before.terms, index, given, today(ctx));
+  if (isDeepStrictEqual(terms, before.terms)) return;
+  const hasNewLastDay = terms.at(-1)?.expiresAt !== before.terms.at(-1)?.expiresAt;
+  const after = hasNewLastDay ? withTerms(before, terms, today(ctx)) : { ...before, terms };
+  const decided = { kind: 'Corrected', before, after, days: terms[index] ?? terms.at(-1) } as const;
+  await decide(ctx, trx, about, decided, hasNewLastDay && 'MembershipChanged');
 }
 
-/** Yesterday becomes her last day, so she is Expired at once and may apply again. */
+/** She is Expired at once, and may apply again. */
 export async function endMembership(
   ctx: Hub,
   trx: Trx,
   about: Case,
   reason: string,
 ): Promise<void> {
-  const { status, startsAt } = await getMembership(ctx, trx, about.profileId);
-  if (status !== 'Active') throw noLongerApplies('She is not a member now.');
-  const expiresAt = addDays(today(ctx), -1);
-  await record(ctx, trx, about, 'Ended', {
-    startsAt: startsAt && startsAt < expiresAt ? startsAt : expiresAt,
-    expiresAt,
-    rejectReason: reason,
-  });
+  const before = await readState(trx, about.profileId);
+  if ((before.terms.at(-1)?.expiresAt ?? '') < today(ctx))
+    throw noLongerApplies('She is not a member now.');
+  const after = withTerms(before, ended(before.terms, today(ctx), reason), today(ctx));
+  const decided = { kind: 'Ended', before, after, reason, days: after.terms.at(-1) } as const;
+  await decide(ctx, trx, about, decided, 'MembershipChanged');
+}
+
+export async function renumber(ctx: Hub, trx: Trx, about: Case, memberNo: string): Promise<void> {
+  const before = await readState(trx, about.profileId);
+  if (memberNo === before.memberNo) return;
+  await claimMemberNo(trx, memberNo, about.profileId);
+  const decided = { kind: 'Renumbered', before, after: { ...before, memberNo } } as const;
+  await decide(ctx, trx, about, decided, before.terms.length > 0 && 'MembershipChanged');
 }

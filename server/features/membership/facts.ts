@@ -4,7 +4,10 @@ import { BY_COMMAND } from '../../backoffice/log';
 import type { Shown } from '../../backoffice/shown';
 import { showDate, showTime } from '../../backoffice/times';
 import { nameOf } from '../../backoffice/viewer';
-import type { Decision, MembershipFile } from './decisions';
+import type { OrNull } from '../../platform/db/tables';
+import type { Decision, MembershipFile } from './history';
+import { detailsOf, waitingIn } from './state';
+import type { Days } from './terms';
 
 /** By the names that staff read. */
 export function describeDetails(
@@ -19,13 +22,23 @@ export function describeDetails(
   };
 }
 
-export function describeDecision({ kind, reason, startsAt, expiresAt }: Decision): string {
+export function describeDays({ startsAt, expiresAt }: OrNull<Days>): string {
+  if (startsAt && expiresAt && startsAt > expiresAt)
+    return `ended on its first day, ${showDate(startsAt)}`;
+  return `${startsAt ? `${showDate(startsAt)} ` : ''}through ${showDate(expiresAt)}`;
+}
+
+export function describeDecision(decision: Decision): string {
+  const { kind, reason, memberNo } = decision;
+  const days = describeDays(decision);
   return {
-    Approved: `Approved, ${showDate(startsAt)} through ${showDate(expiresAt)}`,
+    Approved: `Approved, ${days}`,
     Rejected: `Rejected: ${reason}`,
-    Corrected: `Last day corrected to ${showDate(expiresAt)}`,
-    Imported: `From the charity’s records, ${startsAt ? `${showDate(startsAt)} ` : ''}through ${showDate(expiresAt)}`,
+    Corrected: `Term corrected to ${days}`,
+    Imported: `From the charity’s records, ${days}`,
     Ended: `Ended: ${reason}`,
+    Renumbered: `Member number set to ${memberNo}`,
+    Joined: 'Two records of hers were joined',
   }[kind];
 }
 
@@ -35,22 +48,36 @@ export function whoDecided({ staffName, staffEmail, decidedAt }: Decision, zone:
   return `${who}, ${showTime(decidedAt, zone)}`;
 }
 
+export function whoUndid(
+  { undoerName, undoerEmail, undoneAt }: Decision,
+  zone: string,
+): string | null {
+  const who = nameOf({ name: undoerName, email: undoerEmail ?? '' });
+  return undoneAt && `Undone by ${who}, ${showTime(undoneAt, zone)}`;
+}
+
 export function membershipFacts(
-  { membership, application, decisions }: MembershipFile,
+  { membership, state, decisions }: MembershipFile,
   zone: string,
 ): Shown {
-  const details = Object.entries(describeDetails(application ?? membership));
+  const application = waitingIn(state);
+  const details = describeDetails({ ...membership, ...detailsOf(application ?? state) });
   return {
     ...Object.fromEntries(
       decisions.map((decision) => [
         `decision${decision.sequence}`,
-        { label: whoDecided(decision, zone), text: describeDecision(decision) },
+        {
+          label: whoUndid(decision, zone) ?? whoDecided(decision, zone),
+          text: describeDecision(decision) + (decision.undoneAt ? ' (undone)' : ''),
+        },
       ]),
     ),
     application: {
       label: 'Application',
       text: application ? `Sent ${showTime(application.appliedAt, zone)}` : 'None is waiting',
     },
-    ...Object.fromEntries(details.map(([label, text]) => [label, { label, text: text ?? '' }])),
+    ...Object.fromEntries(
+      Object.entries(details).map(([label, text]) => [label, { label, text: text ?? '' }]),
+    ),
   };
 }

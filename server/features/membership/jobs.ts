@@ -4,6 +4,7 @@ import { RENEWAL_WINDOW_DAYS } from '@contract/membership';
 import { localNow, today } from '../../platform/context';
 import type { Sweep } from '../../platform/jobs/jobs';
 import { tellOnce } from '../notices/tell';
+import { IS_LATEST, IS_WAITING } from './service';
 
 // It is no reason to wake her.
 const DAYTIME = { fromHour: 9, untilHour: 20 };
@@ -12,7 +13,7 @@ const DAYTIME = { fromHour: 9, untilHour: 20 };
 export const announceRenewals: Sweep = async (ctx) => {
   const { hour } = localNow(ctx);
   if (hour < DAYTIME.fromHour || hour >= DAYTIME.untilHour) return;
-  const active = ctx.db.read.selectFrom('memberships').where('status', '=', 'Active');
+  const active = ctx.db.read.selectFrom('terms').where(IS_LATEST);
   const lastDays = await active
     .select('expiresAt')
     .distinct()
@@ -22,7 +23,9 @@ export const announceRenewals: Sweep = async (ctx) => {
     const members = active
       .select('profileId')
       .where('expiresAt', '=', expiresAt)
-      .where('profileId', 'not in', (eb) => eb.selectFrom('applications').select('profileId'));
+      .where('profileId', 'not in', (eb) =>
+        eb.selectFrom('applications').select('profileId').where(IS_WAITING),
+      );
     await tellOnce(ctx, members, { kind: 'RenewalOpen', key: `RenewalOpen ${expiresAt}` });
   }
 };

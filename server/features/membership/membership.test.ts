@@ -188,7 +188,7 @@ describe('a member through 2028-06-11', () => {
       201,
     ]);
     expect(await herPage()).toMatch(
-      /corrected to 11 Jun 2028.*Ended: Approved by mistake.*Approved, 12 Jun 2027/,
+      /corrected to 12 Jun 2027 through 11 Jun 2028.*Ended: Approved by mistake.*Approved, 12 Jun 2027/,
     );
   });
 

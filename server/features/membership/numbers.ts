@@ -1,8 +1,10 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import { increment } from '../../platform/db/counters';
-import type { Trx } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
+import { invalid } from '../../platform/errors';
+import { sha256 } from '../../platform/secrets';
 
 export function formatMemberNo(serial: number): string {
   return `M${String(serial).padStart(5, '0')}`;
@@ -32,4 +34,64 @@ export async function reserveMemberNos(trx: Trx, memberNos: string[]): Promise<v
     0,
   );
   await increment(trx, 'memberNo', Math.max(highest - (await increment(trx, 'memberNo', 0)), 0));
+}
+
+/** Excel drops leading zeros, so 417 is the same as 00417. */
+export function withoutZeros(memberNo: string): string {
+  return numberKey(memberNo).replace(/^0+/, '');
+}
+
+export function erasedKey(memberNo: string): string {
+  return sha256(`memberNo ${withoutZeros(memberNo)}`);
+}
+
+export async function retireMemberNo(trx: Trx, memberNo: string): Promise<void> {
+  await trx
+    .insertInto('erasedNumbers')
+    .values({ hash: erasedKey(memberNo) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** Gives their `erasedKey`s. */
+export async function listErased(db: Reader, memberNos: string[]): Promise<string[]> {
+  const rows = await db
+    .selectFrom('erasedNumbers')
+    .select('hash')
+    .where(isIn('hash', memberNos.map(erasedKey)))
+    .orderBy('hash')
+    .execute();
+  return rows.map(({ hash }) => hash);
+}
+
+const LONGEST_NUMBER = 10;
+
+/** As it is written and, if it is all digits, with any other count of leading zeros. */
+export function spellingsOf(memberNo: string): string[] {
+  const digits = /^0*(\d+)$/.exec(memberNo)?.[1];
+  if (!digits) return [memberNo];
+  const lengths = Array.from({ length: LONGEST_NUMBER }, (_, index) => index + 1);
+  return [memberNo, ...lengths.map((length) => digits.padStart(length, '0'))];
+}
+
+/** Anyone but `profileId` who has this number. */
+export function findHolder(
+  db: Reader,
+  memberNo: string,
+  profileId = '',
+): Promise<{ fullName: string; memberNo: string | null } | undefined> {
+  return db
+    .selectFrom('profiles')
+    .innerJoin('memberships', 'memberships.profileId', 'profiles.id')
+    .select(['fullName', 'memberNo'])
+    .where(hasNumberIn(spellingsOf(memberNo)))
+    .where('profiles.id', '<>', profileId)
+    .executeTakeFirst();
+}
+
+/** For a number that staff typed. Refuses one that is taken. */
+export async function claimMemberNo(trx: Trx, memberNo: string, profileId?: string): Promise<void> {
+  const holder = await findHolder(trx, memberNo, profileId);
+  if (holder) throw invalid({ memberNo: `${holder.fullName} has the number ${holder.memberNo}.` });
+  await reserveMemberNos(trx, [memberNo]);
 }

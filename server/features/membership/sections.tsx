@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import type { PlainDate } from '@contract/dates';
 import {
   canApply,
-  hasTerm,
   type MemberDetails,
   type Membership,
   type MembershipStatus,
@@ -15,8 +14,10 @@ import { Confirm, Form } from '../../backoffice/form';
 import { Facts, Phone, Section, Tag, type Tone } from '../../backoffice/parts';
 import type { Shown } from '../../backoffice/shown';
 import { showDate, showTime } from '../../backoffice/times';
-import type { MembershipFile } from './decisions';
-import { describeDecision, describeDetails, membershipFacts, whoDecided } from './facts';
+import { describeDetails, membershipFacts } from './facts';
+import type { MembershipFile } from './history';
+import { History, Terms } from './history-sections';
+import { detailsOf, waitingIn } from './state';
 
 export const MAX_REASON = 500;
 
@@ -36,7 +37,7 @@ interface Props {
   today: PlainDate;
 }
 
-interface PartProps extends Props {
+export interface PartProps extends Props {
   /** Her page's address. */
   person: string;
   shown: Shown;
@@ -75,15 +76,17 @@ export function LastDayField({
 }
 
 function Waiting({
-  file: { membership, application },
+  file: { membership, state },
   zone,
   today,
   person,
   shown,
 }: PartProps): ReactElement | null {
+  const application = waitingIn(state);
   if (!application) return null;
-  const [approved, applied] = [describeDetails(membership), describeDetails(application)];
-  const details = Object.entries(detailFacts(application)).map(([name, value]) => [
+  const sent = { ...membership, ...detailsOf(application) };
+  const [approved, applied] = [describeDetails(membership), describeDetails(sent)];
+  const details = Object.entries(detailFacts(sent)).map(([name, value]) => [
     name,
     <>
       {value}
@@ -124,12 +127,7 @@ function Waiting({
   );
 }
 
-function Standing({
-  file: { membership, application },
-  today,
-  person,
-  shown,
-}: PartProps): ReactElement {
+function Standing({ file: { membership, state }, today, person, shown }: PartProps): ReactElement {
   const { status, renewalPending, memberNo, expiresAt } = membership;
   return (
     <Section title="Membership">
@@ -143,7 +141,7 @@ function Standing({
           ),
           'Member number': memberNo,
           'Last day': showDate(expiresAt),
-          ...((expiresAt || !application) && detailFacts(membership)),
+          ...((expiresAt || !waitingIn(state)) && detailFacts(membership)),
         }}
       />
       {canApply(membership, today) && (
@@ -157,17 +155,16 @@ function Standing({
           <LastDayField after={expiresAt} today={today} />
         </Confirm>
       )}
-      {hasTerm(membership.status) && (
-        <Confirm
-          summary="Correct her last day"
-          action={`${person}/last-day`}
-          button="Save her last day"
-          tone="outline"
-          shown={shown}
-        >
-          <Input name="expiresAt" label="Her last day" type="date" required />
-        </Confirm>
-      )}
+      <Confirm
+        summary={memberNo ? 'Correct her member number' : 'Enter a member number that she has'}
+        action={`${person}/member-no`}
+        button="Save her number"
+        tone="outline"
+        shown={shown}
+        initial={{ memberNo: memberNo ?? '' }}
+      >
+        <Input name="memberNo" label="Her number" autoComplete="off" required />
+      </Confirm>
       {status === 'Active' && (
         <Confirm
           summary="End her membership"
@@ -194,20 +191,8 @@ export function MembershipSections(props: Props): ReactElement {
     <>
       <Waiting {...parts} />
       <Standing {...parts} />
-      {file.decisions.length > 0 && (
-        <Section title="Membership history">
-          <ul className="rows">
-            {file.decisions.map((decision) => (
-              <li key={decision.sequence}>
-                <div className="prose">
-                  {describeDecision(decision)}
-                  <small>{whoDecided(decision, zone)}</small>
-                </div>
-              </li>
-            ))}
-          </ul>
-        </Section>
-      )}
+      <Terms {...parts} />
+      <History {...parts} />
     </>
   );
 }

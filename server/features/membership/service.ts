@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { sql } from 'kysely';
 
 import type { Instant, PlainDate } from '@contract/dates';
@@ -8,16 +6,25 @@ import {
   canApply,
   type EmergencyContact,
   type Membership,
-  statusOn,
+  type MembershipCard,
 } from '@contract/membership';
 
 import { type Hub, today } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
-import type { Reader } from '../../platform/db/database';
-import type { MembershipRow } from '../../platform/db/tables';
+import type { Reader, Trx } from '../../platform/db/database';
+import type { ApplicationRow, Flag, MembershipRow, OrNull, Term } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
+import { type AppliedDetails, detailsOf, readState, saveStates } from './state';
+
+// Written into the SQL, because a partial index is not used for a bound value.
+export const IS_LATEST = sql<boolean>`"isLatest" = 1`;
+export const IS_WAITING = sql<boolean>`"rejectReason" is null`;
+
+/** For a query of her membership and latest term. A term with no days has no first day. */
+export const FIRST_DAY = sql<PlainDate | null>`case when "terms"."expiresAt" is null then "joinedOn"
+  when "terms"."startsAt" <= "terms"."expiresAt" then "terms"."startsAt" end`;
 
 const NOT_APPLIED: Omit<Membership, 'profileId'> = {
   id: null,
@@ -35,23 +42,59 @@ const NOT_APPLIED: Omit<Membership, 'profileId'> = {
   rejectReason: null,
 };
 
-const membershipOf = compiled<
-  { profileId: string },
-  MembershipRow & { waitingSince: Instant | null }
->((db, slot) =>
+interface Stored
+  extends
+    Omit<MembershipRow, 'joinedOn' | 'termsAgreedAt'>,
+    OrNull<Term & Pick<ApplicationRow, 'isRenewal' | 'rejectReason'>> {
+  sentDateOfBirth: string | null;
+  sentDistrict: string | null;
+  sentPermit: string | null;
+}
+
+const membershipOf = compiled<{ profileId: string }, Stored>((db, slot) =>
   db
     .selectFrom('memberships')
-    .leftJoin('applications', 'applications.profileId', 'memberships.profileId')
-    .selectAll('memberships')
-    .select('applications.appliedAt as waitingSince')
+    .leftJoin('applications as sent', 'sent.profileId', 'memberships.profileId')
+    .leftJoin('terms', (join) =>
+      join.onRef('terms.profileId', '=', 'memberships.profileId').on(IS_LATEST),
+    )
+    .select(['id', 'memberships.profileId', 'memberNo', 'memberships.appliedAt'])
+    .select(['memberships.dateOfBirth', 'memberships.employerDistrict', 'memberships.permitLast4'])
+    .select(['emergencyName', 'emergencyPhone', FIRST_DAY.as('startsAt'), 'expiresAt', 'endReason'])
+    .select(['isRenewal', 'rejectReason', 'sent.dateOfBirth as sentDateOfBirth'])
+    .select(['sent.employerDistrict as sentDistrict', 'sent.permitLast4 as sentPermit'])
     .where('memberships.profileId', '=', slot('profileId')),
 );
+
+/** Her status is not stored. It follows from her latest term and her last application. */
+function standingOn(
+  { expiresAt, endReason, isRenewal, rejectReason }: Stored,
+  day: PlainDate,
+): Pick<MembershipCard, 'status' | 'renewalPending' | 'rejectReason'> {
+  const isWaiting = isRenewal !== null && rejectReason === null;
+  const isMember = expiresAt !== null && expiresAt >= day;
+  if (!isMember && isRenewal === 0)
+    return { status: isWaiting ? 'Pending' : 'Rejected', renewalPending: false, rejectReason };
+  return {
+    status: isMember ? 'Active' : expiresAt ? 'Expired' : 'None',
+    renewalPending: isWaiting,
+    rejectReason: rejectReason ?? endReason,
+  };
+}
 
 export async function getMembership(ctx: Hub, db: Reader, profileId: string): Promise<Membership> {
   const [row] = await membershipOf(db, { profileId });
   if (!row) return { ...NOT_APPLIED, profileId };
-  const renewalPending = row.waitingSince !== null && row.status === 'Active';
-  return { ...row, status: statusOn(row, today(ctx)), renewalPending };
+  const lastSent: AppliedDetails = {
+    dateOfBirth: row.sentDateOfBirth,
+    employerDistrict: row.sentDistrict,
+    permitLast4: row.sentPermit,
+  };
+  return {
+    ...row,
+    ...standingOn(row, today(ctx)),
+    lastSent: row.isRenewal === null ? undefined : lastSent,
+  };
 }
 
 export async function requireMember(ctx: Hub, db: Reader, profileId: string): Promise<void> {
@@ -59,32 +102,34 @@ export async function requireMember(ctx: Hub, db: Reader, profileId: string): Pr
   if (status !== 'Active') throw new Refusal('MEMBERS_ONLY');
 }
 
-export function apply(
-  ctx: Hub,
+async function setEmergencyContact(
+  trx: Trx,
   profileId: string,
-  { agreeToTerms: _, ...details }: Application,
-): Promise<Membership> {
+  { emergencyName, emergencyPhone }: EmergencyContact,
+): Promise<void> {
+  await trx
+    .updateTable('memberships')
+    .set({ emergencyName, emergencyPhone })
+    .where('profileId', '=', profileId)
+    .execute();
+}
+
+export function apply(ctx: Hub, profileId: string, form: Application): Promise<Membership> {
   return ctx.db.write(async (trx) => {
     const current = await getMembership(ctx, trx, profileId);
     if (!canApply(current, today(ctx))) throw new Refusal('NOT_ALLOWED');
+    const before = await readState(trx, profileId);
     const sent = { appliedAt: ctx.now(), termsAgreedAt: ctx.now() };
-    await trx
-      .insertInto('applications')
-      .values({ ...details, ...sent, profileId })
-      .execute();
-
-    const standing = {
+    const isRenewal: Flag = current.status === 'Active' ? 1 : 0;
+    const after = {
+      ...before,
       ...sent,
-      status: current.status === 'Active' ? 'Active' : 'Pending',
-      rejectReason: null,
-    } as const;
-    // Details that staff have approved stand until they approve others.
-    const changes = current.expiresAt ? standing : { ...standing, ...details };
-    await trx
-      .insertInto('memberships')
-      .values({ ...standing, ...details, id: randomUUID(), profileId })
-      .onConflict((conflict) => conflict.column('profileId').doUpdateSet(changes))
-      .execute();
+      // Details that staff have approved stand until they approve others.
+      ...detailsOf(current.expiresAt ? before : form),
+      application: { ...detailsOf(form), ...sent, isRenewal, rejectReason: null },
+    };
+    await saveStates(trx, [{ profileId, before, after }]);
+    await setEmergencyContact(trx, profileId, form);
     return getMembership(ctx, trx, profileId);
   });
 }
@@ -99,13 +144,7 @@ export function changeEmergencyContact(
     const membership = { ...(await getMembership(ctx, trx, profileId)), ...changes };
     const { id, emergencyName, emergencyPhone } = membership;
     if (!id || !emergencyName || !emergencyPhone) throw new Refusal('NOT_ALLOWED');
-    for (const table of ['memberships', 'applications'] as const) {
-      await trx
-        .updateTable(table)
-        .set({ emergencyName, emergencyPhone })
-        .where('profileId', '=', profileId)
-        .execute();
-    }
+    await setEmergencyContact(trx, profileId, { emergencyName, emergencyPhone });
     return membership;
   });
 }
@@ -118,9 +157,10 @@ export interface Applicant extends Contact {
 export function listApplicants(db: Reader, { limit, offset }: Slice): Promise<Applicant[]> {
   return db
     .selectFrom('applications')
-    .innerJoin('memberships', 'memberships.profileId', 'applications.profileId')
     .innerJoin('profiles', 'profiles.id', 'applications.profileId')
+    .leftJoin('terms', (join) => join.onRef('terms.profileId', '=', 'profiles.id').on(IS_LATEST))
     .select([...CONTACT_COLUMNS, 'applications.appliedAt', 'expiresAt'])
+    .where(IS_WAITING)
     .orderBy('applications.appliedAt')
     .orderBy('applications.profileId')
     .limit(limit)
@@ -134,6 +174,7 @@ export async function nextApplicant(db: Reader, profileId: string): Promise<stri
   const next = await db
     .selectFrom('applications')
     .select('profileId')
+    .where(IS_WAITING)
     .orderBy(sql`("appliedAt", "profileId") < (${hers?.appliedAt ?? ''}, ${profileId})`)
     .orderBy('appliedAt')
     .orderBy('profileId')

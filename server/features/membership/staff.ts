@@ -4,30 +4,33 @@ import { z } from 'zod';
 import { plainDate, text } from '@contract/fields';
 
 import { type StaffAction, staffAction } from '../../backoffice/action';
-import type { FormValues } from '../../backoffice/form-state';
+import { firstValue, type FormValues } from '../../backoffice/form-state';
 import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import { parseInput } from '../../platform/errors';
 import { optional } from '../../platform/optional-field';
 import { getProfileRow } from '../accounts/service';
+import { requireField } from '../people/fields';
 import {
   admitMember,
   approve,
   type Case,
-  correctLastDay,
+  correctTerm,
   endMembership,
-  getMembershipFile,
   reject,
+  renumber,
 } from './decisions';
-import { membershipFacts } from './facts';
+import { describeDecision, membershipFacts } from './facts';
+import { getMembershipFile } from './history';
 import { MAX_REASON } from './sections';
 import { nextApplicant } from './service';
+import { undo } from './undo';
 
 const reason = text({ min: 1, max: MAX_REASON });
 
 const approvalForm = z.object({ expiresAt: optional(plainDate) });
 const rejectionForm = z.object({ rejectReason: reason });
-const lastDayForm = z.object({ expiresAt: plainDate });
+const termForm = z.object({ startsAt: optional(plainDate), expiresAt: plainDate });
 const endingForm = z.object({ reason });
 
 /** These forms are on her page, which reads across features and so is handed in. */
@@ -40,17 +43,17 @@ export function membershipForms(
     path: string,
     outcome: StaffAction['outcome'],
     /** May give what the next page says, where it knows more than `outcome`. */
-    decide: (trx: Trx, about: Case, values: FormValues) => Promise<string | void>,
+    decide: (trx: Trx, about: Case, values: FormValues, part?: string) => Promise<string | void>,
   ): void {
     staffAction(staff, ctx, `/people/:id/${path}`, {
       outcome,
       shown: async (db, id) =>
         membershipFacts(await getMembershipFile(ctx, db, id), ctx.charity.timeZone),
-      async run(trx, { id: profileId, values, staff: { id: staffId } }) {
+      async run(trx, { id: profileId, part, values, staff: { id: staffId } }) {
         await getProfileRow(trx, profileId);
         return {
           profileId,
-          says: (await decide(trx, { profileId, staffId }, values)) || undefined,
+          says: (await decide(trx, { profileId, staffId }, values, part)) || undefined,
         };
       },
       async next(id, { values }) {
@@ -91,11 +94,27 @@ export function membershipForms(
     { name: 'membership.reject', says: 'Rejected. She can read the reason in her app.' },
     (trx, about, values) => reject(ctx, trx, about, parseInput(rejectionForm, values).rejectReason),
   );
+  for (const path of ['last-day', 'terms/:part']) {
+    decision(
+      path,
+      { name: 'membership.correct', says: 'Her term is corrected.' },
+      (trx, about, values, part) =>
+        correctTerm(ctx, trx, about, {
+          ...parseInput(termForm, values),
+          term: part ? Number(part) : undefined,
+        }),
+    );
+  }
   decision(
-    'last-day',
-    { name: 'membership.correct', says: 'Her last day is corrected.' },
+    'member-no',
+    { name: 'membership.renumber', says: 'Her member number is saved.' },
     (trx, about, values) =>
-      correctLastDay(ctx, trx, about, parseInput(lastDayForm, values).expiresAt),
+      renumber(ctx, trx, about, requireField('memberNo', firstValue(values, 'memberNo'))),
+  );
+  decision(
+    'undo',
+    { name: 'membership.undo', says: 'Undone.' },
+    async (trx, about) => `Undone: ${describeDecision(await undo(ctx, trx, about)).split(':')[0]}.`,
   );
   decision(
     'end-membership',

@@ -10,16 +10,16 @@ import { List } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import { type Context, today } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
-import { invalid, noLongerApplies } from '../../platform/errors';
+import { noLongerApplies } from '../../platform/errors';
 import { refuseTakenEmail } from '../accounts/service';
 import { admitMember } from '../membership/decisions';
+import { claimMemberNo } from '../membership/numbers';
 import { LastDayField } from '../membership/sections';
 import { MainDetails, OtherDetails, readChanges } from './details-form';
-import { FIELD_LABELS, readFields } from './fields';
+import { FIELDS, readFields } from './fields';
+import { findLikelyMatches, type LikelyMatch } from './likely-matches';
 import { PersonRow } from './person-row';
-import { listRecords } from './records';
 import { savePerson } from './saving';
-import { findByMemberNo, findLikelyMatches, type LikelyMatch } from './search';
 
 /** The ids of the likely matches that the form has shown. */
 const SEEN = '_seenMatches';
@@ -50,10 +50,7 @@ export async function addPerson(
 ): Promise<string> {
   const { startsAt: _, expiresAt, ...changes } = readChanges(ctx, values);
   if (changes.email) await refuseTakenEmail(trx, changes.email);
-  const [holder] = changes.memberNo
-    ? await listRecords(trx, await findByMemberNo(trx, changes.memberNo, { orOurs: false }))
-    : [];
-  if (holder) throw invalid({ memberNo: `${holder.fullName} has the number ${holder.memberNo}.` });
+  if (changes.memberNo) await claimMemberNo(trx, changes.memberNo);
   const profileId = await savePerson(ctx, trx, { changes });
   if (values.isMember || expiresAt)
     await admitMember(ctx, trx, { profileId, staffId }, expiresAt ?? undefined);
@@ -101,7 +98,7 @@ async function newPersonPage(ctx: Context, { returned }: FastifyRequest): Promis
               <LastDayField after={null} today={today(ctx)} />
               <Input
                 name="memberNo"
-                label={FIELD_LABELS.memberNo}
+                label={FIELDS.memberNo.label}
                 hint="Only if she has one already."
                 autoComplete="off"
               />

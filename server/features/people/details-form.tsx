@@ -7,22 +7,23 @@ import { editable, type Shown } from '../../backoffice/shown';
 import { type Context, today } from '../../platform/context';
 import { invalid } from '../../platform/errors';
 import {
-  FIELD_LABELS,
-  implausible,
+  FIELDS,
+  fieldsIn,
   PERSON_FIELDS,
   type PersonField,
   type PersonFields,
   readFields,
   showField,
-  TERM_FIELDS,
 } from './fields';
+import { implausible } from './plausible';
 import type { PersonRecord } from './records';
 
-const DETAIL_FIELDS = PERSON_FIELDS.filter((field) => !TERM_FIELDS.includes(field));
+const DETAIL_FIELDS = fieldsIn('profiles', 'memberships');
+const MAIN_FIELDS: PersonField[] = ['fullName', 'phone', 'language'];
 
 export function detailFacts(person: PersonRecord): Shown {
   const facts = DETAIL_FIELDS.map((field) =>
-    editable(field, FIELD_LABELS[field], showField(field, person[field]), person[field] ?? ''),
+    editable(field, FIELDS[field].label, showField(field, person[field]), person[field] ?? ''),
   );
   return Object.assign({}, ...facts);
 }
@@ -60,62 +61,55 @@ export function readChanges(
   return changes;
 }
 
+interface DetailsProps {
+  callingCode: string | undefined;
+  isEmailLocked?: boolean;
+}
+
 function Detail({
   field,
-  ...props
-}: { field: PersonField } & Omit<Parameters<typeof Input>[0], 'name' | 'label'>): ReactElement {
-  return <Input name={field} label={FIELD_LABELS[field]} autoComplete="off" {...props} />;
-}
-
-function phoneHint(callingCode: string | undefined): string {
-  return callingCode
+  callingCode,
+  isEmailLocked,
+}: DetailsProps & { field: PersonField }): ReactElement {
+  const { label, type, hint } = FIELDS[field];
+  const isLocked = field === 'email' && isEmailLocked;
+  const phoneHint = callingCode
     ? `Outside ${callingCode}, start with + and the country code.`
     : 'With + and the country code.';
+  const usualHint = type === 'tel' ? phoneHint : hint;
+  return (
+    <Input
+      name={field}
+      label={label}
+      type={type}
+      hint={isLocked ? 'She signs in with it, so only a caseworker can change it.' : usualHint}
+      readOnly={isLocked}
+      required={field === 'fullName'}
+      // So that a whole permit number is not even sent.
+      pattern={field === 'permitLast4' ? '[A-Za-z0-9]{4}' : undefined}
+      autoComplete="off"
+    />
+  );
 }
 
-export function MainDetails({ callingCode }: { callingCode: string | undefined }): ReactElement {
+export function MainDetails(props: DetailsProps): ReactElement {
   return (
     <>
-      <Detail field="fullName" required />
+      <Detail field="fullName" {...props} />
       <div className="grid">
-        <Detail field="phone" type="tel" hint={phoneHint(callingCode)} />
-        <Select name="language" label={FIELD_LABELS.language} options={LANGUAGE_NAMES} />
+        <Detail field="phone" {...props} />
+        <Select name="language" label={FIELDS.language.label} options={LANGUAGE_NAMES} />
       </div>
     </>
   );
 }
 
-export function OtherDetails({
-  callingCode,
-  isEmailLocked,
-}: {
-  callingCode: string | undefined;
-  isEmailLocked?: boolean;
-}): ReactElement {
+export function OtherDetails(props: DetailsProps): ReactElement {
   return (
-    <>
-      <div className="grid">
-        <Detail
-          field="email"
-          type="email"
-          readOnly={isEmailLocked}
-          hint={
-            isEmailLocked
-              ? 'She signs in with it, so only a caseworker can change it.'
-              : 'Hers alone: whoever reads it can sign in as her.'
-          }
-        />
-        <Detail field="nationality" />
-      </div>
-      <div className="grid">
-        <Detail field="dateOfBirth" type="date" />
-        <Detail field="employerDistrict" />
-        <Detail field="permitLast4" pattern="[A-Za-z0-9]{4}" hint="Its last 4 characters only." />
-      </div>
-      <div className="grid">
-        <Detail field="emergencyName" />
-        <Detail field="emergencyPhone" type="tel" hint={phoneHint(callingCode)} />
-      </div>
-    </>
+    <div className="details-grid">
+      {DETAIL_FIELDS.filter((field) => !MAIN_FIELDS.includes(field)).map((field) => (
+        <Detail key={field} field={field} {...props} />
+      ))}
+    </div>
   );
 }

@@ -4,14 +4,15 @@ import type { Trx } from '../../platform/db/database';
 import { invalid } from '../../platform/errors';
 import { forgetPlaces } from '../../platform/known-places';
 import { clearAttempts } from '../../platform/rate-limits';
-import { searchable } from '../accounts/search-name';
-import { getProfileRow } from '../accounts/service';
+import { folded } from '../accounts/search-name';
 import { releaseFutureBookings } from '../activities/bookings';
 import { releaseFutureEnrollments } from '../courses/enrollments';
+import { retireMemberNo } from '../membership/numbers';
 import { forgetNotices } from '../notices/service';
-import { tidy } from './fields';
 import { scheduleScrub } from './jobs';
 import { keepPastTotals } from './past-totals';
+import { tidy } from './readers';
+import { getRecord } from './records';
 
 export async function erase(
   ctx: Context,
@@ -19,8 +20,8 @@ export async function erase(
   profileId: string,
   typed: string,
 ): Promise<void> {
-  const { email, fullName } = await getProfileRow(trx, profileId);
-  if (searchable(tidy(typed)) !== searchable(tidy(email ?? fullName)))
+  const { email, fullName, memberNo } = await getRecord(trx, profileId);
+  if (folded(tidy(typed)) !== folded(tidy(email ?? fullName)))
     throw invalid({ confirmEmail: `This is not her ${email ? 'email address' : 'name'}.` });
   await releaseFutureBookings(trx, profileId, ctx.now());
   await keepPastTotals(ctx, trx, profileId);
@@ -29,6 +30,7 @@ export async function erase(
     await clearAttempts(trx, 'wrongPassword', email);
     await clearAttempts(trx, 'resetMail', email);
   }
+  if (memberNo) await retireMemberNo(trx, memberNo);
   await forgetPlaces(trx, profileId);
   await forgetNotices(trx, profileId);
   await forgetInLog(trx, profileId);

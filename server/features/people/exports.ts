@@ -80,7 +80,7 @@ export function exportPages(staff: FastifyInstance, ctx: Context): void {
       .where('courseId', '=', id)
       .where(LIVE)
       .orderBy('enrollments.status')
-      .orderBy('sequence')
+      .orderBy('enrollments.sequence')
       .execute();
     return sendDownload(ctx, reply, {
       action: 'course.export',

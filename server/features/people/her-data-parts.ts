@@ -4,8 +4,14 @@ import { wordNotice } from '@contract/notice-wording';
 import { showDate, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { getProfileRow } from '../accounts/service';
-import { getMembershipFile } from '../membership/decisions';
-import { describeDecision, describeDetails, whoDecided } from '../membership/facts';
+import { getMembershipFile } from '../membership/history';
+import {
+  describeDays,
+  describeDecision,
+  describeDetails,
+  whoDecided,
+  whoUndid,
+} from '../membership/facts';
 import { voiceOf } from '../notices/push-text';
 import { listNotices } from '../notices/service';
 import { wordAction } from '../staff/log-words';
@@ -14,7 +20,7 @@ import { getPhoto } from '../support/photos';
 import { listTickets } from '../support/service';
 import { CONTACT_WISHES } from '../support/ticket-forms';
 import { COMEBACKS, STATUSES } from '../support/ticket-list';
-import { FIELD_LABELS, PERSON_FIELDS, showField } from './fields';
+import { FIELDS, PERSON_FIELDS, showField } from './fields';
 import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
 import { getRecord } from './records';
 
@@ -33,14 +39,9 @@ type ShowTime = (instant: Instant | null) => string | null;
 const details: Gatherer = async (ctx, profileId, time) => {
   const db = ctx.db.read;
   const [record, profile] = [await getRecord(db, profileId), await getProfileRow(db, profileId)];
-  const { membership, application, decisions } = await getMembershipFile(ctx, db, profileId);
-  const { termsAgreedAt = null } =
-    (await db
-      .selectFrom('memberships')
-      .select('termsAgreedAt')
-      .where('profileId', '=', profileId)
-      .executeTakeFirst()) ?? {};
-  const fields = PERSON_FIELDS.map((name) => [FIELD_LABELS[name], showField(name, record[name])]);
+  const { membership, state, decisions } = await getMembershipFile(ctx, db, profileId);
+  const { application, terms, termsAgreedAt } = state;
+  const fields = PERSON_FIELDS.map((name) => [FIELDS[name].label, showField(name, record[name])]);
   const account = {
     'On record since': time(profile.createdAt),
     'Gave her consent': time(profile.consentedAt),
@@ -58,14 +59,23 @@ const details: Gatherer = async (ctx, profileId, time) => {
     ['Profile', [{ ...Object.fromEntries(fields), ...account }]],
     ['Membership', [standing]],
     [
-      'Waiting application',
-      application ? [{ Sent: time(application.appliedAt), ...describeDetails(application) }] : [],
+      application?.rejectReason ? 'Rejected application' : 'Waiting application',
+      application
+        ? [
+            {
+              Sent: time(application.appliedAt),
+              ...describeDetails({ ...membership, ...application }),
+            },
+          ]
+        : [],
     ],
+    ['Terms', terms.map((term) => ({ Term: describeDays(term), 'Ended because': term.endReason }))],
     [
       'Membership history',
       decisions.map((decision) => ({
         Decision: describeDecision(decision),
         'Who and when': whoDecided(decision, ctx.charity.timeZone),
+        Undone: whoUndid(decision, ctx.charity.timeZone),
       })),
     ],
   ];

@@ -16,25 +16,38 @@ import { showDate } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import { noLongerApplies, parseInput } from '../../platform/errors';
 import { type ById, CASEWORKER } from '../../platform/http/route-options';
-import { joinRecord } from './joining';
+import { joinRecords, planJoin } from './joining';
+import { findLikelyMatches, type LikelyMatch } from './likely-matches';
 import { PersonRow } from './person-row';
 import { getRecord, listRecords, type PersonRecord } from './records';
-import { findLikelyMatches, findPeople, type LikelyMatch, searchFilter } from './search';
+import { findPeople, searchFilter } from './search';
 
-// She may have made an account, not knowing that staff had a record of her.
+// One person may have two records: a walk-in's and an imported one, or an account beside either.
 
 const joinForm = z.object({ recordId: requiredText });
 
+function wordJoin(her: PersonRecord, other: PersonRecord): string {
+  const { kept, removed, memberNo } = planJoin(her, other);
+  return [
+    'Check with her that both are hers.',
+    `She stays as ${kept.fullName}${memberNo ? `, number ${memberNo}` : ''}, with the terms, bookings and tickets of both.`,
+    removed.usesApp && `She signs in as ${kept.email}, and ${removed.email} no longer works.`,
+    'This cannot be undone.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
 interface CandidatesProps {
+  her: PersonRecord;
   records: (PersonRecord & Partial<LikelyMatch>)[];
-  /** Whose account they can be joined to. Left out for someone who may not join. */
-  accountId: string | undefined;
+  mayJoin: boolean;
   day: string;
 }
 
-function Candidates({ records, accountId, day }: CandidatesProps): ReactElement {
+function Candidates({ her, records, mayJoin, day }: CandidatesProps): ReactElement {
   return (
-    <List empty="No record without an account matches.">
+    <List empty="No other record matches. Try a part of her name or number.">
       {records.map(({ alike = [], ...record }) => (
         <PersonRow
           key={record.id}
@@ -44,18 +57,15 @@ function Candidates({ records, accountId, day }: CandidatesProps): ReactElement 
             .filter(Boolean)
             .join(', ')}
         >
-          {accountId && (
+          {mayJoin && (
             <Confirm
-              summary="Join to her account"
-              action={`/staff/people/${accountId}/join`}
+              summary="Join the two"
+              action={`/staff/people/${her.id}/join`}
               button="Yes, it is hers"
               tone="outline"
             >
               <input type="hidden" name="recordId" value={record.id} />
-              <p>
-                Check with her that it is hers. Her account takes its number, membership and
-                history, and the record goes. This cannot be undone.
-              </p>
+              <p>{wordJoin(her, record)}</p>
             </Confirm>
           )}
         </PersonRow>
@@ -64,22 +74,22 @@ function Candidates({ records, accountId, day }: CandidatesProps): ReactElement 
   );
 }
 
-/** For above her application. */
+/** For above her membership, so that she is not given a second one. */
 export async function likelyRecords(
   ctx: Context,
   her: PersonRecord,
   mayJoin: boolean,
 ): Promise<ReactElement | false> {
-  const matches = await findLikelyMatches(ctx.db.read, her, { withoutApp: true });
+  const matches = await findLikelyMatches(ctx.db.read, her);
   return (
     matches.length > 0 && (
       <div className="matches">
-        <h2>She may have a record already</h2>
+        <h2>She may have another record</h2>
         <p>
-          If so, {mayJoin ? 'join it' : 'ask a caseworker to join it'} before you decide, so that
-          she keeps her number.
+          If so, {mayJoin ? 'join it' : 'ask a caseworker to join it'} before you decide on her
+          membership, so that she has one number.
         </p>
-        <Candidates records={matches} accountId={mayJoin ? her.id : undefined} day={today(ctx)} />
+        <Candidates her={her} records={matches} mayJoin={mayJoin} day={today(ctx)} />
       </div>
     )
   );
@@ -90,21 +100,22 @@ async function joinPage(ctx: Context, id: string, request: FastifyRequest): Prom
   const her = await getRecord(db, id);
   const { filter, form } = readFilter(searchFilter, request);
   const records = filter?.q
-    ? (await listRecords(db, await findPeople(db, filter.q, PAGE_SIZE))).filter(
-        ({ usesApp }) => !usesApp,
+    ? await listRecords(
+        db,
+        (await findPeople(db, filter.q, PAGE_SIZE)).filter((other) => other !== id),
       )
-    : await findLikelyMatches(db, her, { withoutApp: true });
+    : await findLikelyMatches(db, her);
   return (
     <Page
-      title="Join an older record"
-      intro={`To the account of ${her.fullName}.`}
+      title="Join another record"
+      intro={`To that of ${her.fullName}.`}
       back={{ label: 'Her page', href: `/staff/people/${id}` }}
     >
       <FilterForm action={`/staff/people/${id}/join`} button="Search" form={form}>
         <Input name="q" label="Name, email, phone or number" />
       </FilterForm>
       <section>
-        <Candidates records={records} accountId={id} day={today(ctx)} />
+        <Candidates her={her} records={records} mayJoin day={today(ctx)} />
       </section>
     </Page>
   );
@@ -117,13 +128,13 @@ export function joiningPages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/people/:id/join', {
     access: 'caseworker',
-    outcome: { name: 'person.join', says: 'The record is joined to her account.' },
-    async run(trx, { id: profileId, values }) {
-      await getRecord(trx, profileId);
-      const [old] = await listRecords(trx, [parseInput(joinForm, values).recordId]);
-      if (!old) throw noLongerApplies('That record has been joined or erased meanwhile.');
-      await joinRecord(ctx, trx, old.id, profileId);
-      return { profileId };
+    outcome: { name: 'person.join', says: 'The two records are now one.' },
+    async run(trx, { id: hers, values, staff: me }) {
+      await getRecord(trx, hers);
+      const [other] = await listRecords(trx, [parseInput(joinForm, values).recordId]);
+      if (!other) throw noLongerApplies('That record has been joined or erased meanwhile.');
+      const profileId = await joinRecords(ctx, trx, { hers, other: other.id }, me.id);
+      return { recordId: profileId, profileId };
     },
     next: (id) => `/staff/people/${id}`,
     page: (id, request) => joinPage(ctx, id, request),

@@ -1,67 +1,55 @@
 import { sql } from 'kysely';
 
-import { type Context, today } from '../../platform/context';
+import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import { noLongerApplies } from '../../platform/errors';
+import { forgetPlaces } from '../../platform/known-places';
+import { getProfileRow } from '../accounts/service';
 import { moveBookings } from '../activities/bookings';
 import { moveEnrollments } from '../courses/enrollments';
-import { settleApplications } from '../membership/decisions';
+import { moveMembership } from '../membership/joining';
 import { moveNotices } from '../notices/service';
+import { storePin } from '../support/pin';
+import { fieldsIn, type PersonFields } from './fields';
 import { getRecord, type PersonRecord } from './records';
-import { IN_APPLICATION, savePerson } from './saving';
+import { savePerson } from './saving';
 
-/** Her account takes the record's number, the later of their terms, and whatever details it lacks. */
-async function joinDetails(
-  ctx: Context,
-  trx: Trx,
-  hers: PersonRecord,
-  old: PersonRecord,
-): Promise<void> {
-  const { startsAt, expiresAt } = (old.expiresAt ?? '') > (hers.expiresAt ?? '') ? old : hers;
-  const isWaiting = hers.status === 'Pending' && (expiresAt ?? '') < today(ctx);
-  const before: PersonRecord = {
-    ...hers,
-    startsAt,
-    expiresAt,
-    status: expiresAt && !isWaiting ? 'Active' : hers.status,
-  };
-  const details = ['phone', 'nationality', ...IN_APPLICATION] as const;
-  const changes = {
-    ...Object.fromEntries(details.map((field) => [field, hers[field] ?? old[field]])),
-    memberNo: old.memberNo ?? hers.memberNo,
-  };
-  await savePerson(ctx, trx, { before, changes, importedAs: old.importedAs });
-  await settleApplications(ctx, trx, [hers.id]);
+export interface JoinOutcome {
+  kept: PersonRecord;
+  removed: PersonRecord;
+  memberNo: string | null;
 }
 
-async function joinHistories(trx: Trx, from: string, to: string): Promise<void> {
-  const both = await trx
-    .deleteFrom('membershipDecisions')
-    .where('profileId', 'in', [from, to])
-    .returningAll()
-    .execute();
-  const inOrder = both.sort(
-    (a, b) => (a.decidedAt ?? '').localeCompare(b.decidedAt ?? '') || a.sequence - b.sequence,
+/** `hers` is the one whose page it is. An account always stays, and takes the number of the charity's older record. */
+export function planJoin(hers: PersonRecord, other: PersonRecord): JoinOutcome {
+  const [kept, removed] = other.usesApp && !hers.usesApp ? [other, hers] : [hers, other];
+  const [first, second] = kept.usesApp && !removed.usesApp ? [removed, kept] : [kept, removed];
+  return { kept, removed, memberNo: first.memberNo ?? second.memberNo };
+}
+
+/** What the kept record lacks. An emergency contact's name and phone stay together. */
+function missingDetails({ kept, removed }: JoinOutcome): Partial<PersonFields> {
+  const hasContact = Boolean(kept.emergencyName ?? kept.emergencyPhone);
+  const fields = fieldsIn('profiles', 'memberships').filter(
+    (field) => !kept[field] && removed[field] && !(hasContact && field.startsWith('emergency')),
   );
-  for (const [index, decision] of inOrder.entries())
-    await trx
-      .insertInto('membershipDecisions')
-      .values({ ...decision, profileId: to, sequence: index + 1 })
-      .execute();
+  if (!kept.startsAt && !kept.expiresAt && !removed.expiresAt) fields.push('startsAt');
+  return Object.fromEntries(
+    fields.flatMap((field) => (removed[field] ? [[field, removed[field]]] : [])),
+  );
 }
 
-/** Moves everything of a record without an account to her account, and removes the record. */
-export async function joinRecord(ctx: Context, trx: Trx, from: string, to: string): Promise<void> {
-  const [old, hers] = [await getRecord(trx, from), await getRecord(trx, to)];
-  if (!hers.usesApp) throw noLongerApplies('A record can only be joined to an account.');
-  if (old.usesApp)
-    throw noLongerApplies(`${old.fullName} has an account, and two accounts cannot be joined.`);
-
-  await moveBookings(trx, from, to);
-  await moveEnrollments(trx, from, to, ctx.now());
-  await moveNotices(trx, from, to);
-  await joinHistories(trx, from, to);
+async function moveTheRest(trx: Trx, from: string, to: string): Promise<void> {
   await trx.updateTable('tickets').set({ profileId: to }).where('profileId', '=', from).execute();
+  // Those about a ticket. A mail to the removed account's address goes with it.
+  await trx
+    .updateTable('jobs')
+    .set({ profileId: to })
+    .where('profileId', '=', from)
+    .where('recordId', 'is not', null)
+    .execute();
+  await sql`insert into "importedRows" select "key", ${to} from "importedRows" where "profileId" = ${from}
+    on conflict do nothing`.execute(trx);
   await trx
     .updateTable('staffLog')
     .set({
@@ -70,6 +58,31 @@ export async function joinRecord(ctx: Context, trx: Trx, from: string, to: strin
     })
     .where('profileId', '=', from)
     .execute();
+}
+
+/** Makes one record of two. Gives the id of the one that stays. */
+export async function joinRecords(
+  ctx: Context,
+  trx: Trx,
+  ids: { hers: string; other: string },
+  staffId: string,
+): Promise<string> {
+  if (ids.hers === ids.other) throw noLongerApplies('A record cannot be joined to itself.');
+  const outcome = planJoin(await getRecord(trx, ids.hers), await getRecord(trx, ids.other));
+  const [from, to] = [outcome.removed.id, outcome.kept.id];
+
+  await moveBookings(trx, from, to);
+  await moveEnrollments(trx, from, to, ctx.now());
+  await moveNotices(trx, from, to);
+  await moveMembership(ctx, trx, from, { profileId: to, staffId }, outcome.memberNo);
+  await moveTheRest(trx, from, to);
+  // Tickets that were behind a PIN stay so.
+  const { pinHash } = await getProfileRow(trx, from);
+  if (pinHash && !(await getProfileRow(trx, to)).pinHash) await storePin(trx, to, pinHash);
+  await forgetPlaces(trx, from);
   await trx.deleteFrom('profiles').where('id', '=', from).execute();
-  await joinDetails(ctx, trx, hers, old);
+
+  const kept = await getRecord(trx, to);
+  await savePerson(ctx, trx, { before: kept, changes: missingDetails({ ...outcome, kept }) });
+  return to;
 }

@@ -10,7 +10,7 @@ import { showDay, showTime } from '../../backoffice/times';
 import { hasRole } from '../../backoffice/viewer';
 import { type Context, today } from '../../platform/context';
 import { getProfileRow } from '../accounts/service';
-import { getMembershipFile } from '../membership/decisions';
+import { getMembershipFile } from '../membership/history';
 import { MembershipSections } from '../membership/sections';
 import { listTickets } from '../support/service';
 import { DataSection, TicketsSection } from './casework-sections';
@@ -116,7 +116,7 @@ export async function personPage(
   );
   const membership = (
     <>
-      {file.application && (await likelyRecords(ctx, her, isCaseworker))}
+      {await likelyRecords(ctx, her, isCaseworker)}
       <MembershipSections file={file} zone={zone} today={today(ctx)} />
     </>
   );
@@ -126,10 +126,9 @@ export async function personPage(
         <MainDetails callingCode={callingCode} />
         <OtherDetails callingCode={callingCode} isEmailLocked={!mayLetIn} />
       </Form>
-      {isCaseworker && Boolean(her.usesApp) && (
+      {isCaseworker && (
         <p className="quiet">
-          If staff had a record of her before she made her account,{' '}
-          <a href={`${page}/join`}>find it and join it</a>.
+          If she has a second record or account, <a href={`${page}/join`}>find it and join it</a>.
         </p>
       )}
     </Section>

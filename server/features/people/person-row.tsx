@@ -12,10 +12,15 @@ interface Props {
   today: PlainDate;
 }
 
-export function PersonTags({ person: { status, expiresAt, usesApp }, today }: Props): ReactElement {
+export function PersonTags({
+  person: { isApplying, expiresAt, usesApp },
+  today,
+}: Props): ReactElement {
   return (
     <>
-      {status === 'Pending' && <Tag tone="waiting">Applicant</Tag>}{' '}
+      {Boolean(isApplying) && (
+        <Tag tone="waiting">{expiresAt ? 'Renewal waiting' : 'Applicant'}</Tag>
+      )}{' '}
       {expiresAt &&
         (expiresAt >= today ? (
           <Tag tone="good">{`Member through ${showDate(expiresAt)}`}</Tag>

@@ -2,33 +2,34 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Reader } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
-import type { Flag, MembershipRow, OrNull, Tables } from '../../platform/db/tables';
+import type { Flag, Tables } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
+import { FIRST_DAY, IS_LATEST, IS_WAITING } from '../membership/service';
 import { PERSON_FIELDS, type PersonFields } from './fields';
 
-/** A person as staff see her: her profile and her membership in one. */
-export interface PersonRecord
-  extends PersonFields, OrNull<Pick<MembershipRow, 'status' | 'rejectReason'>> {
+/** A person as staff see her: her profile, her membership and her latest term in one. */
+export interface PersonRecord extends PersonFields {
   id: string;
   searchName: string;
-  importedAs?: string | null;
   usesApp: Flag;
+  isApplying: Flag;
 }
 
-export type Records = SelectQueryBuilder<Tables, 'profiles' | 'memberships', PersonRecord>;
+export type Records = SelectQueryBuilder<
+  Tables,
+  'profiles' | 'memberships' | 'terms',
+  PersonRecord
+>;
+
+const IS_APPLYING = sql<Flag>`(select count(*) from "applications" where "applications"."profileId" = "profiles"."id" and ${IS_WAITING})`;
 
 export function selectRecords(db: Reader): Records {
   return db
     .selectFrom('profiles')
     .leftJoin('memberships', 'memberships.profileId', 'profiles.id')
-    .select([
-      'profiles.id',
-      'searchName',
-      'importedAs',
-      'memberships.status',
-      'rejectReason',
-      ...PERSON_FIELDS,
-    ])
+    .leftJoin('terms', (join) => join.onRef('terms.profileId', '=', 'profiles.id').on(IS_LATEST))
+    .select(['profiles.id', 'searchName', ...PERSON_FIELDS.filter((field) => field !== 'startsAt')])
+    .select([FIRST_DAY.as('startsAt'), IS_APPLYING.as('isApplying')])
     .select(sql<Flag>`case when "passwordHash" is null then 0 else 1 end`.as('usesApp')) as Records;
 }
 

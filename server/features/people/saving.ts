@@ -1,153 +1,195 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
 
-import { type RawBuilder, sql } from 'kysely';
-
-import type { Instant, PlainDate } from '@contract/dates';
+import { sql } from 'kysely';
 
 import { type Hub, today } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
-import { asTable } from '../../platform/db/lists';
-import type { MembershipRow } from '../../platform/db/tables';
+import { asTable, isIn, upsert } from '../../platform/db/lists';
+import type { Term } from '../../platform/db/tables';
+import { noLongerApplies } from '../../platform/errors';
+import { inSteps } from '../../platform/in-steps';
 import { searchable } from '../accounts/search-name';
 import { dropResetLinks } from '../accounts/service';
-import { newDecisions, settleApplications } from '../membership/decisions';
-import { reserveMemberNos, takeMemberNos } from '../membership/numbers';
-import { PERSON_FIELDS, type PersonField, type PersonFields } from './fields';
-import type { PersonRecord } from './records';
+import { type Decided, saveDecisions } from '../membership/history';
+import { hasNumberIn, reserveMemberNos, takeMemberNos } from '../membership/numbers';
+import { APPLIED_DETAILS, NO_MEMBERSHIP, readStates, withTerms } from '../membership/state';
+import { fieldsIn, type PersonField, type PersonFields } from './fields';
+import { type PersonRecord, selectRecords } from './records';
 
-const IN_PROFILE = ['fullName', 'phone', 'email', 'nationality', 'language'] as const;
-export const IN_APPLICATION = [
-  'dateOfBirth',
-  'employerDistrict',
-  'permitLast4',
-  'emergencyName',
-  'emergencyPhone',
-] as const;
-const IN_MEMBERSHIP = ['memberNo', 'startsAt', 'expiresAt', ...IN_APPLICATION] as const;
+/** Between steps, other requests get their turn. */
+const PEOPLE_PER_STEP = 1000;
 
 export interface PersonChange {
   /** Left out, she is new. */
   before?: PersonRecord;
   changes: Partial<PersonFields>;
-  importedAs?: string | null;
+  /** All her terms, if an import changes them. */
+  terms?: Term[];
+  /** By which a later import finds her. */
+  importKey?: string;
 }
 
-type Saved = PersonRecord &
-  Pick<PersonChange, 'changes'> & {
-    profileId: string;
-    createdAt: Instant;
-    status: MembershipRow['status'];
-  };
+type Identified = PersonChange & { id: string };
 
-function merged(
-  { before, changes, importedAs }: PersonChange,
-  id: string,
-  now: Instant,
-  day: PlainDate,
-): Saved {
-  const after = {
-    changes,
-    id,
-    profileId: id,
-    createdAt: now,
-    usesApp: before?.usesApp ?? 0,
-  } as Saved;
-  const fields: Partial<Record<PersonField, string | null>> = after;
-  for (const field of PERSON_FIELDS)
-    fields[field] = (field in changes ? changes : before)?.[field] ?? null;
-  after.language ??= 'en';
-  after.searchName = before && !changes.fullName ? before.searchName : searchable(after.fullName);
-  after.importedAs = importedAs ?? before?.importedAs ?? null;
-  after.status = before?.status ?? 'None';
-  after.rejectReason = before?.rejectReason ?? null;
-  const { expiresAt } = changes;
-  if (!expiresAt) return after;
-  if (after.status !== 'Pending' || expiresAt >= day) after.status = 'Active';
-  if (after.startsAt && after.startsAt > expiresAt) after.startsAt = null;
-  after.rejectReason = null;
-  return after;
+export function getsNewNumber({ before, changes, terms }: PersonChange): boolean {
+  return Boolean(terms) && !changes.memberNo && !before?.memberNo;
 }
 
-/** Adds the rows that are not there, by `key`, and otherwise sets `changing`. */
-function upsert(
-  table: 'profiles' | 'memberships',
-  rows: Saved[],
-  [key, fixed]: [keyof Saved, keyof Saved],
-  changing: (keyof Saved)[],
-): RawBuilder<unknown> {
-  const columns = [key, fixed, ...changing];
-  const names = sql.join(columns.map((column) => sql.id(column)));
-  const changes = sql.join(
-    changing.map((column) => sql`${sql.id(column)} = "excluded".${sql.id(column)}`),
+function changedIn(people: Identified[], fields: PersonField[]): Identified[] {
+  return people.filter(({ changes }) => fields.some((field) => field in changes));
+}
+
+async function saveDetails(ctx: Hub, trx: Trx, people: Identified[]): Promise<void> {
+  const [ofProfile, ofMembership] = [fieldsIn('profiles'), fieldsIn('memberships')];
+  const profiles = changedIn(people, ofProfile).map(({ id, before, changes }) => {
+    const after = { language: 'en', ...before, ...changes } as PersonFields;
+    return { ...after, id, createdAt: ctx.now(), searchName: searchable(after.fullName) };
+  });
+  await upsert(trx, 'profiles', profiles, {
+    key: 'id',
+    once: ['createdAt'],
+    columns: ['searchName', ...ofProfile],
+  });
+
+  const memberships = changedIn(people, [...ofMembership, 'memberNo', 'startsAt']).map(
+    ({ id, before, changes, terms }) => {
+      const after = { ...before, ...changes };
+      const joinedOn = terms || after.expiresAt ? null : after.startsAt;
+      // Whoever was here already gets her number by a decision, which can be undone.
+      return { ...after, id, profileId: id, joinedOn, memberNo: before ? null : changes.memberNo };
+    },
   );
-  return sql`insert into ${sql.table(table)} (${names}) select * from ${asTable(rows, columns)} where true
-    on conflict (${sql.id(key)}) do update set ${changes}`;
+  await upsert(trx, 'memberships', memberships, {
+    key: 'profileId',
+    once: ['id', 'memberNo'],
+    columns: ['joinedOn', ...ofMembership],
+  });
+  // Whoever reads the old mailbox must not keep a way in.
+  await dropResetLinks(
+    trx,
+    changedIn(people, ['email']).flatMap(({ before }) => before?.id ?? []),
+  );
 }
 
-/** Gives the ids of those saved. */
-export type Save = (trx: Trx) => Promise<string[]>;
+async function saveImportKeys(trx: Trx, people: Identified[]): Promise<void> {
+  const keyed = people.filter(({ importKey }) => importKey);
+  await sql`insert into "importedRows" ("key", "profileId")
+    select * from ${asTable(keyed, ['importKey', 'id'])} where true on conflict do nothing`.execute(
+    trx,
+  );
+}
 
-/**
- * For adding and changing people, which tells nobody. With tens of thousands, call it before the
- * write, which is then left with only what the database must do.
- */
-export function prepareSave(ctx: Hub, people: PersonChange[], staffId: string | null): Save {
-  const [now, day] = [ctx.now(), today(ctx)];
-  const saved = people.map((person) => merged(person, person.before?.id ?? randomUUID(), now, day));
-  // So that each index by id is written from one end to the other.
-  const inOrder = saved.toSorted((a, b) => (a.id < b.id ? -1 : 1));
-  const changedIn = (fields: readonly PersonField[]): Saved[] =>
-    inOrder.filter(({ changes }) => fields.some((field) => field in changes));
-  const withNewTerm = changedIn(['expiresAt']);
-  const statements = [
-    upsert(
-      'profiles',
-      // Its largest indexes are by name.
-      changedIn(IN_PROFILE).sort((a, b) => (a.searchName < b.searchName ? -1 : 1)),
-      ['id', 'createdAt'],
-      ['searchName', 'importedAs', ...IN_PROFILE],
-    ),
-    upsert(
-      'memberships',
-      changedIn(IN_MEMBERSHIP),
-      ['profileId', 'id'],
-      ['status', 'rejectReason', ...IN_MEMBERSHIP],
-    ),
-    newDecisions(withNewTerm, { kind: 'Imported', staffId, reason: null, decidedAt: now }),
+async function saveMemberships(
+  ctx: Hub,
+  trx: Trx,
+  people: Identified[],
+  staffId: string | null,
+): Promise<void> {
+  const affected = people.filter(
+    ({ before, changes, terms }) => terms || (before && changes.memberNo),
+  );
+  if (affected.length === 0) return;
+  const states = await readStates(
+    trx,
+    affected.map(({ id }) => id),
+  );
+  const [numbers, day] = [
+    await takeMemberNos(trx, affected.filter(getsNewNumber).length),
+    today(ctx),
   ];
-  const unnumbered = saved.filter(({ expiresAt, memberNo }) => expiresAt && !memberNo);
+  const decided = affected.map((person): Decided => {
+    const { id: profileId, changes, terms } = person;
+    const stored = states.get(profileId) ?? NO_MEMBERSHIP;
+    // Hers may have been freed, for another to take.
+    const before = person.before?.memberNo
+      ? { ...stored, memberNo: person.before.memberNo }
+      : stored;
+    const memberNo = getsNewNumber(person)
+      ? numbers.shift()
+      : (changes.memberNo ?? before.memberNo);
+    const after = {
+      ...(terms ? withTerms(before, terms, day) : before),
+      memberNo: memberNo ?? null,
+    };
+    return {
+      profileId,
+      kind: terms ? 'Imported' : 'Renumbered',
+      before,
+      after,
+      days: terms?.at(-1),
+    };
+  });
+  await saveDecisions(trx, decided, { staffId, now: ctx.now() });
+}
 
-  return async (trx) => {
-    for (const statement of statements) {
-      await statement.execute(trx);
-      // Lets reads in.
-      if (people.length > 1) await setImmediate();
-    }
+/** Numbers that are replaced are freed first, since people may be changing places. */
+async function freeNumbers(trx: Trx, people: Identified[]): Promise<void> {
+  const renumbered = people.filter(({ before, changes }) => before?.memberNo && changes.memberNo);
+  if (renumbered.length === 0) return;
+  for await (const step of inSteps(renumbered, PEOPLE_PER_STEP)) {
+    const ids = step.map(({ id }) => id);
+    await trx
+      .updateTable('memberships')
+      .set({ memberNo: null })
+      .where(isIn('profileId', ids))
+      .execute();
+  }
+}
+
+async function refuseTakenNumbers(trx: Trx, people: Identified[]): Promise<void> {
+  const wanted = people.flatMap(({ changes }) => changes.memberNo ?? []);
+  const holder = await selectRecords(trx).where(hasNumberIn(wanted)).executeTakeFirst();
+  if (holder)
+    throw noLongerApplies(
+      `Nothing was saved, because ${holder.fullName} would still have the number ${holder.memberNo}, which a row gives to someone else.`,
+    );
+}
+
+/** Adds and changes people, which tells nobody. Gives their ids. */
+export async function savePeople(
+  ctx: Hub,
+  trx: Trx,
+  changes: PersonChange[],
+  staffId: string | null,
+): Promise<string[]> {
+  // In order, so that each index by id is written from one end to the other.
+  const newIds = changes
+    .flatMap(({ before }) => (before ? [] : randomUUID()))
+    .sort()
+    .reverse();
+  const people: Identified[] = [];
+  for await (const step of inSteps(changes, PEOPLE_PER_STEP)) {
+    people.push(...step.map((each) => ({ ...each, id: each.before?.id ?? newIds.pop() ?? '' })));
     await reserveMemberNos(
       trx,
-      people.flatMap(({ changes }) => changes.memberNo ?? []),
+      step.flatMap((each) => each.changes.memberNo ?? []),
     );
-    const numbers = await takeMemberNos(trx, unnumbered.length);
-    unnumbered.forEach((person, index) => (person.memberNo = numbers[index] ?? null));
-    await upsert('memberships', unnumbered, ['profileId', 'id'], ['status', 'memberNo']).execute(
-      trx,
-    );
-    await settleApplications(
-      ctx,
-      trx,
-      withNewTerm.flatMap(({ id, usesApp }) => (usesApp ? id : [])),
-    );
-    // Whoever reads the old mailbox must not keep a way in.
-    await dropResetLinks(
-      trx,
-      people.flatMap(({ before, changes }) => (before && 'email' in changes ? before.id : [])),
-    );
-    return saved.map(({ id }) => id);
-  };
+  }
+  await freeNumbers(trx, people);
+  for await (const step of inSteps(people, PEOPLE_PER_STEP)) {
+    await refuseTakenNumbers(trx, step);
+    await saveDetails(ctx, trx, step);
+    await saveImportKeys(trx, step);
+    await saveMemberships(ctx, trx, step, staffId);
+  }
+  return people.map(({ id }) => id);
 }
 
 /** Gives her id. */
 export async function savePerson(ctx: Hub, trx: Trx, person: PersonChange): Promise<string> {
-  return (await prepareSave(ctx, [person], null)(trx)).join();
+  return (await savePeople(ctx, trx, [person], null)).join();
+}
+
+/** Or approving her application would bring a mistake back. */
+export async function correctApplication(
+  trx: Trx,
+  profileId: string,
+  changes: Partial<PersonFields>,
+): Promise<void> {
+  for (const field of APPLIED_DETAILS.filter((each) => each in changes))
+    await trx
+      .updateTable('applications')
+      .set({ [field]: changes[field] })
+      .where('profileId', '=', profileId)
+      .execute();
 }

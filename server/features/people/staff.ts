@@ -27,7 +27,7 @@ import { joiningPages } from './joining-pages';
 import { peopleList } from './list-page';
 import { personPage } from './person-page';
 import { getRecord } from './records';
-import { IN_APPLICATION, savePerson } from './saving';
+import { correctApplication, savePerson } from './saving';
 
 const erasureForm = z.object({ confirmEmail: requiredText });
 
@@ -55,13 +55,7 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
         await refuseTakenEmail(trx, changes.email, profileId);
       }
       await savePerson(ctx, trx, { before, changes });
-      // Or approving her application would bring the mistake back.
-      for (const field of IN_APPLICATION.filter((each) => changes[each]))
-        await trx
-          .updateTable('applications')
-          .set({ [field]: changes[field] })
-          .where('profileId', '=', profileId)
-          .execute();
+      await correctApplication(trx, profileId, changes);
       return { profileId };
     },
     next: (id) => `/staff/people/${id}`,

@@ -7,12 +7,13 @@ import type { Reader } from '../../platform/db/database';
 import { inKeyOrder } from '../../platform/db/in-key-order';
 import type { Tables } from '../../platform/db/tables';
 import type { Slice } from '../../platform/paging';
+import { IS_LATEST, IS_WAITING } from '../membership/service';
 import { type PersonRecord, type Records, selectRecords } from './records';
 
 interface View {
   name: string;
   /** The one table that it can be counted in. */
-  table: 'profiles' | 'memberships' | 'applications';
+  table: 'profiles' | 'terms' | 'applications';
   holds(today: PlainDate): Expression<SqlBool>;
   /** Left out, by name. */
   order?: 'asc' | 'desc';
@@ -24,22 +25,23 @@ export const PEOPLE_VIEWS = {
   '': { name: 'Everyone', table: 'profiles', holds: EVERY_ROW },
   members: {
     name: 'Members',
-    table: 'memberships',
-    holds: (today) => sql`"expiresAt" >= ${today}`,
+    table: 'terms',
+    holds: (today) => sql`${IS_LATEST} and "expiresAt" >= ${today}`,
   },
   ending: {
     name: 'Ending soon',
-    table: 'memberships',
-    holds: (today) => sql`"expiresAt" between ${today} and ${addDays(today, RENEWAL_WINDOW_DAYS)}`,
+    table: 'terms',
+    holds: (today) =>
+      sql`${IS_LATEST} and "expiresAt" between ${today} and ${addDays(today, RENEWAL_WINDOW_DAYS)}`,
     order: 'asc',
   },
   lapsed: {
     name: 'Lapsed',
-    table: 'memberships',
-    holds: (today) => sql`"expiresAt" < ${today}`,
+    table: 'terms',
+    holds: (today) => sql`${IS_LATEST} and "expiresAt" < ${today}`,
     order: 'desc',
   },
-  applicants: { name: 'Applicants', table: 'applications', holds: EVERY_ROW },
+  applicants: { name: 'Applicants', table: 'applications', holds: () => IS_WAITING },
   noApp: { name: 'No app', table: 'profiles', holds: () => sql`"passwordHash" is null` },
 } satisfies Record<string, View>;
 
@@ -79,8 +81,7 @@ export function listIn(
     ? selectRecords(db)
         .where(holds(today))
         .orderBy('expiresAt', order)
-        .orderBy('status', order)
-        .orderBy('profileId', order)
+        .orderBy('terms.profileId', order)
     : selectIn(db, view, today).orderBy('searchName').orderBy('profiles.id');
   return ordered.limit(limit).offset(offset).execute();
 }

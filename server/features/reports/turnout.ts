@@ -11,7 +11,7 @@ import type { ActivityRow } from '../../platform/db/tables';
 import { isIn } from '../../platform/db/lists';
 import { groupBy } from '../../platform/group-by';
 import { inSteps } from '../../platform/in-steps';
-import { searchable } from '../accounts/search-name';
+import { folded } from '../accounts/search-name';
 import { BOOKED } from '../listings/news';
 import type { Period } from './period';
 
@@ -211,7 +211,7 @@ export async function countNationalities(
   }
   const mostFirst = (a: [string, number], b: [string, number]): number =>
     b[1] - a[1] || (a[0] < b[0] ? -1 : 1);
-  return [...groupBy([...spellings].sort(mostFirst), ([name]) => searchable(name)).values()]
+  return [...groupBy([...spellings].sort(mostFirst), ([name]) => folded(name)).values()]
     .map((alike): [string, number] => [
       alike[0]?.[0] ?? '',
       alike.reduce((sum, [, count]) => sum + count, 0),

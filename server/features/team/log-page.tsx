@@ -70,7 +70,7 @@ function LogLine(props: {
       <div>
         <strong>{wordAction(line.action) + (record ? ': ' : '')}</strong>
         {record && <a href={record.page}>{record.name}</a>}
-        <small>{`${who} · ${showTime(line.at, zone)}`}</small>
+        <small>{[line.summary, who, showTime(line.at, zone)].filter(Boolean).join(' · ')}</small>
       </div>
       {line.profileId && <a href={`/staff/people/${line.profileId}`}>{line.fullName}</a>}
     </li>

@@ -121,6 +121,8 @@ export async function restoreInto<Result>(
       copyPrivately(databaseFile(backup) + ending, databaseFile(unfinished) + ending);
     }
     refuseDamaged(unfinished, backup);
+    // A migration may ask for them.
+    copySettings(backup, unfinished);
     const db = openSqlite(unfinished);
     const result = await db.write(prepare).finally(db.close);
 

@@ -1,5 +1,8 @@
 import { type AliasedRawBuilder, type Expression, sql, type SqlBool } from 'kysely';
 
+import type { Trx } from './database';
+import type { Tables } from './tables';
+
 // A list goes to the database as one JSON value, so that one SQL text serves for any length.
 
 /** PostgreSQL refuses JSON with a NUL or half a surrogate pair, which no stored text has. */
@@ -33,4 +36,26 @@ export function asTable<Row, Column extends keyof Row & string>(
   );
   const json = toJson(rows.map((row) => columns.map((column) => row[column])));
   return sql<Pick<Row, Column>>`(select ${sql.join(cells)} from jsonb_each(${json}))`.as('given');
+}
+
+interface Upsert<Column> {
+  key: Column;
+  /** Written only to a new row. */
+  once: readonly Column[];
+  columns: readonly Column[];
+}
+
+/** Adds the rows that are not there, by `key`, and sets `columns` in the others. All must be text. */
+export async function upsert<Row>(
+  trx: Trx,
+  table: keyof Tables,
+  rows: Row[],
+  { key, once, columns }: Upsert<keyof Row & string>,
+): Promise<void> {
+  if (rows.length === 0) return;
+  const all = [key, ...once, ...columns];
+  const changes = columns.map((column) => sql`${sql.id(column)} = "excluded".${sql.id(column)}`);
+  await sql`insert into ${sql.table(table)} (${sql.join(all.map((column) => sql.id(column)))})
+    select * from ${asTable(rows, all)} where true
+    on conflict (${sql.id(key)}) do update set ${sql.join(changes)}`.execute(trx);
 }

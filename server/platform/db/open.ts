@@ -12,7 +12,7 @@ export async function openDatabase(
   }
   // Loaded only here, so that a hub on SQLite does not hold the driver in memory.
   const { openPostgres } = await import('./postgres/open');
-  return openPostgres(DATABASE_URL, options);
+  return openPostgres(DATABASE_URL, DATA_DIR, options);
 }
 
 /** After `copy` there are two, and the operator must be able to see which is in use. */

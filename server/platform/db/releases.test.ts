@@ -1,5 +1,8 @@
-import { copyFileSync } from 'node:fs';
+import { copyFileSync, readFileSync } from 'node:fs';
 
+import { getMembership } from '../../features/membership/service';
+import { countMembers } from '../../features/reports/members';
+import { wordsOf } from '../../testing/forms';
 import { startServer } from '../../testing/harness';
 import { dataFolder, removeFolders } from '../../testing/machine';
 import { ask, everyRow, storageOf } from '../../testing/storage';
@@ -79,7 +82,56 @@ test('a database from release 0.2.0 keeps every row', async () => {
   const folder = fromRelease('0.2.0');
   const { migrations, ...before } = await everyRow({ DATA_DIR: folder });
   expect(before.sessionMarks.length).toBeGreaterThan(0);
-  expect(await everyRow(await upgraded(folder))).toMatchObject(before);
+  const after = await everyRow(await upgraded(folder));
+
+  // What these columns held is in other tables now, and the next test reads it there.
+  const without = (rows, names) =>
+    rows.map((row) =>
+      Object.fromEntries(Object.entries(row).filter(([name]) => !names.includes(name))),
+    );
+  const waiting = after.applications.filter(({ rejectReason }) => !rejectReason);
+  expect({ ...after, applications: waiting }).toMatchObject({
+    ...before,
+    profiles: without(before.profiles, ['searchName', 'importedAs']),
+    memberships: without(before.memberships, ['status', 'startsAt', 'expiresAt', 'rejectReason']),
+    applications: without(before.applications, ['emergencyName', 'emergencyPhone']),
+  });
+});
+
+test('members from release 0.2.0 keep their cards, and past reports their figures', async () => {
+  // Random histories that were played on that release, with what it then gave for them.
+  const { now, rows, cards, reports } = JSON.parse(
+    readFileSync(`${__dirname}/fixtures/0.2.0-members.json`, 'utf8'),
+  );
+  const folder = fromRelease('0.2.0');
+  const old = connect(folder);
+  old.exec('delete from memberships; delete from applications; delete from membershipDecisions');
+  for (const [table, [columns, ...values]] of Object.entries(rows)) {
+    const insert = old.prepare(
+      `insert into ${table} (${columns}) values (${columns.map(() => '?')})`,
+    );
+    for (const row of values) insert.run(row);
+  }
+  old.close();
+
+  const server = await startServer({ folder: (await upgraded(folder)).DATA_DIR });
+  try {
+    await server.travelTo(now);
+    const cardOf = ({ profileId }) => getMembership(server.ctx, server.ctx.db.read, profileId);
+    expect(await Promise.all(cards.map(cardOf))).toMatchObject(cards);
+    for (const { from, to, ...figures } of reports)
+      expect({ from, ...(await countMembers(server.ctx, { from, to })) }).toEqual({
+        from,
+        ...figures,
+      });
+
+    expect(wordsOf((await server.staff.get('/people?q=nuraini')).text)).toContain('Nur’aini');
+    const ended = cards.find(({ rejectReason }) => rejectReason === 'Sample ending');
+    await server.staff.must(`/people/${ended.profileId}/undo`);
+    expect((await cardOf(ended)).expiresAt > ended.expiresAt).toBe(true);
+  } finally {
+    await server.stop();
+  }
 });
 
 test('a step that works its values out in code runs on either engine', async () => {

@@ -2,7 +2,7 @@ import type { Attendance } from '@contract/attendance';
 import type { Instant, PlainDate } from '@contract/dates';
 import type { Language } from '@contract/languages';
 import type { Meeting } from '@contract/listings';
-import type { MemberDetails } from '@contract/membership';
+import type { EmergencyContact, MemberDetails } from '@contract/membership';
 import type { NoticeKind } from '@contract/notice-kinds';
 import type { NewTicket } from '@contract/support';
 
@@ -21,13 +21,11 @@ export interface ProfileRow {
   /** A slow hash of her last change of password, by which a repeat of it is known. */
   passwordChangeHash?: string | null;
   fullName: string;
-  /** The name without case or accents, for the people search. */
+  /** The name without case, accents, spaces or punctuation, for the people search. */
   searchName: string;
   phone: string | null;
   nationality: string | null;
   language: Language;
-  /** A hash of the name, phone and email in the imported row that last set her details. */
-  importedAs?: string | null;
   pinHash: string | null;
   /** Wrong PINs since the last right one. */
   pinFailures: number;
@@ -42,35 +40,53 @@ interface TokenRow {
   expiresAt: Instant;
 }
 
-export interface ApplicationRow extends MemberDetails {
+export type OrNull<Fields> = { [Name in keyof Fields]: Fields[Name] | null };
+
+export interface ApplicationRow extends OrNull<Omit<MemberDetails, keyof EmergencyContact>> {
   profileId: string;
   appliedAt: Instant;
   termsAgreedAt: Instant;
+  /** She was a member while it waited. */
+  isRenewal: Flag;
+  /** Null while it waits. */
+  rejectReason: string | null;
 }
 
-export type OrNull<Fields> = { [Name in keyof Fields]: Fields[Name] | null };
-
 /** Its details are those last approved or entered by staff or, failing that, those she last applied with. */
-export interface MembershipRow extends OrNull<Omit<ApplicationRow, 'profileId'>> {
+export interface MembershipRow extends OrNull<MemberDetails> {
   id: string;
   profileId: string;
-  status: 'None' | 'Pending' | 'Active' | 'Rejected';
   memberNo: string | null;
+  appliedAt: Instant | null;
+  termsAgreedAt: Instant | null;
+  /** An imported first day that came with no last day, and so made no term. */
+  joinedOn: PlainDate | null;
+}
+
+export interface Term {
+  /** Null where an import did not say. */
   startsAt: PlainDate | null;
-  expiresAt: PlainDate | null;
-  rejectReason: string | null;
+  expiresAt: PlainDate;
+  /** Set if staff ended it. */
+  endReason: string | null;
 }
 
 export interface DecisionRow {
   profileId: string;
   sequence: number;
-  kind: 'Approved' | 'Rejected' | 'Corrected' | 'Ended' | 'Imported';
+  kind: 'Approved' | 'Rejected' | 'Corrected' | 'Ended' | 'Imported' | 'Renumbered' | 'Joined';
   reason: string | null;
   startsAt: PlainDate | null;
   expiresAt: PlainDate | null;
+  /** Set if it gave her this number. */
+  memberNo: string | null;
   /** Release 0.1.0 kept neither who decided nor when. Nor is it known who ran a command. */
   staffId: string | null;
   decidedAt: Instant | null;
+  /** The `MembershipState` that it replaced, as JSON. Null if it cannot be undone. */
+  before: string | null;
+  undoneAt: Instant | null;
+  undoneBy: string | null;
 }
 
 export interface StaffRow {
@@ -94,6 +110,8 @@ export interface LogRow {
   requestHash: string | null;
   /** What the next page said, for a repeat. The key to it is only in the staff's form. */
   sealedMessage: Buffer | null;
+  /** Counts, such as an import's. */
+  summary: string | null;
   at: Instant;
 }
 
@@ -305,8 +323,14 @@ export interface Tables {
   importDrafts: { hash: string; sealed: Buffer; expiresAt: Instant };
   counters: { name: 'memberNo' | 'event' | 'notice' | 'noticeFiled'; value: number };
   memberships: MembershipRow;
-  /** Only those that wait for staff. */
+  /** Her last, while it waits or stands rejected. */
   applications: ApplicationRow;
+  /** `isLatest` lets an index list people by their last day. */
+  terms: Term & { profileId: string; sequence: number; isLatest: Flag };
+  /** `key` is a hash of who an imported row said she was. It finds her again after a correction here. */
+  importedRows: { key: string; profileId: string };
+  /** Of member numbers, so that an old file does not bring an erased person back. */
+  erasedNumbers: { hash: string };
   membershipDecisions: DecisionRow;
   /** Named by their content, so that an address never changes what it shows. */
   pictures: { id: string; uploadedAt: Instant; thumbnail: Buffer; cover: Buffer };

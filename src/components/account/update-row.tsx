@@ -44,6 +44,7 @@ const LOOKS: Record<Claim, ChipLook> = {
   message: { icon: Megaphone, tone: 'accent' },
   approved: { icon: IdCard, tone: 'good' },
   rejected: { icon: IdCard, tone: 'plain' },
+  cardChanged: { icon: IdCard, tone: 'waiting' },
   renewable: { icon: IdCard, tone: 'accent' },
   plans: { icon: Bell, tone: 'accent' },
   reply: { icon: Mail, tone: 'accent' },

@@ -21,8 +21,9 @@ import { type Application, applicationInput } from '@contract/membership';
 type Typed = Omit<Application, 'dateOfBirth'> & { dateOfBirth: DateParts };
 type ApplicationForm = UseFormReturn<Typed, unknown, Application>;
 
-/** She agrees to the terms afresh each time; the rest starts from her last application. */
-export function startingValues(last?: KnownMembership): Typed {
+/** She agrees to the terms afresh each time; the rest starts from what she last sent. */
+function startingValues(membership?: KnownMembership): Typed {
+  const last = membership && { ...membership, ...membership.lastSent };
   return {
     dateOfBirth: toDateParts(last?.dateOfBirth),
     employerDistrict: last?.employerDistrict ?? '',
@@ -33,13 +34,15 @@ export function startingValues(last?: KnownMembership): Typed {
   };
 }
 
-export function useApplicationForm(): ApplicationForm {
+/** Her details are never saved on the phone, so they may arrive while she types. They fill what she has not. */
+export function useApplicationForm(membership: KnownMembership | undefined): ApplicationForm {
   const today = useCharityToday();
   const input = applicationInput(() => today);
   const dateOfBirth = z.custom<DateParts>().transform(fromDateParts).pipe(input.shape.dateOfBirth);
   return useForm({
     resolver: zodResolver(input.extend({ dateOfBirth })),
-    defaultValues: startingValues(),
+    values: startingValues(membership),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
 }
 

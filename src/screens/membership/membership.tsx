@@ -23,7 +23,7 @@ import { canApply, hasTerm, type MembershipStatus, renewalOpensOn } from '@contr
 import { NOTICES } from '@contract/notice-kinds';
 
 import { useSeen } from '../notices/use-seen';
-import { ApplicationFields, startingValues, useApplicationForm } from './application-form';
+import { ApplicationFields, useApplicationForm } from './application-form';
 
 function Benefits(): ReactElement | null {
   const t = useT();
@@ -101,7 +101,7 @@ export function MembershipScreen(): ReactElement {
   const remote = useMembership();
   const today = useCharityToday();
   const apply = useApply();
-  const form = useApplicationForm();
+  const form = useApplicationForm(remote.data);
   const [hasOpenedForm, setOpenedForm] = useState(false);
 
   const membership = remote.data;
@@ -110,7 +110,7 @@ export function MembershipScreen(): ReactElement {
   const isRenewal = membership !== undefined && hasTerm(membership.status);
   const openForm = (): void => {
     apply.reset();
-    form.reset(startingValues(membership));
+    form.reset(undefined, { keepDirtyValues: false });
     setOpenedForm(true);
   };
   if (showsForm) {

@@ -9,6 +9,7 @@ import { peopleAndTeam } from './0007-people-and-team';
 import { attendance } from './0008-attendance';
 import { scheduleIndex } from './0009-schedule-index';
 import { currentNews } from './0010-current-news';
+import { terms } from './0011-terms';
 import { herOwnChoices } from './0012-her-own-choices';
 import type { Step } from './step';
 
@@ -34,6 +35,7 @@ export const MIGRATIONS: Migration[] = [
   { name: '0008-attendance', release: '0.2.0', steps: [attendance] },
   { name: '0009-schedule-index', release: '0.2.0', steps: [scheduleIndex] },
   { name: '0010-current-news', release: '0.3.0', steps: [currentNews] },
+  { name: '0011-terms', release: '0.3.0', steps: terms },
   { name: '0012-her-own-choices', release: '0.3.0', steps: [herOwnChoices] },
 ];
 

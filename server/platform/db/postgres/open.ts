@@ -17,6 +17,7 @@ const NO_HUB =
 
 export async function openPostgres(
   url: string,
+  dataDir: string,
   { create, report }: OpenOptions,
 ): Promise<Database> {
   await connected(url, async (session) => {
@@ -24,7 +25,7 @@ export async function openPostgres(
     await session.execute(...beginAlone({ waitSeconds: 600 }));
     const isNew = !(await findHub(session));
     if (isNew && !create) throw new SetupError(NO_HUB);
-    await migrate(session);
+    await migrate(session, dataDir);
     await session.execute('commit');
     if (isNew) report?.('Made a new, empty hub in DATABASE_URL.');
   });

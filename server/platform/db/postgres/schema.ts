@@ -1,6 +1,6 @@
 import { SetupError } from '../../errors';
 import { type Applied, CREATE_LIST, MIGRATIONS, missingMigrations } from '../migrations/index';
-import type { Step } from '../migrations/step';
+import { type Step, valuesFor } from '../migrations/step';
 import type { Session } from './connection';
 
 /** Any number, as long as every server uses the same. */
@@ -38,13 +38,18 @@ export async function findHub({ execute }: Session): Promise<string | undefined>
   return list?.schema;
 }
 
-async function applyStep({ execute, run }: Session, step: Step): Promise<void> {
+async function applyStep({ execute, run }: Session, step: Step, dataDir: string): Promise<void> {
   if (typeof step === 'string') return void (await execute(inPostgresTypes(step)));
-  for (const values of step.values(await execute<never>(step.read))) await run(step.write, values);
+  const rows = await execute<never>(step.read);
+  for (const values of valuesFor(step, rows, dataDir)) await run(step.write, values);
 }
 
 /** Inside `beginAlone`, so that servers may start together. */
-export async function migrate(session: Session, migrations = MIGRATIONS): Promise<void> {
+export async function migrate(
+  session: Session,
+  dataDir: string,
+  migrations = MIGRATIONS,
+): Promise<void> {
   const { execute, run } = session;
   const [setting] = await execute<{ server_encoding: string }>('show server_encoding');
   if (setting?.server_encoding !== 'UTF8')
@@ -59,7 +64,7 @@ export async function migrate(session: Session, migrations = MIGRATIONS): Promis
     'The database in DATABASE_URL',
     migrations,
   )) {
-    for (const step of steps) await applyStep(session, step);
+    for (const step of steps) await applyStep(session, step, dataDir);
     await run('insert into "migrations" values (?, ?)', [name, release]);
   }
 }

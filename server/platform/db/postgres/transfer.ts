@@ -1,3 +1,5 @@
+import { dirname } from 'node:path';
+
 import type Sqlite from 'better-sqlite3';
 
 import { SetupError } from '../../errors';
@@ -49,6 +51,7 @@ export function copyToPostgres(sqlite: Sqlite.Database, url: string): Promise<nu
     const applied = sqlite.prepare('select "name" from "migrations"').pluck().all();
     await migrate(
       session,
+      dirname(sqlite.name),
       MIGRATIONS.filter(({ name }) => applied.includes(name)),
     );
     await session.execute('delete from "counters"');

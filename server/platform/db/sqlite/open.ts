@@ -1,10 +1,12 @@
+import { dirname } from 'node:path';
+
 import type Sqlite from 'better-sqlite3';
 
 import { commitQueue, type Transaction } from '../commit-queue';
 import type { Database, OpenOptions } from '../database';
 import { queriesThrough } from '../dialect';
 import { type Applied, CREATE_LIST, MIGRATIONS, missingMigrations } from '../migrations/index';
-import type { Step } from '../migrations/step';
+import { type Step, valuesFor } from '../migrations/step';
 import { connect, hasDatabase, requireDatabase } from './connection';
 import { DiskFull, requireRoom } from './disk';
 import { rewriteFile } from './rewrite-file';
@@ -15,7 +17,8 @@ const ROOM_BYTES = 256 * 1024;
 function applyStep(sqlite: Sqlite.Database, step: Step): void {
   if (typeof step === 'string') return void sqlite.exec(step);
   const write = sqlite.prepare(step.write);
-  for (const values of step.values(sqlite.prepare<[], never>(step.read).all())) write.run(values);
+  const rows = sqlite.prepare<[], never>(step.read).all();
+  for (const values of valuesFor(step, rows, dirname(sqlite.name))) write.run(values);
 }
 
 /** Applies what is missing in one transaction, so a failure leaves the database as it was. */

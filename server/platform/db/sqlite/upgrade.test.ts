@@ -54,7 +54,10 @@ test('what was under way in 0.1.0 carries on: unseen messages, applications, rea
     old
       .prepare(`select * from ${table}`)
       .all()
-      .map(({ waiting, openedByStaffAt, searchName, ...row }) => row),
+      .map(({ waiting, openedByStaffAt, searchName, ...row }) => row)
+      .map(({ status, startsAt, expiresAt, rejectReason, ...row }) =>
+        table === 'memberships' ? row : { ...row, ...(status && { status }) },
+      ),
   );
   old.close();
   expect(bytesOf(folder).includes('erased@example.org')).toBe(true);

@@ -1,0 +1,37 @@
+import { type Hub, today } from '../../platform/context';
+import type { Trx } from '../../platform/db/database';
+import type { Case } from './decisions';
+import { moveHistory, saveDecisions } from './history';
+import { NO_MEMBERSHIP, readState, saveStates, waitingIn, withTerms } from './state';
+import { united } from './terms';
+
+/** For two records of one person. She keeps the terms of both, and one application. */
+export async function moveMembership(
+  ctx: Hub,
+  trx: Trx,
+  from: string,
+  { profileId, staffId }: Case,
+  memberNo: string | null,
+): Promise<void> {
+  const [other, before] = [await readState(trx, from), await readState(trx, profileId)];
+  if (other === NO_MEMBERSHIP) return;
+  await trx.deleteFrom('memberships').where('profileId', '=', from).execute();
+
+  const application =
+    waitingIn(before) ?? waitingIn(other) ?? before.application ?? other.application;
+  const applicant = application && application === other.application ? other : before;
+  const both = {
+    ...before,
+    memberNo,
+    application,
+    appliedAt: applicant.appliedAt ?? other.appliedAt,
+    termsAgreedAt: applicant.termsAgreedAt ?? other.termsAgreedAt,
+  };
+  const terms = united([...before.terms, ...other.terms]);
+  const bringsTerms = (applicant === before ? other : before).terms.length > 0;
+  const after = bringsTerms ? withTerms(both, terms, today(ctx)) : { ...both, terms };
+  const change = { profileId, before, after };
+  if (await moveHistory(trx, from, profileId))
+    await saveDecisions(trx, [{ ...change, kind: 'Joined' }], { staffId, now: ctx.now() });
+  else await saveStates(trx, [change]);
+}
