@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { MINUTE_MS } from '@contract/dates';
 
 import type { Context } from '../platform/context';
-import type { Reader, Trx } from '../platform/db/database';
+import type { Reader, Trx, WriteOptions } from '../platform/db/database';
 import type { StaffRole } from '../platform/db/tables';
 import { Refusal } from '../platform/errors';
 import { cookieOptions } from '../platform/http/cookies';
@@ -55,7 +55,7 @@ type Touched = Pick<LogLine, 'recordId' | 'profileId' | 'summary'> & {
 
 type Next = string | ReactElement;
 
-export interface StaffAction<Prepared = void> {
+export interface StaffAction<Prepared = void> extends WriteOptions {
   /** The lowest role that may do it. Left out, coordinator. */
   access?: StaffRole;
   outcome: Outcome | ((values: FormValues) => Outcome);
@@ -110,7 +110,7 @@ function carryOut<Prepared>(
     const line = { staffId: staff.id, action: name, at: ctx.now(), requestHash, sealedMessage };
     await log(trx, { ...touched, ...line });
     return { recordId: touched.recordId ?? id, says };
-  });
+  }, action);
 }
 
 /** The only way for a staff form to change anything. */

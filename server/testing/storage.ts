@@ -98,7 +98,7 @@ export async function everyRow(storage) {
   );
   const all = {};
   for (const { name } of tables) {
-    const order = name === 'erasedNumbers' ? '1' : '1, 2';
+    const order = name === 'erasedPeople' ? '1' : '1, 2';
     all[name] = await ask(storage, `select * from "${name}" order by ${order}`);
   }
   return all;

@@ -18,11 +18,18 @@ export type Change = Pick<PersonChange, 'changes' | 'terms'>;
 /** What is known of her membership beyond her record. */
 export interface Past {
   terms: Term[];
-  /** The latest last day that she has ever been given. Staff may have taken it back since. */
-  furthestDay: PlainDate;
+  /** Each last day that she has ever been given. Staff may have taken it back since. */
+  givenDays: PlainDate[];
 }
 
-export const NO_PAST: Past = { terms: [], furthestDay: '' };
+export const NO_PAST: Past = { terms: [], givenDays: [] };
+
+interface Options {
+  isReplacing: boolean;
+  /** An earlier import had this row's name, phone and email for her. */
+  isKnown?: boolean;
+  today: PlainDate;
+}
 
 const DETAILS = fieldsIn('profiles', 'memberships');
 
@@ -30,14 +37,28 @@ function differs(stored: string | null, given: string | null | undefined): boole
   return Boolean(given) && given !== stored && given !== tidy(stored ?? '');
 }
 
-/** Or one person's name would get another's number. */
+/** A contact's name and phone are replaced together, so that one person's name never has another's number. */
 function namesOtherContact(before: PersonRecord, given: Fields): boolean {
   const { emergencyName: name, emergencyPhone: phone } = before;
   if (name && given.emergencyName) return differs(name, given.emergencyName);
   return Boolean(phone && given.emergencyName) && differs(phone, given.emergencyPhone);
 }
 
-function detailChanges(before: PersonRecord, given: Fields, isReplacing: boolean): Fields {
+/** An empty field that may have been emptied on purpose, or whose value may be someone else's, is not filled. */
+function mayFill(
+  field: PersonField,
+  before: PersonRecord,
+  given: Fields,
+  { isKnown }: Options,
+): boolean {
+  if (before[field]) return false;
+  if (field === 'emergencyPhone') return !before.emergencyName || Boolean(given.emergencyName);
+  // Whoever reads an email can sign in as her.
+  return !isKnown || (field !== 'email' && field !== 'phone');
+}
+
+function detailChanges(before: PersonRecord, given: Fields, options: Options): Fields {
+  const { isReplacing } = options;
   const isOtherContact = namesOtherContact(before, given);
   const changes: Partial<Record<PersonField, string | null>> = {};
   for (const field of DETAILS) {
@@ -47,7 +68,8 @@ function detailChanges(before: PersonRecord, given: Fields, isReplacing: boolean
     } else if (differs(before[field], value)) {
       // She signs in with it.
       const isFixed = field === 'email' && before.usesApp;
-      if (!before[field] || (isReplacing && !isFixed)) changes[field] = value;
+      if (mayFill(field, before, given, options) || (isReplacing && !isFixed))
+        changes[field] = value;
     }
   }
   const takesNumber = before.memberNo
@@ -57,16 +79,24 @@ function detailChanges(before: PersonRecord, given: Fields, isReplacing: boolean
   return changes as Fields;
 }
 
+/** A file does not undo what staff have corrected, undone or ended. */
+function wasTakenBack({ terms, givenDays }: Past, lastDay: PlainDate): boolean {
+  return givenDays.some((day) => (terms.at(-1)?.endReason ? day >= lastDay : day === lastDay));
+}
+
 function termsAfter(
-  { terms, furthestDay }: Past,
+  past: Past,
   { startsAt = null, expiresAt }: Partial<Record<keyof Days, string | null>>,
   isReplacing: boolean,
   today: PlainDate,
 ): Term[] {
+  const { terms } = past;
   const lastDay = terms.at(-1)?.expiresAt ?? '';
   let after = terms;
-  if (expiresAt && expiresAt > lastDay && (isReplacing || expiresAt > furthestDay))
+  if (expiresAt && expiresAt > lastDay && (isReplacing || !wasTakenBack(past, expiresAt)))
     after = extended(terms, { startsAt, expiresAt }, today);
+  // A row that ends before her latest term is only out of date.
+  else if (expiresAt && expiresAt < (terms.at(-1)?.startsAt ?? '')) return terms;
   else if (expiresAt && expiresAt < lastDay && isReplacing) after = withLastDay(terms, expiresAt);
 
   // A file may give the day on which she first joined, or that on which she last renewed.
@@ -80,9 +110,10 @@ export function changeFor(
   before: PersonRecord | undefined,
   past: Past,
   given: Fields,
-  { isReplacing, today }: { isReplacing: boolean; today: PlainDate },
+  options: Options,
 ): Change {
-  const changes = before ? detailChanges(before, given, isReplacing) : { ...given };
+  const { isReplacing, today } = options;
+  const changes = before ? detailChanges(before, given, options) : { ...given };
   // A first day that came with no last day has waited for one.
   const joinedOn = before?.expiresAt ? null : before?.startsAt;
   const startsAt = (isReplacing ? given.startsAt : joinedOn) ?? given.startsAt ?? joinedOn;

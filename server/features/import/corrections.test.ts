@@ -116,7 +116,7 @@ test('an erased person does not come back with the same file', async () => {
   await bring(file('007'));
   await server.staff.must(`/people/${(await column('id'))[0]}/erase`, { confirmEmail: 'Sample A' });
   const longer = `${file('7')}\nSample C,81110002,9`;
-  expect(await previewOf(longer)).toContain('this number’s holder was erased: 7 (row 2)');
+  expect(await previewOf(longer)).toContain('holder, was erased: row 2, number 7');
   await bring(longer);
   expect(await column('fullName')).toEqual(['Sample B', 'Sample C']);
 });
@@ -168,4 +168,81 @@ test('an import that was undone is not done again by the same file', async () =>
   await server.staff.must(`/people/${(await column('id'))[0]}/undo`);
   await bring(file);
   expect(await people()).toMatchObject([{ memberNo: '7', expiresAt: null }]);
+});
+
+test('an erased person does not come back with a file that has no numbers', async () => {
+  const file = 'Name,Phone\nSample A,81110000';
+  await bring(file);
+  await server.staff.must(`/people/${(await column('id'))[0]}/erase`, { confirmEmail: 'Sample A' });
+  expect(await previewOf(file)).toMatch(/To add 0.*was erased: row 2/);
+});
+
+test('two rows whose records were joined stay one person, and either can renew her', async () => {
+  const file = (year) =>
+    `Name,Phone,Member no,Expiry\nSample A,81110000,7,2027-12-31\nSample A Longer,81110001,90,${year}-12-31`;
+  await bring(file(2027));
+  const [id, recordId] = await column('id');
+  await server.staff.must(`/people/${id}/join`, { recordId });
+  await bring(file(2028));
+  expect(await people()).toMatchObject([{ id, memberNo: '7', expiresAt: '2028-12-31' }]);
+});
+
+const through = (day, phone = '81110000') => `Name,Phone,Expiry\nSample Worker,${phone},${day}`;
+
+test('a mistyped year that staff corrected does not come back, or block her next renewal', async () => {
+  await bring(through('2029-06-30'));
+  await server.staff.must(`/people/${(await column('id'))[0]}/last-day`, {
+    expiresAt: '2027-06-30',
+  });
+  await bring(through('2029-06-30'));
+  expect(await column('expiresAt')).toEqual(['2027-06-30']);
+  await bring(through('2028-06-30'));
+  expect(await column('expiresAt')).toEqual(['2028-06-30']);
+});
+
+test('an old file takes away no renewal that was made at the desk, even with Replace', async () => {
+  const file = (name) => `Name,Phone,Member no,Expiry\n${name},81110000,7,2027-06-01`;
+  await bring(file('Sample A'));
+  await server.staff.must(`/people/${(await column('id'))[0]}/admit`);
+  await bring(file('Sample Anna'), { replace: 'on' });
+  expect(await people()).toMatchObject([{ fullName: 'Sample Anna', expiresAt: '2028-06-11' }]);
+});
+
+test('a few more days leave her renewal waiting, and a further term approves none of its details', async () => {
+  const her = await server.worker({ phone: '+6581110000' });
+  await server.staff.admit(her, { expiresAt: '2027-06-30' });
+  await her.post('/me/membership', { ...APPLICATION, employerDistrict: 'Jurong' });
+  await bring(through('2027-07-20'));
+  expect(await column('isApplying')).toEqual([1]);
+  await bring(through('2028-07-20'));
+  expect(await people()).toMatchObject([
+    { isApplying: 0, employerDistrict: APPLICATION.employerDistrict },
+  ]);
+});
+
+test('the preview warns before it makes an ended member one again', async () => {
+  await bring(through('2027-12-31'));
+  await server.staff.must(`/people/${(await column('id'))[0]}/end-membership`, { reason: 'Left' });
+  expect(await previewOf(through('2028-12-31'))).toContain('Staff ended her membership (Left)');
+});
+
+test('a number does not join a row to someone who has a part of its name and another phone', async () => {
+  await server.staff.addPerson({ fullName: 'Sample', phone: '82220000', isMember: 'on' });
+  expect(await previewOf('Name,Phone,Member no\nSample Longer,81110000,M00001')).toContain(
+    'Refused 1',
+  );
+});
+
+test('an email that staff emptied is not filled again by the same row', async () => {
+  const file = 'Name,Phone,Email\nSample A,81110000,employer@example.org';
+  await bring(file);
+  await server.staff.must(`/people/${(await column('id'))[0]}`, { email: '' });
+  await bring(file);
+  expect(await column('email')).toEqual([null]);
+});
+
+test('a renewal’s start does not become that of an earlier term whose own is unknown', async () => {
+  await bring('Name,Member no,From,Through\nSample A,7,,2027-06-30');
+  await bring('Name,Member no,From,Through\nSample A,7,2027-06-10,2028-06-09');
+  expect(await days()).toEqual(['null 2027-06-09', '2027-06-10 2028-06-09']);
 });

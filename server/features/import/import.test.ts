@@ -119,7 +119,7 @@ test('a file does not undo what staff decided, unless it goes beyond it', async 
     expiresAt: '2027-12-31',
   });
   await server.staff.must(`/people/${id}/end-membership`, { reason: 'Sample' });
-  for (const day of ['30/06/2026', '31/12/2027'])
+  for (const day of ['30/11/2027', '31/12/2027'])
     expect(await previewOf(`Sample A,81230000,,,${day},`)).toMatch(
       /To update 0 Unchanged 1.*Differs:.*Member through: .*here: 11 Jun 2027/,
     );

@@ -25,7 +25,7 @@ export interface Match {
   numberHolder?: PersonRecord;
   /** If she is new, those here who have her phone or her name. */
   neighbours: PersonRecord[];
-  /** It says only what an earlier row says. */
+  /** Another row says all that it has to say. */
   isRepeat?: boolean;
   refusal?: string;
 }
@@ -93,11 +93,24 @@ function wasImportedAs({ imported }: Matching, match: Match, { id }: PersonRecor
   return imported.get(match.importKey)?.some((record) => record.id === id) ?? false;
 }
 
+/** Two rows that earlier imports saved apart, and staff then joined. That with the later last day stands. */
+function areJoined(matching: Matching, one: Match, other: Match, record: PersonRecord): boolean {
+  return (
+    one.importKey !== other.importKey &&
+    [one, other].every((match) => wasImportedAs(matching, match, record))
+  );
+}
+
 function claim(matching: Matching, match: Match, record: PersonRecord): void {
   const earlier = matching.claims.get(record.id);
-  if (earlier) {
+  if (earlier && !areJoined(matching, earlier, match, record)) {
     match.refusal ??= `Row ${earlier.row.number} is about ${record.fullName} too.`;
     return;
+  }
+  if (earlier) {
+    const isLater = (match.row.fields.expiresAt ?? '') > (earlier.row.fields.expiresAt ?? '');
+    (isLater ? earlier : match).isRepeat = true;
+    if (!isLater) return;
   }
   Object.assign(match, { before: record, isKnown: wasImportedAs(matching, match, record) });
   matching.claims.set(record.id, match);
@@ -113,7 +126,8 @@ async function matchByNumber(matching: Matching): Promise<void> {
     if (!match) return;
     const { fullName = '', phone, email } = match.row.fields;
     const isHers =
-      isSameName(fullName, record.fullName) ||
+      match.searchName === record.searchName ||
+      (isSameName(fullName, record.fullName) && !(phone && record.phone)) ||
       (email && email === record.email) ||
       (phone && phone === record.phone) ||
       wasImportedAs(matching, match, record);
@@ -164,7 +178,13 @@ function chooseAmong(
   const twin = [...rivals, ...alike.flatMap(({ id }) => matching.claims.get(id) ?? [])].find(
     ({ row }) => !areToldApart(row.fields, fields),
   );
-  if (her) claim(matching, match, her);
+  const hers =
+    her ??
+    matching.imported.get(match.importKey)?.find((record) => {
+      const earlier = matching.claims.get(record.id);
+      return earlier && areJoined(matching, earlier, match, record);
+    });
+  if (hers) claim(matching, match, hers);
   else if (another)
     match.refusal = 'Several people here have this name and phone. Add her member number or email.';
   else if (twin && isRepeatOf(match.row, twin.row)) match.isRepeat = true;

@@ -8,9 +8,9 @@ import { isIn } from '../../platform/db/lists';
 import { groupBy } from '../../platform/group-by';
 import { mapInSteps } from '../../platform/in-steps';
 import { isSameName } from '../accounts/search-name';
-import { erasedKey, listErased } from '../membership/numbers';
 import { readTerms } from '../membership/state';
 import { LONGEST_TERM_YEARS } from '../membership/terms';
+import { erasedHashes, listErased } from '../people/erased';
 import type { PersonField, PersonFields } from '../people/fields';
 import { whatIsAlike } from '../people/likely-matches';
 import { implausible } from '../people/plausible';
@@ -34,7 +34,7 @@ export interface Plan {
   /** How many rows only repeat an earlier one. */
   repeats: number;
   refused: Row[];
-  /** Left out, because the holder of their number was erased. */
+  /** Left out, because they are about someone who was erased. */
   erased: Row[];
   /** Of all that would be saved, so that an import can tell whether this is what was previewed. */
   digest: string;
@@ -55,14 +55,18 @@ async function listPasts(db: Reader, ids: string[]): Promise<[string, Past][]> {
   const terms = await readTerms(db, ids);
   const given = await db
     .selectFrom('membershipDecisions')
-    .select((eb) => ['profileId', eb.fn.max<PlainDate | null>('expiresAt').as('furthestDay')])
+    .select(['profileId', 'expiresAt'])
     .where(isIn('profileId', ids))
     // An undone import still counts, or the same file would do it again.
     .where((eb) => eb('undoneAt', 'is', null).or('kind', '=', 'Imported'))
-    .groupBy('profileId')
+    .orderBy('profileId')
+    .orderBy('sequence')
     .execute();
-  const furthest = new Map(given.map((each) => [each.profileId, each.furthestDay]));
-  return ids.map((id) => [id, { terms: terms.get(id) ?? [], furthestDay: furthest.get(id) ?? '' }]);
+  const byPerson = groupBy(given, ({ profileId }) => profileId);
+  return ids.map((id) => {
+    const givenDays = byPerson.get(id)?.flatMap(({ expiresAt }) => expiresAt ?? []) ?? [];
+    return [id, { terms: terms.get(id) ?? [], givenDays }];
+  });
 }
 
 /** Only for those whose row gives other days than their record has. */
@@ -80,13 +84,29 @@ function pastOf({ before }: Match, pasts: Map<string, Past>): Past {
   if (!before) return NO_PAST;
   const { id, startsAt, expiresAt } = before;
   if (!expiresAt) return pasts.get(id) ?? NO_PAST;
-  return (
-    pasts.get(id) ?? { terms: [{ startsAt, expiresAt, endReason: null }], furthestDay: expiresAt }
-  );
+  return pasts.get(id) ?? { terms: [{ startsAt, expiresAt, endReason: null }], givenDays: [] };
 }
 
-function doubtAbout(match: Match, filling: Change, farAhead: PlainDate): string | undefined {
-  const { before, isKnown, neighbours, row } = match;
+function doubtAboutTerm(
+  past: Past,
+  { terms, changes }: Change,
+  day: PlainDate,
+  farAhead: PlainDate,
+): string | undefined {
+  if (!terms || !changes.expiresAt) return undefined;
+  const { endReason } = past.terms.at(-1) ?? {};
+  if (endReason)
+    return `Staff ended her membership (${endReason}), and this makes her a member again`;
+  if (changes.expiresAt > farAhead) return 'Check the year of her last day';
+  const hasBegun = terms.some(
+    ({ startsAt, expiresAt }) => (startsAt ?? '') <= day && expiresAt >= day,
+  );
+  return !hasBegun && changes.expiresAt >= day
+    ? 'Her first day is still to come, but her card is valid at once'
+    : undefined;
+}
+
+function doubtAboutWho({ before, isKnown, neighbours, row }: Match): string | undefined {
   const { fullName = '' } = row.fields;
   if (before && !isKnown && !isSameName(fullName, before.fullName))
     return `Same person? The row says ${fullName}`;
@@ -94,9 +114,7 @@ function doubtAbout(match: Match, filling: Change, farAhead: PlainDate): string 
     const alike = whatIsAlike(row.fields, other);
     if (alike.length > 0) return `May be here already, as ${other.fullName}: ${alike.join(', ')}`;
   }
-  return (filling.changes.expiresAt ?? '') > farAhead
-    ? 'Check the year of her last day'
-    : undefined;
+  return undefined;
 }
 
 /** Of new people in the file who share a phone, one may be the other under a longer name. */
@@ -123,10 +141,13 @@ export async function planImport(ctx: Hub, all: Row[]): Promise<Plan> {
     all.filter(({ reasons }) => reasons.length === 0),
   );
   const pasts = await readPasts(finder, matches);
-  const newNumbers = matches.flatMap(({ before, numberHolder, row }) =>
-    before || numberHolder ? [] : (row.fields.memberNo ?? []),
+  const hashes = await mapInSteps(matches, ({ before, numberHolder, importKey, row }) =>
+    before ? [] : erasedHashes(numberHolder ? null : row.fields.memberNo, [importKey]),
   );
-  const erased = new Set(await finder.lookUp(newNumbers, listErased));
+  const erased = new Set(await finder.lookUp(hashes.flat(), listErased));
+  const ofErased = new Set(
+    matches.filter((_, index) => hashes[index]?.some((hash) => erased.has(hash))),
+  );
   const renumbered = new Set(
     matches.flatMap(({ before, row: { fields } }) =>
       before && fields.memberNo && fields.memberNo !== before.memberNo ? before.id : [],
@@ -136,15 +157,13 @@ export async function planImport(ctx: Hub, all: Row[]): Promise<Plan> {
   const refused = all.filter(({ reasons }) => reasons.length > 0);
   const plan = { rows: [] as Planned[], repeats: 0, refused, erased: [] as Row[], finder };
   await mapInSteps(matches, (match) => {
-    const { row, before, importKey, isKnown, refusal, numberHolder } = match;
-    const { memberNo } = row.fields;
+    const { row, before, importKey, isKnown, refusal } = match;
     if (refusal) return refused.push({ ...row, reasons: [refusal] });
     if (match.isRepeat) return plan.repeats++;
-    if (!before && !numberHolder && memberNo && erased.size > 0 && erased.has(erasedKey(memberNo)))
-      return plan.erased.push(row);
+    if (ofErased.has(match)) return plan.erased.push(row);
 
     const change = (isReplacing: boolean): Change =>
-      changeFor(before, pastOf(match, pasts), row.fields, { isReplacing, today: day });
+      changeFor(before, pastOf(match, pasts), row.fields, { isReplacing, isKnown, today: day });
     const filling = change(false);
     const fullest = before ? change(true) : filling;
     const reasons = [
@@ -164,7 +183,8 @@ export async function planImport(ctx: Hub, all: Row[]): Promise<Plan> {
       before && JSON.stringify(filling) !== JSON.stringify(fullest) ? fullest : undefined;
     // With her record where it would change, since the preview shows what is replaced.
     digest.update(`${row.number} ${before?.id} ${changes} ${replacing && JSON.stringify(before)}`);
-    const doubt = doubtAbout(match, filling, farAhead);
+    const doubt =
+      doubtAboutWho(match) ?? doubtAboutTerm(pastOf(match, pasts), filling, day, farAhead);
     return plan.rows.push({ row, before, importKey, isKnown, filling, replacing, doubt });
   });
   doubtSharedPhones(plan.rows);

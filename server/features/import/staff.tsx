@@ -147,6 +147,7 @@ export function importPages(staff: FastifyInstance, ctx: Context): void {
   staffAction(staff, ctx, '/import', {
     outcome: { name: 'people.import', says: 'Imported.' },
     maxUploadBytes: MAX_BYTES,
+    isLarge: true,
     async upload(file) {
       const table = await readTable(file);
       return {

@@ -1,4 +1,6 @@
 import { showCount } from '../../backoffice/parts';
+import type { Term } from '../../platform/db/tables';
+import { describeDays } from '../membership/facts';
 import { FIELDS, type PersonField, type PersonFields, showField } from '../people/fields';
 import type { PersonRecord } from '../people/records';
 import { getsNewNumber } from '../people/saving';
@@ -16,10 +18,14 @@ function describe(
   before: PersonRecord | undefined,
   changes: Partial<PersonFields>,
   was: string,
+  terms: Term[] = [],
 ): string[] {
   return (Object.entries(changes) as [PersonField, string | null][])
     .filter(([field]) => before ?? field !== 'fullName')
     .map(([field, value]) => {
+      // Her record has the start of her latest term, and it may be another's that changes.
+      if (field === 'startsAt' && terms.length > 1)
+        return `Her terms: ${terms.map(describeDays).join(', then ')}`;
       const stored = before?.[field] ? ` (${was} ${showField(field, before[field])})` : '';
       return `${FIELDS[field].label}: ${value ? showField(field, value) : 'none'}${stored}`;
     });
@@ -28,11 +34,11 @@ function describe(
 /** With dates spelled out. */
 export function describeFilling({ before, filling }: Planned): string[] {
   const number = getsNewNumber({ before, ...filling }) ? ['Gets a new member number'] : [];
-  return [...describe(before, filling.changes, 'was'), ...number];
+  return [...describe(before, filling.changes, 'was', filling.terms), ...number];
 }
 
 export function describeDifferences(planned: Planned): string[] {
-  return describe(planned.before, differencesIn(planned), 'here:');
+  return describe(planned.before, differencesIn(planned), 'here:', planned.replacing?.terms);
 }
 
 /** Such as "Phone 12, Name 3". */
@@ -50,13 +56,14 @@ export function notesOn({ rows, erased }: Plan): string[] {
   const doubtful = rows.filter(({ doubt }) => doubt).length;
   const named = erased
     .slice(0, NUMBERS_NAMED)
-    .map((row) => `${row.fields.memberNo} (row ${row.number})`);
+    .map((row) => [`row ${row.number}`, row.fields.memberNo].filter(Boolean).join(', number '));
   if (erased.length > NUMBERS_NAMED)
     named.push(`and ${showCount(erased.length - NUMBERS_NAMED)} more`);
   return [
     numbered.length > 0 &&
       `People who get a new member number, because the file gives none: ${showCount(numbered.length)}.`,
     doubtful > 0 && `Rows that are marked for you to check: ${showCount(doubtful)}.`,
-    erased.length > 0 && `Left out, because this number’s holder was erased: ${named.join(', ')}.`,
+    erased.length > 0 &&
+      `Left out, because the person, or the number’s holder, was erased: ${named.join('; ')}.`,
   ].filter((note) => note !== false);
 }

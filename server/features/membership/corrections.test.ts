@@ -43,6 +43,8 @@ test('an earlier term is corrected, but never into another, and leaves no gap ah
     ['last-day', { startsAt: '2027-06-30' }, 'runs through 30 Jun 2027'],
     ['last-day', { startsAt: '2027-08-01' }, 'only if it follows straight on'],
     ['terms/1', { startsAt: '1926-07-01' }, 'year'],
+    ['last-day', { expiresAt: '2026-07-31' }, 'cannot end earlier'],
+    ['terms/1', { expiresAt: '2026-07-31' }, 'Her next term starts on 1 Jul 2027'],
     ['terms/1', { expiresAt: '2028-06-30' }, 'Her next term starts on 1 Jul 2027'],
   ]) {
     const { status, text } = await post(action, fields);
@@ -151,4 +153,43 @@ test('a rejected renewal keeps what she sent, and its reason goes once it is moo
   });
   await decide('last-day', { expiresAt: '2028-12-31' });
   expect(await mine()).toMatchObject({ status: 'Active', rejectReason: null });
+});
+
+async function joinRow(days) {
+  await server.staff.import(`Name,Member no,From,Through\nOlder Record,7,${days}`);
+  const { profileId } = (await server.rows('memberships')).find(({ memberNo }) => memberNo === '7');
+  await decide('join', { recordId: profileId });
+}
+
+test('a join leaves an ending in force', async () => {
+  await importTerm('2027-01-01,2027-12-31');
+  await decide('end-membership', { reason: 'Left' });
+  await joinRow('2027-02-01,2027-12-31');
+  expect(await mine()).toMatchObject({ status: 'Expired', rejectReason: 'Left' });
+});
+
+test('a join with a term of unknown start leaves her gaps and renewals as they were', async () => {
+  await importTerm('2024-01-01,2024-12-31');
+  await importTerm('2026-07-01,2027-06-30');
+  await joinRow(',2027-12-31');
+  expect(await herPage()).toMatch(
+    /Her terms 1 Jul 2026 through 31 Dec 2027 Now.* through 31 Dec 2024/,
+  );
+});
+
+test('a join is refused once she would get another number than its page said', async () => {
+  await server.staff.addPerson({ fullName: her.fullName });
+  const [recordId] = (await server.rows('profiles')).flatMap(({ id }) => (id === her.id ? [] : id));
+  const form = await server.staff.form(`/people/${her.id}`, `/people/${her.id}/join`);
+  await server.staff.must(`/people/${recordId}/admit`);
+  expect((await form.send()).status).toBe(409);
+});
+
+test('undoing a rejection brings back that application, and not the one that she sent since', async () => {
+  await apply({ employerDistrict: 'Bedok' });
+  const before = await mine();
+  await decide('reject', { rejectReason: 'Wrong person' });
+  await apply({ employerDistrict: 'Jurong' });
+  await decide('undo');
+  expect(await mine()).toEqual(before);
 });

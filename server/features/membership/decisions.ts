@@ -18,7 +18,7 @@ import {
   readState,
   type SentApplication,
   waitingIn,
-  withTerms,
+  settledWith,
 } from './state';
 import { checkLastDay, corrected, ended, withNewTerm } from './terms';
 
@@ -114,7 +114,7 @@ export async function correctTerm(
   const terms = corrected(before.terms, index, given, today(ctx));
   if (isDeepStrictEqual(terms, before.terms)) return;
   const hasNewLastDay = terms.at(-1)?.expiresAt !== before.terms.at(-1)?.expiresAt;
-  const after = hasNewLastDay ? withTerms(before, terms, today(ctx)) : { ...before, terms };
+  const after = hasNewLastDay ? settledWith(before, terms, today(ctx)) : { ...before, terms };
   const decided = { kind: 'Corrected', before, after, days: terms[index] ?? terms.at(-1) } as const;
   await decide(ctx, trx, about, decided, hasNewLastDay && 'MembershipChanged');
 }
@@ -129,7 +129,7 @@ export async function endMembership(
   const before = await readState(trx, about.profileId);
   if ((before.terms.at(-1)?.expiresAt ?? '') < today(ctx))
     throw noLongerApplies('She is not a member now.');
-  const after = withTerms(before, ended(before.terms, today(ctx), reason), today(ctx));
+  const after = settledWith(before, ended(before.terms, today(ctx), reason), today(ctx));
   const decided = { kind: 'Ended', before, after, reason, days: after.terms.at(-1) } as const;
   await decide(ctx, trx, about, decided, 'MembershipChanged');
 }

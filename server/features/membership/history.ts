@@ -65,7 +65,7 @@ const NOTED = [
   'before',
 ] as const;
 
-/** Saves what was decided, with what it replaced. It names nobody twice. */
+/** Saves what was decided, with what it replaced. At most one for each person. */
 export async function saveDecisions(
   trx: Trx,
   decided: Decided[],

@@ -2,7 +2,7 @@ import { type Hub, today } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import type { Case } from './decisions';
 import { moveHistory, saveDecisions } from './history';
-import { NO_MEMBERSHIP, readState, saveStates, waitingIn, withTerms } from './state';
+import { NO_MEMBERSHIP, readState, saveStates, waitingIn, settledWith } from './state';
 import { united } from './terms';
 
 /** For two records of one person. She keeps the terms of both, and one application. */
@@ -27,9 +27,9 @@ export async function moveMembership(
     appliedAt: applicant.appliedAt ?? other.appliedAt,
     termsAgreedAt: applicant.termsAgreedAt ?? other.termsAgreedAt,
   };
-  const terms = united([...before.terms, ...other.terms]);
+  const terms = united(before.terms, other.terms);
   const bringsTerms = (applicant === before ? other : before).terms.length > 0;
-  const after = bringsTerms ? withTerms(both, terms, today(ctx)) : { ...both, terms };
+  const after = bringsTerms ? settledWith(both, terms, today(ctx)) : { ...both, terms };
   const change = { profileId, before, after };
   if (await moveHistory(trx, from, profileId))
     await saveDecisions(trx, [{ ...change, kind: 'Joined' }], { staffId, now: ctx.now() });

@@ -4,7 +4,6 @@ import { increment } from '../../platform/db/counters';
 import type { Reader, Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 import { invalid } from '../../platform/errors';
-import { sha256 } from '../../platform/secrets';
 
 export function formatMemberNo(serial: number): string {
   return `M${String(serial).padStart(5, '0')}`;
@@ -27,10 +26,10 @@ export async function takeMemberNos(trx: Trx, count: number): Promise<string[]> 
   return Array.from({ length: count }, (_, index) => formatMemberNo(last - count + index + 1));
 }
 
-/** Moves the counter past those of a charity's own numbers that look like ours. */
+/** Moves the counter past those of a charity's own numbers that look like ours. A longer one, such as a phone typed by mistake, is never reached. */
 export async function reserveMemberNos(trx: Trx, memberNos: string[]): Promise<void> {
   const highest = memberNos.reduce(
-    (most, memberNo) => Math.max(most, Number(/^M(\d{1,12})$/i.exec(memberNo)?.[1] ?? 0)),
+    (most, memberNo) => Math.max(most, Number(/^M0*(\d{1,6})$/i.exec(memberNo)?.[1] ?? 0)),
     0,
   );
   await increment(trx, 'memberNo', Math.max(highest - (await increment(trx, 'memberNo', 0)), 0));
@@ -39,29 +38,6 @@ export async function reserveMemberNos(trx: Trx, memberNos: string[]): Promise<v
 /** Excel drops leading zeros, so 417 is the same as 00417. */
 export function withoutZeros(memberNo: string): string {
   return numberKey(memberNo).replace(/^0+/, '');
-}
-
-export function erasedKey(memberNo: string): string {
-  return sha256(`memberNo ${withoutZeros(memberNo)}`);
-}
-
-export async function retireMemberNo(trx: Trx, memberNo: string): Promise<void> {
-  await trx
-    .insertInto('erasedNumbers')
-    .values({ hash: erasedKey(memberNo) })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-}
-
-/** Gives their `erasedKey`s. */
-export async function listErased(db: Reader, memberNos: string[]): Promise<string[]> {
-  const rows = await db
-    .selectFrom('erasedNumbers')
-    .select('hash')
-    .where(isIn('hash', memberNos.map(erasedKey)))
-    .orderBy('hash')
-    .execute();
-  return rows.map(({ hash }) => hash);
 }
 
 const LONGEST_NUMBER = 10;

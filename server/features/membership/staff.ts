@@ -20,7 +20,7 @@ import {
   reject,
   renumber,
 } from './decisions';
-import { describeDecision, membershipFacts } from './facts';
+import { membershipFacts } from './facts';
 import { getMembershipFile } from './history';
 import { MAX_REASON } from './sections';
 import { nextApplicant } from './service';
@@ -111,10 +111,8 @@ export function membershipForms(
     (trx, about, values) =>
       renumber(ctx, trx, about, requireField('memberNo', firstValue(values, 'memberNo'))),
   );
-  decision(
-    'undo',
-    { name: 'membership.undo', says: 'Undone.' },
-    async (trx, about) => `Undone: ${describeDecision(await undo(ctx, trx, about)).split(':')[0]}.`,
+  decision('undo', { name: 'membership.undo', says: 'That decision is undone.' }, (trx, about) =>
+    undo(ctx, trx, about),
   );
   decision(
     'end-membership',

@@ -146,18 +146,25 @@ export async function saveStates(trx: Trx, changes: StateChange[]): Promise<void
   }
 }
 
+/** Hers, with the application's in place of any that are empty. */
+export function filledFrom(own: AppliedDetails, application: AppliedDetails): AppliedDetails {
+  const filled = APPLIED_DETAILS.map((field) => [field, own[field] ?? application[field]]);
+  return Object.fromEntries(filled) as AppliedDetails;
+}
+
 /**
- * With other terms, a rejection is moot. So is a waiting application, if she now has a term with
- * over 30 days to run. Nearer its end, the application stays, as a renewal.
+ * Gives her these terms, and drops an application that they make moot. That is a rejected one, or
+ * one that waits for what she now has: a membership, or a further term, with over 30 days to run.
  */
-export function withTerms(
+export function settledWith(
   state: MembershipState,
   terms: Term[],
   today: PlainDate,
 ): MembershipState {
   const [waiting, lastDay] = [waitingIn(state), terms.at(-1)?.expiresAt ?? ''];
   if (!waiting) return { ...state, terms, application: null };
-  if (lastDay > addDays(today, RENEWAL_WINDOW_DAYS))
-    return { ...state, ...detailsOf(waiting), terms, application: null };
+  const isGranted = !waiting.isRenewal || terms.length > state.terms.length;
+  if (isGranted && lastDay > addDays(today, RENEWAL_WINDOW_DAYS))
+    return { ...state, ...filledFrom(state, waiting), terms, application: null };
   return { ...state, terms, application: lastDay < today ? waiting : { ...waiting, isRenewal: 1 } };
 }

@@ -50,24 +50,36 @@ export function extended(terms: Term[], { startsAt, expiresAt }: Days, today: Pl
     return withNewTerm(terms, { startsAt, expiresAt });
   if (expiresAt <= addDays(last.expiresAt, LONGEST_CORRECTION_DAYS))
     return withLastDay(terms, expiresAt);
-  if (startsAt && last.startsAt && startsAt > last.startsAt)
+  // Where her start is unknown, one of over a year ago is taken for the day on which she first joined.
+  if (startsAt && startsAt > (last.startsAt ?? addDays(expiresAt, -366 - LONGEST_CORRECTION_DAYS)))
     return withNewTerm(withLastDay(terms, addDays(startsAt, -1)), { startsAt, expiresAt });
   const next = addDays(last.expiresAt, 1);
   const hadLapsed = next < today && today <= expiresAt;
   return withNewTerm(terms, { startsAt: hadLapsed ? today : next, expiresAt });
 }
 
-/** For two records of one person. Terms that overlap are one membership, recorded twice. */
-export function united(terms: Term[]): Term[] {
+/** Where it overlaps some of `terms`, it is the same membership recorded twice, and only widens them. */
+function including(terms: Term[], added: Term): Term[] {
   const startOf = ({ startsAt }: Term): string => startsAt ?? '';
-  let all: Term[] = [];
-  for (const term of terms.toSorted((a, b) => startOf(a).localeCompare(startOf(b)))) {
-    const last = all.at(-1);
-    if (!last || startOf(term) > last.expiresAt) all = [...all.filter(hasDays), term];
-    else if (term.expiresAt > last.expiresAt)
-      all = all.with(-1, { ...term, startsAt: last.startsAt });
-  }
-  return all;
+  const earlier = terms.filter(({ expiresAt }) => expiresAt < startOf(added));
+  const later = terms.filter((term) => startOf(term) > added.expiresAt);
+  const overlapped = terms.filter((term) => !earlier.includes(term) && !later.includes(term));
+  const widened = overlapped.map((term, index) => {
+    const takesStart = index === 0 && startOf(added) < startOf(term);
+    // An ending that staff decided stands.
+    const takesEnd =
+      index === overlapped.length - 1 &&
+      (added.expiresAt > term.expiresAt ? !term.endReason : Boolean(added.endReason));
+    return { ...(takesEnd ? added : term), startsAt: (takesStart ? added : term).startsAt };
+  });
+  return [...earlier, ...(widened.length > 0 ? widened : [added]), ...later];
+}
+
+/** For two records of one person. */
+export function united(one: Term[], other: Term[]): Term[] {
+  const [fuller, rest] = one.length >= other.length ? [one, other] : [other, one];
+  const all = rest.reduce(including, fuller);
+  return all.filter((term) => hasDays(term) || term === all.at(-1));
 }
 
 /** The commonest slip is the year. */
@@ -103,7 +115,7 @@ export function corrected(
   if (!term) throw invalid({ term: 'She has no such term.' });
   const { startsAt = term.startsAt, expiresAt } = given;
   if (startsAt && startsAt !== term.startsAt) checkFirstDay(startsAt, previous, today);
-  else if (startsAt && startsAt > today && expiresAt < startsAt) {
+  else if (startsAt && startsAt > today && expiresAt < startsAt && expiresAt >= today) {
     // A last day before a renewal has begun takes the renewal back.
     if (previous) return corrected(terms.slice(0, index), index - 1, { expiresAt }, today);
     return corrected(terms, index, { startsAt: today, expiresAt }, today);
@@ -121,7 +133,8 @@ export function corrected(
     ...next,
     startsAt: next.startsAt > today ? addDays(expiresAt, 1) : next.startsAt,
   };
-  if (following.startsAt <= expiresAt || (hasDays(next) && !hasDays(following)))
+  const leavesGap = next.startsAt > today && following.startsAt < today;
+  if (leavesGap || following.startsAt <= expiresAt || (hasDays(next) && !hasDays(following)))
     throw invalid({ expiresAt: `Her next term starts on ${showDate(next.startsAt)}.` });
   return all.with(index + 1, following);
 }

@@ -5,7 +5,14 @@ import { tell } from '../notices/tell';
 import type { Case } from './decisions';
 import { type Decision, getMembershipFile, type MembershipFile } from './history';
 import { findHolder } from './numbers';
-import { APPLIED_DETAILS, detailsOf, type MembershipState, saveStates, waitingIn } from './state';
+import {
+  APPLIED_DETAILS,
+  detailsOf,
+  filledFrom,
+  type MembershipState,
+  saveStates,
+  waitingIn,
+} from './state';
 
 export interface Undoing {
   decision: Decision;
@@ -14,17 +21,23 @@ export interface Undoing {
 }
 
 /** Details that an application brought go back with it. What staff have corrected since stays corrected. */
-function restore(now: MembershipState, before: MembershipState): MembershipState {
+function restore(
+  now: MembershipState,
+  before: MembershipState,
+  { kind }: Decision,
+): MembershipState {
   const [sent, earlier] = [now.application, before.application];
   const restored = { ...before, ...detailsOf(now) };
   if (sent && sent.appliedAt === earlier?.appliedAt)
     return { ...restored, application: { ...earlier, ...detailsOf(sent) } };
 
+  const waited = kind === 'Rejected' ? undefined : waitingIn(before);
+  const approved = waited && (kind === 'Approved' ? waited : filledFrom(before, waited));
   // Someone who has never had a term has the details that she last sent.
-  const source = sent && now.terms.length === 0 ? sent : waitingIn(before);
-  for (const field of source ? APPLIED_DETAILS : []) {
-    if (now[field] === source?.[field]) restored[field] = before[field];
-    else if (restored.application)
+  const brought = sent && now.terms.length === 0 ? sent : approved;
+  for (const field of brought ? APPLIED_DETAILS : []) {
+    if (now[field] === brought?.[field]) restored[field] = before[field];
+    else if (restored.application && brought === approved)
       restored.application = { ...restored.application, [field]: now[field] };
   }
   return restored;
@@ -38,15 +51,16 @@ export function findUndoing({ state, decisions }: MembershipFile): Undoing | und
   // Of a decision made with release 0.2.0, only the terms before it are known.
   const assumed = { ...state, application: isSentSince ? null : state.application };
   const before = { ...assumed, ...(JSON.parse(decision.before) as Partial<MembershipState>) };
-  return { decision, restored: restore(state, before) };
+  return { decision, restored: restore(state, before, decision) };
 }
 
-/** Gives the decision that it took back. */
-export async function undo(ctx: Hub, trx: Trx, { profileId, staffId }: Case): Promise<Decision> {
+export async function undo(ctx: Hub, trx: Trx, { profileId, staffId }: Case): Promise<void> {
   const file = await getMembershipFile(ctx, trx, profileId);
   const { decision, restored } = findUndoing(file) ?? {};
   if (!decision || !restored) throw noLongerApplies('There is no decision that can be undone.');
-  const holder = restored.memberNo && (await findHolder(trx, restored.memberNo, profileId));
+  const { memberNo } = restored;
+  const holder =
+    memberNo && memberNo !== file.state.memberNo && (await findHolder(trx, memberNo, profileId));
   if (holder)
     throw noLongerApplies(
       `Her earlier number, ${restored.memberNo}, now belongs to ${holder.fullName}. Change that first.`,
@@ -59,5 +73,4 @@ export async function undo(ctx: Hub, trx: Trx, { profileId, staffId }: Case): Pr
     .where('sequence', '=', decision.sequence)
     .execute();
   await tell(trx, profileId, { kind: 'MembershipChanged' }, ctx.now());
-  return decision;
 }

@@ -7,8 +7,8 @@ import { clearAttempts } from '../../platform/rate-limits';
 import { folded } from '../accounts/search-name';
 import { releaseFutureBookings } from '../activities/bookings';
 import { releaseFutureEnrollments } from '../courses/enrollments';
-import { retireMemberNo } from '../membership/numbers';
 import { forgetNotices } from '../notices/service';
+import { rememberErasure } from './erased';
 import { scheduleScrub } from './jobs';
 import { keepPastTotals } from './past-totals';
 import { tidy } from './readers';
@@ -30,7 +30,7 @@ export async function erase(
     await clearAttempts(trx, 'wrongPassword', email);
     await clearAttempts(trx, 'resetMail', email);
   }
-  if (memberNo) await retireMemberNo(trx, memberNo);
+  await rememberErasure(trx, profileId, memberNo);
   await forgetPlaces(trx, profileId);
   await forgetNotices(trx, profileId);
   await forgetInLog(trx, profileId);

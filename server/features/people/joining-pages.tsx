@@ -16,6 +16,7 @@ import { showDate } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import { noLongerApplies, parseInput } from '../../platform/errors';
 import { type ById, CASEWORKER } from '../../platform/http/route-options';
+import { sha256 } from '../../platform/secrets';
 import { joinRecords, planJoin } from './joining';
 import { findLikelyMatches, type LikelyMatch } from './likely-matches';
 import { PersonRow } from './person-row';
@@ -23,6 +24,9 @@ import { getRecord, listRecords, type PersonRecord } from './records';
 import { findPeople, searchFilter } from './search';
 
 // One person may have two records: a walk-in's and an imported one, or an account beside either.
+
+/** A digest of what the page said would happen. */
+const PROMISED = '_promised';
 
 const joinForm = z.object({ recordId: requiredText });
 
@@ -65,6 +69,7 @@ function Candidates({ her, records, mayJoin, day }: CandidatesProps): ReactEleme
               tone="outline"
             >
               <input type="hidden" name="recordId" value={record.id} />
+              <input type="hidden" name={PROMISED} value={sha256(wordJoin(her, record))} />
               <p>{wordJoin(her, record)}</p>
             </Confirm>
           )}
@@ -130,9 +135,11 @@ export function joiningPages(staff: FastifyInstance, ctx: Context): void {
     access: 'caseworker',
     outcome: { name: 'person.join', says: 'The two records are now one.' },
     async run(trx, { id: hers, values, staff: me }) {
-      await getRecord(trx, hers);
+      const her = await getRecord(trx, hers);
       const [other] = await listRecords(trx, [parseInput(joinForm, values).recordId]);
       if (!other) throw noLongerApplies('That record has been joined or erased meanwhile.');
+      if (PROMISED in values && values[PROMISED] !== sha256(wordJoin(her, other)))
+        throw noLongerApplies('Not joined, because one of the two has changed. Check them again.');
       const profileId = await joinRecords(ctx, trx, { hers, other: other.id }, me.id);
       return { recordId: profileId, profileId };
     },

@@ -12,7 +12,7 @@ import { searchable } from '../accounts/search-name';
 import { dropResetLinks } from '../accounts/service';
 import { type Decided, saveDecisions } from '../membership/history';
 import { hasNumberIn, reserveMemberNos, takeMemberNos } from '../membership/numbers';
-import { APPLIED_DETAILS, NO_MEMBERSHIP, readStates, withTerms } from '../membership/state';
+import { APPLIED_DETAILS, NO_MEMBERSHIP, readStates, settledWith } from '../membership/state';
 import { fieldsIn, type PersonField, type PersonFields } from './fields';
 import { type PersonRecord, selectRecords } from './records';
 
@@ -64,6 +64,14 @@ async function saveDetails(ctx: Hub, trx: Trx, people: Identified[]): Promise<vo
     once: ['id', 'memberNo'],
     columns: ['joinedOn', ...ofMembership],
   });
+  for (const { id, before, changes } of people.filter((each) => each.before?.isApplying)) {
+    const replaced = APPLIED_DETAILS.filter((field) => before?.[field] && field in changes);
+    await correctApplication(
+      trx,
+      id,
+      Object.fromEntries(replaced.map((field) => [field, changes[field]])),
+    );
+  }
   // Whoever reads the old mailbox must not keep a way in.
   await dropResetLinks(
     trx,
@@ -100,7 +108,7 @@ async function saveMemberships(
   const decided = affected.map((person): Decided => {
     const { id: profileId, changes, terms } = person;
     const stored = states.get(profileId) ?? NO_MEMBERSHIP;
-    // Hers may have been freed, for another to take.
+    // `freeNumbers` may have emptied her number, and Undo must bring it back.
     const before = person.before?.memberNo
       ? { ...stored, memberNo: person.before.memberNo }
       : stored;
@@ -108,7 +116,7 @@ async function saveMemberships(
       ? numbers.shift()
       : (changes.memberNo ?? before.memberNo);
     const after = {
-      ...(terms ? withTerms(before, terms, day) : before),
+      ...(terms ? settledWith(before, terms, day) : before),
       memberNo: memberNo ?? null,
     };
     return {
@@ -180,7 +188,7 @@ export async function savePerson(ctx: Hub, trx: Trx, person: PersonChange): Prom
   return (await savePeople(ctx, trx, [person], null)).join();
 }
 
-/** Or approving her application would bring a mistake back. */
+/** Approval copies her application's details, which must then be the corrected ones. */
 export async function correctApplication(
   trx: Trx,
   profileId: string,

@@ -13,12 +13,15 @@ export interface Engine {
   transact(work: (transaction: Transaction) => Promise<void>): Promise<void>;
   /** So that one server does not keep the lock from the others. */
   mostPerCommit: number;
+  /** Wraps a transaction that has a large write in it. */
+  aroundLarge?(transact: () => Promise<void>): Promise<void>;
 }
 
 interface Write {
   /** Does the work, and returns what to call once it is committed. */
   run(trx: Trx): Promise<() => void>;
   reject(error: unknown): void;
+  isLarge?: boolean;
 }
 
 export interface CommitQueue extends Pick<Database, 'write'> {
@@ -33,21 +36,24 @@ export function commitQueue(engine: Engine): CommitQueue {
 
   async function commit(batch: Write[]): Promise<void> {
     const answers: (() => void)[] = [];
-    await engine.transact(async ({ trx, execute }) => {
-      for (const write of batch) {
-        await (answers.length === 0
-          ? execute('savepoint one')
-          : execute('release one', 'savepoint one'));
-        try {
-          answers.push(await write.run(trx));
-        } catch (error) {
-          // The database has given up the whole batch.
-          if (error instanceof Unavailable) throw error;
-          await execute('rollback to one');
-          answers.push(() => write.reject(error));
+    const transact = (): Promise<void> =>
+      engine.transact(async ({ trx, execute }) => {
+        for (const write of batch) {
+          await (answers.length === 0
+            ? execute('savepoint one')
+            : execute('release one', 'savepoint one'));
+          try {
+            answers.push(await write.run(trx));
+          } catch (error) {
+            // The database has given up the whole batch.
+            if (error instanceof Unavailable) throw error;
+            await execute('rollback to one');
+            answers.push(() => write.reject(error));
+          }
         }
-      }
-    });
+      });
+    const isLarge = batch.some((write) => write.isLarge);
+    await (isLarge && engine.aroundLarge ? engine.aroundLarge(transact) : transact());
     for (const answer of answers) answer();
   }
 
@@ -67,13 +73,13 @@ export function commitQueue(engine: Engine): CommitQueue {
 
   return {
     between: oneAtATime,
-    write: (work) =>
+    write: (work, { isLarge } = {}) =>
       new Promise((resolve, reject) => {
         const run: Write['run'] = async (trx) => {
           const result = await work(trx);
           return () => resolve(result);
         };
-        waiting.push({ run, reject });
+        waiting.push({ run, reject, isLarge });
         schedule();
       }),
   };

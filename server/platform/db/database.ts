@@ -14,12 +14,17 @@ export interface Database {
    * Runs `work` alone, among all servers, and all-or-nothing, and resolves once it is on disk.
    * Inside, use only `trx` (`read` does not see its changes), and neither hash nor mail.
    */
-  write<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result>;
+  write<Result>(work: (trx: Trx) => Promise<Result>, options?: WriteOptions): Promise<Result>;
   /** Removes deleted rows from the files. Writes wait meanwhile. */
   scrub(): Promise<void>;
   /** Fails with `Unavailable` unless it could be written to. */
   checkRoom(): Promise<void>;
   close(): Promise<void>;
+}
+
+export interface WriteOptions {
+  /** It may change tens of thousands of rows. */
+  isLarge?: boolean;
 }
 
 export interface OpenOptions {

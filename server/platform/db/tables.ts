@@ -329,8 +329,8 @@ export interface Tables {
   terms: Term & { profileId: string; sequence: number; isLatest: Flag };
   /** `key` is a hash of who an imported row said she was. It finds her again after a correction here. */
   importedRows: { key: string; profileId: string };
-  /** Of member numbers, so that an old file does not bring an erased person back. */
-  erasedNumbers: { hash: string };
+  /** Of member numbers and import keys, so that an old file does not bring an erased person back. */
+  erasedPeople: { hash: string };
   membershipDecisions: DecisionRow;
   /** Named by their content, so that an address never changes what it shows. */
   pictures: { id: string; uploadedAt: Instant; thumbnail: Buffer; cover: Buffer };

@@ -32,7 +32,7 @@ create table "importedRows" (
   primary key ("key", "profileId")
 );
 create index "importedRowsByProfile" on "importedRows" ("profileId");
-create table "erasedNumbers" ("hash" text primary key not null);
+create table "erasedPeople" ("hash" text primary key not null);
 
 alter table "staffLog" add column "summary" text;
 create index "profilesByPhone" on "profiles" ("phone");

@@ -9,6 +9,7 @@ import { type Applied, CREATE_LIST, MIGRATIONS, missingMigrations } from '../mig
 import { type Step, valuesFor } from '../migrations/step';
 import { connect, hasDatabase, requireDatabase } from './connection';
 import { DiskFull, requireRoom } from './disk';
+import { flushAside } from './flush-aside';
 import { rewriteFile } from './rewrite-file';
 import { runnerOn } from './statements';
 
@@ -68,6 +69,7 @@ export function openSqlite(dataDir: string, { create, report }: OpenOptions = {}
 
   const { write, between } = commitQueue({
     mostPerCommit: Infinity,
+    aroundLarge: (transact) => flushAside(sqlite, transact),
     async transact(work) {
       try {
         run('begin immediate', []);
