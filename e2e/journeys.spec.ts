@@ -234,6 +234,42 @@ test('a rejected applicant sees why and applies again, and a member renews', asy
   await phone.sees('Active');
 });
 
+test('Renew has what she last sent, also when her details arrive after she has begun', async ({
+  phone,
+  server,
+  page,
+}) => {
+  const her = await server.worker();
+  await server.staff.admit(her, { expiresAt: server.typed(10 * DAY).slice(0, 10) });
+  await her.post('/me/membership', {
+    ...APPLICATION,
+    dateOfBirth: '1985-01-02',
+    permitLast4: '999Z',
+  });
+  await server.staff.must(`/people/${her.id}/reject`, { rejectReason: 'Check your district.' });
+  await phone.signIn(her);
+  await phone.card(/^Membership/).click();
+  await phone.sees('Check your district.');
+
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**/api/me/membership', (route) => released.then(() => route.continue()));
+  await page.reload();
+  await phone.tap('Renew');
+  await expect(phone.field('Year')).toHaveValue('');
+  await page.getByLabel(/district/i).fill('Jurong');
+  release();
+  await expect(phone.field('Year')).toHaveValue('1985');
+  await page.getByRole('checkbox').click();
+  await phone.tap('Renew');
+  await phone.sees('We have your renewal. Staff will check it.');
+  expect((await her.get('/me/membership')).body.lastSent).toEqual({
+    dateOfBirth: '1985-01-02',
+    employerDistrict: 'Jurong',
+    permitLast4: '999Z',
+  });
+});
+
 test('a caseworker finds a person and erases her', async ({ server, office }) => {
   const her = await server.worker();
   await office.follow('People');

@@ -36,10 +36,12 @@ test('from a messy spreadsheet to her old number on her card, though the first a
   ]);
   expect(download.suggestedFilename()).toMatch(/^refused-rows/);
   await office.page.getByLabel('Leave the refused rows out').check();
-  await office.press('Import 8,000 people');
+  await office.press('Import');
   await expect(office.page.getByRole('status')).toHaveText(
     'Imported: 8,000 added, 0 updated, 0 unchanged, 1 refused.',
   );
+  await office.page.goBack();
+  await expect(office.page.getByLabel('Spreadsheet')).toBeVisible();
   await office.page.goto(`${server.url}/staff/people?q=00417`);
   await office.follow('Sample Member 417');
   await office.page.getByText('Give her a code').click();

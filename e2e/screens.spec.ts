@@ -339,6 +339,7 @@ test('the staff’s pages for tickets and the programme', async ({ page, demo })
   await page.getByLabel('Repeat weekly until').fill(demo.typed(90 * DAY).slice(0, 10));
   await expect(page.locator('.days').getByRole('checkbox')).toHaveCount(12);
   await visit('new-series');
+  await visit('series', 'Activities', 'Morning dance', 'Series');
   await visit('courses', 'Courses');
   await visit('course', 'Caring for');
   for (const tab of ['Sessions', 'Edit']) await visit(`course-${tab}`, tab);
@@ -368,6 +369,9 @@ test('the staff’s pages for people and the team', async ({ page, demo }) => {
   await page.goto(`${demo.url}/staff/people?q=0001`);
   await visit('search');
   await visit('no-app', 'Sample Visitor 1');
+  for (const form of ['Correct its days', 'Correct her member number', 'Undo'])
+    await page.getByText(form, { exact: true }).first().click();
+  await visit('corrections');
   await press('Make the code');
   await visit('code');
   await visit('add', 'People', 'Add a person');
@@ -380,6 +384,8 @@ test('the staff’s pages for people and the team', async ({ page, demo }) => {
     'Name,Mobile No.,Member ID,Expiry date,Remarks',
     'Sample New,80000002,0900,03/04/2030,Kind',
     'Other Name,,0002,05/06/2030,',
+    'Sample Visitor 3,80000003,0003,05/06/2030,',
+    'SampleVisitor 4,80000004,,,',
     'Sample Bad,6.59E+09,,,',
   ];
   await page.getByLabel('Spreadsheet').setInputFiles({

@@ -657,3 +657,10 @@ label.radio.checkbox {
 .import-rows .checkbox {
   margin: 0;
 }
+
+.rows > li > details.confirm[open] {
+  flex-basis: 100%;
+}
+.details-grid > :has([name='emergencyName']) {
+  grid-column-start: 1;
+}

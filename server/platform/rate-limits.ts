@@ -14,6 +14,9 @@ const RATE_LIMITS = {
   staffAddress: { max: 300, windowMs: 10 * MINUTE_MS },
   resetMail: { max: 10, windowMs: HOUR_MS },
   resetAddress: { max: 1200, windowMs: HOUR_MS },
+  // A volunteer's, at the door: two or three tries for each of 40 walk-ins.
+  lookUp: { max: 100, windowMs: HOUR_MS },
+  lookUpInADay: { max: 250, windowMs: 24 * HOUR_MS },
   staffResetMail: { max: 5, windowMs: HOUR_MS },
   wrongCode: { max: 30, windowMs: 10 * MINUTE_MS },
   allWrongCodes: { max: 1000, windowMs: 15 * MINUTE_MS },

@@ -8,7 +8,7 @@ import type { Meeting } from '@contract/listings';
 import { type Posted, staffAction } from '../../backoffice/action';
 import { Checkbox, Input } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
-import { firstValue, type FormValues } from '../../backoffice/form-state';
+import { firstValue } from '../../backoffice/form-state';
 import { FilterForm, readFilter } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { List, Section, Tag } from '../../backoffice/parts';
@@ -24,14 +24,12 @@ import { getActivityRow } from '../activities/service';
 import { enrollAsStaff, markSession } from '../courses/attendance';
 import { getFullCourse } from '../courses/service';
 import { getSessionRow } from '../courses/sessions';
-import { addPerson, hasUnseen, matchesFor, SeenMatches } from '../people/adding';
+import { addPerson, hasUnseen, SeenMatches } from '../people/adding';
 import { MainDetails } from '../people/details-form';
-import { readPhone } from '../people/phones';
 import { listRecords, type PersonRecord } from '../people/records';
-import { findByExactMemberNo, findByPhone, findPeople, searchFilter } from '../people/search';
+import { searchFilter } from '../people/search';
 import { type Door, doorPath, openDoor, requireAccess } from './doors';
-
-const MOST_FOUND = 10;
+import { countLookUp, likelyMatches, search, whenNobodyIsFound } from './look-ups';
 
 const walkInFilter = searchFilter.extend({ door: optional(anyText) });
 
@@ -122,44 +120,6 @@ async function openVisit(
   };
 }
 
-/** A volunteer cannot browse: she finds only someone whose whole number she has been told. */
-async function search(
-  ctx: Context,
-  staff: StaffMember | null,
-  term: string,
-): Promise<PersonRecord[]> {
-  const db = ctx.db.read;
-  if (hasRole(staff, 'coordinator')) return listRecords(db, await findPeople(db, term, MOST_FOUND));
-  const phone = readPhone(term, ctx.charity.callingCode);
-  return listRecords(db, [
-    ...(await findByExactMemberNo(db, term)),
-    ...(phone ? await findByPhone(db, phone, MOST_FOUND) : []),
-  ]);
-}
-
-/** A volunteer who typed a name must not conclude that she is new, and add her twice. */
-function whenNobodyIsFound(staff: StaffMember | null, term = ''): string {
-  if (hasRole(staff, 'coordinator')) return 'Nobody matches. Add her below.';
-  return /\d/.test(term)
-    ? 'Nobody has exactly this number. Check it with her, or add her below.'
-    : 'You cannot search by name. Ask her for her whole member or phone number.';
-}
-
-/** Whom a new person might be. For a volunteer, only those with her phone. */
-function likelyMatches(
-  ctx: Context,
-  staff: StaffMember | null,
-  values: FormValues,
-): Promise<PersonRecord[]> {
-  return hasRole(staff, 'coordinator')
-    ? matchesFor(ctx, values)
-    : search(
-        ctx,
-        staff,
-        readPhone(firstValue(values, 'phone') ?? '', ctx.charity.callingCode) ?? '',
-      );
-}
-
 function Found(props: {
   people: PersonRecord[];
   action: string;
@@ -209,15 +169,16 @@ async function addPage(
   const action = `${page}/${KINDS[kind].places}`;
   const button = isHere ? 'Let her in' : `${KINDS[kind].verb} her`;
   const isNewPerson = returned !== null && 'fullName' in returned.values;
-  const matches = isNewPerson ? await likelyMatches(ctx, staff, returned.values) : [];
   const picked = firstValue(returned?.values ?? {}, 'profileId');
-  const people = picked
-    ? await listRecords(ctx.db.read, [picked])
-    : isNewPerson
-      ? matches
-      : filter?.q
-        ? await search(ctx, staff, filter.q)
-        : undefined;
+  const found = isNewPerson
+    ? await likelyMatches(ctx, staff, returned.values)
+    : filter?.q && !picked
+      ? await search(ctx, staff, filter.q)
+      : undefined;
+  const isOverLimit = found !== undefined && !(await countLookUp(ctx, staff, found));
+  const allowed = isOverLimit ? undefined : found;
+  const matches = (isNewPerson && allowed) || [];
+  const people = picked ? await listRecords(ctx.db.read, [picked]) : allowed;
   return (
     <Page
       title={isHere ? 'Walk-in' : `${KINDS[kind].verb} someone`}
@@ -238,6 +199,12 @@ async function addPage(
           autoComplete="off"
         />
       </FilterForm>
+      {isOverLimit && (
+        <p className="notice waiting" role="alert">
+          You have looked up as many people as a volunteer may for now. Ask a coordinator to find
+          her. You can still mark the door list, and add someone new.
+        </p>
+      )}
       {people && (people.length > 0 || !isNewPerson) && (
         <Section title={isNewPerson ? 'Is she one of these?' : 'Found'}>
           <Found

@@ -54,7 +54,7 @@ test('numbers that a first import missed are put right, even where people change
   const file = (heading) =>
     `Name,Phone,${heading},Expiry\nSample A,81110000,M00002,2027-12-31\nSample B,81110001,M00001,2027-12-31\nSample C,81110002,0417,2027-12-31`;
   await bring(file('Ref'));
-  expect(await previewOf(file('Card No.'))).toContain('file’s (Member number 3)');
+  expect(await previewOf(file('Card No.'))).toContain('file’s (Member number: 3)');
   expect(await bring(file('Card No.'), { replace: 'on', skipRow: '3' })).toMatch(
     /Sample B would still have the number M00002/,
   );

@@ -24,8 +24,11 @@ function describe(
     .filter(([field]) => before ?? field !== 'fullName')
     .map(([field, value]) => {
       // Her record has the start of her latest term, and it may be another's that changes.
-      if (field === 'startsAt' && terms.length > 1)
-        return `Her terms: ${terms.map(describeDays).join(', then ')}`;
+      const term =
+        field === 'startsAt' &&
+        terms.length > 1 &&
+        terms.find(({ startsAt }) => startsAt === value);
+      if (term) return `A term from ${describeDays(term)}`;
       const stored = before?.[field] ? ` (${was} ${showField(field, before[field])})` : '';
       return `${FIELDS[field].label}: ${value ? showField(field, value) : 'none'}${stored}`;
     });
@@ -41,14 +44,14 @@ export function describeDifferences(planned: Planned): string[] {
   return describe(planned.before, differencesIn(planned), 'here:', planned.replacing?.terms);
 }
 
-/** Such as "Phone 12, Name 3". */
+/** Such as "Phone: 12, Name: 3". */
 export function countDifferences(rows: Planned[]): string {
   const counts = new Map<string, number>();
   for (const planned of rows.filter(({ replacing }) => replacing)) {
     for (const field of Object.keys(differencesIn(planned)) as PersonField[])
       counts.set(FIELDS[field].label, (counts.get(FIELDS[field].label) ?? 0) + 1);
   }
-  return [...counts].map(([label, count]) => `${label} ${showCount(count)}`).join(', ');
+  return [...counts].map(([label, count]) => `${label}: ${showCount(count)}`).join(', ');
 }
 
 export function notesOn({ rows, erased }: Plan): string[] {

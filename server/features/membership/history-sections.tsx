@@ -18,11 +18,17 @@ export function Terms({ file, person, shown, today }: PartProps): ReactElement |
     return (
       <li key={index}>
         <div>
-          <span className="sentence">{describeDays(term)}</span>
+          <span className="sentence">
+            {describeDays(term)}{' '}
+            {expiresAt >= today &&
+              ((startsAt ?? '') > today ? (
+                <Tag tone="plain">Next</Tag>
+              ) : (
+                <Tag tone="good">Now</Tag>
+              ))}
+          </span>
           {endReason && <small className="prose">{`Ended: ${endReason}`}</small>}
         </div>
-        {expiresAt >= today &&
-          ((startsAt ?? '') > today ? <Tag tone="plain">Next</Tag> : <Tag tone="good">Now</Tag>)}
         <Confirm
           summary="Correct its days"
           // Each form needs an address of its own, to come back to after a mistake.

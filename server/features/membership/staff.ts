@@ -4,22 +4,13 @@ import { z } from 'zod';
 import { plainDate, text } from '@contract/fields';
 
 import { type StaffAction, staffAction } from '../../backoffice/action';
-import { firstValue, type FormValues } from '../../backoffice/form-state';
+import type { FormValues } from '../../backoffice/form-state';
 import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import { parseInput } from '../../platform/errors';
 import { optional } from '../../platform/optional-field';
 import { getProfileRow } from '../accounts/service';
-import { requireField } from '../people/fields';
-import {
-  admitMember,
-  approve,
-  type Case,
-  correctTerm,
-  endMembership,
-  reject,
-  renumber,
-} from './decisions';
+import { admitMember, approve, type Case, correctTerm, endMembership, reject } from './decisions';
 import { membershipFacts } from './facts';
 import { getMembershipFile } from './history';
 import { MAX_REASON } from './sections';
@@ -105,12 +96,6 @@ export function membershipForms(
         }),
     );
   }
-  decision(
-    'member-no',
-    { name: 'membership.renumber', says: 'Her member number is saved.' },
-    (trx, about, values) =>
-      renumber(ctx, trx, about, requireField('memberNo', firstValue(values, 'memberNo'))),
-  );
   decision('undo', { name: 'membership.undo', says: 'That decision is undone.' }, (trx, about) =>
     undo(ctx, trx, about),
   );

@@ -8,6 +8,7 @@ import { Section } from '../../backoffice/parts';
 import type { Shown } from '../../backoffice/shown';
 import type { ProfileRow } from '../../platform/db/tables';
 import { hasAccount } from '../accounts/service';
+import { type AccountHolder, HolderCheck } from '../support/account-holder';
 import { NewCaseFields } from '../support/ticket-forms';
 import { HerTickets } from '../support/ticket-list';
 import { type FullTicket, isInQueue } from '../support/tickets';
@@ -26,10 +27,11 @@ export function erasureFacts(tickets: FullTicket[]): Shown {
 interface Props {
   profile: ProfileRow;
   tickets: FullTicket[];
+  holder: AccountHolder | undefined;
   zone: string;
 }
 
-export function TicketsSection({ profile, tickets, zone }: Props): ReactElement {
+export function TicketsSection({ profile, tickets, holder, zone }: Props): ReactElement {
   return (
     <Section title="Tickets">
       <HerTickets tickets={tickets} zone={zone} empty="She has no tickets." />
@@ -40,6 +42,7 @@ export function TicketsSection({ profile, tickets, zone }: Props): ReactElement 
         tone="outline"
       >
         <NewCaseFields usesApp={hasAccount(profile)} />
+        {hasAccount(profile) && <HolderCheck holder={holder} zone={zone} />}
       </Confirm>
       {profile.pinHash && (
         <Confirm

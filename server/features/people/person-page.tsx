@@ -12,6 +12,7 @@ import { type Context, today } from '../../platform/context';
 import { getProfileRow } from '../accounts/service';
 import { getMembershipFile } from '../membership/history';
 import { MembershipSections } from '../membership/sections';
+import { findHolderToCheck } from '../support/account-holder';
 import { listTickets } from '../support/service';
 import { DataSection, TicketsSection } from './casework-sections';
 import { detailFacts, MainDetails, OtherDetails } from './details-form';
@@ -85,7 +86,12 @@ export async function personPage(
   const [her, profile] = [await getRecord(db, id), await getProfileRow(db, id)];
   const file = await getMembershipFile(ctx, db, id);
   const isCaseworker = hasRole(request.staff, 'caseworker');
-  const casework = isCaseworker && { profile, zone, tickets: await listTickets(db, id, ctx.now()) };
+  const casework = isCaseworker && {
+    profile,
+    zone,
+    tickets: await listTickets(db, id, ctx.now()),
+    holder: await findHolderToCheck(db, id),
+  };
   const mayLetIn = isCaseworker || !her.usesApp;
   const page = `/staff/people/${id}`;
 

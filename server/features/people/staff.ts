@@ -14,6 +14,10 @@ import type { ById } from '../../platform/http/route-options';
 import { newToken } from '../../platform/secrets';
 import { codeFrom, storeCode } from '../accounts/codes';
 import { getProfile, refuseTakenEmail } from '../accounts/service';
+import { renumber } from '../membership/decisions';
+import { membershipFacts } from '../membership/facts';
+import { getMembershipFile } from '../membership/history';
+import { requireHolderChecked } from '../support/account-holder';
 import { openCase, showInApp } from '../support/casework';
 import { storePin } from '../support/pin';
 import { listTickets } from '../support/service';
@@ -23,6 +27,7 @@ import { codePage } from './code-page';
 import { detailFacts, readChanges } from './details-form';
 import { erase } from './erasure';
 import { exportPages } from './exports';
+import { requireField } from './fields';
 import { joiningPages } from './joining-pages';
 import { peopleList } from './list-page';
 import { personPage } from './person-page';
@@ -62,6 +67,20 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
     page,
   });
 
+  staffAction(staff, ctx, '/people/:id/member-no', {
+    outcome: { name: 'membership.renumber', says: 'Her member number is saved.' },
+    shown: async (db, id) =>
+      membershipFacts(await getMembershipFile(ctx, db, id), ctx.charity.timeZone),
+    async run(trx, { id: profileId, values, staff: { id: staffId } }) {
+      await getProfile(trx, profileId);
+      const memberNo = requireField('memberNo', firstValue(values, 'memberNo'));
+      await renumber(ctx, trx, { profileId, staffId }, memberNo);
+      return { profileId };
+    },
+    next: (id) => `/staff/people/${id}`,
+    page,
+  });
+
   staffAction(staff, ctx, '/people/:id/code', {
     outcome: { name: 'person.code', says: '' },
     // From the page's random key, so that a double click or a reload shows the same code.
@@ -88,7 +107,10 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
         parseInput(ticketInput, { contactMethod: 'Phone', ...values }),
         acting,
       );
-      if (values.showInApp === 'on') await showInApp(trx, { ...acting, ticketId });
+      if (values.showInApp === 'on') {
+        await requireHolderChecked(trx, profileId, values);
+        await showInApp(trx, { ...acting, ticketId });
+      }
       return { recordId: ticketId, profileId };
     },
     next: (id) => `/staff/tickets/${id}`,

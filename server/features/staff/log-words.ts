@@ -40,6 +40,7 @@ const WORDS: Record<string, string> = {
   'membership.undo': 'Undid a decision on a membership',
   'membership.end': 'Ended a membership',
   'person.add': 'Added a person',
+  'person.lookUp': 'Looked someone up at the door',
   'person.edit': 'Corrected her details',
   'person.code': 'Gave her a code',
   'person.join': 'Joined two records',

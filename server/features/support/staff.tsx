@@ -18,6 +18,7 @@ import { invalid, parseInput } from '../../platform/errors';
 import { type ById, CASEWORKER } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
 import { photoUpload, readPhoto } from '../pictures/photo-field';
+import { requireHolderChecked } from './account-holder';
 import {
   type Acting,
   addNote,
@@ -193,6 +194,9 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
   ticketAction(
     'show',
     { outcome: { name: 'ticket.show', says: 'It is in her app now.' } },
-    showInApp,
+    async (trx, acting, values) => {
+      await showInApp(trx, acting);
+      await requireHolderChecked(trx, (await getTicketRow(trx, acting.ticketId)).profileId, values);
+    },
   );
 }

@@ -11,6 +11,7 @@ import type { StaffMember } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { getProfileRow, hasAccount } from '../accounts/service';
+import { findHolderToCheck, HolderCheck } from './account-holder';
 import { type CaseEntry, openCaseFile } from './casework';
 import { caseworkers } from './queue';
 import { listTickets } from './service';
@@ -86,6 +87,7 @@ export async function ticketPage(
         Ask her first. Whoever opens Support on her phone will see its subject and description, but
         no notes. This cannot be undone.
       </p>
+      <HolderCheck holder={await findHolderToCheck(db, profile.id)} zone={zone} />
     </Confirm>
   );
   return (
