@@ -141,7 +141,7 @@ test('mending a venue’s spelling leaves a week’s own venue alone, and says s
   const weeks = await fourWeeks();
   await edit(weeks[2], { venue: 'Garden' });
   const form = await server.staff.form(`/activities/${weeks[0].id}`);
-  for (const _click of [1, 2]) {
+  for (let click = 0; click < 2; click++) {
     expect(
       await said(await form.send({ venue: 'Main hall', sameVenue: 'on', applyTo: 'later' })),
     ).toBe('Your changes are saved, for 3 days. Left with its own venue: 31 Oct.');

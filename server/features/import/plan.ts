@@ -1,22 +1,19 @@
 import { createHash } from 'node:crypto';
 
-import { addYears, type PlainDate } from '@contract/dates';
+import { addYears } from '@contract/dates';
 
 import { type Hub, today } from '../../platform/context';
-import type { Reader } from '../../platform/db/database';
-import { isIn } from '../../platform/db/lists';
 import { groupBy } from '../../platform/group-by';
 import { mapInSteps } from '../../platform/in-steps';
-import { isSameName } from '../accounts/search-name';
-import { readTerms } from '../membership/state';
 import { LONGEST_TERM_YEARS } from '../membership/terms';
 import { erasedHashes, listErased } from '../people/erased';
 import type { PersonField, PersonFields } from '../people/fields';
-import { whatIsAlike } from '../people/likely-matches';
 import { implausible } from '../people/plausible';
-import { type Change, changeFor, NO_PAST, type Past } from './changes';
+import { type Change, changeFor } from './changes';
+import { doubtAboutTerm, doubtAboutWho } from './doubts';
 import { Finder } from './finder';
 import { type Match, matchRows } from './matching';
+import { pastOf, readPasts } from './pasts';
 import { reasonsFor, type Row } from './rows';
 
 export interface Planned extends Pick<Match, 'row' | 'before' | 'importKey' | 'isKnown'> {
@@ -49,72 +46,6 @@ export function isEmpty({ changes, terms }: Change): boolean {
 export function differencesIn({ filling, replacing }: Planned): Partial<PersonFields> {
   const all = Object.entries(replacing?.changes ?? {}) as [PersonField, string | null][];
   return Object.fromEntries(all.filter(([field, value]) => filling.changes[field] !== value));
-}
-
-async function listPasts(db: Reader, ids: string[]): Promise<[string, Past][]> {
-  const terms = await readTerms(db, ids);
-  const given = await db
-    .selectFrom('membershipDecisions')
-    .select(['profileId', 'expiresAt'])
-    .where(isIn('profileId', ids))
-    // An undone import still counts, or the same file would do it again.
-    .where((eb) => eb('undoneAt', 'is', null).or('kind', '=', 'Imported'))
-    .orderBy('profileId')
-    .orderBy('sequence')
-    .execute();
-  const byPerson = groupBy(given, ({ profileId }) => profileId);
-  return ids.map((id) => {
-    const givenDays = byPerson.get(id)?.flatMap(({ expiresAt }) => expiresAt ?? []) ?? [];
-    return [id, { terms: terms.get(id) ?? [], givenDays }];
-  });
-}
-
-/** Only for those whose row gives other days than their record has. */
-async function readPasts(finder: Finder, matches: Match[]): Promise<Map<string, Past>> {
-  const ids = matches.flatMap(({ before, row: { fields } }) => {
-    const { startsAt = before?.startsAt, expiresAt = before?.expiresAt } = fields;
-    return before && (startsAt !== before.startsAt || expiresAt !== before.expiresAt)
-      ? before.id
-      : [];
-  });
-  return new Map(await finder.lookUp(ids, listPasts));
-}
-
-function pastOf({ before }: Match, pasts: Map<string, Past>): Past {
-  if (!before) return NO_PAST;
-  const { id, startsAt, expiresAt } = before;
-  if (!expiresAt) return pasts.get(id) ?? NO_PAST;
-  return pasts.get(id) ?? { terms: [{ startsAt, expiresAt, endReason: null }], givenDays: [] };
-}
-
-function doubtAboutTerm(
-  past: Past,
-  { terms, changes }: Change,
-  day: PlainDate,
-  farAhead: PlainDate,
-): string | undefined {
-  if (!terms || !changes.expiresAt) return undefined;
-  const { endReason } = past.terms.at(-1) ?? {};
-  if (endReason)
-    return `Staff ended her membership (${endReason}), and this makes her a member again`;
-  if (changes.expiresAt > farAhead) return 'Check the year of her last day';
-  const hasBegun = terms.some(
-    ({ startsAt, expiresAt }) => (startsAt ?? '') <= day && expiresAt >= day,
-  );
-  return !hasBegun && changes.expiresAt >= day
-    ? 'Her first day is still to come, but her card is valid at once'
-    : undefined;
-}
-
-function doubtAboutWho({ before, isKnown, neighbours, row }: Match): string | undefined {
-  const { fullName = '' } = row.fields;
-  if (before && !isKnown && !isSameName(fullName, before.fullName))
-    return `Same person? The row says ${fullName}`;
-  for (const other of neighbours) {
-    const alike = whatIsAlike(row.fields, other);
-    if (alike.length > 0) return `May be here already, as ${other.fullName}: ${alike.join(', ')}`;
-  }
-  return undefined;
 }
 
 /** Of new people in the file who share a phone, one may be the other under a longer name. */
