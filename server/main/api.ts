@@ -18,6 +18,7 @@ import { Refusal, refuseUnknown } from '../platform/errors';
 import { gzipAnswers } from '../platform/http/compression';
 import { PUBLIC } from '../platform/http/route-options';
 import { type Api, withZodSchemas } from '../platform/http/typed-routes';
+import { healthRoute } from './health';
 
 /** Clients label an empty body with all sorts of types; any other body must be JSON. */
 function acceptJsonOrNothing(api: FastifyInstance): void {
@@ -47,11 +48,7 @@ export async function apiRoutes(scope: FastifyInstance, ctx: Context): Promise<v
   });
   api.setNotFoundHandler(refuseUnknown);
 
-  api.get('/health', { ...PUBLIC, exposeHeadRoute: true }, async () => {
-    await ctx.db.read.selectFrom('counters').select('name').limit(1).execute();
-    await ctx.db.checkRoom();
-    return { status: 'ok' };
-  });
+  healthRoute(api, ctx);
   api.get('/charity', { ...PUBLIC, schema: { response: { 200: charityRecord } } }, async () => ({
     ...ctx.charity,
     logoId: ctx.logo?.id,

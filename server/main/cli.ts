@@ -18,8 +18,10 @@ import { PASSWORD_RULE } from '../features/staff/password-pages';
 import { addStaff, removeStaff } from '../features/team/service';
 import { type Hub, systemClock, today } from '../platform/context';
 import { backUp, copyHub } from '../platform/db/backup';
+import type { OpenOptions } from '../platform/db/database';
 import { describeStorage, openDatabase } from '../platform/db/open';
 import { blameDisk } from '../platform/db/sqlite/disk';
+import { RETIRED_FILE } from '../platform/db/sqlite/retired';
 import { STAFF_ROLES, type StaffRole } from '../platform/db/tables';
 import { Unavailable } from '../platform/db/unavailable';
 import { SetupError } from '../platform/errors';
@@ -105,10 +107,13 @@ staff
   });
 
 /** For commands that work on a charity's records, and send nothing. */
-async function withRecords(work: (ctx: Hub) => Promise<void>): Promise<void> {
+async function withRecords(
+  work: (ctx: Hub) => Promise<void>,
+  options?: OpenOptions,
+): Promise<void> {
   const storage = readEnvironment(folderSettings);
   const charity = readCharity(storage.DATA_DIR);
-  const db = await openDatabase(storage);
+  const db = await openDatabase(storage, options);
   await work({ db, charity, now: systemClock }).finally(db.close);
 }
 
@@ -119,10 +124,13 @@ program
   .option('--replace', 'also replace details that differ from those here')
   .addOption(new Option('--dates <order>', 'how to read 03/04/2027').choices(DATE_ORDERS))
   .action((file: string, options: ImportOptions) =>
-    withRecords(async (ctx) => {
-      const bytes = statSync(file).size > MAX_BYTES ? 'tooLarge' : readFileSync(file);
-      console.log(await importFile(ctx, bytes, options));
-    }),
+    withRecords(
+      async (ctx) => {
+        const bytes = statSync(file).size > MAX_BYTES ? 'tooLarge' : readFileSync(file);
+        console.log(await importFile(ctx, bytes, options));
+      },
+      { asItIs: options.dryRun },
+    ),
   );
 
 program
@@ -155,12 +163,14 @@ program
 
 program
   .command('copy <url>')
-  .description('copy the SQLite database in DATA_DIR into an empty PostgreSQL database')
+  .description(
+    'copy the SQLite database in DATA_DIR into an empty PostgreSQL database, and retire it',
+  )
   .action(async (typed: string) => {
     const url = checked(postgresAddress, typed, `The address ${POSTGRES_RULE}.`);
     const rows = await copyHub(readEnvironment(folderSettings).DATA_DIR, url);
     console.log(
-      `Copied ${rows} rows. Set DATABASE_URL to that address, and serve. Once all is well, delete charity.db from DATA_DIR.`,
+      `Copied ${rows} rows. Set DATABASE_URL to that address, and serve. Once all is well, delete ${RETIRED_FILE} from DATA_DIR.`,
     );
   });
 

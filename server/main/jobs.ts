@@ -59,7 +59,6 @@ export const LANES: Lane[] = [
 ];
 
 export const SWEEPS: Sweep[] = [
-  (ctx) => ctx.db.checkRoom(),
   (ctx) => deleteExpired(ctx.db, ctx.now()),
   remindOfTomorrow,
   announceRenewals,

@@ -18,15 +18,13 @@ import { TicketList } from '../features/support/ticket-list';
 import type { Context } from '../platform/context';
 import { VOLUNTEER } from '../platform/http/route-options';
 import { failureIn, nextJob } from '../platform/jobs/jobs';
+import { storageTroubles } from './health';
 import { LANES } from './jobs';
 
 const SHOWN = 20;
 
 async function listTroubles(ctx: Context): Promise<string[]> {
-  const troubles: string[] = [];
-  await ctx.db
-    .checkRoom()
-    .catch((error: Error) => troubles.push(`Nothing can be saved. ${error.message}`));
+  const troubles = await storageTroubles(ctx);
   for (const lane of LANES) {
     const cause = await failureIn(ctx.db.read, lane);
     if (cause) troubles.push(`${lane.trouble} ${cause}`);

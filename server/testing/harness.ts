@@ -26,13 +26,14 @@ export async function startServer({
   smtpUrl = undefined,
   at = START,
   charity = {},
+  patience = undefined,
 } = {}) {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const inbox = await startInbox(smtp);
   const push = await sharedPushService();
   const storage = await storageOf(folder, await (migrated ??= templateMadeBy(migrate)));
-  const db = await openDatabase(storage, { create: true });
+  const db = await openDatabase(storage, { create: true, patience });
   const logs = [];
   const routes = [];
   let time = Date.parse(at);

@@ -6,7 +6,7 @@ const SCRUB_HOUR = 4;
 
 export const scrubJob: JobKind = { name: 'scrub', run: (ctx) => ctx.db.scrub() };
 
-/** Writes wait for a scrub, so one at night serves all of a day's erasures. */
+/** A scrub goes through the whole database, so one at night serves all of a day's erasures. */
 export function scheduleScrub(ctx: Context, trx: Trx): Promise<void> {
   const now = localNow(ctx);
   const day = now.hour < SCRUB_HOUR ? now : now.plus({ days: 1 });

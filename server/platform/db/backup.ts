@@ -27,6 +27,7 @@ import {
   requireDatabase,
 } from './sqlite/connection';
 import { connectMigrated, openSqlite } from './sqlite/open';
+import { retire } from './sqlite/retired';
 
 function copyPrivately(from: string, to: string): void {
   copyFileSync(from, to);
@@ -89,13 +90,17 @@ export async function backUp({ DATA_DIR, DATABASE_URL }: Storage, target: string
   copySettings(DATA_DIR, target);
 }
 
-/** Into an empty PostgreSQL database. Gives how many rows. */
+/** Into an empty PostgreSQL database, and retires the file. Gives how many rows. */
 export async function copyHub(dataDir: string, url: string): Promise<number> {
   // What a running server wrote afterwards would be left behind.
   claimFolder(dataDir);
   const { copyToPostgres } = await import('./postgres/transfer');
   const sqlite = connectMigrated(dataDir);
-  return copyToPostgres(sqlite, url).finally(() => sqlite.close());
+  // So that the file is whole without its log, even if another program has it open.
+  sqlite.pragma('wal_checkpoint(TRUNCATE)');
+  const rows = await copyToPostgres(sqlite, url).finally(() => sqlite.close());
+  retire(dataDir, databaseFile(dataDir));
+  return rows;
 }
 
 /** Brings a backup back. The hub gets it only once `prepare` has changed the copy. */

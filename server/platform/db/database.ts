@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 
 import type { Tables } from './tables';
+import type { Patience } from './write-check';
 
 /** Only `db.write` hands one out. */
 export type Trx = Kysely<Tables>;
@@ -15,10 +16,10 @@ export interface Database {
    * Inside, use only `trx` (`read` does not see its changes), and neither hash nor mail.
    */
   write<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result>;
-  /** Removes deleted rows from the files. Writes wait meanwhile. */
+  /** Removes deleted rows from the files. Writes go on, and wait for one table at most. */
   scrub(): Promise<void>;
-  /** Fails with `Unavailable` unless it could be written to. */
-  checkRoom(): Promise<void>;
+  /** Fails with `Unavailable` and the cause, unless a ticket could be stored. */
+  checkWrites(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -27,6 +28,9 @@ export interface OpenOptions {
   create?: boolean;
   /** Refuses a SQLite folder that is being served already. */
   toServe?: boolean;
+  /** Refuses a database from an earlier release, which would otherwise be migrated. */
+  asItIs?: boolean;
+  patience?: Patience;
   report?(message: string): void;
 }
 

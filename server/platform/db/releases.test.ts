@@ -1,8 +1,9 @@
-import { copyFileSync, readFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { getMembership } from '../../features/membership/service';
 import { countMembers } from '../../features/reports/members';
 import { wordsOf } from '../../testing/forms';
+import { command } from '../../testing/command';
 import { startServer } from '../../testing/harness';
 import { dataFolder, removeFolders } from '../../testing/machine';
 import { ask, everyRow, storageOf } from '../../testing/storage';
@@ -20,12 +21,17 @@ function fromRelease(release) {
 }
 
 /** On PostgreSQL the rows first go into that release's own tables, so that the upgrade runs there. */
-async function upgraded(folder) {
+async function asReleased(folder) {
   const storage = await storageOf(folder);
   if (storage.DATABASE_URL) {
     const sqlite = connect(folder);
     await copyToPostgres(sqlite, storage.DATABASE_URL).finally(() => sqlite.close());
   }
+  return storage;
+}
+
+async function upgraded(folder) {
+  const storage = await asReleased(folder);
   const applied = async () => (await ask(storage, 'select * from migrations')).length;
   expect(await applied()).toBeLessThan(MIGRATIONS.length);
   await (await openDatabase(storage)).close();
@@ -143,3 +149,19 @@ test('a step that works its values out in code runs on either engine', async () 
     activities.map(({ startAt, endAt }) => (Date.parse(endAt) - Date.parse(startAt)) / 60_000 + 1),
   );
 });
+
+test.each(['0.1.0', '0.2.0'])(
+  'a dry run of an import leaves a database from %s as it is',
+  async (release) => {
+    const storage = await asReleased(fromRelease(release));
+    const [file, sheet] = [databaseFile(storage.DATA_DIR), `${storage.DATA_DIR}/members.csv`];
+    writeFileSync(sheet, 'Name,Phone\nSample A,+6580000001');
+    const [rows, bytes] = [await everyRow(storage), readFileSync(file)];
+    expect(await command(['import', sheet, '--dry-run'], storage)).toEqual({
+      code: 1,
+      output: expect.stringMatching(/earlier release.*"serve"/),
+    });
+    expect(readFileSync(file).equals(bytes)).toBe(true);
+    expect(await everyRow(storage)).toEqual(rows);
+  },
+);

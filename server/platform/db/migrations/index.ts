@@ -56,3 +56,11 @@ export function missingMigrations(
   }
   return migrations.filter(({ name }) => !applied.some((done) => done.name === name));
 }
+
+export function refuseOlder(applied: Applied[], where: string): void {
+  if (missingMigrations(applied, where).length === 0) return;
+  throw new SetupError(
+    `${where} is from an earlier release, and is left as it is. ` +
+      'Take a backup, and upgrade it by starting "serve". Then run this again.',
+  );
+}

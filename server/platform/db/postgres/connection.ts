@@ -92,6 +92,8 @@ export interface Session {
   run: Run;
   /** For statements with no values. Several go in one exchange. */
   execute<Row>(...statements: string[]): Promise<Row[]>;
+  /** On another connection, while this one waits. */
+  executeAside(statement: string): Promise<unknown>;
 }
 
 /** Gives `work` a connection of its own, which is closed if it fails, and so rolled back. */
@@ -107,6 +109,7 @@ export async function inSession<Result>(
     const result = await work({
       run: runnerOn(client),
       execute: async (...all) => (await client.query(all.join(';')).catch(fail)).rows,
+      executeAside: (statement) => pool.query(statement).catch(fail),
     });
     client.release();
     return result;

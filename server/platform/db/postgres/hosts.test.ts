@@ -1,5 +1,3 @@
-import { once } from 'node:events';
-import { connect, createServer } from 'node:net';
 import { basename } from 'node:path';
 
 import { PASSWORD, TICKET } from '../../../testing/client';
@@ -11,6 +9,7 @@ import {
   startCommand,
 } from '../../../testing/command';
 import { removeFolders } from '../../../testing/machine';
+import { startRelay } from '../../../testing/relay';
 import { ask, storedBytes } from '../../../testing/storage';
 import { openDatabase } from '../open';
 import { connectPool } from './connection';
@@ -103,23 +102,12 @@ test('the scrub is not done while a transaction that holds no lock could still r
 
 test('connections that go silent answer 503, and are replaced', async () => {
   const env = await serveSettings();
-  const [address, sockets] = [new URL(env.DATABASE_URL), []];
-  const port = Number(address.port);
-  const relay = createServer((near) => {
-    const far = connect(port, '127.0.0.1');
-    sockets.push(
-      near.on('error', () => far.destroy()),
-      far.on('error', () => near.destroy()),
-    );
-    near.pipe(far).pipe(near);
-  });
-  await once(relay.listen(0, '127.0.0.1'), 'listening');
-  cleanUps.push(() => [relay.close(), sockets.map((socket) => socket.destroy())]);
-  address.port = relay.address().port;
-  const server = await serving({ ...env, DATABASE_URL: address.href });
+  const relay = await startRelay(env.DATABASE_URL);
+  cleanUps.push(relay.stop);
+  const server = await serving({ ...env, DATABASE_URL: relay.url });
   const her = await server.worker();
 
-  for (const socket of sockets) socket.unpipe();
+  relay.silence();
   // More than there are connections, so that each is found out.
   const asked = await Promise.all(Array.from({ length: 20 }, () => server.guest.get('/health')));
   expect(asked.map(({ status }) => status)).toContain(503);

@@ -3,19 +3,6 @@ import { type Applied, CREATE_LIST, MIGRATIONS, missingMigrations } from '../mig
 import { type Step, valuesFor } from '../migrations/step';
 import type { Session } from './connection';
 
-/** Any number, as long as every server uses the same. */
-const WRITE_LOCK = 20_270_001;
-
-/** Takes the lock that every write takes. A server that freezes with it loses it, before the app stops waiting for another. */
-export function beginAlone({ waitSeconds = 10, silentSeconds = 4 } = {}): string[] {
-  return [
-    'begin isolation level read committed',
-    `set local idle_in_transaction_session_timeout = '${silentSeconds}s'`,
-    `set local lock_timeout = '${waitSeconds}s'`,
-    `select pg_advisory_xact_lock(${WRITE_LOCK})`,
-  ];
-}
-
 /** Text sorts by its bytes, as in SQLite, whatever the database's own collation. */
 function inPostgresTypes(sql: string): string {
   return sql

@@ -5,7 +5,8 @@ import type Sqlite from 'better-sqlite3';
 import { SetupError } from '../../errors';
 import { type Applied, MIGRATIONS, missingMigrations } from '../migrations/index';
 import { connected } from './connection';
-import { beginAlone, findHub, migrate } from './schema';
+import { findHub, migrate } from './schema';
+import { beginAlone, WHILE_COPYING } from './write-lock';
 
 // Every row, from one engine to the other. Both ends have the same migrations, and so the same tables.
 
@@ -43,7 +44,7 @@ function insertion({ name, columns }: Table, rows: number): string {
 /** All or nothing. Gives how many rows. */
 export function copyToPostgres(sqlite: Sqlite.Database, url: string): Promise<number> {
   return connected(url, async (session) => {
-    await session.execute(...beginAlone({ waitSeconds: 60, silentSeconds: 60 }));
+    await beginAlone(session, WHILE_COPYING);
     if (await findHub(session))
       throw new SetupError(
         'That PostgreSQL database has a hub already. Give the address of an empty one.',
@@ -56,7 +57,8 @@ export function copyToPostgres(sqlite: Sqlite.Database, url: string): Promise<nu
     );
     await session.execute('delete from "counters"');
     let count = 0;
-    sqlite.exec('begin');
+    // With the lock, or what another command wrote meanwhile would be left behind.
+    sqlite.exec('begin immediate');
     for (const table of listTables(sqlite)) {
       const step: unknown[][] = [];
       const send = async (): Promise<void> => {
@@ -78,7 +80,6 @@ export function copyToPostgres(sqlite: Sqlite.Database, url: string): Promise<nu
 export function copyFromPostgres(url: string, sqlite: Sqlite.Database): Promise<void> {
   return connected(url, async (session) => {
     const { execute } = session;
-    await execute('begin isolation level repeatable read read only');
     if (!(await findHub(session)))
       throw new SetupError('DATABASE_URL: that database has no hub to back up.');
     if (
@@ -91,8 +92,10 @@ export function copyFromPostgres(url: string, sqlite: Sqlite.Database): Promise<
         'DATABASE_URL: that database is from an earlier release. Back it up with that release.',
       );
     const tables = listTables(sqlite);
-    // All at once, so that a scrub gives way now and does not stall this halfway.
+    // All at once, so that a scrub gives way now and does not stall this halfway. And before
+    // the first read, which sets the moment, so that no table is replaced after that.
     await execute(
+      'begin isolation level repeatable read read only',
       `lock table ${tables.map(({ name }) => `"${name}"`).join()} in access share mode`,
     );
     sqlite.exec('begin; delete from "counters"');

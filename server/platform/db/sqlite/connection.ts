@@ -4,10 +4,12 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import { SetupError } from '../../errors';
+import type { Applied } from '../migrations/index';
+import { refuseRetired } from './retired';
 
 export const PRIVATE_FILE = 0o600;
 export const PRIVATE_FOLDER = 0o700;
-const BUSY_TIMEOUT_MS = 10_000;
+export const BUSY_TIMEOUT_MS = 10_000;
 
 export function databaseFile(dataDir: string): string {
   return join(dataDir, 'charity.db');
@@ -18,13 +20,14 @@ function open(
   file = databaseFile(dataDir),
   timeout = BUSY_TIMEOUT_MS,
 ): Sqlite.Database {
-  // A scrub's temporary file is a copy of everything. SQLite reads this once, on first use.
+  // A temporary file, as of a long sort, holds people's data. SQLite reads this once, on first use.
   process.env.SQLITE_TMPDIR = dataDir;
   return new Sqlite(file, { timeout });
 }
 
-/** A missing file and an empty one count alike. */
+/** A missing file and an empty one count alike. Every use of a folder asks this first, so it refuses a retired one. */
 export function hasDatabase(dataDir: string): boolean {
+  refuseRetired(dataDir);
   if (!statSync(databaseFile(dataDir), { throwIfNoEntry: false })?.size) return false;
   const sqlite = open(dataDir);
   try {
@@ -46,6 +49,16 @@ export function requireDatabase(dataDir: string): void {
     `DATA_DIR: ${databaseFile(dataDir)} is missing or empty. If this hub had data, check the folder, ` +
       'or bring a backup back with "restore". To start a new hub, run "staff add" first.',
   );
+}
+
+/** Without `connect`, which sets the file's mode and its journal. */
+export function readMigrations(dataDir: string): Applied[] {
+  const sqlite = open(dataDir);
+  try {
+    return sqlite.prepare<[], Applied>('select * from "migrations"').all();
+  } finally {
+    sqlite.close();
+  }
 }
 
 export function connect(dataDir: string): Sqlite.Database {

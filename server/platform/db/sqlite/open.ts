@@ -2,17 +2,28 @@ import { dirname } from 'node:path';
 
 import type Sqlite from 'better-sqlite3';
 
-import { commitQueue, type Transaction } from '../commit-queue';
+import { commitQueue, type Engine, type Transaction } from '../commit-queue';
 import type { Database, OpenOptions } from '../database';
 import { queriesThrough } from '../dialect';
-import { type Applied, CREATE_LIST, MIGRATIONS, missingMigrations } from '../migrations/index';
+import {
+  type Applied,
+  CREATE_LIST,
+  MIGRATIONS,
+  missingMigrations,
+  refuseOlder,
+} from '../migrations/index';
 import { type Step, valuesFor } from '../migrations/step';
-import { connect, hasDatabase, requireDatabase } from './connection';
-import { DiskFull, requireRoom } from './disk';
-import { rewriteFile } from './rewrite-file';
+import { PATIENCE, ROOM_BYTES, touchTickets, writeCheck } from '../write-check';
+import { connect, databaseFile, hasDatabase, readMigrations, requireDatabase } from './connection';
+import { requireRoom } from './disk';
+import { beginWrite, LOCK_IS_HELD } from './lock';
+import { watchFiles } from './same-files';
+import { scrubber } from './scrub';
 import { runnerOn } from './statements';
 
-const ROOM_BYTES = 256 * 1024;
+const TAKE_ROOM = [`create table room as select zeroblob(${ROOM_BYTES})`, 'drop table room'];
+/** The least that makes a commit reach the disk. */
+const TOUCH_FILE = ['pragma user_version = 0'];
 
 function applyStep(sqlite: Sqlite.Database, step: Step): void {
   if (typeof step === 'string') return void sqlite.exec(step);
@@ -47,8 +58,12 @@ export function connectMigrated(dataDir: string): Sqlite.Database {
   return sqlite;
 }
 
-export function openSqlite(dataDir: string, { create, report }: OpenOptions = {}): Database {
+export function openSqlite(
+  dataDir: string,
+  { create, asItIs, report, patience = PATIENCE }: OpenOptions = {},
+): Database {
   if (!create) requireDatabase(dataDir);
+  if (asItIs) refuseOlder(readMigrations(dataDir), databaseFile(dataDir));
   const isNew = create && !hasDatabase(dataDir);
   const sqlite = connectMigrated(dataDir);
   if (isNew) report?.(`Made a new, empty database in ${dataDir}.`);
@@ -59,52 +74,53 @@ export function openSqlite(dataDir: string, { create, report }: OpenOptions = {}
     trx: queriesThrough(run),
     execute: (...statements) => statements.forEach((sql) => run(sql, [])),
   };
-  let lastDiskFailure: DiskFull | undefined;
+  const requireSameFiles = watchFiles(sqlite.name);
 
-  function noted(error: unknown): unknown {
-    if (error instanceof DiskFull) lastDiskFailure = error;
-    return error;
-  }
-
-  const { write, between } = commitQueue({
-    mostPerCommit: Infinity,
-    async transact(work) {
-      try {
-        run('begin immediate', []);
-        await work(transaction);
-        run('commit', []);
-      } catch (error) {
-        if (sqlite.inTransaction) run('rollback', []);
-        throw noted(error);
-      }
-    },
-  });
-
-  /** It writes only after a write has failed. */
-  async function checkRoom(): Promise<void> {
+  const transact: Engine['transact'] = async (work) => {
     try {
-      requireRoom(dataDir, ROOM_BYTES);
+      await beginWrite(sqlite, patience.lockMs);
+      requireSameFiles();
+      await work(transaction);
+      run('commit', []);
+      // Again, since the writes are acknowledged next.
+      requireSameFiles();
     } catch (error) {
-      throw noted(error);
+      if (sqlite.inTransaction) run('rollback', []);
+      failed(error);
     }
-    const failure = lastDiskFailure;
-    if (!failure) return;
-    // A quota or a failing disk does not show as a lack of room. Only a real write can tell.
-    await write(async () =>
-      transaction.execute(`create table room as select zeroblob(${ROOM_BYTES})`, 'drop table room'),
-    );
-    lastDiskFailure = undefined;
-    // Said again, because a log on the same disk could not take it at the time.
-    report?.(`Writing works again. Until now: ${failure.message}`);
-  }
+  };
+  const { write, between } = commitQueue({ mostPerCommit: Infinity, transact });
+  const { check, failed } = writeCheck({
+    ...patience,
+    report,
+    stalled: `${LOCK_IS_HELD}, or its disk has stalled.`,
+    trial: (hasFailed) =>
+      between(() =>
+        transact(async ({ trx, execute }) => {
+          requireRoom(dataDir, ROOM_BYTES);
+          await touchTickets(trx);
+          execute(...(hasFailed ? TAKE_ROOM : TOUCH_FILE));
+        }),
+      ),
+  });
+  const scrubbing = scrubber({
+    file: sqlite.name,
+    connect: () => connect(dataDir),
+    between,
+    requireSameFiles,
+  });
 
   return {
     read: queriesThrough((sql, parameters) =>
       (sqlite.inTransaction ? runAside : run)(sql, parameters),
     ),
     write,
-    checkRoom,
-    scrub: () => between(() => rewriteFile(sqlite.name)),
-    close: () => between(async () => [aside, sqlite].forEach((each) => each.close())),
+    checkWrites: check,
+    scrub: scrubbing.scrub,
+    close: () =>
+      between(async () => {
+        for (const each of [aside, sqlite]) each.close();
+        await scrubbing.close();
+      }),
   };
 }
