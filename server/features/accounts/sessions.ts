@@ -13,9 +13,34 @@ const ACCESS_TOKEN_MS = HOUR_MS;
 const REFRESH_TOKEN_MS = 180 * DAY_MS;
 const SESSION_TABLES = ['accessTokens', 'refreshTokens', 'pushDevices', 'supportTokens'] as const;
 
+// Past these totals the oldest go. A refusal would let a flood from one phone lock her out of another.
+const MAX_SESSIONS = 20;
+const MAX_TOKENS_OF_A_KIND = 20;
+
 export interface Session {
   profileId: string;
   sessionId: string;
+}
+
+/** Call it before a session gets another token. `inUse` is the hash of one that must stay. */
+export async function makeRoomForToken(
+  trx: Trx,
+  table: 'accessTokens' | 'refreshTokens' | 'supportTokens',
+  session: Session,
+  inUse = '',
+): Promise<void> {
+  const kept = trx
+    .selectFrom(table)
+    .select('hash')
+    .where((eb) => eb.and(session))
+    .orderBy((eb) => eb('hash', '=', inUse), 'desc')
+    .orderBy('expiresAt', 'desc')
+    .limit(MAX_TOKENS_OF_A_KIND - 1);
+  await trx
+    .deleteFrom(table)
+    .where((eb) => eb.and(session))
+    .where('hash', 'not in', kept)
+    .execute();
 }
 
 async function issueTokens(
@@ -51,7 +76,16 @@ function findSession(trx: Trx, hash: string, now: Instant): Promise<Session | un
     .executeTakeFirst();
 }
 
-export function startSession(trx: Trx, profileId: string, now: Instant): Promise<Tokens> {
+export async function startSession(trx: Trx, profileId: string, now: Instant): Promise<Tokens> {
+  const lastUsedFirst = await trx
+    .selectFrom('refreshTokens')
+    .select('sessionId')
+    .where('profileId', '=', profileId)
+    .groupBy('sessionId')
+    .orderBy((eb) => eb.fn.max('expiresAt'), 'desc')
+    .execute();
+  for (const { sessionId } of lastUsedFirst.slice(MAX_SESSIONS - 1))
+    await endSessions(trx, { profileId, sessionId });
   return issueTokens(trx, { profileId, sessionId: randomUUID() }, null, now);
 }
 
@@ -72,6 +106,8 @@ export function refreshSession(ctx: Context, refreshToken: string): Promise<Toke
       .set({ expiresAt: addMs(ctx.now(), REFRESH_TOKEN_MS) })
       .where('sessionId', '=', session.sessionId)
       .execute();
+    await makeRoomForToken(trx, 'accessTokens', session);
+    await makeRoomForToken(trx, 'refreshTokens', session, hash);
     return issueTokens(trx, session, hash, ctx.now());
   });
 }

@@ -7,7 +7,7 @@ import { invalid, noLongerApplies, Refusal } from '../../platform/errors';
 import { hashPassword, passwordMatches } from '../../platform/passwords';
 import { newToken, sha256 } from '../../platform/secrets';
 import { getProfileRow } from '../accounts/service';
-import type { Session } from '../accounts/sessions';
+import { makeRoomForToken, type Session } from '../accounts/sessions';
 
 const FREE_TRIES = 5;
 const FIRST_WAIT_MS = MINUTE_MS;
@@ -107,6 +107,7 @@ export async function unlock(
       throw invalid({ pin: 'WRONG_PIN' });
     const token = newToken();
     await trx.updateTable('profiles').set(NO_FAILURES).where('id', '=', profileId).execute();
+    await makeRoomForToken(trx, 'supportTokens', { profileId, sessionId });
     await trx
       .insertInto('supportTokens')
       .values({ hash: sha256(token), profileId, sessionId, expiresAt: addMs(ctx.now(), TOKEN_MS) })
