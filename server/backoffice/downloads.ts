@@ -11,7 +11,7 @@ interface Download extends Pick<LogLine, 'action' | 'recordId' | 'profileId'> {
   /** Ours, never anything that was typed. Today's date is added. */
   name: string;
   type: keyof typeof TYPES;
-  content: AsyncIterable<string> | string;
+  content: AsyncIterable<string>;
 }
 
 /** Nothing is sent until its line is in the log. */
@@ -25,5 +25,5 @@ export async function sendDownload(
   return reply
     .type(TYPES[type])
     .header('content-disposition', `attachment; filename="${name}-${today(ctx)}.${type}"`)
-    .send(Readable.from(content));
+    .send(Readable.from(content, { objectMode: false }));
 }

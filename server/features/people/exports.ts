@@ -9,6 +9,7 @@ import { type CsvRow, toCsv } from '../../platform/csv';
 import type { Reader } from '../../platform/db/database';
 import { type ById, CASEWORKER } from '../../platform/http/route-options';
 import { inSteps } from '../../platform/in-steps';
+import { getProfileRow } from '../accounts/service';
 import { getActivityRow } from '../activities/service';
 import { getCourseRow } from '../courses/subject';
 import { BOOKED, LIVE } from '../listings/news';
@@ -91,14 +92,16 @@ export function exportPages(staff: FastifyInstance, ctx: Context): void {
     });
   });
 
-  staff.get<ById>('/people/:id/data', CASEWORKER, async ({ params: { id } }, reply) =>
-    sendDownload(ctx, reply, {
+  staff.get<ById>('/people/:id/data', CASEWORKER, async ({ params: { id } }, reply) => {
+    // Once the download has begun, it is too late to say that there is nobody.
+    await getProfileRow(ctx.db.read, id);
+    return sendDownload(ctx, reply, {
       action: 'person.export',
       recordId: id,
       profileId: id,
       name: 'personal-data',
       type: 'html',
-      content: await herData(ctx, id),
-    }),
-  );
+      content: herData(ctx, id),
+    });
+  });
 }

@@ -3,6 +3,7 @@ import { wordNotice } from '@contract/notice-wording';
 
 import { showDate, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
+import type { Reader } from '../../platform/db/database';
 import { getProfileRow } from '../accounts/service';
 import { getMembershipFile } from '../membership/history';
 import {
@@ -15,7 +16,7 @@ import {
 import { voiceOf } from '../notices/push-text';
 import { listNotices } from '../notices/service';
 import { wordAction } from '../staff/log-words';
-import { getCaseFile } from '../support/casework';
+import { type CaseFile, getCaseFile } from '../support/casework';
 import { getPhoto } from '../support/photos';
 import { listTickets } from '../support/service';
 import { CONTACT_WISHES } from '../support/ticket-forms';
@@ -31,7 +32,7 @@ const WRITERS = { User: 'Her', Staff: 'Staff', note: 'Staff, as a private note' 
 
 /** Values by their labels. A buffer is a photo. */
 export type Entry = Record<string, string | boolean | Buffer | null | undefined>;
-export type Part = [title: string, entries: Entry[]];
+export type Part = [title: string, entries: Entry[] | AsyncIterable<Entry>];
 
 type Gatherer = (ctx: Context, profileId: string, time: ShowTime) => Promise<Part[]>;
 type ShowTime = (instant: Instant | null) => string | null;
@@ -113,11 +114,30 @@ const programme: Gatherer = async ({ db: { read: db } }, profileId, time) => {
   ];
 };
 
-const tickets: Gatherer = async (ctx, profileId, time) => {
+/** Each photo is read only when its turn comes. */
+async function* ticketEntries(
+  db: Reader,
+  facts: Entry,
+  { ticket, thread }: CaseFile,
+  time: ShowTime,
+): AsyncGenerator<Entry> {
+  yield facts;
+  for (const { kind, staffName, at, body, photoId } of thread) {
+    yield {
+      From: WRITERS[kind],
+      Name: staffName,
+      When: time(at),
+      Text: body,
+      Photo: photoId && (await getPhoto(db, { id: photoId, ticketId: ticket.id })),
+    };
+  }
+}
+
+async function* tickets(ctx: Context, profileId: string, time: ShowTime): AsyncGenerator<Part> {
   const db = ctx.db.read;
-  const parts: Part[] = [];
   for (const { id: ticketId } of await listTickets(db, profileId, ctx.now())) {
-    const { ticket, thread } = await getCaseFile(db, ticketId, ctx.now());
+    const file = await getCaseFile(db, ticketId, ctx.now());
+    const { ticket } = file;
     const facts = {
       Category: ticket.category,
       Urgency: ticket.urgency,
@@ -131,17 +151,9 @@ const tickets: Gatherer = async (ctx, profileId, time) => {
       Resolved: time(ticket.resolvedAt),
       Outcome: ticket.outcome,
     };
-    const entries = thread.map(async ({ kind, staffName, at, body, photoId }) => ({
-      From: WRITERS[kind],
-      Name: staffName,
-      When: time(at),
-      Text: body,
-      Photo: photoId && (await getPhoto(db, { id: photoId, ticketId })),
-    }));
-    parts.push([`Ticket: ${ticket.subject}`, [facts, ...(await Promise.all(entries))]]);
+    yield [`Ticket: ${ticket.subject}`, ticketEntries(db, facts, file, time)];
   }
-  return parts;
-};
+}
 
 const traces: Gatherer = async ({ db: { read: db }, charity }, profileId, time) => {
   const notices = await listNotices(db, { profileId, isLocked: false }, ALL);
@@ -182,10 +194,8 @@ const traces: Gatherer = async ({ db: { read: db }, charity }, profileId, time) 
   ];
 };
 
-export async function gatherParts(ctx: Context, profileId: string): Promise<Part[]> {
+export async function* gatherParts(ctx: Context, profileId: string): AsyncGenerator<Part> {
   const time: ShowTime = (instant) => instant && showTime(instant, ctx.charity.timeZone);
-  const parts: Part[] = [];
   for (const gather of [details, programme, tickets, traces])
-    parts.push(...(await gather(ctx, profileId, time)));
-  return parts;
+    yield* await gather(ctx, profileId, time);
 }

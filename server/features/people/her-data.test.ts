@@ -1,6 +1,8 @@
 import { TICKET } from '../../testing/client';
 import { serverForEachTest } from '../../testing/harness';
+import { smallPhoto } from '../../testing/photos';
 import { ask, storageOf } from '../../testing/storage';
+import { herData } from './her-data';
 
 const server = serverForEachTest();
 
@@ -20,4 +22,31 @@ test('a column that is not listed is not printed in her data', async () => {
   await her.post(`/tickets/${id}/messages`, { body: 'Her own words' });
   const { text } = await server.staff.get(`/people/${her.id}/data`);
   expect([text.includes('Her own words'), /Unlisted|recovery/i.test(text)]).toEqual([true, false]);
+});
+
+test('her data is made as it is sent, a photo at a time, and is whole', async () => {
+  const her = await server.worker();
+  const { id } = (await her.post('/me/tickets', TICKET)).body;
+  for (let count = 0; count < 3; count++)
+    await her.post(`/tickets/${id}/photos`, await smallPhoto());
+  const { text } = await server.staff.get(`/people/${her.id}/data`);
+  expect([text.match(/<img/g).length, text.endsWith('</html>')]).toEqual([3, true]);
+
+  const photos = [];
+  for await (const piece of herData(server.ctx, her.id)) {
+    if (!piece.includes('<img')) continue;
+    photos.push(/base64,([^"]*)/.exec(piece)[1].slice(0, 4));
+    await server.ctx.db.write((trx) =>
+      trx
+        .updateTable('ticketPhotos')
+        .set({ bytes: Buffer.from('new') })
+        .execute(),
+    );
+  }
+  expect(photos).toEqual(['/9j/', btoa('new'), btoa('new')]);
+});
+
+test('the data of nobody is not found, and is not logged', async () => {
+  expect((await server.staff.get('/people/nobody/data')).status).toBe(404);
+  expect(await server.rows('staffLog')).not.toMatchObject([{ action: 'person.export' }]);
 });

@@ -1,4 +1,6 @@
-import type { ReactNode } from 'react';
+import { setImmediate } from 'node:timers/promises';
+
+import type { ReactElement, ReactNode } from 'react';
 import { renderToStaticMarkup } from 'react-dom/server';
 
 import { showTime } from '../../backoffice/times';
@@ -8,6 +10,8 @@ import { type Entry, gatherParts } from './her-data-parts';
 const STYLE = `body{max-width:48rem;margin:2rem auto;padding:0 1rem;font:1rem/1.7 system-ui}
 dl{display:grid;grid-template-columns:11rem 1fr;padding-top:1rem;border-top:1px solid #ccc}
 dt{color:#555}dd{margin:0;white-space:pre-wrap;overflow-wrap:anywhere}img{max-width:100%}`;
+const HEAD = `<meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
+<title>Personal data</title><style>${STYLE}</style>`;
 
 function Value({ value }: { value: Entry[string] }): ReactNode {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
@@ -15,41 +19,43 @@ function Value({ value }: { value: Entry[string] }): ReactNode {
   return <img alt="Photo" src={`data:image/jpeg;base64,${value.toString('base64')}`} />;
 }
 
-/** All that is held about her, as one page that needs nothing else to open or print. */
-export async function herData(ctx: Context, profileId: string): Promise<string> {
-  const { name: charity, timeZone: zone } = ctx.charity;
-  const parts = await gatherParts(ctx, profileId);
-  const page = (
-    <html lang="en">
-      <head>
-        <meta charSet="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>Personal data</title>
-        <style>{STYLE}</style>
-      </head>
-      <body>
-        <h1>{`What ${charity} holds about you`}</h1>
-        <p>{`As of ${showTime(ctx.now(), zone)}. Times are in ${zone}. Passwords and PINs are kept in a form that cannot be read.`}</p>
-        {parts.map(([title, entries], part) => (
-          <section key={part}>
-            <h2>{title}</h2>
-            {entries.length === 0 && <p>None.</p>}
-            {entries.map((entry, index) => (
-              <dl key={index}>
-                {Object.entries(entry)
-                  .filter(([, value]) => value || value === false)
-                  .flatMap(([label, value]) => [
-                    <dt key={label}>{label}</dt>,
-                    <dd key={`${label}.value`}>
-                      <Value value={value} />
-                    </dd>,
-                  ])}
-              </dl>
-            ))}
-          </section>
-        ))}
-      </body>
-    </html>
+function Facts({ entry }: { entry: Entry }): ReactElement {
+  return (
+    <dl>
+      {Object.entries(entry)
+        .filter(([, value]) => value || value === false)
+        .flatMap(([label, value]) => [
+          <dt key={label}>{label}</dt>,
+          <dd key={`${label}.value`}>
+            <Value value={value} />
+          </dd>,
+        ])}
+    </dl>
   );
-  return `<!doctype html>${renderToStaticMarkup(page)}`;
+}
+
+/**
+ * All that is held about her, as one page that needs nothing else to open or print. It is made an
+ * entry at a time, as it is sent, so that her photos are never in memory together.
+ */
+export async function* herData(ctx: Context, profileId: string): AsyncGenerator<string> {
+  const { name: charity, timeZone: zone } = ctx.charity;
+  yield `<!doctype html><html lang="en"><head>${HEAD}</head><body>`;
+  yield renderToStaticMarkup(
+    <>
+      <h1>{`What ${charity} holds about you`}</h1>
+      <p>{`As of ${showTime(ctx.now(), zone)}. Times are in ${zone}. Passwords and PINs are kept in a form that cannot be read.`}</p>
+    </>,
+  );
+  for await (const [title, entries] of gatherParts(ctx, profileId)) {
+    yield `<section>${renderToStaticMarkup(<h2>{title}</h2>)}`;
+    if (Array.isArray(entries) && entries.length === 0) yield '<p>None.</p>';
+    for await (const entry of entries) {
+      yield renderToStaticMarkup(<Facts entry={entry} />);
+      // SQLite answers at once, so nothing else would let other requests in.
+      await setImmediate();
+    }
+    yield '</section>';
+  }
+  yield '</body></html>';
 }
