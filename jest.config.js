@@ -59,7 +59,14 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/server/testing/postgres-each.ts'],
       testMatch: ['<rootDir>/server/**/*.test.ts'],
       // These are about SQLite's own files, or use no database.
-      testPathIgnorePatterns: ['/sqlite/', 'full-disk', 'reading.test', 'mail.test'],
+      testPathIgnorePatterns: [
+        '/sqlite/',
+        'full-disk',
+        'reading.test',
+        'mail.test',
+        'images.test',
+        'upload-turns.test',
+      ],
     },
     phone('ios'),
     phone('android'),

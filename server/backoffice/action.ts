@@ -8,6 +8,7 @@ import type { Reader, Trx } from '../platform/db/database';
 import type { StaffRole } from '../platform/db/tables';
 import { Refusal } from '../platform/errors';
 import { cookieOptions } from '../platform/http/cookies';
+import { turnDidNotCome } from '../platform/http/upload-turns';
 import { seal, sha256, unseal } from '../platform/secrets';
 import {
   firstValue,
@@ -133,6 +134,7 @@ export function staffAction<Prepared = void>(
       if (!staff) throw new Refusal('UNAUTHORIZED');
       let done: { says: string; leadsTo(): Next | Promise<Next> };
       try {
+        if (request.upload === 'noTurn') throw turnDidNotCome();
         if (request.upload)
           request.body = {
             ...(request.body as object),

@@ -5,6 +5,9 @@ import { Refusal } from '../platform/errors';
 
 export type FormValues = Record<string, string | string[] | undefined>;
 
+/** Room for a course with the most sessions. Each field of a form that comes back is drawn again. */
+export const MAX_FIELDS = 5000;
+
 export interface FormState {
   values: FormValues;
   /** By field name; for a field that repeats, by `name.index`. */

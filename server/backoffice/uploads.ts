@@ -1,14 +1,16 @@
+import { parse } from 'node:querystring';
 import { finished } from 'node:stream/promises';
 
 import multipart from '@fastify/multipart';
 import type { FastifyError, FastifyInstance, FastifyRequest } from 'fastify';
 
 import { Refusal } from '../platform/errors';
+import { uploadTurns } from '../platform/http/upload-turns';
 import { MAX_PHOTO_MB } from '../platform/images';
+import { MAX_FIELDS } from './form-state';
 
 // Room for a course with hundreds of sessions, in a script that takes nine bytes a letter here.
-export const FORM_LIMIT_BYTES = 1024 * 1024;
-const MAX_FIELDS = 5000;
+const FORM_LIMIT_BYTES = 1024 * 1024;
 
 export type Upload = Buffer | 'tooLarge';
 
@@ -18,11 +20,24 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     /** The file that came with a staff member's form. Its name is the value of its field. */
-    upload: Upload | null;
+    upload: Upload | 'noTurn' | null;
   }
 }
 
-async function readParts(request: FastifyRequest): Promise<void> {
+function tooManyFields(): Refusal {
+  return new Refusal('TOO_LARGE', {
+    message: `A form can have ${MAX_FIELDS.toLocaleString('en')} fields at most.`,
+  });
+}
+
+async function readFields(_request: FastifyRequest, body: Buffer): Promise<unknown> {
+  const text = body.toString();
+  if (text.split('&', MAX_FIELDS + 1).length > MAX_FIELDS) throw tooManyFields();
+  return parse(text, '&', '=', { maxKeys: MAX_FIELDS });
+}
+
+/** Without a turn, the text is read and the file is not kept. */
+async function readParts(request: FastifyRequest, hasTurn: boolean): Promise<void> {
   const values = new Map<string, string[]>();
   let bytes = 0;
   const { maxUploadBytes: fileSize = MAX_PHOTO_MB * 1e6 } = request.routeOptions.config;
@@ -33,11 +48,12 @@ async function readParts(request: FastifyRequest): Promise<void> {
     if (bytes > FORM_LIMIT_BYTES) throw new Refusal('TOO_LARGE');
     values.set(part.fieldname, [...(values.get(part.fieldname) ?? []), value]);
     if (part.type !== 'file') continue;
-    // Someone who is signed out gets her text back, but may not fill our memory.
-    if (!request.staff || !value) await finished(part.file.resume());
-    else {
+    if (value && hasTurn) {
       const file = Buffer.concat(await part.file.toArray());
       request.upload = part.file.truncated ? 'tooLarge' : file;
+    } else {
+      await finished(part.file.resume());
+      if (value) request.upload = 'noTurn';
     }
   }
   request.body = Object.fromEntries(
@@ -45,13 +61,25 @@ async function readParts(request: FastifyRequest): Promise<void> {
   );
 }
 
-/** Makes a form with a file look like any other. A file that is too large costs none of its text. */
-export async function acceptUploads(staff: FastifyInstance): Promise<void> {
+/** Makes a form with a file look like any other. A file that is not taken costs none of its text. */
+export async function acceptForms(staff: FastifyInstance): Promise<void> {
+  staff.removeAllContentTypeParsers();
+  staff.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'buffer', bodyLimit: FORM_LIMIT_BYTES },
+    readFields,
+  );
   await staff.register(multipart, { throwFileSizeLimit: false });
   staff.decorateRequest('upload', null);
+  const takeTurn = uploadTurns(staff);
   staff.addHook('preValidation', async (request) => {
     if (!request.isMultipart()) return;
-    await readParts(request).catch((error: FastifyError) => {
+    // Someone who is signed out gets her text back, but may not fill our memory.
+    const hasTurn = request.staff ? await takeTurn(request, request.staff.id) : false;
+    await readParts(request, hasTurn).catch((error: FastifyError) => {
+      // Or the parser would go on keeping whatever else is sent.
+      request.raw.unpipe().resume();
+      if (error.code === 'FST_PARTS_LIMIT') throw tooManyFields();
       // The parser's own errors carry no status.
       throw error instanceof Refusal || error.statusCode ? error : new Refusal('BAD_REQUEST');
     });

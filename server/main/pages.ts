@@ -1,9 +1,8 @@
 import cookie from '@fastify/cookie';
-import formBody from '@fastify/formbody';
 import type { FastifyInstance } from 'fastify';
 
 import { reportOutcomes } from '../backoffice/action';
-import { acceptUploads, FORM_LIMIT_BYTES } from '../backoffice/uploads';
+import { acceptForms } from '../backoffice/uploads';
 import { activityPage } from '../features/activities/activity-page';
 import { activityPages } from '../features/activities/staff';
 import { completionPages } from '../features/courses/completion';
@@ -36,9 +35,7 @@ export async function staffPages(
   ctx: Context,
   origins: string[],
 ): Promise<void> {
-  staff.removeAllContentTypeParsers();
-  await staff.register(formBody, { bodyLimit: FORM_LIMIT_BYTES });
-  await acceptUploads(staff);
+  await acceptForms(staff);
   await staff.register(cookie);
   await secureHeaders(staff, {
     scriptSrc: ["'self'"],

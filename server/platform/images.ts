@@ -2,22 +2,29 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import pLimit from 'p-limit';
-import type { Sharp } from 'sharp';
+import type { Metadata, Sharp } from 'sharp';
 
 import { SetupError } from './errors';
+import { notAPhoto, plainPicture, UnusableImage } from './image-files';
 import { sha256 } from './secrets';
 import { charityFile, type CharitySettings } from './settings';
 
 export const MAX_PHOTO_MB = 15;
-const MAX_MEGAPIXELS = 65;
-const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
+/** The most that keeps decoding to about 120 MB. Only a camera's kind of JPEG is shrunk as it is read. */
+const SIZE_LIMITS = {
+  camera: { megapixels: 65, side: 16_384 },
+  /** With 16 bits a colour, as an iPhone's screenshots, or in printers' inks. */
+  deep: { megapixels: 6, side: 4096 },
+  other: { megapixels: 17, side: 8192 },
+};
+/** A strip would be enlarged to a huge length before it is cropped. */
+const LONGEST_CROPPED_RATIO = 10;
+/** More than any photo from the app. */
+const LIGHT_MEGAPIXELS = 4;
 /** Tried in turn, until the picture is small enough. */
 const QUALITIES = [78, 64, 50, 36, 22, 8, 1];
 const WHOLE = { fit: 'inside', withoutEnlargement: true } as const;
 const LOGO = { width: 192, height: 192, bytes: 10_000 };
-
-/** Its message is for whoever chose the file. */
-export class UnusableImage extends Error {}
 
 export interface Frame {
   width: number;
@@ -27,8 +34,8 @@ export interface Frame {
   isWhole?: boolean;
 }
 
-// A large photo takes tens of megabytes to decode.
-const oneAtATime = pLimit(1);
+// One of each at a time, which bounds memory, and keeps a photo from the app from waiting for a large one.
+const decoders = { light: pLimit(1), heavy: pLimit(1) };
 
 async function load(): Promise<typeof import('sharp').default> {
   // On first use, since it holds 20 MB.
@@ -59,44 +66,52 @@ async function encode(
   return encoded;
 }
 
-/** Turns a photo upright, and crops it to fill each frame, around what stands out, such as faces. */
-export function fillFrames(photo: Buffer, frames: Frame[]): Promise<Buffer[]> {
-  return oneAtATime(async () => {
-    const sharp = await load();
-    const notAPhoto = new UnusableImage(
-      'This file is not a picture, or it is damaged. Choose a JPEG, PNG or WebP.',
+function kindOf({ format, isProgressive, depth, space }: Metadata): keyof typeof SIZE_LIMITS {
+  if (depth !== 'uchar' || space === 'cmyk') return 'deep';
+  return format === 'jpeg' && !isProgressive ? 'camera' : 'other';
+}
+
+function refuseIfOversized(header: Metadata, frames: Frame[]): void {
+  const { width, height } = header;
+  const [long, short] = [Math.max(width, height), Math.min(width, height)];
+  const { megapixels, side } = SIZE_LIMITS[kindOf(header)];
+  if (width * height > megapixels * 1e6 || long > side) {
+    throw new UnusableImage(
+      `This picture is too large: the limit for its kind is ${megapixels} megapixels, and ${side.toLocaleString('en')} pixels a side. Save a smaller copy.`,
     );
-    try {
-      const { format, compression, width, height } = await sharp(photo, {
-        limitInputPixels: false,
-      }).metadata();
-      if (!PHOTO_FORMATS.includes(format)) throw notAPhoto;
-      if (compression === 'hevc')
-        throw new UnusableImage(
-          'This is an iPhone’s HEIC picture, which cannot be read. Save it as a JPEG.',
-        );
-      if (width * height > MAX_MEGAPIXELS * 1e6) {
-        throw new UnusableImage(
-          `This picture is too large: the limit is ${MAX_MEGAPIXELS} megapixels.`,
-        );
-      }
+  }
+  if (long > short * LONGEST_CROPPED_RATIO && frames.some(({ isWhole }) => !isWhole))
+    throw new UnusableImage('This picture is too narrow to be cropped. Choose another.');
+}
+
+async function fillFrame(photo: Buffer, { bytes, isWhole, ...size }: Frame): Promise<Buffer> {
+  const sharp = await load();
+  // Phones write small faults into sound photos, which by default would be refused.
+  const upright = sharp(photo, { failOn: 'truncated' }).rotate().flatten({ background: '#fff' });
+  const fitted = upright.resize({ ...size, ...(isWhole ? WHOLE : { position: 'attention' }) });
+  return encode(fitted, bytes, isWhole ? 'jpeg' : 'webp');
+}
+
+/**
+ * Turns a photo upright, and crops it to fill each frame, around what stands out, such as faces.
+ * One that is too large is refused from its header, without waiting for a decoder.
+ */
+export async function fillFrames(file: Buffer, frames: Frame[]): Promise<Buffer[]> {
+  const sharp = await load();
+  const photo = plainPicture(file);
+  try {
+    const header = await sharp(photo, { limitInputPixels: false }).metadata();
+    refuseIfOversized(header, frames);
+    const isLight =
+      kindOf(header) === 'camera' && header.width * header.height <= LIGHT_MEGAPIXELS * 1e6;
+    return await decoders[isLight ? 'light' : 'heavy'](async () => {
       const results: Buffer[] = [];
-      for (const { bytes, isWhole, ...size } of frames) {
-        // Phones write small faults into sound photos, which by default would be refused.
-        const upright = sharp(photo, { failOn: 'truncated' })
-          .rotate()
-          .flatten({ background: '#fff' });
-        const fitted = upright.resize({
-          ...size,
-          ...(isWhole ? WHOLE : { position: 'attention' }),
-        });
-        results.push(await encode(fitted, bytes, isWhole ? 'jpeg' : 'webp'));
-      }
+      for (const frame of frames) results.push(await fillFrame(photo, frame));
       return results;
-    } catch (error) {
-      throw error instanceof UnusableImage ? error : notAPhoto;
-    }
-  });
+    });
+  } catch (error) {
+    throw error instanceof UnusableImage ? error : notAPhoto();
+  }
 }
 
 export interface Logo {

@@ -9,7 +9,8 @@ import { FormCheck } from '../../backoffice/form-check';
 import { CurrentForm, firstValue } from '../../backoffice/form-state';
 import { editable, type Shown } from '../../backoffice/shown';
 import type { Context } from '../../platform/context';
-import { MAX_PHOTO_MB, UnusableImage } from '../../platform/images';
+import { UnusableImage } from '../../platform/image-files';
+import { MAX_PHOTO_MB } from '../../platform/images';
 import { storePhoto } from './service';
 
 /** Turns the form's file into a stored picture. If it cannot be one, the form is refused with the cause. */
@@ -63,7 +64,7 @@ interface Props {
 export function PhotoField({ label, hint, addressOf }: Props): ReactElement {
   const { values, errors } = use(CurrentForm);
   const pictureId = firstValue(values, 'pictureId');
-  // A browser cannot be given its file back, and none is stored for someone who is signed out.
+  // A browser cannot be given its file back, and none is stored while she is signed out or the server is busy.
   const lost = firstValue(values, 'photo');
   return (
     <>

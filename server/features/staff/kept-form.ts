@@ -5,6 +5,7 @@ import {
   type FormValues,
   HIDDEN,
   ifStaffPage,
+  MAX_FIELDS,
   type ReturnedForm,
   withoutPasswords,
 } from '../../backoffice/form-state';
@@ -32,7 +33,10 @@ export function keepForm(values: FormValues): string | undefined {
 export function readKeptForm(kept: string | null | undefined): KeptForm | undefined {
   if (!kept) return undefined;
   try {
-    const values = formValues.parse(JSON.parse(Buffer.from(kept, 'base64url').toString()));
+    const parsed = JSON.parse(Buffer.from(kept, 'base64url').toString()) as object;
+    // Anyone can post one, so it is held to the limit of the form that it claims to be.
+    if (Object.values(parsed).flat().length > MAX_FIELDS) return undefined;
+    const values = formValues.parse(parsed);
     const action = firstValue(values, HIDDEN.action) ?? '';
     return {
       page: ifStaffPage(firstValue(values, HIDDEN.page)) ?? '/staff',

@@ -1,7 +1,7 @@
 import type { Instant } from '@contract/dates';
 import type { NewTicket, TicketMessage } from '@contract/support';
 
-import type { Trx } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
 import { addJob } from '../../platform/jobs/jobs';
 import { countAttempt } from '../../platform/rate-limits';
@@ -15,15 +15,37 @@ export function hashRequest(idempotencyKey: string | undefined, content: unknown
   return idempotencyKey ? sha256(JSON.stringify([idempotencyKey, content])) : null;
 }
 
-/** At once. Until a caseworker has looked, the sweep then repeats it. */
+/** One alert for each person: while a ticket of hers is unseen, the reminders cover her others too. */
 export async function alertDuty(
   trx: Trx,
   { id, profileId, urgency, alertingSince }: TicketRow,
   now: Instant,
 ): Promise<void> {
   if (urgency !== 'Urgent' || alertingSince) return;
+  const unseen = await trx
+    .selectFrom('tickets')
+    .select('id')
+    .where('profileId', '=', profileId)
+    .where('alertingSince', 'is not', null)
+    .limit(1)
+    .executeTakeFirst();
   await updateTicket(trx, id, { alertingSince: now, alertedAt: now });
-  await addJob(trx, dutyMailJob, now, { recordId: id, profileId });
+  if (!unseen) await addJob(trx, dutyMailJob, now, { recordId: id, profileId });
+}
+
+/** The message that an earlier try of this request stored. */
+export async function findRepeat(
+  db: Reader,
+  ticketId: string,
+  requestHash: string | null,
+): Promise<TicketMessage | undefined> {
+  if (!requestHash) return undefined;
+  const earlier = await db
+    .selectFrom('ticketMessages')
+    .selectAll()
+    .where((eb) => eb.and({ ticketId, requestHash }))
+    .executeTakeFirst();
+  return earlier && toMessage(earlier);
 }
 
 interface HerMessage extends Pick<MessageRow, 'body' | 'requestHash'> {
@@ -40,17 +62,11 @@ export async function addHerMessage(
   now: Instant,
 ): Promise<TicketMessage> {
   const ticketId = row.id;
-  const earlier =
-    requestHash &&
-    (await trx
-      .selectFrom('ticketMessages')
-      .selectAll()
-      .where((eb) => eb.and({ ticketId, requestHash }))
-      .executeTakeFirst());
-  if (earlier) return toMessage(earlier);
+  const earlier = await findRepeat(trx, ticketId, requestHash);
+  if (earlier) return earlier;
 
   refuseIfClosed(row, now);
-  await countAttempt(trx, 'reply', row.profileId, now);
+  if (!photo) await countAttempt(trx, 'reply', row.profileId, now);
   await updateTicket(trx, ticketId, {
     ...changes,
     status: 'Open',

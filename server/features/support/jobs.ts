@@ -5,39 +5,62 @@ import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
 import { showAge } from '../../backoffice/times';
 import type { Reader } from '../../platform/db/database';
 import type { Tables, TicketRow } from '../../platform/db/tables';
+import { groupBy } from '../../platform/group-by';
 import { addJob, type JobKind, type Sweep } from '../../platform/jobs/jobs';
 import type { CharitySettings } from '../../platform/settings';
 
-/** Mail is not private, so this holds a link and nothing about her or what she wrote. */
+const PEOPLE_IN_A_MAIL = 500;
+
+/**
+ * One mail for every alert that is waiting to go, so that a new one is never behind a line of them.
+ * Mail is not private, so it holds links and nothing about her or what she wrote.
+ */
 export const dutyMailJob: JobKind = {
   name: 'dutyMail',
-  run: (ctx, { recordId }, signal) =>
-    ctx.mailer.send(
+  async run(ctx, job, signal) {
+    const others = await ctx.db.read
+      .selectFrom('jobs')
+      .select(['id', 'profileId', 'recordId', 'createdAt'])
+      .where('kind', '=', job.kind)
+      .where('id', '<>', job.id)
+      .orderBy('runAt')
+      .limit(PEOPLE_IN_A_MAIL - 1)
+      .execute();
+    // Her latest, since a caseworker has opened any that came before it.
+    const oldestFirst = [job, ...others].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+    const latest = new Map(oldestFirst.map(({ profileId, recordId }) => [profileId, recordId]));
+    const links = [...latest.values()].map((id) => `${ctx.publicUrl}/staff/tickets/${id}`);
+    const isOne = links.length === 1;
+    await ctx.mailer.send(
       {
         to: ctx.charity.dutyEmail,
-        subject: 'An urgent ticket is waiting',
-        text: `Sign in as a caseworker to read it:\n\n${ctx.publicUrl}/staff/tickets/${recordId}\n`,
+        subject: isOne
+          ? 'An urgent ticket is waiting'
+          : `${links.length} urgent tickets are waiting`,
+        text: `Sign in as a caseworker to read ${isOne ? 'it' : 'them'}:\n\n${links.join('\n')}\n`,
       },
       signal,
-    ),
+    );
+    const sent = others.map(({ id }) => id);
+    if (sent.length > 0)
+      await ctx.db.write((trx) => trx.deleteFrom('jobs').where('id', 'in', sent).execute());
+  },
 };
 
 const REPEAT_AFTER_MS = 15 * MINUTE_MS;
 const ESCALATE_AFTER_MS = 30 * MINUTE_MS;
-const LINKS_IN_A_MAIL = 20;
 
-function alerting(
-  db: Reader,
-  now: Instant,
-): SelectQueryBuilder<Tables, 'tickets', Pick<TicketRow, 'id' | 'alertingSince' | 'alertedAt'>> {
+type Alerting = Pick<TicketRow, 'id' | 'profileId' | 'alertingSince' | 'alertedAt'>;
+
+function alerting(db: Reader, now: Instant): SelectQueryBuilder<Tables, 'tickets', Alerting> {
   return db
     .selectFrom('tickets')
-    .select(['id', 'alertingSince', 'alertedAt'])
+    .select(['id', 'profileId', 'alertingSince', 'alertedAt'])
     .where('alertingSince', '<=', now)
     .orderBy('alertingSince');
 }
 
-/** One mail for all that wait when it is sent. A job for each address, so that a bad one stops no other. */
+/** One mail, with a line for each person who waits. A job for each address, so that a bad one stops no other. */
 function repeatJob(
   name: string,
   addressIn: (charity: CharitySettings) => string | undefined,
@@ -46,14 +69,14 @@ function repeatJob(
     name,
     async run(ctx, _job, signal) {
       const [to, now] = [addressIn(ctx.charity), ctx.now()];
-      const waiting = await alerting(ctx.db.read, now).execute();
+      const tickets = await alerting(ctx.db.read, now).execute();
+      const waiting = [...groupBy(tickets, ({ profileId }) => profileId).values()];
       if (!to || waiting.length === 0) return;
-      const links = waiting
-        .slice(0, LINKS_IN_A_MAIL)
-        .map(
-          ({ id, alertingSince }) =>
-            `${ctx.publicUrl}/staff/tickets/${id} (${showAge(alertingSince ?? now, now)})`,
-        );
+      const links = waiting.slice(0, PEOPLE_IN_A_MAIL).map(([{ id, alertingSince }, ...later]) => {
+        const more = later.length > 0 ? `, and ${later.length} more from the same person` : '';
+        return `${ctx.publicUrl}/staff/tickets/${id} (${showAge(alertingSince ?? now, now)}${more})`;
+      });
+      if (waiting.length > links.length) links.push(`The others: ${ctx.publicUrl}/staff/tickets`);
       const subject =
         waiting.length === 1
           ? 'An urgent ticket is still waiting'

@@ -4,9 +4,11 @@ import { messageRecord } from '@contract/support';
 
 import type { Context } from '../../platform/context';
 import { type Api, BY_ID } from '../../platform/http/typed-routes';
+import { turnDidNotCome, uploadTurns } from '../../platform/http/upload-turns';
+import { sendPhoto } from './her-photos';
 import { getPhoto } from './photos';
 import { idempotencyKey, ownTicket } from './routes';
-import { getOwnRow, sendPhoto } from './service';
+import { getOwnRow } from './service';
 
 const PHOTO_LIMIT_BYTES = 10 * 1024 * 1024;
 
@@ -14,10 +16,17 @@ const PHOTO_LIMIT_BYTES = 10 * 1024 * 1024;
 export function ticketPhotoRoutes(api: Api, ctx: Context): void {
   api.removeAllContentTypeParsers();
   api.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  const takeTurn = uploadTurns(api);
 
   api.post(
     '/tickets/:id/photos',
-    { bodyLimit: PHOTO_LIMIT_BYTES, schema: { params: BY_ID, response: { 201: messageRecord } } },
+    {
+      bodyLimit: PHOTO_LIMIT_BYTES,
+      schema: { params: BY_ID, response: { 201: messageRecord } },
+      async preParsing(request) {
+        if (!(await takeTurn(request, request.profileId))) throw turnDidNotCome();
+      },
+    },
     async (request, reply) => {
       reply.code(201);
       return sendPhoto(

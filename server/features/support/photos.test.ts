@@ -2,9 +2,11 @@ import sharp from 'sharp';
 
 import { MAX_TICKET_PHOTOS } from '@contract/limits';
 
-import { DAY, TICKET } from '../../testing/client';
+import { DAY, HOUR, TICKET } from '../../testing/client';
 import { refusal, serverForEachTest } from '../../testing/harness';
-import { CAMERA, phonePhoto, smallPhoto } from '../../testing/photos';
+import { CAMERA, phonePhoto, plainImage, pngClaiming, smallPhoto } from '../../testing/photos';
+import { ask, storageOf } from '../../testing/storage';
+import { startUpload } from '../../testing/uploads';
 
 const server = serverForEachTest();
 
@@ -46,12 +48,69 @@ test('a photo that is sent again is stored once, and what is no photo is refused
   expect(await server.rows('ticketPhotos')).toHaveLength(1);
 });
 
-test('a ticket takes so many photos of hers, and words after that', async () => {
+const words = async () => [
+  (await her.post(`${ticket}/messages`, { body: 'Hello' })).status,
+  (await her.post('/me/tickets', TICKET)).status,
+];
+// Decoding it would give a 422, so any other refusal came first.
+const NO_PHOTO = Buffer.from('A letter');
+
+test('a full ticket refuses a photo before decoding it, and still takes a repeat and words', async () => {
   const photo = await smallPhoto();
   for (let count = 0; count < MAX_TICKET_PHOTOS; count++)
     expect((await send(photo, `photo-number-${count}`)).status).toBe(201);
-  expect(refusal(await send(photo))).toEqual([409, 'TOO_MANY_PHOTOS']);
-  expect((await her.post(`${ticket}/messages`, { body: 'Hello' })).status).toBe(201);
+  expect(refusal(await send(NO_PHOTO))).toEqual([409, 'TOO_MANY_PHOTOS']);
+  expect((await send(photo, `photo-number-${MAX_TICKET_PHOTOS - 1}`)).status).toBe(201);
+  expect(await words()).toEqual([201, 201]);
+});
+
+test('an account holds 200 photos, on whichever tickets, and words after that', async () => {
+  const photo = await smallPhoto();
+  const { ticketId, photoId, sentAt } = (await send(photo)).body;
+  const rows = Array.from(
+    { length: 198 },
+    (_, n) => `('m${n}', '${ticketId}', ${n + 2}, 'User', '', '${photoId}', '${sentAt}')`,
+  );
+  await ask(
+    await storageOf(server.folder),
+    `insert into "ticketMessages" (id, "ticketId", sequence, author, body, "photoId", "sentAt") values ${rows}`,
+  );
+  ticket = `/tickets/${(await her.post('/me/tickets', TICKET)).body.id}`;
+  expect((await send(photo)).status).toBe(201);
+  expect(refusal(await send(NO_PHOTO))).toEqual([409, 'TOO_MANY_PHOTOS']);
+  expect(await words()).toEqual([201, 201]);
+});
+
+test('an account may try 100 photos an hour, which uses up none of her replies', async () => {
+  const photo = await smallPhoto();
+  await Promise.all(Array.from({ length: 99 }, () => send(NO_PHOTO)));
+  expect([(await send(photo)).status, (await send(photo)).status]).toEqual([201, 429]);
+  const replies = Array.from({ length: 300 }, () => her.post(`${ticket}/messages`, { body: 'Hi' }));
+  expect(new Set((await Promise.all(replies)).map(({ status }) => status))).toEqual(new Set([201]));
+  server.tick(HOUR);
+  await her.signInAgain();
+  expect((await send(photo)).status).toBe(201);
+});
+
+test('a strip of 2,000,000 by 32 is refused from its header, and one line of a payslip is taken', async () => {
+  const { status, body } = await send(await pngClaiming(2_000_000, 32));
+  expect([status, body.message]).toEqual([422, expect.stringContaining('8,192 pixels a side')]);
+  expect((await send(await plainImage(1800, 40).jpeg().toBuffer())).status).toBe(201);
+});
+
+test('uploads that hang hold up nobody else, and her own go on once they are dropped', async () => {
+  const hanging = [];
+  for (let count = 0; count < 4; count++) {
+    const headers = { authorization: `Bearer ${her.accessToken}`, 'content-length': 9e6 };
+    hanging.push(await startUpload(`${server.url}/api${ticket}/photos`, headers));
+  }
+  const other = await server.worker();
+  const { id } = (await other.post('/me/tickets', TICKET)).body;
+  for (const photo of [await smallPhoto(), await phonePhoto()])
+    expect((await other.post(`/tickets/${id}/photos`, photo)).status).toBe(201);
+  expect(await words()).toEqual([201, 201]);
+  for (const upload of hanging.reverse()) upload.destroy();
+  expect((await send(await smallPhoto())).status).toBe(201);
 });
 
 test('a caseworker’s photo outlasts a form that comes back, and is hers only once it is sent', async () => {

@@ -6,11 +6,8 @@ import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { TicketRow } from '../../platform/db/tables';
 import { invalid, Refusal } from '../../platform/errors';
-import { UnusableImage } from '../../platform/images';
-import { sha256 } from '../../platform/secrets';
 import { markRepliesRead } from '../notices/service';
 import { addHerMessage, hashRequest } from './her-messages';
-import { cleanPhoto } from './photos';
 import {
   type FullTicket,
   getTicketRow,
@@ -100,25 +97,6 @@ export function sendReply(
       { body, requestHash: hashRequest(idempotencyKey, body) },
       ctx.now(),
     ),
-  );
-}
-
-export async function sendPhoto(
-  ctx: Context,
-  own: OwnTicket,
-  sent: Buffer,
-  idempotencyKey?: string,
-): Promise<TicketMessage> {
-  // First too, so that no work is done for a ticket that is not hers.
-  await getOwnRow(ctx.db.read, own);
-  const photo = await cleanPhoto(sent).catch((error: Error) => {
-    throw error instanceof UnusableImage
-      ? new Refusal('VALIDATION', { message: error.message, fields: { photo: 'INVALID' } })
-      : error;
-  });
-  const message = { body: '', photo, requestHash: hashRequest(idempotencyKey, sha256(sent)) };
-  return ctx.db.write(async (trx) =>
-    addHerMessage(trx, await getOwnRow(trx, own), message, ctx.now()),
   );
 }
 

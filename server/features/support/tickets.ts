@@ -94,15 +94,22 @@ export function toMessage(row: MessageRow & { staffName?: string | null }): Tick
   return { ...row, authorName: row.staffName?.split(/\s/)[0], photoId: row.photoId ?? undefined };
 }
 
+export async function refuseIfFullOfPhotos(
+  db: Reader,
+  { ticketId, author }: Pick<MessageRow, 'ticketId' | 'author'>,
+): Promise<void> {
+  const photos = (await listMessages(db, { ticketId })).filter(
+    (each) => each.photoId && each.author === author,
+  );
+  if (photos.length >= MAX_TICKET_PHOTOS) throw new Refusal('TOO_MANY_PHOTOS');
+}
+
 async function markPhotoSent(
   trx: Trx,
   { ticketId, author }: Pick<MessageRow, 'ticketId' | 'author'>,
   id: string,
 ): Promise<void> {
-  const photos = (await listMessages(trx, { ticketId })).filter(
-    (each) => each.photoId && each.author === author,
-  );
-  if (photos.length >= MAX_TICKET_PHOTOS) throw new Refusal('TOO_MANY_PHOTOS');
+  await refuseIfFullOfPhotos(trx, { ticketId, author });
   const kept = await trx
     .updateTable('ticketPhotos')
     .set({ unsentSince: null })
