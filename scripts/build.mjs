@@ -35,6 +35,7 @@ function buildCommand() {
   return build({
     entryPoints: {
       cli: 'server/main/cli.ts',
+      'image-decoder': 'server/platform/image-decoder-main.ts',
       'table-reader': 'server/features/import/reader-main.ts',
     },
     outdir: 'dist',

@@ -42,8 +42,10 @@ function plainPng(file: Buffer): Buffer {
   for (let chunks = 1; at + PNG_CHUNK_FRAME <= file.length; chunks++) {
     if (chunks > MAX_PNG_CHUNKS) throw notAPhoto();
     const end = at + PNG_CHUNK_FRAME + file.readUInt32BE(at);
-    if (PNG_CHUNKS_KEPT.includes(file.toString('latin1', at + 4, at + 8)))
-      kept.push(file.subarray(at, end));
+    const type = file.toString('latin1', at + 4, at + 8);
+    if (PNG_CHUNKS_KEPT.includes(type)) kept.push(file.subarray(at, end));
+    // Some phones put their own notes after it.
+    if (type === 'IEND') break;
     at = end;
   }
   return Buffer.concat(kept);

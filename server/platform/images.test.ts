@@ -72,9 +72,11 @@ test('a JPEG may not have the decoder go over it without end', async () => {
   expect(() => plainPicture(withPasses(500))).toThrow('damaged');
 });
 
-test('a phone’s photo is taken with a clip after it, or with an HDR map', async () => {
+test('a phone’s picture is taken with a clip or notes after it, or with an HDR map', async () => {
   const clip = Buffer.alloc(10_000, Buffer.from([0xff, 0xda, 0, 2]));
   expect(await outcome(Buffer.concat([await phonePhoto(400, 300), clip]))).toBe('taken');
+  const screenshot = await plainImage(40, 30).png().toBuffer();
+  expect(await outcome(Buffer.concat([screenshot, Buffer.alloc(1e6)]))).toBe('taken');
   const hdr = await sharp(await phonePhoto(400, 300))
     .withGainMap()
     .jpeg()

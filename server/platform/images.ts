@@ -1,10 +1,13 @@
+import { execFile, type ExecFileException } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 import pLimit from 'p-limit';
-import type { Metadata, Sharp } from 'sharp';
+import type { Metadata } from 'sharp';
 
 import { SetupError } from './errors';
+import { encode, type Frame, loadSharp, UNREADABLE } from './image-encoding';
 import { notAPhoto, plainPicture, UnusableImage } from './image-files';
 import { sha256 } from './secrets';
 import { charityFile, type CharitySettings } from './settings';
@@ -21,50 +24,13 @@ const SIZE_LIMITS = {
 const LONGEST_CROPPED_RATIO = 10;
 /** More than any photo from the app. */
 const LIGHT_MEGAPIXELS = 4;
-/** Tried in turn, until the picture is small enough. */
-const QUALITIES = [78, 64, 50, 36, 22, 8, 1];
-const WHOLE = { fit: 'inside', withoutEnlargement: true } as const;
+/** Several times what the hardest picture within the limits takes. */
+const LONGEST_DECODING_MS = 20_000;
+const DECODER = join(__dirname, 'image-decoder.js');
 const LOGO = { width: 192, height: 192, bytes: 10_000 };
-
-export interface Frame {
-  width: number;
-  height: number;
-  bytes: number;
-  /** For a photo that may be evidence: nothing is cropped, and any program can open it. */
-  isWhole?: boolean;
-}
 
 // One of each at a time, which bounds memory, and keeps a photo from the app from waiting for a large one.
 const decoders = { light: pLimit(1), heavy: pLimit(1) };
-
-async function load(): Promise<typeof import('sharp').default> {
-  // On first use, since it holds 20 MB.
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.concurrency(1);
-  return sharp;
-}
-
-/** With none of the original's metadata. */
-async function encode(
-  image: Sharp,
-  bytes: number,
-  format: 'webp' | 'jpeg' = 'webp',
-): Promise<Buffer> {
-  const sharp = await load();
-  // Decoded once, however many qualities it takes.
-  const { data, info } = await image
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const raw = { width: info.width, height: info.height, channels: info.channels };
-  let encoded: Buffer = data;
-  for (const quality of QUALITIES) {
-    encoded = await sharp(data, { raw }).toFormat(format, { quality }).toBuffer();
-    if (encoded.length <= bytes) break;
-  }
-  return encoded;
-}
 
 function kindOf({ format, isProgressive, depth, space }: Metadata): keyof typeof SIZE_LIMITS {
   if (depth !== 'uchar' || space === 'cmyk') return 'deep';
@@ -84,12 +50,25 @@ function refuseIfOversized(header: Metadata, frames: Frame[]): void {
     throw new UnusableImage('This picture is too narrow to be cropped. Choose another.');
 }
 
-async function fillFrame(photo: Buffer, { bytes, isWhole, ...size }: Frame): Promise<Buffer> {
-  const sharp = await load();
-  // Phones write small faults into sound photos, which by default would be refused.
-  const upright = sharp(photo, { failOn: 'truncated' }).rotate().flatten({ background: '#fff' });
-  const fitted = upright.resize({ ...size, ...(isWhole ? WHOLE : { position: 'attention' }) });
-  return encode(fitted, bytes, isWhole ? 'jpeg' : 'webp');
+/** In a process of its own, which gives all its memory back, can be stopped, and crashes alone. */
+async function decode(photo: Buffer, frame: Frame): Promise<Buffer> {
+  const running = promisify(execFile)(process.execPath, [DECODER, JSON.stringify(frame)], {
+    encoding: 'buffer',
+    maxBuffer: Infinity,
+    timeout: LONGEST_DECODING_MS,
+    // Or glibc keeps what each thread has freed.
+    env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '131072' },
+  });
+  // The pipe breaks if the decoder ends early, and its exit says why.
+  running.child.stdin?.on('error', () => {}).end(photo);
+  try {
+    return (await running).stdout;
+  } catch (error) {
+    const { code, killed } = error as ExecFileException;
+    if (killed)
+      throw new UnusableImage('This picture takes too long to read. Save a smaller copy.');
+    throw code === UNREADABLE ? notAPhoto() : error;
+  }
 }
 
 /**
@@ -97,21 +76,19 @@ async function fillFrame(photo: Buffer, { bytes, isWhole, ...size }: Frame): Pro
  * One that is too large is refused from its header, without waiting for a decoder.
  */
 export async function fillFrames(file: Buffer, frames: Frame[]): Promise<Buffer[]> {
-  const sharp = await load();
+  const sharp = await loadSharp();
   const photo = plainPicture(file);
-  try {
-    const header = await sharp(photo, { limitInputPixels: false }).metadata();
-    refuseIfOversized(header, frames);
-    const isLight =
-      kindOf(header) === 'camera' && header.width * header.height <= LIGHT_MEGAPIXELS * 1e6;
-    return await decoders[isLight ? 'light' : 'heavy'](async () => {
-      const results: Buffer[] = [];
-      for (const frame of frames) results.push(await fillFrame(photo, frame));
-      return results;
-    });
-  } catch (error) {
-    throw error instanceof UnusableImage ? error : notAPhoto();
-  }
+  const header = await sharp(photo, { limitInputPixels: false })
+    .metadata()
+    .catch(() => Promise.reject(notAPhoto()));
+  refuseIfOversized(header, frames);
+  const isLight =
+    kindOf(header) === 'camera' && header.width * header.height <= LIGHT_MEGAPIXELS * 1e6;
+  return decoders[isLight ? 'light' : 'heavy'](async () => {
+    const results: Buffer[] = [];
+    for (const frame of frames) results.push(await decode(photo, frame));
+    return results;
+  });
 }
 
 export interface Logo {
@@ -127,7 +104,7 @@ export async function readLogo(
   if (!logo) return undefined;
   const { bytes: budget, ...size } = LOGO;
   try {
-    const image = (await load())(await readFile(join(dataDir, logo))).rotate();
+    const image = (await loadSharp())(await readFile(join(dataDir, logo))).rotate();
     const bytes = await encode(image.resize({ ...size, fit: 'inside' }), budget);
     return { id: sha256(bytes).slice(0, 16), bytes };
   } catch (error) {

@@ -4,7 +4,8 @@ import type { PhotoSize } from '@contract/pictures';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { found, invalid, Refusal } from '../../platform/errors';
-import { fillFrames, type Frame } from '../../platform/images';
+import type { Frame } from '../../platform/image-encoding';
+import { fillFrames } from '../../platform/images';
 import type { Sweep } from '../../platform/jobs/jobs';
 import { sha256 } from '../../platform/secrets';
 

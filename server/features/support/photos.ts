@@ -2,7 +2,8 @@ import { addMs, DAY_MS, type Instant } from '@contract/dates';
 
 import type { Reader, Trx } from '../../platform/db/database';
 import { found } from '../../platform/errors';
-import { fillFrames, type Frame } from '../../platform/images';
+import type { Frame } from '../../platform/image-encoding';
+import { fillFrames } from '../../platform/images';
 import type { Sweep } from '../../platform/jobs/jobs';
 import { sha256 } from '../../platform/secrets';
 
