@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { connect, databaseFile } from '../platform/db/sqlite/connection';
 import { CHARITY, TICKET } from '../testing/client';
 import { command, startCharity, startCommand } from '../testing/command';
-import { startDrippingServer, startInbox } from '../testing/inbox';
+import { everyoneIsAlerted, startDrippingServer, startInbox } from '../testing/inbox';
 import { emptyFolder, removeFolders } from '../testing/machine';
 import { ask, everyRow, expectKept, onSqlite } from '../testing/storage';
 
@@ -56,7 +56,7 @@ async function expectSound(storage, ids) {
   await expectKept(storage, ids);
 }
 
-test('SIGKILL during a rush, five times, loses nothing that was acknowledged, nor its duty mail', async () => {
+test('SIGKILL during a rush, five times, loses nothing that was acknowledged, nor anyone’s duty mail', async () => {
   const { staff, env } = server;
   for (let round = 1; round <= 5; round++) {
     const killAt = acknowledged.length + 30 + round * 17;
@@ -74,7 +74,8 @@ test('SIGKILL during a rush, five times, loses nothing that was acknowledged, no
     await expectSound(env, acknowledged);
   }
   expect(tickets.length).toBeGreaterThan(100);
-  await inbox.until((mails) => tickets.every((id) => mails.some(({ text }) => text.includes(id))));
+  const stored = await ask(env, 'select id, "profileId" from tickets');
+  await inbox.until((mails) => everyoneIsAlerted(mails, stored));
 });
 
 test('a backup taken under writes is whole, and can be served', async () => {

@@ -58,6 +58,12 @@ export async function startInbox({ port = 0, ...options } = {}) {
   return self;
 }
 
+/** Whether each person among the owners of these tickets has had a link to one of hers mailed. */
+export function everyoneIsAlerted(mails, tickets) {
+  const mailed = tickets.filter(({ id }) => mails.some(({ text }) => text.includes(id)));
+  return tickets.every(({ profileId }) => mailed.some((each) => each.profileId === profileId));
+}
+
 /** A mail server that greets, and then answers a line at a time for ever. */
 export async function startDrippingServer() {
   const sockets = [];
