@@ -1,101 +1,93 @@
+import { execFile, type ExecFileException } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 import pLimit from 'p-limit';
-import type { Sharp } from 'sharp';
+import type { Metadata } from 'sharp';
 
 import { SetupError } from './errors';
+import { encode, type Frame, loadSharp, UNREADABLE } from './image-encoding';
+import { notAPhoto, plainPicture, UnusableImage } from './image-files';
 import { sha256 } from './secrets';
 import { charityFile, type CharitySettings } from './settings';
 
 export const MAX_PHOTO_MB = 15;
-const MAX_MEGAPIXELS = 65;
-const PHOTO_FORMATS = ['jpeg', 'png', 'webp', 'gif', 'heif'];
-/** Tried in turn, until the picture is small enough. */
-const QUALITIES = [78, 64, 50, 36, 22, 8, 1];
-const WHOLE = { fit: 'inside', withoutEnlargement: true } as const;
+/** The most that keeps decoding to about 120 MB. Only a camera's kind of JPEG is shrunk as it is read. */
+const SIZE_LIMITS = {
+  camera: { megapixels: 65, side: 16_384 },
+  /** With 16 bits a colour, as an iPhone's screenshots, or in printers' inks. */
+  deep: { megapixels: 6, side: 4096 },
+  other: { megapixels: 17, side: 8192 },
+};
+/** A strip would be enlarged to a huge length before it is cropped. */
+const LONGEST_CROPPED_RATIO = 10;
+/** More than any photo from the app. */
+const LIGHT_MEGAPIXELS = 4;
+/** Several times what the hardest picture within the limits takes. */
+const LONGEST_DECODING_MS = 20_000;
+const DECODER = join(__dirname, 'image-decoder.js');
 const LOGO = { width: 192, height: 192, bytes: 10_000 };
 
-/** Its message is for whoever chose the file. */
-export class UnusableImage extends Error {}
+// One of each at a time, which bounds memory, and keeps a photo from the app from waiting for a large one.
+const decoders = { light: pLimit(1), heavy: pLimit(1) };
 
-export interface Frame {
-  width: number;
-  height: number;
-  bytes: number;
-  /** For a photo that may be evidence: nothing is cropped, and any program can open it. */
-  isWhole?: boolean;
+function kindOf({ format, isProgressive, depth, space }: Metadata): keyof typeof SIZE_LIMITS {
+  if (depth !== 'uchar' || space === 'cmyk') return 'deep';
+  return format === 'jpeg' && !isProgressive ? 'camera' : 'other';
 }
 
-// A large photo takes tens of megabytes to decode.
-const oneAtATime = pLimit(1);
-
-async function load(): Promise<typeof import('sharp').default> {
-  // On first use, since it holds 20 MB.
-  const { default: sharp } = await import('sharp');
-  sharp.cache(false);
-  sharp.concurrency(1);
-  return sharp;
-}
-
-/** With none of the original's metadata. */
-async function encode(
-  image: Sharp,
-  bytes: number,
-  format: 'webp' | 'jpeg' = 'webp',
-): Promise<Buffer> {
-  const sharp = await load();
-  // Decoded once, however many qualities it takes.
-  const { data, info } = await image
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  const raw = { width: info.width, height: info.height, channels: info.channels };
-  let encoded: Buffer = data;
-  for (const quality of QUALITIES) {
-    encoded = await sharp(data, { raw }).toFormat(format, { quality }).toBuffer();
-    if (encoded.length <= bytes) break;
-  }
-  return encoded;
-}
-
-/** Turns a photo upright, and crops it to fill each frame, around what stands out, such as faces. */
-export function fillFrames(photo: Buffer, frames: Frame[]): Promise<Buffer[]> {
-  return oneAtATime(async () => {
-    const sharp = await load();
-    const notAPhoto = new UnusableImage(
-      'This file is not a picture, or it is damaged. Choose a JPEG, PNG or WebP.',
+function refuseIfOversized(header: Metadata, frames: Frame[]): void {
+  const { width, height } = header;
+  const [long, short] = [Math.max(width, height), Math.min(width, height)];
+  const { megapixels, side } = SIZE_LIMITS[kindOf(header)];
+  if (width * height > megapixels * 1e6 || long > side) {
+    throw new UnusableImage(
+      `This picture is too large: the limit for its kind is ${megapixels} megapixels, and ${side.toLocaleString('en')} pixels a side. Save a smaller copy.`,
     );
-    try {
-      const { format, compression, width, height } = await sharp(photo, {
-        limitInputPixels: false,
-      }).metadata();
-      if (!PHOTO_FORMATS.includes(format)) throw notAPhoto;
-      if (compression === 'hevc')
-        throw new UnusableImage(
-          'This is an iPhone’s HEIC picture, which cannot be read. Save it as a JPEG.',
-        );
-      if (width * height > MAX_MEGAPIXELS * 1e6) {
-        throw new UnusableImage(
-          `This picture is too large: the limit is ${MAX_MEGAPIXELS} megapixels.`,
-        );
-      }
-      const results: Buffer[] = [];
-      for (const { bytes, isWhole, ...size } of frames) {
-        // Phones write small faults into sound photos, which by default would be refused.
-        const upright = sharp(photo, { failOn: 'truncated' })
-          .rotate()
-          .flatten({ background: '#fff' });
-        const fitted = upright.resize({
-          ...size,
-          ...(isWhole ? WHOLE : { position: 'attention' }),
-        });
-        results.push(await encode(fitted, bytes, isWhole ? 'jpeg' : 'webp'));
-      }
-      return results;
-    } catch (error) {
-      throw error instanceof UnusableImage ? error : notAPhoto;
-    }
+  }
+  if (long > short * LONGEST_CROPPED_RATIO && frames.some(({ isWhole }) => !isWhole))
+    throw new UnusableImage('This picture is too narrow to be cropped. Choose another.');
+}
+
+/** In a process of its own, which gives all its memory back, can be stopped, and crashes alone. */
+async function decode(photo: Buffer, frame: Frame): Promise<Buffer> {
+  const running = promisify(execFile)(process.execPath, [DECODER, JSON.stringify(frame)], {
+    encoding: 'buffer',
+    maxBuffer: Infinity,
+    timeout: LONGEST_DECODING_MS,
+    // Or glibc keeps what each thread has freed.
+    env: { ...process.env, MALLOC_MMAP_THRESHOLD_: '131072' },
+  });
+  // The pipe breaks if the decoder ends early, and its exit says why.
+  running.child.stdin?.on('error', () => {}).end(photo);
+  try {
+    return (await running).stdout;
+  } catch (error) {
+    const { code, killed } = error as ExecFileException;
+    if (killed)
+      throw new UnusableImage('This picture takes too long to read. Save a smaller copy.');
+    throw code === UNREADABLE ? notAPhoto() : error;
+  }
+}
+
+/**
+ * Turns a photo upright, and crops it to fill each frame, around what stands out, such as faces.
+ * One that is too large is refused from its header, without waiting for a decoder.
+ */
+export async function fillFrames(file: Buffer, frames: Frame[]): Promise<Buffer[]> {
+  const sharp = await loadSharp();
+  const photo = plainPicture(file);
+  const header = await sharp(photo, { limitInputPixels: false })
+    .metadata()
+    .catch(() => Promise.reject(notAPhoto()));
+  refuseIfOversized(header, frames);
+  const isLight =
+    kindOf(header) === 'camera' && header.width * header.height <= LIGHT_MEGAPIXELS * 1e6;
+  return decoders[isLight ? 'light' : 'heavy'](async () => {
+    const results: Buffer[] = [];
+    for (const frame of frames) results.push(await decode(photo, frame));
+    return results;
   });
 }
 
@@ -112,7 +104,7 @@ export async function readLogo(
   if (!logo) return undefined;
   const { bytes: budget, ...size } = LOGO;
   try {
-    const image = (await load())(await readFile(join(dataDir, logo))).rotate();
+    const image = (await loadSharp())(await readFile(join(dataDir, logo))).rotate();
     const bytes = await encode(image.resize({ ...size, fit: 'inside' }), budget);
     return { id: sha256(bytes).slice(0, 16), bytes };
   } catch (error) {
