@@ -18,6 +18,7 @@ export const noticesEn = {
   noticeReminder: 'Reminder',
   noticeMessage: 'Message from staff',
   somethingNew: 'There is something new in the app.',
+  moreInUpdates: '%{count} more in Updates.',
   reasonWeather: 'Because of the weather.',
   reasonTooFew: 'Too few people joined.',
   reasonTrainerAway: 'The trainer is away.',

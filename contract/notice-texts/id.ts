@@ -20,6 +20,7 @@ export const noticesId: NoticeTexts = {
   noticeReminder: 'Pengingat',
   noticeMessage: 'Pesan dari staf',
   somethingNew: 'Ada yang baru di aplikasi.',
+  moreInUpdates: '%{count} lagi di Kabar terbaru.',
   reasonWeather: 'Karena cuaca.',
   reasonTooFew: 'Pesertanya terlalu sedikit.',
   reasonTrainerAway: 'Pengajar berhalangan.',

@@ -20,6 +20,7 @@ export const noticesMy: NoticeTexts = {
   noticeReminder: 'သတိပေးချက်',
   noticeMessage: 'ဝန်ထမ်းထံမှ စာ',
   somethingNew: 'အက်ပ်ထဲတွင် အသစ် ရှိပါသည်။',
+  moreInUpdates: 'အသိပေးချက်များတွင် နောက်ထပ် %{count} ခု ရှိသည်။',
   reasonWeather: 'ရာသီဥတုကြောင့် ဖြစ်သည်။',
   reasonTooFew: 'ပါဝင်သူ နည်းလွန်းသည်။',
   reasonTrainerAway: 'သင်တန်းဆရာ မအားပါ။',

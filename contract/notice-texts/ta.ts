@@ -20,6 +20,7 @@ export const noticesTa: NoticeTexts = {
   noticeReminder: 'நினைவூட்டல்',
   noticeMessage: 'பணியாளரின் செய்தி',
   somethingNew: 'செயலியில் புதிதாக ஒன்று உள்ளது.',
+  moreInUpdates: 'அறிவிப்புகளில் மேலும் %{count} உள்ளது.',
   reasonWeather: 'வானிலை காரணமாக.',
   reasonTooFew: 'போதுமான பேர் சேரவில்லை.',
   reasonTrainerAway: 'பயிற்சியாளர் வர இயலவில்லை.',

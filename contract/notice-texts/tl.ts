@@ -20,6 +20,7 @@ export const noticesTl: NoticeTexts = {
   noticeReminder: 'Paalala',
   noticeMessage: 'Mensahe mula sa staff',
   somethingNew: 'May bago sa app.',
+  moreInUpdates: 'May %{count} pa sa Mga update.',
   reasonWeather: 'Dahil sa panahon.',
   reasonTooFew: 'Kulang ang sumali.',
   reasonTrainerAway: 'Wala ang tagapagturo.',

@@ -4,6 +4,7 @@ import { resetMailJob } from '../features/accounts/jobs';
 import { announceRenewals } from '../features/membership/jobs';
 import { filingJob } from '../features/notices/outbox';
 import { receiptsJob } from '../features/notices/receipts';
+import { refusalJob } from '../features/notices/refusals';
 import { pushJob } from '../features/notices/sender';
 import { scrubJob } from '../features/people/jobs';
 import { deleteUnusedPictures } from '../features/pictures/service';
@@ -47,6 +48,13 @@ export const LANES: Lane[] = [
   {
     trouble: 'Pushes of the last day may not have reached phones.',
     kinds: [receiptsJob],
+    firstPauseMs: MINUTE_MS,
+    longestPauseMs: HOUR_MS,
+  },
+  {
+    trouble:
+      'A push was refused in the last day, and is not tried again. She still sees her updates in the app.',
+    kinds: [refusalJob],
     firstPauseMs: MINUTE_MS,
     longestPauseMs: HOUR_MS,
   },

@@ -35,7 +35,12 @@ test('test-push reaches her phone and her browser, or says why it could not', as
   expect(push.sent).toMatchObject([{ to: her.token, body: 'Pushes work.' }]);
   expect(push.webPushes.map(browser.decrypt)).toMatchObject([{ body: 'Pushes work.' }]);
 
+  Object.assign(push, { lateReceipts: 1, receipts: { [her.token]: 'InvalidCredentials' } });
+  const withoutKey = await run();
+  expect(withoutKey).toEqual(ended(1, /A phone: .*lacks Apple’s or Google’s push key/));
+  expect(withoutKey.output).toMatch(/A browser: Its service has taken/);
+
   push.answer = () => 401;
-  expect(await run()).toEqual(ended(1, /^A (phone|browser): .+\n$/));
+  expect(await run()).toEqual(ended(1, /^(A (phone|browser): .+\(401\)\.\n){2}$/));
   push.stop();
 });

@@ -27,6 +27,7 @@ export function newSubscription(host = 'fcm.googleapis.com') {
  * Stands in for Expo's push service, with its limits, and for the browser makers'.
  * `answer` gives a status with which to refuse a request, or 'hang'. `tickets` and `receipts` give
  * an error's name by token. A token with "foreign" in it is another Expo project's.
+ * `lateReceipts` is how many requests for receipts find none yet.
  */
 export async function startPushService() {
   const requests = new EventEmitter();
@@ -41,7 +42,9 @@ export async function startPushService() {
     if (new Set(messages.map(({ to }) => to.includes('foreign'))).size > 1)
       return refusal(400, 'PUSH_TOO_MANY_EXPERIENCE_IDS');
     const data = messages.map((message) => {
-      if (JSON.stringify(message).length > 4096) return problem('MessageTooBig');
+      // Expo hands the text to Google twice.
+      if (Buffer.byteLength(JSON.stringify([message, message.title, message.body])) > 4096)
+        return problem('MessageTooBig');
       if (self.tickets[message.to]) return problem(self.tickets[message.to]);
       return { status: 'ok', id: String(self.sent.push(message) - 1) };
     });
@@ -49,6 +52,7 @@ export async function startPushService() {
   }
 
   function getReceipts({ ids }) {
+    if (self.lateReceipts-- > 0) return [200, { data: {} }];
     const receiptOf = (error) => (error ? problem(error) : { status: 'ok' });
     return [
       200,
@@ -95,6 +99,7 @@ export async function startPushService() {
         webPushes: [],
         tickets: {},
         receipts: {},
+        lateReceipts: 0,
         asked: 0,
         overLimit: false,
       };

@@ -28,9 +28,9 @@ const LOCALES: Record<Language, string> = { en: 'en-SG', id: 'id', tl: 'fil', my
 /** The name under the app's icon, which says nothing of the charity. */
 const DISCREET_TITLE = 'Community Hub';
 
-// A push may hold 4,096 bytes, and a letter may take four.
-const LONGEST_TITLE = 150;
-const LONGEST_BODY = 500;
+// A push may hold 4,096 bytes. Expo puts the text in twice, beside fields of its own.
+const TITLE_BYTES = 400;
+const BODY_BYTES = 1200;
 
 type Locale = Pick<CharitySettings, 'timeZone' | 'currency'>;
 
@@ -68,25 +68,47 @@ export function voiceOf(language: Language, charity: Locale): Voice {
   return voice;
 }
 
-function clip(text: string, longest: number): string {
-  const letters = Array.from(text);
-  return letters.length > longest ? `${letters.slice(0, longest).join('')}…` : text;
+/** As it travels, in JSON. A Burmese letter takes three, and a line break two. */
+function bytesOf(text: string): number {
+  return Buffer.byteLength(JSON.stringify(text));
+}
+
+const letters = new Intl.Segmenter();
+
+/** Cuts between whole letters, so that none loses its marks. */
+function clip(text: string, mostBytes: number): string {
+  if (bytesOf(text) <= mostBytes) return text;
+  let kept = '';
+  for (const { segment } of letters.segment(text)) {
+    if (bytesOf(`${kept}${segment}…`) > mostBytes) break;
+    kept += segment;
+  }
+  return `${kept}…`;
 }
 
 export function asText({ headline, subject, lines }: Wording): string {
   return [`${headline}: ${subject}`, ...lines].join('\n');
 }
 
-export function pushText(news: Wordable[], voice: Voice): Pick<Push, 'title' | 'body'> {
+type PushText = Pick<Push, 'title' | 'body'>;
+
+function wholeText(news: Wordable[], voice: Voice): PushText {
   const [first, ...others] = wordTogether(news, voice, FEW_MEETINGS);
   if (!first || news.some(({ kind }) => NOTICES[kind].shows !== 'onLockScreen'))
     return { title: DISCREET_TITLE, body: voice.t('somethingNew') };
   const { headline, subject } = first;
   const lines = [...first.lines, ...others.map(asText)];
   if (!subject) return { title: DISCREET_TITLE, body: headline };
-  if (lines.length === 0) return { title: clip(subject, LONGEST_TITLE), body: headline };
+  if (lines.length === 0) return { title: subject, body: headline };
+  return { title: `${headline}: ${subject}`, body: lines.join('\n') };
+}
+
+/** `more` is how many other updates wait: a phone that was off may get only the last push. */
+export function pushText(news: Wordable[], voice: Voice, more: number): PushText {
+  const { title, body } = wholeText(news, voice);
+  const ending = more > 0 ? `\n${voice.t('moreInUpdates').replace('%{count}', String(more))}` : '';
   return {
-    title: clip(`${headline}: ${subject}`, LONGEST_TITLE),
-    body: clip(lines.join('\n'), LONGEST_BODY),
+    title: clip(title, TITLE_BYTES),
+    body: clip(body, BODY_BYTES - bytesOf(ending)) + ending,
   };
 }

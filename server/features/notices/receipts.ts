@@ -7,6 +7,7 @@ import type { Tables } from '../../platform/db/tables';
 import { addJob, type JobKind } from '../../platform/jobs/jobs';
 import { failureAmong } from '../../platform/push/carrier';
 import { dropDevice } from './devices';
+import { noteRefusal } from './refusals';
 
 /** Expo may take this long to hear from Apple or Google. */
 const READY_AFTER_MS = 30 * MINUTE_MS;
@@ -30,6 +31,7 @@ export const receiptsJob: JobKind = {
       for (const [index, { sessionId, hash }] of receipts.entries()) {
         if (outcomes[index]?.status === 'dead') await dropDevice(trx, { sessionId, hash });
       }
+      await noteRefusal(trx, outcomes, ctx.now());
     });
     // A missing key shows only here. Failing puts it on the staff's overview.
     const failure = failureAmong(outcomes);

@@ -14,7 +14,9 @@ import { dropDevice } from './devices';
 import { PUSH_JOBS } from './outbox';
 import { pushText, voiceOf } from './push-text';
 import { awaitReceipts, type Receipt } from './receipts';
+import { noteRefusal } from './refusals';
 import { NOTICE_COLUMNS, toNotice } from './service';
+import { unreadToCount } from './unread';
 
 /** The longest that Apple, Google and the browser makers keep a push. */
 const LONGEST_TTL_MS = 28 * DAY_MS;
@@ -22,7 +24,7 @@ const LONGEST_TTL_MS = 28 * DAY_MS;
 export interface Recipient {
   profileId: string;
   language: Language;
-  /** What her push is to be about, newest first. */
+  /** Newest first. */
   notices: Notice[];
 }
 
@@ -54,6 +56,24 @@ function nextWaiting(db: Reader, after: Waiting): Promise<Waiting[]> {
     .orderBy('sessionId')
     .limit(PUSHES_AT_ONCE)
     .execute();
+}
+
+/** For each push, how many of her other unread notices still hold. */
+async function countMore(
+  ctx: Context,
+  recipients: Recipient[],
+  readNews: NewsReader,
+): Promise<number[]> {
+  const profileIds = recipients.map(({ profileId }) => profileId);
+  const unreadOf = await unreadToCount(ctx.db.read, profileIds, ctx.now());
+  const news = await readNews(
+    ctx,
+    recipients.map((her) => ({ ...her, notices: unreadOf(her.profileId) })),
+  );
+  return recipients.map(({ notices }, index) => {
+    const pushed = new Set(notices.map(({ id }) => id));
+    return news[index]?.filter(({ id }) => !pushed.has(id)).length ?? 0;
+  });
 }
 
 /** Worded only now, and left out if she has signed out or has read it, or if it no longer holds. */
@@ -90,10 +110,9 @@ async function stillDue(
   const pushes = [
     ...groupBy(rows, ({ noticeId, sessionId }) => `${noticeId} ${sessionId}`).values(),
   ];
-  const news = await readNews(
-    ctx,
-    pushes.map((batch) => ({ ...batch[0], notices: batch.map(toNotice) })),
-  );
+  const recipients = pushes.map((batch) => ({ ...batch[0], notices: batch.map(toNotice) }));
+  const news = await readNews(ctx, recipients);
+  const more = await countMore(ctx, recipients, readNews);
   return pushes.flatMap((batch, index) => {
     const [{ carrier, noticeId, sessionId, hash, address, language }] = batch;
     const hers = news[index] ?? [];
@@ -101,7 +120,7 @@ async function stillDue(
     const lastsUntil = Math.max(...batch.map(({ expiresAt }) => Date.parse(expiresAt)));
     const endsAt = hers[0].plans?.[0] ? Date.parse(hers[0].plans[0].startAt) : lastsUntil;
     const push = {
-      ...pushText(hers, voiceOf(language, ctx.charity)),
+      ...pushText(hers, voiceOf(language, ctx.charity), more[index] ?? 0),
       to: JSON.parse(address) as PushAddress,
       data: { noticeId: hers[0].id },
       ttlSeconds: Math.floor(Math.min(endsAt - Date.parse(now), LONGEST_TTL_MS) / 1000),
@@ -128,6 +147,7 @@ function settle(
       if (outcome?.status === 'sent' && outcome.receiptId)
         receipts.push({ ...device, id: outcome.receiptId });
     }
+    await noteRefusal(trx, outcomes, ctx.now());
     await awaitReceipts(trx, receipts, ctx.now());
   });
 }

@@ -42,12 +42,12 @@ export const readNewsToPush: NewsReader = async (ctx, recipients) => {
   );
   const news: Update[][] = [];
   for (const her of recipients) {
-    const isInPush = ({ id }: Update): boolean => her.notices.some((notice) => notice.id === id);
-    news.push(
-      her.notices.some(listingOf)
-        ? (ofListings.get(her.profileId) ?? []).filter(isInPush)
-        : await otherNews(ctx, her),
-    );
+    const isAsked = ({ id }: Update): boolean => her.notices.some((notice) => notice.id === id);
+    const notices = her.notices.filter((notice) => !listingOf(notice));
+    news.push([
+      ...(ofListings.get(her.profileId) ?? []).filter(isAsked),
+      ...(await otherNews(ctx, { ...her, notices })),
+    ]);
   }
   return news;
 };

@@ -19,8 +19,8 @@ export type Outcome =
 /** For jobs alone. Each gives outcomes in the order asked, and throws if the whole service fails. */
 export interface Carrier {
   send(pushes: Push[], signal: AbortSignal): Promise<Outcome[]>;
-  /** What became of pushes later. Only for a service that gives receipt ids. */
-  receipts?(ids: string[], signal: AbortSignal): Promise<Outcome[]>;
+  /** What became of pushes later, or undefined while that is not known. Only for a service that gives receipt ids. */
+  receipts?(ids: string[], signal: AbortSignal): Promise<(Outcome | undefined)[]>;
 }
 
 export type Carriers = Record<CarrierName, Carrier>;
@@ -31,6 +31,6 @@ export const PUSHES_AT_ONCE = 100;
 export const ANSWER_WITHIN_MS = 10_000;
 
 /** Why the first of those that are worth another try failed. */
-export function failureAmong(outcomes: Outcome[]): string | undefined {
-  return outcomes.find((outcome) => outcome.status === 'failed')?.cause;
+export function failureAmong(outcomes: (Outcome | undefined)[]): string | undefined {
+  return outcomes.find((outcome) => outcome?.status === 'failed')?.cause;
 }

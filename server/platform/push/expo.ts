@@ -99,7 +99,7 @@ export function expoCarrier(accessToken: string | undefined): Carrier {
     send,
     async receipts(ids, stop) {
       const receipts = await ask(stop, (expo) => expo.getPushNotificationReceiptsAsync(ids));
-      return ids.map((id) => toOutcome(receipts[id]));
+      return ids.map((id) => receipts[id] && toOutcome(receipts[id]));
     },
   };
 }
