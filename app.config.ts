@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { type ConfigPlugin, withAndroidManifest } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -31,7 +32,6 @@ const config: ExpoConfig = {
     allowBackup: false,
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.VIBRATE',
@@ -66,4 +66,20 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** The picker opens no camera on Android 7 to 9 without this permission. No later Android is asked for it. */
+const withOldAndroidCamera: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (mod) => {
+    const { manifest } = mod.modResults;
+    const permission = {
+      'android:name': 'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android:maxSdkVersion': '28',
+      'tools:replace': 'android:maxSdkVersion',
+    };
+    const others = (manifest['uses-permission'] ?? []).filter(
+      ({ $ }) => $['android:name'] !== permission['android:name'],
+    );
+    manifest['uses-permission'] = [...others, { $: permission }];
+    return mod;
+  });
+
+export default withOldAndroidCamera(config);

@@ -13,6 +13,19 @@ const helplineRecord = z.object({
 });
 export type Helpline = z.infer<typeof helplineRecord>;
 
+const HELPLINE_LINKS: Record<Helpline['kind'], string> = {
+  call: 'tel:',
+  sms: 'sms:',
+  whatsapp: 'https://wa.me/',
+};
+
+export function helplineLink({ kind, number }: Pick<Helpline, 'kind' | 'number'>): string {
+  return HELPLINE_LINKS[kind] + number.replace(kind === 'whatsapp' ? /\D/g : /[ -]/g, '');
+}
+
+/** Of the part of the web app's page that has the helplines, for a browser where the app cannot start. */
+export const FALLBACK_ID = 'fallback';
+
 export function textIn(
   text: { en: string } & Partial<Record<Language, string>>,
   language: Language,

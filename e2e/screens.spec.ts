@@ -196,6 +196,9 @@ for (const language of LANGUAGES) {
       await phone.tap(t.showPhoto);
       await page.getByRole('img', { name: t.photo }).first().scrollIntoViewIfNeeded();
       await check('photo');
+      await phone.tap(t.addPhoto);
+      await Promise.all([page.waitForEvent('filechooser'), phone.tap(t.takePhoto)]);
+      await visit('photo-lost', page.reload(), t.photoLost);
       await visit('resolve', phone.tap(t.markResolved), t.resolveTitle);
       await phone.tap(t.goBack);
       await visit('choose-pin', phone.tap(t.setPin), t.choosePin);
@@ -260,6 +263,37 @@ for (const language of LANGUAGES) {
     });
   }
 }
+
+for (const scale of [1, 2]) {
+  test(`the page where the app cannot start, text at ${scale}x`, async ({
+    page,
+    demo,
+    context,
+  }) => {
+    const browser = await context.newCDPSession(page);
+    await browser.send('Page.enable');
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+    await page.addInitScript(() => delete window.createImageBitmap);
+    await page.goto(demo.url);
+    for (const { number } of SAMPLE_CHARITY.helplines)
+      await expect(page.getByRole('link', { name: number })).toBeVisible();
+    await inspector(page, { withAxe: true })('cannot-start');
+  });
+}
+
+test.describe('on an iPhone', () => {
+  test.use({ userAgent: 'Mozilla/5.0 (iPhone; CPU iPhone OS 17_1 like Mac OS X) Safari/604.1' });
+
+  test('the advice on installing', async ({ page, demo }) => {
+    const phone = phoneOn(page, demo.url);
+    await page.addInitScript(() => delete window.PushManager);
+    await phone.open('/sign-in');
+    await phone.enterAs({ email: 'member@example.org' }, 'sample123');
+    await phone.tab('Profile');
+    await phone.text(TEXTS.en.pushAddToHomeScreen).scrollIntoViewIfNeeded();
+    await inspector(page, { withAxe: true })('install');
+  });
+});
 
 function staffWalk(page) {
   const check = inspector(page, { withAxe: true });

@@ -7,6 +7,8 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <!-- Or a link's preview could quote the helplines that the server puts in this page. -->
+    <meta name="description" content="Activities and courses" />
     <link rel="icon" href="/icon.svg" />
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
@@ -28,7 +30,6 @@
     </style>
   </head>
   <body>
-    <noscript>This app needs JavaScript.</noscript>
     <div id="root"></div>
   </body>
 </html>

@@ -4,27 +4,18 @@ import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
 
 import { buildServiceWorker } from './service-worker.mjs';
+import { buildStaffFiles } from './staff-files.mjs';
 import { filesIn, run, whenChanged } from './steps.mjs';
 
 const SHARED_INPUTS = ['contract', 'scripts', 'package.json', 'package-lock.json', 'tsconfig.json'];
-const BACK_OFFICE = [
-  { in: 'server/backoffice/style.css', out: 'back-office' },
-  { in: 'server/backoffice/script.ts', out: 'back-office' },
-  { in: 'server/features/door/script.ts', out: 'door' },
-];
 const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 async function buildWeb() {
   rmSync('dist/web', { recursive: true, force: true });
   run('npx expo export --platform web --output-dir dist/web');
-  await build({
-    entryPoints: BACK_OFFICE,
-    outdir: 'dist/web',
-    bundle: true,
-    minify: true,
-  });
+  await buildStaffFiles('dist/web');
   await buildServiceWorker('dist/web');
-  for (const file of filesIn('dist/web').filter((name) => /\.(js|css|html)$/.test(name))) {
+  for (const file of filesIn('dist/web').filter((name) => /\.(js|css)$/.test(name))) {
     const content = readFileSync(file);
     writeFileSync(`${file}.br`, brotliCompressSync(content));
     writeFileSync(`${file}.gz`, gzipSync(content, { level: 9 }));

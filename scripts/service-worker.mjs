@@ -4,6 +4,7 @@ import { join, relative, sep } from 'node:path';
 
 import { build } from 'esbuild';
 
+import { ESBUILD_TARGET } from './oldest-browsers.js';
 import { filesIn } from './steps.mjs';
 
 /** Writes the service worker for the web build in `folder`. */
@@ -26,7 +27,7 @@ export function buildServiceWorker(folder) {
     outdir: folder,
     bundle: true,
     minify: true,
-    target: 'es2020',
+    target: ESBUILD_TARGET,
     define: { RELEASE: JSON.stringify(release) },
   });
 }

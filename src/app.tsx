@@ -12,6 +12,7 @@ import { useCharity } from './api/charity';
 import { watchConnection } from './api/connection';
 import { refetchInNewLanguage } from './api/listings';
 import { keepTicketsBehindLock } from './api/lock-state';
+import { watchPicking } from './api/picking';
 import { keepPushRegistered } from './api/push';
 import { queryClient } from './api/query-client';
 import { keepSavedCopy, restoreSavedCopy } from './api/saved-copy';
@@ -59,6 +60,7 @@ function Started({ first }: { first: Languages }): ReactElement {
   useEffect(() => keepTicketsBehindLock(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => keepPushRegistered(), []);
+  useEffect(() => watchPicking(), []);
   // Fetched at every start, so that the emergency number is there when the signal is not.
   const charity = useCharity();
 

@@ -1,9 +1,13 @@
+import './device/polyfills';
+
 import { registerRootComponent } from 'expo';
 
 import { App } from './app';
 import { guardHistory } from './device/discretion';
-import { watchOtherCopies } from './device/platform';
+import { startIfAble, watchOtherCopies } from './device/platform';
 
-watchOtherCopies();
-guardHistory();
-registerRootComponent(App);
+startIfAble(() => {
+  watchOtherCopies();
+  guardHistory();
+  registerRootComponent(App);
+});

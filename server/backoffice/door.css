@@ -119,7 +119,7 @@
 }
 
 .lines button[data-mark='Attended'][aria-pressed='true']::before {
-  content: '✓ ' / '';
+  content: '✓ ';
 }
 
 .lines button.minor[aria-pressed='true'] {

@@ -7,7 +7,8 @@ import { keepUnsentForms } from './browser/unsent-forms';
 /** A mailed link has its token after the #, which a browser sends to no server. */
 function takeTokenFromLink(input: HTMLInputElement): void {
   input.value = new URLSearchParams(location.hash.slice(1)).get('token') ?? input.value;
-  if (input.value && !input.ariaInvalid) input.closest('.field')?.setAttribute('hidden', '');
+  if (input.value && !input.hasAttribute('aria-invalid'))
+    input.closest('.field')?.setAttribute('hidden', '');
 }
 
 function startPage(): void {

@@ -1,4 +1,5 @@
 @import '@picocss/pico/css/pico.css';
+@import './old-browsers.css';
 @import './frame.css';
 @import './door.css';
 @import './figures.css';
@@ -216,7 +217,8 @@ fieldset > small {
 }
 
 details.more {
-  border-block: 1px solid var(--line);
+  border-top: 1px solid var(--line);
+  border-bottom: 1px solid var(--line);
 }
 
 details.more > summary:not([role]) {
@@ -293,7 +295,7 @@ button.ticked {
 
 button.ticked::before,
 button.unticked::before {
-  content: '' / '';
+  content: '';
   display: inline-block;
   width: 1.1em;
   height: 1.1em;
@@ -340,7 +342,8 @@ fieldset > legend {
   flex: 1 1 8.5rem;
 }
 .filter button {
-  margin-block: 1.875rem var(--pico-spacing);
+  margin-top: 1.875rem;
+  margin-bottom: var(--pico-spacing);
 }
 .grid {
   row-gap: 0;

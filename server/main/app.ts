@@ -8,6 +8,7 @@ import { webApp } from '../platform/http/web-app';
 import { jobRunner, type Runner } from '../platform/jobs/runner';
 import { apiRoutes } from './api';
 import { handleError } from './error-handler';
+import { helplinesFallback } from './fallback';
 import { LANES, SWEEPS } from './jobs';
 import { staffPages } from './pages';
 
@@ -47,7 +48,7 @@ export function buildApp(options: AppOptions): { app: FastifyInstance; jobs: Run
 
   void app.register((api) => apiRoutes(api, ctx), { prefix: '/api' });
   void app.register((staff) => staffPages(staff, ctx, options.staffOrigins), { prefix: '/staff' });
-  void app.register((web) => webApp(web, options.webFolder));
+  void app.register((web) => webApp(web, options.webFolder, helplinesFallback(ctx)));
 
   const jobs = jobRunner(ctx, LANES, SWEEPS);
   app.addHook('onListen', async () => {

@@ -18,7 +18,9 @@ import { once, ticketPath } from './ticket-requests';
 export interface UnsentPhoto {
   requestKey: string;
   base64: string;
-  /** Set while it waits for her to try again. */
+  /** While it is on its way, or next in line. */
+  isSending?: boolean;
+  /** Why it waits for her to try again. */
   error?: Failure;
 }
 
@@ -37,8 +39,9 @@ export function useUnsentPhotos(id: string): UnsentPhoto[] {
   return useCached(() => unsentPhotos(id));
 }
 
-export function attachPhoto(draftKey: string, base64: string): void {
-  changeUnsent(ownKey('unsentPhotos', draftKey), (photos) => [
+/** To a draft or a ticket, without sending it. */
+export function attachPhoto(id: string, base64: string): void {
+  changeUnsent(ownKey('unsentPhotos', id), (photos) => [
     ...photos,
     { requestKey: newRequestKey(), base64 },
   ]);
@@ -95,7 +98,7 @@ export function sendPhoto(
     discardPhoto(ticketId, { requestKey, base64 });
     void queryClient.invalidateQueries({ queryKey: ownKey('thread', ticketId) });
   }
-  show({ requestKey, base64 });
+  show({ requestKey, base64, isSending: true });
   lastUpload = lastUpload
     .then(upload)
     .catch((error: unknown) => show({ requestKey, base64, error: toApiError(error) }));

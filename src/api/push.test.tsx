@@ -79,7 +79,9 @@ test('granted: a tap opens its screen, from a cold start too, and never for anot
   await other.post(`/activities/${id}/bookings`);
   await server.staff.must(`/activities/${id}/message`, { body: 'For both' });
   await act(async () => (signOut(), startOver('Welcome')));
-  await waitFor(() => expect(phone.isListening).toBe(false));
+  await waitFor(() =>
+    expect(phone).toMatchObject({ isListening: false, registersByItself: false }),
+  );
   await registeredTo();
   await signIn(other);
   await registeredTo(other);

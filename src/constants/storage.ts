@@ -9,6 +9,8 @@ export const STORAGE_KEYS = {
   push: 'push',
   /** In a browser tab's own storage, under a name that tells nothing. */
   hasExited: 'view',
+  /** While she is in the camera or the gallery: whom the photo is for. */
+  picking: 'picking',
   savedPrefix: 'saved:',
 } as const;
 
@@ -32,6 +34,7 @@ export type QueryName =
   | 'thread'
   | 'photo'
   | 'unsentPhotos'
+  | 'interruptedPhoto'
   | 'unsentReply'
   | 'unconfirmedReply'
   | 'resetLink'

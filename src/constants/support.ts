@@ -21,11 +21,10 @@ export const TICKET_PICTURES: Record<NewTicket['category'], { icon: Icon; tint: 
   Other: { icon: MessageCircle, tint: TINTS.iris },
 };
 
-/** `link` is followed by the number. */
-export const HELPLINES: Record<Helpline['kind'], { icon: Icon; link: string }> = {
-  call: { icon: Phone, link: 'tel:' },
-  sms: { icon: MessageSquare, link: 'sms:' },
-  whatsapp: { icon: MessageCircle, link: 'https://wa.me/' },
+export const HELPLINE_ICONS: Record<Helpline['kind'], Icon> = {
+  call: Phone,
+  sms: MessageSquare,
+  whatsapp: MessageCircle,
 };
 
 export const PHOTO = {
@@ -38,6 +37,8 @@ export const PHOTO = {
   shownRatio: 3 / 4,
   /** After a tap, so that small print can be read. */
   enlargedWidth: 900,
+  /** Where expo-image-picker and expo-image-manipulator write, in the app's cache. */
+  cacheFolders: ['ImagePicker', 'ImageManipulator'],
 } as const;
 
 export const PIN_KEYS = [

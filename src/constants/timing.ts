@@ -7,6 +7,8 @@ export const TICKETS_POLL_MS = 15_000;
 /** A photo on a slow line takes far longer than any other request. */
 export const PHOTO_TIMEOUT_MS = 90_000;
 export const LOCK_AFTER_IDLE_MS = 5 * MINUTE_MS;
+/** The longest that a slow phone takes between a permission's question, the camera and the app. */
+export const HANDOVER_MS = 3000;
 export const CHARITY_FRESH_MS = 10 * MINUTE_MS;
 /** Home's offers are no reason to pay for the whole list each time that she comes back to it. */
 export const SUGGESTIONS_FRESH_MS = 10 * MINUTE_MS;

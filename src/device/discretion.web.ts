@@ -11,17 +11,30 @@ export function hideFromAppSwitcher(): () => void {
   };
 }
 
+/** Stands in for the tab's storage where site data is blocked, and any use of it throws. */
+let exitInMemory = false;
+
 /** From a quick exit until she opens Support again herself. */
 export function setHasExited(hasExited: boolean): void {
-  if (hasExited) sessionStorage.setItem(STORAGE_KEYS.hasExited, '1');
-  else sessionStorage.removeItem(STORAGE_KEYS.hasExited);
+  try {
+    if (hasExited) sessionStorage.setItem(STORAGE_KEYS.hasExited, '1');
+    else sessionStorage.removeItem(STORAGE_KEYS.hasExited);
+  } catch {
+    exitInMemory = hasExited;
+  }
+}
+
+function readHasExited(): boolean {
+  try {
+    return sessionStorage.getItem(STORAGE_KEYS.hasExited) !== null;
+  } catch {
+    return exitInMemory;
+  }
 }
 
 /** A browser's history cannot be erased, so its entries in Support lead elsewhere. Call it before the navigator listens. */
 export function guardHistory(): void {
-  const isBarred = (): boolean =>
-    SUPPORT_PATHS.test(location.pathname) &&
-    sessionStorage.getItem(STORAGE_KEYS.hasExited) !== null;
+  const isBarred = (): boolean => SUPPORT_PATHS.test(location.pathname) && readHasExited();
   const divert = (): void => {
     if (isBarred()) history.replaceState(null, '', EXIT_PATH);
   };

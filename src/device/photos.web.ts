@@ -34,3 +34,11 @@ export async function pickPhoto(source: PhotoSource): Promise<string | undefined
     async (quality) => canvas.toDataURL('image/jpeg', quality).split(',')[1] ?? '',
   );
 }
+
+// A browser keeps no copy, and gives nothing back to a page that it has killed.
+
+export function emptyPhotoCache(): void {}
+
+export async function recoverPhoto(): Promise<string | undefined> {
+  return undefined;
+}

@@ -70,3 +70,13 @@ export async function shareLink(text: string, url: string): Promise<boolean> {
   await Share.share({ message: `${text}\n${url}` });
   return false;
 }
+
+/** A store installs the app only where it can run. */
+export function startIfAble(start: () => void): void {
+  start();
+}
+
+/** For a box as wide as its parent. `ratio` is width to height. */
+export function shapeOf(ratio: number): Pick<ViewStyle, 'aspectRatio' | 'paddingTop'> {
+  return { aspectRatio: ratio };
+}

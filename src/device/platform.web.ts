@@ -3,6 +3,7 @@ import type { Role, ViewProps, ViewStyle } from 'react-native';
 
 import { STORAGE_KEYS } from '@/constants/storage';
 import { WEB_BASE_FONT_SIZE, WEB_FONT_FAMILY } from '@/constants/theme';
+import { FALLBACK_ID } from '@contract/charity';
 import type { Language } from '@contract/languages';
 
 /** Keeps the Tab key off a covered screen. */
@@ -72,4 +73,17 @@ export async function shareLink(text: string, url: string): Promise<boolean> {
     ? navigator.share({ text, url })
     : navigator.clipboard.writeText(`${text}\n${url}`));
   return !canShare;
+}
+
+/** Unless the app starts, the page shows the numbers to call that the server has put in it. */
+export function startIfAble(start: () => void): void {
+  // The first came with Chrome 85, and the second with Safari 15.
+  if (!('replaceAll' in String.prototype && 'createImageBitmap' in window)) return;
+  start();
+  document.getElementById(FALLBACK_ID)?.remove();
+}
+
+/** For a box as wide as its parent. `ratio` is width to height. Chrome before 88 has no aspect-ratio. */
+export function shapeOf(ratio: number): Pick<ViewStyle, 'aspectRatio' | 'paddingTop'> {
+  return { paddingTop: `${100 / ratio}%` };
 }

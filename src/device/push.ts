@@ -1,8 +1,9 @@
+import { requireNativeModule } from 'expo';
 import * as Notifications from 'expo-notifications';
 import { Linking } from 'react-native';
 
-import { PUSH_CHANNEL } from '@/constants/push';
-import type { PushListeners, PushPermission } from '@/types/push';
+import { PUSH_CHANNEL, REGISTRATION_MODULE } from '@/constants/push';
+import type { PushAdvice, PushListeners, PushPermission } from '@/types/push';
 import type { PushAddress } from '@contract/notices';
 
 function toPermission({
@@ -26,6 +27,11 @@ export async function readPushPermission(): Promise<PushPermission> {
   return toPermission(await Notifications.getPermissionsAsync());
 }
 
+/** Only a browser can be without push. */
+export function adviceWithoutPush(): PushAdvice {
+  return 'pushUnavailable';
+}
+
 /** `channelName` is what the phone's settings call these pushes. */
 export async function askPushPermission(channelName: string): Promise<PushPermission> {
   await makeChannel(channelName);
@@ -39,10 +45,21 @@ export async function subscribeToPush(_serverKey: () => Promise<string>): Promis
   return { token: (await Notifications.getExpoPushTokenAsync()).data };
 }
 
+/** Or Expo's library would ask for a new token at each start, and hand it to Expo. */
+async function stopAutoRegistration(): Promise<void> {
+  // On iOS the call fails, as it stores a null where the native side takes only text.
+  await Notifications.setAutoServerRegistrationEnabledAsync(false).catch(() =>
+    requireNativeModule<{ setRegistrationInfoAsync(info: string): Promise<void> }>(
+      REGISTRATION_MODULE,
+    ).setRegistrationInfoAsync(JSON.stringify({ isEnabled: false })),
+  );
+}
+
 /** Also clears what has been shown, which the next person to hold the phone could read. */
 export async function unsubscribeFromPush(): Promise<void> {
   await Promise.all([
     Notifications.dismissAllNotificationsAsync(),
+    stopAutoRegistration(),
     Notifications.unregisterForNotificationsAsync(),
   ]);
 }

@@ -1,5 +1,7 @@
-import type { PushListeners, PushPermission } from '@/types/push';
+import type { PushAdvice, PushListeners, PushPermission } from '@/types/push';
 import type { PushAddress, WorkerMessage } from '@contract/notices';
+
+import { adviceFor } from './push-advice';
 
 const PERMISSIONS: Record<NotificationPermission, PushPermission> = {
   granted: 'granted',
@@ -11,6 +13,14 @@ const hasPush = (): boolean => 'PushManager' in window && 'serviceWorker' in nav
 
 export async function readPushPermission(): Promise<PushPermission> {
   return hasPush() ? PERMISSIONS[Notification.permission] : 'unavailable';
+}
+
+export function adviceWithoutPush(): PushAdvice {
+  return adviceFor({
+    userAgent: navigator.userAgent,
+    hasTouch: navigator.maxTouchPoints > 0,
+    isInstalled: matchMedia('(display-mode: standalone)').matches,
+  });
 }
 
 /** Call it in her tap, with nothing awaited before, or Safari does not ask. */

@@ -148,7 +148,13 @@ export const en = {
   pushYes: 'Yes, tell me',
   pushNo: 'Not now',
   pushBlocked: 'This phone blocks them. Allow notifications for this app in its settings.',
-  pushUnavailable: 'To get them, first add this app to your home screen.',
+  pushUnavailable: 'This browser cannot get them. Look in Updates for news.',
+  pushAddToHomeScreen:
+    'To get them, tap Share in Safari, then “Add to Home Screen”. Open the app from there, and sign in again.',
+  pushOpenInSafari:
+    'They do not work inside another app. Open this page in Safari, and sign in there.',
+  pushOpenInChrome:
+    'They do not work inside another app. Open this page in Chrome, and sign in there.',
   pushNotReady: 'This is not working yet. We will try again. Until then, look in Updates.',
 
   // Activities
@@ -345,6 +351,9 @@ export const en = {
   showPhoto: 'Show photo',
   enlargePhoto: 'Make the photo larger or smaller',
   photoNotKept: 'If you close the app before sending, add the photos again.',
+  photoLost: 'The app closed while you were adding a photo. It was not sent. Please add it again.',
+  photoRecovered:
+    'The app closed while you were adding a photo. It is not sent yet. Open the ticket to send it.',
   photoFailed:
     'This photo cannot be used. Try another, or allow the camera in this phone’s settings.',
   subjectAbout: 'About: %{category}',

@@ -145,7 +145,13 @@ export const id: Texts = {
   pushYes: 'Ya, kabari saya',
   pushNo: 'Nanti saja',
   pushBlocked: 'Ponsel ini memblokirnya. Izinkan notifikasi aplikasi ini di pengaturan.',
-  pushUnavailable: 'Untuk menerimanya, tambahkan dulu aplikasi ini ke layar utama.',
+  pushUnavailable: 'Browser ini tidak bisa menerimanya. Lihat Kabar terbaru.',
+  pushAddToHomeScreen:
+    'Untuk menerimanya, ketuk Bagikan di Safari, lalu “Tambah ke Layar Utama”. Buka aplikasi dari sana, lalu masuk lagi.',
+  pushOpenInSafari:
+    'Tidak berfungsi di dalam aplikasi lain. Buka halaman ini di Safari, lalu masuk di sana.',
+  pushOpenInChrome:
+    'Tidak berfungsi di dalam aplikasi lain. Buka halaman ini di Chrome, lalu masuk di sana.',
   pushNotReady: 'Belum berfungsi. Kami akan coba lagi. Sementara itu, lihat Kabar terbaru.',
   activity: 'Kegiatan',
   date: 'Tanggal',
@@ -337,6 +343,9 @@ export const id: Texts = {
   showPhoto: 'Lihat foto',
   enlargePhoto: 'Perbesar atau perkecil foto',
   photoNotKept: 'Jika aplikasi ditutup sebelum mengirim, tambahkan fotonya lagi.',
+  photoLost: 'Aplikasi tertutup saat Anda menambahkan foto. Foto tidak terkirim. Tambahkan lagi.',
+  photoRecovered:
+    'Aplikasi tertutup saat Anda menambahkan foto. Foto belum terkirim. Buka laporannya untuk mengirimnya.',
   photoFailed:
     'Foto ini tidak bisa dipakai. Coba yang lain, atau izinkan kamera di pengaturan ponsel.',
   subjectAbout: 'Tentang: %{category}',

@@ -147,7 +147,13 @@ export const tl: Texts = {
   pushYes: 'Oo, sabihan ako',
   pushNo: 'Hindi muna',
   pushBlocked: 'Hinaharang ito ng teleponong ito. Payagan ang abiso ng app na ito sa settings.',
-  pushUnavailable: 'Para makatanggap, ilagay muna ang app na ito sa home screen.',
+  pushUnavailable: 'Hindi ito matatanggap sa browser na ito. Tingnan ang Mga update.',
+  pushAddToHomeScreen:
+    'Para makatanggap, pindutin ang Share sa Safari, tapos “Add to Home Screen”. Buksan ang app mula roon, at mag-sign in ulit.',
+  pushOpenInSafari:
+    'Hindi ito gumagana sa loob ng ibang app. Buksan ang page na ito sa Safari, at doon mag-sign in.',
+  pushOpenInChrome:
+    'Hindi ito gumagana sa loob ng ibang app. Buksan ang page na ito sa Chrome, at doon mag-sign in.',
   pushNotReady: 'Hindi pa ito gumagana. Susubukan namin ulit. Sa ngayon, tingnan ang Mga update.',
   activity: 'Aktibidad',
   date: 'Petsa',
@@ -340,6 +346,10 @@ export const tl: Texts = {
   showPhoto: 'Ipakita ang larawan',
   enlargePhoto: 'Palakihin o paliitin ang litrato',
   photoNotKept: 'Kung isasara mo ang app bago magpadala, idagdag muli ang mga litrato.',
+  photoLost:
+    'Nagsara ang app habang nagdadagdag ka ng litrato. Hindi ito naipadala. Idagdag ito ulit.',
+  photoRecovered:
+    'Nagsara ang app habang nagdadagdag ka ng litrato. Hindi pa ito naipapadala. Buksan ang hiling para ipadala.',
   photoFailed: 'Hindi magamit ang larawang ito. Sumubok ng iba, o payagan ang camera sa settings.',
   subjectAbout: 'Tungkol sa: %{category}',
   closedNote: 'Sarado na ito. Kung kailangan mo pa ng tulong, gumawa ng bagong hiling.',

@@ -1,7 +1,7 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { LOCK_AFTER_IDLE_MS } from '@/constants/timing';
+import { HANDOVER_MS, LOCK_AFTER_IDLE_MS } from '@/constants/timing';
 
 import { trackChanges } from './changes';
 import { onSessionChange } from './store';
@@ -17,8 +17,10 @@ interface Lock {
 let lock: Lock = { round: 0 };
 let idleTimer: ReturnType<typeof setTimeout> | undefined;
 let lastUsed = 0;
-let isPicking = false;
-let wasAway = false;
+/** Set while the phone asks her for a permission or a photo. */
+let errand: { wasAway: boolean; cameBackAt?: number } | undefined;
+let errandEndedAwayAt: number | undefined;
+let isAway = false;
 const changed = trackChanges();
 
 function set(next: Lock): void {
@@ -53,30 +55,46 @@ export function holdUnlock(token: string): void {
   set({ ...lock, token });
 }
 
-/** The camera and the gallery are other apps. Going there is leaving only if no photo comes back. */
-export async function whilePicking(
-  pick: () => Promise<string | undefined>,
-): Promise<string | undefined> {
-  [isPicking, wasAway] = [true, false];
-  let photo: string | undefined;
+/**
+ * The camera, the gallery and Android's question about a permission each put the app in the
+ * background. That is leaving only if `work` gives undefined, as when someone backs out of the camera.
+ */
+export async function withoutLocking<Result>(work: () => Promise<Result>): Promise<Result> {
+  const own = (errand = { wasAway: false });
   try {
-    photo = await pick();
-    return photo;
+    const result = await work();
+    if (own.wasAway && result === undefined) lockSupport();
+    return result;
   } finally {
-    isPicking = false;
-    if (wasAway && !photo) lockSupport();
+    if (errand === own) errand = undefined;
+    if (isAway) errandEndedAwayAt = Date.now();
   }
+}
+
+function isLongAgo(time: number | undefined): boolean {
+  return time !== undefined && Date.now() - time > HANDOVER_MS;
+}
+
+function onBackground(): void {
+  isAway = true;
+  // An errand's steps follow one another at once. An old browser never tells of one that she gave up.
+  if (!errand || isLongAgo(errand.cameBackAt)) lockSupport();
+  else errand.wasAway = true;
+}
+
+function onActive(): void {
+  // No timer runs while the app is away.
+  if (Date.now() - lastUsed > LOCK_AFTER_IDLE_MS || isLongAgo(errandEndedAwayAt)) lockSupport();
+  if (errand && isAway) errand.cameBackAt = Date.now();
+  [isAway, errandEndedAwayAt] = [false, undefined];
 }
 
 export function watchLeaving(): () => void {
   lockSupport();
+  [errand, isAway] = [undefined, false];
   const appState = AppState.addEventListener('change', (state) => {
-    wasAway ||= state === 'background';
-    if (state === 'background' && !isPicking) lockSupport();
-    if (state !== 'active') return;
-    isPicking = false;
-    // No timer runs while the app is away.
-    if (Date.now() - lastUsed > LOCK_AFTER_IDLE_MS) lockSupport();
+    if (state === 'background') onBackground();
+    if (state === 'active') onActive();
   });
   const stopWatchingSession = onSessionChange(lockSupport);
   return () => {

@@ -48,10 +48,14 @@ jest.mock('expo-notifications', () => {
     async getExpoPushTokenAsync() {
       phone.tokensAsked++;
       if (!phone.token) throw new Error('No token could be fetched.');
-      phone.isListening = true;
+      phone.isListening = phone.registersByItself = true;
       return { data: phone.token };
     },
     unregisterForNotificationsAsync: async () => void (phone.isListening = false),
+    async setAutoServerRegistrationEnabledAsync(isEnabled) {
+      if (require('react-native').Platform.OS === 'ios') throw new Error('Null is not a String.');
+      phone.registersByItself = isEnabled;
+    },
     dismissAllNotificationsAsync: async () => undefined,
     setNotificationHandler: (handler) => void (phone.handler = handler),
     getLastNotificationResponse: () => phone.lastTap ?? null,
@@ -61,6 +65,17 @@ jest.mock('expo-notifications', () => {
       return { remove: () => void (phone.onTap = undefined) };
     },
   };
+});
+
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const setRegistrationInfoAsync = async (info) =>
+    void (require('expo-notifications').phone.registersByItself = JSON.parse(info).isEnabled);
+  const requireNativeModule = (name) =>
+    name === 'NotificationsServerRegistrationModule'
+      ? { setRegistrationInfoAsync }
+      : expo.requireNativeModule(name);
+  return { ...expo, requireNativeModule };
 });
 
 jest.mock('expo-screen-capture', () => {
@@ -76,6 +91,7 @@ jest.mock('expo-screen-capture', () => {
 });
 jest.mock('expo-image-picker', () => ({
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getPendingResultAsync: jest.fn(async () => null),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
@@ -83,8 +99,10 @@ jest.mock('expo-file-system', () => {
   const cache = new Map();
   return {
     cache,
-    File: function File(uri) {
-      return { delete: () => cache.delete(uri) };
+    Paths: { cache: '' },
+    Directory: function Directory(_parent, name) {
+      const files = [...cache.keys()].filter((uri) => uri.startsWith(`${name}/`));
+      return { exists: files.length > 0, delete: () => files.forEach((uri) => cache.delete(uri)) };
     },
   };
 });
@@ -93,8 +111,8 @@ jest.mock('expo-image-manipulator', () => {
   const manipulate = (source) => {
     const bytes = source.bytes ?? cache.get(source);
     const saveAsync = async () => (
-      cache.set('saved', bytes),
-      { uri: 'saved', base64: bytes.toString('base64') }
+      cache.set('ImageManipulator/saved', bytes),
+      { uri: 'ImageManipulator/saved', base64: bytes.toString('base64') }
     );
     const context = {
       resize: () => context,

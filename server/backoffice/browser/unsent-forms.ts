@@ -1,6 +1,8 @@
 // What is entered in one form of a page must survive the sending of another. A file cannot be
 // carried to a new page, so the answer is fetched, and takes this page's place.
 
+import { submitterOf } from './submitter';
+
 type Control = HTMLInputElement | HTMLTextAreaElement | HTMLSelectElement;
 
 interface Unsent {
@@ -16,7 +18,9 @@ function headingOf(page: Document): string {
 }
 
 function controlsOf(form: HTMLFormElement): Control[] {
-  return [...form.querySelectorAll<Control>(':is(input, textarea, select):not([name^="_"])')];
+  return [...form.querySelectorAll<Control>('input, textarea, select')].filter(
+    ({ name }) => !name.startsWith('_'),
+  );
 }
 
 function isBox(control: Control): control is HTMLInputElement {
@@ -163,12 +167,13 @@ export function keepUnsentForms(startPage: () => void): void {
     event.preventDefault();
     if (isSending) return;
     isSending = true;
-    event.submitter?.setAttribute('aria-busy', 'true');
-    void send(form, event.submitter)
+    const button = submitterOf(event);
+    button?.setAttribute('aria-busy', 'true');
+    void send(form, button)
       .catch(() => sayNotSent(form))
       .finally(() => {
         isSending = false;
-        event.submitter?.removeAttribute('aria-busy');
+        button?.removeAttribute('aria-busy');
       });
   });
 }

@@ -1,5 +1,6 @@
 // Runs in the browser at the door. The list works without it, one page load for each tap.
 
+import { submitterOf } from '../../backoffice/browser/submitter';
 import { tally } from './tally';
 import { type Tap, withTap } from './taps';
 
@@ -62,14 +63,13 @@ function showNote(within: HTMLElement, note: string | undefined): void {
   const shown = within.querySelector('.note');
   if (shown?.textContent === note) return;
   shown?.remove();
-  if (note)
-    within.append(
-      Object.assign(document.createElement('span'), {
-        className: 'note',
-        role: note === SENDING ? null : 'alert',
-        textContent: note,
-      }),
-    );
+  if (!note) return;
+  const fresh = Object.assign(document.createElement('span'), {
+    className: 'note',
+    textContent: note,
+  });
+  if (note !== SENDING) fresh.setAttribute('role', 'alert');
+  within.append(fresh);
 }
 
 function showLine(line: HTMLElement): void {
@@ -106,7 +106,7 @@ function fits(typed: string, facts = ''): boolean {
     .toLowerCase()
     .split(/\s+/);
   const phoneEnd = /^\+?\d{3,}(\d{4})$/.exec(words.join('').replace(/[()]/g, ''))?.[1];
-  return words.every((word) => facts.includes(word)) || facts.split(' ').at(-1) === phoneEnd;
+  return words.every((word) => facts.includes(word)) || facts.split(' ').pop() === phoneEnd;
 }
 
 function draw(): void {
@@ -155,10 +155,12 @@ function adopt(fresh: HTMLElement): void {
 
 /** Sends a tap or, without one, asks for news. False if it must be tried again. */
 async function exchange(tap?: Tap): Promise<boolean> {
+  const request = new AbortController();
+  const timer = setTimeout(() => request.abort(), ANSWER_MS);
   try {
     const answer = await fetch(tap?.action ?? `${path}?version=${door.dataset.version}`, {
       ...(tap && { method: 'POST', body: new URLSearchParams(tap.fields) }),
-      signal: AbortSignal.timeout(ANSWER_MS),
+      signal: request.signal,
     });
     const page = new DOMParser().parseFromString(await answer.text(), 'text/html');
     fault = answer.url.endsWith('/staff/login')
@@ -177,6 +179,8 @@ async function exchange(tap?: Tap): Promise<boolean> {
   } catch {
     fault = 'offline';
     return false;
+  } finally {
+    clearTimeout(timer);
   }
 }
 
@@ -203,7 +207,7 @@ let last = { label: '', at: -Infinity };
 
 list.addEventListener('submit', (event) => {
   event.preventDefault();
-  const [form, button] = [event.target as HTMLFormElement, event.submitter as HTMLButtonElement];
+  const [form, button] = [event.target as HTMLFormElement, submitterOf(event) as HTMLButtonElement];
   const line = form.closest('li') as HTMLElement;
   const lineId = line.id;
   const label = `${lineId} ${button.ariaLabel}`;

@@ -9,6 +9,7 @@ test.each([
   ['https://example.org/aကို ဖွင့်ပါ။', ['https://example.org/a']],
   ['Sign up at forms.gle/xyz, not and/or.', ['https://forms.gle/xyz']],
   ['https://example.org/தமிழ்.', ['https://example.org/தமிழ்']],
+  ['Write to me@example.org/help, or see.https://example.org', ['https://example.org']],
   ['javascript:alert(1) tel:999 https:// awww.nice', []],
 ])('the addresses in %j', (text, urls) => {
   const parts = withAddresses(text);

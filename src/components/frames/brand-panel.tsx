@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
   lapsed: { backgroundColor: COLORS.lapsed },
   logoTile: { padding: SPACE.xs, borderRadius: RADIUS.sm, backgroundColor: COLORS.card },
   logo: { width: SIZE.logo, height: SIZE.logo },
-  watermarkWindow: { position: 'absolute', inset: 0, overflow: 'hidden', borderRadius: RADIUS.lg },
+  watermarkWindow: { ...StyleSheet.absoluteFill, overflow: 'hidden', borderRadius: RADIUS.lg },
   watermark: { position: 'absolute', top: -SIZE.touch, right: -SIZE.touch },
 });

@@ -4,6 +4,7 @@ import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-n
 import { API_URL } from '@/constants/app';
 import { ART } from '@/constants/categories';
 import { OPACITY, RADIUS } from '@/constants/theme';
+import { shapeOf } from '@/device/platform';
 import { useOnline } from '@/device/status';
 import type { Pictured } from '@/types/updates';
 import { photoPath, type PhotoSize } from '@contract/pictures';
@@ -68,6 +69,6 @@ const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: RADIUS.md },
   faded: { opacity: OPACITY.faded },
   cover: { height: ART.cover.height },
-  photo: { aspectRatio: ART.photoRatio },
+  photo: shapeOf(ART.photoRatio),
   thumbnail: { width: ART.thumbnail.size, height: ART.thumbnail.size, borderRadius: RADIUS.sm },
 });

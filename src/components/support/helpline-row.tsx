@@ -2,11 +2,11 @@ import { type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Clock } from '@/constants/icons';
-import { HELPLINES } from '@/constants/support';
+import { HELPLINE_ICONS } from '@/constants/support';
 import { COLORS, RADIUS, SIZE, SPACE, TONES } from '@/constants/theme';
 import { openOutside } from '@/device/platform';
 import { useLanguage, useT } from '@/i18n/translate';
-import { type Helpline, textIn } from '@contract/charity';
+import { type Helpline, helplineLink, textIn } from '@contract/charity';
 
 import { BriefFact } from '../basics/fact';
 import { Glyph } from '../basics/glyph';
@@ -25,13 +25,11 @@ interface Props {
 /** The number is written out, for when no dialler opens. */
 function HelplineRow({ name, number, kind, isEmergency }: Props): ReactElement {
   const t = useT();
-  const { icon, link } = HELPLINES[kind];
   const { ink, fill } = TONES[isEmergency ? 'danger' : 'accent'];
-  const open = (): void =>
-    openOutside(link + number.replace(kind === 'whatsapp' ? /\D/g : /[ -]/g, ''));
+  const open = (): void => openOutside(helplineLink({ kind, number }));
   return (
     <Touchable onPress={open} style={[styles.row, { backgroundColor: fill }]}>
-      <Glyph icon={icon} color={ink} size={SIZE.iconLarge} />
+      <Glyph icon={HELPLINE_ICONS[kind]} color={ink} size={SIZE.iconLarge} />
       <Column gap="xxs">
         <Text type="strong" color={ink}>
           {name}

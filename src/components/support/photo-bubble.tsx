@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, Image, ScrollView, StyleSheet } from 'react-native';
 
 import { ART } from '@/constants/categories';
-import { RotateCw, Trash } from '@/constants/icons';
+import { RotateCw, Send, Trash } from '@/constants/icons';
 import { PHOTO } from '@/constants/support';
 import { COLORS, RADIUS } from '@/constants/theme';
+import { shapeOf } from '@/device/platform';
 import { useT } from '@/i18n/translate';
 import type { Failure } from '@/types/remote';
 
@@ -68,8 +69,13 @@ export function UnsentPhotoRow({
         )}
       </Row>
       <ErrorCallout error={error ?? null} />
-      {error && onRetry && (
-        <WriteButton look="outline" icon={RotateCw} label={t('tryAgain')} onPress={onRetry} />
+      {!isSending && onRetry && (
+        <WriteButton
+          look="outline"
+          icon={error ? RotateCw : Send}
+          label={t(error ? 'tryAgain' : 'send')}
+          onPress={onRetry}
+        />
       )}
     </Column>
   );
@@ -78,6 +84,6 @@ export function UnsentPhotoRow({
 const styles = StyleSheet.create({
   fitted: { width: '100%' },
   large: { width: PHOTO.enlargedWidth },
-  whole: { width: '100%', aspectRatio: PHOTO.shownRatio },
+  whole: { width: '100%', ...shapeOf(PHOTO.shownRatio) },
   small: { width: ART.thumbnail.size, height: ART.thumbnail.size, borderRadius: RADIUS.sm },
 });

@@ -134,6 +134,7 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
             </Text>
           )}
           <AddPhoto
+            target={{ id: draft.requestKey, isDraft: true }}
             count={photos.length}
             onPicked={(base64) => attachPhoto(draft.requestKey, base64)}
           />

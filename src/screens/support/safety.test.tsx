@@ -1,13 +1,20 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { cache } from 'expo-file-system';
-import { launchCameraAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { switcher } from 'expo-screen-capture';
 import { AppState } from 'react-native';
 
 import { PIN, TICKET } from '../../../server/testing/client';
 import { smallPhoto } from '../../../server/testing/photos';
+import { signOut } from '../../api/accounts';
+import { HANDOVER_MS } from '../../constants/timing';
 import { navigator } from '../../navigation/moves';
-import { serverForPhone, signIn, start, storedText, tap } from '../../testing/phone';
+import { serverForPhone, signIn, start, storedText, tap, user } from '../../testing/phone';
+import { TEXTS } from '../../testing/texts';
 
 const server = serverForPhone();
 
@@ -45,30 +52,121 @@ test('Support is blank in the app switcher, locks when she leaves, and quick exi
   expect(navigator.getCurrentRoute().name).toBe('Activities');
 });
 
-test('going to the camera does not lock Support, and leaves no copy of the photo', async () => {
-  const { her, id } = await openHerTicket();
-  cache.set('taken', await smallPhoto());
-  let finish;
-  launchCameraAsync.mockReturnValue(new Promise((resolve) => (finish = resolve)));
+const TAKEN = { assets: [{ uri: 'ImagePicker/taken' }] };
+const putInCache = async () => cache.set(TAKEN.assets[0].uri, await smallPhoto());
+
+/** Gives the way to answer the next call of `mock`. */
+function held(mock) {
+  let answer;
+  mock.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  return (value) => act(async () => answer(value));
+}
+
+async function openCamera() {
+  const finish = held(launchCameraAsync);
   await tap('Add a photo');
   await tap('Take a photo');
+  return finish;
+}
+
+async function awayAndBack() {
   await becomes('background');
   await becomes('active');
-  await act(async () => finish({ assets: [{ uri: 'taken' }] }));
+}
+
+async function later(work) {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + HANDOVER_MS + 1);
+  await work();
+  clock.mockRestore();
+}
+
+const messagesOf = async ({ her, id }) =>
+  (await her.get(`/tickets/${id}/messages`, undefined, await her.unlock())).body;
+
+test('Android’s questions and the camera do not lock Support, and leave no copy of the photo', async () => {
+  const ticket = await openHerTicket();
+  const answer = held(requestCameraPermissionsAsync);
+  const finish = await openCamera();
+  await awayAndBack();
+  await answer({ granted: true });
+  // The picker asks once more by itself.
+  await awayAndBack();
+  await awayAndBack();
+  await putInCache();
+  await finish(TAKEN);
   await screen.findByText('Show photo');
   expect([...cache.keys()]).toEqual([]);
-  const { body } = await her.get(`/tickets/${id}/messages`, undefined, await her.unlock());
-  expect(body).toMatchObject([{ photoId: expect.any(String) }]);
+  expect(await messagesOf(ticket)).toMatchObject([{ photoId: expect.any(String) }]);
+  expect(await storedText()).not.toContain(ticket.id);
 });
 
-test('whoever backs out of her camera finds Support locked', async () => {
+test('a refused permission is explained, with Support still open', async () => {
   await openHerTicket();
-  let finish;
-  launchCameraAsync.mockReturnValue(new Promise((resolve) => (finish = resolve)));
+  const answer = held(requestCameraPermissionsAsync);
   await tap('Add a photo');
   await tap('Take a photo');
-  await becomes('background');
-  await becomes('active');
-  await act(async () => finish({ assets: null }));
+  await awayAndBack();
+  await answer({ granted: false });
+  await screen.findByText(TEXTS.en.photoFailed);
+});
+
+test.each([
+  ['backs out of her camera', (finish) => finish({ assets: null })],
+  ['leaves after a picker that never answers', () => later(awayAndBack)],
+  [
+    'leaves while the photo is made ready',
+    async (finish) => {
+      await becomes('background');
+      await putInCache();
+      await finish(TAKEN);
+      await waitFor(() => expect(cache.size).toBe(0));
+      await later(() => becomes('active'));
+    },
+  ],
+])('whoever %s finds Support locked', async (_name, goOn) => {
+  await openHerTicket();
+  const finish = await openCamera();
+  await awayAndBack();
+  await goOn(finish);
   await screen.findByText('Enter your PIN');
+});
+
+async function killBehindCamera(pendingResult) {
+  const ticket = await openHerTicket();
+  await openCamera();
+  await putInCache();
+  getPendingResultAsync.mockResolvedValueOnce(pendingResult);
+  start();
+  await screen.findByText('Hello, Sample Worker');
+  await act(async () => navigator.navigate('Tabs', { screen: 'Support' }));
+  await screen.findByText('Enter your PIN');
+  expect(screen.queryByText(/photo/)).toBeNull();
+  for (const key of [...PIN, 'Unlock']) await tap(key);
+  expect([...cache.keys()]).toEqual([]);
+  return ticket;
+}
+
+test('a photo whose app was killed behind the camera waits in its ticket, until she sends it', async () => {
+  const ticket = await killBehindCamera(TAKEN);
+  await screen.findByText(TEXTS.en.photoRecovered);
+  await tap(new RegExp(TICKET.subject));
+  await screen.findByText('Discard');
+  expect(await messagesOf(ticket)).toEqual([]);
+  await user.press(screen.getAllByRole('button', { name: 'Send' })[0]);
+  await screen.findByText('Show photo');
+  expect(screen.queryByText(TEXTS.en.photoRecovered)).toBeNull();
+});
+
+test('one that the phone did not keep is reported', async () => {
+  await killBehindCamera(null);
+  await screen.findByText(TEXTS.en.photoLost);
+});
+
+test('the picker’s cache is emptied at a start, and at a sign-out', async () => {
+  await putInCache();
+  await openHerTicket();
+  expect([...cache.keys()]).toEqual([]);
+  await putInCache();
+  await act(async () => signOut());
+  expect([...cache.keys()]).toEqual([]);
 });

@@ -16,6 +16,8 @@ import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 import type { TicketSummary } from '@contract/support';
 
+import { InterruptedPhoto } from './interrupted-photo';
+
 function Listed({ ticket }: { ticket: TicketSummary }): ReactElement {
   return <TicketCard ticket={ticket} hasUnsent={useHasUnsent(ticket.id)} />;
 }
@@ -35,6 +37,7 @@ export function SupportScreen(): ReactElement {
       controls={
         <>
           <Helplines />
+          <InterruptedPhoto />
           {drafts.map((draft) => (
             <DraftCard
               key={draft.requestKey}

@@ -105,7 +105,6 @@ export function Messages({ ticket, messages }: Thread): ReactElement {
         <MessageBubble key={photo.requestKey} author="User">
           <UnsentPhotoRow
             {...photo}
-            isSending={!photo.error}
             onRetry={() => sendPhoto(id, photo)}
             onDiscard={() => discardPhoto(id, photo)}
           />
@@ -119,6 +118,7 @@ export function Messages({ ticket, messages }: Thread): ReactElement {
         <Callout tone="plain" icon={Lock} text={t('closedNote')} />
       ) : (
         <AddPhoto
+          target={{ id, isDraft: false }}
           count={herPhotos + unsent.length}
           onPicked={(base64) => sendPhoto(id, { base64 })}
         />

@@ -1,0 +1,2 @@
+// Hermes has all that the web twin adds.
+export {};
