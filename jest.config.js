@@ -44,6 +44,7 @@ function phone(platform) {
 module.exports = {
   // More than there are cores, since many tests wait out a real timeout.
   maxWorkers: Math.ceil(availableParallelism() * 1.5),
+  globalSetup: '<rootDir>/scripts/child-programs.js',
   testTimeout: 60_000,
   projects: [
     {

@@ -3,6 +3,7 @@ import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 import { build } from 'esbuild';
 
+import childPrograms from './child-programs.js';
 import { buildServiceWorker } from './service-worker.mjs';
 import { buildStaffFiles } from './staff-files.mjs';
 import { filesIn, run, whenChanged } from './steps.mjs';
@@ -24,11 +25,7 @@ async function buildWeb() {
 
 function buildCommand() {
   return build({
-    entryPoints: {
-      cli: 'server/main/cli.ts',
-      'image-decoder': 'server/platform/image-decoder-main.ts',
-      'table-reader': 'server/features/import/reader-main.ts',
-    },
+    entryPoints: { cli: 'server/main/cli.ts', ...childPrograms.CHILD_PROGRAMS },
     outdir: 'dist',
     bundle: true,
     platform: 'node',
