@@ -371,7 +371,7 @@ export const en = {
   errorCHANGED: 'This has changed. Please check it again.',
   errorNO_KEYCHAIN: 'This phone cannot open your sign-in now. Try again, or sign out and in again.',
   errorCLOSED: 'This is closed now.',
-  errorTOO_MANY_PHOTOS: 'This ticket has all the photos that it can hold.',
+  errorTOO_MANY_PHOTOS: 'No more photos can be sent here. You can still write.',
   errorPIN_REQUIRED: 'Support was locked. Please try again.',
   errorTOO_LATE: 'It is too late to do this.',
   errorNOT_ALLOWED: 'You cannot do this now.',

@@ -361,7 +361,7 @@ export const id: Texts = {
   errorCHANGED: 'Ada perubahan. Silakan periksa lagi.',
   errorNO_KEYCHAIN: 'HP ini belum bisa membuka akun Anda. Coba lagi, atau keluar lalu masuk lagi.',
   errorCLOSED: 'Sudah ditutup.',
-  errorTOO_MANY_PHOTOS: 'Tiket ini sudah penuh foto.',
+  errorTOO_MANY_PHOTOS: 'Foto tidak bisa dikirim lagi di sini. Anda masih bisa menulis.',
   errorPIN_REQUIRED: 'Bantuan terkunci tadi. Silakan coba lagi.',
   errorTOO_LATE: 'Sudah terlambat untuk ini.',
   errorNOT_ALLOWED: 'Ini belum bisa dilakukan sekarang.',

@@ -365,7 +365,7 @@ export const tl: Texts = {
   errorNO_KEYCHAIN:
     'Hindi mabuksan ng teleponong ito ang account mo ngayon. Subukan ulit, o lumabas at pumasok ulit.',
   errorCLOSED: 'Sarado na ito.',
-  errorTOO_MANY_PHOTOS: 'Puno na ng larawan ang tiket na ito.',
+  errorTOO_MANY_PHOTOS: 'Hindi na makakapagpadala ng larawan dito. Puwede ka pa ring sumulat.',
   errorPIN_REQUIRED: 'Naka-lock ang Tulong kanina. Subukan ulit.',
   errorTOO_LATE: 'Huli na para dito.',
   errorNOT_ALLOWED: 'Hindi ito puwede ngayon.',

@@ -53,3 +53,9 @@ test('unlocking without end keeps 20 unlocks', async () => {
   expect(await count('supportTokens')).toBe(20);
   expect((await her.get('/me/tickets', undefined, unlocked)).status).toBe(200);
 });
+
+test('a phone that gets her pushes outlasts any number of sign-ins that do not', async () => {
+  const her = await (await server.worker()).allowPush();
+  await repeat(21, () => signIn(her));
+  expect([await askForHelp(her), await count('pushDevices')]).toEqual([201, 1]);
+});

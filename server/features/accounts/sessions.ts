@@ -77,14 +77,17 @@ function findSession(trx: Trx, hash: string, now: Instant): Promise<Session | un
 }
 
 export async function startSession(trx: Trx, profileId: string, now: Instant): Promise<Tokens> {
-  const lastUsedFirst = await trx
-    .selectFrom('refreshTokens')
-    .select('sessionId')
-    .where('profileId', '=', profileId)
-    .groupBy('sessionId')
-    .orderBy((eb) => eb.fn.max('expiresAt'), 'desc')
+  // A phone that gets her pushes may lie unopened for weeks, and outlasts any private tab.
+  const dearestFirst = await trx
+    .selectFrom('refreshTokens as token')
+    .leftJoin('pushDevices', 'pushDevices.sessionId', 'token.sessionId')
+    .select('token.sessionId')
+    .where('token.profileId', '=', profileId)
+    .groupBy('token.sessionId')
+    .orderBy((eb) => eb(eb.fn.count('carrier'), '>', 0), 'desc')
+    .orderBy((eb) => eb.fn.max('token.expiresAt'), 'desc')
     .execute();
-  for (const { sessionId } of lastUsedFirst.slice(MAX_SESSIONS - 1))
+  for (const { sessionId } of dearestFirst.slice(MAX_SESSIONS - 1))
     await endSessions(trx, { profileId, sessionId });
   return issueTokens(trx, { profileId, sessionId: randomUUID() }, null, now);
 }

@@ -3,7 +3,7 @@ import { log } from '../../backoffice/log';
 import { hasRole, type StaffMember } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import { Refusal } from '../../platform/errors';
-import { countAttempt } from '../../platform/rate-limits';
+import { countAttempt, refuseAtLimit } from '../../platform/rate-limits';
 import { matchesFor } from '../people/adding';
 import { readPhone } from '../people/phones';
 import { listRecords, type PersonRecord } from '../people/records';
@@ -49,6 +49,26 @@ export function likelyMatches(
       );
 }
 
+const LIMITS = ['lookUp', 'lookUpInADay'] as const;
+
+/** False if `work` is refused for being past a limit. */
+async function isWithinLimits(work: () => Promise<void>): Promise<boolean> {
+  try {
+    await work();
+    return true;
+  } catch (error) {
+    if (error instanceof Refusal && error.code === 'RATE_LIMITED') return false;
+    throw error;
+  }
+}
+
+export function hasLookUpsLeft(ctx: Context, staff: StaffMember): Promise<boolean> {
+  return isWithinLimits(async () => {
+    for (const limit of hasRole(staff, 'coordinator') ? [] : LIMITS)
+      await refuseAtLimit(ctx.db.read, limit, staff.id, ctx.now());
+  });
+}
+
 /**
  * Call it before a volunteer is shown whom she found, since member numbers can be guessed one after
  * another. False once she has used up her look-ups.
@@ -60,16 +80,11 @@ export async function countLookUp(
 ): Promise<boolean> {
   if (!staff || hasRole(staff, 'coordinator')) return true;
   const line = { staffId: staff.id, action: 'person.lookUp', at: ctx.now() };
-  try {
-    await ctx.db.write(async (trx) => {
-      await countAttempt(trx, 'lookUp', staff.id, line.at);
-      await countAttempt(trx, 'lookUpInADay', staff.id, line.at);
+  return isWithinLimits(() =>
+    ctx.db.write(async (trx) => {
+      for (const limit of LIMITS) await countAttempt(trx, limit, staff.id, line.at);
       for (const { id } of found) await log(trx, { ...line, profileId: id });
       if (found.length === 0) await log(trx, { ...line, summary: 'Nobody was found' });
-    });
-    return true;
-  } catch (error) {
-    if (error instanceof Refusal && error.code === 'RATE_LIMITED') return false;
-    throw error;
-  }
+    }),
+  );
 }

@@ -29,7 +29,7 @@ import { MainDetails } from '../people/details-form';
 import { listRecords, type PersonRecord } from '../people/records';
 import { searchFilter } from '../people/search';
 import { type Door, doorPath, openDoor, requireAccess } from './doors';
-import { countLookUp, likelyMatches, search, whenNobodyIsFound } from './look-ups';
+import { countLookUp, hasLookUpsLeft, likelyMatches, search, whenNobodyIsFound } from './look-ups';
 
 const walkInFilter = searchFilter.extend({ door: optional(anyText) });
 
@@ -267,8 +267,11 @@ export function walkInPages(staff: FastifyInstance, ctx: Context): void {
     staffAction(staff, ctx, `/${kind}/:id/${places}`, {
       access: 'volunteer',
       outcome,
+      // Past her limit she may add a second record, which staff can join. A refusal would say that the phone is known.
       prepare: async ({ values, staff: me }) =>
-        'fullName' in values ? likelyMatches(ctx, me, values) : [],
+        'fullName' in values && (await hasLookUpsLeft(ctx, me))
+          ? likelyMatches(ctx, me, values)
+          : [],
       async run(trx, posted, matches) {
         const { door, isHere } = await openVisit(
           ctx,

@@ -92,10 +92,10 @@ export function asText({ headline, subject, lines }: Wording): string {
 
 type PushText = Pick<Push, 'title' | 'body'>;
 
-function wholeText(news: Wordable[], voice: Voice): PushText {
+/** Undefined if any of it is private. */
+function wholeText(news: Wordable[], voice: Voice): PushText | undefined {
   const [first, ...others] = wordTogether(news, voice, FEW_MEETINGS);
-  if (!first || news.some(({ kind }) => NOTICES[kind].shows !== 'onLockScreen'))
-    return { title: DISCREET_TITLE, body: voice.t('somethingNew') };
+  if (!first || news.some(({ kind }) => NOTICES[kind].shows !== 'onLockScreen')) return undefined;
   const { headline, subject } = first;
   const lines = [...first.lines, ...others.map(asText)];
   if (!subject) return { title: DISCREET_TITLE, body: headline };
@@ -105,7 +105,10 @@ function wholeText(news: Wordable[], voice: Voice): PushText {
 
 /** `more` is how many other updates wait: a phone that was off may get only the last push. */
 export function pushText(news: Wordable[], voice: Voice, more: number): PushText {
-  const { title, body } = wholeText(news, voice);
+  const whole = wholeText(news, voice);
+  // With no count, which an onlooker could compare with Updates to learn that something is hidden.
+  if (!whole) return { title: DISCREET_TITLE, body: voice.t('somethingNew') };
+  const { title, body } = whole;
   const ending = more > 0 ? `\n${voice.t('moreInUpdates').replace('%{count}', String(more))}` : '';
   return {
     title: clip(title, TITLE_BYTES),

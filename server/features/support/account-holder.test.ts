@@ -50,3 +50,12 @@ test('so she does for an account that was opened by a mailed link, also when she
   await server.staff.formIn(refused, `/people/${id}/tickets`).send(tickIn(refused));
   expect(await hidden()).toEqual([0]);
 });
+
+test('and for an account in her name that was joined to her record', async () => {
+  const recordId = await server.staff.addPerson();
+  const path = `/tickets/${await server.staff.must(`/people/${recordId}/tickets`, TICKET)}`;
+  await server.staff.must(`/people/${(await server.worker()).id}/join`, { recordId });
+  const refused = await server.staff.post(`${path}/show`);
+  expect([refused.status, await hidden()]).toEqual([409, [1]]);
+  expect(wordsOf(refused.text)).toContain('Sample caseworker joined another record to it');
+});

@@ -11,33 +11,39 @@ import { sha256 } from '../../platform/secrets';
 import { getProfileRow } from '../accounts/service';
 
 // A coordinator may not read cases, but can get into a record that has no account: with a code, or
-// by giving it an email. So before a case is shown in such an account, a caseworker checks whose it is.
+// by giving it an email. Anyone can make an account in her name, which staff may then join
+// to her record. So before a case is shown in such an account, a caseworker checks whose it is.
 
 const CHECKED = 'holderChecked';
 
+const DEEDS: Record<string, string> = {
+  'person.code': 'gave a code for it',
+  'person.join': 'joined another record to it',
+};
+
 export interface AccountHolder {
   email: string | null;
-  /** Oldest first. */
-  codes: { name: string | null; email: string; at: Instant }[];
+  /** Codes and joins, oldest first. */
+  events: { action: string; name: string | null; email: string; at: Instant }[];
 }
 
-/** Undefined for an account that she made herself, and for which no code was ever given. */
+/** Undefined for an account that she made herself, and that has had no code and no join. */
 export async function findHolderToCheck(
   db: Reader,
   profileId: string,
 ): Promise<AccountHolder | undefined> {
   const { email, createdAt, consentedAt } = await getProfileRow(db, profileId);
-  const codes = await db
+  const events = await db
     .selectFrom('staffLog')
     .innerJoin('staff', 'staff.id', 'staffId')
-    .select(['name', 'email', 'at'])
+    .select(['action', 'name', 'email', 'at'])
     .where('profileId', '=', profileId)
-    .where('action', '=', 'person.code')
+    .where('action', 'in', Object.keys(DEEDS))
     .orderBy('at')
     .orderBy('staffLog.id')
     .execute();
   // Only Create account records her consent at the moment that it makes the record.
-  return codes.length > 0 || consentedAt !== createdAt ? { email, codes } : undefined;
+  return events.length > 0 || consentedAt !== createdAt ? { email, events } : undefined;
 }
 
 /** The tick is for what the page said, and does not cover a code or an email that came later. */
@@ -51,15 +57,15 @@ export function HolderCheck(props: {
 }): ReactElement | null {
   const { holder, zone } = props;
   if (!holder) return null;
-  const given = holder.codes.map(
-    (code) => `${nameOf(code)} gave a code for it on ${showTime(code.at, zone)}.`,
+  const given = holder.events.map(
+    (event) => `${nameOf(event)} ${DEEDS[event.action]} on ${showTime(event.at, zone)}.`,
   );
   return (
     <>
       <p className="notice waiting">
         This account signs in as <strong>{holder.email}</strong>.{' '}
         {given.length > 0
-          ? `${given.join(' ')} Whoever had a code could have used it.`
+          ? `${given.join(' ')} Someone other than her may have it.`
           : 'It was opened from a record that staff made, by a link mailed to the email on it.'}{' '}
         If it is not hers, give her a new code yourself first.
       </p>

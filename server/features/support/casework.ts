@@ -10,6 +10,7 @@ import type { TicketRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
 import { getProfileRow, hasAccount } from '../accounts/service';
 import { tell } from '../notices/tell';
+import { endAlert } from './her-messages';
 import { newTicketRow } from './new-ticket';
 import { getPhoto } from './photos';
 import { bringBack, caseworkers } from './queue';
@@ -90,7 +91,8 @@ export function openCaseFile(ctx: Context, id: string, staffId: string): Promise
     ctx,
     (db) => getCaseFile(db, id, ctx.now()),
     async (trx, { ticket: { profileId } }) => {
-      await updateTicket(trx, id, { unreadForStaff: 0, alertingSince: null, alertedAt: null });
+      await endAlert(trx, await getTicketRow(trx, id), ctx.now());
+      await updateTicket(trx, id, { unreadForStaff: 0 });
       await log(trx, { staffId, action: 'ticket.open', recordId: id, profileId, at: ctx.now() });
     },
   );

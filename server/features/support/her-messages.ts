@@ -15,22 +15,40 @@ export function hashRequest(idempotencyKey: string | undefined, content: unknown
   return idempotencyKey ? sha256(JSON.stringify([idempotencyKey, content])) : null;
 }
 
-/** One alert for each person: while a ticket of hers is unseen, the reminders cover her others too. */
+function oldestUnseen(db: Reader, profileId: string): Promise<{ id: string } | undefined> {
+  return db
+    .selectFrom('tickets')
+    .select('id')
+    .where('profileId', '=', profileId)
+    .where('alertingSince', 'is not', null)
+    .orderBy('alertingSince')
+    .orderBy('id')
+    .limit(1)
+    .executeTakeFirst();
+}
+
+/** One alert at a time for each person: while a ticket of hers is unseen, her others wait their turn. */
 export async function alertDuty(
   trx: Trx,
   { id, profileId, urgency, alertingSince }: TicketRow,
   now: Instant,
 ): Promise<void> {
   if (urgency !== 'Urgent' || alertingSince) return;
-  const unseen = await trx
-    .selectFrom('tickets')
-    .select('id')
-    .where('profileId', '=', profileId)
-    .where('alertingSince', 'is not', null)
-    .limit(1)
-    .executeTakeFirst();
+  const unseen = await oldestUnseen(trx, profileId);
   await updateTicket(trx, id, { alertingSince: now, alertedAt: now });
   if (!unseen) await addJob(trx, dutyMailJob, now, { recordId: id, profileId });
+}
+
+/** A caseworker has seen it. If another urgent ticket of hers is unseen, that one's alert goes now. */
+export async function endAlert(
+  trx: Trx,
+  { id, profileId, alertingSince }: TicketRow,
+  now: Instant,
+): Promise<void> {
+  if (!alertingSince) return;
+  await updateTicket(trx, id, { alertingSince: null, alertedAt: null });
+  const next = await oldestUnseen(trx, profileId);
+  if (next) await addJob(trx, dutyMailJob, now, { recordId: next.id, profileId });
 }
 
 /** The message that an earlier try of this request stored. */

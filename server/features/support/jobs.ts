@@ -20,16 +20,14 @@ export const dutyMailJob: JobKind = {
   async run(ctx, job, signal) {
     const others = await ctx.db.read
       .selectFrom('jobs')
-      .select(['id', 'profileId', 'recordId', 'createdAt'])
+      .select(['id', 'recordId'])
       .where('kind', '=', job.kind)
       .where('id', '<>', job.id)
       .orderBy('runAt')
       .limit(PEOPLE_IN_A_MAIL - 1)
       .execute();
-    // Her latest, since a caseworker has opened any that came before it.
-    const oldestFirst = [job, ...others].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
-    const latest = new Map(oldestFirst.map(({ profileId, recordId }) => [profileId, recordId]));
-    const links = [...latest.values()].map((id) => `${ctx.publicUrl}/staff/tickets/${id}`);
+    const ids = new Set([job, ...others].map(({ recordId }) => recordId));
+    const links = [...ids].map((id) => `${ctx.publicUrl}/staff/tickets/${id}`);
     const isOne = links.length === 1;
     await ctx.mailer.send(
       {
