@@ -51,14 +51,15 @@ async function saveDetails(ctx: Hub, trx: Trx, people: Identified[]): Promise<vo
     columns: ['searchName', ...ofProfile],
   });
 
-  const memberships = changedIn(people, [...ofMembership, 'memberNo', 'startsAt']).map(
-    ({ id, before, changes, terms }) => {
-      const after = { ...before, ...changes };
-      const joinedOn = terms || after.expiresAt ? null : after.startsAt;
-      // Whoever was here already gets her number by a decision, which can be undone.
-      return { ...after, id, profileId: id, joinedOn, memberNo: before ? null : changes.memberNo };
-    },
-  );
+  // Once she has a term, her first day is kept there.
+  const withFirstDay = changedIn(people, ['startsAt']).filter(({ before }) => !before?.expiresAt);
+  const changed = new Set([...changedIn(people, [...ofMembership, 'memberNo']), ...withFirstDay]);
+  const memberships = [...changed].map(({ id, before, changes, terms }) => {
+    const after = { ...before, ...changes };
+    const joinedOn = terms || after.expiresAt ? null : after.startsAt;
+    // Whoever was here already gets her number by a decision, which can be undone.
+    return { ...after, id, profileId: id, joinedOn, memberNo: before ? null : changes.memberNo };
+  });
   await upsert(trx, 'memberships', memberships, {
     key: 'profileId',
     once: ['id', 'memberNo'],

@@ -13,6 +13,8 @@ export interface Engine {
   transact(work: (transaction: Transaction) => Promise<void>): Promise<void>;
   /** So that one server does not keep the lock from the others. */
   mostPerCommit: number;
+  /** Statements to run before a large write. */
+  beforeLarge?: string[];
   /** Wraps a transaction that has a large write in it. */
   aroundLarge?(transact: () => Promise<void>): Promise<void>;
 }
@@ -42,6 +44,7 @@ export function commitQueue(engine: Engine): CommitQueue {
           await (answers.length === 0
             ? execute('savepoint one')
             : execute('release one', 'savepoint one'));
+          if (write.isLarge && engine.beforeLarge) await execute(...engine.beforeLarge);
           try {
             answers.push(await write.run(trx));
           } catch (error) {
