@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { Hub } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import { noLongerApplies, type Refusal } from '../../platform/errors';
@@ -9,6 +11,8 @@ import { isEmpty, type Plan } from './plan';
 import type { Table } from './table';
 import type { Columns } from './columns';
 import { isShifted } from './rows';
+
+const BREATH_MS = 5;
 
 /** What staff chose on the preview. */
 export interface Selection {
@@ -85,4 +89,6 @@ export async function saveImport(
     people.filter((person) => person.importKey || !isEmpty(person)),
     staffId,
   );
+  // Whoever has waited for the last step is served now, and need not wait for the commit as well.
+  await setTimeout(BREATH_MS);
 }

@@ -17,7 +17,7 @@ import { fieldsIn, type PersonField, type PersonFields } from './fields';
 import { type PersonRecord, selectRecords } from './records';
 
 /** Between steps, other requests get their turn. */
-const PEOPLE_PER_STEP = 1000;
+const PEOPLE_PER_STEP = 400;
 
 export interface PersonChange {
   /** Left out, she is new. */
