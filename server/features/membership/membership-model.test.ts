@@ -158,6 +158,6 @@ test.each([3, 7])(
       await pick(ACTIONS)(pick(women), pick);
       await expectAllToAgree();
     }
-    expect([...seen]).toEqual(expect.arrayContaining(["undo", "import"]));
+    expect([...seen]).toEqual(expect.arrayContaining(['undo', 'import']));
   },
 );
