@@ -24,5 +24,8 @@ export const CODE_DIGITS = 12;
 
 export const PIN_DIGITS = { min: 4, max: 6 } as const;
 
-/** From each side. */
-export const MAX_TICKET_PHOTOS = 20;
+/** On a ticket, from each side. */
+export const MAX_ATTACHMENTS = { photo: 20, voice: 60 } as const;
+export type AttachmentKind = keyof typeof MAX_ATTACHMENTS;
+
+export const VOICE_NOTE = { seconds: 120, bytes: 1024 * 1024, bitsPerSecond: 24_000 } as const;

@@ -26,3 +26,17 @@ export function photoPath(pictureId: string, size: PhotoSize): string {
 export function logoPath(logoId: string): string {
   return `/logos/${logoId}`;
 }
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A ticket's photo is limited by its area, since a limit on its length makes a long screenshot unreadable. */
+export function withinArea({ width, height }: Size, pixels: number): Size {
+  const scale = Math.min(1, Math.sqrt(pixels / (width * height)));
+  return {
+    width: Math.max(1, Math.floor(width * scale)),
+    height: Math.max(1, Math.floor(height * scale)),
+  };
+}

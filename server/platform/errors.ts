@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import { ERROR_STATUS, type ErrorCode } from '@contract/errors';
-import { MAX_TICKET_PHOTOS } from '@contract/limits';
+import { MAX_ATTACHMENTS } from '@contract/limits';
 
 const MESSAGES: Record<ErrorCode, string> = {
   BAD_REQUEST: 'The request could not be read.',
@@ -10,7 +10,8 @@ const MESSAGES: Record<ErrorCode, string> = {
   MEMBERS_ONLY: 'Members only — apply for membership',
   FORBIDDEN: 'Your role does not allow this.',
   PIN_REQUIRED: 'Unlock Support with the PIN first.',
-  TOO_MANY_PHOTOS: `A ticket can have ${MAX_TICKET_PHOTOS} photos from each side.`,
+  TOO_MANY_PHOTOS: `A ticket can have ${MAX_ATTACHMENTS.photo} photos from each side.`,
+  TOO_MANY_VOICE_NOTES: `A ticket can have ${MAX_ATTACHMENTS.voice} voice notes from each side.`,
   NOT_FOUND: 'There is no such page or record.',
   FULL: 'This activity just filled up.',
   CANCELLED: 'This activity has been cancelled.',

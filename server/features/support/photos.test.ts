@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { MAX_TICKET_PHOTOS } from '@contract/limits';
+import { MAX_ATTACHMENTS } from '@contract/limits';
 
 import { DAY, HOUR, TICKET } from '../../testing/client';
 import { refusal, serverForEachTest } from '../../testing/harness';
@@ -57,10 +57,10 @@ const NO_PHOTO = Buffer.from('A letter');
 
 test('a full ticket refuses a photo before decoding it, and still takes a repeat and words', async () => {
   const photo = await smallPhoto();
-  for (let count = 0; count < MAX_TICKET_PHOTOS; count++)
+  for (let count = 0; count < MAX_ATTACHMENTS.photo; count++)
     expect((await send(photo, `photo-number-${count}`)).status).toBe(201);
   expect(refusal(await send(NO_PHOTO))).toEqual([409, 'TOO_MANY_PHOTOS']);
-  expect((await send(photo, `photo-number-${MAX_TICKET_PHOTOS - 1}`)).status).toBe(201);
+  expect((await send(photo, `photo-number-${MAX_ATTACHMENTS.photo - 1}`)).status).toBe(201);
   expect(await words()).toEqual([201, 201]);
 });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addMs, DAY_MS, type Instant } from '@contract/dates';
-import { MAX_TICKET_PHOTOS } from '@contract/limits';
+import { MAX_ATTACHMENTS } from '@contract/limits';
 import type { Ticket, TicketMessage } from '@contract/support';
 
 import type { Context } from '../../platform/context';
@@ -101,7 +101,7 @@ export async function refuseIfFullOfPhotos(
   const photos = (await listMessages(db, { ticketId })).filter(
     (each) => each.photoId && each.author === author,
   );
-  if (photos.length >= MAX_TICKET_PHOTOS) throw new Refusal('TOO_MANY_PHOTOS');
+  if (photos.length >= MAX_ATTACHMENTS.photo) throw new Refusal('TOO_MANY_PHOTOS');
 }
 
 async function markPhotoSent(

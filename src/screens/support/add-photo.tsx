@@ -8,7 +8,7 @@ import { Text } from '@/components/basics/text';
 import { Camera, Images } from '@/constants/icons';
 import type { PhotoSource } from '@/device/shrinking';
 import { useT } from '@/i18n/translate';
-import { MAX_TICKET_PHOTOS } from '@contract/limits';
+import { MAX_ATTACHMENTS } from '@contract/limits';
 
 import { InterruptedPhoto } from './interrupted-photo';
 
@@ -38,7 +38,8 @@ export function AddPhoto({ target, count, onPicked }: Props): ReactElement {
       )
       .finally(close);
   };
-  if (count >= MAX_TICKET_PHOTOS) return <Callout tone="plain" text={t('errorTOO_MANY_PHOTOS')} />;
+  if (count >= MAX_ATTACHMENTS.photo)
+    return <Callout tone="plain" text={t('errorTOO_MANY_PHOTOS')} />;
   return (
     <>
       <InterruptedPhoto />
@@ -61,7 +62,7 @@ export function AddPhoto({ target, count, onPicked }: Props): ReactElement {
             </>
           }
         >
-          <Text>{t('photoNote', { max: MAX_TICKET_PHOTOS })}</Text>
+          <Text>{t('photoNote', { max: MAX_ATTACHMENTS.photo })}</Text>
         </Dialog>
       )}
     </>
