@@ -14,10 +14,12 @@ const shared = {
 const node = {
   ...shared,
   setupFiles: ['<rootDir>/server/testing/as-built.ts'],
+  // Node can require an ES module that says so, and Jest does not know this condition.
+  testEnvironmentOptions: { customExportConditions: ['node', 'node-addons', 'module-sync'] },
   transform: { '\\.(js|tsx?)$': '<rootDir>/scripts/jest-esbuild.js' },
   // These are published only as ES modules.
   transformIgnorePatterns: [
-    '/node_modules/(?!(p-limit|yocto-queue|expo-server-sdk|web-push|https-proxy-agent|agent-base|proxy-agent-negotiate)/)',
+    '/node_modules/(?!(p-limit|yocto-queue|expo-server-sdk|web-push|https-proxy-agent|agent-base|proxy-agent-negotiate|file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit)/)',
   ],
 };
 

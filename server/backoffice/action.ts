@@ -64,8 +64,8 @@ export interface StaffAction<Prepared = void> extends WriteOptions {
   shown?(db: Reader, id: string, values: FormValues): Promise<Shown>;
   /** True for a button that only draws the form again, such as one that adds rows. */
   isRedraw?(values: FormValues): boolean;
-  /** Deals with the form's file, outside any write. Gives the values that take its place. */
-  upload?(file: Upload, id: string): Promise<FormValues>;
+  /** Deals with each of the form's files, outside any write. Gives the values that take its place. */
+  upload?(file: Upload, id: string, field: string): Promise<FormValues>;
   /** Left out, that of a photo. */
   maxUploadBytes?: number;
   /** Slow work that must not hold up other writes, such as hashing. `run` gets what it gives. */
@@ -134,12 +134,13 @@ export function staffAction<Prepared = void>(
       if (!staff) throw new Refusal('UNAUTHORIZED');
       let done: { says: string; leadsTo(): Next | Promise<Next> };
       try {
-        if (request.upload === 'noTurn') throw turnDidNotCome();
-        if (request.upload)
+        for (const [field, file] of request.uploads ?? []) {
+          if (file === 'noTurn') throw turnDidNotCome();
           request.body = {
             ...(request.body as object),
-            ...(await action.upload?.(request.upload, id)),
+            ...(await action.upload?.(file, id, field)),
           };
+        }
         const values = readForm(request.body);
         if (action.isRedraw?.(values)) {
           request.returned = returnedForm(request);

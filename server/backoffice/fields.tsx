@@ -1,4 +1,4 @@
-import { type InputHTMLAttributes, type ReactElement, use, useId } from 'react';
+import { type InputHTMLAttributes, type ReactElement, type ReactNode, use, useId } from 'react';
 
 import { type FieldCode, isFieldCode } from '@contract/errors';
 
@@ -119,6 +119,32 @@ export function Checkbox({ name, label }: FieldProps): ReactElement {
       <input type="checkbox" name={name} defaultChecked={values[name] === 'on'} />
       {label}
     </label>
+  );
+}
+
+/** Any number of `options`, which are labels by value. */
+export function Checkboxes(
+  props: FieldProps & { options: Record<string, ReactNode> },
+): ReactElement {
+  const { name, label, hint, options } = props;
+  const { values, errors } = use(CurrentForm);
+  const note = errors[name] ?? hint;
+  return (
+    <fieldset className="choices">
+      <legend>{label}</legend>
+      {Object.entries(options).map(([value, text]) => (
+        <label key={value} className="radio checkbox">
+          <input
+            type="checkbox"
+            name={name}
+            value={value}
+            defaultChecked={allValues(values, name).includes(value)}
+          />
+          <span>{text}</span>
+        </label>
+      ))}
+      {note && <small>{note}</small>}
+    </fieldset>
   );
 }
 

@@ -1,6 +1,7 @@
 // Runs in the staff's browser. Every page works without it.
 
 import { keepLive } from './browser/live-parts';
+import { startRecorder } from './browser/recorder';
 import { startTabs } from './browser/tabs';
 import { keepUnsentForms } from './browser/unsent-forms';
 
@@ -19,10 +20,21 @@ function startPage(): void {
   document.querySelectorAll<HTMLInputElement>('input[name=token]').forEach(takeTokenFromLink);
   document.querySelectorAll<HTMLElement>('.tabs').forEach(startTabs);
   document.querySelectorAll<HTMLElement>('[data-live]').forEach(keepLive);
+  document.querySelectorAll<HTMLElement>('[data-recorder]').forEach(startRecorder);
 }
 
 startPage();
 keepUnsentForms(startPage);
+
+// A player's error does not bubble.
+addEventListener(
+  'error',
+  ({ target }) => {
+    if (target instanceof HTMLAudioElement)
+      target.parentElement?.querySelector('.unplayable')?.removeAttribute('hidden');
+  },
+  true,
+);
 
 // A page that answered a post, such as an import's preview, would be asked for with that post again
 // on Back. So once it is left, its place in the history becomes the page that the form was on.

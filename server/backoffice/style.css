@@ -667,3 +667,25 @@ label.radio.checkbox {
 .details-grid > :has([name='emergencyName']) {
   grid-column-start: 1;
 }
+
+.message .tapped {
+  font-weight: 600;
+}
+.message audio,
+.recorder audio:not([hidden]) {
+  display: block;
+  width: min(100%, 20rem);
+}
+.as-shown {
+  margin: 0;
+}
+details.as-shown > summary:not([role]) {
+  width: fit-content;
+  margin: 0;
+  padding-block: 0.35rem;
+  color: var(--pico-muted-color);
+  font-size: 0.875rem;
+}
+.facts .notice {
+  margin: 0.25rem 0 0;
+}

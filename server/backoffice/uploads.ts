@@ -12,6 +12,9 @@ import { MAX_FIELDS } from './form-state';
 // Room for a course with hundreds of sessions, in a script that takes nine bytes a letter here.
 const FORM_LIMIT_BYTES = 1024 * 1024;
 
+/** A reply's photo and voice note. */
+const MOST_FILES = 2;
+
 export type Upload = Buffer | 'tooLarge';
 
 declare module 'fastify' {
@@ -19,8 +22,8 @@ declare module 'fastify' {
     maxUploadBytes?: number;
   }
   interface FastifyRequest {
-    /** The file that came with a staff member's form. Its name is the value of its field. */
-    upload: Upload | 'noTurn' | null;
+    /** The files that came with a staff member's form, by field. A file's name is its field's value. */
+    uploads: Map<string, Upload | 'noTurn'> | null;
   }
 }
 
@@ -39,9 +42,10 @@ async function readFields(_request: FastifyRequest, body: Buffer): Promise<unkno
 /** Without a turn, the text is read and the file is not kept. */
 async function readParts(request: FastifyRequest, hasTurn: boolean): Promise<void> {
   const values = new Map<string, string[]>();
+  const uploads = (request.uploads = new Map());
   let bytes = 0;
   const { maxUploadBytes: fileSize = MAX_PHOTO_MB * 1e6 } = request.routeOptions.config;
-  const limits = { files: 1, fileSize, fieldSize: FORM_LIMIT_BYTES, parts: MAX_FIELDS };
+  const limits = { files: MOST_FILES, fileSize, fieldSize: FORM_LIMIT_BYTES, parts: MAX_FIELDS };
   for await (const part of request.parts({ limits })) {
     const value = part.type === 'file' ? part.filename : String(part.value);
     bytes += Buffer.byteLength(value) + part.fieldname.length;
@@ -50,10 +54,10 @@ async function readParts(request: FastifyRequest, hasTurn: boolean): Promise<voi
     if (part.type !== 'file') continue;
     if (value && hasTurn) {
       const file = Buffer.concat(await part.file.toArray());
-      request.upload = part.file.truncated ? 'tooLarge' : file;
+      uploads.set(part.fieldname, part.file.truncated ? 'tooLarge' : file);
     } else {
       await finished(part.file.resume());
-      if (value) request.upload = 'noTurn';
+      if (value) uploads.set(part.fieldname, 'noTurn');
     }
   }
   request.body = Object.fromEntries(
@@ -70,7 +74,7 @@ export async function acceptForms(staff: FastifyInstance): Promise<void> {
     readFields,
   );
   await staff.register(multipart, { throwFileSizeLimit: false });
-  staff.decorateRequest('upload', null);
+  staff.decorateRequest('uploads', null);
   const takeTurn = uploadTurns(staff);
   staff.addHook('preValidation', async (request) => {
     if (!request.isMultipart()) return;

@@ -10,7 +10,7 @@ import { membershipRoutes } from '../features/membership/routes';
 import { noticeRoutes, pushRoutes } from '../features/notices/routes';
 import { pictureRoutes } from '../features/pictures/routes';
 import { scheduleRoutes } from '../features/schedule/routes';
-import { ticketPhotoRoutes } from '../features/support/photo-routes';
+import { attachmentRoutes } from '../features/support/attachment-routes';
 import { guardWithPin, pinRoutes } from '../features/support/pin-routes';
 import { supportRoutes } from '../features/support/routes';
 import type { Context } from '../platform/context';
@@ -66,6 +66,6 @@ export async function apiRoutes(scope: FastifyInstance, ctx: Context): Promise<v
     noticeRoutes(guarded, ctx);
     pinRoutes(guarded, ctx);
     supportRoutes(guarded, ctx);
-    await guarded.register(async (photos: Api) => ticketPhotoRoutes(photos, ctx));
+    await guarded.register(async (uploads: Api) => attachmentRoutes(uploads, ctx));
   });
 }

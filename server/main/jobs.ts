@@ -12,7 +12,7 @@ import { remindOfTomorrow } from '../features/schedule/jobs';
 import { readNewsToPush } from '../features/schedule/news';
 import { staffLinkJob } from '../features/staff/jobs';
 import { dutyMailJob, dutyRepeatJob, escalationJob, repeatAlerts } from '../features/support/jobs';
-import { deleteUnsentPhotos } from '../features/support/photos';
+import { deleteUnsentAttachments } from '../features/support/attachments';
 import { bringBackWhatIsDue } from '../features/support/queue';
 import { deleteExpired } from '../platform/db/expired';
 import type { Lane, Sweep } from '../platform/jobs/jobs';
@@ -73,5 +73,5 @@ export const SWEEPS: Sweep[] = [
   deleteUnusedPictures,
   repeatAlerts,
   bringBackWhatIsDue,
-  deleteUnsentPhotos,
+  deleteUnsentAttachments,
 ];

@@ -42,6 +42,7 @@ export async function staffPages(
     connectSrc: ["'self'"],
     styleSrc: ["'self'"],
     imgSrc: ["'self'", 'data:'],
+    mediaSrc: ["'self'", 'blob:'],
   });
   staff.setNotFoundHandler(refuseUnknown);
   guardStaffPages(staff, ctx, origins);

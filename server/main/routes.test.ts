@@ -5,6 +5,7 @@ import { STAFF_ROLES } from '../platform/db/tables';
 import { DAY, PIN, TICKET } from '../testing/client';
 import { refusal, serverForEachTest } from '../testing/harness';
 import { smallPhoto } from '../testing/photos';
+import { sampleRecording } from '../testing/recordings';
 import { oneOfEach, routeTable } from '../testing/route-table';
 
 // These tests walk the server's own route table, so a new route cannot escape them.
@@ -53,6 +54,8 @@ function lowestRoleFor(url) {
     : 'coordinator';
 }
 
+const HER_WORDS = [TICKET.subject, TICKET.description, 'PapersKept', 'passport', 'Passport'];
+
 let owner;
 let ids;
 
@@ -61,9 +64,9 @@ beforeEach(async () => void ({ owner, ids } = await oneOfEach(server)));
 const table = (prefix?) => routeTable(server, ids, prefix);
 
 async function callApi({ method, path }, person, body?) {
-  body ??= path.endsWith('/photos')
-    ? await smallPhoto()
-    : JSON.stringify({ body: 'Hello', messageId: ids.messages });
+  if (path.endsWith('/photos')) body ??= await smallPhoto();
+  if (path.endsWith('/voice')) body ??= sampleRecording();
+  body ??= JSON.stringify({ body: 'Hello', messageId: ids.messages });
   const headers = {
     'content-type': 'application/json',
     ...(person && { authorization: `Bearer ${person.accessToken}` }),
@@ -112,13 +115,16 @@ test('every record of hers is a 404 to another user, and appears in none of that
 
 test('with a PIN and no unlock, no route gives a word of a ticket, or that there is one', async () => {
   const other = await server.worker();
-  await server.staff.must(`/tickets/${ids.tickets}/reply`, { body: 'We can help' });
+  await server.staff.must(`/tickets/${ids.tickets}/reply`, {
+    body: 'We can help',
+    phrase: 'AreYouSafe',
+  });
   for (const person of [owner, other]) await person.put('/me/pin', { pin: PIN });
   const stored = () => Promise.all(['tickets', 'ticketMessages'].map(server.rows));
   const before = await stored();
   for (const route of table('/api')) {
     const [hers, theirs] = [await callApi(route, owner), await callApi(route, other)];
-    for (const secret of [ids.tickets, TICKET.subject, TICKET.description, 'We can', 'TicketReply'])
+    for (const secret of [ids.tickets, ...HER_WORDS, 'We can', 'AreYouSafe', 'TicketReply'])
       expect([route.name, hers.text.includes(secret)]).toEqual([route.name, false]);
     if (!route.url.includes('tickets')) continue;
     expect([route.name, hers.status, hers.text]).toEqual([route.name, theirs.status, theirs.text]);
@@ -164,7 +170,7 @@ test.each(STAFF_ROLES)('a %s reaches what her role allows, and no more', async (
     if (status >= 500) crashes.push(`${route.name} ${status}`);
     expect([route.name, status === 403]).toEqual([route.name, isBelow(lowestRoleFor(route.url))]);
     if (!isBelow('caseworker')) continue;
-    for (const secret of [ids.tickets, TICKET.subject, TICKET.description, 'Secret note'])
+    for (const secret of [ids.tickets, ...HER_WORDS, 'Secret note'])
       expect(text).not.toContain(secret);
     expect(`${status === 403 || route.name} ${text}`).not.toMatch(/ticket|\bPIN\b/i);
     if (isBelow('coordinator'))

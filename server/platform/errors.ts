@@ -20,7 +20,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   TOO_LATE: 'It is too late for this.',
   NOT_ALLOWED: 'This is not possible now.',
   TOO_LARGE:
-    'This is too large: the limit is 64 KiB, 10 MB for a ticket’s photo, or 1 MiB for a staff form’s text.',
+    'This is too large: the limit is 64 KiB, 10 MB for a ticket’s photo, or 1 MiB for a voice note or a staff form’s text.',
   VALIDATION: 'Some fields need correcting.',
   RATE_LIMITED: 'Too many tries. Wait a while and try again.',
   INTERNAL: 'Something went wrong on our side.',
@@ -51,6 +51,9 @@ export class Refusal extends Error {
     return retryAfterSeconds ? { 'retry-after': retryAfterSeconds } : {};
   }
 }
+
+/** An upload that cannot be taken. Its message is for whoever chose the file. */
+export class UnusableFile extends Error {}
 
 /** Something the operator must put right. Commands print its message and no stack. */
 export class SetupError extends Error {}

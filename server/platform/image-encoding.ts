@@ -1,19 +1,18 @@
 import type { Sharp } from 'sharp';
 
+import { type Size, withinArea } from '@contract/pictures';
+
 /** Tried in turn, until the picture is small enough. */
 const QUALITIES = [78, 64, 50, 36, 22, 8, 1];
-const WHOLE = { fit: 'inside', withoutEnlargement: true } as const;
 
 /** The decoder's exit code for a picture that is damaged. */
 export const UNREADABLE = 65;
 
-export interface Frame {
-  width: number;
-  height: number;
-  bytes: number;
-  /** For a photo that may be evidence: nothing is cropped, and any program can open it. */
-  isWhole?: boolean;
-}
+/**
+ * A size is filled by cropping. An area is for a photo that may be evidence: nothing is cropped, and
+ * any program can open it.
+ */
+export type Frame = (Size | { pixels: number }) & { bytes: number };
 
 export async function loadSharp(): Promise<typeof import('sharp').default> {
   // On first use, since it holds 20 MB.
@@ -44,13 +43,12 @@ export async function encode(
   return encoded;
 }
 
-export async function fillFrame(
-  photo: Buffer,
-  { bytes, isWhole, ...size }: Frame,
-): Promise<Buffer> {
+export async function fillFrame(photo: Buffer, { bytes, ...frame }: Frame): Promise<Buffer> {
   const sharp = await loadSharp();
   // Phones write small faults into sound photos, which by default would be refused.
   const upright = sharp(photo, { failOn: 'truncated' }).rotate().flatten({ background: '#fff' });
-  const fitted = upright.resize({ ...size, ...(isWhole ? WHOLE : { position: 'attention' }) });
-  return encode(fitted, bytes, isWhole ? 'jpeg' : 'webp');
+  if (!('pixels' in frame))
+    return encode(upright.resize({ ...frame, position: 'attention' }), bytes);
+  const size = withinArea((await upright.metadata()).autoOrient, frame.pixels);
+  return encode(upright.resize({ ...size, fit: 'fill' }), bytes, 'jpeg');
 }

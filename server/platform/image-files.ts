@@ -1,10 +1,9 @@
 // What is checked in a file's bytes. The decoder can spend gigabytes or minutes on a header alone.
 
-/** Its message is for whoever chose the file. */
-export class UnusableImage extends Error {}
+import { UnusableFile } from './errors';
 
-export function notAPhoto(): UnusableImage {
-  return new UnusableImage(
+export function notAPhoto(): UnusableFile {
+  return new UnusableFile(
     'This file is not a picture, or it is damaged. Choose a JPEG, PNG or WebP.',
   );
 }
@@ -57,7 +56,7 @@ const WEBP_IS_ANIMATED = 0b10;
 function stillWebp(file: Buffer): Buffer {
   const hasFlags = file.toString('latin1', 12, 16) === 'VP8X';
   if (hasFlags && (file[WEBP_FLAGS_AT] ?? 0) & WEBP_IS_ANIMATED)
-    throw new UnusableImage('This is a moving picture. Choose a still one.');
+    throw new UnusableFile('This is a moving picture. Choose a still one.');
   return file;
 }
 
@@ -68,6 +67,6 @@ export function plainPicture(file: Buffer): Buffer {
   if (start.startsWith(PNG_SIGNATURE)) return plainPng(file);
   if (/^RIFF.{4}WEBP/s.test(start)) return stillWebp(file);
   if (/^.{4}ftyp(hei|hev|mif)/s.test(start))
-    throw new UnusableImage('This is a HEIC picture, which cannot be read. Save it as a JPEG.');
+    throw new UnusableFile('This is a HEIC picture, which cannot be read. Save it as a JPEG.');
   throw notAPhoto();
 }

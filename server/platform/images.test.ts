@@ -6,8 +6,8 @@ import { phonePhoto, plainImage, PNG_HEADER_END, pngChunk, pngClaiming } from '.
 import { plainPicture } from './image-files';
 import { fillFrames } from './images';
 
-const WHOLE = { width: 100, height: 100, bytes: 10_000, isWhole: true };
-const CROPPED = { ...WHOLE, isWhole: false };
+const WHOLE = { pixels: 10_000, bytes: 10_000 };
+const CROPPED = { width: 100, height: 100, bytes: 10_000 };
 
 const outcome = async (file, frame = WHOLE) =>
   fillFrames(await file, [frame]).then(
@@ -25,12 +25,11 @@ const KINDS = {
 
 test.each([
   ['camera', 10_000, 6500, '65 megapixels'],
-  ['camera', 10, 16_384, '16,384 pixels a side'],
+  ['camera', 10, 16_384, '16,384 down'],
   ['progressive', 4250, 4000, '17 megapixels'],
   ['png', 4250, 4000, '17 megapixels'],
-  ['webp', 10, 8192, '8,192 pixels a side'],
+  ['png', 10, 16_384, '16,384 down'],
   ['16-bit', 3000, 2000, '6 megapixels'],
-  ['16-bit', 10, 4096, '4,096 pixels a side'],
 ])(
   'a %s picture of %i by %i is taken, and none with a row more',
   async (kind, width, height, limit) => {
@@ -39,6 +38,16 @@ test.each([
     expect(await withRows(height + 1)).toContain(limit);
   },
 );
+
+test.each([
+  ['camera', 16_384],
+  ['webp', 8192],
+  ['16-bit', 4096],
+])('a %s picture may be %i pixels across, and no more', async (kind, width) => {
+  const withColumns = (columns) => outcome(KINDS[kind](plainImage(columns, 10)).toBuffer());
+  expect(await withColumns(width)).toBe('taken');
+  expect(await withColumns(width + 1)).toContain(`${width.toLocaleString('en')} pixels across`);
+});
 
 test('a picture is refused from its header', async () => {
   expect(await outcome(pngClaiming(8000, 8000))).toContain('too large');

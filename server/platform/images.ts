@@ -6,20 +6,22 @@ import { promisify } from 'node:util';
 import pLimit from 'p-limit';
 import type { Metadata } from 'sharp';
 
-import { SetupError } from './errors';
+import { SetupError, UnusableFile } from './errors';
 import { encode, type Frame, loadSharp, UNREADABLE } from './image-encoding';
-import { notAPhoto, plainPicture, UnusableImage } from './image-files';
+import { notAPhoto, plainPicture } from './image-files';
 import { sha256 } from './secrets';
 import { charityFile, type CharitySettings } from './settings';
 
 export const MAX_PHOTO_MB = 15;
 /** The most that keeps decoding to about 120 MB. Only a camera's kind of JPEG is shrunk as it is read. */
 const SIZE_LIMITS = {
-  camera: { megapixels: 65, side: 16_384 },
+  camera: { megapixels: 65, across: 16_384 },
   /** With 16 bits a colour, as an iPhone's screenshots, or in printers' inks. */
-  deep: { megapixels: 6, side: 4096 },
-  other: { megapixels: 17, side: 8192 },
+  deep: { megapixels: 6, across: 4096 },
+  other: { megapixels: 17, across: 8192 },
 };
+/** A long screenshot is tall. It is a wide picture that takes memory, as it is read in rows. */
+const MOST_PIXELS_DOWN = 16_384;
 /** A strip would be enlarged to a huge length before it is cropped. */
 const LONGEST_CROPPED_RATIO = 10;
 /** More than any photo from the app. */
@@ -40,14 +42,14 @@ function kindOf({ format, isProgressive, depth, space }: Metadata): keyof typeof
 function refuseIfOversized(header: Metadata, frames: Frame[]): void {
   const { width, height } = header;
   const [long, short] = [Math.max(width, height), Math.min(width, height)];
-  const { megapixels, side } = SIZE_LIMITS[kindOf(header)];
-  if (width * height > megapixels * 1e6 || long > side) {
-    throw new UnusableImage(
-      `This picture is too large: the limit for its kind is ${megapixels} megapixels, and ${side.toLocaleString('en')} pixels a side. Save a smaller copy.`,
+  const { megapixels, across } = SIZE_LIMITS[kindOf(header)];
+  if (width * height > megapixels * 1e6 || width > across || height > MOST_PIXELS_DOWN) {
+    throw new UnusableFile(
+      `This picture is too large: the limit for its kind is ${megapixels} megapixels, ${across.toLocaleString('en')} pixels across and ${MOST_PIXELS_DOWN.toLocaleString('en')} down. Save a smaller copy.`,
     );
   }
-  if (long > short * LONGEST_CROPPED_RATIO && frames.some(({ isWhole }) => !isWhole))
-    throw new UnusableImage('This picture is too narrow to be cropped. Choose another.');
+  if (long > short * LONGEST_CROPPED_RATIO && frames.some((frame) => 'width' in frame))
+    throw new UnusableFile('This picture is too narrow to be cropped. Choose another.');
 }
 
 /** In a process of its own, which gives all its memory back, can be stopped, and crashes alone. */
@@ -65,8 +67,7 @@ async function decode(photo: Buffer, frame: Frame): Promise<Buffer> {
     return (await running).stdout;
   } catch (error) {
     const { code, killed } = error as ExecFileException;
-    if (killed)
-      throw new UnusableImage('This picture takes too long to read. Save a smaller copy.');
+    if (killed) throw new UnusableFile('This picture takes too long to read. Save a smaller copy.');
     throw code === UNREADABLE ? notAPhoto() : error;
   }
 }

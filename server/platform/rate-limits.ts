@@ -22,8 +22,9 @@ const RATE_LIMITS = {
   allWrongCodes: { max: 1000, windowMs: 15 * MINUTE_MS },
   ticket: { max: 60, windowMs: HOUR_MS },
   reply: { max: 300, windowMs: HOUR_MS },
-  // Apart from replies, so that photos never use up her words.
+  // Apart from replies, so that these never use up her words.
   photo: { max: 100, windowMs: HOUR_MS },
+  voice: { max: 100, windowMs: HOUR_MS },
 } as const;
 
 export type Limit = keyof typeof RATE_LIMITS;

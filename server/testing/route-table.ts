@@ -24,7 +24,7 @@ export async function oneOfEach(server) {
     }),
     bookings: (await owner.post(`/activities/${activities}/bookings`)).body.id,
     enrollments: (await owner.post(`/courses/${courses}/enrollments`)).body.id,
-    tickets: (await owner.post('/me/tickets', TICKET)).body.id,
+    tickets: (await owner.post('/me/tickets', { ...TICKET, problems: ['PapersKept'] })).body.id,
   };
   ids.messages = (await owner.post(`/tickets/${ids.tickets}/messages`, { body: 'Hello' })).body.id;
   await server.staff.must(`/activities/${activities}/message`, { body: 'Hello' });
@@ -40,10 +40,12 @@ export async function oneOfEach(server) {
     thumbnail: bytes,
     cover: bytes,
   };
-  const photo = { id: (ids.photos = ids.tickets), ticketId: ids.tickets, bytes };
+  const attachments = Object.entries({ photos: 'image/jpeg', voice: 'audio/webm' }).map(
+    ([path, type]) => ({ id: (ids[path] = randomUUID()), ticketId: ids.tickets, type, bytes }),
+  );
   await server.ctx.db.write(async (trx) => {
     await trx.insertInto('pictures').values(picture).execute();
-    await trx.insertInto('ticketPhotos').values(photo).execute();
+    await trx.insertInto('attachments').values(attachments).execute();
   });
   return { owner, ids };
 }

@@ -51,6 +51,19 @@ export async function dropResetLinks(trx: Trx, profileIds: string[]): Promise<vo
   await trx.deleteFrom('resetTokens').where(isIn('profileId', profileIds)).execute();
 }
 
+export async function notePhoneChange(
+  trx: Trx,
+  profileIds: string[],
+  phoneChangedBy: ProfileRow['phoneChangedBy'],
+  phoneChangedAt: Instant,
+): Promise<void> {
+  await trx
+    .updateTable('profiles')
+    .set({ phoneChangedAt, phoneChangedBy })
+    .where(isIn('id', profileIds))
+    .execute();
+}
+
 export async function refuseTakenEmail(
   db: Reader,
   email: string,
@@ -155,6 +168,9 @@ export async function changeProfile(
     }
     const searchName = details.fullName && searchable(details.fullName);
     const changes = { ...details, email: newEmail, searchName };
+    const { phone } = await getProfileRow(trx, id);
+    if (phone && details.phone && details.phone !== phone)
+      await notePhoneChange(trx, [id], 'app', ctx.now());
     if (Object.values(changes).some(Boolean)) {
       await trx.updateTable('profiles').set(changes).where('id', '=', id).execute();
     }

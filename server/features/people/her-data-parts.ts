@@ -4,6 +4,7 @@ import { wordNotice } from '@contract/notice-wording';
 import { showDate, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
+import type { TypedBytes } from '../../platform/http/ranges';
 import { getProfileRow } from '../accounts/service';
 import { getMembershipFile } from '../membership/history';
 import {
@@ -16,10 +17,11 @@ import {
 import { voiceOf } from '../notices/push-text';
 import { listNotices } from '../notices/service';
 import { wordAction } from '../staff/log-words';
+import { getAttachment } from '../support/attachments';
 import { type CaseFile, getCaseFile } from '../support/casework';
-import { getPhoto } from '../support/photos';
+import { CONTACT_WISHES } from '../support/reaching-her';
 import { listTickets } from '../support/service';
-import { CONTACT_WISHES } from '../support/ticket-forms';
+import { inWords } from '../support/thread';
 import { COMEBACKS, STATUSES } from '../support/ticket-list';
 import { FIELDS, PERSON_FIELDS, showField } from './fields';
 import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
@@ -30,8 +32,8 @@ import { getRecord } from './records';
 const ALL = { limit: Number.MAX_SAFE_INTEGER, offset: 0 };
 const WRITERS = { User: 'Her', Staff: 'Staff', note: 'Staff, as a private note' };
 
-/** Values by their labels. A buffer is a photo. */
-export type Entry = Record<string, string | boolean | Buffer | null | undefined>;
+/** Values by their labels. */
+export type Entry = Record<string, string | boolean | TypedBytes | null | undefined>;
 export type Part = [title: string, entries: Entry[] | AsyncIterable<Entry>];
 
 type Gatherer = (ctx: Context, profileId: string, time: ShowTime) => Promise<Part[]>;
@@ -46,6 +48,7 @@ const details: Gatherer = async (ctx, profileId, time) => {
   const account = {
     'On record since': time(profile.createdAt),
     'Gave her consent': time(profile.consentedAt),
+    'Her number last changed': time(profile.phoneChangedAt ?? null),
     'Has a password': profile.passwordHash !== null,
     'Has a PIN': profile.pinHash !== null,
     'Wrong PINs in a row': profile.pinFailures > 0 ? String(profile.pinFailures) : null,
@@ -114,7 +117,7 @@ const programme: Gatherer = async ({ db: { read: db } }, profileId, time) => {
   ];
 };
 
-/** Each photo is read only when its turn comes. */
+/** Each attachment is read only when its turn comes. */
 async function* ticketEntries(
   db: Reader,
   facts: Entry,
@@ -122,13 +125,17 @@ async function* ticketEntries(
   time: ShowTime,
 ): AsyncGenerator<Entry> {
   yield facts;
-  for (const { kind, staffName, at, body, photoId } of thread) {
+  for (const entry of thread) {
+    const { kind, staffName, at, attachmentId: id, attachmentKind } = entry;
     yield {
       From: WRITERS[kind],
       Name: staffName,
       When: time(at),
-      Text: body,
-      Photo: photoId && (await getPhoto(db, { id: photoId, ticketId: ticket.id })),
+      Text: inWords(entry, ticket),
+      Attached:
+        id &&
+        attachmentKind &&
+        (await getAttachment(db, { id, ticketId: ticket.id, kind: attachmentKind })),
     };
   }
 }
@@ -142,6 +149,8 @@ async function* tickets(ctx: Context, profileId: string, time: ShowTime): AsyncG
       Category: ticket.category,
       Urgency: ticket.urgency,
       'Contact her by': CONTACT_WISHES[ticket.contactMethod],
+      'Safe times': ticket.safeTimes?.join(', '),
+      'Her number then': ticket.phoneThen,
       Status: STATUSES[ticket.status].name,
       'Shown in her app': !ticket.hidden,
       Opened: time(ticket.createdAt),

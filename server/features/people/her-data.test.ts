@@ -38,7 +38,7 @@ test('her data is made as it is sent, a photo at a time, and is whole', async ()
     photos.push(/base64,([^"]*)/.exec(piece)[1].slice(0, 4));
     await server.ctx.db.write((trx) =>
       trx
-        .updateTable('ticketPhotos')
+        .updateTable('attachments')
         .set({ bytes: Buffer.from('new') })
         .execute(),
     );

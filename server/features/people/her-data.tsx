@@ -16,7 +16,12 @@ const HEAD = `<meta charset="utf-8"><meta name="viewport" content="width=device-
 function Value({ value }: { value: Entry[string] }): ReactNode {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'string' || !value) return value;
-  return <img alt="Photo" src={`data:image/jpeg;base64,${value.toString('base64')}`} />;
+  const src = `data:${value.type};base64,${value.bytes.toString('base64')}`;
+  return value.type.startsWith('image/') ? (
+    <img alt="Photo" src={src} />
+  ) : (
+    <audio controls src={src} />
+  );
 }
 
 function Facts({ entry }: { entry: Entry }): ReactElement {
@@ -36,7 +41,7 @@ function Facts({ entry }: { entry: Entry }): ReactElement {
 
 /**
  * All that is held about her, as one page that needs nothing else to open or print. It is made an
- * entry at a time, as it is sent, so that her photos are never in memory together.
+ * entry at a time, as it is sent, so that her attachments are never in memory together.
  */
 export async function* herData(ctx: Context, profileId: string): AsyncGenerator<string> {
   const { name: charity, timeZone: zone } = ctx.charity;

@@ -95,7 +95,7 @@ describe('erasure', () => {
     await server.staff.must(`/tickets/${ticket.id}/note`, { body: 'Erasable note' });
     await server.staff.must(`/people/${her.id}/tickets`, { ...TICKET, subject: 'Erasable case' });
     await her.post(`/tickets/${ticket.id}/photos`, await smallPhoto());
-    const [photo] = await server.rows('ticketPhotos');
+    const [photo] = await server.rows('attachments');
     const traces = [
       Buffer.from(photo.bytes).subarray(-40),
       'Erasable',

@@ -9,7 +9,7 @@ import type { Term } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
 import { inSteps } from '../../platform/in-steps';
 import { searchable } from '../accounts/search-name';
-import { dropResetLinks } from '../accounts/service';
+import { dropResetLinks, notePhoneChange } from '../accounts/service';
 import { type Decided, saveDecisions } from '../membership/history';
 import { hasNumberIn, reserveMemberNos, takeMemberNos } from '../membership/numbers';
 import { APPLIED_DETAILS, NO_MEMBERSHIP, readStates, settledWith } from '../membership/state';
@@ -73,6 +73,16 @@ async function saveDetails(ctx: Hub, trx: Trx, people: Identified[]): Promise<vo
       Object.fromEntries(replaced.map((field) => [field, changes[field]])),
     );
   }
+  const redialled = people.filter(
+    ({ before, changes }) => before?.phone && 'phone' in changes && changes.phone !== before.phone,
+  );
+  if (redialled.length > 0)
+    await notePhoneChange(
+      trx,
+      redialled.map(({ id }) => id),
+      'staff',
+      ctx.now(),
+    );
   // Whoever reads the old mailbox must not keep a way in.
   await dropResetLinks(
     trx,

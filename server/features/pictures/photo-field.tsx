@@ -9,7 +9,7 @@ import { FormCheck } from '../../backoffice/form-check';
 import { CurrentForm, firstValue } from '../../backoffice/form-state';
 import { editable, type Shown } from '../../backoffice/shown';
 import type { Context } from '../../platform/context';
-import { UnusableImage } from '../../platform/image-files';
+import { UnusableFile } from '../../platform/errors';
 import { MAX_PHOTO_MB } from '../../platform/images';
 import { storePhoto } from './service';
 
@@ -20,10 +20,10 @@ export function photoUpload(
   return async (file, id) => {
     try {
       if (file === 'tooLarge')
-        throw new UnusableImage(`This file is too large: the limit is ${MAX_PHOTO_MB} MB.`);
+        throw new UnusableFile(`This file is too large: the limit is ${MAX_PHOTO_MB} MB.`);
       return { pictureId: await store(file, id), photo: '', removePhoto: '' };
     } catch (error) {
-      if (error instanceof UnusableImage) return { photo: '', _photoProblem: error.message };
+      if (error instanceof UnusableFile) return { photo: '', _photoProblem: error.message };
       throw error;
     }
   };

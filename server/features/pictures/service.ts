@@ -35,16 +35,12 @@ export async function getPicture(db: Reader, id: string, size: PhotoSize): Promi
   )[size];
 }
 
-export function photoIsGone(): Refusal {
-  return invalid({ photo: 'This photo is no longer here. Choose it again, or remove it.' });
-}
-
 export async function requirePicture(db: Reader, id: string | null): Promise<void> {
   if (
     id &&
     !(await db.selectFrom('pictures').select('id').where('id', '=', id).executeTakeFirst())
   ) {
-    throw photoIsGone();
+    throw invalid({ photo: 'This photo is no longer here. Choose it again, or remove it.' });
   }
 }
 

@@ -51,6 +51,7 @@ const WORDS: Record<string, string> = {
   'people.export': 'Exported people',
   'pin.clear': 'Cleared her PIN',
   'photo.open': 'Opened a ticket’s photo',
+  'voice.open': 'Played a ticket’s voice note',
   'ticket.create': 'Opened a case',
   'ticket.open': 'Read a ticket',
   'ticket.reply': 'Replied to a ticket',

@@ -1,4 +1,5 @@
 import type { Instant } from '@contract/dates';
+import type { Phrase } from '@contract/phrases';
 import type { NewTicket } from '@contract/support';
 
 import { log } from '../../backoffice/log';
@@ -8,14 +9,17 @@ import type { Reader, Trx } from '../../platform/db/database';
 import { nextSequence } from '../../platform/db/sequence';
 import type { TicketRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
+import type { TypedBytes } from '../../platform/http/ranges';
 import { getProfileRow, hasAccount } from '../accounts/service';
 import { tell } from '../notices/tell';
+import { type AttachmentName, getAttachment } from './attachments';
+import { questionOf, type Standing, standingOf } from './her-answers';
 import { endAlert } from './her-messages';
 import { newTicketRow } from './new-ticket';
-import { getPhoto } from './photos';
 import { bringBack, caseworkers } from './queue';
 import {
   appendMessage,
+  type Content,
   type FullTicket,
   getTicketRow,
   isInQueue,
@@ -27,14 +31,15 @@ import {
   updateTicket,
 } from './tickets';
 
-export interface CaseEntry {
+export interface CaseEntry extends Content {
   /** Names it on the page. */
   key: string;
   kind: 'User' | 'Staff' | 'note';
   body: string;
   at: Instant;
   staffName?: string | null;
-  photoId?: string | null;
+  /** The question that it answers. */
+  question?: Phrase;
   /** A message of hers that no caseworker has been shown. */
   isUnread?: boolean;
 }
@@ -43,6 +48,7 @@ export interface CaseFile {
   ticket: FullTicket;
   /** The description, messages and notes, in order. */
   thread: CaseEntry[];
+  standing: Standing;
 }
 
 /** Who acts on which ticket. */
@@ -54,10 +60,12 @@ export interface Acting {
 
 export async function getCaseFile(db: Reader, id: string, now: Instant): Promise<CaseFile> {
   const row = await getTicketRow(db, id);
+  const [ticket, sent] = [toTicket(row, now), await listMessages(db, { ticketId: id })];
   const messages: CaseEntry[] = [
     { key: 'm0', kind: row.openedBy ? 'Staff' : 'User', body: row.description, at: row.createdAt },
-    ...(await listMessages(db, { ticketId: id })).map((message) => ({
+    ...sent.map((message) => ({
       ...message,
+      question: questionOf(message, sent),
       key: `m${message.sequence}`,
       kind: message.author,
       at: message.sentAt,
@@ -80,7 +88,8 @@ export async function getCaseFile(db: Reader, id: string, now: Instant): Promise
     staffName: nameOf(note),
   }));
   return {
-    ticket: toTicket(row, now),
+    ticket,
+    standing: standingOf(ticket, sent),
     thread: [...messages, ...noted].sort((a, b) => Date.parse(a.at) - Date.parse(b.at)),
   };
 }
@@ -98,19 +107,19 @@ export function openCaseFile(ctx: Context, id: string, staffId: string): Promise
   );
 }
 
-export function openPhoto(
+export function openAttachment(
   ctx: Context,
-  which: { id: string; ticketId: string },
+  which: AttachmentName,
   staffId: string,
-): Promise<Buffer> {
+): Promise<TypedBytes> {
   return readAndMark(
     ctx,
-    (db) => getPhoto(db, which),
+    (db) => getAttachment(db, which),
     async (trx) => {
       const { profileId } = await getTicketRow(trx, which.ticketId);
       await log(trx, {
         staffId,
-        action: 'photo.open',
+        action: `${which.kind}.open`,
         recordId: which.id,
         profileId,
         at: ctx.now(),
@@ -123,7 +132,7 @@ export function openPhoto(
 export async function replyAsStaff(
   trx: Trx,
   { ticketId, staffId, now }: Acting,
-  { body, photoId = null }: { body: string; photoId?: string | null },
+  ...messages: Content[]
 ): Promise<void> {
   const row = await getTicketRow(trx, ticketId);
   refuseIfClosed(row, now);
@@ -131,7 +140,7 @@ export async function replyAsStaff(
     throw noLongerApplies('This case is not in her app, so a reply cannot reach her.');
   await updateTicket(trx, ticketId, {
     status: 'AwaitingUser',
-    unreadForUser: row.unreadForUser + 1,
+    unreadForUser: row.unreadForUser + messages.length,
     ownerId: row.ownerId ?? staffId,
     unansweredSince: now,
     cameBack: null,
@@ -139,15 +148,15 @@ export async function replyAsStaff(
     resolvedAt: null,
     updatedAt: now,
   });
-  await appendMessage(trx, {
-    ticketId,
-    author: 'Staff',
-    body,
-    requestHash: null,
-    staffId,
-    photoId,
-    sentAt: now,
-  });
+  for (const message of messages)
+    await appendMessage(trx, {
+      ...message,
+      ticketId,
+      author: 'Staff',
+      requestHash: null,
+      staffId,
+      sentAt: now,
+    });
   await tell(trx, row.profileId, { kind: 'TicketReply', ticketId }, now);
 }
 
@@ -218,7 +227,7 @@ export async function openCase(
   ticket: NewTicket,
   { staffId, now }: Omit<Acting, 'ticketId'>,
 ): Promise<string> {
-  const row = newTicketRow(profileId, ticket, now);
+  const row = newTicketRow(await getProfileRow(trx, profileId), ticket, now);
   await trx
     .insertInto('tickets')
     .values({

@@ -1,5 +1,5 @@
 import type { Instant } from '@contract/dates';
-import type { NewTicket, TicketMessage } from '@contract/support';
+import type { TicketMessage } from '@contract/support';
 
 import type { Reader, Trx } from '../../platform/db/database';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
@@ -7,8 +7,15 @@ import { addJob } from '../../platform/jobs/jobs';
 import { countAttempt } from '../../platform/rate-limits';
 import { sha256 } from '../../platform/secrets';
 import { dutyMailJob } from './jobs';
-import { keepPhoto } from './photos';
-import { appendMessage, isInQueue, refuseIfClosed, toMessage, updateTicket } from './tickets';
+import type { TicketContent } from './problems';
+import {
+  appendMessage,
+  type Content,
+  isInQueue,
+  refuseIfClosed,
+  toMessage,
+  updateTicket,
+} from './tickets';
 
 /** The same key with the same content is a repeat; with other content it is a new request. */
 export function hashRequest(idempotencyKey: string | undefined, content: unknown): string | null {
@@ -66,25 +73,24 @@ export async function findRepeat(
   return earlier && toMessage(earlier);
 }
 
-interface HerMessage extends Pick<MessageRow, 'body' | 'requestHash'> {
+interface HerMessage extends Content, Pick<MessageRow, 'requestHash'> {
   /** What else she changes with it. */
-  changes?: Partial<NewTicket>;
-  photo?: Buffer;
+  changes?: Partial<TicketContent>;
 }
 
 /** A repeat gives the message that is already stored. */
 export async function addHerMessage(
   trx: Trx,
   row: TicketRow,
-  { body, requestHash, changes, photo }: HerMessage,
+  { changes, ...message }: HerMessage,
   now: Instant,
 ): Promise<TicketMessage> {
   const ticketId = row.id;
-  const earlier = await findRepeat(trx, ticketId, requestHash);
+  const earlier = await findRepeat(trx, ticketId, message.requestHash);
   if (earlier) return earlier;
 
   refuseIfClosed(row, now);
-  if (!photo) await countAttempt(trx, 'reply', row.profileId, now);
+  if (!message.attachmentId) await countAttempt(trx, 'reply', row.profileId, now);
   await updateTicket(trx, ticketId, {
     ...changes,
     status: 'Open',
@@ -97,14 +103,5 @@ export async function addHerMessage(
     updatedAt: now,
   });
   await alertDuty(trx, { ...row, ...changes }, now);
-  const photoId = photo ? await keepPhoto(trx, ticketId, photo, now) : null;
-  return appendMessage(trx, {
-    ticketId,
-    author: 'User',
-    body,
-    requestHash,
-    staffId: null,
-    photoId,
-    sentAt: now,
-  });
+  return appendMessage(trx, { ...message, ticketId, author: 'User', staffId: null, sentAt: now });
 }

@@ -39,13 +39,21 @@ test('a sideways photo with a place in it arrives upright, small and without it'
   expect(logged).toContain('photo.open');
 });
 
+test('a long screenshot stays wide enough to read', async () => {
+  const { photoId } = (await send(await plainImage(1080, 9600).png().toBuffer())).body;
+  const { width, height } = await sharp(
+    (await her.get(`${ticket}/photos/${photoId}`)).bytes,
+  ).metadata();
+  expect([width, height]).toEqual([670, 5962]);
+});
+
 test('a photo that is sent again is stored once, and what is no photo is refused', async () => {
   const photo = await smallPhoto();
   const [first, again] = await Promise.all([send(photo, 'one-photo'), send(photo, 'one-photo')]);
   expect([first.status, again.body]).toEqual([201, first.body]);
   expect((await send(Buffer.from('A letter'))).status).toBe(422);
   expect((await her.get(`${ticket}/messages`)).body).toHaveLength(1);
-  expect(await server.rows('ticketPhotos')).toHaveLength(1);
+  expect(await server.rows('attachments')).toHaveLength(1);
 });
 
 const words = async () => [
@@ -69,11 +77,11 @@ test('an account holds 200 photos, on whichever tickets, and words after that', 
   const { ticketId, photoId, sentAt } = (await send(photo)).body;
   const rows = Array.from(
     { length: 198 },
-    (_, n) => `('m${n}', '${ticketId}', ${n + 2}, 'User', '', '${photoId}', '${sentAt}')`,
+    (_, n) => `('m${n}', '${ticketId}', ${n + 2}, 'User', '', '${photoId}', 'photo', '${sentAt}')`,
   );
   await ask(
     await storageOf(server.folder),
-    `insert into "ticketMessages" (id, "ticketId", sequence, author, body, "photoId", "sentAt") values ${rows}`,
+    `insert into "ticketMessages" (id, "ticketId", sequence, author, body, "attachmentId", "attachmentKind", "sentAt") values ${rows}`,
   );
   ticket = `/tickets/${(await her.post('/me/tickets', TICKET)).body.id}`;
   expect((await send(photo)).status).toBe(201);
@@ -94,7 +102,7 @@ test('an account may try 100 photos an hour, which uses up none of her replies',
 
 test('a strip of 2,000,000 by 32 is refused from its header, and one line of a payslip is taken', async () => {
   const { status, body } = await send(await pngClaiming(2_000_000, 32));
-  expect([status, body.message]).toEqual([422, expect.stringContaining('8,192 pixels a side')]);
+  expect([status, body.message]).toEqual([422, expect.stringContaining('8,192 pixels across')]);
   expect((await send(await plainImage(1800, 40).jpeg().toBuffer())).status).toBe(201);
 });
 
@@ -129,8 +137,8 @@ test('a caseworker’s photo outlasts a form that comes back, and is hers only o
 
 test('a photo that was never sent is gone after a day', async () => {
   await server.staff.upload(`${ticket}/reply`, { body: 'x'.repeat(5000) }, await smallPhoto());
-  expect(await server.rows('ticketPhotos')).toHaveLength(1);
+  expect(await server.rows('attachments')).toHaveLength(1);
   server.tick(DAY + 1);
   await server.catchUp();
-  expect(await server.rows('ticketPhotos')).toEqual([]);
+  expect(await server.rows('attachments')).toEqual([]);
 });

@@ -16,8 +16,9 @@ function callerOf({ profileId, sessionId, headers }: FastifyRequest): Caller {
 export function guardWithPin(api: Api, ctx: Context): void {
   api.addHook('onRequest', async (request) => {
     request.isLocked = await isLocked(ctx.db.read, callerOf(request), ctx.now());
-    if (request.isLocked && !request.routeOptions.config.worksLocked)
-      throw new Refusal('PIN_REQUIRED');
+    const { worksLocked } = request.routeOptions.config;
+    if (!request.isLocked || worksLocked === true || (await worksLocked?.(request))) return;
+    throw new Refusal('PIN_REQUIRED');
   });
 }
 

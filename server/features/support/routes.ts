@@ -4,6 +4,8 @@ import { z } from 'zod';
 import { oneOf, problem } from '@contract/fields';
 import {
   messageRecord,
+  phraseInput,
+  picturedTicketInput,
   readUpToInput,
   replyInput,
   ticketInput,
@@ -12,9 +14,9 @@ import {
 
 import type { Context } from '../../platform/context';
 import { WORKS_LOCKED } from '../../platform/http/route-options';
-import { type Api, BY_ID } from '../../platform/http/typed-routes';
+import { type Api, BY_ID, eitherBody } from '../../platform/http/typed-routes';
 import { optional } from '../../platform/optional-field';
-import { createTicket, newTicketRow } from './new-ticket';
+import { createTicket } from './new-ticket';
 import {
   getTicket,
   listTickets,
@@ -22,11 +24,24 @@ import {
   type OwnTicket,
   readThread,
   resolveTicket,
+  sendPhrase,
   sendReply,
 } from './service';
-import { toTicket } from './tickets';
 
 const threadQuery = z.object({ markRead: optional(oneOf(['true', 'false'])) });
+
+const amend = z.boolean(problem('INVALID')).optional();
+const { safe, safeTimes } = picturedTicketInput.shape;
+const ticketBody = eitherBody('problems', {
+  with: picturedTicketInput.extend({ amend }),
+  without: ticketInput.extend({ safe, safeTimes, amend }),
+});
+
+const messageBody = eitherBody('phrase', {
+  // Words that came with a phrase would be lost.
+  with: phraseInput.extend({ body: z.literal('', problem('INVALID')).optional() }),
+  without: replyInput,
+});
 
 export function ownTicket({
   profileId,
@@ -55,24 +70,18 @@ export function supportRoutes(api: Api, ctx: Context): void {
     {
       ...WORKS_LOCKED,
       schema: {
-        body: ticketInput.extend({ amend: z.boolean(problem('INVALID')).optional() }),
+        body: ticketBody,
         response: { 201: ticketRecord },
       },
     },
     async (request, reply) => {
       reply.code(201);
       const { amend, ...ticket } = request.body;
-      const stored = await createTicket(ctx, request.profileId, ticket, {
+      return createTicket(ctx, request.profileId, ticket, {
         amend,
         idempotencyKey: idempotencyKey(request),
+        isLocked: request.isLocked,
       });
-      // A key that was used before would otherwise give back an earlier ticket's words.
-      return request.isLocked
-        ? toTicket(
-            { ...newTicketRow(request.profileId, ticket, ctx.now()), id: stored.id },
-            ctx.now(),
-          )
-        : stored;
     },
   );
 
@@ -101,10 +110,13 @@ export function supportRoutes(api: Api, ctx: Context): void {
 
   api.post(
     '/tickets/:id/messages',
-    { schema: { params: BY_ID, body: replyInput, response: { 201: messageRecord } } },
+    { schema: { params: BY_ID, body: messageBody, response: { 201: messageRecord } } },
     async (request, reply) => {
       reply.code(201);
-      return sendReply(ctx, ownTicket(request), request.body.body, idempotencyKey(request));
+      const [{ body }, own, key] = [request, ownTicket(request), idempotencyKey(request)];
+      return 'phrase' in body
+        ? sendPhrase(ctx, own, body, key)
+        : sendReply(ctx, own, body.body, key);
     },
   );
 

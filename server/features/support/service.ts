@@ -1,5 +1,5 @@
 import type { Instant } from '@contract/dates';
-import type { Ticket, TicketMessage } from '@contract/support';
+import type { PhraseReply, Ticket, TicketMessage } from '@contract/support';
 
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
@@ -7,7 +7,9 @@ import type { Reader, Trx } from '../../platform/db/database';
 import type { TicketRow } from '../../platform/db/tables';
 import { invalid, Refusal } from '../../platform/errors';
 import { markRepliesRead } from '../notices/service';
+import { findQuestion, meaningOf } from './her-answers';
 import { addHerMessage, hashRequest } from './her-messages';
+import { saying } from './phrase-book';
 import {
   type FullTicket,
   getTicketRow,
@@ -98,6 +100,21 @@ export function sendReply(
       ctx.now(),
     ),
   );
+}
+
+export function sendPhrase(
+  ctx: Context,
+  own: OwnTicket,
+  reply: PhraseReply,
+  idempotencyKey?: string,
+): Promise<TicketMessage> {
+  return ctx.db.write(async (trx) => {
+    const [row, thread] = [await getOwnRow(trx, own), await listMessages(trx, own)];
+    const said = { ...saying(reply.phrase), questionId: findQuestion(reply, thread) };
+    const changes = meaningOf(said, thread).isAlarming && { urgency: 'Urgent' as const };
+    const requestHash = hashRequest(idempotencyKey, reply);
+    return addHerMessage(trx, row, { ...said, changes, requestHash }, ctx.now());
+  });
 }
 
 export function resolveTicket(ctx: Context, own: OwnTicket): Promise<Ticket> {

@@ -2,54 +2,50 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import { addYears } from '@contract/dates';
-import { anyText, oneOf, plainDate, text } from '@contract/fields';
-import { LENGTHS } from '@contract/limits';
+import { anyText, oneOf, plainDate } from '@contract/fields';
 import { replyInput, TICKET_CATEGORIES, URGENCIES } from '@contract/support';
 
 import { type Outcome, type StaffAction, staffAction } from '../../backoffice/action';
 import { FormCheck } from '../../backoffice/form-check';
-import { firstValue, type FormValues } from '../../backoffice/form-state';
+import { type FormValues } from '../../backoffice/form-state';
 import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { show } from '../../backoffice/render';
 import { type Context, today } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import { invalid, parseInput } from '../../platform/errors';
+import { sendInRanges } from '../../platform/http/ranges';
 import { type ById, CASEWORKER } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
-import { photoUpload, readPhoto } from '../pictures/photo-field';
 import { requireHolderChecked } from './account-holder';
+import { attachmentPath, EVERY_KIND } from './attachment-kinds';
 import {
   type Acting,
   addNote,
   dealWith,
   getCaseFile,
   markAsStaff,
-  openPhoto,
+  openAttachment,
   replyAsStaff,
   showInApp,
   type Triage,
   triage,
 } from './casework';
-import { cleanPhoto, keepPhoto } from './photos';
 import { listTicketsForStaff, TICKET_VIEWS, type TicketView } from './queue';
+import { readReply, replyUploads } from './reply-fields';
 import { OUTCOMES, ticketFacts, triageFacts } from './ticket-forms';
 import { TicketList } from './ticket-list';
 import { listCaseworkers, ticketPage } from './ticket-page';
-import { getTicketRow } from './tickets';
+import { type Content, getTicketRow } from './tickets';
 
 const statusForm = z.object({
   status: oneOf(['InProgress', 'Resolved']),
   outcome: optional(oneOf(OUTCOMES)),
 });
 
-/** Words, a photo, both or neither. */
-function readReply(values: FormValues): { body: string; photoId: string | null } {
+function replyIn(values: FormValues): Content[] {
   const form = new FormCheck(values);
-  return form.finish({
-    body: form.read('body', text({ ...LENGTHS.body, min: 0 }).default('')),
-    photoId: readPhoto(form, undefined),
-  });
+  return form.finish({ messages: readReply(form) }).messages;
 }
 
 /** A field that is left out stays as it is, and an empty owner or day clears it. */
@@ -76,7 +72,7 @@ function readTriage(ctx: Context, values: FormValues): Triage {
 function statusOutcome(values: FormValues): Outcome {
   const [name, marked] =
     values.status === 'Resolved' ? ['resolve', 'resolved'] : ['start', 'in progress'];
-  return firstValue(values, 'body')?.trim() || (values.pictureId && !values.removePhoto)
+  return readReply(new FormCheck(values)).length > 0
     ? {
         name: `ticket.reply+${name}`,
         says: `Your reply is sent, and the ticket is marked ${marked}.`,
@@ -108,18 +104,16 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
     show(reply, await ticketPage(ctx, request.params.id, request)),
   );
 
-  staff.get<{ Params: { id: string; photoId: string } }>(
-    '/tickets/:id/photos/:photoId',
-    CASEWORKER,
-    async ({ params, staff }, reply) => {
-      const photo = await openPhoto(
-        ctx,
-        { id: params.photoId, ticketId: params.id },
-        staff?.id ?? '',
-      );
-      return reply.type('image/jpeg').send(photo);
-    },
-  );
+  for (const kind of EVERY_KIND) {
+    staff.get<{ Params: { id: string; attachmentId: string } }>(
+      attachmentPath(':id', kind, ':attachmentId'),
+      CASEWORKER,
+      async ({ params, staff }, reply) => {
+        const which = { id: params.attachmentId, ticketId: params.id, kind };
+        return sendInRanges(reply, await openAttachment(ctx, which, staff?.id ?? ''));
+      },
+    );
+  }
 
   function ticketAction(
     path: string,
@@ -142,28 +136,22 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
   const replyForm = {
     shown: async (db, id) => ticketFacts(await getCaseFile(db, id, ctx.now())),
     isRedraw: (values) => values.savedReply !== undefined,
-    upload: photoUpload(async (photo, id) => {
-      const bytes = await cleanPhoto(photo);
-      return ctx.db.write(async (trx) => {
-        await getTicketRow(trx, id);
-        return keepPhoto(trx, id, bytes, ctx.now());
-      });
-    }),
+    upload: replyUploads(ctx),
   } satisfies Partial<StaffAction>;
 
   ticketAction(
     'reply',
     { ...replyForm, outcome: { name: 'ticket.reply', says: 'Your reply is sent.' } },
     (trx, acting, values) => {
-      const reply = readReply(values);
-      if (!reply.body && !reply.photoId) throw invalid({ body: 'REQUIRED' });
-      return replyAsStaff(trx, acting, reply);
+      const reply = replyIn(values);
+      if (reply.length === 0) throw invalid({ body: 'REQUIRED' });
+      return replyAsStaff(trx, acting, ...reply);
     },
   );
 
   ticketAction('status', { ...replyForm, outcome: statusOutcome }, async (trx, acting, values) => {
-    const [{ status, outcome }, reply] = [parseInput(statusForm, values), readReply(values)];
-    if (reply.body || reply.photoId) await replyAsStaff(trx, acting, reply);
+    const [{ status, outcome }, reply] = [parseInput(statusForm, values), replyIn(values)];
+    if (reply.length > 0) await replyAsStaff(trx, acting, ...reply);
     await markAsStaff(trx, acting, status, outcome);
   });
 

@@ -253,7 +253,7 @@ test('the staff page gives her language and contact wish, and her text stays tex
   const { text } = await server.staff.get(
     `/tickets/${await raise({ subject: '<script>x</script>', contactMethod: 'Phone' })}`,
   );
-  expect(text).toMatch(/&lt;script&gt;x.*Burmese.*Phone call/s);
+  expect(text).toMatch(/&lt;script&gt;x.*Phone call.*Burmese/s);
   expect(text).not.toContain('<script>');
 });
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { textIn } from '@contract/charity';
 import type { Language } from '@contract/languages';
 import { LENGTHS } from '@contract/limits';
-import { type Ticket, TICKET_CATEGORIES, URGENCIES } from '@contract/support';
+import { TICKET_CATEGORIES, URGENCIES } from '@contract/support';
 
 import { Checkbox, Input, Select, TextArea } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
@@ -16,6 +16,9 @@ import type { TicketRow } from '../../platform/db/tables';
 import type { CharitySettings } from '../../platform/settings';
 import { PhotoField } from '../pictures/photo-field';
 import type { CaseFile, Triage } from './casework';
+import { CONTACT_WISHES } from './reaching-her';
+import { attachmentAddress, PhraseFields, VoiceField } from './reply-fields';
+import { inWords } from './thread';
 import { COMEBACKS, STATUSES } from './ticket-list';
 import type { FullTicket } from './tickets';
 
@@ -29,23 +32,16 @@ export const OUTCOMES = [
   'Other',
 ] as const;
 
-export const CONTACT_WISHES: Record<Ticket['contactMethod'], string> = {
-  App: 'In the app only',
-  Phone: 'Phone call',
-  Message: 'Message to her phone',
-};
-
 const STATUS_BUTTONS = { InProgress: 'Mark in progress', Resolved: 'Mark resolved' };
 const WRITERS = { User: 'She wrote', Staff: 'A colleague replied', note: 'A colleague noted' };
-
-export function ticketPhotoAddress(ticketId: string, photoId: string): string {
-  return `/staff/tickets/${ticketId}/photos/${photoId}`;
-}
 
 export function ticketFacts({ ticket, thread }: CaseFile): Shown {
   return {
     ...Object.fromEntries(
-      thread.map(({ key, kind, body }) => [key, { label: WRITERS[kind], text: body || 'A photo' }]),
+      thread.map((entry) => [
+        entry.key,
+        { label: WRITERS[entry.kind], text: inWords(entry, ticket) },
+      ]),
     ),
     status: { label: 'Status', text: STATUSES[ticket.status].name },
     cameBack: {
@@ -127,6 +123,7 @@ export function ReplyForm({ file, language, charity }: ReplyProps): ReactElement
       hasFile
       otherButtons={statusButtons}
     >
+      <PhraseFields language={language} />
       <TextArea
         name="body"
         label="Reply"
@@ -155,11 +152,12 @@ export function ReplyForm({ file, language, charity }: ReplyProps): ReactElement
           <PhotoField
             label="Photo"
             hint="Only she and caseworkers can see it."
-            addressOf={(photoId) => ticketPhotoAddress(id, photoId)}
+            addressOf={(photoId) => attachmentAddress(id, 'photo', photoId)}
           />
         </div>
-        {outcome}
+        <VoiceField ticketId={id} />
       </div>
+      {outcome}
     </Form>
   );
 }

@@ -5,25 +5,18 @@ import { PAGE_SIZE } from '@contract/limits';
 
 import { Confirm } from '../../backoffice/form';
 import { Page } from '../../backoffice/page';
-import { Facts, LANGUAGE_NAMES, Phone, Section, Tag } from '../../backoffice/parts';
-import { showTime } from '../../backoffice/times';
+import { Facts, LANGUAGE_NAMES, Section } from '../../backoffice/parts';
 import type { StaffMember } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { getProfileRow, hasAccount } from '../accounts/service';
 import { findHolderToCheck, HolderCheck } from './account-holder';
-import { type CaseEntry, openCaseFile } from './casework';
+import { openCaseFile } from './casework';
 import { caseworkers } from './queue';
+import { ReachingHer } from './reaching-her';
 import { listTickets } from './service';
-import {
-  CONTACT_WISHES,
-  DealtWithForm,
-  NoteForm,
-  ReplyForm,
-  ticketPhotoAddress,
-  TriageForm,
-  withSavedReply,
-} from './ticket-forms';
+import { Entry } from './thread';
+import { DealtWithForm, NoteForm, ReplyForm, TriageForm, withSavedReply } from './ticket-forms';
 import { COMEBACKS, HerTickets, TicketTags } from './ticket-list';
 
 export function listCaseworkers(db: Reader): Promise<StaffMember[]> {
@@ -32,33 +25,6 @@ export function listCaseworkers(db: Reader): Promise<StaffMember[]> {
     .orderBy('name')
     .orderBy('email')
     .execute();
-}
-
-interface EntryProps {
-  entry: CaseEntry;
-  ticketId: string;
-  her: string;
-  zone: string;
-  isFresh: boolean;
-}
-
-function Entry({ entry, ticketId, her, zone, isFresh }: EntryProps): ReactElement {
-  const photo = entry.photoId && ticketPhotoAddress(ticketId, entry.photoId);
-  return (
-    <div id={entry.key} className={`message ${entry.kind}`}>
-      <small>
-        {entry.kind === 'note' && <strong>Private note · </strong>}
-        {entry.kind === 'User' ? her : (entry.staffName ?? 'Staff')} · {showTime(entry.at, zone)}
-      </small>{' '}
-      {isFresh && <Tag tone="new">New</Tag>}
-      <p>{entry.body}</p>
-      {photo && (
-        <a href={photo}>
-          <img src={photo} alt="A photo. Open it at full size" loading="lazy" />
-        </a>
-      )}
-    </div>
-  );
 }
 
 export async function ticketPage(
@@ -109,12 +75,11 @@ export async function ticketPage(
       )}
       <div className="beside">
         <Section title="Who is asking">
+          <ReachingHer file={file} profile={profile} zone={zone} now={ctx.now()} />
           <Facts
             facts={{
               Name: <a href={`/staff/people/${profile.id}`}>{profile.fullName}</a>,
               Language: LANGUAGE_NAMES[profile.language],
-              'Contact her by': <strong>{CONTACT_WISHES[ticket.contactMethod]}</strong>,
-              Phone: <Phone number={profile.phone} />,
               'On her phone': hasAccount(profile)
                 ? `Support has ${profile.pinHash ? 'a' : 'no'} PIN`
                 : 'She does not use the app',
@@ -128,8 +93,8 @@ export async function ticketPage(
               <Entry
                 key={entry.key}
                 entry={entry}
-                ticketId={id}
-                her={profile.fullName}
+                ticket={ticket}
+                her={profile}
                 zone={zone}
                 isFresh={fresh.includes(entry)}
               />

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { addMs, DAY_MS, type Instant } from '@contract/dates';
-import { MAX_ATTACHMENTS } from '@contract/limits';
+import type { Problem, SafeTime } from '@contract/problems';
 import type { Ticket, TicketMessage } from '@contract/support';
 
 import type { Context } from '../../platform/context';
@@ -12,12 +12,13 @@ import { nextSequence } from '../../platform/db/sequence';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
 import { Unavailable } from '../../platform/db/unavailable';
 import { Refusal } from '../../platform/errors';
-import { photoIsGone } from '../pictures/service';
+import { markSent } from './attachments';
+import { codesIn, describe } from './problems';
 
 const CLOSES_AFTER_MS = 14 * DAY_MS;
 
 /** With the columns that only staff see. A route's record keeps them from her. */
-export type FullTicket = Ticket & Omit<TicketRow, 'status' | 'requestKey'>;
+export type FullTicket = Ticket & Omit<TicketRow, keyof Ticket>;
 
 export function statusAt(
   { status, resolvedAt }: Pick<TicketRow, 'status' | 'resolvedAt'>,
@@ -28,8 +29,14 @@ export function statusAt(
 }
 
 export function toTicket(row: TicketRow, now: Instant): FullTicket {
+  const problems = codesIn<Problem>(row.problems);
   return {
     ...row,
+    problems,
+    description: problems ? describe(problems, row.description) : row.description,
+    words: (problems && row.description) || undefined,
+    safe: row.safe ?? undefined,
+    safeTimes: codesIn<SafeTime>(row.safeTimes),
     status: statusAt(row, now),
     requestKey: row.requestKey ?? undefined,
     openedByStaff: row.openedBy ? true : undefined,
@@ -91,42 +98,34 @@ export const listMessages = compiled<{ ticketId: string }, AuthoredMessage>((db,
 
 /** She gets a first name alone, and none for an account that has only an email. */
 export function toMessage(row: MessageRow & { staffName?: string | null }): TicketMessage {
-  return { ...row, authorName: row.staffName?.split(/\s/)[0], photoId: row.photoId ?? undefined };
+  const { attachmentId, attachmentKind } = row;
+  return {
+    ...row,
+    ...(attachmentKind && { [`${attachmentKind}Id`]: attachmentId }),
+    authorName: row.staffName?.split(/\s/)[0],
+    seconds: row.seconds ?? undefined,
+    phrase: row.phrase ?? undefined,
+    questionId: row.questionId ?? undefined,
+  };
 }
 
-export async function refuseIfFullOfPhotos(
-  db: Reader,
-  { ticketId, author }: Pick<MessageRow, 'ticketId' | 'author'>,
-): Promise<void> {
-  const photos = (await listMessages(db, { ticketId })).filter(
-    (each) => each.photoId && each.author === author,
-  );
-  if (photos.length >= MAX_ATTACHMENTS.photo) throw new Refusal('TOO_MANY_PHOTOS');
-}
-
-async function markPhotoSent(
-  trx: Trx,
-  { ticketId, author }: Pick<MessageRow, 'ticketId' | 'author'>,
-  id: string,
-): Promise<void> {
-  await refuseIfFullOfPhotos(trx, { ticketId, author });
-  const kept = await trx
-    .updateTable('ticketPhotos')
-    .set({ unsentSince: null })
-    .where((eb) => eb.and({ id, ticketId }))
-    .returning('id')
-    .executeTakeFirst();
-  if (!kept) throw photoIsGone();
-}
+/** Words, a phrase or an attachment. A photo from staff may have words with it. */
+export type Content = Partial<
+  Pick<MessageRow, 'body' | 'phrase' | 'questionId' | 'attachmentId' | 'attachmentKind' | 'seconds'>
+>;
 
 export async function appendMessage(
   trx: Trx,
-  message: Omit<MessageRow, 'id' | 'sequence'>,
+  message: Content & Pick<MessageRow, 'ticketId' | 'author' | 'staffId' | 'requestHash' | 'sentAt'>,
 ): Promise<TicketMessage> {
-  if (message.photoId) await markPhotoSent(trx, message, message.photoId);
-  const sequence = await nextSequence(trx, 'ticketMessages', message.ticketId);
-  const row = { ...message, id: randomUUID(), sequence };
-  await trx.insertInto('ticketMessages').values(row).execute();
+  const { ticketId, author, attachmentId: id, attachmentKind: kind } = message;
+  if (id && kind) await markSent(trx, { id, ticketId, kind }, author);
+  const sequence = await nextSequence(trx, 'ticketMessages', ticketId);
+  const row = await trx
+    .insertInto('ticketMessages')
+    .values({ body: '', ...message, id: randomUUID(), sequence })
+    .returningAll()
+    .executeTakeFirstOrThrow();
   return toMessage(row);
 }
 

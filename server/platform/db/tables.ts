@@ -4,6 +4,9 @@ import type { Language } from '@contract/languages';
 import type { Meeting } from '@contract/listings';
 import type { EmergencyContact, MemberDetails } from '@contract/membership';
 import type { NoticeKind } from '@contract/notice-kinds';
+import type { AttachmentKind } from '@contract/limits';
+import type { Phrase } from '@contract/phrases';
+import type { SafeAnswer } from '@contract/problems';
 import type { NewTicket } from '@contract/support';
 
 export type Flag = 0 | 1;
@@ -24,6 +27,9 @@ export interface ProfileRow {
   /** The name without case, accents, spaces or punctuation, for the people search. */
   searchName: string;
   phone: string | null;
+  /** When one number last took the place of another. Anyone who holds her phone can do that in the app. */
+  phoneChangedAt?: Instant | null;
+  phoneChangedBy?: 'app' | 'staff' | null;
   nationality: string | null;
   language: Language;
   pinHash: string | null;
@@ -198,6 +204,14 @@ export interface TicketRow extends NewTicket {
   id: string;
   profileId: string;
   status: 'Open' | 'InProgress' | 'AwaitingUser' | 'Resolved';
+  /** What she tapped, with commas between. `description` is then only her own words, if any. */
+  problems: string | null;
+  safe: SafeAnswer | null;
+  safeTimes: string | null;
+  /** Her number when she asked. */
+  phoneThen: string | null;
+  /** One that was sent while Support was locked takes attachments without the PIN until then. */
+  attachUntil: Instant | null;
   unreadForUser: number;
   requestHash: string | null;
   /** The Idempotency-Key of one that may be amended. */
@@ -233,7 +247,14 @@ export interface MessageRow {
   requestHash: string | null;
   /** Release 0.1.0 did not keep who replied. */
   staffId: string | null;
-  photoId: string | null;
+  attachmentId: string | null;
+  attachmentKind: AttachmentKind | null;
+  /** Of a voice note. */
+  seconds: number | null;
+  /** `body` is then its English. */
+  phrase: Phrase | null;
+  /** The message whose question it answers. */
+  questionId: string | null;
   sentAt: Instant;
 }
 
@@ -349,7 +370,13 @@ export interface Tables {
   tickets: TicketRow;
   ticketMessages: MessageRow;
   /** A caseworker's is stored ahead of her form, and is unsent until that is. */
-  ticketPhotos: { id: string; ticketId: string; unsentSince: Instant | null; bytes: Buffer };
+  attachments: {
+    id: string;
+    ticketId: string;
+    unsentSince: Instant | null;
+    type: string;
+    bytes: Buffer;
+  };
   /** Apart from the messages, so that no query for her can reach one. */
   ticketNotes: {
     ticketId: string;

@@ -5,7 +5,7 @@ declare module 'fastify' {
     /** Left out, an API route needs a worker's token and a staff page needs a coordinator. */
     access?: 'public' | 'guestsToo' | StaffRole;
     /** Left out, a route of Support needs her PIN, if she has one. */
-    worksLocked?: true;
+    worksLocked?: true | ((request: FastifyRequest) => Promise<boolean>);
   }
   interface FastifyRequest {
     /** Empty for a guest, and so matches no record. */

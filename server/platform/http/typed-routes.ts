@@ -26,6 +26,17 @@ export type Api = FastifyInstance<
 
 export const BY_ID = z.object({ id: z.string() });
 
+/** For a body with two forms, told apart by one field. A union would not say which field is wrong. */
+export function eitherBody<With, Without>(
+  field: string,
+  schemas: { with: z.ZodType<With>; without: z.ZodType<Without> },
+): z.ZodType<With | Without> {
+  return z.unknown().transform((body) => {
+    const hasIt = ((body as Record<string, unknown> | null)?.[field] ?? undefined) !== undefined;
+    return parseInput<With | Without>(hasIt ? schemas.with : schemas.without, body);
+  });
+}
+
 export function withZodSchemas(scope: FastifyInstance): Api {
   scope.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => ({
     value: parseInput(schema, input),

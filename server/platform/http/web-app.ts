@@ -31,8 +31,9 @@ export async function webApp(
   await secureHeaders(web, {
     scriptSrc: ["'self'", `'sha256-${scriptHash}'`],
     connectSrc: ["'self'"],
-    // A ticket's photo is shown from memory, so that no cache gets it.
+    // A ticket's photos and voice notes come from memory, so that no cache gets them.
     imgSrc: ["'self'", 'data:'],
+    mediaSrc: ['blob:', 'data:'],
     manifestSrc: ["'self'"],
     // react-native-web writes its styles into the page.
     styleSrc: ["'self'", "'unsafe-inline'"],

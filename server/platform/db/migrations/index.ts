@@ -11,6 +11,7 @@ import { scheduleIndex } from './0009-schedule-index';
 import { currentNews } from './0010-current-news';
 import { terms } from './0011-terms';
 import { herOwnChoices } from './0012-her-own-choices';
+import { helpWithoutWriting } from './0013-help-without-writing';
 import type { Step } from './step';
 
 export interface Applied {
@@ -37,6 +38,7 @@ export const MIGRATIONS: Migration[] = [
   { name: '0010-current-news', release: '0.3.0', steps: [currentNews] },
   { name: '0011-terms', release: '0.3.0', steps: terms },
   { name: '0012-her-own-choices', release: '0.3.0', steps: [herOwnChoices] },
+  { name: '0013-help-without-writing', release: '0.3.0', steps: [helpWithoutWriting] },
 ];
 
 export const CREATE_LIST =

@@ -44,7 +44,7 @@ test('a server that is lost partway through a photo does not stop the other’s 
   const { kept, other } = await loseServerInPhoto();
   expect((await other.post('/me/tickets', TICKET)).status).toBe(201);
   expect((await kept.guest.get('/health')).status).toBe(200);
-  expect(await ask(kept.env, 'select id from "ticketPhotos"')).toEqual([]);
+  expect(await ask(kept.env, 'select id from "attachments"')).toEqual([]);
 });
 
 test('nor does it keep a server from starting', async () => {

@@ -11,7 +11,7 @@ let storage;
 beforeEach(async () => void (storage = await storageOf(server.folder)));
 
 const replacePhotos = (meanwhile) =>
-  connected(storage.DATABASE_URL, (session) => replaceTable(session, 'ticketPhotos', meanwhile));
+  connected(storage.DATABASE_URL, (session) => replaceTable(session, 'attachments', meanwhile));
 
 async function sendPhoto(width) {
   const her = await server.worker();
@@ -23,7 +23,7 @@ async function sendPhoto(width) {
 
 const erase = ({ her }) =>
   server.staff.must(`/people/${her.id}/erase`, { confirmEmail: her.email });
-const photos = () => ask(storage, 'select * from "ticketPhotos" order by id');
+const photos = () => ask(storage, 'select * from "attachments" order by id');
 
 test('tickets and photos are stored while the photos are copied, and every change is kept', async () => {
   const [kept, changed, erased] = [
@@ -35,7 +35,7 @@ test('tickets and photos are stored while the photos are copied, and every chang
   await replacePhotos(async () => {
     await sendPhoto(204);
     await erase(erased);
-    await ask(storage, `update "ticketPhotos" set "unsentSince" = '9' where id = '${changed.id}'`);
+    await ask(storage, `update "attachments" set "unsentSince" = '9' where id = '${changed.id}'`);
     expected = await photos();
   });
   expect([expected.length, await photos()]).toEqual([3, expected]);
@@ -47,13 +47,13 @@ test('tickets and photos are stored while the photos are copied, and every chang
 test('the table keeps its columns, keys, indexes, owner and grants', async () => {
   await ask(
     storage,
-    'alter table "ticketPhotos" owner to pg_monitor; grant select on "ticketPhotos" to pg_read_all_stats',
+    'alter table "attachments" owner to pg_monitor; grant select on "attachments" to pg_read_all_stats',
   );
-  const table = `cast('"ticketPhotos"' as regclass)`;
+  const table = `cast('"attachments"' as regclass)`;
   const shape = () =>
     ask(
       storage,
-      `select indexdef as line from pg_indexes where tablename = 'ticketPhotos'
+      `select indexdef as line from pg_indexes where tablename = 'attachments'
       union all select conname || pg_get_constraintdef(oid) from pg_constraint where conrelid = ${table}
       union all select concat(relowner, relacl) from pg_class where oid = ${table}
       union all select concat(attname, atttypid, attnotnull, attcollation) from pg_attribute where attrelid = ${table}
@@ -69,7 +69,7 @@ test('a failure leaves no copy, and the next scrub drops one that a crash left',
   const before = await everyRow(storage);
   await expect(replacePhotos(() => Promise.reject(new Error('Lost')))).rejects.toThrow('Lost');
   expect(await everyRow(storage)).toEqual(before);
-  await ask(storage, 'create table "ticketPhotosCopy" as table "ticketPhotos"');
+  await ask(storage, 'create table "attachmentsCopy" as table "attachments"');
   await server.ctx.db.scrub();
   expect(await everyRow(storage)).toEqual(before);
 });

@@ -12,7 +12,7 @@ const READER_WAIT_MS = 12_000;
 const LOOK_EVERY_MS = 100;
 
 /** Too large to lock while they are rewritten: a write that waited for one would hold up all others. */
-const BULKY_TABLES = ['ticketPhotos'];
+const BULKY_TABLES = ['attachments'];
 
 /**
  * A rewrite keeps each deleted row that an open transaction might still read, and says nothing.
