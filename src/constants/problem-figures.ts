@@ -15,6 +15,8 @@ export const PAINT = {
   hair: COLORS.text,
   dress: '#8A3F9E',
   sleeve: TINTS.orchid.ink,
+  otherTop: '#3B8C88',
+  otherSleeve: '#256663',
   slate: '#667385',
   slateDark: '#414B5A',
   slateLight: '#B4BECB',
@@ -44,7 +46,7 @@ export function at(x: number, y: number, shapes: Shape[], scale = 1, degrees = 0
   return { transform: `translate(${x} ${y}) rotate(${degrees}) scale(${scale})`, shapes };
 }
 
-const { skin, hair, dress, sleeve, slate, slateDark, slateLight, paper, alarm } = PAINT;
+const { skin, hair, dress, sleeve, slateDark, slateLight, paper, alarm } = PAINT;
 
 export const DROP = [fill(PAINT.water, 'M0-4Q3 0 3 1.5a3 3 0 0 1-6 0Q-3 0 0-4')];
 const EYES = [disc(hair, -4.6, 2.4, 1.4), disc(hair, 4.6, 2.4, 1.4)];
@@ -54,7 +56,6 @@ const SHUT = 'M-7 2q2.3 2.4 4.6 0M7 2q-2.3 2.4-4.6 0';
 
 export const FACES = {
   worried: [...EYES, line(hair, 1.2, BROWS + FROWN)],
-  resolved: [...EYES, line(hair, 1.3, 'M-2.5 7.5q2.5 1.5 5 0')],
   weary: [line(hair, 1.3, SHUT + FROWN)],
   wincing: [line(hair, 1.3, `M-7 .5l4 2l-4 1.5M7 .5l-4 2l4 1.5${FROWN}`)],
   crying: [
@@ -80,16 +81,20 @@ export const woman = (x: number, y: number, face: Shape[], tilt = 0): Shape =>
     at(0, 0, head(face), 1, tilt),
   ]);
 
-export const STARING = [line(slateDark, 2.6, 'M-7.5 1.5h.1M0 1.5h.1')];
+const STARING = [line(slateDark, 2.6, 'M-7.5 1.5h.1M0 1.5h.1')];
+export const SMIRKING = [
+  ...STARING,
+  line(slateDark, 1.3, 'M-9.5-1.5l4 1M2.5-1.5l-4.5 1M-6 7.5q4 1.5 7-2'),
+];
 export const STERN = [...STARING, line(slateDark, 1.3, 'M-9.5-2.5l4 1.3M2-2.5l-4 1.3M-5.5 7h4')];
 
 /** The other person, who faces left and could be anyone. */
 export const other = (x: number, y: number, face = STERN): Shape =>
   at(x, y, [
-    fill(slate, `M-5 14Q-15 15-15 26V${CANVAS.side - y}H14V26Q14 15 5 14`),
-    line(slateLight, 8, 'M0 8v6'),
-    disc(slateLight, 0, 0, 12),
-    fill(slateDark, 'M-12-4C-11-18 17-16 12 4Q6 2 5-5Q-4-7-12-4'),
+    fill(slateDark, 'M-11 6C-20-4-11-15-2-14C12-17 19-2 11 7'),
+    fill(PAINT.otherTop, `M-5 14Q-15 16-15 27V${CANVAS.side - y}H14V27Q14 16 5 14`),
+    fill(slateLight, 'M-4.5 8v6q4 7 9 0V8'),
+    fill(slateLight, 'M-11.5-2Q-9-4-7-8Q0-3 8-2C11 16-14 17-11.5-2'),
     ...face,
   ]);
 
@@ -121,8 +126,6 @@ export const BANKNOTE = [
   disc(PAINT.green, 0, 0, 6),
   line(PAINT.green, 3, 'M-12 0h.1M12 0h.1'),
 ];
-
-export const CHAIN_LINK = [line(slateDark, 2.2, 'M-3-3h6a3 3 0 0 1 0 6h-6a3 3 0 0 1 0-6')];
 
 export const BROOM = [
   line(PAINT.wood, 3, 'M0-26V0'),
