@@ -77,6 +77,11 @@ export interface WebPushContent {
   data: { noticeId: string };
 }
 
+/** A caseworker's alert, which opens a staff page. */
+export interface AlertPushContent extends Omit<WebPushContent, 'data'> {
+  data: { path: string };
+}
+
 /** What the service worker tells an open app. */
 export interface WorkerMessage {
   type: 'arrived' | 'tapped';

@@ -43,6 +43,7 @@ await whenChanged(
     inputs: [
       ...SHARED_INPUTS,
       ...['src', 'worker', 'assets', 'public', 'server/backoffice', 'server/features/door'],
+      'server/features/support/browser',
       ...['app.config.ts', 'babel.config.js', 'metro.config.js'],
     ],
     output: 'dist/web/index.html',

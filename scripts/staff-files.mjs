@@ -10,6 +10,8 @@ const ENTRY_POINTS = [
   { in: 'server/backoffice/style.css', out: 'back-office' },
   { in: 'server/backoffice/script.ts', out: 'back-office' },
   { in: 'server/features/door/script.ts', out: 'door' },
+  { in: 'server/features/support/browser/on-call.ts', out: 'on-call' },
+  { in: 'worker/back-office.ts', out: 'back-office-worker' },
 ];
 
 /** Writes the back office's scripts and style sheet into `folder`. */

@@ -6,6 +6,7 @@ import { PAGE_SIZE } from '@contract/limits';
 
 import type { Slice } from '../platform/paging';
 import { CurrentForm, type FormState } from './form-state';
+import { showCount } from './parts';
 import { pageAddress, Viewer } from './viewer';
 
 const MAX_PAGE = 10_000;
@@ -89,12 +90,17 @@ export function Pager({
 }
 
 /** `views` maps each value of `?view=` to its name; the default view's value is empty. */
-export function Views(props: { views: Record<string, string>; current: string }): ReactElement {
+export function Views(props: {
+  views: Record<string, string>;
+  current: string | undefined;
+  counts?: Record<string, number>;
+}): ReactElement {
   return (
     <nav className="views" aria-label="Views">
       {Object.entries(props.views).map(([view, name]) => (
         <a key={view} href={`?view=${view}`} aria-current={view === props.current && 'page'}>
           {name}
+          {props.counts && <span className="total"> {showCount(props.counts[view] ?? 0)}</span>}
         </a>
       ))}
     </nav>

@@ -13,13 +13,14 @@ interface PageProps {
   back?: { label: string; href: string };
   actions?: ReactNode;
   narrow?: boolean;
+  wide?: boolean;
   /** The address of a script that only this page needs. */
   ownScript?: string;
   children: ReactNode;
 }
 
 export function Page(props: PageProps): ReactElement {
-  const { title, tabTitle = title, intro, back, actions, narrow, children } = props;
+  const { title, tabTitle = title, intro, back, actions, narrow, wide, children } = props;
   const { staff, frame, done, returned, isFormGone, followsPost } = use(Viewer);
   return (
     <html lang="en" data-theme="light">
@@ -27,6 +28,8 @@ export function Page(props: PageProps): ReactElement {
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>{`${tabTitle} · Back office`}</title>
+        <link rel="manifest" href="/back-office.webmanifest" />
+        <link rel="apple-touch-icon" href="/icon-192.png" />
         <link rel="stylesheet" href="/back-office.css" />
         <script type="module" src="/back-office.js" blocking="render" />
         {props.ownScript && <script type="module" src={props.ownScript} blocking="render" />}
@@ -34,7 +37,7 @@ export function Page(props: PageProps): ReactElement {
       <body className={staff && frame ? 'framed' : undefined} data-staff={staff?.id}>
         {staff && frame && <Sidebar frame={frame} />}
         <main
-          className={narrow ? 'container narrow' : 'container'}
+          className={['container', narrow && 'narrow', wide && 'broad'].filter(Boolean).join(' ')}
           data-settling={followsPost || undefined}
         >
           {!staff && frame?.logo && <img className="logo" src={frame.logo} alt="" />}

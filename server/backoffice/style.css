@@ -1,6 +1,7 @@
 @import '@picocss/pico/css/pico.css';
 @import './old-browsers.css';
 @import './frame.css';
+@import './cases.css';
 @import './door.css';
 @import './figures.css';
 @import './print.css';
@@ -45,6 +46,9 @@ h2 {
 .container {
   max-width: 60rem;
   padding-inline: 1rem;
+}
+.container.broad {
+  max-width: 76rem;
 }
 .container.narrow {
   max-width: 30rem;
@@ -556,30 +560,8 @@ details.confirm > summary:focus-visible {
   outline: 2px solid currentcolor;
 }
 
-.prose,
-.message p {
+.prose {
   white-space: pre-wrap;
-}
-.message {
-  max-width: 44rem;
-  margin-bottom: 0.75rem;
-  padding: 0.75rem 1rem;
-  border-radius: 0.75rem;
-  background: #f5f0ea;
-}
-.message.Staff {
-  margin-left: auto;
-  background: #f1e7f4;
-}
-.message:has(.tag.new) {
-  box-shadow: inset 0 0 0 2px var(--accent);
-}
-.message p {
-  margin: 0;
-  line-height: 1.8;
-}
-.message small {
-  color: var(--pico-muted-color);
 }
 
 .rows > li.danger {
@@ -587,44 +569,6 @@ details.confirm > summary:focus-visible {
   padding-inline: 0.75rem;
   background: #fef3f1;
   box-shadow: inset 3px 0 var(--pico-del-color);
-}
-
-.message img {
-  display: block;
-  max-height: 20rem;
-  margin-top: 0.25rem;
-  border-radius: var(--pico-border-radius);
-}
-
-.message.note,
-section.note {
-  max-width: none;
-  border: 2px dashed #6b4400;
-  background: #fdf0d3;
-}
-
-.message.note small {
-  color: #6b4400;
-}
-
-.saved-replies button {
-  display: block;
-  width: 100%;
-  margin-bottom: 0.5rem;
-  text-align: left;
-}
-
-@media (width >= 72rem) {
-  .beside {
-    display: grid;
-    grid-template: auto 1fr / minmax(0, 1fr) 18rem;
-    align-items: start;
-    column-gap: 1.25rem;
-  }
-
-  .beside > .main {
-    grid-area: 1 / 1 / span 2;
-  }
 }
 
 label.radio.checkbox {
@@ -668,24 +612,17 @@ label.radio.checkbox {
   grid-column-start: 1;
 }
 
-.message .tapped {
-  font-weight: 600;
-}
-.message audio,
-.recorder audio:not([hidden]) {
-  display: block;
-  width: min(100%, 20rem);
-}
-.as-shown {
-  margin: 0;
-}
-details.as-shown > summary:not([role]) {
-  width: fit-content;
-  margin: 0;
-  padding-block: 0.35rem;
+.views .total {
   color: var(--pico-muted-color);
-  font-size: 0.875rem;
+  font-variant-numeric: tabular-nums;
+  font-weight: 400;
 }
-.facts .notice {
-  margin: 0.25rem 0 0;
+
+.choices {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(13rem, 100%), 1fr));
+  column-gap: 1rem;
+}
+.choices > small {
+  grid-column: 1 / -1;
 }

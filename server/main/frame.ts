@@ -1,11 +1,11 @@
-import type { SelectQueryBuilder } from 'kysely';
+import type { Expression, SelectQueryBuilder } from 'kysely';
 
+import type { Instant } from '@contract/dates';
 import { logoPath } from '@contract/pictures';
 
 import { MOST_COUNTED } from '../backoffice/sidebar';
 import { type Frame, hasRole, type MenuItem, type StaffMember } from '../backoffice/viewer';
 import { IS_WAITING } from '../features/membership/service';
-import { IN_QUEUE } from '../features/support/queue';
 import type { Context } from '../platform/context';
 import { compiled, type Query } from '../platform/db/compiled';
 import type { Reader } from '../platform/db/database';
@@ -16,16 +16,16 @@ interface MenuSection extends Pick<MenuItem, 'name' | 'href' | 'icon'> {
   pages?: RegExp;
   /** Left out, coordinator. */
   lowestRole?: StaffRole;
-  count?: Query<object, { count: number }>;
+  count?: Query<{ now: Instant }, { count: number }>;
 }
 
 function countOf(
-  rows: (db: Reader) => SelectQueryBuilder<Tables, never, object>,
+  rows: (db: Reader, now: Expression<Instant>) => SelectQueryBuilder<Tables, never, object>,
 ): MenuSection['count'] {
-  return compiled((db) =>
+  return compiled((db, slot) =>
     db
       .selectFrom(
-        rows(db)
+        rows(db, slot('now'))
           .limit(MOST_COUNTED + 1)
           .as('waiting'),
       )
@@ -50,9 +50,10 @@ const SECTIONS: MenuSection[] = [
   {
     name: 'Tickets',
     href: '/staff/tickets',
+    pages: /^\/staff\/(tickets|on-call)/,
     icon: 'M4 5h16v11H10l-4 4v-4H4z',
     lowestRole: 'caseworker',
-    count: countOf((db) => db.selectFrom('tickets').select('id').where(IN_QUEUE)),
+    count: countOf((db, now) => db.selectFrom('tickets').select('id').where('dueAt', '<=', now)),
   },
   {
     name: 'People',
@@ -93,7 +94,13 @@ export async function frameFor(ctx: Context, staff: StaffMember | null): Promise
     count,
   } of SECTIONS) {
     if (!hasRole(staff, lowestRole)) continue;
-    menu.push({ name, href, icon, pages, waiting: (await count?.(ctx.db.read, {}))?.[0]?.count });
+    menu.push({
+      name,
+      href,
+      icon,
+      pages,
+      waiting: (await count?.(ctx.db.read, { now: ctx.now() }))?.[0]?.count,
+    });
   }
   return { charity: ctx.charity.name, logo: ctx.logo && `/api${logoPath(ctx.logo.id)}`, menu };
 }

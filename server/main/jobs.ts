@@ -11,9 +11,15 @@ import { deleteUnusedPictures } from '../features/pictures/service';
 import { remindOfTomorrow } from '../features/schedule/jobs';
 import { readNewsToPush } from '../features/schedule/news';
 import { staffLinkJob } from '../features/staff/jobs';
-import { dutyMailJob, dutyRepeatJob, escalationJob, repeatAlerts } from '../features/support/jobs';
+import {
+  caseworkerMailJob,
+  dutyMailJob,
+  dutyRepeatJob,
+  escalationJob,
+} from '../features/support/alert-mails';
+import { alertPushJob } from '../features/support/alert-pushes';
+import { repeatAlerts } from '../features/support/alerts';
 import { deleteUnsentAttachments } from '../features/support/attachments';
-import { bringBackWhatIsDue } from '../features/support/queue';
 import { deleteExpired } from '../platform/db/expired';
 import type { Lane, Sweep } from '../platform/jobs/jobs';
 
@@ -23,7 +29,20 @@ export const LANES: Lane[] = [
   {
     trouble:
       'Mail is not going out, so alerts, invitations and password resets are late. It is kept, and tried again.',
-    kinds: [dutyMailJob, dutyRepeatJob, escalationJob, resetMailJob, staffLinkJob],
+    kinds: [
+      dutyMailJob,
+      dutyRepeatJob,
+      escalationJob,
+      caseworkerMailJob,
+      resetMailJob,
+      staffLinkJob,
+    ],
+    firstPauseMs: 1000,
+    longestPauseMs: MINUTE_MS,
+  },
+  {
+    trouble: 'Pushes are not reaching some of the team’s phones. They are tried again.',
+    kinds: [alertPushJob],
     firstPauseMs: 1000,
     longestPauseMs: MINUTE_MS,
   },
@@ -72,6 +91,5 @@ export const SWEEPS: Sweep[] = [
   announceRenewals,
   deleteUnusedPictures,
   repeatAlerts,
-  bringBackWhatIsDue,
   deleteUnsentAttachments,
 ];

@@ -13,8 +13,10 @@ import { Applicants } from '../features/membership/applicants';
 import { listApplicants } from '../features/membership/service';
 import { scrubJob } from '../features/people/jobs';
 import { headlines } from '../features/reports/headlines';
-import { listOneEach } from '../features/support/queue';
-import { TicketList } from '../features/support/ticket-list';
+import { listOneEach } from '../features/support/caseload';
+import { listCaseworkers } from '../features/support/caseworkers';
+import { OnCallNotice } from '../features/support/on-call-page';
+import { WaitingCases } from '../features/support/ticket-list';
 import type { Context } from '../platform/context';
 import { VOLUNTEER } from '../platform/http/route-options';
 import { failureIn, nextJob } from '../platform/jobs/jobs';
@@ -92,10 +94,11 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
             <a href="/staff/tickets">An urgent ticket is waiting.</a>
           </p>
         )}
+        {queue && <OnCallNotice team={await listCaseworkers(ctx.db.read)} ctx={ctx} />}
         {await todaySections(ctx)}
         {queue && (
           <Section title="Tickets">
-            <TicketList tickets={queue.rows} now={ctx.now()} empty="No ticket is waiting." />
+            <WaitingCases cases={queue.rows} now={ctx.now()} />
             {(queue.hasMore || queue.rows.some(({ others }) => others)) && (
               <a href="/staff/tickets">The whole queue →</a>
             )}

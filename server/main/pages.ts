@@ -21,6 +21,7 @@ import { reportPages } from '../features/reports/staff';
 import { guardStaffPages } from '../features/staff/guard';
 import { passwordPages } from '../features/staff/password-pages';
 import { signInPages } from '../features/staff/sign-in';
+import { onCallPages } from '../features/support/on-call-page';
 import { ticketPages } from '../features/support/staff';
 import { logPage } from '../features/team/log-page';
 import { teamPages } from '../features/team/staff';
@@ -42,6 +43,7 @@ export async function staffPages(
     connectSrc: ["'self'"],
     styleSrc: ["'self'"],
     imgSrc: ["'self'", 'data:'],
+    manifestSrc: ["'self'"],
     mediaSrc: ["'self'", 'blob:'],
   });
   staff.setNotFoundHandler(refuseUnknown);
@@ -64,6 +66,7 @@ export async function staffPages(
   peoplePages(staff, ctx);
   membershipForms(staff, ctx, (id, request) => personPage(ctx, id, request));
   ticketPages(staff, ctx);
+  onCallPages(staff, ctx);
   importPages(staff, ctx);
   todayPage(staff, ctx);
   walkInPages(staff, ctx);

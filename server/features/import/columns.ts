@@ -1,4 +1,4 @@
-import { folded } from '../accounts/search-name';
+import { folded } from '../../platform/folding';
 import { type FieldRules, FIELDS, type PersonField } from '../people/fields';
 
 export type Column = PersonField | 'givenName' | 'familyName';

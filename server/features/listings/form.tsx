@@ -5,6 +5,7 @@ import { anyText, plainCharacters } from '@contract/fields';
 
 import { Checkbox, Input } from '../../backoffice/fields';
 import { FormCheck, type Unchecked } from '../../backoffice/form-check';
+import { amount } from '../../backoffice/money';
 import { editable, type Shown } from '../../backoffice/shown';
 import type { ActivityRow, Flag } from '../../platform/db/tables';
 import type { CharitySettings } from '../../platform/settings';
@@ -18,11 +19,7 @@ const FIELDS = {
     .overwrite(plainCharacters)
     .regex(/^0*[1-9]\d{0,6}$/, 'Give a whole number of seats, from 1 to 9999999.')
     .transform(Number),
-  fee: anyText
-    .overwrite(plainCharacters)
-    .regex(/^(\d{1,9}|\d{0,9}\.\d{1,2})?$/, 'Give only the amount, with a dot for cents: 12.50.')
-    .default('')
-    .transform((amount) => Math.round(Number(amount) * 100)),
+  fee: amount.optional().transform((cents) => cents ?? 0),
   membersOnly: z
     .enum(['on', ''], 'Tick the box or leave it empty.')
     .optional()

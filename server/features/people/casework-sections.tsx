@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { isSettled } from '@contract/support';
+import type { Instant } from '@contract/dates';
 
-import { Input } from '../../backoffice/fields';
+import { Checkbox, Input } from '../../backoffice/fields';
 import { Confirm } from '../../backoffice/form';
 import { Section } from '../../backoffice/parts';
 import type { Shown } from '../../backoffice/shown';
 import type { ProfileRow } from '../../platform/db/tables';
 import { hasAccount } from '../accounts/service';
 import { type AccountHolder, HolderCheck } from '../support/account-holder';
-import { NewCaseFields } from '../support/ticket-forms';
+import { NewCaseFields } from '../support/new-case-fields';
 import { HerTickets } from '../support/ticket-list';
-import { type FullTicket, isInQueue } from '../support/tickets';
+import type { FullTicket } from '../support/tickets';
 
 // The parts of her page that only a caseworker sees.
 
@@ -29,20 +29,38 @@ interface Props {
   tickets: FullTicket[];
   holder: AccountHolder | undefined;
   zone: string;
+  now: Instant;
 }
 
-export function TicketsSection({ profile, tickets, holder, zone }: Props): ReactElement {
+export function HerCaseFields({
+  profile,
+  holder,
+  zone,
+}: Pick<Props, 'profile' | 'holder' | 'zone'>): ReactElement {
+  return (
+    <>
+      <NewCaseFields toldBy="she" />
+      {hasAccount(profile) && (
+        <>
+          <Checkbox name="showInApp" label="Show it in her app, with these words. Ask her first." />
+          <HolderCheck holder={holder} zone={zone} />
+        </>
+      )}
+    </>
+  );
+}
+
+export function TicketsSection({ profile, tickets, holder, zone, now }: Props): ReactElement {
   return (
     <Section title="Tickets">
-      <HerTickets tickets={tickets} zone={zone} empty="She has no tickets." />
+      <HerTickets tickets={tickets} zone={zone} now={now} empty="She has no tickets." />
       <Confirm
         summary="Open a case for her"
         action={`/staff/people/${profile.id}/tickets`}
         button="Open the case"
         tone="outline"
       >
-        <NewCaseFields usesApp={hasAccount(profile)} />
-        {hasAccount(profile) && <HolderCheck holder={holder} zone={zone} />}
+        <HerCaseFields {...{ profile, holder, zone }} />
       </Confirm>
       {profile.pinHash && (
         <Confirm
@@ -62,7 +80,7 @@ export function TicketsSection({ profile, tickets, holder, zone }: Props): React
 }
 
 export function DataSection({ profile, tickets }: Props): ReactElement {
-  const open = tickets.filter((ticket) => !isSettled(ticket) || isInQueue(ticket));
+  const open = tickets.filter(({ dueAt }) => dueAt !== null);
   return (
     <Section title="Her data">
       <p>

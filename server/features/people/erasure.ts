@@ -4,7 +4,7 @@ import type { Trx } from '../../platform/db/database';
 import { invalid } from '../../platform/errors';
 import { forgetPlaces } from '../../platform/known-places';
 import { clearAttempts } from '../../platform/rate-limits';
-import { folded } from '../accounts/search-name';
+import { folded } from '../../platform/folding';
 import { releaseFutureBookings } from '../activities/bookings';
 import { releaseFutureEnrollments } from '../courses/enrollments';
 import { forgetNotices } from '../notices/service';

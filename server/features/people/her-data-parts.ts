@@ -18,11 +18,12 @@ import { voiceOf } from '../notices/push-text';
 import { listNotices } from '../notices/service';
 import { wordAction } from '../staff/log-words';
 import { getAttachment } from '../support/attachments';
-import { type CaseFile, getCaseFile } from '../support/casework';
+import { detailFacts } from '../support/case-details';
+import { type CaseFile, getCaseFile } from '../support/case-file';
 import { CONTACT_WISHES } from '../support/reaching-her';
 import { listTickets } from '../support/service';
 import { inWords } from '../support/thread';
-import { COMEBACKS, STATUSES } from '../support/ticket-list';
+import { STATUSES } from '../support/ticket-list';
 import { FIELDS, PERSON_FIELDS, showField } from './fields';
 import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
 import { getRecord } from './records';
@@ -146,8 +147,13 @@ async function* tickets(ctx: Context, profileId: string, time: ShowTime): AsyncG
     const file = await getCaseFile(db, ticketId, ctx.now());
     const { ticket } = file;
     const facts = {
-      Category: ticket.category,
-      Urgency: ticket.urgency,
+      Number: String(ticket.number),
+      ...Object.fromEntries(
+        Object.values(detailFacts(ticket, ctx.charity.currency)).map(({ label, text }) => [
+          label,
+          text,
+        ]),
+      ),
       'Contact her by': CONTACT_WISHES[ticket.contactMethod],
       'Safe times': ticket.safeTimes?.join(', '),
       'Her number then': ticket.phoneThen,
@@ -155,10 +161,8 @@ async function* tickets(ctx: Context, profileId: string, time: ShowTime): AsyncG
       'Shown in her app': !ticket.hidden,
       Opened: time(ticket.createdAt),
       'Last changed': time(ticket.updatedAt),
-      'Follow up on': showDate(ticket.followUpOn),
-      'Back in the queue': ticket.cameBack && COMEBACKS[ticket.cameBack],
+      'Parked until': showDate(ticket.parkedUntil),
       Resolved: time(ticket.resolvedAt),
-      Outcome: ticket.outcome,
     };
     yield [`Ticket: ${ticket.subject}`, ticketEntries(db, facts, file, time)];
   }

@@ -1,10 +1,10 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Reader } from '../../platform/db/database';
+import { contains } from '../../platform/db/lists';
 import { searchable, wordsOf } from '../accounts/search-name';
 import type { PersonFields } from './fields';
 import { listRecords, type PersonRecord } from './records';
-import { contains } from './search';
 
 const MATCHES_WEIGHED = 100;
 const MATCHES_SHOWN = 5;

@@ -1,11 +1,11 @@
-import { dateInZone } from '@contract/dates';
+import { dateInZone, type PlainDate } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 import type { Tables } from '../../platform/db/tables';
 import { BOOKED } from '../listings/news';
-import { minutesToReply, selectTicketFacts } from '../support/figures';
+import { figuresOf, selectTicketFacts } from '../support/figures';
 
 type ErasedPlace = Omit<Tables['erasedPlaces'], 'count'>;
 
@@ -31,7 +31,7 @@ async function listOutcomes(trx: Trx, profileId: string): Promise<ErasedPlace[]>
   ];
 }
 
-/** Before an erasure. What is kept names nobody, and nothing links one part of it to another. */
+/** Before an erasure. What is kept names nobody, and has only days and codes. */
 export async function keepPastTotals(ctx: Context, trx: Trx, profileId: string): Promise<void> {
   for (const place of await listOutcomes(trx, profileId)) {
     await trx
@@ -44,13 +44,20 @@ export async function keepPastTotals(ctx: Context, trx: Trx, profileId: string):
       )
       .execute();
   }
-  for (const ticket of await selectTicketFacts(trx).where('profileId', '=', profileId).execute()) {
-    const { category, outcome, createdAt } = ticket;
-    const createdOn = dateInZone(createdAt, ctx.charity.timeZone);
+  let helpedBeforeOn: PlainDate | null = null;
+  for (const ticket of await selectTicketFacts(trx)
+    .where('profileId', '=', profileId)
+    .orderBy('createdAt')
+    .execute()) {
+    const [figures, createdOn] = [
+      figuresOf(ticket),
+      dateInZone(ticket.createdAt, ctx.charity.timeZone),
+    ];
     await trx
       .insertInto('erasedTickets')
-      .values({ createdOn, category, outcome, minutesToReply: minutesToReply(ticket) })
+      .values({ ...figures, createdOn, helpedBeforeOn })
       .execute();
+    if (figures.isHelped) helpedBeforeOn = createdOn;
   }
 }
 

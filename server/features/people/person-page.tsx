@@ -89,6 +89,7 @@ export async function personPage(
   const casework = isCaseworker && {
     profile,
     zone,
+    now: ctx.now(),
     tickets: await listTickets(db, id, ctx.now()),
     holder: await findHolderToCheck(db, id),
   };

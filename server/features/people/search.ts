@@ -7,9 +7,11 @@ import { plainCharacters, text, withoutPhoneSeparators } from '@contract/fields'
 import { LENGTHS } from '@contract/limits';
 
 import type { Reader } from '../../platform/db/database';
+import { contains } from '../../platform/db/lists';
 import type { Tables } from '../../platform/db/tables';
 import { optional } from '../../platform/optional-field';
-import { folded, wordsOf } from '../accounts/search-name';
+import { folded } from '../../platform/folding';
+import { wordsOf } from '../accounts/search-name';
 import { formatMemberNo, hasNumberIn, spellingsOf } from '../membership/numbers';
 import { selectRecords } from './records';
 
@@ -18,13 +20,6 @@ const PEOPLE_PER_STEP = 2000;
 export const searchFilter = z.object({ q: optional(text({ min: 0, max: LENGTHS.email.max })) });
 
 type Condition = (eb: ExpressionBuilder<Tables, 'profiles'>) => Expression<SqlBool>;
-
-export function contains(
-  column: 'searchName' | 'email' | 'phone',
-  part: string,
-): Expression<SqlBool> {
-  return sql`${sql.ref(column)} like ${`%${part.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
-}
 
 function matches(eb: ExpressionBuilder<Tables, 'profiles'>, term: string): Expression<SqlBool> {
   const [ways, words] = [[contains('email', folded(term))], wordsOf(term)];

@@ -2,7 +2,6 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
 import { requiredText } from '@contract/fields';
-import { ticketInput } from '@contract/support';
 
 import { staffAction, type StaffAction } from '../../backoffice/action';
 import { firstValue, HIDDEN } from '../../backoffice/form-state';
@@ -17,11 +16,10 @@ import { getProfile, refuseTakenEmail } from '../accounts/service';
 import { renumber } from '../membership/decisions';
 import { membershipFacts } from '../membership/facts';
 import { getMembershipFile } from '../membership/history';
-import { requireHolderChecked } from '../support/account-holder';
-import { openCase, showInApp } from '../support/casework';
 import { storePin } from '../support/pin';
 import { listTickets } from '../support/service';
 import { addingPages } from './adding';
+import { casePages } from './case-pages';
 import { erasureFacts } from './casework-sections';
 import { codePage } from './code-page';
 import { detailFacts, readChanges } from './details-form';
@@ -40,6 +38,7 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
   peopleList(staff, ctx);
   addingPages(staff, ctx);
   joiningPages(staff, ctx);
+  casePages(staff, ctx);
   exportPages(staff, ctx);
 
   staff.get<ById>('/people/:id', async (request, reply) =>
@@ -93,27 +92,6 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
     },
     next: (id, _posted, code) => codePage(ctx, id, code),
     page,
-  });
-
-  staffAction(staff, ctx, '/people/:id/tickets', {
-    ...asCaseworker,
-    outcome: { name: 'ticket.create', says: 'The case is open, and is yours.' },
-    async run(trx, { id: profileId, values, staff: { id: staffId } }) {
-      await getProfile(trx, profileId);
-      const acting = { staffId, now: ctx.now() };
-      const ticketId = await openCase(
-        trx,
-        profileId,
-        parseInput(ticketInput, { contactMethod: 'Phone', ...values }),
-        acting,
-      );
-      if (values.showInApp === 'on') {
-        await requireHolderChecked(trx, profileId, values);
-        await showInApp(trx, { ...acting, ticketId });
-      }
-      return { recordId: ticketId, profileId };
-    },
-    next: (id) => `/staff/tickets/${id}`,
   });
 
   staffAction(staff, ctx, '/people/:id/clear-pin', {

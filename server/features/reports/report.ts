@@ -1,13 +1,15 @@
 import { DateTime } from 'luxon';
 
+import { PROBLEMS } from '@contract/problems';
 import { TICKET_CATEGORIES } from '@contract/support';
 
 import type { Context } from '../../platform/context';
 import { groupBy } from '../../platform/group-by';
-import { OUTCOMES } from '../support/ticket-forms';
+import { OUTCOMES } from '../support/case-details';
+import { PROBLEM_FACTS } from '../support/problems';
 import { countMembers } from './members';
 import type { Period } from './period';
-import { countTickets, median, type TicketFigures } from './tickets';
+import { countTickets, median, type TicketTotals } from './tickets';
 import {
   type ActivityTurnout,
   countActivities,
@@ -106,12 +108,8 @@ function activitySection(activities: ActivityTurnout[]): ReportSection {
   };
 }
 
-function ticketSection({
-  total,
-  byCategory,
-  byOutcome,
-  minutesToReply: waits,
-}: TicketFigures): ReportSection {
+function ticketSection(totals: TicketTotals, currency: string): ReportSection {
+  const { total, byCategory, byOutcome, byProblem, minutesToReply: waits } = totals;
   const discreet = (count = 0): Value => (count < FEWEST_SHOWN ? `under ${FEWEST_SHOWN}` : count);
   return {
     title: 'Tickets',
@@ -122,11 +120,33 @@ function ticketSection({
         waits.length < FEWEST_SHOWN ? `under ${FEWEST_SHOWN} replies` : median(waits),
         'Of those that she sent and staff have answered, nights included.',
       ),
+      figure(
+        'People helped',
+        discreet(totals.peopleHelped),
+        'With one of these tickets that staff opened, answered or gave an outcome, each person once.',
+      ),
+      figure(
+        `Money claimed (${currency})`,
+        totals.claimedCents / 100,
+        'As staff have recorded it on these tickets.',
+      ),
+      figure(
+        `Money recovered (${currency})`,
+        totals.recoveredCents / 100,
+        'As staff have recorded it on these tickets, whenever it was paid.',
+      ),
     ],
     breakdowns: [
       {
         by: 'Category',
         rows: TICKET_CATEGORIES.map((category) => [category, discreet(byCategory.get(category))]),
+      },
+      {
+        by: 'Problem',
+        rows: [...PROBLEMS, null].map((problem) => [
+          problem ? PROBLEM_FACTS[problem].name : 'None recorded',
+          discreet(byProblem.get(problem)),
+        ]),
       },
       {
         by: 'Outcome',
@@ -192,6 +212,8 @@ export async function makeReport(
       ],
       breakdowns: [],
     },
-    ...(withTickets ? [ticketSection(await countTickets(ctx.db.read, period))] : []),
+    ...(withTickets
+      ? [ticketSection(await countTickets(ctx.db.read, period), ctx.charity.currency)]
+      : []),
   ];
 }

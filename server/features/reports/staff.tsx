@@ -59,7 +59,11 @@ function readPeriod(ctx: Context, request: FastifyRequest): { period?: Period; f
 }
 
 function showValue(value: Value): string {
-  return typeof value === 'number' ? showCount(value) : value;
+  if (typeof value === 'string') return value;
+  // Only money and medians have fractions.
+  return Number.isInteger(value)
+    ? showCount(value)
+    : value.toLocaleString('en', { minimumFractionDigits: 2 });
 }
 
 /** The first value is the whole bar, and the others are parts of it. */

@@ -11,7 +11,7 @@ import type { ActivityRow } from '../../platform/db/tables';
 import { isIn } from '../../platform/db/lists';
 import { groupBy } from '../../platform/group-by';
 import { inSteps } from '../../platform/in-steps';
-import { folded } from '../accounts/search-name';
+import { folded } from '../../platform/folding';
 import { BOOKED } from '../listings/news';
 import type { Period } from './period';
 

@@ -18,6 +18,7 @@ import { visitorOf } from '../../platform/http/cookies';
 import { PUBLIC, VOLUNTEER } from '../../platform/http/route-options';
 import { hashPassword, recheckPassword } from '../../platform/passwords';
 import { storePassword } from './accounts';
+import { LanguagesForm, saveLanguages } from './languages';
 import { requestStaffReset, resetStaffPassword } from './passwords';
 import { enter } from './sign-in';
 
@@ -70,11 +71,13 @@ function NewPasswordPage({ charity }: { charity: string }): ReactElement {
   );
 }
 
-function accountPage({ staff }: FastifyRequest): ReactElement {
+async function accountPage(ctx: Context, { staff }: FastifyRequest): Promise<ReactElement> {
+  const me = await getStaffRow(ctx.db.read, staff?.id ?? '');
   return (
     <Page title="Your account">
       <Section title="Details">
-        <Facts facts={{ Name: staff && nameOf(staff), Email: staff?.email, Role: staff?.role }} />
+        <Facts facts={{ Name: nameOf(me), Email: me.email, Role: me.role }} />
+        <LanguagesForm me={me} />
       </Section>
       <Section title="Change your password">
         <Form action="/staff/account" button="Change my password">
@@ -124,7 +127,17 @@ export function passwordPages(staff: FastifyInstance, ctx: Context): void {
     return reply.redirect('/staff', 303);
   });
 
-  staff.get('/account', VOLUNTEER, (request, reply) => show(reply, accountPage(request)));
+  staff.get('/account', VOLUNTEER, async (request, reply) =>
+    show(reply, await accountPage(ctx, request)),
+  );
+
+  staffAction(staff, ctx, '/account/languages', {
+    access: 'volunteer',
+    outcome: { name: 'staff.languages', says: 'Your languages are saved.' },
+    run: (trx, { values, staff: me }) => saveLanguages(trx, me.id, values),
+    next: () => '/staff/account',
+    page: (_id, request) => accountPage(ctx, request),
+  });
 
   staffAction(staff, ctx, '/account', {
     access: 'volunteer',
@@ -146,6 +159,6 @@ export function passwordPages(staff: FastifyInstance, ctx: Context): void {
       await storePassword(trx, me, newHash, me.sessionHash);
     },
     next: () => '/staff/account',
-    page: (_id, request) => accountPage(request),
+    page: (_id, request) => accountPage(ctx, request),
   });
 }

@@ -5,18 +5,31 @@ import { type Instant, MINUTE_MS } from '@contract/dates';
 import type { Reader } from '../../platform/db/database';
 import type { Tables, TicketRow } from '../../platform/db/tables';
 
+const COLUMNS = [
+  'id',
+  'profileId',
+  'createdAt',
+  'category',
+  'outcome',
+  'openedBy',
+  'problems',
+  'caseProblems',
+  'claimedCents',
+  'recoveredCents',
+] as const;
+
 /** All of a ticket that a report may use. */
-export interface TicketFacts extends Pick<
-  TicketRow,
-  'id' | 'createdAt' | 'category' | 'outcome' | 'openedBy'
-> {
+export interface TicketFacts extends Pick<TicketRow, (typeof COLUMNS)[number]> {
   repliedAt: Instant | null;
 }
+
+/** What a report counts of one ticket, which is also what is kept of it after an erasure. */
+export type TicketFigures = Omit<Tables['erasedTickets'], 'createdOn' | 'helpedBeforeOn'>;
 
 export function selectTicketFacts(db: Reader): SelectQueryBuilder<Tables, 'tickets', TicketFacts> {
   return db
     .selectFrom('tickets')
-    .select(['id', 'createdAt', 'category', 'outcome', 'openedBy'])
+    .select(COLUMNS)
     .select((eb) =>
       eb
         .selectFrom('ticketMessages')
@@ -29,9 +42,15 @@ export function selectTicketFacts(db: Reader): SelectQueryBuilder<Tables, 'ticke
     );
 }
 
-/** Null with no reply yet, and for a case that staff opened, where nobody was waiting. */
-export function minutesToReply({ createdAt, repliedAt, openedBy }: TicketFacts): number | null {
-  return repliedAt && !openedBy
-    ? Math.round((Date.parse(repliedAt) - Date.parse(createdAt)) / MINUTE_MS)
-    : null;
+export function figuresOf(ticket: TicketFacts): TicketFigures {
+  const { category, outcome, claimedCents, recoveredCents, createdAt, repliedAt, openedBy } =
+    ticket;
+  // Nobody was waiting for a reply to a case that staff opened.
+  const waitedMs = repliedAt && !openedBy ? Date.parse(repliedAt) - Date.parse(createdAt) : null;
+  return {
+    ...{ category, outcome, claimedCents, recoveredCents },
+    problems: ticket.caseProblems ?? ticket.problems,
+    minutesToReply: waitedMs && Math.round(waitedMs / MINUTE_MS),
+    isHelped: repliedAt || openedBy || outcome ? 1 : 0,
+  };
 }

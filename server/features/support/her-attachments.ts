@@ -74,7 +74,7 @@ export async function sendAttachment(
     if (repeat) return repeat;
     const attachmentId = await keepAttachment(trx, own.ticketId, file, ctx.now());
     const message = { attachmentId, attachmentKind: kind, seconds, requestHash };
-    return addHerMessage(trx, await getOwnRow(trx, own), message, ctx.now());
+    return addHerMessage(ctx, trx, await getOwnRow(trx, own), message);
   });
 }
 

@@ -3,6 +3,7 @@ import { phrasesEn } from '@contract/phrase-texts/en';
 import { byUrgency, isUrgent, type Problem, SAFE_TIMES } from '@contract/problems';
 import type { NewTicket, PicturedTicket } from '@contract/support';
 
+import { codesIn } from '../../platform/db/lists';
 import type { TicketRow } from '../../platform/db/tables';
 
 /** What staff call each, and where it is filed. */
@@ -27,9 +28,9 @@ export function nameProblems(problems: Problem[]): string {
   return problems.map((problem) => PROBLEM_FACTS[problem].name).join(', ');
 }
 
-/** From a column that holds codes with commas between. */
-export function codesIn<Code extends string>(column: string | null): Code[] | undefined {
-  return column ? (column.split(',') as Code[]) : undefined;
+/** As caseworkers have them. Until they change them, those that she tapped. */
+export function problemsOf(row: Pick<TicketRow, 'caseProblems' | 'problems'>): Problem[] {
+  return codesIn<Problem>(row.caseProblems ?? row.problems) ?? [];
 }
 
 function inHerVoice(problems: Problem[]): string {

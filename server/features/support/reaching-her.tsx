@@ -5,10 +5,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { addMs, DAY_MS, type Instant } from '@contract/dates';
 import type { Ticket } from '@contract/support';
 
-import { Facts, Phone, Tag, type Tone } from '../../backoffice/parts';
+import { Facts, LANGUAGE_NAMES, Phone, Tag, type Tone } from '../../backoffice/parts';
 import { showAge, showTime } from '../../backoffice/times';
 import type { ProfileRow } from '../../platform/db/tables';
-import type { CaseFile } from './casework';
+import type { CaseFile } from './case-file';
 import type { Standing } from './her-answers';
 import { PHRASE_BOOK } from './phrase-book';
 
@@ -29,19 +29,21 @@ const RECENT_CHANGE_MS = 30 * DAY_MS;
 
 interface Props {
   file: CaseFile;
-  profile: ProfileRow;
+  /** None for someone who is not on record. */
+  profile: ProfileRow | undefined;
   zone: string;
   now: Instant;
 }
 
 function howToReach({ ticket, standing }: CaseFile, zone: string): string {
   const { mayCall, saidOfCallsAt } = standing;
+  if (!ticket.profileId && ticket.contactMethod === 'App') return 'She has not said';
   if (!saidOfCallsAt) return CONTACT_WISHES[ticket.contactMethod];
   return `${mayCall ? 'You may call' : 'Do not call'}, she said on ${showTime(saidOfCallsAt, zone)}`;
 }
 
 function HerNumber({ file: { ticket, standing }, profile, zone }: Props): ReactNode {
-  const { phone, phoneChangedAt, phoneChangedBy } = profile;
+  const { phone = ticket.phoneThen, phoneChangedAt, phoneChangedBy } = profile ?? {};
   const asked = ticket.phoneThen ?? phone;
   const dial = (number: string | null): ReactNode =>
     number && !standing.mayCall ? number : <Phone number={number} />;
@@ -74,7 +76,7 @@ function HerNumber({ file: { ticket, standing }, profile, zone }: Props): ReactN
 }
 
 export function ReachingHer(props: Props): ReactElement {
-  const { file, zone, now } = props;
+  const { file, profile, zone, now } = props;
   const { safe, safeTimes } = file.standing;
   return (
     <Facts
@@ -89,6 +91,7 @@ export function ReachingHer(props: Props): ReactElement {
         ),
         'Contact her by': <strong>{howToReach(file, zone)}</strong>,
         'Safe times': safeTimes?.map((time) => PHRASE_BOOK.en.phrases[time]).join(', '),
+        Language: profile && LANGUAGE_NAMES[profile.language],
         Phone: <HerNumber {...props} />,
       }}
     />

@@ -7,6 +7,7 @@ import type { Reader, Trx } from '../../platform/db/database';
 import type { TicketRow } from '../../platform/db/tables';
 import { invalid, Refusal } from '../../platform/errors';
 import { markRepliesRead } from '../notices/service';
+import { clockOf, recordEvents } from './case-events';
 import { findQuestion, meaningOf } from './her-answers';
 import { addHerMessage, hashRequest } from './her-messages';
 import { saying } from './phrase-book';
@@ -15,7 +16,7 @@ import {
   getTicketRow,
   listMessages,
   readAndMark,
-  setStatus,
+  refuseIfClosed,
   toMessage,
   toTicket,
   updateTicket,
@@ -92,13 +93,9 @@ export function sendReply(
   body: string,
   idempotencyKey?: string,
 ): Promise<TicketMessage> {
+  const requestHash = hashRequest(idempotencyKey, body);
   return ctx.db.write(async (trx) =>
-    addHerMessage(
-      trx,
-      await getOwnRow(trx, own),
-      { body, requestHash: hashRequest(idempotencyKey, body) },
-      ctx.now(),
-    ),
+    addHerMessage(ctx, trx, await getOwnRow(trx, own), { body, requestHash }),
   );
 }
 
@@ -111,19 +108,16 @@ export function sendPhrase(
   return ctx.db.write(async (trx) => {
     const [row, thread] = [await getOwnRow(trx, own), await listMessages(trx, own)];
     const said = { ...saying(reply.phrase), questionId: findQuestion(reply, thread) };
-    const changes = meaningOf(said, thread).isAlarming && { urgency: 'Urgent' as const };
+    const isUrgent = meaningOf(said, thread).isAlarming;
     const requestHash = hashRequest(idempotencyKey, reply);
-    return addHerMessage(trx, row, { ...said, changes, requestHash }, ctx.now());
+    return addHerMessage(ctx, trx, row, { ...said, isUrgent, requestHash });
   });
 }
 
 export function resolveTicket(ctx: Context, own: OwnTicket): Promise<Ticket> {
   return ctx.db.write(async (trx) => {
     const row = await getOwnRow(trx, own);
-    await setStatus(trx, row, 'Resolved', ctx.now());
-    // It may not have been she who tapped.
-    if (row.urgency === 'Urgent' && (row.status === 'Open' || row.status === 'InProgress'))
-      await updateTicket(trx, row.id, { cameBack: 'SheResolved' });
-    return toTicket(await getOwnRow(trx, own), ctx.now());
+    refuseIfClosed(row, ctx.now());
+    return toTicket(await recordEvents(trx, clockOf(ctx), row, { kind: 'SheResolved' }), ctx.now());
   });
 }

@@ -1,17 +1,14 @@
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 
-import { addYears } from '@contract/dates';
-import { anyText, oneOf, plainDate } from '@contract/fields';
-import { replyInput, TICKET_CATEGORIES, URGENCIES } from '@contract/support';
+import { requiredText } from '@contract/fields';
+import { replyInput } from '@contract/support';
 
 import { type Outcome, type StaffAction, staffAction } from '../../backoffice/action';
 import { FormCheck } from '../../backoffice/form-check';
-import { type FormValues } from '../../backoffice/form-state';
-import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
-import { Page } from '../../backoffice/page';
+import { firstValue, type FormValues } from '../../backoffice/form-state';
 import { show } from '../../backoffice/render';
-import { type Context, today } from '../../platform/context';
+import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import { invalid, parseInput } from '../../platform/errors';
 import { sendInRanges } from '../../platform/http/ranges';
@@ -19,86 +16,46 @@ import { type ById, CASEWORKER } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
 import { requireHolderChecked } from './account-holder';
 import { attachmentPath, EVERY_KIND } from './attachment-kinds';
-import {
-  type Acting,
-  addNote,
-  dealWith,
-  getCaseFile,
-  markAsStaff,
-  openAttachment,
-  replyAsStaff,
-  showInApp,
-  type Triage,
-  triage,
-} from './casework';
-import { listTicketsForStaff, TICKET_VIEWS, type TicketView } from './queue';
+import { chosenDay } from './attention';
+import { detailFacts, readDetails } from './case-details';
+import { clockOf, recordEvents } from './case-events';
+import { getCaseFile, openAttachment } from './case-file';
+import { caseFacts, ownerFact, readCaseForm, readOwnerAndDay, STATUS_FIELD } from './case-form';
+import { casesPage } from './cases-page';
+import { type Acting, type CaseUpdate, showInApp, updateCase } from './casework';
+import { listCaseworkers } from './caseworkers';
 import { readReply, replyUploads } from './reply-fields';
-import { OUTCOMES, ticketFacts, triageFacts } from './ticket-forms';
-import { TicketList } from './ticket-list';
-import { listCaseworkers, ticketPage } from './ticket-page';
-import { type Content, getTicketRow } from './tickets';
+import { ticketPage } from './ticket-page';
+import { getTicketRow, toTicket } from './tickets';
 
-const statusForm = z.object({
-  status: oneOf(['InProgress', 'Resolved']),
-  outcome: optional(oneOf(OUTCOMES)),
-});
+const NOTED: Outcome = { name: 'ticket.note', says: 'Your note is saved. She cannot see it.' };
+const MARKS = {
+  Resolved: { name: 'resolve', marked: 'resolved' },
+  InProgress: { name: 'start', marked: 'in progress' },
+};
 
-function replyIn(values: FormValues): Content[] {
-  const form = new FormCheck(values);
-  return form.finish({ messages: readReply(form) }).messages;
-}
-
-/** A field that is left out stays as it is, and an empty owner or day clears it. */
-function readTriage(ctx: Context, values: FormValues): Triage {
-  const orNone = <Value,>(schema: z.ZodType<Value>): z.ZodType<Value | null | undefined> =>
-    z.preprocess((value) => (value === '' ? null : value), schema.nullable().optional()).optional();
-  const day = plainDate
-    .refine((date) => date >= today(ctx), 'This is before today. Check the year.')
-    .refine(
-      (date) => date < addYears(today(ctx), 1),
-      'This is a year or more ahead. Check the year.',
-    );
-  return parseInput(
-    z.object({
-      urgency: optional(oneOf(URGENCIES)),
-      category: optional(oneOf(TICKET_CATEGORIES)),
-      ownerId: orNone(anyText),
-      followUpOn: orNone(day),
-    }),
-    values,
-  );
-}
-
-function statusOutcome(values: FormValues): Outcome {
-  const [name, marked] =
-    values.status === 'Resolved' ? ['resolve', 'resolved'] : ['start', 'in progress'];
-  return readReply(new FormCheck(values)).length > 0
-    ? {
-        name: `ticket.reply+${name}`,
-        says: `Your reply is sent, and the ticket is marked ${marked}.`,
-      }
-    : { name: `ticket.${name}`, says: `The ticket is marked ${marked}.` };
+function formOutcome(values: FormValues): Outcome {
+  const isReply = readReply(new FormCheck(values)).length > 0;
+  const status = STATUS_FIELD.safeParse(values.status).data;
+  if (status) {
+    const mark = MARKS[status];
+    return isReply
+      ? {
+          name: `ticket.reply+${mark.name}`,
+          says: `Your reply is sent, and the ticket is marked ${mark.marked}.`,
+        }
+      : { name: `ticket.${mark.name}`, says: `The ticket is marked ${mark.marked}.` };
+  }
+  if (isReply) return { name: 'ticket.reply', says: 'Your reply is sent.' };
+  return firstValue(values, 'note')?.trim()
+    ? NOTED
+    : { name: 'ticket.triage', says: 'It is saved. Nothing was sent to her.' };
 }
 
 export function ticketPages(staff: FastifyInstance, ctx: Context): void {
-  staff.get('/tickets', CASEWORKER, async (request, reply) => {
-    const query = readListQuery(request);
-    const view = Object.keys(TICKET_VIEWS).includes(query.view) ? (query.view as TicketView) : '';
-    const staffId = request.staff?.id ?? '';
-    const { rows, hasMore } = await readPage(query.page, (slice) =>
-      listTicketsForStaff(ctx, { view, staffId, ...slice }),
-    );
-    return show(
-      reply,
-      <Page title="Tickets">
-        <Views views={TICKET_VIEWS} current={query.view} />
-        <section>
-          <TicketList tickets={rows} now={ctx.now()} empty="No tickets here." />
-        </section>
-        <Pager query={query} hasMore={hasMore} />
-      </Page>,
-    );
-  });
+  staff.get('/tickets', CASEWORKER, async (request, reply) =>
+    show(reply, await casesPage(ctx, request)),
+  );
 
   staff.get<ById>('/tickets/:id', CASEWORKER, async (request, reply) =>
     show(reply, await ticketPage(ctx, request.params.id, request)),
@@ -118,14 +75,14 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
   function ticketAction(
     path: string,
     action: Omit<StaffAction, 'run' | 'next' | 'page'>,
-    run: (trx: Trx, acting: Acting, values: FormValues) => Promise<void>,
+    run: (trx: Trx, acting: Acting, values: FormValues) => Promise<unknown>,
   ): void {
     staffAction(staff, ctx, `/tickets/:id/${path}`, {
       ...action,
       access: 'caseworker',
       async run(trx, { id, values, staff: { id: staffId } }) {
         const { profileId } = await getTicketRow(trx, id);
-        await run(trx, { ticketId: id, staffId, now: ctx.now() }, values);
+        await run(trx, { ticketId: id, staffId }, values);
         return { profileId };
       },
       next: (id) => `/staff/tickets/${id}`,
@@ -133,58 +90,95 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
     });
   }
 
-  const replyForm = {
-    shown: async (db, id) => ticketFacts(await getCaseFile(db, id, ctx.now())),
-    isRedraw: (values) => values.savedReply !== undefined,
-    upload: replyUploads(ctx),
-  } satisfies Partial<StaffAction>;
+  const wholeCase: StaffAction['shown'] = async (db, id) =>
+    caseFacts(ctx, await getCaseFile(db, id, ctx.now()), await listCaseworkers(db));
+  const itsOwner: StaffAction['shown'] = async (db, id) =>
+    ownerFact(await getTicketRow(db, id), await listCaseworkers(db));
 
-  ticketAction(
-    'reply',
-    { ...replyForm, outcome: { name: 'ticket.reply', says: 'Your reply is sent.' } },
-    (trx, acting, values) => {
-      const reply = replyIn(values);
-      if (reply.length === 0) throw invalid({ body: 'REQUIRED' });
-      return replyAsStaff(trx, acting, ...reply);
-    },
-  );
+  /** A Send with nothing in it must not be answered as if something had gone. */
+  async function refuseIfEmpty(trx: Trx, id: string, update: CaseUpdate): Promise<void> {
+    const row = await getTicketRow(trx, id);
+    const now = { ownerId: row.ownerId, day: chosenDay(row, clockOf(ctx)), outcome: row.outcome };
+    const { messages = [], note, status, ownerId = now.ownerId, day = now.day, details } = update;
+    const isSame =
+      ownerId === now.ownerId &&
+      day === now.day &&
+      (details?.outcome ?? now.outcome) === now.outcome;
+    if (isSame && messages.length === 0 && !note && !status)
+      throw invalid({ [row.hidden ? 'note' : 'body']: 'REQUIRED' });
+  }
 
-  ticketAction('status', { ...replyForm, outcome: statusOutcome }, async (trx, acting, values) => {
-    const [{ status, outcome }, reply] = [parseInput(statusForm, values), replyIn(values)];
-    if (reply.length > 0) await replyAsStaff(trx, acting, ...reply);
-    await markAsStaff(trx, acting, status, outcome);
-  });
+  for (const [path, status] of [
+    ['reply', optional(STATUS_FIELD)],
+    ['status', STATUS_FIELD],
+  ] as const) {
+    ticketAction(
+      path,
+      {
+        outcome: formOutcome,
+        shown: wholeCase,
+        isRedraw: (values) => values.savedReply !== undefined,
+        upload: replyUploads(ctx),
+      },
+      async (trx, acting, values) => {
+        const update = readCaseForm(ctx, values, status);
+        await refuseIfEmpty(trx, acting.ticketId, update);
+        await updateCase(ctx, trx, acting, update);
+      },
+    );
+  }
 
-  ticketAction(
-    'note',
-    { outcome: { name: 'ticket.note', says: 'Your note is saved. She cannot see it.' } },
-    (trx, acting, values) => addNote(trx, acting, parseInput(replyInput, values).body),
+  ticketAction('note', { outcome: NOTED }, (trx, acting, values) =>
+    updateCase(ctx, trx, acting, { note: parseInput(replyInput, values).body }),
   );
 
   ticketAction(
     'triage',
     {
-      outcome: { name: 'ticket.triage', says: 'The triage is saved.' },
-      shown: async (db, id) => triageFacts(await getTicketRow(db, id), await listCaseworkers(db)),
+      outcome: { name: 'ticket.triage', says: 'The details are saved.' },
+      shown: async (db, id) =>
+        detailFacts(toTicket(await getTicketRow(db, id), ctx.now()), ctx.charity.currency),
     },
-    (trx, acting, values) => triage(ctx, trx, acting, readTriage(ctx, values)),
+    (trx, acting, values) => {
+      const form = new FormCheck(values);
+      const update: CaseUpdate = { ...readDetails(form), ...readOwnerAndDay(ctx, form) };
+      return updateCase(ctx, trx, acting, form.finish({ update }).update);
+    },
+  );
+
+  ticketAction(
+    'hand-over',
+    { outcome: { name: 'ticket.handOver', says: 'It has its new owner.' }, shown: itsOwner },
+    (trx, acting, values) =>
+      updateCase(ctx, trx, acting, {
+        ownerId: parseInput(z.object({ recordId: requiredText }), values).recordId,
+      }),
+  );
+
+  const record =
+    (kind: 'Taken' | 'Parked') =>
+    async (trx: Trx, { ticketId, staffId: by }: Acting): Promise<unknown> =>
+      recordEvents(trx, clockOf(ctx), await getTicketRow(trx, ticketId), { kind, by });
+
+  ticketAction(
+    'take',
+    {
+      outcome: { name: 'ticket.take', says: 'It is yours, and its alert has stopped.' },
+      shown: itsOwner,
+    },
+    record('Taken'),
   );
 
   ticketAction(
     'dealt-with',
-    {
-      shown: replyForm.shown,
-      outcome: { name: 'ticket.deal', says: 'It is marked as dealt with.' },
-    },
-    dealWith,
+    { outcome: { name: 'ticket.deal', says: 'It is dealt with for now.' }, shown: wholeCase },
+    record('Parked'),
   );
 
   ticketAction(
     'show',
     { outcome: { name: 'ticket.show', says: 'It is in her app now.' } },
-    async (trx, acting, values) => {
-      await showInApp(trx, acting);
-      await requireHolderChecked(trx, (await getTicketRow(trx, acting.ticketId)).profileId, values);
-    },
+    async (trx, { ticketId }, values) =>
+      requireHolderChecked(trx, await showInApp(trx, ticketId), values),
   );
 }

@@ -9,7 +9,7 @@ import type { Ticket } from '@contract/support';
 import { Tag } from '../../backoffice/parts';
 import { showTime } from '../../backoffice/times';
 import { ATTACHMENT_KINDS } from './attachment-kinds';
-import type { CaseEntry } from './casework';
+import type { CaseEntry, CaseFile } from './case-file';
 import { PHRASE_BOOK } from './phrase-book';
 import { attachmentAddress } from './reply-fields';
 
@@ -73,7 +73,7 @@ interface EntryProps {
   isFresh: boolean;
 }
 
-export function Entry({ entry, ticket, her, zone, isFresh }: EntryProps): ReactElement {
+function Entry({ entry, ticket, her, zone, isFresh }: EntryProps): ReactElement {
   const lines = tapped(entry, ticket, PHRASE_BOOK.en);
   return (
     <div id={entry.key} className={`message ${entry.kind}`}>
@@ -93,5 +93,34 @@ export function Entry({ entry, ticket, her, zone, isFresh }: EntryProps): ReactE
         </details>
       )}
     </div>
+  );
+}
+
+/** So that the page opens on what she last said. */
+const FEWEST_FOLDED = 3;
+
+interface ThreadProps extends Pick<EntryProps, 'her' | 'zone'> {
+  file: CaseFile;
+  /** New to the team, or to the caseworker whose form has come back. */
+  fresh: CaseEntry[];
+}
+
+export function Thread({ file: { thread, ticket }, fresh, her, zone }: ThreadProps): ReactElement {
+  const hers = thread.findLastIndex(({ kind }) => kind === 'User');
+  const from = fresh[0] ? Math.min(thread.indexOf(fresh[0]), Math.max(hers, 0)) : hers;
+  const folded = from >= FEWEST_FOLDED ? thread.slice(0, from) : [];
+  const draw = (entry: CaseEntry): ReactElement => (
+    <Entry key={entry.key} {...{ entry, ticket, her, zone }} isFresh={fresh.includes(entry)} />
+  );
+  return (
+    <>
+      {folded.length > 0 && (
+        <details className="more earlier">
+          <summary>{`${folded.length} earlier messages and notes`}</summary>
+          {folded.map(draw)}
+        </details>
+      )}
+      {thread.slice(folded.length).map(draw)}
+    </>
   );
 }

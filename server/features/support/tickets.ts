@@ -7,18 +7,20 @@ import type { Ticket, TicketMessage } from '@contract/support';
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
+import { codesIn } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
 import { nextSequence } from '../../platform/db/sequence';
 import type { MessageRow, TicketRow } from '../../platform/db/tables';
 import { Unavailable } from '../../platform/db/unavailable';
 import { Refusal } from '../../platform/errors';
 import { markSent } from './attachments';
-import { codesIn, describe } from './problems';
+import { describe, problemsOf } from './problems';
 
 const CLOSES_AFTER_MS = 14 * DAY_MS;
 
 /** With the columns that only staff see. A route's record keeps them from her. */
-export type FullTicket = Ticket & Omit<TicketRow, keyof Ticket>;
+export type FullTicket = Ticket &
+  Omit<TicketRow, keyof Ticket | 'caseProblems'> & { caseProblems: Problem[] };
 
 export function statusAt(
   { status, resolvedAt }: Pick<TicketRow, 'status' | 'resolvedAt'>,
@@ -32,8 +34,10 @@ export function toTicket(row: TicketRow, now: Instant): FullTicket {
   const problems = codesIn<Problem>(row.problems);
   return {
     ...row,
+    profileId: row.profileId ?? '',
     problems,
     description: problems ? describe(problems, row.description) : row.description,
+    caseProblems: problemsOf(row),
     words: (problems && row.description) || undefined,
     safe: row.safe ?? undefined,
     safeTimes: codesIn<SafeTime>(row.safeTimes),
@@ -41,18 +45,6 @@ export function toTicket(row: TicketRow, now: Instant): FullTicket {
     requestKey: row.requestKey ?? undefined,
     openedByStaff: row.openedBy ? true : undefined,
   };
-}
-
-/** Whatever its status: someone else may have marked it resolved, on her phone. */
-export function isInQueue(
-  ticket: Pick<Ticket, 'status'> & Pick<TicketRow, 'unreadForStaff' | 'cameBack'>,
-): boolean {
-  return (
-    ticket.status === 'Open' ||
-    ticket.status === 'InProgress' ||
-    ticket.unreadForStaff > 0 ||
-    ticket.cameBack !== null
-  );
 }
 
 export function refuseIfClosed(row: TicketRow, now: Instant): void {
@@ -69,19 +61,6 @@ export async function updateTicket(
   changes: Partial<TicketRow>,
 ): Promise<void> {
   await trx.updateTable('tickets').set(changes).where('id', '=', id).execute();
-}
-
-/** Setting the status it already has changes nothing, so a repeated request does no harm. */
-export async function setStatus(
-  trx: Trx,
-  row: TicketRow,
-  status: 'InProgress' | 'Resolved',
-  now: Instant,
-): Promise<void> {
-  refuseIfClosed(row, now);
-  if (row.status === status) return;
-  const resolvedAt = status === 'Resolved' ? now : null;
-  await updateTicket(trx, row.id, { status, resolvedAt, updatedAt: now });
 }
 
 export type AuthoredMessage = MessageRow & { staffName: string | null };

@@ -4,6 +4,7 @@ import type { Credentials } from '@contract/accounts';
 import type { Instant } from '@contract/dates';
 
 import { getStaffRow, hasRole } from '../../backoffice/viewer';
+import { systemClock } from '../../platform/context';
 import type { Database, Reader, Trx } from '../../platform/db/database';
 import type { StaffRole, StaffRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
@@ -11,7 +12,7 @@ import { hashPassword } from '../../platform/passwords';
 import { dropCodesGivenBy } from '../accounts/codes';
 import { findStaff, storePassword } from '../staff/accounts';
 import { mailLink } from '../staff/passwords';
-import { freeTickets } from '../support/queue';
+import { leaveCasework } from '../support/casework';
 
 interface Colleague {
   email: string;
@@ -35,6 +36,7 @@ export async function changeColleague(
   trx: Trx,
   id: string,
   changes: Partial<Pick<StaffRow, 'name' | 'role' | 'removed'>>,
+  now: Instant = systemClock(),
 ): Promise<void> {
   const before = await getStaffRow(trx, id);
   await trx.updateTable('staff').set(changes).where('id', '=', id).execute();
@@ -42,7 +44,7 @@ export async function changeColleague(
     throw noLongerApplies(`${before.email} is the last admin. Make someone else an admin first.`);
   const after = await getStaffRow(trx, id);
   if (after.removed) await storePassword(trx, after, '');
-  if (after.removed || !hasRole(after, 'caseworker')) await freeTickets(trx, id);
+  if (after.removed || !hasRole(after, 'caseworker')) await leaveCasework(trx, id, now);
   if (after.removed || !hasRole(after, before.role)) await dropCodesGivenBy(trx, id);
 }
 

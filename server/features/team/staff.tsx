@@ -19,6 +19,7 @@ import { parseInput } from '../../platform/errors';
 import { ADMIN, type ById } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
 import { listUnsentLinks, type UnsentLink } from '../staff/jobs';
+import { nameLanguages } from '../staff/languages';
 import { mailLink } from '../staff/passwords';
 import { changeColleague, invite, listTeam } from './service';
 
@@ -112,7 +113,7 @@ async function teamPage(ctx: Context): Promise<ReactElement> {
               key={colleague.id}
               href={`/staff/team/${colleague.id}`}
               title={nameOf(colleague)}
-              detail={colleague.email}
+              detail={[colleague.email, nameLanguages(colleague)].filter(Boolean).join(' · ')}
             >
               <ColleagueTags colleague={colleague} unsent={unsent.get(colleague.id)} />
             </Row>
@@ -152,7 +153,8 @@ async function colleaguePage(ctx: Context, id: string): Promise<ReactElement> {
           shown={shown}
         >
           <p>
-            Its sessions end at once, and its tickets become unassigned. The log keeps what it did.
+            Its sessions and alerts end at once, and its open cases need attention, unassigned. The
+            log keeps what it did.
           </p>
         </Confirm>
       )}
@@ -215,14 +217,14 @@ export function teamPages(staff: FastifyInstance, ctx: Context): void {
     outcome: { name: 'team.edit', says: 'Saved.' },
     async run(trx, { id, values }) {
       await getStaffRow(trx, id);
-      await changeColleague(trx, id, parseInput(colleagueForm, values));
+      await changeColleague(trx, id, parseInput(colleagueForm, values), ctx.now());
     },
   });
 
   staffAction(staff, ctx, '/team/:id/disable', {
     ...onColleague,
     outcome: { name: 'team.disable', says: 'The account is disabled.' },
-    run: (trx, { id }) => changeColleague(trx, id, { removed: 1 }),
+    run: (trx, { id }) => changeColleague(trx, id, { removed: 1 }, ctx.now()),
   });
 
   staffAction(staff, ctx, '/team/:id/link', {

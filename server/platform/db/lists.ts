@@ -59,3 +59,15 @@ export async function upsert<Row>(
     select * from ${asTable(rows, all)} where true
     on conflict (${sql.id(key)}) do update set ${sql.join(changes)}`.execute(trx);
 }
+
+/** With `part` taken as it is, and not as a pattern. */
+export function contains(column: string, part: string): Expression<SqlBool> {
+  return sql`${sql.ref(column)} like ${`%${part.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
+}
+
+/** From a column that holds codes with commas between. */
+export function codesIn<Code extends string>(
+  column: string | null | undefined,
+): Code[] | undefined {
+  return column ? (column.split(',') as Code[]) : undefined;
+}

@@ -104,6 +104,23 @@ export interface StaffRow {
   passwordHash: string;
   /** The row of a removed account stays, so that the log still says who acted. */
   removed: Flag;
+  /** Those that she reads, with commas between. */
+  languages?: string | null;
+  onCallUntil?: Instant | null;
+}
+
+/** A browser in which a caseworker has turned on alerts. It outlasts her sign-in. */
+export interface AlertPhoneRow {
+  hash: string;
+  staffId: string;
+  address: string;
+  addedAt: Instant;
+  /** Counts up for each reason to push it, and down once that push has gone. */
+  owed: number;
+  testAskedAt: Instant | null;
+  /** Its last push, and why that did not go. */
+  triedAt: Instant | null;
+  failure: string | null;
 }
 
 export interface LogRow {
@@ -202,7 +219,11 @@ export interface EnrollmentRow {
 
 export interface TicketRow extends NewTicket {
   id: string;
-  profileId: string;
+  /** Only staff see it. */
+  number: number;
+  /** Null for a report about someone who is not on record. `about` then says what is known of her. */
+  profileId: string | null;
+  about: string | null;
   status: 'Open' | 'InProgress' | 'AwaitingUser' | 'Resolved';
   /** What she tapped, with commas between. `description` is then only her own words, if any. */
   problems: string | null;
@@ -216,10 +237,9 @@ export interface TicketRow extends NewTicket {
   requestHash: string | null;
   /** The Idempotency-Key of one that may be amended. */
   requestKey: string | null;
-  waitingSince: Instant;
   /** How many of her last messages no caseworker has been shown. The description is her first. */
   unreadForStaff: number;
-  /** Since when an urgent message of hers has waited to be seen, and when that was last mailed. */
+  /** Since when an urgent message of hers has waited to be taken, and when the alert last went. */
   alertingSince: Instant | null;
   alertedAt: Instant | null;
   ownerId: string | null;
@@ -228,11 +248,20 @@ export interface TicketRow extends NewTicket {
   /** Her app knows nothing of it. */
   hidden: Flag;
   outcome: string | null;
-  followUpOn: PlainDate | null;
-  /** When staff last replied, while she has not. */
-  unansweredSince: Instant | null;
-  /** Why it is in the queue whatever its status, until a caseworker deals with it. */
-  cameBack: 'FollowUp' | 'NoAnswer' | 'HandedOver' | 'SheResolved' | null;
+  /** These five are the caseworkers' own, and she sees none of them. */
+  title: string | null;
+  /** Null until staff change the problems that she tapped. */
+  caseProblems: string | null;
+  referredTo: string | null;
+  claimedCents: number | null;
+  recoveredCents: number | null;
+  parkedUntil: PlainDate | null;
+  /** A caseworker chose that day, so a reply leaves it alone. */
+  isDayChosen: Flag;
+  /** By its owner or, with none, by any caseworker. */
+  mustBeOpened: Flag;
+  /** From when it needs attention. `support/attention.ts` works it out, and nothing else sets it. */
+  dueAt: Instant | null;
   resolvedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;
@@ -342,7 +371,7 @@ export interface Tables {
   staffLog: LogRow;
   /** A spreadsheet between its preview and its import. The key to it is only in the staff's form. */
   importDrafts: { hash: string; sealed: Buffer; expiresAt: Instant };
-  counters: { name: 'memberNo' | 'event' | 'notice' | 'noticeFiled'; value: number };
+  counters: { name: 'memberNo' | 'caseNo' | 'event' | 'notice' | 'noticeFiled'; value: number };
   memberships: MembershipRow;
   /** Her last, while it waits or stands rejected. */
   applications: ApplicationRow;
@@ -363,12 +392,21 @@ export interface Tables {
   sessionMarks: { sessionId: string; enrollmentId: string; attendance: Attendance };
   /** What erased people add to past totals. `meetingId` is an activity's, a session's or, for completions, a course's. */
   erasedPlaces: { meetingId: string; outcome: Attendance | 'Booked' | 'Completed'; count: number };
-  erasedTickets: Pick<TicketRow, 'category' | 'outcome'> & {
+  erasedTickets: Pick<
+    TicketRow,
+    'category' | 'outcome' | 'problems' | 'claimedCents' | 'recoveredCents'
+  > & {
     createdOn: PlainDate;
     minutesToReply: number | null;
+    isHelped: Flag;
+    /** The day of her last case before this in which she was helped, so that a range counts her once. */
+    helpedBeforeOn: PlainDate | null;
   };
   tickets: TicketRow;
   ticketMessages: MessageRow;
+  /** All the words of a case, folded for the search. */
+  caseTexts: { number: number; ticketId: string; text: string };
+  alertPhones: AlertPhoneRow;
   /** A caseworker's is stored ahead of her form, and is unsent until that is. */
   attachments: {
     id: string;

@@ -1,12 +1,12 @@
-import type { PushAddress, WebPushContent } from '@contract/notices';
+import type { AlertPushContent, PushAddress, WebPushContent } from '@contract/notices';
 
 import type { CarrierName } from '../db/tables';
 
-export interface Push extends WebPushContent {
+export type Push = (WebPushContent | AlertPushContent) & {
   to: PushAddress;
   /** How long the service may keep it for a phone that is off. */
   ttlSeconds: number;
-}
+};
 
 /** A `cause` is in our words and the service's codes. Its own words may quote a token. */
 export type Outcome =

@@ -12,6 +12,7 @@ import { currentNews } from './0010-current-news';
 import { terms } from './0011-terms';
 import { herOwnChoices } from './0012-her-own-choices';
 import { helpWithoutWriting } from './0013-help-without-writing';
+import { caseload } from './0014-caseload';
 import type { Step } from './step';
 
 export interface Applied {
@@ -39,6 +40,7 @@ export const MIGRATIONS: Migration[] = [
   { name: '0011-terms', release: '0.3.0', steps: terms },
   { name: '0012-her-own-choices', release: '0.3.0', steps: [herOwnChoices] },
   { name: '0013-help-without-writing', release: '0.3.0', steps: [helpWithoutWriting] },
+  { name: '0014-caseload', release: '0.3.0', steps: caseload },
 ];
 
 export const CREATE_LIST =
