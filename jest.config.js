@@ -14,6 +14,7 @@ const shared = {
 const node = {
   ...shared,
   setupFiles: ['<rootDir>/server/testing/as-built.ts'],
+  runtime: '<rootDir>/scripts/jest-runtime.js',
   transform: { '\\.(js|tsx?)$': '<rootDir>/scripts/jest-esbuild.js' },
   // These are published only as ES modules.
   transformIgnorePatterns: [

@@ -1,7 +1,8 @@
 const { execFileSync } = require('node:child_process');
-const { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } = require('node:fs');
-const { tmpdir } = require('node:os');
+const { chownSync, existsSync, readdirSync, rmSync } = require('node:fs');
 const { delimiter, join } = require('node:path');
+
+const { scratchFolder } = require('./scratch');
 
 const DEBIAN = '/usr/lib/postgresql';
 
@@ -24,7 +25,7 @@ function owner() {
 
 /** A throwaway server on loopback. Unless it is `durable`, it never waits for the disk. */
 function startPostgres(port, { durable = false } = {}) {
-  const [folder, user] = [mkdtempSync(join(tmpdir(), 'charity-postgres-')), owner()];
+  const [folder, user] = [scratchFolder('charity-postgres-'), owner()];
   if (user.uid) chownSync(folder, user.uid, user.gid);
   const run = (program, ...args) =>
     execFileSync(join(findPostgres(), program), ['-D', folder, ...args], {

@@ -1,12 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { databaseFile, PRIVATE_FILE } from '../platform/db/sqlite/connection';
 import { clientFor, PASSWORD } from './client';
 import { dataFolder, freePort } from './machine';
-import { ask, storageOf } from './storage';
+import { ask, storageOf, templateMadeBy } from './storage';
 
 export const CLI = resolve('dist/cli.js');
 
@@ -65,21 +63,22 @@ export async function startCommand(name, env, cwd?) {
   };
 }
 
-/** The file that `staff add` made for the first hub on SQLite. A copy saves starting the command again. */
-let firstHubFile;
+async function addCaseworker(storage) {
+  const add = ['staff', 'add', 'caseworker@example.org', '--role', 'caseworker'];
+  const { code, output } = await command(add, storage, PASSWORD);
+  if (code !== 0) throw new Error(`Could not make a hub: ${output}`);
+}
+
+/** A copy of it saves starting the command again. */
+let firstHub;
 
 /** Settings for a new hub that has a caseworker. */
-export async function newHub(overrides = {}) {
-  const env = await serveSettings(overrides);
-  const file = !env.DATABASE_URL && databaseFile(env.DATA_DIR);
-  if (file && firstHubFile) {
-    writeFileSync(file, firstHubFile, { flag: 'wx', mode: PRIVATE_FILE });
-    return env;
-  }
-  const add = ['staff', 'add', 'caseworker@example.org', '--role', 'caseworker'];
-  const { code, output } = await command(add, env, PASSWORD);
-  if (code !== 0) throw new Error(`Could not make a hub: ${output}`);
-  if (file) firstHubFile = readFileSync(file);
+export async function newHub({ DATA_DIR = dataFolder(), ...overrides } = {}) {
+  const isElsewhere = 'DATABASE_URL' in overrides;
+  if (!isElsewhere)
+    await storageOf(DATA_DIR, await (firstHub ??= templateMadeBy('hub', addCaseworker)));
+  const env = await serveSettings({ DATA_DIR, ...overrides });
+  if (isElsewhere) await addCaseworker(env);
   return env;
 }
 

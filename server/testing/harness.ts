@@ -32,7 +32,7 @@ export async function startServer({
   const url = `http://127.0.0.1:${port}`;
   const inbox = await startInbox(smtp);
   const push = await sharedPushService();
-  const storage = await storageOf(folder, await (migrated ??= templateMadeBy(migrate)));
+  const storage = await storageOf(folder, await (migrated ??= templateMadeBy('migrated', migrate)));
   const db = await openDatabase(storage, { create: true, patience });
   const logs = [];
   const routes = [];

@@ -1,15 +1,15 @@
 import { once } from 'node:events';
-import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { scratchFolder } from '../../scripts/scratch.js';
 import { CHARITY } from './client';
 
 const folders: string[] = [];
 
 export function emptyFolder() {
-  folders.push(mkdtempSync(join(tmpdir(), 'charity-test-')));
+  folders.push(scratchFolder('charity-test-'));
   return folders.at(-1);
 }
 

@@ -1,9 +1,9 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import { connectPool } from '../platform/db/postgres/connection';
-import { connect } from '../platform/db/sqlite/connection';
-import { bytesOf } from './machine';
+import { connect, databaseFile, PRIVATE_FILE } from '../platform/db/sqlite/connection';
+import { bytesOf, dataFolder } from './machine';
 
 const EMPTY = 'template0';
 
@@ -50,22 +50,31 @@ export async function holdSnapshot({ DATA_DIR, DATABASE_URL }) {
   return () => sqlite.close();
 }
 
-/** On PostgreSQL, the first call for a folder makes its database: an empty one, or a copy of `template`. */
-export async function storageOf(DATA_DIR, template = EMPTY) {
-  if (!postgres) return { DATA_DIR };
+/** A folder with no database gets a copy of `template`. Without one, PostgreSQL makes it an empty database. */
+export async function storageOf(DATA_DIR, template?) {
+  if (!postgres) {
+    const file = databaseFile(DATA_DIR);
+    if (template && !existsSync(file)) writeFileSync(file, template, { mode: PRIVATE_FILE });
+    return { DATA_DIR };
+  }
   const name = basename(DATA_DIR);
-  if (!made.has(name)) await createDatabase(name, template);
+  if (!made.has(name)) await createDatabase(name, template ?? EMPTY);
   made.add(name);
   return { DATA_DIR, DATABASE_URL: `${postgres.url}/${name}` };
 }
 
-/** The name of a database that `prepare` fills once. Each process has its own, so none waits for another. */
-export async function templateMadeBy(prepare) {
-  if (!postgres) return undefined;
-  const name = `template-${process.pid}`;
+/** A database that `prepare` fills once, for `storageOf` to copy: SQLite's bytes, or PostgreSQL's name. */
+export async function templateMadeBy(purpose, prepare) {
+  const DATA_DIR = dataFolder();
+  if (!postgres) {
+    await prepare({ DATA_DIR });
+    return readFileSync(databaseFile(DATA_DIR));
+  }
+  // Each process has its own, so none waits for another.
+  const name = `${purpose}-${process.pid}`;
   if ((await askServer(`select from pg_database where datname = '${name}'`)).length === 0) {
     await createDatabase(name, EMPTY);
-    await prepare({ DATABASE_URL: `${postgres.url}/${name}` });
+    await prepare({ DATA_DIR, DATABASE_URL: `${postgres.url}/${name}` });
   }
   return name;
 }
