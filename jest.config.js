@@ -46,7 +46,8 @@ module.exports = {
   // More than there are cores, since many tests wait out a real timeout.
   maxWorkers: Math.ceil(availableParallelism() * 1.5),
   globalSetup: '<rootDir>/scripts/child-programs.js',
-  testTimeout: 60_000,
+  testSequencer: '<rootDir>/scripts/jest-order.js',
+  testTimeout: 120_000,
   projects: [
     {
       ...node,
@@ -65,6 +66,8 @@ module.exports = {
         '/sqlite/',
         'full-disk',
         'reading.test',
+        'parse-table.test',
+        'write-check.test',
         'mail.test',
         'images.test',
         'upload-turns.test',

@@ -13,7 +13,9 @@ module.exports = () =>
     outdir: '.cache/children',
     bundle: true,
     platform: 'node',
-    packages: 'external',
+    // With its packages in it, a program starts in half the time. Sharp has native code.
+    external: ['sharp'],
+    mainFields: ['module', 'main'],
     supported: { 'dynamic-import': false },
   });
 module.exports.CHILD_PROGRAMS = CHILD_PROGRAMS;

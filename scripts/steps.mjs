@@ -23,15 +23,16 @@ export function run(command, env = {}) {
   }
 }
 
-/** Runs a command line beside others, so its output is held back until it ends. Gives whether it passed. */
-export async function runAside(command) {
+/** Runs a command line beside others, and gives whether it passed. Unless it `isLive`, its output waits for its end. */
+export async function runAside(command, { isLive = false } = {}) {
   const child = spawn(command, {
     shell: true,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: { ...process.env, ...QUIET_EXPO },
   });
   const output = [];
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (data) => output.push(data));
+  const take = (data) => (isLive ? process.stderr.write(data) : output.push(data));
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', take);
   const [status] = await once(child, 'close');
   for (const data of output) process.stderr.write(data);
   if (status !== 0) console.error(`Failed: ${command}`);

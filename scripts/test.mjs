@@ -1,5 +1,5 @@
 import { installPrograms, jestCommand } from './programs.mjs';
-import { run, runAside } from './steps.mjs';
+import { runAside } from './steps.mjs';
 import { timed } from './timing.mjs';
 
 // Hermes's compiler is not published for Linux on Arm.
@@ -25,8 +25,15 @@ async function passes(lane) {
   return true;
 }
 
+async function sideBySide(start) {
+  const results = await timed('Those, side by side', () => Promise.all(start()));
+  if (results.includes(false)) process.exit(1);
+}
+
 await timed('System packages', installPrograms);
-const results = await timed('Those, side by side', () => Promise.all(LANES.map(passes)));
-if (results.includes(false)) process.exit(1);
-await timed('Jest', () => run(jestCommand()));
-await timed('Playwright', () => run('npx playwright test'));
+await sideBySide(() => LANES.map(passes));
+// Each has a worker for every core, and uses the time that the other's tests spend waiting.
+await sideBySide(() => [
+  timed('  Jest', () => runAside(`${jestCommand()} --maxWorkers 100%`, { isLive: true })),
+  passes({ Playwright: 'npx playwright test' }),
+]);

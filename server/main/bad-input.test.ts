@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { keepDraft } from '../features/import/drafts';
 import { APPLICATION, DAY, HOUR, PASSWORD, PIN, registration, TICKET } from '../testing/client';
 import { serverForEachTest, START } from '../testing/harness';
 import { smallPhoto } from '../testing/photos';
@@ -59,10 +60,16 @@ const PERSON = {
   emergencyPhone: '+6580000002',
 };
 
+/** Starts from a file that is read already, since reading one takes a process of its own. */
 async function previewed() {
-  const file = `Name,Member no\nSample,${randomUUID()}`;
+  const _draft = await keepDraft(server.ctx, {
+    headings: ['Name', 'Member no'],
+    rows: [{ number: 2, cells: ['Sample', randomUUID()] }],
+    notes: [],
+  });
+  const fields = { _draft, column: ['fullName', 'memberNo'], preview: 'on' };
   return {
-    ...server.staff.formIn(await server.staff.preview(file), '/import').fields,
+    ...server.staff.formIn(await server.staff.postBare('/import', fields), '/import').fields,
     dates: '',
     leaveOut: '',
   };
