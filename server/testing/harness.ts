@@ -16,6 +16,10 @@ export const START = '2027-06-12T04:00:00.000Z';
 const migrate = async (storage) => (await openDatabase(storage, { create: true })).close();
 let migrated;
 
+let push;
+// Left listening, it keeps all of a test file in its worker's memory. Playwright has no such global.
+globalThis.afterAll?.(() => push?.stop());
+
 /** The real server, database and mail, with a clock that the test moves. */
 export async function startServer({
   folder = dataFolder(),
@@ -31,7 +35,7 @@ export async function startServer({
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const inbox = await startInbox(smtp);
-  const push = await sharedPushService();
+  push = await sharedPushService();
   const storage = await storageOf(folder, await (migrated ??= templateMadeBy('migrated', migrate)));
   const db = await openDatabase(storage, { create: true, patience });
   const logs = [];
