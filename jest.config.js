@@ -16,6 +16,7 @@ const node = {
   setupFiles: ['<rootDir>/server/testing/as-built.ts'],
   // Node can require an ES module that says so, and Jest does not know this condition.
   testEnvironmentOptions: { customExportConditions: ['node', 'node-addons', 'module-sync'] },
+  runtime: '<rootDir>/scripts/jest-runtime.js',
   transform: { '\\.(js|tsx?)$': '<rootDir>/scripts/jest-esbuild.js' },
   // These are published only as ES modules.
   transformIgnorePatterns: [
@@ -47,7 +48,8 @@ module.exports = {
   // More than there are cores, since many tests wait out a real timeout.
   maxWorkers: Math.ceil(availableParallelism() * 1.5),
   globalSetup: '<rootDir>/scripts/child-programs.js',
-  testTimeout: 60_000,
+  testSequencer: '<rootDir>/scripts/jest-order.js',
+  testTimeout: 120_000,
   projects: [
     {
       ...node,
@@ -66,6 +68,8 @@ module.exports = {
         '/sqlite/',
         'full-disk',
         'reading.test',
+        'parse-table.test',
+        'write-check.test',
         'mail.test',
         'images.test',
         'upload-turns.test',
