@@ -5,6 +5,7 @@ import { APPLICATION, DAY, HOUR, PASSWORD, PIN, registration, TICKET } from '../
 import { serverForEachTest, START } from '../testing/harness';
 import { smallPhoto } from '../testing/photos';
 import { newSubscription } from '../testing/push-service';
+import { sampleRecording } from '../testing/recordings';
 import { oneOfEach, routeTable } from '../testing/route-table';
 
 // Spoiling every field at once proves little, since the first check stops the request.
@@ -30,7 +31,7 @@ const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.rep
 
 // The rest need new records after each success.
 const REPEATABLE =
-  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|terms|member-no|note|triage|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid/;
+  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|terms|member-no|note|triage|staff\/tickets$|on-call|languages|hand-over|person$|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid/;
 
 const API_QUERY = {
   from: START,
@@ -95,6 +96,13 @@ async function moved(ids, ms, fields = {}) {
       .where('id', '=', ids.sessions)
       .execute();
   });
+  return fields;
+}
+
+async function hidden({ tickets }, fields = {}) {
+  await server.ctx.db.write((trx) =>
+    trx.updateTable('tickets').set({ hidden: 1 }).where('id', '=', tickets).execute(),
+  );
   return fields;
 }
 
@@ -199,8 +207,19 @@ const GOOD = {
     await server.staff.must(`/people/${her.id}/reject`, { rejectReason: 'No' });
     return APPLICATION;
   },
-  'POST /api/me/tickets': () => ({ ...TICKET, contactMethod: 'App', amend: true }),
-  'POST /api/tickets/:id/messages': () => ({ body: 'Hello' }),
+  'POST /api/me/tickets': () => ({
+    ...TICKET,
+    contactMethod: 'App',
+    amend: true,
+    problems: ['Hurt'],
+    safe: 'No',
+    safeTimes: ['Night'],
+  }),
+  'POST /api/tickets/:id/messages': () => ({
+    body: 'Hello',
+    phrase: undefined,
+    questionId: undefined,
+  }),
   'PUT /api/me/pin': () => ({ pin: PIN }),
   'POST /api/me/pin/unlock': (her) => her.put('/me/pin', { pin: PIN }).then(() => ({ pin: PIN })),
   'POST /api/me/notices/read': (_, ids) => ({ ids: [ids.notices] }),
@@ -247,7 +266,34 @@ const GOOD = {
     server.staff.admit(her).then(() => ({ reason: 'No' })),
   'POST /staff/people/:id/erase': ({ email }) => ({ confirmEmail: email }),
   'POST /staff/people/:id/tickets': () => ({ ...TICKET, contactMethod: 'App', showInApp: 'on' }),
-  'POST /staff/tickets/:id/reply': () => ({ body: 'Hello', pictureId: '', savedReply: [] }),
+  'POST /staff/tickets/:id/reply': () => ({
+    body: 'Hello',
+    phrase: 'AreYouSafe',
+    note: 'Hello',
+    ownerId: '',
+    followUpOn: '',
+    pictureId: '',
+    voiceId: '',
+    savedReply: [],
+  }),
+  'POST /staff/tickets': () => ({ ...TICKET, about: 'Sample', phone: '', problems: 'Hurt' }),
+  'GET /staff/tickets/new': () => ({ q: 'nobody', person: '' }),
+  'POST /staff/tickets/:id/hand-over': async () => ({
+    recordId: (await server.rows('staff')).find(({ role }) => role === 'caseworker').id,
+  }),
+  'POST /staff/tickets/:id/person': (her, ids) => hidden(ids, { profileId: her.id }),
+  'POST /staff/on-call': () => ({ until: server.typed(HOUR) }),
+  async 'POST /staff/on-call/phones'() {
+    await server.ctx.db.write((trx) => trx.deleteFrom('alertPhones').execute());
+    const { token, keys } = newSubscription().address;
+    return { token, ...keys };
+  },
+  'POST /staff/on-call/phones/remove': () => ({ recordId: 'none' }),
+  async 'POST /staff/on-call/test'() {
+    await server.staff.must('/on-call/phones', await GOOD['POST /staff/on-call/phones']());
+    return {};
+  },
+  'POST /staff/account/languages': () => ({ languages: ['my', 'ta'] }),
   'POST /staff/tickets/:id/status': () => ({ status: 'Resolved', body: 'Hello', outcome: 'Other' }),
   'POST /staff/tickets/:id/note': () => ({ body: 'Hello' }),
   'POST /staff/tickets/:id/triage': () => ({
@@ -255,13 +301,14 @@ const GOOD = {
     category: 'Health',
     ownerId: '',
     followUpOn: '2027-06-20',
+    title: 'Sample',
+    problems: 'Hurt',
+    referredTo: 'Sample',
+    claimed: '1',
+    recovered: '1',
+    outcome: 'Other',
   }),
-  async 'POST /staff/tickets/:id/show'(_, { tickets }) {
-    await server.ctx.db.write((trx) =>
-      trx.updateTable('tickets').set({ hidden: 1 }).where('id', '=', tickets).execute(),
-    );
-    return {};
-  },
+  'POST /staff/tickets/:id/show': (_, ids) => hidden(ids),
 };
 
 async function call({ method, path }, her, fields) {
@@ -279,7 +326,9 @@ async function call({ method, path }, her, fields) {
       ? fields
       : path.endsWith('/photos')
         ? await smallPhoto()
-        : JSON.stringify(fields);
+        : path.endsWith('/voice')
+          ? sampleRecording()
+          : JSON.stringify(fields);
   return server.send(
     method,
     address,

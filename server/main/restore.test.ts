@@ -87,7 +87,7 @@ test('photos, private notes and her PIN come back from a backup', async () => {
   const ticket = `/tickets/${(await her.post('/me/tickets', TICKET)).body.id}`;
   const { photoId } = (await her.post(`${ticket}/photos`, await smallPhoto())).body;
   const { bytes } = await her.get(`${ticket}/photos/${photoId}`);
-  await server.staff.must(`${ticket}/note`, { body: 'Called the agency' });
+  await server.staff.must(`${ticket}/reply`, { note: 'Called the agency' });
   await her.put('/me/pin', { pin: PIN });
   const [{ env, staff }, later, storage] = [server, emptyFolder(), await newStorage()];
   await command(['backup', later], env);

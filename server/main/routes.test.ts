@@ -46,10 +46,11 @@ const OPEN_TO_GUESTS = [
 /** The lowest role for each staff route. It is written out here, and not read from the routes. */
 function lowestRoleFor(url) {
   if (/^\/staff\/(team|log)\b/.test(url)) return 'admin';
-  if (/tickets|people\/:id\/(erase|clear-pin|code|join|data)/.test(url)) return 'caseworker';
+  if (/tickets|on-call|people\/:id\/(erase|clear-pin|code|join|data)/.test(url))
+    return 'caseworker';
   if (/today|door|rest-absent|attendance|paid|take-back|:id\/(add|bookings|enrollments)$/.test(url))
     return 'volunteer';
-  return /^\/staff(\/|\/account|\/log(in|out)|\/\w+-password)?$/.test(url)
+  return /^\/staff(\/|\/account.*|\/log(in|out)|\/\w+-password)?$/.test(url)
     ? 'volunteer'
     : 'coordinator';
 }
@@ -139,8 +140,8 @@ test('with a PIN and no unlock, no route gives a word of a ticket, or that there
 test('no answer of the API holds a private note, an outcome or a hidden case', async () => {
   const words = { subject: 'Secret subject', description: 'Secret description' };
   const hidden = await server.staff.must(`/people/${owner.id}/tickets`, { ...TICKET, ...words });
-  await server.staff.must(`/tickets/${hidden}/note`, { body: 'Secret note' });
-  await server.staff.must(`/tickets/${ids.tickets}/note`, { body: 'Secret note' });
+  await server.staff.must(`/tickets/${hidden}/reply`, { note: 'Secret note' });
+  await server.staff.must(`/tickets/${ids.tickets}/reply`, { note: 'Secret note' });
   const resolved = { status: 'Resolved', outcome: 'Sheltered' };
   await server.staff.must(`/tickets/${ids.tickets}/status`, resolved);
   expect((await server.staff.get(`/tickets/${ids.tickets}`)).text).toContain('Secret note');
@@ -157,7 +158,7 @@ test('no answer of the API holds a private note, an outcome or a hidden case', a
 });
 
 test.each(STAFF_ROLES)('a %s reaches what her role allows, and no more', async (role) => {
-  await server.staff.must(`/tickets/${ids.tickets}/note`, { body: 'Secret note' });
+  await server.staff.must(`/tickets/${ids.tickets}/reply`, { note: 'Secret note' });
   await owner.put('/me/pin', { pin: PIN });
   // To the day of the activity and the first session, so that only her role can stand in the way.
   server.tick(3 * DAY);

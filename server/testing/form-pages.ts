@@ -32,13 +32,14 @@ export async function pageWithForm(path, typed, ask) {
     return encodeURIComponent(her.email ?? her.phone ?? her.fullName);
   }
 
-  if (/^\/(activities|courses|people)$/.test(path)) return `${path}/new`;
+  if (/^\/(activities|courses|people|tickets)$/.test(path)) return `${path}/new`;
   if (path === '/logout') return '/account';
-  if (!id) return path;
+  if (!id || kind === 'on-call' || kind === 'account') return `/${kind}`;
   if (/^(attendance|paid|take-back|rest-absent)$/.test(verb))
     return `${kind === 'bookings' ? await listing() : record}/door`;
   if (/^(bookings|enrollments)$/.test(verb))
     return `${record}/add?door=${typed.doorId ?? ''}&q=${await searchFor(typed.profileId)}`;
-  if (verb === 'join') return `${path}?q=${await searchFor(typed.recordId)}`;
+  if (verb === 'join' || verb === 'person')
+    return `${path}?q=${await searchFor(typed.recordId ?? typed.profileId)}`;
   return kind in LISTING_OF ? listing() : record;
 }

@@ -298,7 +298,7 @@ test('her data has every kind of record, no secret, and nobody else', async () =
   await server.staff.must(`/activities/${activity}/message`, { body: 'Bring <b>water</b>' });
   const { id } = (await her.post('/me/tickets', TICKET)).body;
   await her.post(`/tickets/${id}/photos`, await smallPhoto());
-  await server.staff.must(`/tickets/${id}/note`, { body: 'A private note' });
+  await server.staff.must(`/tickets/${id}/reply`, { note: 'A private note' });
   await her.allowPush();
   await her.put('/me/pin', { pin: PIN });
 

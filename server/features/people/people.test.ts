@@ -92,7 +92,7 @@ describe('erasure', () => {
       await her.post('/me/tickets', { ...TICKET, description: 'Erasable story '.repeat(100) })
     ).body;
     await server.staff.must(`/tickets/${ticket.id}/reply`, { body: 'Erasable answer' });
-    await server.staff.must(`/tickets/${ticket.id}/note`, { body: 'Erasable note' });
+    await server.staff.must(`/tickets/${ticket.id}/reply`, { note: 'Erasable note' });
     await server.staff.must(`/people/${her.id}/tickets`, { ...TICKET, subject: 'Erasable case' });
     await her.post(`/tickets/${ticket.id}/photos`, await smallPhoto());
     const [photo] = await server.rows('attachments');

@@ -1,10 +1,10 @@
-import type { Expression } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 
 import { addMs, HOUR_MS, type Instant } from '@contract/dates';
 import type { AlertPushContent, PushAddress } from '@contract/notices';
 
 import type { Trx } from '../../platform/db/database';
-import type { AlertPhoneRow } from '../../platform/db/tables';
+import type { AlertPhoneRow, Tables } from '../../platform/db/tables';
 import { addJob, type JobKind } from '../../platform/jobs/jobs';
 import { failureAmong, type Outcome } from '../../platform/push/carrier';
 import { alertingByPerson } from './alerting';
@@ -77,7 +77,7 @@ export const alertPushJob: JobKind = {
 
 export async function owePushes(
   trx: Trx,
-  staffIds: string[] | Expression<{ id: string }>,
+  staffIds: string[] | SelectQueryBuilder<Tables, 'staff', { id: string }>,
   now: Instant,
   test: { testAskedAt?: Instant } = {},
 ): Promise<void> {

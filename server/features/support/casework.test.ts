@@ -1,6 +1,7 @@
-import { CHARITY, DAY, HOUR, MINUTE, PASSWORD, TICKET } from '../../testing/client';
+import { addCaseworker, casesOn } from '../../testing/casework';
+import { DAY, HOUR, MINUTE, TICKET } from '../../testing/client';
+import { wordsOf } from '../../testing/forms';
 import { serverForEachTest, START } from '../../testing/harness';
-import { addStaff } from '../team/service';
 
 const server = serverForEachTest();
 
@@ -11,10 +12,8 @@ async function write(fields = {}, person = her) {
   return `/tickets/${(await person.post('/me/tickets', { ...TICKET, ...fields })).body.id}`;
 }
 
-async function listed(page, browser = server.staff) {
-  const links = (await browser.get(page)).text.matchAll(/href="\/staff(\/tickets\/[^"]+)"/g);
-  return [...links].map(([, path]) => path);
-}
+const listed = (page, browser = server.staff) => casesOn(browser, page);
+const words = async (page, browser = server.staff) => wordsOf((await browser.get(page)).text);
 
 async function later(ms) {
   await server.travelTo(Date.parse(server.ctx.now()) + ms, her);
@@ -22,10 +21,7 @@ async function later(ms) {
 }
 
 test('whoever first replies takes the ticket, signs with a first name, and can hand it over', async () => {
-  const account = { email: 'second@example.org', name: 'Second Sample', password: PASSWORD };
-  const ownerId = await addStaff(server.ctx.db, { ...account, role: 'caseworker' });
-  const colleague = server.browser();
-  await colleague.signIn(account.email);
+  const colleague = await addCaseworker(server, 'Second');
   const ticket = await write();
   expect(await listed('/tickets?view=unassigned')).toEqual([ticket]);
   await server.staff.must(`${ticket}/reply`, { body: 'One' });
@@ -43,9 +39,118 @@ test('whoever first replies takes the ticket, signs with a first name, and can h
   expect(await views()).toEqual([[ticket], [], []]);
   await server.staff.get(ticket);
   await server.staff.must(`${ticket}/reply`, { body: 'My colleague takes over.' });
-  expect(await views()).toEqual([[], [], []]);
-  await server.staff.must(`${ticket}/triage`, { ownerId });
-  expect(await views()).toEqual([[], [ticket], []]);
+  expect([await views(), await listed('/tickets')]).toEqual([[[ticket], [], []], []]);
+  await server.staff.must(`${ticket}/reply`, { ownerId: colleague.id });
+  await server.staff.must(`${ticket}/reply`, { body: 'Goodbye' });
+  expect([await views(), await listed('/tickets')]).toEqual([[[], [ticket], []], [ticket]]);
+  await colleague.get(ticket);
+  expect(await listed('/tickets')).toEqual([]);
+});
+
+test('Mine is every open case of hers, with what needs attention first, and each tab has its count', async () => {
+  const tickets = [];
+  for (const subject of ['Parked matter', 'Answered matter', 'Ended matter']) {
+    tickets.push(await write({ subject }));
+    await server.staff.must(`${tickets.at(-1)}/reply`, { body: 'Hello' });
+  }
+  await her.get(`${tickets[1]}/messages`);
+  await her.post(`${tickets[1]}/messages`, { body: 'Thanks' });
+  await server.staff.must(`${tickets[2]}/status`, { status: 'Resolved', outcome: 'Other' });
+  await server.staff.must(`${tickets[0]}/triage`, { title: 'In English', problems: 'Debt' });
+  expect(await listed('/tickets?view=mine')).toEqual([tickets[1], tickets[0]]);
+  const page = await words('/tickets?view=mine');
+  expect(page).toMatch(/Needs attention 1 Mine 2 Unassigned 0 Parked 1 Resolved 1/);
+  expect(page).toMatch(/2 Answered matter.*Indonesian She, .* Read Now/);
+  expect(page).toMatch(/1 In English.*Debt.* Indonesian We, .* Not read 19 Jun 2027/);
+  expect((await her.get(tickets[0])).text).not.toMatch(/In English|Debt/);
+});
+
+test('one Send carries a reply, a note, the owner and the day, or none of them', async () => {
+  const colleague = await addCaseworker(server, 'Second');
+  const ticket = await write();
+  const all = { body: 'Hello', note: 'Rang the agency', ownerId: colleague.id };
+  const refused = await server.staff.post(`${ticket}/reply`, { ...all, followUpOn: '2026-06-20' });
+  expect(refused.text).toMatch(/Hello.*Rang the agency.*Check the year/s);
+  expect([await server.rows('ticketMessages'), await server.rows('ticketNotes')]).toEqual([[], []]);
+  expect((await server.staff.post(`${ticket}/reply`)).status).toBe(422);
+
+  await server.staff.must(`${ticket}/reply`, { ...all, followUpOn: '2027-06-30' });
+  expect(await server.rows('ticketMessages')).toMatchObject([{ body: 'Hello' }]);
+  expect(await server.rows('ticketNotes')).toMatchObject([{ body: 'Rang the agency' }]);
+  expect(await server.rows('tickets')).toMatchObject([
+    { ownerId: colleague.id, parkedUntil: '2027-06-30' },
+  ]);
+});
+
+test('the outcome is asked for on resolving, and outlasts her thanks', async () => {
+  const ticket = await write();
+  const unasked = await server.staff.post(`${ticket}/status`, { status: 'Resolved' });
+  expect(unasked.text).toContain('Choose how it ended.');
+  await server.staff.must(`${ticket}/status`, { status: 'Resolved', outcome: 'Pay recovered' });
+  await her.post(`${ticket}/messages`, { body: 'Thank you' });
+  await server.staff.must(`${ticket}/reply`, { body: 'You are welcome' });
+  expect(await server.rows('tickets')).toMatchObject([{ outcome: 'Pay recovered' }]);
+});
+
+test('a case shows who reads her language, and goes to one of them in one tap', async () => {
+  const [reader, other] = [
+    await addCaseworker(server, 'Reader'),
+    await addCaseworker(server, 'No'),
+  ];
+  await reader.must('/account/languages', { languages: ['id', 'my'] });
+  await other.must('/account/languages', { languages: ['ta'] });
+  const ticket = await write();
+  expect((await words(ticket)).match(/Hand over to \w+/g)).toEqual(['Hand over to Reader']);
+  await server.staff.must(`${ticket}/hand-over`, { recordId: reader.id });
+  expect(await listed('/tickets?view=mine', reader)).toEqual([ticket]);
+});
+
+test('a neighbour’s report needs no name or number, and is joined to a record later', async () => {
+  const report = { ...TICKET, about: 'Block 5, red shirt', problems: ['', 'LockedIn'] };
+  const ticket = `/tickets/${await server.staff.must('/tickets', report)}`;
+  expect(await listed('/tickets?view=mine')).toEqual([ticket]);
+  expect(await words(ticket)).toContain('Block 5, red shirt');
+  await server.staff.must(`${ticket}/reply`, { note: 'Rang the police' });
+
+  const wrong = await server.worker({ fullName: 'Sample Wrong' });
+  for (const { id } of [wrong, her]) await server.staff.must(`${ticket}/person`, { profileId: id });
+  expect([await listed(`/people/${wrong.id}`), await listed(`/people/${her.id}`)]).toEqual([
+    [],
+    [ticket],
+  ]);
+  expect((await her.get('/me/tickets')).body).toEqual([]);
+  expect((await server.staff.get(`/people/${wrong.id}/data`)).text).not.toContain('police');
+  await server.staff.must(`/people/${her.id}/erase`, { confirmEmail: her.email });
+  expect([await server.rows('tickets'), await server.rows('ticketNotes')]).toEqual([[], []]);
+});
+
+test('reports count problems, people helped and money, and an erasure changes none of them', async () => {
+  const other = await server.worker();
+  const tickets = [
+    await write({ problems: ['NotPaid', 'Hurt'] }),
+    await write({ problems: ['NotPaid'], subject: 'Again unpaid' }),
+    await write({}, other),
+  ];
+  for (const [index, recovered] of ['$1,200.50', '300'].entries()) {
+    await server.staff.must(`${tickets[index]}/reply`, { body: 'Hello' });
+    await server.staff.must(`${tickets[index]}/triage`, { claimed: '2000', recovered });
+  }
+  await server.staff.must(`${tickets[2]}/triage`, { problems: 'Sick' });
+  const report = async (browser = server.staff) =>
+    (await browser.get('/reports.csv?from=2027-06-01&to=2027-06-30')).text;
+  const before = await report();
+  for (const line of [
+    /helped.*\b1\b/,
+    /recovered.*1500\.5/,
+    /claimed.*4000/,
+    /Not paid.*2/,
+    /Sick.*1/,
+  ])
+    expect(before).toMatch(line);
+  for (const { id, email } of [her, other])
+    await server.staff.must(`/people/${id}/erase`, { confirmEmail: email });
+  expect(await report()).toBe(before);
+  expect(await report(await server.staffAs('coordinator'))).not.toMatch(/helped|recovered|paid/i);
 });
 
 test('a ticket that is raised to urgent goes to the front', async () => {
@@ -68,34 +173,32 @@ test('a ticket returns to the queue on its day to follow up, by the charity’s 
   const ticket = await write();
   await server.staff.must(`${ticket}/reply`, { body: 'We will ask the agency.' });
   for (const followUpOn of ['2026-06-14', '2072-06-14'])
-    expect((await server.staff.post(`${ticket}/triage`, { followUpOn })).text).toContain(
+    expect((await server.staff.post(`${ticket}/reply`, { followUpOn })).text).toContain(
       'Check the year',
     );
-  await server.staff.must(`${ticket}/triage`, { followUpOn: '2027-06-14' });
+  await server.staff.must(`${ticket}/reply`, { followUpOn: '2027-06-14' });
   await later(DAY + 12 * HOUR - MINUTE);
   expect(await listed('/tickets')).toEqual([]);
   await later(MINUTE);
   expect(await listed('/tickets')).toEqual([ticket]);
-  await server.staff.must(`${ticket}/note`, { body: 'Called the agency.' });
+  await server.staff.must(`${ticket}/reply`, { note: 'Called the agency.' });
   expect(await listed('/tickets')).toEqual([ticket]);
   await (await server.staff.form(ticket, `${ticket}/dealt-with`)).send();
   expect(await listed('/tickets')).toEqual([]);
 });
 
-test('an urgent ticket that she leaves unanswered for a day returns by itself', async () => {
+test('a reply parks a case for a week, or until tomorrow if it is urgent', async () => {
   const [urgent, normal] = [await write({ urgency: 'Urgent' }), await write({ subject: 'Other' })];
-  for (const ticket of [urgent, normal]) {
-    await server.staff.get(ticket);
+  for (const ticket of [urgent, normal])
     await server.staff.must(`${ticket}/reply`, { body: 'Are you safe?' });
-  }
-  await later(DAY - MINUTE);
+  await later(12 * HOUR - MINUTE);
   expect(await listed('/tickets')).toEqual([]);
   await later(MINUTE);
   expect(await listed('/tickets')).toEqual([urgent]);
   await server.staff.must(`${urgent}/dealt-with`);
   expect(await listed('/tickets')).toEqual([]);
-  await later(DAY);
-  expect(await listed('/tickets')).toEqual([urgent]);
+  await later(6 * DAY);
+  expect(await listed('/tickets')).toEqual([urgent, normal]);
 });
 
 test('an urgent ticket that is resolved on her phone before a reply stays in the queue', async () => {
@@ -105,52 +208,12 @@ test('an urgent ticket that is resolved on her phone before a reply stays in the
   expect((await server.staff.get('/tickets')).text).toContain('Resolved on her phone');
 });
 
-test('a ticket escalates half an hour after it came, whenever the last mail went', async () => {
-  server.ctx.charity.escalationEmail = 'manager@example.org';
-  const first = await write({ urgency: 'Urgent' });
-  await later(MINUTE);
-  await write({ urgency: 'Urgent', subject: 'Second' });
-  await later(14 * MINUTE);
-  await server.staff.get(first);
-  const escalations = () => server.inbox.mails.filter(({ to }) => to.startsWith('manager')).length;
-  await later(15 * MINUTE);
-  expect(escalations()).toBe(0);
-  await later(MINUTE);
-  await later(MINUTE);
-  expect(escalations()).toBe(1);
-});
-
-test('alerts repeat as one mail, escalate from half an hour, and stop once seen', async () => {
-  server.ctx.charity.escalationEmail = 'manager@example.org';
-  const tickets = [
-    await write({ urgency: 'Urgent' }),
-    await write({ urgency: 'Urgent' }, await server.worker()),
-  ];
-  const mailAfter = async (minutes) => {
-    await later(minutes * MINUTE);
-    const mails = server.inbox.mails.splice(0);
-    expect(JSON.stringify(mails)).not.toMatch(/salary|Sample Worker/);
-    return mails.map(({ to, subject }) => `${to} ${subject}`).sort();
-  };
-  // Gathered into one, if the second came before the first had gone.
-  expect(await mailAfter(0)).not.toEqual([]);
-  expect(await mailAfter(14)).toEqual([]);
-  expect(await mailAfter(1)).toEqual([`${CHARITY.dutyEmail} 2 urgent tickets are still waiting`]);
-  await server.staff.get(tickets[0]);
-  expect(await mailAfter(15)).toEqual([
-    `${CHARITY.dutyEmail} An urgent ticket is still waiting`,
-    'manager@example.org An urgent ticket is still waiting',
-  ]);
-  await server.staff.get(tickets[1]);
-  expect(await mailAfter(15)).toEqual([]);
-});
-
 test('a case that came by phone reaches her app only when staff choose', async () => {
   const ticket = `/tickets/${await server.staff.must(`/people/${her.id}/tickets`, TICKET)}`;
   const reply = () => server.staff.postBare(`${ticket}/reply`, { body: 'We called the agency.' });
   expect((await reply()).status).toBe(409);
   expect(await listed('/tickets?view=mine')).toEqual([ticket]);
-  await (await server.staff.form(ticket, `${ticket}/status`)).send({ outcome: 'Referred on' });
+  await server.staff.must(`${ticket}/status`, { status: 'Resolved', outcome: 'Referred on' });
   expect(await listed('/tickets?view=Resolved')).toEqual([ticket]);
   expect([(await her.get('/me/tickets')).body, await her.notices()]).toEqual([[], []]);
   await server.staff.must(`${ticket}/show`);
@@ -177,7 +240,7 @@ test('a note changes nothing that she can see, and opening a ticket is logged', 
   const before = (await her.get(ticket)).body;
   server.tick(MINUTE);
   await server.staff.get(ticket);
-  await server.staff.must(`${ticket}/note`, { body: 'Called the agency.' });
+  await server.staff.must(`${ticket}/reply`, { note: 'Called the agency.' });
   expect((await her.get(ticket)).body).toEqual({ ...before, updatedAt: START });
   expect(await server.rows('staffLog')).toContainEqual(
     expect.objectContaining({ action: 'ticket.open', recordId: before.id, profileId: her.id }),

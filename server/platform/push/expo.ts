@@ -32,8 +32,7 @@ function toMessage({ to, title, body, data, ttlSeconds }: Push): ExpoPushMessage
     priority: 'high',
     sound: 'default',
     // One that is sent again, after a lost answer, takes the place of the first.
-    collapseId: data.noticeId,
-    tag: data.noticeId,
+    ...('noticeId' in data && { collapseId: data.noticeId, tag: data.noticeId }),
   };
 }
 
