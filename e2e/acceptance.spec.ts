@@ -204,7 +204,7 @@ for (const hasPin of [false, true])
 
     await office.page.goto(/http\S+/.exec((await server.inbox.take(CHARITY.dutyEmail)).text)[0]);
     await office.fill({ Reply: 'We can help.' });
-    await office.press('Send reply');
+    await office.press('Send');
 
     await phone.tab('Home');
     await phone.sees('New reply');
@@ -220,7 +220,7 @@ for (const hasPin of [false, true])
 
     await office.page.reload();
     await office.fill({ Reply: 'Come on Sunday.' });
-    await office.press('Send reply');
+    await office.press('Send');
     await phone.sees('Come on Sunday.');
     await phone.tap('Mark resolved');
     await phone.tap('Yes, it is solved');

@@ -318,7 +318,15 @@ test('the staff’s pages for tickets and the programme', async ({ page, demo })
   await signInAsStaff(page, demo.url, 'sample123');
   await visit('overview');
   await visit('tickets', 'Tickets');
-  await visit('ticket', 'Awaiting her reply', 'My salary');
+  await visit('urgent-case', 'Someone hits me');
+  await visit('on-call', 'Tickets', 'On call');
+  await visit('new-case', 'Tickets', 'New case');
+  await page.goto(`${demo.url}/staff/tickets?q=neighbour`);
+  await visit('case-search');
+  await visit('neighbours-report', 'A neighbour');
+  await visit('whose-case', 'Join it to her record');
+  await visit('mine', 'Tickets', 'Mine');
+  await visit('ticket', 'My salary');
   const { accessToken } = (
     await demo.guest.post('/auth/login', { email: 'member@example.org', password: 'sample123' })
   ).body;
@@ -329,25 +337,25 @@ test('the staff’s pages for tickets and the programme', async ({ page, demo })
     { authorization: `Bearer ${accessToken}` },
   );
   await page.getByLabel('Reply').fill('I will close this now.');
-  await press('Mark resolved');
+  await press('Send, and mark resolved');
   await expect(page.getByRole('alert')).toBeInViewport();
   await visit('ticket-held-back');
   await page.context().clearCookies();
-  await press('Send reply');
+  await press(/^Send$/);
   await visit('session-ended');
   await page.getByLabel('Email').fill('caseworker@example.org');
   await page.getByLabel('Password').fill('sample123');
   await press('Sign in');
   await expect(page.getByLabel('Reply')).toHaveValue('I will close this now.');
   await visit('form-kept');
-  await page.getByRole('button', { name: 'Send reply' }).dblclick();
+  await page.getByRole('button', { name: 'Send', exact: true }).dblclick();
   await expect(page.getByRole('status')).toHaveText('Your reply is sent.');
   await expect(page.getByText('I will close this now.')).toHaveCount(1);
   await visit('reply-sent');
   await visit('case-by-phone', 'Tickets', 'Mine', 'Called about');
-  await page.getByLabel('Follow up on').fill(demo.typed(0).slice(0, 10));
-  await press('Save triage');
-  await expect(page.getByRole('button', { name: 'Dealt with' })).toBeVisible();
+  await page.getByLabel('Next day').fill(demo.typed(0).slice(0, 10));
+  await press(/^Save$/);
+  await expect(page.getByRole('button', { name: 'Park until' })).toBeVisible();
   await visit('follow-up');
   await visit('activities', 'Activities');
   await visit('activity', 'Morning dance');

@@ -3,6 +3,10 @@ import { smallPhoto } from '../server/testing/photos';
 import { command } from '../server/testing/command';
 import { expect, test } from './fixtures';
 
+async function openDetails(page) {
+  await page.getByText('Edit the title and details').click();
+}
+
 test('Back keeps a half-typed reply, and does not bring back one that was sent', async ({
   server,
   office,
@@ -15,11 +19,13 @@ test('Back keeps a half-typed reply, and does not bring back one that was sent',
   await office.follow('Sample Worker');
   await page.goBack();
   await expect(page.getByLabel('Reply')).toHaveValue('Half typed');
-  await office.press('Send reply');
+  await office.press('Send');
   await expect(page.getByRole('status')).toBeVisible();
   await page.goBack();
-  await office.press('Mark resolved');
-  await expect(page.getByRole('status')).toHaveText('The ticket is marked resolved.');
+  await page.getByText('Resolve this case').click();
+  await page.getByLabel('Outcome').selectOption('Other');
+  await office.press('Send, and mark resolved');
+  await expect(page.getByRole('status').first()).toHaveText('The ticket is marked resolved.');
 });
 
 test('Back after saving neither publishes twice nor undoes a colleague’s change', async ({
@@ -56,18 +62,17 @@ test('Back after saving neither publishes twice nor undoes a colleague’s chang
   ]);
 });
 
-test('a half-typed reply outlasts saving a note and the triage', async ({ server, office }) => {
+test('a half-typed reply and note outlast saving the details', async ({ server, office }) => {
   const { page } = office;
   const { id } = (await (await server.worker()).post('/me/tickets', TICKET)).body;
   await page.goto(`${server.url}/staff/tickets/${id}`);
   await office.fill({ Reply: 'We can', 'Private note': 'Ask the agency' });
-  await office.press('Save private note');
-  await expect(page.getByRole('status')).toContainText('Your note is saved');
-  await office.press('Save triage');
-  await expect(page.getByRole('status')).toHaveText('The triage is saved.');
+  await openDetails(page);
+  await office.press('Save details');
+  await expect(page.getByRole('status')).toHaveText('The details are saved.');
   await expect(page.getByLabel('Reply')).toHaveValue('We can');
-  await expect(page.getByLabel('Private note')).toHaveValue('');
-  await office.press('Send reply');
+  await expect(page.getByLabel('Private note')).toHaveValue('Ask the agency');
+  await office.press('Send');
   await expect(page.getByRole('status')).toHaveText('Your reply is sent.');
   await expect(page.getByLabel('Reply')).toHaveValue('');
 });
@@ -111,28 +116,29 @@ test('choices and a photo outlast another form, a lost signal and the end of the
   const her = await server.worker();
   const { id } = (await her.post('/me/tickets', TICKET)).body;
   await page.goto(`${server.url}/staff/tickets/${id}`);
+  await page.getByText('Voice note or photo').click();
   await page
     .getByLabel('Photo', { exact: true })
     .setInputFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: await smallPhoto() });
+  await page.getByLabel('Are you safe now?').check();
+  await openDetails(page);
   await page.getByLabel('Urgency').selectOption('Urgent');
-  await office.fill({ 'Private note': 'Ask the agency' });
   await page.context().setOffline(true);
-  await office.press('Save private note');
+  await office.press('Save details');
   await expect(page.getByRole('alert')).toContainText('The server did not answer');
   await page.context().setOffline(false);
   await page.context().clearCookies();
-  await office.press('Save private note');
+  await office.press('Save details');
   await office.fill({ Email: 'caseworker@example.org', Password: PASSWORD });
   await office.press('Sign in');
-  await office.press('Save private note');
-  await expect(page.getByRole('status')).toContainText('Your note is saved');
-  await office.press('Send reply');
-  await expect(page.getByRole('status')).toHaveText('Your reply is sent.');
-  await office.press('Save triage');
-  await expect(page.getByRole('status')).toHaveText('The triage is saved.');
+  await office.press('Save details');
+  await expect(page.getByText('The details are saved.')).toBeVisible();
+  await office.press('Send');
+  await expect(page.getByText('Your reply is sent.')).toBeVisible();
   expect((await her.get(`/tickets/${id}`)).body.urgency).toBe('Urgent');
   expect((await her.get(`/tickets/${id}/messages`)).body).toMatchObject([
     { photoId: expect.any(String) },
+    { phrase: 'AreYouSafe' },
   ]);
 });
 
@@ -177,7 +183,8 @@ test('a draft is not shown to someone else who signs in', async ({ server, offic
   await page.goto(`${server.url}/staff/tickets/${id}`);
   await office.fill({ Reply: 'Go to the shelter', 'Private note': 'Ask the agency' });
   await page.context().clearCookies();
-  await office.press('Save private note');
+  await openDetails(page);
+  await office.press('Save details');
   const add = ['staff', 'add', 'coordinator@example.org', '--role', 'coordinator'];
   await command(add, server.env, PASSWORD);
   await office.fill({ Email: 'coordinator@example.org', Password: PASSWORD });
@@ -186,7 +193,7 @@ test('a draft is not shown to someone else who signs in', async ({ server, offic
   await expect(page.getByText(/shelter|agency/)).toHaveCount(0);
 });
 
-test('a reply whose answer was lost goes once, though a note is saved in between', async ({
+test('a reply whose answer was lost goes once, though details are saved in between', async ({
   server,
   office,
 }) => {
@@ -194,14 +201,15 @@ test('a reply whose answer was lost goes once, though a note is saved in between
   const her = await server.worker();
   const { id } = (await her.post('/me/tickets', TICKET)).body;
   await page.goto(`${server.url}/staff/tickets/${id}`);
-  await office.fill({ Reply: 'We will call you', 'Private note': 'Ask the agency' });
+  await openDetails(page);
+  await office.fill({ Reply: 'We will call you', 'Referred to': 'The agency' });
   const loseAnswer = (route) => route.fetch().then(() => route.abort());
   await page.route('**/staff/tickets/*/*', loseAnswer, { times: 1 });
-  await office.press('Send reply');
+  await office.press('Send');
   await expect(page.getByRole('alert')).toContainText('The server did not answer');
-  await office.press('Save private note');
-  await expect(page.getByRole('status')).toContainText('Your note is saved');
-  await office.press('Send reply');
+  await office.press('Save details');
+  await expect(page.getByRole('status')).toHaveText('The details are saved.');
+  await office.press('Send');
   await expect(page.getByLabel('Reply')).toHaveValue('');
   expect((await her.get(`/tickets/${id}/messages`)).body).toHaveLength(1);
 });

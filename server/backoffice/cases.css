@@ -217,3 +217,8 @@ table.cases {
     color: var(--pico-muted-color);
   }
 }
+
+.problems fieldset {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(9rem, 1fr));
+}

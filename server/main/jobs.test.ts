@@ -29,6 +29,7 @@ test('mail refused with 451 is logged and shown, and arrives after recovery, ale
   const her = await server.worker();
   server.inbox.answer = () => 451;
   await raiseUrgent(her);
+  await takeEveryTicket();
   for (let tries = 0; tries < 7; tries++) await after(MINUTE);
   // The reset's pause is now far shorter than the alert's.
   await askForReset(her);
@@ -57,15 +58,15 @@ test('an alert does not wait out its pause behind a long run of resets', async (
 });
 
 /** So that no alert repeats, and the first is the only mail. */
-async function readEveryTicket() {
-  for (const { id } of await server.rows('tickets')) await server.staff.get(`/tickets/${id}`);
+async function takeEveryTicket() {
+  for (const { id } of await server.rows('tickets')) await server.staff.must(`/tickets/${id}/take`);
 }
 
 test('pauses grow to a minute, and an alert is never given up', async () => {
   server = await startServer();
   server.inbox.answer = () => 550;
   await raiseUrgent(await server.worker());
-  await readEveryTicket();
+  await takeEveryTicket();
   const pauses = [];
   for (let tries = 0; tries < 8; tries++) {
     await after(tries && 30 * DAY);
@@ -120,7 +121,7 @@ test('a mail server that never finishes holds up neither the scrub nor a stop, a
   server = await startServer({ smtpUrl: dripping.url });
   const [her, erased] = [await server.worker(), await server.worker()];
   await raiseUrgent(her);
-  await readEveryTicket();
+  await takeEveryTicket();
   await dripping.connections(2);
   await server.staff.must(`/people/${erased.id}/erase`, { confirmEmail: erased.email });
   server.tick(DAY);

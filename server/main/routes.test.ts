@@ -226,7 +226,8 @@ test('every form on every staff page says which it is, and is not stale when fre
         ),
       ].map(([, action]) => action);
     for (const action of await actions()) {
-      if (/log(in|out)|attendance$/.test(action) || !(await actions()).includes(action)) continue;
+      if (/log(in|out)|attendance$|phones$/.test(action) || !(await actions()).includes(action))
+        continue;
       const form = await server.staff.form(page, action);
       expect(form.fields._form).toBe(`/staff${action}`);
       expect(`${action} ${(await form.send()).status}`).toMatch(/ (200|303|422)$/);

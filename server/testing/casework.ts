@@ -4,7 +4,7 @@ import { newSubscription } from './push-service';
 
 /** A signed-in caseworker whose address is `name@example.org`. */
 export async function addCaseworker(server, name) {
-  const email = `${name}@example.org`;
+  const email = `${name.toLowerCase()}@example.org`;
   const account = { email, name: `${name} Sample`, password: PASSWORD, role: 'caseworker' };
   const id = await addStaff(server.ctx.db, account);
   const browser = server.browser();

@@ -121,7 +121,7 @@ function sayNotSent(form: HTMLFormElement): void {
     'The server did not answer. Nothing is lost: check the connection, and send it again.';
   const notice = element('p', 'notice danger unanswered', text);
   notice.setAttribute('role', 'alert');
-  form.querySelector('.buttons')?.before(notice);
+  form.querySelector(':scope > .buttons')?.before(notice);
 }
 
 /** Another page gets its own place in the history, so that Back leads to this one. */

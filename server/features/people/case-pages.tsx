@@ -47,7 +47,7 @@ async function personSearch(
   return (
     <>
       <FilterForm action={action} button="Search" form={form}>
-        <Input name="q" label="Name, email, phone or number" />
+        <Input name="q" label="Name, phone or number" />
       </FilterForm>
       {people && (
         <List empty="No record matches. Try a part of her name or number.">
@@ -105,7 +105,7 @@ async function newCasePage(ctx: Context, request: FastifyRequest): Promise<React
 }
 
 async function whosePage(ctx: Context, id: string, request: FastifyRequest): Promise<ReactElement> {
-  const { number, profileId, about } = await getTicketRow(ctx.db.read, id);
+  const { number, profileId, about, hidden } = await getTicketRow(ctx.db.read, id);
   const action = `/staff/tickets/${id}/person`;
   const search = await personSearch(ctx, request, action, (person) => (
     <Confirm
@@ -125,22 +125,25 @@ async function whosePage(ctx: Context, id: string, request: FastifyRequest): Pro
       intro={about}
       back={{ label: 'The case', href: `/staff/tickets/${id}` }}
     >
-      <section>
-        {search}
-        <p className="quiet">
-          If she has no record, <a href="/staff/people/new">add her</a> first.
-        </p>
-        {profileId && (
-          <Confirm
-            summary="Nobody on record"
-            action={action}
-            button="Yes, take it off this record"
-            tone="outline"
-          >
-            <input type="hidden" name="profileId" value="" />
-          </Confirm>
-        )}
-      </section>
+      {!hidden && <p className="notice">This case is in her app, so it stays on her record.</p>}
+      {Boolean(hidden) && (
+        <section>
+          {search}
+          <p className="quiet">
+            If she has no record, <a href="/staff/people/new">add her</a> first.
+          </p>
+          {profileId && (
+            <Confirm
+              summary="Nobody on record"
+              action={action}
+              button="Yes, take it off this record"
+              tone="outline"
+            >
+              <input type="hidden" name="profileId" value="" />
+            </Confirm>
+          )}
+        </section>
+      )}
     </Page>
   );
 }

@@ -94,7 +94,9 @@ export function ProblemFields(): ReactElement {
     <>
       {/* A browser posts nothing for boxes that are all unticked. */}
       <input type="hidden" name="problems" value="" />
-      <Checkboxes name="problems" label="Problems" options={options} />
+      <div className="problems">
+        <Checkboxes name="problems" label="Problems" options={options} />
+      </div>
     </>
   );
 }

@@ -170,6 +170,17 @@ function ReplyFields({ hub, file: { ticket }, language }: Props): ReactElement {
   );
 }
 
+/** A case may close while a reply is being typed, which is then shown so that it is not lost. */
+function NoReply({ why }: { why: string }): ReactElement {
+  const unsent = firstValue(use(CurrentForm).values, 'body');
+  return (
+    <>
+      <p className="quiet">{why}, so you cannot reply here. Keep its record in private notes.</p>
+      {unsent && <p className="notice waiting prose">{`Not sent: ${unsent}`}</p>}
+    </>
+  );
+}
+
 function dayHint({ hub, file: { ticket } }: Props, takesReply: boolean): string {
   const clock = clockOf(hub);
   if (chosenDay(ticket, clock)) return 'It needs attention again on that day, or when she writes.';
@@ -226,10 +237,7 @@ export function CaseForm(props: Props): ReactElement {
       {takesReply ? (
         <ReplyFields {...props} />
       ) : (
-        <p className="quiet">
-          {isClosed ? 'This case is closed' : 'This case is not in her app'}, so you cannot reply
-          here. Keep its record in private notes.
-        </p>
+        <NoReply why={isClosed ? 'This case is closed' : 'This case is not in her app'} />
       )}
       <div className="note-field">
         <TextArea

@@ -40,6 +40,7 @@ async function play(server, steps) {
       return (await me.postBare(`${it.path}/${verb}`, fields)).status === 303;
     }
     async function wait(ms) {
+      await server.catchUp();
       await server.travelTo(Date.parse(server.ctx.now()) + ms);
       server.inbox.mails.length = 0;
       await server.catchUp();

@@ -55,8 +55,8 @@ function waysToHave(word: string): Expression<SqlBool>[] {
 async function findByNumber(db: Reader, term: string): Promise<string[]> {
   const number = /^(?:case|no\.?)? ?#?(\d{1,9})$/.exec(folded(term))?.[1];
   const members = db
-    .selectFrom('memberships')
-    .select('profileId')
+    .selectFrom('profiles')
+    .select('id')
     .where(hasNumberIn([plainCharacters(term)]));
   const tickets = db.selectFrom('tickets').select('id').orderBy('number', 'desc');
   return [

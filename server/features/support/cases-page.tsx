@@ -52,7 +52,7 @@ const COLUMNS: Record<string, Cell> = {
   Problems: ({ caseProblems }) => nameProblems(caseProblems),
   Language: ({ language }) => language && LANGUAGE_NAMES[language],
   'Last contact': ({ lastContact: last }, now) =>
-    last && `${last.author === 'User' ? 'She' : 'We'}, ${showAge(last.sentAt, now)} ago`,
+    last && `${last.author === 'User' ? 'From her' : 'From us'}, ${showAge(last.sentAt, now)} ago`,
   'Last reply': ({ hasReply, unreadForUser }) =>
     hasReply && (unreadForUser > 0 ? 'Not read' : 'Read'),
   'Next day': (line, now) => (needsAttention(line, now) ? 'Now' : showDate(line.parkedUntil)),
@@ -111,7 +111,13 @@ export async function casesPage(ctx: Context, request: FastifyRequest): Promise<
   return (
     <Page title="Tickets" actions={actions} wide>
       <FilterForm action="/staff/tickets" button="Search" form={form}>
-        <Input name="q" type="search" label="Case number, person or any words" autoComplete="off" />
+        <Input
+          name="q"
+          type="search"
+          label="Find a case"
+          placeholder="Number, person or any words"
+          autoComplete="off"
+        />
       </FilterForm>
       <Views
         views={CASE_VIEWS}

@@ -15,9 +15,9 @@ const open = (id) => server.staff.form(`/tickets/${id}`, `/tickets/${id}/reply`)
 const answer = async (id, body = 'We can help') => (await open(id)).send({ body });
 const isUnread = async () => (await server.staff.get('/tickets')).text.includes('>Unread<');
 const queue = async () =>
-  [...(await server.staff.get('/tickets')).text.matchAll(/href="\/staff\/tickets\/([\w-]+)"/g)].map(
-    ([, id]) => id,
-  );
+  [
+    ...(await server.staff.get('/tickets')).text.matchAll(/href="\/staff\/tickets\/([\w-]{36})"/g),
+  ].map(([, id]) => id);
 
 test('replies move the status back and forth, and reading the thread clears the unread count', async () => {
   const id = await raise();
@@ -63,7 +63,7 @@ test('a ticket closes 14 days after it was last resolved, and no other status cl
   await her.post(`/tickets/${id}/resolve`);
   await write(id);
   expect((await read(id)).status).toBe('Open');
-  await server.staff.must(`/tickets/${id}/status`, { status: 'Resolved' });
+  await server.staff.must(`/tickets/${id}/status`, { status: 'Resolved', outcome: 'Other' });
 
   await server.travelTo(Date.parse(START) + 27 * DAY - 1, her);
   expect((await read(id)).status).toBe('Resolved');
@@ -158,7 +158,7 @@ test('an urgent ticket stays in the queue until a caseworker deals with it, even
   await her.post(`/tickets/${id}/resolve`);
   await server.travelTo(Date.parse(START) + 20 * DAY);
   expect(await queue()).toEqual([id]);
-  await (await server.staff.form(`/tickets/${id}`, `/tickets/${id}/dealt-with`)).send();
+  await (await server.staff.form(`/tickets/${id}`, `/tickets/${id}/take`)).send();
   expect(await queue()).toEqual([]);
 });
 
@@ -218,7 +218,7 @@ test('a reply that is typed goes with Mark resolved', async () => {
   const id = await raise();
   const done = await (
     await open(id)
-  ).send({ body: 'Goodbye', status: 'Resolved' }, `/tickets/${id}/status`);
+  ).send({ body: 'Goodbye', status: 'Resolved', outcome: 'Other' }, `/tickets/${id}/status`);
   expect((await server.staff.follow(done)).text).toContain(
     'Your reply is sent, and the ticket is marked resolved',
   );
@@ -226,7 +226,7 @@ test('a reply that is typed goes with Mark resolved', async () => {
   expect((await her.get(`/tickets/${id}/messages`)).body).toMatchObject([{ body: 'Goodbye' }]);
 });
 
-test('her reply on an urgent ticket tells the duty address, once until staff have looked', async () => {
+test('her reply on an urgent ticket tells the duty address, once until it is taken', async () => {
   const [id, normal] = [await raise({ urgency: 'Urgent' }), await raise()];
   const alertsAfter = async (...tickets) => {
     for (const ticket of tickets) await write(ticket);
@@ -234,7 +234,7 @@ test('her reply on an urgent ticket tells the duty address, once until staff hav
     return server.inbox.mails.length;
   };
   expect(await alertsAfter(id, normal)).toBe(1);
-  for (const ticket of [id, normal]) await open(ticket);
+  await server.staff.must(`/tickets/${id}/take`);
   expect(await alertsAfter(id, id, normal)).toBe(2);
 });
 

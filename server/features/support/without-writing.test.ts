@@ -189,8 +189,10 @@ test('no problem, phrase or voice note is in a push, a mail or a log, and erasur
   await server.travelTo(Date.parse(server.ctx.now()) + DAY);
   await server.catchUp();
   const bytes = await server.bytes();
-  for (const held of ['PapersKept', 'EmployerHasIt', recording.subarray(0, 200)])
+  for (const held of ['touches my body', 'EmployerHasIt', recording.subarray(0, 200)])
     expect(bytes.includes(held)).toBe(false);
+  // What reports count stays, and names nobody.
+  expect(JSON.stringify(await server.rows('erasedTickets'))).not.toContain(her.id);
 });
 
 describe('her number', () => {

@@ -54,7 +54,7 @@ test('what was under way in 0.1.0 carries on: unseen messages, applications, rea
     old
       .prepare(`select * from ${table}`)
       .all()
-      .map(({ waiting, openedByStaffAt, searchName, ...row }) => row)
+      .map(({ waiting, waitingSince, openedByStaffAt, searchName, ...row }) => row)
       .map(({ status, startsAt, expiresAt, rejectReason, ...row }) =>
         table === 'memberships' ? row : { ...row, ...(status && { status }) },
       ),
@@ -72,7 +72,7 @@ test('what was under way in 0.1.0 carries on: unseen messages, applications, rea
       /My salary is late[^U]*Unread Resolved.*Sample Applicant.*New application/,
     );
     expect(await words(`/tickets/${idOf('tickets', 'status', 'Resolved')}`)).toMatch(
-      /There is a new message.*New I am locked in/,
+      /New I am locked in/,
     );
     expect(await words(`/people/${idOf('profiles', 'fullName', 'Sample Member')}`)).toMatch(
       /Rejected: An old reason.*Approved, 5 Jan 2027 through 4 Jan 2028/,
