@@ -12,7 +12,7 @@ const FEATURES = [
   ['staff', 'accounts', 'notices', 'pictures'],
   ['membership'],
   ['listings'],
-  ['activities', 'courses', 'support'],
+  ['activities', 'courses', 'posts', 'support'],
   ['schedule', 'people'],
   ['import', 'team', 'door', 'reports'],
 ];

@@ -4,6 +4,7 @@ import {
   agreement,
   anyText,
   email,
+  emailOrNone,
   newPassword,
   oneOf,
   phone,
@@ -12,19 +13,22 @@ import {
   text,
   withoutPhoneSeparators,
 } from './fields';
-import { LANGUAGES } from './languages';
+import { type Language, LANGUAGES } from './languages';
 import { LENGTHS } from './limits';
 
 export const profileRecord = z.object({
   id: z.string(),
   authUserId: z.string(),
   fullName: z.string(),
+  /** Empty if she has none. She then signs in with her phone. */
   email: z.string(),
   phone: z.string(),
   nationality: z.string(),
   language: z.enum(LANGUAGES),
   createdAt: z.string(),
   hasPin: z.boolean(),
+  /** False once she has turned off pushes for the charity's news. */
+  newsPushes: z.boolean().optional(),
 });
 export type Profile = z.infer<typeof profileRecord>;
 
@@ -53,6 +57,7 @@ const languageInUse = z.object({
 export type LanguageInUse = z.infer<typeof languageInUse>;
 
 export const registrationInput = profileDetails.extend({
+  email: email.optional(),
   password: newPassword,
   consent: agreement,
   languageIsDefault: languageInUse.shape.languageIsDefault,
@@ -64,11 +69,40 @@ export const claimInput = registrationInput
   .extend({ code: requiredText.overwrite(withoutPhoneSeparators), ...languageInUse.shape });
 export type Claim = z.infer<typeof claimInput>;
 
-export const profileChangeInput = profileDetails.extend({ currentPassword: anyText }).partial();
+export const profileChangeInput = profileDetails
+  .extend({
+    email: emailOrNone,
+    newsPushes: z.boolean(problem('INVALID')),
+    currentPassword: anyText,
+  })
+  .partial();
 export type ProfileChange = z.infer<typeof profileChangeInput>;
 
 export const credentialsInput = z.object({ email, password: requiredText });
 export type Credentials = z.infer<typeof credentialsInput>;
+
+export const signInInput = credentialsInput
+  .extend({ email: email.optional(), phone: phone.optional() })
+  .refine((given) => given.email ?? given.phone, { path: ['email'], ...problem('REQUIRED') });
+export type SignIn = z.infer<typeof signInInput>;
+
+export const DEVICES = ['Android', 'iPhone', 'Computer'] as const;
+
+/** A phone or browser where she is signed in. What is not known of it is left out. */
+export const signInRecord = z.object({
+  id: z.string(),
+  isThisOne: z.boolean(),
+  device: z.enum(DEVICES).optional(),
+  signedInAt: z.string().optional(),
+  /** To within an hour. */
+  lastUsedAt: z.string(),
+});
+export type SignInRecord = z.infer<typeof signInRecord>;
+
+/** What a QR code holds. A browser sends nothing after the #, so no proxy can log the code. */
+export function codeLink(publicUrl: string, code: string, language: Language): string {
+  return `${publicUrl}/code#code=${code}&language=${language}`;
+}
 
 export const refreshInput = z.object({ refreshToken: requiredText });
 

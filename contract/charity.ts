@@ -44,6 +44,8 @@ export const charityRecord = z.object({
   categories: z.array(z.string()),
   helplines: helplineRecord.array().optional(),
   replyHours: textRecord.optional(),
+  address: textRecord.optional(),
+  openingHours: textRecord.optional(),
   callingCode: z.string().optional(),
   logo: z.string().optional(),
   logoId: z.string().optional(),

@@ -34,6 +34,8 @@ export interface Records {
   isAheadOfListings?(notice: Notice): boolean;
   membership?: MembershipCard & { today: PlainDate };
   plansOn?(day: PlainDate): ScheduleItem[];
+  /** Those that she may read today. */
+  postIds?: string[];
 }
 
 /** `formerly` are the times that it was moved from, without her knowing. */
@@ -105,6 +107,7 @@ const TESTS: Record<Claim, Test> = {
     const plans = plansOn?.(day).filter((plan) => isUpcoming(plan, now));
     return holdsIf(plans?.length, { plans });
   },
+  posted: ({ postId = '' }, { postIds }) => holdsIf(postIds?.includes(postId)),
   // Opening the ticket marks it as read, so an unread one always holds.
   reply: () => ({}),
 };

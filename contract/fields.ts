@@ -64,12 +64,15 @@ export function oneOf<const Values extends readonly string[]>(
   return z.enum(values, { error: missingOrInvalid });
 }
 
-export const email = text(LENGTHS.email)
+/** Empty for someone who has none. */
+export const emailOrNone = text({ ...LENGTHS.email, min: 0 })
   .overwrite((value) => plainCharacters(value).toLowerCase())
   .refine(
-    (value) => value.length <= LENGTHS.email.max && z.regexes.email.test(value),
+    (value) => !value || (value.length <= LENGTHS.email.max && z.regexes.email.test(value)),
     problem('INVALID_EMAIL'),
   );
+
+export const email = emailOrNone.min(1, problem('REQUIRED'));
 
 export const newPassword = requiredText
   .refine(

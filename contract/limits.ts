@@ -21,6 +21,8 @@ export const MAX_PAGE_SIZE = 200;
 
 /** Of the one-time code that staff give her. */
 export const CODE_DIGITS = 12;
+/** Of the code on a printed slip, of which thousands may be out for a month. */
+export const SLIP_CODE_DIGITS = 20;
 
 export const PIN_DIGITS = { min: 4, max: 6 } as const;
 

@@ -12,9 +12,10 @@ export type Claim =
   | 'cardChanged'
   | 'renewable'
   | 'plans'
+  | 'posted'
   | 'reply';
 
-export type NoticeScreen = 'listing' | 'membership' | 'schedule' | 'ticket';
+export type NoticeScreen = 'listing' | 'membership' | 'post' | 'schedule' | 'ticket';
 
 interface KindRules {
   headline: keyof NoticeTexts;
@@ -79,6 +80,7 @@ const KINDS = {
     screen: 'schedule',
     shows: 'onLockScreen',
   },
+  News: { headline: 'noticeNews', claim: 'posted', screen: 'post', shows: 'onLockScreen' },
   TicketReply: { headline: 'newReply', claim: 'reply', screen: 'ticket', shows: 'behindPin' },
 } satisfies Record<string, KindRules>;
 

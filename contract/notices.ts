@@ -42,6 +42,7 @@ export const noticeRecord = detailsRecord.extend({
   activityId: z.string().optional(),
   courseId: z.string().optional(),
   ticketId: z.string().optional(),
+  postId: z.string().optional(),
 });
 export type Notice = z.infer<typeof noticeRecord>;
 

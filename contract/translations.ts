@@ -4,7 +4,10 @@ import type { Language } from './languages';
 
 export const TRANSLATED = ['id', 'tl', 'my', 'ta'] as const satisfies Language[];
 
-const wordsRecord = z.object({ title: z.string().optional(), description: z.string().optional() });
+/** An activity or course has a description, and a post a body. */
+const wordsRecord = z
+  .object({ title: z.string(), description: z.string(), body: z.string() })
+  .partial();
 
 /** A value for any of the languages other than English. */
 export function byLanguage<Value extends z.ZodType>(
@@ -43,7 +46,7 @@ export function onlyIn<Listing extends Translatable>(
   });
 }
 
-/** What an activity and a course both may have. */
+/** What an activity, a course and a post may have. */
 export const presentationFields = {
   translations: translationsRecord.optional(),
   pictureId: z.string().optional(),

@@ -17,6 +17,7 @@ export const noticesEn = {
   noticeRenewal: 'You can renew your membership now',
   noticeReminder: 'Reminder',
   noticeMessage: 'Message from staff',
+  noticeNews: 'News',
   somethingNew: 'There is something new in the app.',
   moreInUpdates: '%{count} more in Updates.',
   reasonWeather: 'Because of the weather.',

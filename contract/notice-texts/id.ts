@@ -19,6 +19,7 @@ export const noticesId: NoticeTexts = {
   noticeRenewal: 'Keanggotaan Anda sudah bisa diperpanjang',
   noticeReminder: 'Pengingat',
   noticeMessage: 'Pesan dari staf',
+  noticeNews: 'Berita',
   somethingNew: 'Ada yang baru di aplikasi.',
   moreInUpdates: '%{count} lagi di Kabar terbaru.',
   reasonWeather: 'Karena cuaca.',

@@ -19,6 +19,7 @@ export const noticesMy: NoticeTexts = {
   noticeRenewal: 'အသင်းဝင် သက်တမ်း တိုးနိုင်ပါပြီ',
   noticeReminder: 'သတိပေးချက်',
   noticeMessage: 'ဝန်ထမ်းထံမှ စာ',
+  noticeNews: 'သတင်း',
   somethingNew: 'အက်ပ်ထဲတွင် အသစ် ရှိပါသည်။',
   moreInUpdates: 'အသိပေးချက်များတွင် နောက်ထပ် %{count} ခု ရှိသည်။',
   reasonWeather: 'ရာသီဥတုကြောင့် ဖြစ်သည်။',

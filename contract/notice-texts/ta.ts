@@ -19,6 +19,7 @@ export const noticesTa: NoticeTexts = {
   noticeRenewal: 'உறுப்பினர் அட்டையை இப்போது புதுப்பிக்கலாம்',
   noticeReminder: 'நினைவூட்டல்',
   noticeMessage: 'பணியாளரின் செய்தி',
+  noticeNews: 'செய்திகள்',
   somethingNew: 'செயலியில் புதிதாக ஒன்று உள்ளது.',
   moreInUpdates: 'அறிவிப்புகளில் மேலும் %{count} உள்ளது.',
   reasonWeather: 'வானிலை காரணமாக.',

@@ -19,6 +19,7 @@ export const noticesTl: NoticeTexts = {
   noticeRenewal: 'Puwede mo nang i-renew ang pagiging miyembro',
   noticeReminder: 'Paalala',
   noticeMessage: 'Mensahe mula sa staff',
+  noticeNews: 'Balita',
   somethingNew: 'May bago sa app.',
   moreInUpdates: 'May %{count} pa sa Mga update.',
   reasonWeather: 'Dahil sa panahon.',

@@ -27,6 +27,8 @@ export function Page(props: PageProps): ReactElement {
       <head>
         <meta charSet="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
+        {/* Or an iPhone would make a link of a number that she asked not to be called on. */}
+        <meta name="format-detection" content="telephone=no" />
         <title>{`${tabTitle} · Back office`}</title>
         <link rel="manifest" href="/back-office.webmanifest" />
         <link rel="apple-touch-icon" href="/icon-192.png" />

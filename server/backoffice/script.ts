@@ -1,5 +1,6 @@
 // Runs in the staff's browser. Every page works without it.
 
+import { startCopying } from './browser/copying';
 import { keepLive } from './browser/live-parts';
 import { startRecorder } from './browser/recorder';
 import { startTabs } from './browser/tabs';
@@ -19,6 +20,7 @@ function startPage(): void {
   }
   document.querySelectorAll<HTMLInputElement>('input[name=token]').forEach(takeTokenFromLink);
   document.querySelectorAll<HTMLElement>('.tabs').forEach(startTabs);
+  document.querySelectorAll<HTMLElement>('[data-copy]').forEach(startCopying);
   document.querySelectorAll<HTMLElement>('[data-live]').forEach(keepLive);
   document.querySelectorAll<HTMLElement>('[data-recorder]').forEach(startRecorder);
 }

@@ -4,6 +4,8 @@
 @import './cases.css';
 @import './door.css';
 @import './figures.css';
+@import './posts.css';
+@import './slips.css';
 @import './print.css';
 
 :root[data-theme='light'] {

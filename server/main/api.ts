@@ -9,6 +9,8 @@ import { courseRoutes } from '../features/courses/routes';
 import { membershipRoutes } from '../features/membership/routes';
 import { noticeRoutes, pushRoutes } from '../features/notices/routes';
 import { pictureRoutes } from '../features/pictures/routes';
+import { postRoutes } from '../features/posts/routes';
+import { postIdsFor } from '../features/posts/service';
 import { scheduleRoutes } from '../features/schedule/routes';
 import { attachmentRoutes } from '../features/support/attachment-routes';
 import { guardWithPin, pinRoutes } from '../features/support/pin-routes';
@@ -60,10 +62,11 @@ export async function apiRoutes(scope: FastifyInstance, ctx: Context): Promise<v
   membershipRoutes(api, ctx);
   pushRoutes(api, ctx);
   pictureRoutes(api, ctx);
+  postRoutes(api, ctx);
   scheduleRoutes(api, ctx);
   await api.register(async (guarded: Api) => {
     guardWithPin(guarded, ctx);
-    noticeRoutes(guarded, ctx);
+    noticeRoutes(guarded, ctx, postIdsFor);
     pinRoutes(guarded, ctx);
     supportRoutes(guarded, ctx);
     await guarded.register(async (uploads: Api) => attachmentRoutes(uploads, ctx));

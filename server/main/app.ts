@@ -10,6 +10,7 @@ import { apiRoutes } from './api';
 import { handleError } from './error-handler';
 import { helplinesFallback } from './fallback';
 import { LANES, SWEEPS } from './jobs';
+import { linkPreview } from './link-preview';
 import { staffPages } from './pages';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
@@ -48,7 +49,11 @@ export function buildApp(options: AppOptions): { app: FastifyInstance; jobs: Run
 
   void app.register((api) => apiRoutes(api, ctx), { prefix: '/api' });
   void app.register((staff) => staffPages(staff, ctx, options.staffOrigins), { prefix: '/staff' });
-  void app.register((web) => webApp(web, options.webFolder, helplinesFallback(ctx)));
+  void app.register((web) =>
+    webApp(web, options.webFolder, helplinesFallback(ctx), (path, query) =>
+      linkPreview(ctx, path, query),
+    ),
+  );
 
   const jobs = jobRunner(ctx, LANES, SWEEPS);
   app.addHook('onListen', async () => {

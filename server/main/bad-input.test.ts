@@ -31,7 +31,7 @@ const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.rep
 
 // The rest need new records after each success.
 const REPEATABLE =
-  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|terms|member-no|note|triage|staff\/tickets$|on-call|languages|hand-over|person$|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid/;
+  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|terms|member-no|note|triage|staff\/tickets$|on-call|posts|slips|languages|hand-over|person$|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid/;
 
 const API_QUERY = {
   from: START,
@@ -109,7 +109,7 @@ async function hidden({ tickets }, fields = {}) {
 /** Input that each route accepts, given her and her records. */
 const GOOD = {
   'POST /api/auth/register': () => registration(),
-  'POST /api/auth/login': (her) => ({ email: her.email, password: PASSWORD }),
+  'POST /api/auth/login': (her) => ({ email: her.email, phone: her.phone, password: PASSWORD }),
   'POST /api/auth/claim': async ({ id, email }) => ({
     code: await server.staff.codeFor(id),
     email,
@@ -202,7 +202,11 @@ const GOOD = {
   'POST /api/activities/:id/bookings': () => ({ version: 1 }),
   'POST /api/courses/:id/enrollments': () => ({ version: 1 }),
   'POST /api/tickets/:id/read': (_, ids) => ({ messageId: ids.messages }),
-  'PATCH /api/me/profile': () => ({ ...registration(), currentPassword: PASSWORD }),
+  'PATCH /api/me/profile': () => ({
+    ...registration(),
+    newsPushes: false,
+    currentPassword: PASSWORD,
+  }),
   async 'POST /api/me/membership'(her) {
     await server.staff.must(`/people/${her.id}/reject`, { rejectReason: 'No' });
     return APPLICATION;
@@ -282,6 +286,19 @@ const GOOD = {
     recordId: (await server.rows('staff')).find(({ role }) => role === 'caseworker').id,
   }),
   'POST /staff/tickets/:id/person': (her, ids) => hidden(ids, { profileId: her.id }),
+  'POST /staff/posts': (_, ids) => ({
+    kind: 'News',
+    title: 'Sample',
+    body: 'Sample',
+    body_my: 'အက',
+    until: '2027-06-30',
+    membersOnly: 'on',
+    listingId: ids.courses,
+    pictureId: '',
+    preview: [],
+  }),
+  'POST /staff/posts/:id': (her, ids) => GOOD['POST /staff/posts'](her, ids),
+  'POST /staff/people/slips': async () => ({ person: await server.staff.addPerson() }),
   'POST /staff/on-call': () => ({ until: server.typed(HOUR) }),
   async 'POST /staff/on-call/phones'() {
     await server.ctx.db.write((trx) => trx.deleteFrom('alertPhones').execute());

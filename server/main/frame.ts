@@ -68,6 +68,7 @@ const SECTIONS: MenuSection[] = [
     href: '/staff/courses',
     icon: 'M12 7c-2-2-5-2-9-2v13c4 0 7 0 9 2 2-2 5-2 9-2V5c-4 0-7 0-9 2v13',
   },
+  { name: 'Posts', href: '/staff/posts', icon: 'M4 10v4h3l9 5V5l-9 5zM19 9c1.5 1.5 1.5 4.5 0 6' },
   { name: 'Reports', href: '/staff/reports', icon: 'M4 20h16M7 16v-5M12 16V5M17 16V9' },
   {
     name: 'Team',

@@ -2,12 +2,13 @@ import { HOUR_MS, MINUTE_MS } from '@contract/dates';
 
 import { resetMailJob } from '../features/accounts/jobs';
 import { announceRenewals } from '../features/membership/jobs';
-import { filingJob } from '../features/notices/outbox';
+import { filingJob, resumeNewsPushes } from '../features/notices/outbox';
 import { receiptsJob } from '../features/notices/receipts';
 import { refusalJob } from '../features/notices/refusals';
 import { pushJob } from '../features/notices/sender';
 import { scrubJob } from '../features/people/jobs';
 import { deleteUnusedPictures } from '../features/pictures/service';
+import { announceJob } from '../features/posts/announcing';
 import { remindOfTomorrow } from '../features/schedule/jobs';
 import { readNewsToPush } from '../features/schedule/news';
 import { staffLinkJob } from '../features/staff/jobs';
@@ -43,6 +44,12 @@ export const LANES: Lane[] = [
   {
     trouble: 'Pushes are not reaching some of the team’s phones. They are tried again.',
     kinds: [alertPushJob],
+    firstPauseMs: 1000,
+    longestPauseMs: MINUTE_MS,
+  },
+  {
+    trouble: 'News is not reaching Updates. It is tried again, and she still sees it on Home.',
+    kinds: [announceJob],
     firstPauseMs: 1000,
     longestPauseMs: MINUTE_MS,
   },
@@ -89,6 +96,7 @@ export const SWEEPS: Sweep[] = [
   (ctx) => deleteExpired(ctx.db, ctx.now()),
   remindOfTomorrow,
   announceRenewals,
+  resumeNewsPushes,
   deleteUnusedPictures,
   repeatAlerts,
   deleteUnsentAttachments,

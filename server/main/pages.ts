@@ -17,6 +17,7 @@ import { weekLists } from '../features/listings/weekly-fields';
 import { membershipForms } from '../features/membership/staff';
 import { personPage } from '../features/people/person-page';
 import { peoplePages } from '../features/people/staff';
+import { postPages } from '../features/posts/staff';
 import { reportPages } from '../features/reports/staff';
 import { guardStaffPages } from '../features/staff/guard';
 import { passwordPages } from '../features/staff/password-pages';
@@ -72,6 +73,7 @@ export async function staffPages(
   walkInPages(staff, ctx);
   await staff.register((doors) => doorLists(doors, ctx));
   completionPages(staff, ctx);
+  postPages(staff, ctx);
   reportPages(staff, ctx);
   teamPages(staff, ctx);
   logPage(staff, ctx);

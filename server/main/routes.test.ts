@@ -34,6 +34,7 @@ const OPEN_TO_GUESTS = [
   'GET /api/pictures/:id/cover',
   'GET /api/logos/:id',
   'GET /api/courses',
+  'GET /api/posts',
   'GET /api/courses/:id',
   'GET /staff/login',
   'POST /staff/login',

@@ -14,6 +14,7 @@ export interface Visitor {
   address: string;
   /** The random value of its cookie. */
   browser: string;
+  userAgent?: string;
 }
 
 export interface Place {

@@ -45,6 +45,8 @@ const helpline = z
 const charityFields = z.strictObject({
   helplines: z.array(helpline).optional(),
   replyHours: inLanguages.optional(),
+  address: inLanguages.optional(),
+  openingHours: inLanguages.optional(),
   escalationEmail: emailAddress.optional(),
   savedReplies: z.array(inLanguages).optional(),
   name: words,

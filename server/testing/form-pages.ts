@@ -32,7 +32,7 @@ export async function pageWithForm(path, typed, ask) {
     return encodeURIComponent(her.email ?? her.phone ?? her.fullName);
   }
 
-  if (/^\/(activities|courses|people|tickets)$/.test(path)) return `${path}/new`;
+  if (/^\/(activities|courses|people|posts|tickets)$/.test(path)) return `${path}/new`;
   if (path === '/logout') return '/account';
   if (!id || kind === 'on-call' || kind === 'account') return `/${kind}`;
   if (/^(attendance|paid|take-back|rest-absent)$/.test(verb))

@@ -28,6 +28,11 @@ export async function oneOfEach(server) {
   };
   ids.messages = (await owner.post(`/tickets/${ids.tickets}/messages`, { body: 'Hello' })).body.id;
   await server.staff.must(`/activities/${activities}/message`, { body: 'Hello' });
+  ids.posts = await server.staff.mustBare('/posts', {
+    kind: 'Guide',
+    title: 'Sample',
+    body: 'Sample',
+  });
   ids.terms = '1';
   ids.notices = (await owner.get('/me/notices')).body[0].id;
   ids.sessions = (await owner.get(`/courses/${courses}`)).body.sessions[1].id;

@@ -25,6 +25,7 @@ describe('accounts', () => {
       id: her.id,
       authUserId: her.id,
       hasPin: false,
+      newsPushes: true,
       fullName: 'နမူနာ',
       email: 'her@example.org',
       phone: '+6591234567',

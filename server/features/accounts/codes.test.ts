@@ -80,7 +80,7 @@ test('for an account only a caseworker gives a code or changes the email; it end
   expect((await coordinator.post(`/people/${her.id}`, { email: 'mine@example.org' })).status).toBe(
     403,
   );
-  expect((await coordinator.post(`/people/${her.id}`, { email: '' })).status).toBe(422);
+  expect((await coordinator.post(`/people/${her.id}`, { email: '' })).status).toBe(403);
   await coordinator.must(`/people/${her.id}`, {
     email: her.email.toUpperCase(),
     fullName: 'Corrected',

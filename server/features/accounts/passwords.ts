@@ -13,6 +13,7 @@ import { sha256 } from '../../platform/secrets';
 import { saveOwnDetails } from './own-choices';
 import { dropResetLinks, getProfileRow, hasAccount } from './service';
 import { endOtherSessions, endSessions, type Session } from './sessions';
+import { refuseSharedPassword } from './shared-phones';
 
 async function ownerOf(db: Reader, token: string, now: Instant): Promise<ProfileRow> {
   const owner = await db
@@ -110,6 +111,7 @@ async function makeChange(
 ): Promise<boolean> {
   const her = await getProfileRow(ctx.db.read, session.profileId);
   if (!(await recheckPassword(ctx, 'workers', her, change.currentPassword))) return false;
+  await refuseSharedPassword(ctx, her, change.password);
   const passwordHash = await hashPassword(change.password);
   const changeHash = await hashPassword(describeChange(change, passwordHash));
   return ifStillHers(ctx, her, async (trx) => {

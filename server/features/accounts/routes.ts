@@ -3,7 +3,6 @@ import type { FastifyReply } from 'fastify';
 
 import {
   claimInput,
-  credentialsInput,
   passwordChangeInput,
   profileChangeInput,
   profileRecord,
@@ -13,6 +12,8 @@ import {
   resetRequestInput,
   resetTokenInput,
   signedInRecord,
+  signInInput,
+  signInRecord,
   tokensRecord,
 } from '@contract/accounts';
 
@@ -24,8 +25,9 @@ import type { Visitor } from '../../platform/known-places';
 import { claim } from './codes';
 import { mailResetLink } from './jobs';
 import { changePassword, checkResetToken, resetPassword } from './passwords';
-import { changeProfile, getProfile, register, signIn } from './service';
-import { endSession, refreshSession } from './sessions';
+import { changeProfile, getProfile } from './service';
+import { endOtherSessions, endSession, listSessions, refreshSession } from './sessions';
+import { register, signIn } from './signing-in';
 
 /** Apart from the rest, so that only these pay for reading a cookie. */
 async function signInRoutes(api: Api, ctx: Context): Promise<void> {
@@ -49,7 +51,7 @@ async function signInRoutes(api: Api, ctx: Context): Promise<void> {
 
   api.post(
     '/auth/login',
-    { ...PUBLIC, schema: { body: credentialsInput, response: { 200: signedInRecord } } },
+    { ...PUBLIC, schema: { body: signInInput, response: { 200: signedInRecord } } },
     async ({ body }, reply) => from(reply, (visitor) => signIn(ctx, body, visitor)),
   );
 
@@ -111,6 +113,17 @@ export function accountRoutes(api: Api, ctx: Context): void {
       reply.code(204);
     },
   );
+
+  api.get(
+    '/me/sign-ins',
+    { schema: { response: { 200: signInRecord.array() } } },
+    async (request) => listSessions(ctx.db.read, request, ctx.now()),
+  );
+
+  api.delete('/me/sign-ins', async (request, reply) => {
+    await ctx.db.write((trx) => endOtherSessions(trx, request));
+    reply.code(204);
+  });
 
   api.get('/me/profile', { schema: { response: { 200: profileRecord } } }, async ({ profileId }) =>
     getProfile(ctx.db.read, profileId),

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Tokens } from '@contract/accounts';
+import type { SignInRecord, Tokens } from '@contract/accounts';
 import { addMs, DAY_MS, HOUR_MS, type Instant } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
-import type { Trx } from '../../platform/db/database';
+import type { Reader, Trx } from '../../platform/db/database';
+import type { Tables } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
+import type { Visitor } from '../../platform/known-places';
 import { newToken, sha256 } from '../../platform/secrets';
 
 const ACCESS_TOKEN_MS = HOUR_MS;
@@ -20,6 +22,16 @@ const MAX_TOKENS_OF_A_KIND = 20;
 export interface Session {
   profileId: string;
   sessionId: string;
+}
+
+/** Each refresh token hands this on to the next. */
+type Origin = Pick<Tables['refreshTokens'], 'device' | 'signedInAt'>;
+
+/** The store builds name their network libraries, and not the phone. */
+function deviceOf(userAgent = ''): Origin['device'] {
+  if (/Android|okhttp/.test(userAgent)) return 'Android';
+  if (/iPhone|iPad|CFNetwork/.test(userAgent)) return 'iPhone';
+  return /Windows|Macintosh|Linux|CrOS/.test(userAgent) ? 'Computer' : null;
 }
 
 /** Call it before a session gets another token. `inUse` is the hash of one that must stay. */
@@ -46,7 +58,7 @@ export async function makeRoomForToken(
 async function issueTokens(
   trx: Trx,
   session: Session,
-  parentHash: string | null,
+  origin: Origin & { parentHash: string | null },
   now: Instant,
 ): Promise<Tokens> {
   const accessToken = newToken();
@@ -59,24 +71,33 @@ async function issueTokens(
     .insertInto('refreshTokens')
     .values({
       ...session,
+      ...origin,
       hash: sha256(refreshToken),
-      parentHash,
       expiresAt: addMs(now, REFRESH_TOKEN_MS),
     })
     .execute();
   return { accessToken, refreshToken };
 }
 
-function findSession(trx: Trx, hash: string, now: Instant): Promise<Session | undefined> {
+function findSession(
+  trx: Trx,
+  hash: string,
+  now: Instant,
+): Promise<(Session & Origin) | undefined> {
   return trx
     .selectFrom('refreshTokens')
-    .select(['profileId', 'sessionId'])
+    .select(['profileId', 'sessionId', 'device', 'signedInAt'])
     .where('hash', '=', hash)
     .where('expiresAt', '>', now)
     .executeTakeFirst();
 }
 
-export async function startSession(trx: Trx, profileId: string, now: Instant): Promise<Tokens> {
+export async function startSession(
+  trx: Trx,
+  profileId: string,
+  { userAgent }: Visitor,
+  now: Instant,
+): Promise<Tokens> {
   // A phone that gets her pushes may lie unopened for weeks, and outlasts any private tab.
   const dearestFirst = await trx
     .selectFrom('refreshTokens as token')
@@ -89,15 +110,17 @@ export async function startSession(trx: Trx, profileId: string, now: Instant): P
     .execute();
   for (const { sessionId } of dearestFirst.slice(MAX_SESSIONS - 1))
     await endSessions(trx, { profileId, sessionId });
-  return issueTokens(trx, { profileId, sessionId: randomUUID() }, null, now);
+  const origin = { device: deviceOf(userAgent), signedInAt: now, parentHash: null };
+  return issueTokens(trx, { profileId, sessionId: randomUUID() }, origin, now);
 }
 
 /** The token stays good until one issued for it is used, since this answer may never arrive. */
 export function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
   const hash = sha256(refreshToken);
   return ctx.db.write(async (trx) => {
-    const session = await findSession(trx, hash, ctx.now());
-    if (!session) throw new Refusal('UNAUTHORIZED');
+    const found = await findSession(trx, hash, ctx.now());
+    if (!found) throw new Refusal('UNAUTHORIZED');
+    const { device, signedInAt, ...session } = found;
     await trx
       .deleteFrom('refreshTokens')
       .where((eb) => eb.and(session))
@@ -111,14 +134,15 @@ export function refreshSession(ctx: Context, refreshToken: string): Promise<Toke
       .execute();
     await makeRoomForToken(trx, 'accessTokens', session);
     await makeRoomForToken(trx, 'refreshTokens', session, hash);
-    return issueTokens(trx, session, hash, ctx.now());
+    return issueTokens(trx, session, { device, signedInAt, parentHash: hash }, ctx.now());
   });
 }
 
 export function endSession(ctx: Context, refreshToken: string): Promise<void> {
   return ctx.db.write(async (trx) => {
     const session = await findSession(trx, sha256(refreshToken), ctx.now());
-    if (session) await endSessions(trx, session);
+    if (session)
+      await endSessions(trx, { profileId: session.profileId, sessionId: session.sessionId });
   });
 }
 
@@ -143,6 +167,29 @@ export async function endOtherSessions(trx: Trx, { profileId, sessionId }: Sessi
       .where('sessionId', '<>', sessionId)
       .execute();
   }
+}
+
+/** The one that was used last comes first. */
+export async function listSessions(
+  db: Reader,
+  { profileId, sessionId }: Session,
+  now: Instant,
+): Promise<SignInRecord[]> {
+  const rows = await db
+    .selectFrom('refreshTokens')
+    .select((eb) => ['sessionId', 'device', 'signedInAt', eb.fn.max('expiresAt').as('until')])
+    .where('profileId', '=', profileId)
+    .where('expiresAt', '>', now)
+    .groupBy(['sessionId', 'device', 'signedInAt'])
+    .orderBy('until', 'desc')
+    .execute();
+  return rows.map((row) => ({
+    id: row.sessionId,
+    isThisOne: row.sessionId === sessionId,
+    device: row.device ?? undefined,
+    signedInAt: row.signedInAt ?? undefined,
+    lastUsedAt: addMs(row.until, -REFRESH_TOKEN_MS),
+  }));
 }
 
 const ownerOfAccessToken = compiled<{ hash: string; now: Instant }, Session>((db, slot) =>

@@ -5,6 +5,7 @@ import { type Activity, isBookingClosed } from '@contract/activities';
 import type { Instant } from '@contract/dates';
 import { isUpcoming } from '@contract/schedule';
 
+import { CopyLink } from '../../backoffice/copy';
 import { Confirm } from '../../backoffice/form';
 import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
@@ -130,6 +131,7 @@ export async function activityPage(
           </a>
         </>
       )}
+      <CopyLink link={`${ctx.publicUrl}/activities/${id}`} />
       <a className="button outline" href={`/staff/activities/new?copy=${id}`}>
         Copy
       </a>

@@ -4,7 +4,7 @@ import type { Translations } from '@contract/translations';
 import { inZone } from '../../backoffice/times';
 import { daysApart, movedClosing } from '../listings/times';
 import { shiftSpan, shiftTime, WEEK_DAYS } from '../listings/weekly';
-import { presentationOf, storedTranslations, TRANSLATION_FIELDS } from '../listings/words';
+import { presentationOf, storedTranslations, translationFields } from '../listings/words';
 import type { ActivityFields } from './service';
 
 // An edit carries each changed value to the later weeks that still had the old one.
@@ -65,7 +65,7 @@ const VALUES: Value[] = [
     of: (week) => week[name],
     copy: (model) => ({ [name]: model[name] }),
   })),
-  ...TRANSLATION_FIELDS.map(({ language, part, label }): Value => {
+  ...translationFields().map(({ language, part, label }): Value => {
     const of = (week: ActivityFields): string | undefined => translationsOf(week)[language]?.[part];
     return {
       label,

@@ -6,6 +6,7 @@ import type { Instant } from '@contract/dates';
 import type { Meeting } from '@contract/listings';
 import { isUpcoming } from '@contract/schedule';
 
+import { CopyLink } from '../../backoffice/copy';
 import { Confirm, Form } from '../../backoffice/form';
 import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
@@ -201,6 +202,7 @@ export async function coursePage(
           Enroll someone
         </a>
       )}
+      <CopyLink link={`${ctx.publicUrl}/courses/${id}`} />
       <a className="button outline" href={`/staff/courses/new?copy=${id}`}>
         Copy
       </a>

@@ -4,7 +4,7 @@ import type { Term } from '../../platform/db/tables';
 import { type Days, extended, withFirstDay, withLastDay } from '../membership/terms';
 import { fieldsIn, type PersonField, type PersonFields } from '../people/fields';
 import { tidy } from '../people/readers';
-import type { PersonRecord } from '../people/records';
+import { type PersonRecord, waysIn } from '../people/records';
 import type { PersonChange } from '../people/saving';
 import { hasOtherNumber } from './matching';
 
@@ -66,9 +66,8 @@ function detailChanges(before: PersonRecord, given: Fields, options: Options): F
     if (isOtherContact && field.startsWith('emergency')) {
       if (isReplacing && value !== before[field]) changes[field] = value;
     } else if (differs(before[field], value)) {
-      // She signs in with it.
-      const isFixed = field === 'email' && before.usesApp;
-      if (mayFill(field, before, given, options) || (isReplacing && !isFixed))
+      const isFixed = waysIn(before).includes(field);
+      if (!isFixed && (isReplacing || mayFill(field, before, given, options)))
         changes[field] = value;
     }
   }

@@ -14,25 +14,37 @@ import { editable, type Shown } from '../../backoffice/shown';
 import type { ActivityRow } from '../../platform/db/tables';
 import { optional } from '../../platform/optional-field';
 
-// A listing's title and description, in English and in the languages that staff give.
+// The title and text of an activity, a course or a post, in English and in the languages that staff give.
 
-const MAX_DESCRIPTION = 4000;
+export const MAX_DESCRIPTION = 4000;
 const MAX_LINE = 200;
 
 export const line = text({ min: 1, max: MAX_LINE });
 export const LINE_HINT = `Up to ${MAX_LINE} characters.`;
 
 const description = text({ min: 0, max: MAX_DESCRIPTION });
-const PARTS = { title: text({ min: 0, max: MAX_LINE }), description };
 
-export const TRANSLATION_FIELDS = TRANSLATED.flatMap((language) =>
-  (['title', 'description'] as const).map((part) => ({
-    language,
-    part,
-    name: `${part}_${language}`,
-    label: `${LANGUAGE_NAMES[language]} ${part}`,
-  })),
-);
+type TextPart = 'description' | 'body';
+
+const PARTS = { title: text({ min: 0, max: MAX_LINE }), description, body: description };
+
+interface TranslationField {
+  language: (typeof TRANSLATED)[number];
+  part: keyof typeof PARTS;
+  name: string;
+  label: string;
+}
+
+export function translationFields(textPart: TextPart = 'description'): TranslationField[] {
+  return TRANSLATED.flatMap((language) =>
+    (['title', textPart] as const).map((part) => ({
+      language,
+      part,
+      name: `${part}_${language}`,
+      label: `${LANGUAGE_NAMES[language]} ${part === 'body' ? 'text' : part}`,
+    })),
+  );
+}
 
 export const languageQuery = z.object({ language: optional(oneOf(LANGUAGES)) });
 
@@ -42,30 +54,35 @@ export interface Words {
   translations?: Translations;
 }
 
-/** A post without a translation's field keeps the translation that is stored. */
+/** A form without a translation's field keeps the translation that is stored. */
+export function readTranslations(
+  form: FormCheck,
+  stored: Translations | undefined,
+  textPart?: TextPart,
+): string | null {
+  const translations: Translations = {};
+  for (const { language, part, name } of translationFields(textPart)) {
+    const words = form.read(name, PARTS[part].default(stored?.[language]?.[part] ?? ''));
+    translations[language] = { ...translations[language], [part]: words };
+  }
+  return storedTranslations(translations, textPart);
+}
+
 export function readWords(
   form: FormCheck,
   stored?: Words,
 ): Unchecked<Pick<ActivityRow, keyof Words>> {
-  const translations: Translations = {};
-  for (const { language, part, name } of TRANSLATION_FIELDS) {
-    const words = form.read(
-      name,
-      PARTS[part].default(stored?.translations?.[language]?.[part] ?? ''),
-    );
-    translations[language] = { ...translations[language], [part]: words };
-  }
   return {
     title: form.read('title', line),
     description: form.read('description', description.default('')),
-    translations: storedTranslations(translations),
+    translations: readTranslations(form, stored?.translations),
   };
 }
 
 /** Without what is empty, and in one order, so that the same words are always the same text. */
-export function storedTranslations(given: Translations): string | null {
+export function storedTranslations(given: Translations, textPart?: TextPart): string | null {
   const translations: Translations = {};
-  for (const { language, part } of TRANSLATION_FIELDS) {
+  for (const { language, part } of translationFields(textPart)) {
     const words = given[language]?.[part];
     if (words) translations[language] = { ...translations[language], [part]: words };
   }
@@ -82,16 +99,19 @@ export function presentationOf(row: {
   };
 }
 
-export function wordFacts({ title, description, translations }: Words): Shown {
-  return Object.assign(
-    {
-      ...editable('title', 'Title', title),
-      ...editable('description', 'Description', description),
-    },
-    ...TRANSLATION_FIELDS.map(({ language, part, name, label }) =>
-      editable(name, label, translations?.[language]?.[part] ?? ''),
-    ),
+export function translationFacts(given: Translations | undefined, textPart?: TextPart): Shown {
+  const facts = translationFields(textPart).map(({ language, part, name, label }) =>
+    editable(name, label, given?.[language]?.[part] ?? ''),
   );
+  return Object.assign({}, ...facts);
+}
+
+export function wordFacts({ title, description, translations }: Words): Shown {
+  return {
+    ...editable('title', 'Title', title),
+    ...editable('description', 'Description', description),
+    ...translationFacts(translations),
+  };
 }
 
 export function TitleFields(): ReactElement {
@@ -109,10 +129,10 @@ export function TitleFields(): ReactElement {
 }
 
 /** Open if there are any, since they must not be forgotten when the English changes. */
-export function TranslationFields(): ReactElement {
-  const { values } = use(CurrentForm);
+export function TranslationFields({ textPart }: { textPart?: TextPart }): ReactElement {
+  const [{ values }, fields] = [use(CurrentForm), translationFields(textPart)];
   const given = TRANSLATED.filter((each) =>
-    TRANSLATION_FIELDS.some(({ language, name }) => language === each && values[name]),
+    fields.some(({ language, name }) => language === each && values[name]),
   );
   return (
     <details className="more" open={given.length > 0}>
@@ -123,7 +143,7 @@ export function TranslationFields(): ReactElement {
       <p className="quiet">
         She sees English wherever you leave one empty. Mend these too when you change the English.
       </p>
-      {TRANSLATION_FIELDS.map(({ language, part, name, label }) =>
+      {fields.map(({ language, part, name, label }) =>
         part === 'title' ? (
           <Input key={name} name={name} label={label} lang={language} />
         ) : (

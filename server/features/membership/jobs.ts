@@ -1,18 +1,15 @@
 import { addDays } from '@contract/dates';
 import { RENEWAL_WINDOW_DAYS } from '@contract/membership';
 
-import { localNow, today } from '../../platform/context';
+import { today } from '../../platform/context';
 import type { Sweep } from '../../platform/jobs/jobs';
+import { isDaytime } from '../notices/daytime';
 import { tellOnce } from '../notices/tell';
 import { IS_LATEST, IS_WAITING } from './service';
 
-// It is no reason to wake her.
-const DAYTIME = { fromHour: 9, untilHour: 20 };
-
 /** Once for each last day, to a member who has not yet renewed. */
 export const announceRenewals: Sweep = async (ctx) => {
-  const { hour } = localNow(ctx);
-  if (hour < DAYTIME.fromHour || hour >= DAYTIME.untilHour) return;
+  if (!isDaytime(ctx)) return;
   const active = ctx.db.read.selectFrom('terms').where(IS_LATEST);
   const lastDays = await active
     .select('expiresAt')

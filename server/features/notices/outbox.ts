@@ -6,7 +6,8 @@ import type { Context } from '../../platform/context';
 import { increment } from '../../platform/db/counters';
 import type { Trx } from '../../platform/db/database';
 import type { CarrierName } from '../../platform/db/tables';
-import { addJob, type JobKind } from '../../platform/jobs/jobs';
+import { addJob, type JobKind, nextJob, type Sweep } from '../../platform/jobs/jobs';
+import { isDaytime } from './daytime';
 
 export const PUSH_JOBS: Record<CarrierName, { name: string }> = {
   expo: { name: 'expoPush' },
@@ -32,18 +33,20 @@ const LEADS_ITS_BATCH = sql<boolean>`not exists (
   )
 )`;
 
+const IS_NEWS = sql`(select count("postId") from "events" where "events"."id" = "notices"."eventId")`;
+
 async function queuePushes(trx: Trx, these: Expression<SqlBool>, now: Instant): Promise<void> {
   for (const [carrier, job] of Object.entries(PUSH_JOBS)) {
     const { numInsertedOrUpdatedRows } = await trx
       .insertInto('pushes')
-      .columns(['carrier', 'noticeId', 'sessionId'])
+      .columns(['carrier', 'noticeId', 'sessionId', 'isNews'])
       .expression(
         trx
           .selectFrom('notices')
           // With a plain join, SQLite reads every device to tell one person.
           .crossJoin('pushDevices')
           .whereRef('pushDevices.profileId', '=', 'notices.profileId')
-          .select(['carrier', 'notices.id', 'sessionId'])
+          .select(['carrier', 'notices.id', 'sessionId', IS_NEWS.as('isNews')])
           .where(these)
           .where(LEADS_ITS_BATCH)
           .where('carrier', '=', carrier as CarrierName),
@@ -73,3 +76,18 @@ export async function fileNotices(ctx: Context): Promise<void> {
 }
 
 export const filingJob: JobKind = { name: 'fileNotices', run: fileNotices };
+
+/** Starts the pushes of news that was published at night. */
+export const resumeNewsPushes: Sweep = async (ctx) => {
+  if (!isDaytime(ctx)) return;
+  for (const [carrier, job] of Object.entries(PUSH_JOBS)) {
+    const waiting = await ctx.db.read
+      .selectFrom('pushes')
+      .select('noticeId')
+      .where('carrier', '=', carrier as CarrierName)
+      .limit(1)
+      .executeTakeFirst();
+    if (waiting && !(await nextJob(ctx.db.read, job)))
+      await ctx.db.write((trx) => addSoleJob(trx, job, ctx.now()));
+  }
+};

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { noticeRecord, readNoticesInput } from '@contract/notices';
 
-import type { Context } from '../../platform/context';
+import type { Context, Hub } from '../../platform/context';
 import { WORKS_LOCKED } from '../../platform/http/route-options';
 import type { Api } from '../../platform/http/typed-routes';
 import { pageQuery } from '../../platform/paging';
@@ -10,14 +10,20 @@ import { webPushKeys } from '../../platform/push/web';
 import { dropDevice, pushAddressInput, registerDevice } from './devices';
 import { listNotices, markNoticesRead } from './service';
 
-export function noticeRoutes(api: Api, ctx: Context): void {
+/** Posts are read by a feature above this one. */
+export function noticeRoutes(
+  api: Api,
+  ctx: Context,
+  postIdsFor: (hub: Hub, profileId: string) => Promise<string[]>,
+): void {
   api.get(
     '/me/notices',
     {
       ...WORKS_LOCKED,
       schema: { querystring: pageQuery, response: { 200: noticeRecord.array() } },
     },
-    async (request) => listNotices(ctx.db.read, request, request.query),
+    async (request) =>
+      listNotices(ctx.db.read, request, request.query, await postIdsFor(ctx, request.profileId)),
   );
 
   api.post(

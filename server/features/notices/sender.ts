@@ -6,10 +6,11 @@ import type { Notice, PushAddress, Update } from '@contract/notices';
 
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
-import type { CarrierName, Tables } from '../../platform/db/tables';
+import type { CarrierName, Flag, Tables } from '../../platform/db/tables';
 import { groupBy } from '../../platform/group-by';
 import type { JobKind } from '../../platform/jobs/jobs';
 import { failureAmong, type Outcome, type Push, PUSHES_AT_ONCE } from '../../platform/push/carrier';
+import { isDaytime } from './daytime';
 import { dropDevice } from './devices';
 import { PUSH_JOBS } from './outbox';
 import { pushText, voiceOf } from './push-text';
@@ -20,6 +21,9 @@ import { unreadToCount } from './unread';
 
 /** The longest that Apple, Google and the browser makers keep a push. */
 const LONGEST_TTL_MS = 28 * DAY_MS;
+
+/** Then the job ends, so that a cancellation which failed is tried again before the rest of the news. */
+const MOST_NEWS_AFTER_FAILURE = 5;
 
 export interface Recipient {
   profileId: string;
@@ -39,7 +43,8 @@ interface Ready extends Waiting {
 }
 
 function between(first: Waiting, last: Waiting): Expression<SqlBool> {
-  return sql`"pushes"."carrier" = ${first.carrier} and "noticeId" between ${first.noticeId} and ${last.noticeId}
+  return sql`"pushes"."carrier" = ${first.carrier} and "isNews" = ${first.isNews}
+    and "noticeId" between ${first.noticeId} and ${last.noticeId}
     and ("noticeId", "pushes"."sessionId")
     between (${first.noticeId}, ${first.sessionId}) and (${last.noticeId}, ${last.sessionId})`;
 }
@@ -49,6 +54,7 @@ function nextWaiting(db: Reader, after: Waiting): Promise<Waiting[]> {
     .selectFrom('pushes')
     .selectAll()
     .where('carrier', '=', after.carrier)
+    .where('isNews', '=', after.isNews)
     .where((eb) =>
       eb(eb.refTuple('noticeId', 'sessionId'), '>', eb.tuple(after.noticeId, after.sessionId)),
     )
@@ -99,10 +105,11 @@ async function stillDue(
         .onRef('notices.profileId', '=', 'lead.profileId'),
     )
     .select([...NOTICE_COLUMNS, 'events.expiresAt', 'notices.profileId', 'language'])
-    .select(['pushes.carrier', 'noticeId', 'pushes.sessionId', 'hash', 'address'])
+    .select(['pushes.carrier', 'isNews', 'noticeId', 'pushes.sessionId', 'hash', 'address'])
     .where(range)
     .whereRef('device.carrier', '=', 'pushes.carrier')
     .where('notices.read', '=', 0)
+    .where((eb) => eb.or([eb('isNews', '=', 0), eb('newsPushes', '=', 1)]))
     .where('events.expiresAt', '>', now)
     .orderBy('noticeId')
     .orderBy('notices.id', 'desc')
@@ -114,7 +121,7 @@ async function stillDue(
   const news = await readNews(ctx, recipients);
   const more = await countMore(ctx, recipients, readNews);
   return pushes.flatMap((batch, index) => {
-    const [{ carrier, noticeId, sessionId, hash, address, language }] = batch;
+    const [{ carrier, isNews, noticeId, sessionId, hash, address, language }] = batch;
     const hers = news[index] ?? [];
     if (!hers[0]) return [];
     const lastsUntil = Math.max(...batch.map(({ expiresAt }) => Date.parse(expiresAt)));
@@ -125,7 +132,7 @@ async function stillDue(
       data: { noticeId: hers[0].id },
       ttlSeconds: Math.floor(Math.min(endsAt - Date.parse(now), LONGEST_TTL_MS) / 1000),
     };
-    return { carrier, noticeId, sessionId, hash, push };
+    return { carrier, isNews, noticeId, sessionId, hash, push };
   });
 }
 
@@ -152,30 +159,49 @@ function settle(
   });
 }
 
-/** Sends all that waits for one carrier. A device that fails holds up no other. */
+interface Queue {
+  /** Sends the next few. False if none is left. */
+  sendMore(): Promise<boolean>;
+  /** Why one of those that stay for another try failed. */
+  failure?: string;
+}
+
+function queueOf(ctx: Context, start: Waiting, readNews: NewsReader, signal: AbortSignal): Queue {
+  let after = start;
+  const queue: Queue = {
+    async sendMore() {
+      signal.throwIfAborted();
+      const waiting = await nextWaiting(ctx.db.read, after);
+      const [first, last] = [waiting[0], waiting.at(-1)];
+      if (!first || !last) return false;
+      const range = between(first, last);
+      const ready = await stillDue(ctx, range, readNews);
+      const pushes = ready.map(({ push }) => push);
+      const outcomes =
+        ready.length > 0 ? await ctx.carriers[start.carrier].send(pushes, signal) : [];
+      await settle(ctx, range, ready, outcomes);
+      queue.failure ??= failureAmong(outcomes);
+      after = last;
+      return true;
+    },
+  };
+  return queue;
+}
+
+/** Sends all that waits for one carrier. The charity's news goes last, and only by day. A device that fails holds up no other. */
 export function pushJob(carrier: CarrierName, readNews: NewsReader): JobKind {
   return {
     ...PUSH_JOBS[carrier],
     async run(ctx, _job, signal) {
-      let failure: string | undefined;
-      for (let after: Waiting = { carrier, noticeId: 0, sessionId: '' }; ;) {
-        signal.throwIfAborted();
-        const waiting = await nextWaiting(ctx.db.read, after);
-        const [first, last] = [waiting[0], waiting.at(-1)];
-        if (!first || !last) break;
-        const range = between(first, last);
-        const ready = await stillDue(ctx, range, readNews);
-        const outcomes =
-          ready.length > 0
-            ? await ctx.carriers[carrier].send(
-                ready.map(({ push }) => push),
-                signal,
-              )
-            : [];
-        await settle(ctx, range, ready, outcomes);
-        failure ??= failureAmong(outcomes);
-        after = last;
+      const queue = (isNews: Flag): Queue =>
+        queueOf(ctx, { carrier, isNews, noticeId: 0, sessionId: '' }, readNews, signal);
+      const [personal, news] = [queue(0), queue(1)];
+      for (let newsAfterFailure = 0; newsAfterFailure < MOST_NEWS_AFTER_FAILURE;) {
+        if (await personal.sendMore()) continue;
+        if (!isDaytime(ctx) || !(await news.sendMore())) break;
+        if (personal.failure) newsAfterFailure++;
       }
+      const failure = personal.failure ?? news.failure;
       if (failure) throw new Error(failure);
     },
   };

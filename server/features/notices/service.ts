@@ -19,6 +19,7 @@ export const NOTICE_COLUMNS = [
   'events.activityId',
   'events.courseId',
   'events.ticketId',
+  'events.postId',
   'events.details',
   'notices.createdAt',
 ] as const;
@@ -27,7 +28,7 @@ export const NOTICE_COLUMNS = [
 export const FILED_OR_NOT = sql<boolean>`"filed" in (0, 1)`;
 
 type StoredNotice = Pick<NoticeRow, 'id' | 'read' | 'told' | 'createdAt'> &
-  Pick<EventRow, 'kind' | 'activityId' | 'courseId' | 'ticketId' | 'details'>;
+  Pick<EventRow, 'kind' | 'activityId' | 'courseId' | 'ticketId' | 'postId' | 'details'>;
 
 export function toNotice(row: StoredNotice): Notice {
   return {
@@ -39,6 +40,7 @@ export function toNotice(row: StoredNotice): Notice {
     activityId: row.activityId ?? undefined,
     courseId: row.courseId ?? undefined,
     ticketId: row.ticketId ?? undefined,
+    postId: row.postId ?? undefined,
     ...(JSON.parse(row.details) as NoticeDetails),
   };
 }
@@ -61,7 +63,7 @@ export function noticeNumber(id: string): number {
 }
 
 const noticesBefore = compiled<
-  { profileId: string; id: number; limit: number; kinds: string },
+  { profileId: string; id: number; limit: number; kinds: string; postIds: string },
   StoredNotice
 >((db, slot) =>
   db
@@ -72,20 +74,22 @@ const noticesBefore = compiled<
     .where('profileId', '=', slot('profileId'))
     .where('notices.id', '<', slot('id'))
     .where(isInJson('kind', slot('kinds')))
+    .where((eb) => eb.or([eb('postId', 'is', null), isInJson('postId', slot('postIds'))]))
     .orderBy('notices.id', 'desc')
     .limit(slot('limit')),
 );
 
+/** `postIds` are the posts that she may read today. News of any other is left out. */
 export async function listNotices(
   db: Reader,
   { profileId, isLocked }: Asker,
   { after, limit }: PageQuery,
+  postIds: string[],
 ): Promise<Notice[]> {
   const id = after === undefined ? Number.MAX_SAFE_INTEGER : noticeNumber(after);
   if (id === 0) throw invalid({ after: 'INVALID' });
-  return (await noticesBefore(db, { profileId, id, limit, kinds: kindsShown(isLocked) })).map(
-    toNotice,
-  );
+  const shown = { kinds: kindsShown(isLocked), postIds: JSON.stringify(postIds) };
+  return (await noticesBefore(db, { profileId, id, limit, ...shown })).map(toNotice);
 }
 
 const markRead = compiledWrite<{ id: number; profileId: string; kinds: string }>((db, slot) =>

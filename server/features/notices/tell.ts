@@ -12,7 +12,10 @@ import { addSoleJob, filingJob } from './outbox';
 
 const TOLD_PER_WRITE = 500;
 
-export interface News extends Pick<Notice, 'kind' | 'activityId' | 'courseId' | 'ticketId'> {
+export interface News extends Pick<
+  Notice,
+  'kind' | 'activityId' | 'courseId' | 'ticketId' | 'postId'
+> {
   details?: NoticeDetails;
   /** When the thing that it is about is over. After that, nobody is told. */
   expiresAt?: Instant;

@@ -1,10 +1,17 @@
 import type { ReactElement } from 'react';
 
+import { codeLink } from '@contract/accounts';
+
 import { Page } from '../../backoffice/page';
+import { QrCode, qrOf } from '../../backoffice/qr-code';
 import { showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { findCode } from '../accounts/codes';
 import { getRecord } from './records';
+
+export function inGroups(code: string): string {
+  return code.replace(/\d{4}(?!$)/g, '$& ');
+}
 
 /** Shown once, as the answer to the form: only the code's hash is stored. */
 export async function codePage(
@@ -12,7 +19,7 @@ export async function codePage(
   profileId: string,
   code: string,
 ): Promise<ReactElement> {
-  const { fullName, usesApp } = await getRecord(ctx.db.read, profileId);
+  const { fullName, usesApp, language, email, phone } = await getRecord(ctx.db.read, profileId);
   const stored = await findCode(ctx.db.read, code, ctx.now());
   return (
     <Page
@@ -23,13 +30,22 @@ export async function codePage(
     >
       {stored ? (
         <section>
+          <QrCode qr={qrOf(codeLink(ctx.publicUrl, code, language))} label="Her code, to scan" />
           <p id="code" className="code">
-            {code.replace(/\d{4}(?!$)/g, '$& ')}
+            {inGroups(code)}
           </p>
           <ol className="steps">
-            <li>She opens {ctx.publicUrl}, or the app, and taps “I have a code”.</li>
-            <li>She types the code, her own email and a new password.</li>
+            <li>
+              She scans this with her camera. Or she opens {ctx.publicUrl}, taps “I have a code” and
+              types it.
+            </li>
+            <li>She chooses a password.</li>
           </ol>
+          <p className={(email ?? phone) ? undefined : 'notice waiting'}>
+            {(email ?? phone)
+              ? `From then on she signs in with ${[email, phone].filter(Boolean).join(' or ')}.`
+              : 'She has no phone or email on record. Add one, or she cannot sign in again.'}
+          </p>
           <p className="quiet">
             It works once, until {showTime(stored.expiresAt, ctx.charity.timeZone)}, and cannot be
             shown again.

@@ -238,7 +238,7 @@ describe('joining', () => {
     await server.staff.must(`/people/${her.id}/reject`, { rejectReason: 'You are a member' });
     await other.post('/me/tickets', TICKET);
     await other.put('/me/pin', { pin: PIN });
-    expect(await words(`/people/${her.id}`)).toContain(`${other.email} no longer works`);
+    expect(await words(`/people/${her.id}`)).toContain(`The account of ${other.email} ends`);
     const self = await server.staff.postBare(`/people/${her.id}/join`, { recordId: her.id });
     expect(self.status).toBe(409);
     await join(her, other.id);

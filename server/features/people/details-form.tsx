@@ -6,6 +6,7 @@ import { LANGUAGE_NAMES } from '../../backoffice/parts';
 import { editable, type Shown } from '../../backoffice/shown';
 import { type Context, today } from '../../platform/context';
 import { invalid } from '../../platform/errors';
+import { signInField } from '../accounts/service';
 import {
   FIELDS,
   fieldsIn,
@@ -53,8 +54,8 @@ export function readChanges(
   const errors = Object.fromEntries(wrong.map(([field, problem]) => [field, `This ${problem}.`]));
   if (!after.fullName) errors.fullName ??= 'REQUIRED';
   if (before && !after.language) errors.language ??= 'REQUIRED';
-  if (before?.usesApp && !after.email)
-    errors.email ??= 'She signs in with her email, so she needs one.';
+  if (before?.usesApp && !after.email && !after.phone && signInField(before) in changes)
+    errors[signInField(before)] ??= 'She needs an email or a phone to sign in with.';
   if (!after.phone && !after.email && !after.memberNo && !errors.email)
     errors.phone ??= 'Give her phone, or at least an email or a member number.';
   if (Object.keys(errors).length > 0) throw invalid(errors);
@@ -63,16 +64,17 @@ export function readChanges(
 
 interface DetailsProps {
   callingCode: string | undefined;
-  isEmailLocked?: boolean;
+  /** Those that only a caseworker can change. */
+  locked?: PersonField[];
 }
 
 function Detail({
   field,
   callingCode,
-  isEmailLocked,
+  locked,
 }: DetailsProps & { field: PersonField }): ReactElement {
   const { label, type, hint } = FIELDS[field];
-  const isLocked = field === 'email' && isEmailLocked;
+  const isLocked = locked?.includes(field);
   const phoneHint = callingCode
     ? `Outside ${callingCode}, start with + and the country code.`
     : 'With + and the country code.';
@@ -82,7 +84,9 @@ function Detail({
       name={field}
       label={label}
       type={type}
-      hint={isLocked ? 'She signs in with it, so only a caseworker can change it.' : usualHint}
+      hint={
+        isLocked ? 'It is a way into her account, so only a caseworker can change it.' : usualHint
+      }
       readOnly={isLocked}
       required={field === 'fullName'}
       // So that a whole permit number is not even sent.

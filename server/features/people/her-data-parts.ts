@@ -16,6 +16,7 @@ import {
 } from '../membership/facts';
 import { voiceOf } from '../notices/push-text';
 import { listNotices } from '../notices/service';
+import { postIdsFor } from '../posts/service';
 import { wordAction } from '../staff/log-words';
 import { getAttachment } from '../support/attachments';
 import { detailFacts } from '../support/case-details';
@@ -51,6 +52,7 @@ const details: Gatherer = async (ctx, profileId, time) => {
     'Gave her consent': time(profile.consentedAt),
     'Her number last changed': time(profile.phoneChangedAt ?? null),
     'Has a password': profile.passwordHash !== null,
+    'Takes pushes of news': profile.newsPushes !== 0,
     'Has a PIN': profile.pinHash !== null,
     'Wrong PINs in a row': profile.pinFailures > 0 ? String(profile.pinFailures) : null,
   };
@@ -168,14 +170,25 @@ async function* tickets(ctx: Context, profileId: string, time: ShowTime): AsyncG
   }
 }
 
-const traces: Gatherer = async ({ db: { read: db }, charity }, profileId, time) => {
-  const notices = await listNotices(db, { profileId, isLocked: false }, ALL);
+const traces: Gatherer = async (ctx, profileId, time) => {
+  const [db, { charity }] = [ctx.db.read, ctx];
+  const notices = await listNotices(
+    db,
+    { profileId, isLocked: false },
+    ALL,
+    await postIdsFor(ctx, profileId),
+  );
   const signIns = await db
     .selectFrom('refreshTokens')
     .leftJoin('pushDevices', 'pushDevices.sessionId', 'refreshTokens.sessionId')
-    .select((eb) => ['carrier', eb.fn.max('refreshTokens.expiresAt').as('until')])
+    .select((eb) => [
+      'carrier',
+      'device',
+      'signedInAt',
+      eb.fn.max('refreshTokens.expiresAt').as('until'),
+    ])
     .where('refreshTokens.profileId', '=', profileId)
-    .groupBy(['refreshTokens.sessionId', 'carrier'])
+    .groupBy(['refreshTokens.sessionId', 'carrier', 'device', 'signedInAt'])
     .execute();
   const log = await db
     .selectFrom('staffLog')
@@ -195,7 +208,9 @@ const traces: Gatherer = async ({ db: { read: db }, charity }, profileId, time) 
     ],
     [
       'Phones and browsers where she is signed in',
-      signIns.map(({ carrier, until }) => ({
+      signIns.map(({ carrier, device, signedInAt, until }) => ({
+        Kind: device,
+        'Signed in': time(signedInAt),
         'Signed in until': time(until),
         'Pushes go through': carrier,
       })),

@@ -35,7 +35,8 @@ function wordJoin(her: PersonRecord, other: PersonRecord): string {
   return [
     'Check with her that both are hers.',
     `She stays as ${kept.fullName}${memberNo ? `, number ${memberNo}` : ''}, with the terms, bookings and tickets of both.`,
-    removed.usesApp && `She signs in as ${kept.email}, and ${removed.email} no longer works.`,
+    removed.usesApp &&
+      `She signs in as ${kept.email ?? kept.phone}, with that account’s password. The account of ${removed.email ?? removed.phone} ends.`,
     'This cannot be undone.',
   ]
     .filter(Boolean)

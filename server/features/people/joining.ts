@@ -31,7 +31,12 @@ export function planJoin(hers: PersonRecord, other: PersonRecord): JoinOutcome {
 function missingDetails({ kept, removed }: JoinOutcome): Partial<PersonFields> {
   const hasContact = Boolean(kept.emergencyName ?? kept.emergencyPhone);
   const fields = fieldsIn('profiles', 'memberships').filter(
-    (field) => !kept[field] && removed[field] && !(hasContact && field.startsWith('emergency')),
+    (field) =>
+      !kept[field] &&
+      removed[field] &&
+      !(hasContact && field.startsWith('emergency')) &&
+      // Whoever reads that mailbox could then sign in as her.
+      !(kept.usesApp && field === 'email'),
   );
   if (!kept.startsAt && !kept.expiresAt && !removed.expiresAt) fields.push('startsAt');
   return Object.fromEntries(

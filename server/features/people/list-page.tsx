@@ -85,6 +85,9 @@ export function peopleList(staff: FastifyInstance, ctx: Context): void {
         <a className="button outline" href="/staff/import">
           Import
         </a>
+        <a className="button outline" href="/staff/people/slips">
+          Slips
+        </a>
         {!filter?.q && (
           <a className="button outline" href={`/staff/people.csv?view=${view}`}>
             Export

@@ -19,7 +19,7 @@ import { detailFacts, MainDetails, OtherDetails } from './details-form';
 import { likelyRecords } from './joining-pages';
 import { PersonTags } from './person-row';
 import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
-import { getRecord } from './records';
+import { getRecord, waysIn } from './records';
 
 function Places(props: {
   places: Place[];
@@ -94,6 +94,7 @@ export async function personPage(
     holder: await findHolderToCheck(db, id),
   };
   const mayLetIn = isCaseworker || !her.usesApp;
+  const locked = isCaseworker ? [] : waysIn(her);
   const page = `/staff/people/${id}`;
 
   const actions = (
@@ -130,8 +131,8 @@ export async function personPage(
   const edit = (
     <Section title="Correct her details">
       <Form action={page} button="Save changes" shown={detailFacts(her)}>
-        <MainDetails callingCode={callingCode} />
-        <OtherDetails callingCode={callingCode} isEmailLocked={!mayLetIn} />
+        <MainDetails callingCode={callingCode} locked={locked} />
+        <OtherDetails callingCode={callingCode} locked={locked} />
       </Form>
       {isCaseworker && (
         <p className="quiet">

@@ -5,7 +5,7 @@ import { isIn } from '../../platform/db/lists';
 import type { Flag, Tables } from '../../platform/db/tables';
 import { found } from '../../platform/errors';
 import { FIRST_DAY, IS_LATEST, IS_WAITING } from '../membership/service';
-import { PERSON_FIELDS, type PersonFields } from './fields';
+import { PERSON_FIELDS, type PersonField, type PersonFields } from './fields';
 
 /** A person as staff see her: her profile, her membership and her latest term in one. */
 export interface PersonRecord extends PersonFields {
@@ -31,6 +31,15 @@ export function selectRecords(db: Reader): Records {
     .select(['profiles.id', 'searchName', ...PERSON_FIELDS.filter((field) => field !== 'startsAt')])
     .select([FIRST_DAY.as('startsAt'), IS_APPLYING.as('isApplying')])
     .select(sql<Flag>`case when "passwordHash" is null then 0 else 1 end`.as('usesApp')) as Records;
+}
+
+/**
+ * The fields of an account that only she or a caseworker may change. Whoever reads an email there can
+ * sign in as her, and without an email another phone locks her out.
+ */
+export function waysIn({ usesApp, email }: PersonRecord): PersonField[] {
+  if (!usesApp) return [];
+  return email ? ['email'] : ['email', 'phone'];
 }
 
 export async function getRecord(db: Reader, id: string): Promise<PersonRecord> {

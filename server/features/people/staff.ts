@@ -11,7 +11,7 @@ import type { Context } from '../../platform/context';
 import { parseInput } from '../../platform/errors';
 import type { ById } from '../../platform/http/route-options';
 import { newToken } from '../../platform/secrets';
-import { codeFrom, storeCode } from '../accounts/codes';
+import { codeFrom, storeCodes } from '../accounts/codes';
 import { getProfile, refuseTakenEmail } from '../accounts/service';
 import { renumber } from '../membership/decisions';
 import { membershipFacts } from '../membership/facts';
@@ -29,8 +29,9 @@ import { requireField } from './fields';
 import { joiningPages } from './joining-pages';
 import { peopleList } from './list-page';
 import { personPage } from './person-page';
-import { getRecord } from './records';
+import { getRecord, waysIn } from './records';
 import { correctApplication, savePerson } from './saving';
+import { slipPages } from './slips';
 
 const erasureForm = z.object({ confirmEmail: requiredText });
 
@@ -39,6 +40,7 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
   addingPages(staff, ctx);
   joiningPages(staff, ctx);
   casePages(staff, ctx);
+  slipPages(staff, ctx);
   exportPages(staff, ctx);
 
   staff.get<ById>('/people/:id', async (request, reply) =>
@@ -54,10 +56,8 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
     async run(trx, { id: profileId, values, staff: me }) {
       const before = await getRecord(trx, profileId);
       const changes = readChanges(ctx, values, before);
-      if (changes.email) {
-        if (before.usesApp) requireRole(me, 'caseworker');
-        await refuseTakenEmail(trx, changes.email, profileId);
-      }
+      if (waysIn(before).some((field) => field in changes)) requireRole(me, 'caseworker');
+      if (changes.email) await refuseTakenEmail(trx, changes.email, profileId);
       await savePerson(ctx, trx, { before, changes });
       await correctApplication(trx, profileId, changes);
       return { profileId };
@@ -87,7 +87,7 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
       codeFrom(`${id} ${firstValue(values, HIDDEN.key) || newToken()}`),
     async run(trx, { id: profileId, staff: me }, code) {
       if ((await getRecord(trx, profileId)).usesApp) requireRole(me, 'caseworker');
-      await storeCode(trx, { profileId, staffId: me.id }, code, ctx.now());
+      await storeCodes(trx, [{ profileId, code }], me.id, ctx.now());
       return { profileId };
     },
     next: (id, _posted, code) => codePage(ctx, id, code),

@@ -49,7 +49,7 @@ export const deleteUnusedPictures: Sweep = async (ctx) => {
     .selectFrom('pictures')
     .select('id')
     .where('uploadedAt', '<', addMs(ctx.now(), -UNUSED_KEPT_MS));
-  for (const table of ['activities', 'courses'] as const) {
+  for (const table of ['activities', 'courses', 'posts'] as const) {
     unused = unused.where(({ not, exists, selectFrom }) =>
       not(exists(selectFrom(table).select('pictureId').whereRef('pictureId', '=', 'pictures.id'))),
     );

@@ -7,6 +7,7 @@ import { type Context, today } from '../../platform/context';
 import { readCurrentNews } from '../listings/current';
 import { getMembership } from '../membership/service';
 import type { NewsReader, Recipient } from '../notices/sender';
+import { postIdsForEach } from '../posts/service';
 import { dayToRemindOf } from './jobs';
 import { getSchedule } from './service';
 
@@ -14,8 +15,9 @@ import { getSchedule } from './service';
 async function otherNews(
   ctx: Context,
   { profileId, language, notices }: Recipient,
+  postIds: string[],
 ): Promise<Update[]> {
-  const records: Records = { now: ctx.now() };
+  const records: Records = { now: ctx.now(), postIds };
   if (notices.some(({ kind }) => NOTICES[kind].screen === 'membership'))
     records.membership = {
       ...(await getMembership(ctx, ctx.db.read, profileId)),
@@ -40,13 +42,17 @@ export const readNewsToPush: NewsReader = async (ctx, recipients) => {
     ],
     recipients.map(({ profileId }) => profileId),
   );
+  const postsOf = await postIdsForEach(
+    ctx,
+    recipients.map(({ profileId }) => profileId),
+  );
   const news: Update[][] = [];
   for (const her of recipients) {
     const isAsked = ({ id }: Update): boolean => her.notices.some((notice) => notice.id === id);
     const notices = her.notices.filter((notice) => !listingOf(notice));
     news.push([
       ...(ofListings.get(her.profileId) ?? []).filter(isAsked),
-      ...(await otherNews(ctx, { ...her, notices })),
+      ...(await otherNews(ctx, { ...her, notices }, postsOf(her.profileId))),
     ]);
   }
   return news;

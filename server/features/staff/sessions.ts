@@ -22,7 +22,12 @@ export async function signInStaff(
   keptForm?: string,
 ): Promise<string> {
   const account = await findStaff(ctx.db.read, credentials.email);
-  const matches = await checkPassword(ctx, 'staff', { ...credentials, account, visitor });
+  const [matches] = await checkPassword(ctx, 'staff', {
+    name: credentials.email,
+    password: credentials.password,
+    accounts: account ? [account] : [],
+    visitor,
+  });
   return ctx.db.write(async (trx) => {
     // Read again: the account may have been reset or removed while the password was checked.
     const row = await findStaff(trx, credentials.email);

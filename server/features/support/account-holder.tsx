@@ -18,11 +18,13 @@ const CHECKED = 'holderChecked';
 
 const DEEDS: Record<string, string> = {
   'person.code': 'gave a code for it',
+  'person.slip': 'printed a slip, which was used to open it',
   'person.join': 'joined another record to it',
 };
 
 export interface AccountHolder {
-  email: string | null;
+  /** Her email or, with none, her phone. */
+  signsInAs: string | null;
   /** Codes and joins, oldest first. */
   events: { action: string; name: string | null; email: string; at: Instant }[];
 }
@@ -32,7 +34,7 @@ export async function findHolderToCheck(
   db: Reader,
   profileId: string,
 ): Promise<AccountHolder | undefined> {
-  const { email, createdAt, consentedAt } = await getProfileRow(db, profileId);
+  const { email, phone, createdAt, consentedAt } = await getProfileRow(db, profileId);
   const events = await db
     .selectFrom('staffLog')
     .innerJoin('staff', 'staff.id', 'staffId')
@@ -43,7 +45,9 @@ export async function findHolderToCheck(
     .orderBy('staffLog.id')
     .execute();
   // Only Create account records her consent at the moment that it makes the record.
-  return events.length > 0 || consentedAt !== createdAt ? { email, events } : undefined;
+  return events.length > 0 || consentedAt !== createdAt
+    ? { signsInAs: email ?? phone, events }
+    : undefined;
 }
 
 /** The tick is for what the page said, and does not cover a code or an email that came later. */
@@ -63,7 +67,7 @@ export function HolderCheck(props: {
   return (
     <>
       <p className="notice waiting">
-        This account signs in as <strong>{holder.email}</strong>.{' '}
+        This account signs in as <strong>{holder.signsInAs ?? 'no email or phone'}</strong>.{' '}
         {given.length > 0
           ? `${given.join(' ')} Someone other than her may have it.`
           : 'It was opened from a record that staff made, by a link mailed to the email on it.'}{' '}
@@ -71,7 +75,7 @@ export function HolderCheck(props: {
       </p>
       <label className="checkbox">
         <input type="checkbox" name={CHECKED} value={tickFor(holder)} />
-        She has told me herself that this email and account are hers
+        She has told me herself that this account is hers
       </label>
     </>
   );

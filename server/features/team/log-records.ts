@@ -52,6 +52,11 @@ export async function findLoggedRecords(
       .where(isIn('courseSessions.id', ids))
       .execute(),
     db
+      .selectFrom('posts')
+      .select(['id', 'title as name', pageOf('posts', 'id')])
+      .where(isIn('id', ids))
+      .execute(),
+    db
       .selectFrom('tickets')
       .select(['id', sql.lit('The ticket').as('name'), pageOf('tickets', 'id')])
       .where(isIn('id', ids))

@@ -11,6 +11,7 @@ type Table =
   | 'courseSessions'
   | 'enrollments'
   | 'tickets'
+  | 'posts'
   | 'staff';
 
 /** Makes a reader of whole rows that refuses an unknown id with NOT_FOUND. */

@@ -1,3 +1,4 @@
+import type { SignInRecord } from '@contract/accounts';
 import type { Attendance } from '@contract/attendance';
 import type { Instant, PlainDate } from '@contract/dates';
 import type { Language } from '@contract/languages';
@@ -6,6 +7,7 @@ import type { EmergencyContact, MemberDetails } from '@contract/membership';
 import type { NoticeKind } from '@contract/notice-kinds';
 import type { AttachmentKind } from '@contract/limits';
 import type { Phrase } from '@contract/phrases';
+import type { Post } from '@contract/posts';
 import type { SafeAnswer } from '@contract/problems';
 import type { NewTicket } from '@contract/support';
 
@@ -17,7 +19,7 @@ export type StaffRole = (typeof STAFF_ROLES)[number];
 
 export interface ProfileRow {
   id: string;
-  /** Never null for someone who has an account. */
+  /** Without one, she signs in with her phone. */
   email: string | null;
   /** Null for someone whom staff added or imported, until she gets into the app. */
   passwordHash: string | null;
@@ -36,6 +38,7 @@ export interface ProfileRow {
   /** Wrong PINs since the last right one. */
   pinFailures: number;
   pinWaitsUntil: Instant | null;
+  newsPushes?: Flag;
   consentedAt: Instant | null;
   createdAt: Instant;
 }
@@ -287,6 +290,18 @@ export interface MessageRow {
   sentAt: Instant;
 }
 
+export interface PostRow extends Pick<Post, 'id' | 'kind' | 'title' | 'body' | 'createdAt'> {
+  translations: string | null;
+  pictureId: string | null;
+  membersOnly: Flag;
+  until: PlainDate | null;
+  activityId: string | null;
+  courseId: string | null;
+  withdrawn: Flag;
+  /** People are told of news in the order of their ids. This is the last so far. */
+  toldUpTo: string;
+}
+
 export interface JobRow {
   id: string;
   kind: string;
@@ -314,6 +329,7 @@ export interface EventRow {
   activityId: string | null;
   courseId: string | null;
   ticketId: string | null;
+  postId: string | null;
   /** Set if it concerns one person alone. Her erasure removes it. */
   aboutId: string | null;
   /** `NoticeDetails`, as JSON. */
@@ -352,13 +368,19 @@ export interface Tables {
   notices: NoticeRow;
   pushDevices: DeviceRow;
   /** Those not yet handed over. */
-  pushes: { carrier: CarrierName; noticeId: number; sessionId: string };
+  pushes: { carrier: CarrierName; isNews: Flag; noticeId: number; sessionId: string };
+  posts: PostRow;
   pushReceipts: { jobId: string; id: string; sessionId: string; hash: string };
   webPushKeys: { publicKey: string; privateKey: string };
   jobs: JobRow;
   profiles: ProfileRow;
   accessTokens: TokenRow & { sessionId: string };
-  refreshTokens: TokenRow & { sessionId: string; parentHash: string | null };
+  refreshTokens: TokenRow & {
+    sessionId: string;
+    parentHash: string | null;
+    device: NonNullable<SignInRecord['device']> | null;
+    signedInAt: Instant | null;
+  };
   resetTokens: TokenRow;
   claimCodes: TokenRow & { staffId: string };
   attempts: { key: string; expiresAt: Instant };

@@ -13,9 +13,13 @@ export function cookieOptions(ctx: Context, path: string, lifeMs?: number): Cook
   return { path, httpOnly: true, sameSite: 'lax', secure, maxAge: lifeMs && lifeMs / 1000 };
 }
 
-export function visitorOf({ ip, cookies }: FastifyRequest): Visitor {
+export function visitorOf({ ip, cookies, headers }: FastifyRequest): Visitor {
   const browser = cookies[BROWSER_COOKIE] ?? '';
-  return { address: ip, browser: /^[\w-]{43}$/.test(browser) ? browser : newToken() };
+  return {
+    address: ip,
+    browser: /^[\w-]{43}$/.test(browser) ? browser : newToken(),
+    userAgent: headers['user-agent'],
+  };
 }
 
 /** The cookie names no account and opens nothing, so it may outlast a sign-out. */

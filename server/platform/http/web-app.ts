@@ -22,10 +22,17 @@ export interface Fallback {
   script: string;
 }
 
+/** Markup about what an address shows. The app takes the place of `body` as it starts. */
+export interface Preview {
+  head: string;
+  body: string;
+}
+
 export async function webApp(
   web: FastifyInstance,
   folder: string,
   fallback: Fallback,
+  previewOf: (path: string, query: unknown) => Promise<Preview | undefined>,
 ): Promise<void> {
   const scriptHash = createHash('sha256').update(fallback.script).digest('base64');
   await secureHeaders(web, {
@@ -51,7 +58,11 @@ export async function webApp(
       if (extname(path) && path !== PAGE)
         return reply.sendFile(path, path.startsWith('_expo/') ? NAMED_BY_CONTENT : {});
       const built = await readFile(join(folder, PAGE), 'utf8');
-      const page = built.replace('<body>', (body) => body + fallback.draw());
+      const preview = await previewOf(path, request.query);
+      const page = built
+        .replace('<div id="root">', (tag) => tag + (preview?.body ?? ''))
+        .replace('<body>', (tag) => tag + fallback.draw())
+        .replace('</title>', (tag) => tag + (preview?.head ?? ''));
       reply.type('text/html; charset=utf-8').header('cache-control', 'public, max-age=0');
       return takesGzip(request)
         ? reply.header('content-encoding', 'gzip').send(gzipSync(page))

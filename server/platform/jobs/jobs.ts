@@ -58,7 +58,7 @@ export async function addJob(
     .execute();
 }
 
-export function nextJob(db: Reader, kind: JobKind): Promise<JobRow | undefined> {
+export function nextJob(db: Reader, kind: Pick<JobKind, 'name'>): Promise<JobRow | undefined> {
   return db
     .selectFrom('jobs')
     .selectAll()

@@ -13,6 +13,7 @@ import { terms } from './0011-terms';
 import { herOwnChoices } from './0012-her-own-choices';
 import { helpWithoutWriting } from './0013-help-without-writing';
 import { caseload } from './0014-caseload';
+import { reachingEveryone } from './0015-reaching-everyone';
 import type { Step } from './step';
 
 export interface Applied {
@@ -41,6 +42,7 @@ export const MIGRATIONS: Migration[] = [
   { name: '0012-her-own-choices', release: '0.3.0', steps: [herOwnChoices] },
   { name: '0013-help-without-writing', release: '0.3.0', steps: [helpWithoutWriting] },
   { name: '0014-caseload', release: '0.3.0', steps: caseload },
+  { name: '0015-reaching-everyone', release: '0.3.0', steps: [reachingEveryone] },
 ];
 
 export const CREATE_LIST =
