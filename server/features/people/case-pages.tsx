@@ -22,7 +22,7 @@ import { type ById, CASEWORKER } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
 import { getProfileRow } from '../accounts/service';
 import { findHolderToCheck, requireHolderChecked } from '../support/account-holder';
-import { ABOUT_LENGTH } from '../support/case-details';
+import { ABOUT_LENGTH, whoseFact } from '../support/case-details';
 import { moveCase, type NewCase, openCase, showInApp } from '../support/casework';
 import { NewCaseFields, readNewCase } from '../support/new-case-fields';
 import { getTicketRow } from '../support/tickets';
@@ -107,11 +107,13 @@ async function newCasePage(ctx: Context, request: FastifyRequest): Promise<React
 async function whosePage(ctx: Context, id: string, request: FastifyRequest): Promise<ReactElement> {
   const { number, profileId, about, hidden } = await getTicketRow(ctx.db.read, id);
   const action = `/staff/tickets/${id}/person`;
+  const shown = await whoseFact(ctx.db.read, id);
   const search = await personSearch(ctx, request, action, (person) => (
     <Confirm
       summary="It is about her"
       action={action}
       button="Yes, join it to her record"
+      shown={shown}
       tone="outline"
     >
       <input type="hidden" name="profileId" value={person.id} />
@@ -137,6 +139,7 @@ async function whosePage(ctx: Context, id: string, request: FastifyRequest): Pro
               summary="Nobody on record"
               action={action}
               button="Yes, take it off this record"
+              shown={shown}
               tone="outline"
             >
               <input type="hidden" name="profileId" value="" />
@@ -201,12 +204,13 @@ export function casePages(staff: FastifyInstance, ctx: Context): void {
   staffAction(staff, ctx, '/tickets/:id/person', {
     ...toTheCase,
     outcome: { name: 'ticket.move', says: 'It is saved.' },
-    async run(trx, { id, values }) {
+    shown: whoseFact,
+    async run(trx, { id, values, staff: me }) {
       await getTicketRow(trx, id);
       const profileId = parseInput(z.object({ profileId: anyText }), values).profileId || null;
       if (profileId && (await listRecords(trx, [profileId])).length === 0)
         throw noLongerApplies('That record has been joined or erased meanwhile.');
-      await moveCase(trx, id, profileId);
+      await moveCase(ctx, trx, { ticketId: id, staffId: me.id }, profileId);
       return { profileId };
     },
     page: (id, request) => whosePage(ctx, id, request),

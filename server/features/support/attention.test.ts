@@ -55,7 +55,11 @@ test.each([
   ['wroteUrgently opened sheResolved', 'Resolved', 'now', true],
   ['wroteUrgently opened taken', 'Open', 'now', false],
   ['wroteUrgently opened taken sheResolved', 'Resolved', 'now', false],
-  ['wroteUrgently opened taken sheResolved opened', 'Resolved', 'never', false],
+  ['wroteUrgently opened taken sheResolved opened', 'Resolved', 'now', false],
+  ['wroteUrgently sheResolved opened taken', 'Resolved', 'now', false],
+  ['wroteUrgently sheResolved opened taken parked', 'Resolved', 'never', false],
+  ['wroteUrgently opened parked', 'Open', 'now', true],
+  ['wroteUrgently opened parked taken', 'Open', 'now', false],
   ['wroteUrgently opened replied', 'AwaitingUser', '2027-06-13', false],
   ['wroteUrgently opened replied wrote', 'Open', 'now', true],
 ])('%s: %s, due %s', (story, status, due, isAlerting) => {

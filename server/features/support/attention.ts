@@ -62,6 +62,11 @@ export function chosenDay(
   return isDayChosen && parkedUntil && parkedUntil > dateInZone(now, zone) ? parkedUntil : null;
 }
 
+/** It was resolved on her phone while it was urgent and waiting, and nobody has dealt with that. */
+export function isToCheck(state: Day & Pick<CaseState, 'resolvedAt'>): boolean {
+  return state.resolvedAt !== null && state.parkedUntil !== null && !state.isDayChosen;
+}
+
 /** Where a reply would park it. */
 export function dayToPark(state: Day & Pick<CaseState, 'urgency'>, clock: Clock): PlainDate {
   return (
@@ -71,16 +76,20 @@ export function dayToPark(state: Day & Pick<CaseState, 'urgency'>, clock: Clock)
 }
 
 function changesFor(state: CaseState, event: CaseEvent, clock: Clock): Partial<CaseState> {
-  const { now } = clock;
+  const { now, zone } = clock;
+  const isResolved = state.status === 'Resolved';
   const keepsItsDay = chosenDay(state, clock) !== null;
   const unparked = keepsItsDay ? {} : UNPARKED;
   const parked = keepsItsDay ? {} : { ...UNPARKED, parkedUntil: dayToPark(state, clock) };
   const resolved = { status: 'Resolved', resolvedAt: state.resolvedAt ?? now } as const;
   const seenBy = (by: string): Partial<CaseState> =>
     (state.ownerId ?? by) === by ? { mustBeOpened: 0 } : {};
-  const answeredBy = (by: string): Partial<CaseState> => ({
+  const handledBy = (by: string): Partial<CaseState> => ({
     ...seenBy(by),
     ownerId: state.ownerId ?? by,
+  });
+  const answeredBy = (by: string): Partial<CaseState> => ({
+    ...handledBy(by),
     alertingSince: null,
   });
 
@@ -97,18 +106,24 @@ function changesFor(state: CaseState, event: CaseEvent, clock: Clock): Partial<C
       };
     }
     case 'SheResolved': {
-      // It may not have been she who tapped.
+      // It may not have been she who tapped, so its day to be checked is today.
       const isDoubtful = state.urgency === 'Urgent' && needsAttention(state, now);
-      return { ...unparked, ...resolved, ...(isDoubtful && { mustBeOpened: 1 }) };
+      const toCheck = { ...UNPARKED, parkedUntil: dateInZone(now, zone) };
+      return { ...(isDoubtful ? toCheck : unparked), ...resolved };
     }
     case 'Opened':
       return { ...seenBy(event.by), unreadForStaff: 0 };
     case 'Taken':
-      return { ...unparked, ownerId: event.by, mustBeOpened: 0, alertingSince: null };
+      return {
+        ...(!isResolved && unparked),
+        ownerId: event.by,
+        mustBeOpened: 0,
+        alertingSince: null,
+      };
     case 'Replied':
       return { ...parked, ...answeredBy(event.by), status: 'AwaitingUser', resolvedAt: null };
     case 'Parked':
-      return { ...(state.status === 'Resolved' ? unparked : parked), ...answeredBy(event.by) };
+      return { ...(isResolved ? unparked : parked), ...handledBy(event.by) };
     case 'Started':
       return { ...unparked, status: 'InProgress', resolvedAt: null };
     case 'Resolved':

@@ -15,10 +15,13 @@ import { allValues } from '../../backoffice/form-state';
 import { amount, showMoney } from '../../backoffice/money';
 import { Facts } from '../../backoffice/parts';
 import { editable, type Shown } from '../../backoffice/shown';
+import type { Reader } from '../../platform/db/database';
 import { optional, orNone } from '../../platform/optional-field';
+import { getProfileRow } from '../accounts/service';
 import type { CaseUpdate } from './casework';
 import { nameProblems, PROBLEM_FACTS } from './problems';
-import type { FullTicket } from './tickets';
+import { NOT_ON_RECORD } from './ticket-list';
+import { type FullTicket, getTicketRow } from './tickets';
 
 export const OUTCOMES = [
   'Advice given',
@@ -59,6 +62,13 @@ export function detailFacts(ticket: FullTicket, currency: string): Shown {
     ...money('recovered', 'Money recovered', ticket.recoveredCents),
     ...editable('outcome', 'Outcome', ticket.outcome ?? ''),
   };
+}
+
+/** So that a case which a colleague has moved meanwhile is never shown to that other person. */
+export async function whoseFact(db: Reader, ticketId: string): Promise<Shown> {
+  const { profileId } = await getTicketRow(db, ticketId);
+  const name = profileId ? (await getProfileRow(db, profileId)).fullName : NOT_ON_RECORD;
+  return editable('whose', 'It is about', name, profileId ?? '');
 }
 
 /** With commas between. Undefined if the post leaves them out. */

@@ -32,12 +32,22 @@ import type { Caseworker } from './caseworkers';
 import { attachmentAddress, PhraseFields, readReply, VoiceField } from './reply-fields';
 import { inWords } from './thread';
 import { STATUSES } from './ticket-list';
+import type { FullTicket } from './tickets';
 
 const WRITERS = { User: 'She wrote', Staff: 'A colleague replied', note: 'A colleague noted' };
 
 export function ownerFact({ ownerId }: Pick<TicketRow, 'ownerId'>, team: Caseworker[]): Shown {
   const owner = team.find(({ id }) => id === ownerId);
   return editable('ownerId', 'Owner', owner ? nameOf(owner) : 'Nobody', owner?.id ?? '');
+}
+
+/** With its alert, since an owner who answers one is the owner still. */
+export function alertFacts(
+  ticket: Pick<TicketRow, 'ownerId' | 'alertingSince'>,
+  team: Caseworker[],
+): Shown {
+  const alert = { label: 'Alert', text: ticket.alertingSince ? 'Sounding' : 'Stopped' };
+  return { ...ownerFact(ticket, team), alert };
 }
 
 export function caseFacts(hub: Hub, { ticket, thread }: CaseFile, team: Caseworker[]): Shown {
@@ -68,6 +78,10 @@ export function readOwnerAndDay(hub: Hub, form: FormCheck): Pick<CaseUpdate, 'ow
     ownerId: form.read('ownerId', orNone(anyText)),
     day: form.read('followUpOn', orNone(day)),
   };
+}
+
+export function canBeRepliedTo({ status, hidden }: FullTicket): boolean {
+  return status !== 'Closed' && !hidden;
 }
 
 export const STATUS_FIELD = oneOf(['InProgress', 'Resolved']);
@@ -200,7 +214,7 @@ export function CaseForm(props: Props): ReactElement {
   const { ticket } = file;
   const page = `/staff/tickets/${ticket.id}`;
   const isClosed = ticket.status === 'Closed';
-  const takesReply = !isClosed && !ticket.hidden;
+  const takesReply = canBeRepliedTo(ticket);
   const owners = {
     '': 'Nobody',
     ...Object.fromEntries(team.map((member) => [member.id, nameOf(member)])),

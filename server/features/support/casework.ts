@@ -145,18 +145,20 @@ export async function openCase(hub: Hub, trx: Trx, newCase: NewCase, by: string)
 
 /** Only while she cannot have seen it, which also lets a wrong choice be put right. */
 export async function moveCase(
+  hub: Hub,
   trx: Trx,
-  ticketId: string,
+  acting: Acting,
   profileId: string | null,
 ): Promise<void> {
+  const { ticketId } = acting;
   const row = await getTicketRow(trx, ticketId);
   if (!row.hidden) throw noLongerApplies('This case is in her app, so it stays on her record.');
   const her = profileId ? await getProfileRow(trx, profileId) : undefined;
-  // A number that came with the report stays. One from another person's record does not.
+  // A number that came with the report is kept. One from another person's record is not.
   const reported = row.profileId ? null : row.phoneThen;
   await updateTicket(trx, ticketId, { profileId, phoneThen: her?.phone ?? reported });
-  if (her?.phone && reported && reported !== her.phone)
-    await updateTicket(trx, ticketId, { about: [row.about, reported].filter(Boolean).join(', ') });
+  if (her && reported)
+    await addNote(hub, trx, acting, `The report gave her number as ${reported}.`);
   await indexCase(trx, ticketId);
   await trx
     .updateTable('staffLog')

@@ -17,7 +17,7 @@ import { clockOf, recordEvents } from './case-events';
 import { indexCase } from './case-search';
 import { addHerMessage, findRepeat, hashRequest } from './her-messages';
 import { saying } from './phrase-book';
-import { contentOf, type SentTicket, subjectFor } from './problems';
+import { contentOf, problemsOf, type SentTicket, subjectFor } from './problems';
 import { type Content, getTicketRow, statusAt, toTicket, updateTicket } from './tickets';
 
 const LONGEST_KEY = 200;
@@ -79,10 +79,15 @@ async function followUp(hub: Hub, trx: Trx, row: TicketRow, again: TicketRow): P
   const { category, contactMethod, safe, safeTimes, requestHash, urgency } = again;
   if (await findRepeat(trx, row.id, requestHash)) return row;
   // Nothing that she has reported is taken back, and the urgency is never lowered.
-  const problems = byUrgency([row, again].flatMap((each) => codesIn<Problem>(each.problems) ?? []));
+  const before = codesIn<Problem>(row.problems) ?? [];
+  const added = (codesIn<Problem>(again.problems) ?? []).filter((one) => !before.includes(one));
+  const problems = byUrgency([...before, ...added]);
   await updateTicket(trx, row.id, {
     ...{ category, contactMethod, safe, safeTimes },
     ...(again.problems && { subject: subjectFor(problems), problems: problems.join() }),
+    ...(row.caseProblems !== null && {
+      caseProblems: byUrgency([...problemsOf(row), ...added]).join(),
+    }),
   });
   await addHerMessage(hub, trx, row, {
     ...whatIsNew(row, again),

@@ -44,6 +44,9 @@ export function OnCallNotice(props: {
   const { team, ctx, hasNoLink } = props;
   const onCall = team.filter((each) => isOnCall(each, ctx.now()));
   const isCovered = onCall.some(({ phones }) => phones > 0);
+  const wait = team.some(({ phones }) => phones > 0)
+    ? ` for ${LADDER_MINUTES.everyCaseworker} minutes`
+    : '';
   const named = onCall.map(
     (each) =>
       `${nameOf(each)}, ${each.phones > 0 ? showUntil(each.onCallUntil, ctx.charity.timeZone) : 'with no phone for alerts'}`,
@@ -51,8 +54,7 @@ export function OnCallNotice(props: {
   return (
     <p className={isCovered ? 'notice good' : 'notice waiting'}>
       {onCall.length > 0 ? `On call: ${named.join('; ')}.` : 'Nobody is on call.'}{' '}
-      {!isCovered &&
-        `An urgent message reaches no phone for ${LADDER_MINUTES.everyCaseworker} minutes. `}
+      {!isCovered && `An urgent message reaches no phone${wait}. `}
       {!hasNoLink && <a href={PAGE}>{isCovered ? 'Change' : 'Go on call'}</a>}
     </p>
   );

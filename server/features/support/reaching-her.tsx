@@ -43,20 +43,29 @@ function howToReach({ ticket, standing }: CaseFile, zone: string): string {
 }
 
 function HerNumber({ file: { ticket, standing }, profile, zone }: Props): ReactNode {
-  const { phone = ticket.phoneThen, phoneChangedAt, phoneChangedBy } = profile ?? {};
+  const { phoneChangedAt, phoneChangedBy } = profile ?? {};
+  const phone = profile?.phone ?? ticket.phoneThen;
   const asked = ticket.phoneThen ?? phone;
   const dial = (number: string | null): ReactNode =>
     number && !standing.mayCall ? number : <Phone number={number} />;
   const isInApp = phoneChangedBy === 'app';
   const when = phoneChangedAt && ` on ${showTime(phoneChangedAt, zone)}`;
   if (asked !== phone) {
+    // Otherwise the case has been joined to a record with another number.
+    const isChanged = phoneChangedAt && phoneChangedAt >= ticket.createdAt;
     return (
       <>
         {dial(asked)} when she asked
         <p className="notice waiting">
-          Her number was changed to {isInApp ? phone : dial(phone)}
-          {isInApp ? ' in the app' : ' by staff'}
-          {when}.{isInApp && ' Anyone who holds her phone can do that.'}
+          {isChanged ? (
+            <>
+              Her number was changed to {isInApp ? phone : dial(phone)}
+              {isInApp ? ' in the app' : ' by staff'}
+              {when}.{isInApp && ' Anyone who holds her phone can do that.'}
+            </>
+          ) : (
+            `Her record now has ${phone}. Check that it is hers before you use it.`
+          )}
         </p>
       </>
     );

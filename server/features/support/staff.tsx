@@ -17,10 +17,18 @@ import { optional } from '../../platform/optional-field';
 import { requireHolderChecked } from './account-holder';
 import { attachmentPath, EVERY_KIND } from './attachment-kinds';
 import { chosenDay } from './attention';
-import { detailFacts, readDetails } from './case-details';
+import { detailFacts, readDetails, whoseFact } from './case-details';
 import { clockOf, recordEvents } from './case-events';
 import { getCaseFile, openAttachment } from './case-file';
-import { caseFacts, ownerFact, readCaseForm, readOwnerAndDay, STATUS_FIELD } from './case-form';
+import {
+  alertFacts,
+  canBeRepliedTo,
+  caseFacts,
+  ownerFact,
+  readCaseForm,
+  readOwnerAndDay,
+  STATUS_FIELD,
+} from './case-form';
 import { casesPage } from './cases-page';
 import { type Acting, type CaseUpdate, showInApp, updateCase } from './casework';
 import { listCaseworkers } from './caseworkers';
@@ -105,7 +113,7 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
       day === now.day &&
       (details?.outcome ?? now.outcome) === now.outcome;
     if (isSame && messages.length === 0 && !note && !status)
-      throw invalid({ [row.hidden ? 'note' : 'body']: 'REQUIRED' });
+      throw invalid({ [canBeRepliedTo(toTicket(row, ctx.now())) ? 'body' : 'note']: 'REQUIRED' });
   }
 
   for (const [path, status] of [
@@ -164,7 +172,7 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
     'take',
     {
       outcome: { name: 'ticket.take', says: 'It is yours, and its alert has stopped.' },
-      shown: itsOwner,
+      shown: async (db, id) => alertFacts(await getTicketRow(db, id), await listCaseworkers(db)),
     },
     record('Taken'),
   );
@@ -177,7 +185,7 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
 
   ticketAction(
     'show',
-    { outcome: { name: 'ticket.show', says: 'It is in her app now.' } },
+    { outcome: { name: 'ticket.show', says: 'It is in her app now.' }, shown: whoseFact },
     async (trx, { ticketId }, values) =>
       requireHolderChecked(trx, await showInApp(trx, ticketId), values),
   );

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { Instant } from '@contract/dates';
-import { isSettled, type Ticket } from '@contract/support';
+import type { Ticket } from '@contract/support';
 
 import { LANGUAGE_NAMES, List, Row, Tag, type Tone } from '../../backoffice/parts';
 import { showAge, showTime } from '../../backoffice/times';
-import { needsAttention } from './attention';
+import { isToCheck, needsAttention } from './attention';
 import type { CaseLine } from './caseload';
 import type { FullTicket } from './tickets';
 
@@ -34,10 +34,9 @@ export function isPressing(ticket: FullTicket, now: Instant): boolean {
 function whyItWaits(ticket: FullTicket, now: Instant): string | undefined {
   if (ticket.unreadForStaff > 0) return 'Unread';
   if (ticket.alertingSince) return 'Not taken';
-  if (!ticket.mustBeOpened)
-    return ticket.parkedUntil && needsAttention(ticket, now) ? 'Its day has come' : undefined;
-  if (isSettled(ticket)) return 'To check';
-  return ticket.ownerId ? 'Handed over' : 'Needs an owner';
+  if (ticket.mustBeOpened) return ticket.ownerId ? 'Handed over' : 'Needs an owner';
+  if (isToCheck(ticket)) return 'To check';
+  return ticket.parkedUntil && needsAttention(ticket, now) ? 'Its day has come' : undefined;
 }
 
 export function TicketTags({ ticket, now }: { ticket: FullTicket; now: Instant }): ReactElement {

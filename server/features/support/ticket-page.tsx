@@ -16,11 +16,11 @@ import { getProfileRow, hasAccount } from '../accounts/service';
 import { languagesOf } from '../staff/languages';
 import { findHolderToCheck, HolderCheck } from './account-holder';
 import { alerting } from './alerting';
-import { dayToPark, needsAttention } from './attention';
-import { CaseDetails } from './case-details';
+import { dayToPark, isToCheck, needsAttention } from './attention';
+import { CaseDetails, whoseFact } from './case-details';
 import { clockOf } from './case-events';
 import { type CaseFile, openCaseFile } from './case-file';
-import { caseFacts, CaseForm, ownerFact, withSavedReply } from './case-form';
+import { alertFacts, caseFacts, CaseForm, ownerFact, withSavedReply } from './case-form';
 import { type Caseworker, listCaseworkers } from './caseworkers';
 import { ReachingHer } from './reaching-her';
 import { listTickets } from './service';
@@ -43,7 +43,7 @@ function Alert({ ctx, file: { ticket }, team }: Case): ReactElement | null {
         action={`/staff/tickets/${ticket.id}/take`}
         button="I have this"
         tone="danger"
-        shown={ownerFact(ticket, team)}
+        shown={alertFacts(ticket, team)}
       >
         <p>{`Alerting for ${showAge(ticket.alertingSince, ctx.now())}, until someone replies or takes it.`}</p>
       </Form>
@@ -142,6 +142,7 @@ async function herRecord(
           summary="Show in her app"
           action={`${page}/show`}
           button="Yes, show it to her"
+          shown={await whoseFact(db, ticket.id)}
           tone="outline"
         >
           <p>
@@ -187,6 +188,12 @@ export async function ticketPage(
       wide
     >
       <Alert {...thisCase} />
+      {isToCheck(ticket) && (
+        <p className="notice waiting">
+          This urgent case was marked resolved on her phone, and it may not have been she who
+          tapped. It needs attention until you reply or press Dealt with.
+        </p>
+      )}
       {another && !ticket.alertingSince && (
         <p className="notice danger">
           <a href={`/staff/tickets/${another.id}`}>Another urgent ticket is waiting.</a>

@@ -31,10 +31,12 @@ insert into "counters" ("name", "value") select 'caseNo', count(*) from "tickets
 update "tickets" set "isDayChosen" = 1 where "parkedUntil" is not null;
 update "tickets" set "dueAt" = "waitingSince", "mustBeOpened" = case
     when "cameBack" = 'HandedOver' then 1
-    when "cameBack" is not null and "status" = 'Resolved' then 1
     when "parkedUntil" is not null and "unreadForStaff" = 0 then 1
     else 0 end
 where ${WAS_IN_QUEUE};
+update "tickets" set "parkedUntil" = substr("waitingSince", 1, 10), "mustBeOpened" = 0,
+  "isDayChosen" = case when "cameBack" = 'SheResolved' then 0 else 1 end
+where "status" = 'Resolved' and "cameBack" <> 'HandedOver' and "parkedUntil" is null;
 `;
 
 const WEEK = 7;
@@ -89,7 +91,7 @@ alter table "erasedTickets" add column "claimedCents" integer;
 alter table "erasedTickets" add column "recoveredCents" integer;
 alter table "erasedTickets" add column "isHelped" integer not null default 0;
 alter table "erasedTickets" add column "helpedBeforeOn" text;
-update "erasedTickets" set "isHelped" = 1 where "minutesToReply" is not null;
+update "erasedTickets" set "isHelped" = 1 where "minutesToReply" is not null or "outcome" is not null;
 
 alter table "staff" add column "languages" text;
 alter table "staff" add column "onCallUntil" text;
