@@ -44,6 +44,8 @@ async function settle(
       ...(outcome?.status !== 'failed' && { owed: eb('owed', '-', owed), testAskedAt: null }),
     }))
     .where('hash', '=', hash)
+    // A job that ran twice would otherwise take the next alert off the count too.
+    .where('owed', '>=', owed)
     .execute();
 }
 

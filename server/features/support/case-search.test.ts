@@ -34,3 +34,11 @@ test('nothing of an erased person is found, or left in the index', async () => {
   await server.staff.must(`/people/${her.id}/erase`, { confirmEmail: her.email });
   expect([await find('salary'), await server.rows('caseTexts')]).toEqual([[], []]);
 });
+
+test('a number or date is found as it was written in a note', async () => {
+  const her = await server.worker();
+  const ticket = `/tickets/${(await her.post('/me/tickets', TICKET)).body.id}`;
+  await server.staff.must(`${ticket}/reply`, { note: 'Agent is on 6222 3333. Hearing 2027-07-01' });
+  for (const typed of ['6222 3333', '2027-07-01'])
+    expect([typed, await find(typed)]).toEqual([typed, [ticket]]);
+});

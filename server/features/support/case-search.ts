@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import type { Expression, SqlBool } from 'kysely';
+import { type Expression, expressionBuilder, type SqlBool } from 'kysely';
 
 import { plainCharacters, withoutPhoneSeparators } from '@contract/fields';
 
@@ -14,6 +14,8 @@ import { getTicketRow, listMessages } from './tickets';
 
 const CASES_PER_STEP = 2000;
 const MOST_WORDS = 8;
+
+const eb = expressionBuilder();
 
 /** Call it in any write that changes a case's words. */
 export async function indexCase(trx: Trx, ticketId: string): Promise<void> {
@@ -35,21 +37,26 @@ export async function indexCase(trx: Trx, ticketId: string): Promise<void> {
     .execute();
 }
 
-/** People write a local number with a leading 0 that the stored number lacks. */
+/** The longest first, since it is likeliest to rule a case out. */
 function wordsIn(term: string): string[] {
-  const digits = /^\+?0*(\d{6,})$/.exec(withoutPhoneSeparators(term))?.[1];
-  return [...new Set([digits ?? folded(term).split(/\s+/)].flat())]
-    .filter(Boolean)
-    .slice(0, MOST_WORDS);
+  const words = [...new Set(folded(term).split(/\s+/))].filter(Boolean);
+  return words.sort((a, b) => b.length - a.length).slice(0, MOST_WORDS);
 }
 
-function waysToHave(word: string): Expression<SqlBool>[] {
-  return [
+function hasWord(word: string): Expression<SqlBool> {
+  return eb.or([
     contains('text', word),
     contains('searchName', searchable(word) || word),
     contains('email', word),
     contains('phone', word),
-  ];
+  ]);
+}
+
+function matches(term: string): Expression<SqlBool> {
+  const hasAll = eb.and(wordsIn(term).map(hasWord));
+  // People write a phone number in groups, and with a leading 0 that the stored number lacks.
+  const digits = /^\+?0*(\d{6,})$/.exec(withoutPhoneSeparators(term))?.[1];
+  return digits ? eb.or([hasWord(digits), hasAll]) : hasAll;
 }
 
 async function findByNumber(db: Reader, term: string): Promise<string[]> {
@@ -70,28 +77,33 @@ async function findByNumber(db: Reader, term: string): Promise<string[]> {
  * the case, or in her name, email or phone. It reads in steps, and lets other requests in between.
  */
 export async function findCases(db: Reader, term: string, wanted: number): Promise<string[]> {
-  const [ids, words] = [new Set(await findByNumber(db, term)), wordsIn(term)];
-  const matching = db
-    .selectFrom('caseTexts')
-    .innerJoin('tickets', 'tickets.number', 'caseTexts.number')
-    .leftJoin('profiles', 'profiles.id', 'profileId')
-    .select('ticketId')
-    .where((eb) => eb.and(words.map((word) => eb.or(waysToHave(word)))))
-    .orderBy('caseTexts.number', 'desc');
+  const ids = new Set(await findByNumber(db, term));
+  const step = (to: number): Promise<{ ticketId: string }[]> =>
+    db
+      .selectFrom('caseTexts')
+      .innerJoin('tickets', 'tickets.number', 'caseTexts.number')
+      .leftJoin('profiles', 'profiles.id', 'profileId')
+      .select('ticketId')
+      .where((row) => row.between('caseTexts.number', to - CASES_PER_STEP + 1, to))
+      // Or PostgreSQL reads every ticket at each step.
+      .where((row) => row.between('tickets.number', to - CASES_PER_STEP + 1, to))
+      .where(matches(term))
+      .orderBy('caseTexts.number', 'desc')
+      .limit(wanted)
+      .execute();
   const last = await db
     .selectFrom('counters')
     .select('value')
     .where('name', '=', 'caseNo')
     .executeTakeFirstOrThrow();
   for (
-    let to = words.length > 0 ? last.value : 0;
+    let to = folded(term) ? last.value : 0;
     to > 0 && ids.size < wanted;
-    to -= CASES_PER_STEP
+    to -= 2 * CASES_PER_STEP
   ) {
-    const step = matching.where((eb) =>
-      eb.between('caseTexts.number', to - CASES_PER_STEP + 1, to),
-    );
-    for (const { ticketId } of await step.limit(wanted).execute()) ids.add(ticketId);
+    // Two at once, which PostgreSQL reads side by side.
+    const found = await Promise.all([step(to), step(to - CASES_PER_STEP)]);
+    for (const { ticketId } of found.flat()) ids.add(ticketId);
     await setImmediate();
   }
   return [...ids].slice(0, wanted);

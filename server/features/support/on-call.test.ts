@@ -4,6 +4,7 @@ import { startCharity, startCommand } from '../../testing/command';
 import { wordsOf } from '../../testing/forms';
 import { serverForEachTest } from '../../testing/harness';
 import { ask } from '../../testing/storage';
+import { alertPushJob } from './alert-pushes';
 
 const server = serverForEachTest({ charity: { escalationEmail: 'manager@example.org' } });
 
@@ -111,6 +112,14 @@ test('a test alert reaches her phones alone, and a failure is shown and tried ag
   expect(wordsOf((await bea.get('/on-call')).text)).toContain('The last alert failed');
   server.push.answer = () => undefined;
   expect(await reachedAfter(1)).toEqual({ pushed: ['bea'], mailed: [] });
+});
+
+test('a push job that runs twice costs her no later alert', async () => {
+  await server.ctx.db.write((trx) => trx.updateTable('alertPhones').set({ owed: 1 }).execute());
+  const run = () => alertPushJob.run(server.ctx, {}, new AbortController().signal);
+  await Promise.all([run(), run()]);
+  await raise();
+  expect(await reachedAfter(0)).toEqual(ON_CALL);
 });
 
 test('a phone that its maker says is gone is forgotten, and no longer counts as cover', async () => {
