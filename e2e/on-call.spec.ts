@@ -51,6 +51,7 @@ test('a caseworker turns on alerts, and goes from a push to a sent question in t
       self.dispatchEvent(new NotificationEvent('notificationclick', { notification }));
     });
   });
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.goto(server.url + opened);
   for (const fact of ['Not safe', 'In the app only', /^Someone hits me\sAre you safe/])
     await expect(page.getByText(fact).first()).toBeInViewport();

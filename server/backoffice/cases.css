@@ -1,7 +1,7 @@
 /* The list of cases, and a case’s page. */
 
 .message {
-  max-width: 44rem;
+  max-width: min(44rem, 92%);
   margin-bottom: 0.75rem;
   padding: 0.75rem 1rem;
   border-radius: 0.75rem;
@@ -94,11 +94,25 @@ section.reaching {
   padding-block: 0.75rem;
 }
 section.reaching > .facts {
-  grid-template-columns: repeat(auto-fill, minmax(min(8rem, 100%), 1fr));
-  gap: 0.35rem 1rem;
+  grid-template-columns: repeat(auto-fill, minmax(min(7.25rem, 45%), 1fr));
+  gap: 0.35rem 0.75rem;
 }
 .reaching .facts > :has(.notice) {
   grid-column: 1 / -1;
+}
+
+/* So that a small phone has her words in its first screen. */
+@media (width < 44rem) {
+  main:has(.case) h1 {
+    font-size: 1.25rem;
+  }
+  main:has(.case) > .notice {
+    margin-bottom: 0.75rem;
+    padding-block: 0.5rem;
+  }
+  section.reaching dd {
+    font-size: 0.9375rem;
+  }
 }
 
 .alert form {
@@ -151,8 +165,11 @@ table.cases {
   color: var(--pico-muted-color);
   white-space: nowrap;
 }
+.cases td:last-child {
+  white-space: nowrap;
+}
 .cases tbody th {
-  width: 40%;
+  width: 36%;
   overflow-wrap: anywhere;
 }
 .cases th > a {
@@ -176,7 +193,7 @@ table.cases {
   border-bottom: 0;
 }
 
-/* On a phone each row is a short paragraph, whose cells name themselves. */
+/* On a phone each row is a short paragraph, in which a cell that needs its name has it. */
 @media (width < 44rem) {
   .cases thead {
     display: none;
@@ -212,7 +229,7 @@ table.cases {
     right: 0;
     color: var(--pico-muted-color);
   }
-  .cases td[data-name]::before {
+  .cases td:is([data-name='Last reply'], [data-name='Next day'])::before {
     content: attr(data-name) ': ';
     color: var(--pico-muted-color);
   }

@@ -1,7 +1,7 @@
 // Where a case meets a colleague, her phone or her record.
 
 import { addCaseworker, casesOn } from '../../testing/casework';
-import { DAY, TICKET } from '../../testing/client';
+import { DAY, PASSWORD, TICKET } from '../../testing/client';
 import { wordsOf } from '../../testing/forms';
 import { serverForEachTest } from '../../testing/harness';
 
@@ -136,4 +136,35 @@ test('each form of a case still works for a program that sends only its publishe
   const opened = await server.staff.postBare(`/people/${her.id}/tickets`, TICKET);
   const shown = await server.staff.postBare(`${opened.location.replace('/staff', '')}/show`, {});
   expect([shown.status, (await her.get('/me/tickets')).body.length]).toEqual([303, 2]);
+});
+
+test('a double click on Send, or on Open the case, does it once', async () => {
+  const ticket = await write();
+  const typed = { body: 'Hello', note: 'A note', phrase: ['AreYouSafe', 'AreYouHurt'] };
+  const reply = await server.staff.form(ticket, `${ticket}/reply`);
+  const opening = await server.staff.form('/tickets/new', '/tickets');
+  const answers = await Promise.all(
+    [1, 2].flatMap(() => [reply.send(typed), opening.send(TICKET)]),
+  );
+  expect(answers.map(({ status }) => status)).toEqual([303, 303, 303, 303]);
+  const tables = ['ticketMessages', 'ticketNotes', 'tickets'];
+  expect((await Promise.all(tables.map(server.rows))).map(({ length }) => length)).toEqual([
+    3, 1, 2,
+  ]);
+});
+
+test('a reply, its phrases and its note outlast the end of a session', async () => {
+  const colleague = await addCaseworker(server, 'Second');
+  const ticket = await write();
+  const form = await colleague.form(ticket, `${ticket}/reply`);
+  await server.travelTo(Date.parse(server.ctx.now()) + 2 * DAY, her);
+  const typed = { body: 'Hello', note: 'A note', phrase: ['AreYouSafe', 'AreYouHurt'] };
+  const refused = await form.send(typed);
+  const login = refused.location ? await colleague.follow(refused) : refused;
+  const signedIn = await colleague
+    .formIn(login, '/login')
+    .send({ email: colleague.email, password: PASSWORD });
+  await colleague.formIn(await colleague.follow(signedIn), `${ticket}/reply`).send();
+  expect((await her.get(`${ticket}/messages`)).body).toHaveLength(3);
+  expect(await server.rows('ticketNotes')).toHaveLength(1);
 });

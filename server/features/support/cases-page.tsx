@@ -115,7 +115,7 @@ export async function casesPage(ctx: Context, request: FastifyRequest): Promise<
           name="q"
           type="search"
           label="Find a case"
-          placeholder="Number, person or any words"
+          placeholder="Number, name or words"
           autoComplete="off"
         />
       </FilterForm>

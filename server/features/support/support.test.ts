@@ -159,6 +159,8 @@ test('an urgent ticket stays in the queue until a caseworker deals with it, even
   await server.travelTo(Date.parse(START) + 20 * DAY);
   expect(await queue()).toEqual([id]);
   await (await server.staff.form(`/tickets/${id}`, `/tickets/${id}/take`)).send();
+  expect(await queue()).toEqual([id]);
+  await server.staff.must(`/tickets/${id}/dealt-with`);
   expect(await queue()).toEqual([]);
 });
 
