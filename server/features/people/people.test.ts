@@ -7,7 +7,7 @@ const server = serverForEachTest();
 
 async function search(term, page = 1) {
   const { text } = await server.staff.get(`/people?${new URLSearchParams({ q: term, page })}`);
-  return [...text.matchAll(/href="\/staff\/people\/(?!new)([\w-]+)"/g)].map(([, id]) => id);
+  return [...text.matchAll(/href="\/staff\/people\/(?!new|slips)([\w-]+)"/g)].map(([, id]) => id);
 }
 
 test('staff find her by name, email, phone or member number, as people type them', async () => {

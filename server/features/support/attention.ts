@@ -84,12 +84,9 @@ function changesFor(state: CaseState, event: CaseEvent, clock: Clock): Partial<C
   const resolved = { status: 'Resolved', resolvedAt: state.resolvedAt ?? now } as const;
   const seenBy = (by: string): Partial<CaseState> =>
     (state.ownerId ?? by) === by ? { mustBeOpened: 0 } : {};
-  const handledBy = (by: string): Partial<CaseState> => ({
+  const answeredBy = (by: string): Partial<CaseState> => ({
     ...seenBy(by),
     ownerId: state.ownerId ?? by,
-  });
-  const answeredBy = (by: string): Partial<CaseState> => ({
-    ...handledBy(by),
     alertingSince: null,
   });
 
@@ -123,7 +120,7 @@ function changesFor(state: CaseState, event: CaseEvent, clock: Clock): Partial<C
     case 'Replied':
       return { ...parked, ...answeredBy(event.by), status: 'AwaitingUser', resolvedAt: null };
     case 'Parked':
-      return { ...(isResolved ? unparked : parked), ...handledBy(event.by) };
+      return { ...(isResolved ? unparked : parked), ...answeredBy(event.by) };
     case 'Started':
       return { ...unparked, status: 'InProgress', resolvedAt: null };
     case 'Resolved':

@@ -31,10 +31,11 @@ test('an urgent case that is resolved on her phone stays in sight until it is de
   expect(await listed('/tickets')).toEqual([]);
 });
 
-test('a program that parks a case does not stop its alert', async () => {
+test('a program that marks an urgent case dealt with has taken it', async () => {
   const ticket = await write({ urgency: 'Urgent' });
-  expect((await server.staff.postBare(`${ticket}/dealt-with`, {})).status).toBe(303);
-  expect(await words(ticket)).toContain('Alerting for');
+  await server.staff.mustBare(`${ticket}/dealt-with`);
+  expect(await listed('/tickets?view=mine')).toEqual([ticket]);
+  expect(await words(ticket)).not.toContain('Alerting for');
 });
 
 test('“I have this” does not take a case from an owner who has just answered its alert', async () => {

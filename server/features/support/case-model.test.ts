@@ -63,7 +63,7 @@ async function play(server, steps) {
       reply: async () => (await send('reply', { body: 'Hello' })) && Object.assign(it, ANSWERED),
       take: async () =>
         (await send('take')) && Object.assign(it, { alerts: false, owedTo: undefined }),
-      park: async () => (await send('dealt-with')) && (it.isDoubtful = false),
+      park: async () => (await send('dealt-with')) && Object.assign(it, ANSWERED),
       resolve: async () =>
         (await send('status', { status: 'Resolved' })) && Object.assign(it, ANSWERED),
       async handOver() {
