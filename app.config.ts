@@ -7,6 +7,7 @@ const APP_ID = 'org.charitymembership.hub';
 /** From `npx eas-cli init`, which cannot write it into this file by itself. */
 const EAS_PROJECT_ID = '';
 const ACCENT = '#5B2A6B';
+const MICROPHONE_REASON = 'To record a voice note that you want to send.';
 
 // An app that reached a store without its server's address would be offline for good.
 if (process.env.EAS_BUILD && !/^https:\/\/.+\/api$/.test(process.env.EXPO_PUBLIC_API_URL ?? '')) {
@@ -50,9 +51,10 @@ const config: ExpoConfig = {
       {
         cameraPermission: 'To take a photo that you want to send.',
         photosPermission: 'To choose a photo that you want to send.',
-        microphonePermission: false,
+        microphonePermission: MICROPHONE_REASON,
       },
     ],
+    ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
     ['expo-notifications', { icon: './assets/icon-foreground.png', color: ACCENT }],
     ['expo-secure-store', { faceIDPermission: false }],
     [

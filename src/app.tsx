@@ -16,6 +16,7 @@ import { watchPicking } from './api/picking';
 import { keepPushRegistered } from './api/push';
 import { queryClient } from './api/query-client';
 import { keepSavedCopy, restoreSavedCopy } from './api/saved-copy';
+import { keepTally } from './api/unsent';
 import { CrashScreen } from './components/frames/crash-screen';
 import { CurrentCharity } from './components/frames/current-charity';
 import { DEFAULT_LANGUAGE } from './constants/languages';
@@ -60,6 +61,7 @@ function Started({ first }: { first: Languages }): ReactElement {
   useEffect(() => keepTicketsBehindLock(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => keepPushRegistered(), []);
+  useEffect(() => keepTally(), []);
   useEffect(() => watchPicking(), []);
   // Fetched at every start, so that the emergency number is there when the signal is not.
   const charity = useCharity();

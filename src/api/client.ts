@@ -25,7 +25,7 @@ declare module 'axios' {
     /** The sign-in that made the request, and the token that it carried. */
     sender?: { session: Session; accessToken?: string };
     isRetry?: boolean;
-    /** Carries the unlock, if there is one. */
+    /** Carries the unlock, if there is one, and locks Support if the server wants a PIN. */
     isSupport?: boolean;
   }
 }
@@ -112,7 +112,8 @@ api.interceptors.response.use(
     requireSameSession(config?.sender?.session);
     if (
       error.code === 'PIN_REQUIRED' &&
-      config?.headers.get(SUPPORT_TOKEN_HEADER) === getLock().token
+      config?.isSupport &&
+      config.headers.get(SUPPORT_TOKEN_HEADER) === getLock().token
     )
       learnOfPin();
     if (error.code !== 'UNAUTHORIZED' || !config?.sender || config.isRetry) throw error;

@@ -8,6 +8,11 @@ export function sharedKey(name: QueryName, ...rest: unknown[]): Key {
   return [OWNERS.everyone, name, ...rest];
 }
 
+/** For what she has not sent, which is still hers while her session has expired. */
+export function keptKey(name: QueryName, ...rest: unknown[]): Key {
+  return [getSession().accountId ?? OWNERS.guest, name, ...rest];
+}
+
 export function ownKey(name: QueryName, ...rest: unknown[]): Key {
   return [viewerOf(getSession()), name, ...rest];
 }

@@ -5,7 +5,7 @@ import { getLock, holdUnlock, useLock } from '@/session/support-lock';
 import { api, IN_SUPPORT } from './client';
 import { ownKey } from './keys';
 import { hasPin, setHasPin } from './lock-state';
-import { resumePhotos } from './photos';
+import { resumeWith } from './outbox';
 import { refetch, useCached, type Write } from './queries';
 
 export function useHasPin(): boolean {
@@ -20,10 +20,9 @@ export function useIsLocked(): boolean {
 async function unlock(pin: string): Promise<void> {
   const { round } = getLock();
   const { data } = await api.post<{ supportToken: string }>('/me/pin/unlock', { pin });
+  resumeWith(data.supportToken);
   // If she has left meanwhile, it stays locked.
-  if (getLock().round !== round) return;
-  holdUnlock(data.supportToken);
-  resumePhotos();
+  if (getLock().round === round) holdUnlock(data.supportToken);
 }
 
 export function useUnlock(): Write<string> {

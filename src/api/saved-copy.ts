@@ -19,10 +19,17 @@ function storageKey(key: QueryKey): string {
   return STORAGE_KEYS.savedPrefix + key.join('/');
 }
 
+const OUTLASTS_EXPIRY: unknown[] = [
+  'draft',
+  'unsentReply',
+  'outbox',
+  'tally',
+] satisfies QueryName[];
+
 function mayKeep([owner, name]: QueryKey): boolean {
   const session = getSession();
   if (owner === OWNERS.everyone || owner === viewerOf(session)) return true;
-  return name === 'draft' && owner === session.accountId;
+  return OUTLASTS_EXPIRY.includes(name) && owner === session.accountId;
 }
 
 function savablePart(key: QueryKey, data: unknown): unknown {

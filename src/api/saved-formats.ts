@@ -11,6 +11,7 @@ import { hasSeat, placesRecord, scheduleItemRecord } from '@contract/schedule';
 import { ticketSummaryRecord } from '@contract/support';
 
 import { draftRecord } from './drafts';
+import { tallyRecord } from './unsent';
 
 // Release 0.1.0 saved no versions. The server takes 0 as changed, so she is asked again.
 const VERSION = { version: z.number().default(0) };
@@ -46,6 +47,7 @@ export const SAVED: Record<string, z.ZodType> = {
   membership: membershipCardRecord,
   tickets: ticketSummaryRecord.array(),
   draft: draftRecord,
+  tally: tallyRecord,
 } satisfies Partial<Record<QueryName, z.ZodType>>;
 
 export const entryRecord = z.object({

@@ -1,16 +1,30 @@
 import type { Helpline } from '@contract/charity';
+import type { HER_PHRASES } from '@contract/phrases';
+import type { Problem, SafeAnswer, SafeTime } from '@contract/problems';
 import type { NewTicket } from '@contract/support';
 
 import { type Tint, TINTS } from './categories';
 import {
   Briefcase,
+  CircleQuestionMark,
+  HandHeart,
   HeartPulse,
   House,
   type Icon,
   MessageCircle,
   MessageSquare,
+  Moon,
   Phone,
+  PhoneOff,
+  ShieldCheck,
   Smile,
+  Sun,
+  Sunrise,
+  Sunset,
+  TrendingDown,
+  TriangleAlert,
+  Volume2,
+  VolumeX,
 } from './icons';
 
 export const TICKET_PICTURES: Record<NewTicket['category'], { icon: Icon; tint: Tint }> = {
@@ -27,19 +41,84 @@ export const HELPLINE_ICONS: Record<Helpline['kind'], Icon> = {
   whatsapp: MessageCircle,
 };
 
+export const SAFE_PICTURES: Record<SafeAnswer, { icon: Icon; tint: Tint }> = {
+  Yes: { icon: ShieldCheck, tint: TINTS.leaf },
+  No: { icon: TriangleAlert, tint: TINTS.coral },
+};
+
+export const SAFE_TIME_PICTURES: Record<SafeTime, { icon: Icon; tint: Tint }> = {
+  Morning: { icon: Sunrise, tint: TINTS.sky },
+  Afternoon: { icon: Sun, tint: TINTS.marigold },
+  Evening: { icon: Sunset, tint: TINTS.rose },
+  Night: { icon: Moon, tint: TINTS.iris },
+};
+
+export const CONTACT_PICTURES: Record<NewTicket['contactMethod'], { icon: Icon; tint: Tint }> = {
+  App: { icon: MessageCircle, tint: TINTS.orchid },
+  Phone: { icon: Phone, tint: TINTS.lagoon },
+  Message: { icon: MessageSquare, tint: TINTS.sky },
+};
+
+export const PHRASE_PICTURES: Record<(typeof HER_PHRASES)[number], { icon: Icon; tint: Tint }> = {
+  NeedHelpNow: { icon: TriangleAlert, tint: TINTS.coral },
+  ItIsWorse: { icon: TrendingDown, tint: TINTS.rose },
+  IAmSafe: { icon: ShieldCheck, tint: TINTS.leaf },
+  CannotTalk: { icon: VolumeX, tint: TINTS.iris },
+  DoNotCall: { icon: PhoneOff, tint: TINTS.marigold },
+  PleaseCall: { icon: Phone, tint: TINTS.lagoon },
+  DontUnderstand: { icon: CircleQuestionMark, tint: TINTS.sky },
+  ThankYou: { icon: HandHeart, tint: TINTS.orchid },
+};
+
+export const OUT_LOUD_PICTURE = { icon: Volume2, tint: TINTS.marigold };
+
+export const PROBLEM_SIZES = { tile: 112, row: 44, lead: 44 } as const;
+
+/** On the way into the pictures, which anyone who opens Support sees. So none of them accuses anyone. */
+export const LEAD_PROBLEMS: Problem[] = ['Sad', 'Sick'];
+
+/** A card in the list shows this many of a ticket's problems, and counts the rest. */
+export const PROBLEMS_ON_CARD = 2;
+
 export const PHOTO = {
-  /** Enough to read a payslip. */
-  longestSide: 1800,
+  type: 'image/jpeg',
+  /** Enough to read a payslip, or a screenshot nine screens long. */
+  pixels: 1800 * 1800,
   bytes: 300_000,
   /** Tried in turn, until it is small enough. */
   qualities: [0.8, 0.65, 0.5, 0.35, 0.2],
-  /** Width to height, in a thread. A document is upright. */
-  shownRatio: 3 / 4,
-  /** After a tap, so that small print can be read. */
+  /** Width to height, of its place in a thread. */
+  shownRatio: 4 / 3,
+  /** So that small print can be read. */
   enlargedWidth: 900,
   /** Where expo-image-picker and expo-image-manipulator write, in the app's cache. */
   cacheFolders: ['ImagePicker', 'ImageManipulator'],
 } as const;
+
+export const VOICE = {
+  /** For a browser to record, the best first. An iPhone may not play Opus. */
+  webTypes: ['audio/mp4;codecs=mp4a.40.2', 'audio/webm;codecs=opus'],
+  /** A browser may ignore the bit rate. Its recording ends at this share of what the server takes. */
+  fullShare: 0.9,
+  phoneType: 'audio/mp4',
+  sampleRate: 22_050,
+  /** Where expo-audio records on Android and on iOS, in the app's cache. */
+  cacheFolders: ['Audio', 'ExpoAudio'],
+  /** An iPhone plays only a file, and knows its format by its name. */
+  playedFile: 'ExpoAudio/played',
+} as const;
+
+export const AUDIO_EXTENSIONS: Record<string, string> = {
+  'audio/mpeg': 'mp3',
+  'audio/wav': 'wav',
+  'audio/aac': 'aac',
+  'audio/ogg': 'ogg',
+  'audio/webm': 'webm',
+  'audio/mp4': 'm4a',
+};
+
+/** She is at a thread's end, or a reply is in view, if it is no further off than this. */
+export const CHAT_SLACK = 16;
 
 export const PIN_KEYS = [
   ['1', '2', '3'],

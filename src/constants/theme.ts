@@ -43,6 +43,7 @@ export const TYPE = {
   label: { size: 14, weight: '600' },
   small: { size: 14, weight: '400' },
   tab: { size: 12, weight: '600' },
+  stamp: { size: 12, weight: '400' },
 } as const;
 export type TypeStyle = keyof typeof TYPE;
 
@@ -73,6 +74,8 @@ export const SIZE = {
   /** With its label, this fits above the keyboard of a small phone. Longer text scrolls inside. */
   textAreaTallest: 180,
   composer: 120,
+  /** The narrowest that a tile of a grid may be. It grows with her text. */
+  tile: 132,
   logo: 32,
   badge: 40,
   bar: 6,
@@ -85,7 +88,8 @@ export const SIZE = {
   /** With very large text, a banner and a footer must still leave room for the screen itself. */
   bodyHeight: '30%',
   footerHeight: '55%',
-  pinnedHeight: '40%',
+  pinnedHeight: '45%',
+  exitWidth: 170,
   bubbleWidth: '88%',
 } as const;
 

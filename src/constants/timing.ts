@@ -4,8 +4,11 @@ export const REQUEST_TIMEOUT_MS = 10_000;
 export const RECONNECT_MS = 3_000;
 export const THREAD_POLL_MS = 8_000;
 export const TICKETS_POLL_MS = 15_000;
-/** A photo on a slow line takes far longer than any other request. */
-export const PHOTO_TIMEOUT_MS = 90_000;
+/** A photo or a voice note on a slow line takes far longer than any other request. */
+export const ATTACHMENT_TIMEOUT_MS = 90_000;
+/** How often a voice note's time moves on, while it is recorded or played. */
+export const VOICE_TICK_MS = 250;
+export const SCROLL_TICK_MS = 16;
 export const LOCK_AFTER_IDLE_MS = 5 * MINUTE_MS;
 /** The longest that a slow phone takes between a permission's question, the camera and the app. */
 export const HANDOVER_MS = 3000;

@@ -1,4 +1,3 @@
-import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
@@ -9,18 +8,12 @@ import {
 
 import { PHOTO } from '@/constants/support';
 
+import { deleteCacheFolders } from './cache';
 import { fitted, type PhotoSource, smallEnough } from './shrinking';
 
 /** The picker and the encoder each leave a copy in the app's cache. */
 export function emptyPhotoCache(): void {
-  for (const name of PHOTO.cacheFolders) {
-    try {
-      const folder = new Directory(Paths.cache, name);
-      if (folder.exists) folder.delete();
-    } catch {
-      // It must not cost her the photo, and is tried again at the next start.
-    }
-  }
+  deleteCacheFolders(PHOTO.cacheFolders);
 }
 
 async function shrink(uri: string): Promise<string> {

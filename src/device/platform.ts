@@ -80,3 +80,6 @@ export function startIfAble(start: () => void): void {
 export function shapeOf(ratio: number): Pick<ViewStyle, 'aspectRatio' | 'paddingTop'> {
   return { aspectRatio: ratio };
 }
+
+/** Whether a text input of several lines follows the height of its text. */
+export const INPUT_GROWS_BY_ITSELF: boolean = true;

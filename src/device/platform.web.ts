@@ -87,3 +87,5 @@ export function startIfAble(start: () => void): void {
 export function shapeOf(ratio: number): Pick<ViewStyle, 'aspectRatio' | 'paddingTop'> {
   return { paddingTop: `${100 / ratio}%` };
 }
+
+export const INPUT_GROWS_BY_ITSELF = false;

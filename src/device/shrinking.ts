@@ -1,10 +1,10 @@
 import { PHOTO } from '@/constants/support';
+import { type Size, withinArea } from '@contract/pictures';
 
 export type PhotoSource = 'camera' | 'gallery';
 
-export function fitted(width: number, height: number): { width: number; height: number } {
-  const scale = Math.min(1, PHOTO.longestSide / Math.max(width, height));
-  return { width: Math.round(width * scale), height: Math.round(height * scale) };
+export function fitted(width: number, height: number): Size {
+  return withinArea({ width, height }, PHOTO.pixels);
 }
 
 /** `encode` gives a JPEG as base64, which takes four letters for three bytes. */

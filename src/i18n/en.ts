@@ -1,7 +1,9 @@
 import { noticesEn } from '@contract/notice-texts/en';
+import { phrasesEn } from '@contract/phrase-texts/en';
 
 export const en = {
   ...noticesEn,
+  ...phrasesEn,
   // Dates
   weekdays: ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'],
   everyWeekday: [
@@ -350,12 +352,44 @@ export const en = {
     'Up to %{max} on a ticket. Only you and our caseworkers see them. The app puts none in your gallery.',
   showPhoto: 'Show photo',
   enlargePhoto: 'Make the photo larger or smaller',
-  photoNotKept: 'If you close the app before sending, add the photos again.',
-  photoLost: 'The app closed while you were adding a photo. It was not sent. Please add it again.',
   photoRecovered:
     'The app closed while you were adding a photo. It is not sent yet. Open the ticket to send it.',
   photoFailed:
     'This photo cannot be used. Try another, or allow the camera in this phone’s settings.',
+  tellWithPictures: 'Tell us with pictures',
+  whatIsWrong: 'What is happening?',
+  tapPictures: 'Tap one picture or more.',
+  moreProblems: 'and %{count} more',
+  addMore: 'Tell us more, if you want',
+  yourWords: 'Your own words',
+  moreNumbers: 'More numbers',
+  ourHelpline: 'Our helpline',
+  numbersToCall: 'Numbers to call',
+  readyPhrases: 'Ready messages',
+  sending: 'Sending…',
+  stillSending: 'Keep the app open until these are sent.',
+  voiceNote: 'Voice note',
+  recordVoice: 'Record a voice note',
+  recording: 'Recording',
+  stop: 'Stop',
+  listen: 'Listen',
+  othersMayHear: 'Others may hear this',
+  othersMayHearBody: 'It plays out loud. Use earphones, or wait until you are alone.',
+  microphoneRefused:
+    'The microphone is off. Allow it in the settings of this phone or browser, and try again.',
+  recordingFailed: 'Nothing was recorded. Please try again.',
+  cannotPlay: 'This phone cannot play this voice note. Ask us to write it.',
+  openPhoto: 'Open the photo',
+  attachmentsNotKept: 'If you close the app before sending, add these again.',
+  lostAtClosing: {
+    one: 'The app closed before it sent %{count} photo, voice note or answer. Please send it again.',
+    other:
+      'The app closed before it sent %{count} photos, voice notes or answers. Please send them again.',
+  },
+  unsentReminder: 'Your message is not sent yet',
+  replyPushTitle: 'Shall we tell you when we reply?',
+  replyPushBody:
+    'Your lock screen will say only “%{words}” It never shows Support, or what anyone wrote.',
   subjectAbout: 'About: %{category}',
   closedNote: 'This ticket is closed. If you need more help, make a new ticket.',
   threadNotSaved:
@@ -372,6 +406,7 @@ export const en = {
   errorNO_KEYCHAIN: 'This phone cannot open your sign-in now. Try again, or sign out and in again.',
   errorCLOSED: 'This is closed now.',
   errorTOO_MANY_PHOTOS: 'No more photos can be sent here. You can still write.',
+  errorTOO_MANY_VOICE_NOTES: 'No more voice notes can be sent here. You can still write.',
   errorPIN_REQUIRED: 'Support was locked. Please try again.',
   errorTOO_LATE: 'It is too late to do this.',
   errorNOT_ALLOWED: 'You cannot do this now.',

@@ -1,10 +1,12 @@
 import { noticesId } from '@contract/notice-texts/id';
+import { phrasesId } from '@contract/phrase-texts/id';
 
 import type { Texts } from './en';
 
 /** Model-written. No native speaker has read it yet. */
 export const id: Texts = {
   ...noticesId,
+  ...phrasesId,
   weekdays: ['Min', 'Sen', 'Sel', 'Rab', 'Kam', 'Jum', 'Sab'],
   everyWeekday: [
     'Setiap Minggu',
@@ -342,12 +344,44 @@ export const id: Texts = {
     'Paling banyak %{max} per tiket. Hanya Anda dan pendamping kami yang melihatnya. Aplikasi tidak menyimpannya di galeri.',
   showPhoto: 'Lihat foto',
   enlargePhoto: 'Perbesar atau perkecil foto',
-  photoNotKept: 'Jika aplikasi ditutup sebelum mengirim, tambahkan fotonya lagi.',
-  photoLost: 'Aplikasi tertutup saat Anda menambahkan foto. Foto tidak terkirim. Tambahkan lagi.',
   photoRecovered:
     'Aplikasi tertutup saat Anda menambahkan foto. Foto belum terkirim. Buka laporannya untuk mengirimnya.',
   photoFailed:
     'Foto ini tidak bisa dipakai. Coba yang lain, atau izinkan kamera di pengaturan ponsel.',
+  tellWithPictures: 'Ceritakan dengan gambar',
+  whatIsWrong: 'Apa yang terjadi?',
+  tapPictures: 'Ketuk satu gambar atau lebih.',
+  moreProblems: 'dan %{count} lagi',
+  addMore: 'Ceritakan lagi, jika mau',
+  yourWords: 'Kata-kata Anda sendiri',
+  moreNumbers: 'Nomor lain',
+  ourHelpline: 'Saluran bantuan',
+  numbersToCall: 'Nomor yang bisa dihubungi',
+  readyPhrases: 'Pesan siap kirim',
+  sending: 'Mengirim…',
+  stillSending: 'Biarkan aplikasi terbuka sampai ini terkirim.',
+  voiceNote: 'Pesan suara',
+  recordVoice: 'Rekam pesan suara',
+  recording: 'Merekam',
+  stop: 'Berhenti',
+  listen: 'Dengarkan',
+  othersMayHear: 'Orang lain bisa mendengar ini',
+  othersMayHearBody: 'Suaranya akan terdengar. Pakai earphone, atau tunggu sampai Anda sendirian.',
+  microphoneRefused:
+    'Mikrofon mati. Izinkan di pengaturan ponsel atau browser ini, lalu coba lagi.',
+  recordingFailed: 'Tidak ada yang terekam. Coba lagi.',
+  cannotPlay: 'Ponsel ini tidak bisa memutar pesan suara ini. Minta kami menuliskannya.',
+  openPhoto: 'Buka foto',
+  attachmentsNotKept: 'Jika aplikasi ditutup sebelum mengirim, tambahkan ini lagi.',
+  lostAtClosing: {
+    one: 'Aplikasi tertutup sebelum %{count} foto, pesan suara, atau jawaban terkirim. Kirim lagi.',
+    other:
+      'Aplikasi tertutup sebelum %{count} foto, pesan suara, atau jawaban terkirim. Kirim lagi.',
+  },
+  unsentReminder: 'Pesan Anda belum dikirim',
+  replyPushTitle: 'Mau kami kabari saat kami membalas?',
+  replyPushBody:
+    'Layar kunci hanya menampilkan “%{words}” Bantuan dan isi pesan tidak pernah tampil.',
   subjectAbout: 'Tentang: %{category}',
   closedNote: 'Laporan ini sudah ditutup. Jika perlu bantuan lagi, buat laporan baru.',
   threadNotSaved:
@@ -362,6 +396,8 @@ export const id: Texts = {
   errorNO_KEYCHAIN: 'HP ini belum bisa membuka akun Anda. Coba lagi, atau keluar lalu masuk lagi.',
   errorCLOSED: 'Sudah ditutup.',
   errorTOO_MANY_PHOTOS: 'Foto tidak bisa dikirim lagi di sini. Anda masih bisa menulis.',
+  errorTOO_MANY_VOICE_NOTES:
+    'Pesan suara tidak bisa dikirim lagi di sini. Anda masih bisa menulis.',
   errorPIN_REQUIRED: 'Bantuan terkunci tadi. Silakan coba lagi.',
   errorTOO_LATE: 'Sudah terlambat untuk ini.',
   errorNOT_ALLOWED: 'Ini belum bisa dilakukan sekarang.',

@@ -1,10 +1,12 @@
 import { noticesTl } from '@contract/notice-texts/tl';
+import { phrasesTl } from '@contract/phrase-texts/tl';
 
 import type { Texts } from './en';
 
 /** Model-written. No native speaker has read it yet. */
 export const tl: Texts = {
   ...noticesTl,
+  ...phrasesTl,
   weekdays: ['Linggo', 'Lunes', 'Martes', 'Miyerkules', 'Huwebes', 'Biyernes', 'Sabado'],
   everyWeekday: [
     'Tuwing Linggo',
@@ -345,12 +347,42 @@ export const tl: Texts = {
     'Hanggang %{max} bawat tiket. Ikaw lang at ang aming caseworker ang makakakita. Hindi ito inilalagay ng app sa gallery mo.',
   showPhoto: 'Ipakita ang larawan',
   enlargePhoto: 'Palakihin o paliitin ang litrato',
-  photoNotKept: 'Kung isasara mo ang app bago magpadala, idagdag muli ang mga litrato.',
-  photoLost:
-    'Nagsara ang app habang nagdadagdag ka ng litrato. Hindi ito naipadala. Idagdag ito ulit.',
   photoRecovered:
     'Nagsara ang app habang nagdadagdag ka ng litrato. Hindi pa ito naipapadala. Buksan ang hiling para ipadala.',
   photoFailed: 'Hindi magamit ang larawang ito. Sumubok ng iba, o payagan ang camera sa settings.',
+  tellWithPictures: 'Sabihin gamit ang larawan',
+  whatIsWrong: 'Ano ang nangyayari?',
+  tapPictures: 'Pumindot ng isa o higit pang larawan.',
+  moreProblems: 'at %{count} pa',
+  addMore: 'Magkuwento pa, kung gusto mo',
+  yourWords: 'Sarili mong salita',
+  moreNumbers: 'Iba pang numero',
+  ourHelpline: 'Aming helpline',
+  numbersToCall: 'Mga numerong matatawagan',
+  readyPhrases: 'Mga handang mensahe',
+  sending: 'Ipinapadala…',
+  stillSending: 'Huwag isara ang app hangga’t hindi naipapadala ang mga ito.',
+  voiceNote: 'Mensaheng boses',
+  recordVoice: 'Mag-record ng boses',
+  recording: 'Nagre-record',
+  stop: 'Itigil',
+  listen: 'Pakinggan',
+  othersMayHear: 'Baka marinig ito ng iba',
+  othersMayHearBody: 'Tutunog ito nang malakas. Mag-earphone, o maghintay hanggang mag-isa ka na.',
+  microphoneRefused:
+    'Nakapatay ang mikropono. Payagan ito sa settings ng telepono o browser, at subukan ulit.',
+  recordingFailed: 'Walang na-record. Pakisubukan ulit.',
+  cannotPlay: 'Hindi ito mapatugtog ng teleponong ito. Hilingin sa aming isulat ito.',
+  openPhoto: 'Buksan ang larawan',
+  attachmentsNotKept: 'Kung isasara mo ang app bago magpadala, idagdag muli ang mga ito.',
+  lostAtClosing: {
+    one: 'Nagsara ang app bago naipadala ang %{count} larawan, boses o sagot. Pakipadala ulit.',
+    other: 'Nagsara ang app bago naipadala ang %{count} larawan, boses o sagot. Pakipadala ulit.',
+  },
+  unsentReminder: 'Hindi pa naipapadala ang mensahe mo',
+  replyPushTitle: 'Sasabihan ka ba namin kapag sumagot kami?',
+  replyPushBody:
+    '“%{words}” lang ang lalabas sa lock screen. Hindi lalabas ang Tulong o anumang isinulat.',
   subjectAbout: 'Tungkol sa: %{category}',
   closedNote: 'Sarado na ito. Kung kailangan mo pa ng tulong, gumawa ng bagong hiling.',
   threadNotSaved:
@@ -366,6 +398,7 @@ export const tl: Texts = {
     'Hindi mabuksan ng teleponong ito ang account mo ngayon. Subukan ulit, o lumabas at pumasok ulit.',
   errorCLOSED: 'Sarado na ito.',
   errorTOO_MANY_PHOTOS: 'Hindi na makakapagpadala ng larawan dito. Puwede ka pa ring sumulat.',
+  errorTOO_MANY_VOICE_NOTES: 'Hindi na makakapagpadala ng boses dito. Puwede ka pa ring sumulat.',
   errorPIN_REQUIRED: 'Naka-lock ang Tulong kanina. Subukan ulit.',
   errorTOO_LATE: 'Huli na para dito.',
   errorNOT_ALLOWED: 'Hindi ito puwede ngayon.',

@@ -3,10 +3,14 @@ import { createContext, use } from 'react';
 
 import { DEFAULT_LANGUAGE } from '@/constants/languages';
 import type { Language } from '@contract/languages';
+import type { PhraseTexts } from '@contract/phrase-texts/en';
 
 import { en, type Texts } from './en';
 
-export type TextKey = Exclude<keyof Texts, 'weekdays' | 'everyWeekday' | 'months'>;
+export type TextKey = Exclude<
+  keyof Texts,
+  'weekdays' | 'everyWeekday' | 'months' | keyof PhraseTexts
+>;
 
 export type Translate = (key: TextKey, values?: Record<string, string | number>) => string;
 
@@ -50,4 +54,8 @@ export function useLanguage(): Language {
 
 export function useT(): Translate {
   return translator(useLanguage());
+}
+
+export function usePhraseBook(): PhraseTexts {
+  return textsIn(useLanguage());
 }

@@ -29,6 +29,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       Membership: 'membership',
       Updates: 'updates',
       NewTicket: 'support/new',
+      PictureTicket: 'support/pictures',
       Pin: 'support/pin',
       Ticket: 'tickets/:id',
       EditProfile: 'profile/edit',

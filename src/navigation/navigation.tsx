@@ -7,12 +7,10 @@ import { hasUnsent } from '@/api/unsent';
 import { APP_NAME, STACK_OPTIONS } from '@/constants/app';
 import { COLORS } from '@/constants/theme';
 import { watchReleases } from '@/device/releases';
-import { SignInScreen } from '@/screens/accounts/sign-in';
 import { WelcomeScreen } from '@/screens/accounts/welcome';
 import { ActivityScreen } from '@/screens/activities/activity';
 import { CourseScreen } from '@/screens/courses/course';
 import { UpdatesScreen } from '@/screens/notices/updates';
-import { NewTicketScreen } from '@/screens/support/new-ticket';
 import { getSession, onSessionChange } from '@/session/store';
 
 import { signedIn } from './gates';
@@ -33,12 +31,12 @@ const EditProfileScreen = onDemand('EditProfileScreen');
 const ForgotPasswordScreen = onDemand('ForgotPasswordScreen');
 const ResetPasswordScreen = onDemand('ResetPasswordScreen');
 const MembershipScreen = onDemand('MembershipScreen');
+const SignInScreen = onDemand('SignInScreen');
+const NewTicketScreen = onDemand('NewTicketScreen');
+const PictureTicketScreen = onDemand('PictureTicketScreen');
 const TicketScreen = onDemand('TicketScreen');
 const PinScreen = onDemand('PinScreen');
 const EmergencyContactScreen = onDemand('EmergencyContactScreen');
-
-// Fetched before she types, since fetching them after a new release would take a reload.
-const LEADS_TO_RARE_SCREENS = { focus: () => void loadRareScreens() };
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.page } };
 
@@ -80,7 +78,7 @@ export function Navigation(): ReactElement {
         screenOptions={STACK_OPTIONS}
       >
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
-        <Stack.Screen name="SignIn" component={SignInScreen} listeners={LEADS_TO_RARE_SCREENS} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="CreateAccount" component={CreateAccountScreen} />
         <Stack.Screen name="Claim" component={ClaimScreen} />
         <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
@@ -95,6 +93,7 @@ export function Navigation(): ReactElement {
         />
         <Stack.Screen name="Updates" component={UpdatesScreen} layout={signedIn('updates')} />
         <Stack.Screen name="NewTicket" component={NewTicketScreen} layout={inSupport} />
+        <Stack.Screen name="PictureTicket" component={PictureTicketScreen} layout={inSupport} />
         <Stack.Screen name="Ticket" component={TicketScreen} getId={byRecord} layout={inSupport} />
         <Stack.Screen name="Pin" component={PinScreen} layout={inSupport} />
         <Stack.Screen

@@ -1,7 +1,10 @@
-import { type ComponentType, createElement, useCallback, useEffect, useState } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ComponentType, createElement, use, useCallback, useEffect, useState } from 'react';
 
 import { Loaded } from '@/components/basics/loaded';
 import { Screen } from '@/components/frames/screen';
+import { TopAction } from '@/components/frames/top-action';
+import { Helplines } from '@/components/support/helplines';
 import { reloadIfOutdated } from '@/device/releases';
 import { useOnline } from '@/device/status';
 
@@ -15,8 +18,10 @@ export async function loadRareScreens(): Promise<boolean> {
   return loaded !== undefined;
 }
 
-export function onDemand(name: keyof RareScreens): ComponentType<object> {
+export function onDemand<Props extends object>(name: keyof RareScreens): ComponentType<Props> {
   return function OnDemand(props) {
+    const isInSupport = use(TopAction) !== null;
+    const isTab = use(BottomTabBarHeightContext) !== undefined;
     const isOnline = useOnline();
     const [screens, setScreens] = useState(loaded);
     const [hasFailed, setFailed] = useState(false);
@@ -36,7 +41,8 @@ export function onDemand(name: keyof RareScreens): ComponentType<object> {
       return load();
     };
     return (
-      <Screen hasBack>
+      <Screen hasBack={!isTab}>
+        {isInSupport && <Helplines />}
         <Loaded
           remote={{
             data: undefined,

@@ -26,6 +26,7 @@ export type RootRoutes = {
   Updates: { open?: string } | undefined;
   /** `draft` names an unsent ticket to go on with. */
   NewTicket: { draft?: string } | undefined;
+  PictureTicket: { draft?: string } | undefined;
   Ticket: { id: string };
   Pin: undefined;
   EditProfile: undefined;

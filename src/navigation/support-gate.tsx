@@ -3,14 +3,18 @@ import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { useIsLocked } from '@/api/pin';
-import { StandIn, TopAction } from '@/components/frames/screen-frame';
+import { StandIn } from '@/components/frames/screen-frame';
+import { TopAction } from '@/components/frames/top-action';
 import { QuickExit } from '@/components/support/quick-exit';
 import { hideFromAppSwitcher, setHasExited } from '@/device/discretion';
-import { GuestSupport, LockedSupport } from '@/screens/support/locked';
+import { GuestSupport } from '@/screens/support/guest';
 import { useSession } from '@/session/store';
 import { lockSupport, noteUse, useLock } from '@/session/support-lock';
 
 import { navigator } from './moves';
+import { onDemand } from './on-demand';
+
+const LockedSupport = onDemand<{ hasBack: boolean }>('LockedSupport');
 
 function exit(): void {
   lockSupport();
@@ -69,7 +73,9 @@ export function inSupport({
   route: { name: string; params?: object };
   children: ReactNode;
 }): ReactElement {
-  const startsBlank = route.name === 'NewTicket' && !(route.params && 'draft' in route.params);
+  const startsBlank =
+    ['NewTicket', 'PictureTicket'].includes(route.name) &&
+    !(route.params && 'draft' in route.params);
   return (
     <SupportGate hasBack={route.name !== 'Support'} startsBlank={startsBlank}>
       {children}

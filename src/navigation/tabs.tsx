@@ -15,14 +15,16 @@ import { ActivitiesScreen } from '@/screens/activities/activities';
 import { CoursesScreen } from '@/screens/courses/courses';
 import { HomeScreen } from '@/screens/home/home';
 import { ScheduleScreen } from '@/screens/schedule/schedule';
-import { SupportScreen } from '@/screens/support/support';
 
 import { signedIn } from './gates';
+import { onDemand } from './on-demand';
 import type { HomeRoutes, TabRoutes } from './routes';
 import { inSupport } from './support-gate';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Home = createStackNavigator<HomeRoutes>();
+
+const SupportScreen = onDemand('SupportScreen');
 
 function HomeTab(): ReactElement {
   return (

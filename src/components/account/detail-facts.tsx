@@ -5,7 +5,7 @@ import { useT } from '@/i18n/translate';
 import type { TypedDetails } from '@contract/accounts';
 
 import { Fact } from '../basics/fact';
-import { commonNationality } from '../forms/nationality-field';
+import { commonNationality } from '../forms/common-nationality';
 
 /** Someone whom staff added may have only a name. */
 export function DetailFacts({ fullName, phone, nationality }: TypedDetails): ReactElement {

@@ -27,6 +27,7 @@ export function Chip({ label, icon, tone }: ChipLook & { label: string }): React
 
 const styles = StyleSheet.create({
   chip: {
+    flexShrink: 1,
     maxWidth: '100%',
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, OPACITY, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { DIALOG_FADE_MS, TAP_GUARD_MS } from '@/constants/timing';
 
+import { TopAction } from '../frames/top-action';
 import { Heading } from './text';
 import { useHasPassed } from './use-has-passed';
 
@@ -23,6 +24,7 @@ export function Dialog(props: DialogProps & { buttons: ReactNode }): ReactElemen
   const { title, onClose, revision, buttons, children } = props;
   const takesTaps = useHasPassed(TAP_GUARD_MS, revision);
   const insets = useSafeAreaInsets();
+  const topAction = use(TopAction);
   if (!useIsFocused()) return null;
   return (
     <Modal
@@ -35,8 +37,9 @@ export function Dialog(props: DialogProps & { buttons: ReactNode }): ReactElemen
       backdropOpacity={OPACITY.backdrop}
       onBackdropPress={() => takesTaps && onClose()}
       onBackButtonPress={onClose}
-      style={[styles.backdrop, { marginBottom: SPACE.md + insets.bottom }]}
+      style={[styles.backdrop, { paddingTop: insets.top, paddingBottom: SPACE.md + insets.bottom }]}
     >
+      {topAction && <View style={[styles.top, { marginRight: insets.right }]}>{topAction}</View>}
       <View style={[styles.sheet, { pointerEvents: takesTaps ? 'auto' : 'none' }]}>
         <ScrollView
           tabIndex={0}
@@ -53,8 +56,21 @@ export function Dialog(props: DialogProps & { buttons: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  backdrop: { justifyContent: 'flex-end', alignItems: 'center', margin: SPACE.md },
+  backdrop: {
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    margin: 0,
+    paddingHorizontal: SPACE.md,
+  },
+  // Exactly over the screen's own.
+  top: {
+    alignSelf: 'flex-end',
+    marginBottom: 'auto',
+    paddingRight: SPACE.lg - SPACE.md,
+    paddingBottom: SPACE.xs,
+  },
   sheet: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: SIZE.dialog,
     maxHeight: SIZE.dialogHeight,

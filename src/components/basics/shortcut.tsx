@@ -8,12 +8,24 @@ import { Glyph } from './glyph';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-export function Shortcut(props: { icon: Icon; label: string; onPress(): void }): ReactElement {
+interface Props {
+  icon: Icon;
+  label: string;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+export function Shortcut({ icon, label, disabled, onPress }: Props): ReactElement {
+  const ink = disabled ? COLORS.quiet : COLORS.accent;
   return (
-    <Touchable onPress={props.onPress} style={styles.pill}>
-      <Glyph icon={props.icon} size={SIZE.iconSmall} />
-      <Text type="label" color={COLORS.accent}>
-        {props.label}
+    <Touchable
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.pill, disabled && styles.disabled]}
+    >
+      <Glyph icon={icon} color={ink} size={SIZE.iconSmall} />
+      <Text type="label" color={ink}>
+        {label}
       </Text>
     </Touchable>
   );
@@ -22,6 +34,7 @@ export function Shortcut(props: { icon: Icon; label: string; onPress(): void }):
 const styles = StyleSheet.create({
   pill: {
     flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -31,4 +44,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.md,
     backgroundColor: COLORS.accentSoft,
   },
+  disabled: { backgroundColor: COLORS.disabled },
 });

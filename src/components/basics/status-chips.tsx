@@ -46,11 +46,15 @@ export function MembershipChip({ status }: { status: MembershipStatus }): ReactE
   return <Chip {...MEMBERSHIP[status]} label={useT()(`membership${status}`)} />;
 }
 
+export function TicketStatusChip({ status }: Pick<TicketSummary, 'status'>): ReactElement {
+  return <Chip {...TICKET[status]} label={useT()(`ticket${status}`)} />;
+}
+
 export function TicketChips({ ticket }: { ticket: TicketSummary }): ReactElement {
   const t = useT();
   return (
     <>
-      <Chip {...TICKET[ticket.status]} label={t(`ticket${ticket.status}`)} />
+      <TicketStatusChip status={ticket.status} />
       {ticket.urgency === 'Urgent' && (
         <Chip icon={TriangleAlert} tone="danger" label={t('urgencyUrgent')} />
       )}

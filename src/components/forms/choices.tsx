@@ -1,20 +1,16 @@
 import { type ReactElement, type Ref, use } from 'react';
-import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, type View } from 'react-native';
 
 import type { Tint } from '@/constants/categories';
 import { Check, type Icon } from '@/constants/icons';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { useT } from '@/i18n/translate';
 
 import { Glyph } from '../basics/glyph';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
 import { SmallPicture } from '../programme/category-art';
-import { FieldFrame } from './field-frame';
 import { CurrentForm } from './form-status';
-import { type Bound, useBoundField } from './use-bound-field';
 
 export interface ChoicesProps<Value extends string> {
   label: string;
@@ -62,30 +58,6 @@ export function Choices<Value extends string>(props: ChoicesProps<Value>): React
         );
       })}
     </Row>
-  );
-}
-
-export function ChoiceField<Values extends FieldValues, Output, Value extends string>(
-  props: Bound<Values, Output> &
-    Pick<ChoicesProps<Value>, 'options' | 'labelOf' | 'pictureOf'> & {
-      onChosen?(value: Value): void;
-    },
-): ReactElement {
-  const { label, options, labelOf, pictureOf } = props;
-  const t = useT();
-  const { ref, value, onChange, problem } = useBoundField(props);
-  return (
-    <FieldFrame label={label} problem={problem && t('chooseOne')}>
-      <Choices<Value>
-        {...{ label, options, labelOf, pictureOf }}
-        firstRef={ref}
-        value={value}
-        onChange={(chosen) => {
-          onChange(chosen);
-          props.onChosen?.(chosen);
-        }}
-      />
-    </FieldFrame>
   );
 }
 

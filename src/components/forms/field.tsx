@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
+import { PRIVATE_TYPING } from '@/constants/app';
 import { Eye, EyeOff } from '@/constants/icons';
 import { SIZE } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
@@ -13,22 +14,18 @@ import { type Bound, useBoundField } from './use-bound-field';
 
 const EXACT = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-// No autofill and no suggestions. An Android keyboard may still learn her words.
-const PRIVATE = { autoComplete: 'off', autoCorrect: false, spellCheck: false } as const;
-
 const KINDS = {
   text: { autoCapitalize: 'words', autoCorrect: false },
   name: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'name' },
   email: { ...EXACT, inputMode: 'email', autoComplete: 'email' },
-  code: { ...PRIVATE, autoCapitalize: 'characters' },
-  digits: { ...PRIVATE, inputMode: 'numeric' },
-  privateLine: PRIVATE,
+  code: { ...PRIVATE_TYPING, autoCapitalize: 'characters' },
+  digits: { ...PRIVATE_TYPING, inputMode: 'numeric' },
+  privateLine: PRIVATE_TYPING,
   privateText: {
-    ...PRIVATE,
+    ...PRIVATE_TYPING,
     multiline: true,
     style: { minHeight: SIZE.textArea, maxHeight: SIZE.textAreaTallest },
   },
-  reply: { ...PRIVATE, multiline: true, style: { maxHeight: SIZE.composer } },
   password: { ...EXACT, autoComplete: 'current-password' },
   newPassword: { ...EXACT, autoComplete: 'new-password' },
 } satisfies Record<string, InputProps>;
@@ -36,15 +33,13 @@ const KINDS = {
 interface Props<Values extends FieldValues, Output> extends Bound<Values, Output> {
   kind?: keyof typeof KINDS;
   hint?: string;
-  /** Stands beside the input. */
-  action?: ReactNode;
   onSubmit?(): void;
 }
 
 export function Field<Values extends FieldValues, Output>(
   props: Props<Values, Output>,
 ): ReactElement {
-  const { label, kind = 'text', hint, action, onSubmit } = props;
+  const { label, kind = 'text', hint, onSubmit } = props;
   const t = useT();
   const { ref, value, onChange, onBlur, problem } = useBoundField(props);
   const [isShown, setShown] = useState(false);
@@ -83,7 +78,6 @@ export function Field<Values extends FieldValues, Output>(
             onPress={() => setShown(!isShown)}
           />
         )}
-        {action}
       </Row>
     </FieldFrame>
   );

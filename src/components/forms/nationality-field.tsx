@@ -5,18 +5,10 @@ import { NATIONALITIES } from '@/constants/app';
 import { useT } from '@/i18n/translate';
 
 import { Choices } from './choices';
+import { type Common, COMMON, commonNationality } from './common-nationality';
 import { Field } from './field';
 import { FieldFrame } from './field-frame';
 import { type Bound, useBoundField } from './use-bound-field';
-
-type Common = keyof typeof NATIONALITIES;
-
-const COMMON = Object.keys(NATIONALITIES) as Common[];
-
-/** The key of its text, if it is one of those offered. */
-export function commonNationality(stored: string): Common | undefined {
-  return COMMON.find((key) => NATIONALITIES[key] === stored);
-}
 
 /** A choice is stored in English, whatever her language. Other takes her own word. */
 export function NationalityField<Values extends FieldValues, Output>(

@@ -19,7 +19,7 @@ import { Button } from '../basics/button';
 import { Column } from '../basics/layout';
 import { Loaded } from '../basics/loaded';
 import { HasBeenInView } from '../programme/cover';
-import { ScreenTitle, useScrolling } from './screen';
+import { useScrolling, useTitle } from './screen';
 import { type FrameProps, ScreenFrame } from './screen-frame';
 
 interface Props<Item> extends FrameProps {
@@ -43,8 +43,9 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
   const noteSeen = useCallback(({ viewableItems }: { viewableItems: ViewToken<Item>[] }) => {
     setLastSeen((before) => Math.max(before, ...viewableItems.map(({ index }) => index ?? -1)));
   }, []);
+  const { beside, above } = useTitle(title, frame.hasBack);
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame besideBack={beside} {...frame}>
       <FlatList
         {...scrolling}
         ref={rows}
@@ -61,7 +62,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
         onEndReached={loadMore}
         ListHeaderComponent={
           <Column style={{ paddingBottom: SPACE.xs }}>
-            <ScreenTitle>{title}</ScreenTitle>
+            {above}
             {controls}
             <Loaded remote={list}>{(items) => items.length === 0 && empty}</Loaded>
           </Column>

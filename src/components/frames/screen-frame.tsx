@@ -6,12 +6,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ArrowLeft } from '@/constants/icons';
 import { COLORS, SIZE, SPACE } from '@/constants/theme';
-import { coveredStyle, scalable } from '@/device/platform';
+import { coveredStyle } from '@/device/platform';
 import { useT } from '@/i18n/translate';
 
 import { Button } from '../basics/button';
+import { IconButton } from '../basics/icon-button';
 import { Row } from '../basics/layout';
 import { OfflineBanner } from './offline-banner';
+import { TopAction } from './top-action';
 
 export interface FrameProps {
   hasBack?: boolean;
@@ -21,19 +23,19 @@ export interface FrameProps {
   pinned?: ReactNode;
   /** The main action. It stays in reach of the thumb, and above the keyboard. */
   footer?: ReactNode;
+  /** The footer is one row of a chat, with little room around it. */
+  hasSlimFooter?: boolean;
 }
 
 /** While a gate is shut, its screen draws this in its own place. It keeps its state meanwhile. */
 export const StandIn = createContext<ReactElement | null>(null);
-
-/** Stands at the top of every screen under it, and of what stands in for them. */
-export const TopAction = createContext<ReactElement | null>(null);
 
 export function ScreenFrame({
   hasBack,
   besideBack,
   pinned,
   footer,
+  hasSlimFooter,
   children,
 }: FrameProps & { children: ReactNode }): ReactElement {
   const t = useT();
@@ -54,22 +56,30 @@ export function ScreenFrame({
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, !isFocused && coveredStyle]}>
       <View style={[styles.page, safeArea]}>
-        <OfflineBanner />
+        {/* Under the top action, so that it never moves from where her thumb expects it. */}
+        {!topAction && <OfflineBanner />}
         {(hasBack || topAction) && (
-          <Row wrap gap="xs" style={styles.top}>
-            {hasBack && (
-              <View style={styles.back}>
-                <Button
-                  look="link"
-                  icon={ArrowLeft}
-                  label={t('back')}
-                  onPress={navigation.goBack}
-                />
-              </View>
-            )}
-            {topAction ?? besideBack}
+          <Row gap="xs" wrap={!topAction} style={styles.top}>
+            {hasBack &&
+              (topAction && besideBack ? (
+                <View style={styles.arrow}>
+                  <IconButton icon={ArrowLeft} label={t('back')} onPress={navigation.goBack} />
+                </View>
+              ) : (
+                <View style={styles.back}>
+                  <Button
+                    look="link"
+                    icon={ArrowLeft}
+                    label={t('back')}
+                    onPress={navigation.goBack}
+                  />
+                </View>
+              ))}
+            {besideBack}
+            {topAction}
           </Row>
         )}
+        {topAction && <OfflineBanner />}
         {pinned && (
           <ScrollView
             ref={pinnedScroll}
@@ -84,7 +94,7 @@ export function ScreenFrame({
         {footer && (
           <ScrollView
             style={styles.footer}
-            contentContainerStyle={styles.footerContent}
+            contentContainerStyle={[styles.footerContent, hasSlimFooter && styles.slim]}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
           >
@@ -99,14 +109,16 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.page },
   top: { paddingHorizontal: SPACE.lg },
-  back: { flexGrow: 1, alignItems: 'flex-start', marginLeft: -SPACE.sm },
+  back: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', marginLeft: -SPACE.sm },
+  arrow: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
+  slim: { gap: SPACE.xs, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
   pinned: {
     flexGrow: 0,
     flexShrink: 100,
-    minHeight: scalable(SIZE.button + 2 * SPACE.md),
+    minHeight: SIZE.touch,
     maxHeight: SIZE.pinnedHeight,
-    marginHorizontal: SPACE.lg,
-    marginVertical: SPACE.xs,
+    borderBottomWidth: SIZE.line,
+    borderBottomColor: COLORS.line,
   },
   footer: {
     flexGrow: 0,

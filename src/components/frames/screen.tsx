@@ -7,7 +7,8 @@ import { COLORS, SIZE, SPACE } from '@/constants/theme';
 import { Column } from '../basics/layout';
 import { Heading } from '../basics/text';
 import { RevealOnScreen, useReveal } from './reveal';
-import { type FrameProps, ScreenFrame, TopAction } from './screen-frame';
+import { type FrameProps, ScreenFrame } from './screen-frame';
+import { TopAction } from './top-action';
 
 type Refresh = () => Promise<unknown>;
 
@@ -49,24 +50,33 @@ export function ScreenTitle({ children }: { children: string }): ReactElement {
   );
 }
 
+/** A title stands above the content, unless the top row has only the top action, and so has room for it. */
+export function useTitle(
+  title: string | undefined,
+  hasBack: boolean | undefined,
+): { above?: ReactElement; beside?: ReactElement } {
+  const hasRoom = use(TopAction) !== null && !hasBack;
+  if (title === undefined) return {};
+  return { [hasRoom ? 'beside' : 'above']: <ScreenTitle>{title}</ScreenTitle> };
+}
+
 interface Props extends FrameProps {
   title?: string;
   onRefresh?: Refresh;
-  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
-export function Screen({ title, onRefresh, scrollRef, children, ...frame }: Props): ReactElement {
+export function Screen({ title, onRefresh, children, ...frame }: Props): ReactElement {
   const scrolling = useScrolling(frame.hasBack, onRefresh);
-  const [ownScroll, content] = [useRef<ScrollView>(null), useRef<View>(null)];
-  const scroll = scrollRef ?? ownScroll;
+  const [scroll, content] = [useRef<ScrollView>(null), useRef<View>(null)];
   const reveal = useReveal(scroll, content);
   useScrollToTop(scroll as RefObject<ScrollView>);
+  const { beside, above } = useTitle(title, frame.hasBack);
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame besideBack={beside} {...frame}>
       <ScrollView {...scrolling} ref={scroll}>
         <Column ref={content} style={{ flexGrow: 1 }}>
-          {title !== undefined && <ScreenTitle>{title}</ScreenTitle>}
+          {above}
           <RevealOnScreen value={reveal}>{children}</RevealOnScreen>
         </Column>
       </ScrollView>

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Pencil, Trash, TriangleAlert } from '@/constants/icons';
+import { PROBLEMS_ON_CARD } from '@/constants/support';
 import { TONES } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
+import type { Problem } from '@contract/problems';
 
 import { Button } from '../basics/button';
 import { Card } from '../basics/card';
@@ -10,9 +12,10 @@ import { Chip } from '../basics/chip';
 import { ConfirmedAction } from '../basics/confirmed-action';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/text';
+import { ProblemList } from './problem-list';
 
 interface Props {
-  draft: { subject: string };
+  draft: { subject: string; problems?: Problem[] };
   onOpen(): void;
   onDiscard(): void;
 }
@@ -21,7 +24,11 @@ export function DraftCard({ draft, onOpen, onDiscard }: Props): ReactElement {
   const t = useT();
   return (
     <Card style={{ borderColor: TONES.waiting.ink }}>
-      <Text type="heading">{draft.subject.trim() || t('newTicket')}</Text>
+      {draft.problems?.length ? (
+        <ProblemList problems={draft.problems} most={PROBLEMS_ON_CARD} />
+      ) : (
+        <Text type="heading">{draft.subject.trim() || t('newTicket')}</Text>
+      )}
       <Row>
         <Chip icon={TriangleAlert} tone="waiting" label={t('notSent')} />
       </Row>

@@ -1,89 +1,77 @@
-import { type ReactElement, useState } from 'react';
-import { ActivityIndicator, Image, ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
 
-import { ART } from '@/constants/categories';
-import { RotateCw, Send, Trash } from '@/constants/icons';
 import { PHOTO } from '@/constants/support';
-import { COLORS, RADIUS } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { shapeOf } from '@/device/platform';
 import { useT } from '@/i18n/translate';
-import type { Failure } from '@/types/remote';
+import type { Media } from '@/types/support';
 
-import { Button, WriteButton } from '../basics/button';
-import { ErrorCallout } from '../basics/callout';
-import { Column, Row } from '../basics/layout';
+import { Button } from '../basics/button';
+import { Dialog } from '../basics/dialog';
 import { Touchable } from '../basics/touchable';
 
-function sourceOf(base64: string): { uri: string } {
-  return { uri: `data:image/jpeg;base64,${base64}` };
-}
-
-/** A tap enlarges it, and it then scrolls sideways. */
-export function TicketPhoto({ base64 }: { base64: string }): ReactElement {
-  const t = useT();
-  const [isLarge, setLarge] = useState(false);
+function Picture({ uri, ratio }: { uri: string; ratio: number }): ReactElement {
   return (
-    <ScrollView horizontal contentContainerStyle={isLarge ? styles.large : styles.fitted}>
-      <Touchable
-        aria-label={t('enlargePhoto')}
-        onPress={() => setLarge(!isLarge)}
-        style={styles.fitted}
-      >
-        <Image
-          accessibilityLabel={t('photo')}
-          source={sourceOf(base64)}
-          resizeMode="contain"
-          style={styles.whole}
-        />
-      </Touchable>
-    </ScrollView>
+    <View style={shapeOf(ratio)}>
+      <Image
+        accessibilityLabel={useT()('photo')}
+        source={{ uri }}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   );
 }
 
-interface Props {
-  base64: string;
-  /** While it is on its way, there is nothing to choose. */
-  isSending?: boolean;
-  error?: Failure;
-  onRetry?(): void;
-  onDiscard(): void;
+/** All of it, however long. A tap enlarges it, and it then also scrolls sideways. */
+function Viewer({ uri, onClose }: { uri: string; onClose(): void }): ReactElement {
+  const t = useT();
+  const [isLarge, setLarge] = useState(false);
+  const [ratio, setRatio] = useState<number>(PHOTO.shownRatio);
+  useEffect(() => Image.getSize(uri, (width, height) => setRatio(width / height)), [uri]);
+  return (
+    <Dialog
+      title={t('photo')}
+      onClose={onClose}
+      buttons={<Button look="outline" label={t('close')} onPress={onClose} />}
+    >
+      <ScrollView
+        horizontal
+        style={styles.edgeToEdge}
+        contentContainerStyle={isLarge ? styles.large : styles.fitted}
+      >
+        <Touchable
+          aria-label={t('enlargePhoto')}
+          onPress={() => setLarge(!isLarge)}
+          style={styles.fitted}
+        >
+          <Picture uri={uri} ratio={ratio} />
+        </Touchable>
+      </ScrollView>
+    </Dialog>
+  );
 }
 
-/** A photo that staff do not have yet. */
-export function UnsentPhotoRow({
-  base64,
-  isSending,
-  error,
-  onRetry,
-  onDiscard,
-}: Props): ReactElement {
-  const t = useT();
+export function TicketPhoto({ photo }: { photo: Media }): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  const uri = `data:${photo.type};base64,${photo.base64}`;
   return (
-    <Column gap="sm">
-      <Row wrap gap="md">
-        <Image accessibilityLabel={t('photo')} source={sourceOf(base64)} style={styles.small} />
-        {isSending ? (
-          <ActivityIndicator aria-label={t('loading')} color={COLORS.accent} />
-        ) : (
-          <Button look="link" icon={Trash} label={t('discard')} onPress={onDiscard} />
-        )}
-      </Row>
-      <ErrorCallout error={error ?? null} />
-      {!isSending && onRetry && (
-        <WriteButton
-          look="outline"
-          icon={error ? RotateCw : Send}
-          label={t(error ? 'tryAgain' : 'send')}
-          onPress={onRetry}
-        />
-      )}
-    </Column>
+    <>
+      <Touchable
+        aria-label={useT()('openPhoto')}
+        onPress={() => setOpen(true)}
+        style={styles.frame}
+      >
+        <Picture uri={uri} ratio={PHOTO.shownRatio} />
+      </Touchable>
+      {isOpen && <Viewer uri={uri} onClose={() => setOpen(false)} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', borderRadius: RADIUS.sm },
+  edgeToEdge: { flexShrink: 0, marginHorizontal: -SPACE.lg },
   fitted: { width: '100%' },
   large: { width: PHOTO.enlargedWidth },
-  whole: { width: '100%', ...shapeOf(PHOTO.shownRatio) },
-  small: { width: ART.thumbnail.size, height: ART.thumbnail.size, borderRadius: RADIUS.sm },
 });

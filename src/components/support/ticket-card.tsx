@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Mail, TriangleAlert } from '@/constants/icons';
-import { TICKET_PICTURES } from '@/constants/support';
+import { PROBLEMS_ON_CARD, TICKET_PICTURES } from '@/constants/support';
 import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
@@ -14,6 +14,7 @@ import { Column, Row } from '../basics/layout';
 import { TicketChips } from '../basics/status-chips';
 import { Text } from '../basics/text';
 import { SmallPicture } from '../programme/category-art';
+import { ProblemList } from './problem-list';
 
 export function TicketCard({
   ticket,
@@ -28,11 +29,17 @@ export function TicketCard({
   return (
     <Card onPress={() => navigation.navigate('Ticket', { id: ticket.id })}>
       <Column gap="xxs">
-        <Row>
-          <SmallPicture {...TICKET_PICTURES[ticket.category]} />
-          <Text type="heading">{ticket.subject}</Text>
-        </Row>
-        <Text color={COLORS.quiet}>{t(`category${ticket.category}`)}</Text>
+        {ticket.problems ? (
+          <ProblemList problems={ticket.problems} most={PROBLEMS_ON_CARD} />
+        ) : (
+          <>
+            <Row>
+              <SmallPicture {...TICKET_PICTURES[ticket.category]} />
+              <Text type="heading">{ticket.subject}</Text>
+            </Row>
+            <Text color={COLORS.quiet}>{t(`category${ticket.category}`)}</Text>
+          </>
+        )}
         <Text color={COLORS.quiet}>
           {t('updated', { time: format.dayAndTime(ticket.updatedAt) })}
         </Text>

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { useProfile } from '@/api/accounts';
+import { useDrafts } from '@/api/drafts';
 import { isChangedIn } from '@/api/her-records';
 import { type KnownMembership, useCharityToday, useMembership } from '@/api/membership';
 import { useUnreadNews } from '@/api/news';
 import { useNotices } from '@/api/notices';
 import { useSchedule } from '@/api/schedule';
 import { useTickets } from '@/api/support';
+import { useHasStranded } from '@/api/unsent';
 import { SignInInvitation } from '@/components/account/sign-in-invitation';
 import { NewsRow } from '@/components/account/update-row';
 import { Button } from '@/components/basics/button';
@@ -26,7 +28,7 @@ import {
   scheduleKey,
 } from '@/components/programme/schedule-card';
 import { HOME_SCHEDULE_ITEMS, HOME_UPDATES } from '@/constants/app';
-import { BookOpen, CalendarDays, IdCard, Mail, MessageCircle } from '@/constants/icons';
+import { BookOpen, CalendarDays, IdCard, Mail, MessageCircle, Pencil } from '@/constants/icons';
 import { COLORS, SPACE } from '@/constants/theme';
 import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
@@ -116,6 +118,21 @@ function Renewal({ membership }: { membership: KnownMembership }): ReactElement 
   );
 }
 
+function UnsentReminder(): ReactElement | null {
+  const t = useT();
+  const navigation = useNavigation();
+  const hasDrafts = useDrafts().length > 0;
+  if (!useHasStranded() && !hasDrafts) return null;
+  return (
+    <LinkRow
+      icon={Pencil}
+      label={t('unsentReminder')}
+      isNew
+      onPress={() => navigation.navigate('Tabs', { screen: 'Support' })}
+    />
+  );
+}
+
 export function HomeScreen(): ReactElement {
   const now = useNow();
   const t = useT();
@@ -168,6 +185,7 @@ export function HomeScreen(): ReactElement {
             onPress={() => navigation.navigate('Ticket', { id })}
           />
         ))}
+      {profile.data?.hasPin === false && <UnsentReminder />}
       <Row wrap style={{ justifyContent: 'space-between', rowGap: 0, marginBottom: -SPACE.sm }}>
         <Heading>{t(hasPlans ? 'nextDayOut' : 'comingUp')}</Heading>
         <Button

@@ -77,7 +77,12 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
   // A place that she had on arrival needs no pointing out.
   const [hadPlace] = useState(() => hasTicket || Boolean(position) || !schedule);
   const offer = fresh.length === 0 && mayOfferPush(push) && (
-    <PushOffer onYes={() => void turnPushOn(t('updates'))} onNo={turnPushOff} />
+    <PushOffer
+      title={t('pushTitle')}
+      body={t('pushBody')}
+      onYes={() => void turnPushOn(t('updates'))}
+      onNo={turnPushOff}
+    />
   );
 
   return (

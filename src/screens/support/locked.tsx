@@ -3,26 +3,18 @@ import type { ReactElement } from 'react';
 
 import { useProfile } from '@/api/accounts';
 import { useUnlock } from '@/api/pin';
-import { SignInInvitation } from '@/components/account/sign-in-invitation';
 import { Button } from '@/components/basics/button';
+import { Column } from '@/components/basics/layout';
 import { Text } from '@/components/basics/text';
 import { Screen } from '@/components/frames/screen';
-import { Helplines } from '@/components/support/helpline-row';
+import { BriefHelplines } from '@/components/support/helplines';
+import { PicturesLead } from '@/components/support/pictures-lead';
 import { PinPad } from '@/components/support/pin-pad';
 import { Plus } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { errorText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';
 import { useLock } from '@/session/support-lock';
-
-export function GuestSupport({ hasBack }: { hasBack: boolean }): ReactElement {
-  return (
-    <Screen title={useT()('support')} hasBack={hasBack}>
-      <Helplines />
-      <SignInInvitation />
-    </Screen>
-  );
-}
 
 /** The same whatever she has, and whichever screen of Support was asked for. */
 export function LockedSupport({ hasBack }: { hasBack: boolean }): ReactElement {
@@ -43,9 +35,13 @@ export function LockedSupport({ hasBack }: { hasBack: boolean }): ReactElement {
     <Screen
       title={t('support')}
       hasBack={hasBack}
-      footer={<Button look="outline" icon={Plus} label={t('newTicket')} onPress={write} />}
+      hasSlimFooter
+      footer={<Button look="link" icon={Plus} label={t('newTicket')} onPress={write} />}
     >
-      <Helplines />
+      <Column gap="xs">
+        <PicturesLead />
+        <BriefHelplines />
+      </Column>
       <PinPad
         key={round}
         title={t('enterPin')}

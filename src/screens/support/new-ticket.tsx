@@ -6,19 +6,15 @@ import type { z } from 'zod';
 import { useCharity } from '@/api/charity';
 import { blankDraft, findDraft, saveDraft } from '@/api/drafts';
 import { submitWith } from '@/api/forms';
-import { isLocked as isLockedNow } from '@/api/lock-state';
-import { attachPhoto, discardPhoto, useUnsentPhotos } from '@/api/photos';
-import { useIsLocked } from '@/api/pin';
+import { isLocked } from '@/api/lock-state';
+import { useOutbox } from '@/api/outbox';
 import { useCreateTicket } from '@/api/support';
-import { Callout } from '@/components/basics/callout';
 import { Text } from '@/components/basics/text';
-import { ChoiceField } from '@/components/forms/choices';
+import { ChoiceField } from '@/components/forms/choice-field';
 import { Field } from '@/components/forms/field';
 import { FormScreen } from '@/components/forms/form-screen';
-import { Screen } from '@/components/frames/screen';
 import { DangerCallout } from '@/components/support/danger-callout';
-import { ReplyHours } from '@/components/support/helpline-row';
-import { UnsentPhotoRow } from '@/components/support/photo-bubble';
+import { ReplyHours } from '@/components/support/helplines';
 import { Send } from '@/constants/icons';
 import { TICKET_PICTURES } from '@/constants/support';
 import { COLORS } from '@/constants/theme';
@@ -34,6 +30,9 @@ import {
 } from '@contract/support';
 
 import { AddPhoto } from './add-photo';
+import { AfterClosing } from './after-closing';
+import { Outbox } from './outbox';
+import { Received } from './received';
 
 export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>): ReactElement {
   const t = useT();
@@ -45,13 +44,12 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
   });
   const { control, subscribe } = form;
   const urgency = useWatch({ control, name: 'urgency' });
-  const isLocked = useIsLocked();
-  const photos = useUnsentPhotos(draft.requestKey);
+  const photos = useOutbox(draft.requestKey);
   const create = useCreateTicket(draft.requestKey);
   const submit = submitWith(
     form,
     create,
-    ({ id }) => isLockedNow() || navigation.replace('Ticket', { id }),
+    ({ id }) => isLocked() || navigation.replace('Ticket', { id }),
   );
 
   // In the address, so that a browser's reload comes back to it.
@@ -77,15 +75,7 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
     }
   };
 
-  if (create.isSuccess) {
-    return (
-      <Screen hasBack title={t('newTicket')}>
-        <Callout tone="good" text={t('ticketReceived')} spoken />
-        <ReplyHours />
-        {urgency === 'Urgent' && <DangerCallout number={charity?.emergencyNumber} />}
-      </Screen>
-    );
-  }
+  if (create.isSuccess) return <Received ticket={create.data} />;
 
   return (
     <FormScreen
@@ -119,27 +109,9 @@ export function NewTicketScreen({ route, navigation }: ScreenProps<'NewTicket'>)
         label={t('description')}
         hint={t('descriptionHint')}
       />
-      {!isLocked && (
-        <>
-          {photos.map((photo) => (
-            <UnsentPhotoRow
-              key={photo.requestKey}
-              base64={photo.base64}
-              onDiscard={() => discardPhoto(draft.requestKey, photo)}
-            />
-          ))}
-          {photos.length > 0 && (
-            <Text type="small" color={COLORS.quiet}>
-              {t('photoNotKept')}
-            </Text>
-          )}
-          <AddPhoto
-            target={{ id: draft.requestKey, isDraft: true }}
-            count={photos.length}
-            onPicked={(base64) => attachPhoto(draft.requestKey, base64)}
-          />
-        </>
-      )}
+      <Outbox id={draft.requestKey} isDraft />
+      <AfterClosing />
+      <AddPhoto target={{ id: draft.requestKey, isDraft: true }} count={photos.length} />
       <ChoiceField
         control={control}
         name="contactMethod"

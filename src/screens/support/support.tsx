@@ -6,9 +6,11 @@ import { useTickets } from '@/api/support';
 import { useHasUnsent } from '@/api/unsent';
 import { Button, WriteButton } from '@/components/basics/button';
 import { EmptyState } from '@/components/basics/empty-state';
+import { Column } from '@/components/basics/layout';
 import { ListScreen } from '@/components/frames/list-screen';
 import { DraftCard } from '@/components/support/draft-card';
-import { Helplines } from '@/components/support/helpline-row';
+import { BriefHelplines } from '@/components/support/helplines';
+import { PicturesLead } from '@/components/support/pictures-lead';
 import { TicketCard } from '@/components/support/ticket-card';
 import { MessageCircle, Pencil, Plus } from '@/constants/icons';
 import { TICKETS_POLL_MS } from '@/constants/timing';
@@ -16,7 +18,7 @@ import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 import type { TicketSummary } from '@contract/support';
 
-import { InterruptedPhoto } from './interrupted-photo';
+import { AfterClosing } from './after-closing';
 
 function Listed({ ticket }: { ticket: TicketSummary }): ReactElement {
   return <TicketCard ticket={ticket} hasUnsent={useHasUnsent(ticket.id)} />;
@@ -36,13 +38,20 @@ export function SupportScreen(): ReactElement {
       list={tickets}
       controls={
         <>
-          <Helplines />
-          <InterruptedPhoto />
+          <Column gap="xs">
+            <PicturesLead />
+            <BriefHelplines />
+          </Column>
+          <AfterClosing />
           {drafts.map((draft) => (
             <DraftCard
               key={draft.requestKey}
               draft={draft}
-              onOpen={() => navigation.navigate('NewTicket', { draft: draft.requestKey })}
+              onOpen={() =>
+                navigation.navigate(draft.problems ? 'PictureTicket' : 'NewTicket', {
+                  draft: draft.requestKey,
+                })
+              }
               onDiscard={() => discardDraft(draft.requestKey)}
             />
           ))}
@@ -53,7 +62,7 @@ export function SupportScreen(): ReactElement {
       renderItem={(ticket) => <Listed ticket={ticket} />}
       footer={
         <>
-          <WriteButton icon={Plus} label={t('newTicket')} onPress={openForm} />
+          <WriteButton look="outline" icon={Plus} label={t('newTicket')} onPress={openForm} />
           {/* Writing and the emergency number stay in reach without a connection. */}
           {!isOnline && (
             <Button look="outline" icon={Pencil} label={t('writeDraft')} onPress={openForm} />

@@ -1,129 +1,85 @@
-import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type RefObject, useEffect, useRef, useState } from 'react';
 
-import { discardPhoto, sendPhoto, usePhoto, useUnsentPhotos } from '@/api/photos';
-import { useHasPin } from '@/api/pin';
-import { type Thread, useResolve, useTickets } from '@/api/support';
-import { Button, WriteButton } from '@/components/basics/button';
+import { sendPhrase, useOutbox } from '@/api/outbox';
+import { unreadIds } from '@/api/thread';
+import type { Thread } from '@/api/ticket-requests';
 import { Callout, ErrorCallout } from '@/components/basics/callout';
-import { ConfirmedAction } from '@/components/basics/confirmed-action';
-import { Loaded } from '@/components/basics/loaded';
-import { Text } from '@/components/basics/text';
-import { ReplyHours } from '@/components/support/helpline-row';
-import { MessageBubble } from '@/components/support/message-bubble';
-import { TicketPhoto, UnsentPhotoRow } from '@/components/support/photo-bubble';
-import { Check, Images, Lock } from '@/constants/icons';
+import { type ChatControl, ChatItem, ChatScroll } from '@/components/support/chat-scroll';
+import { FirstMessage } from '@/components/support/first-message';
+import { ReplyHours } from '@/components/support/helplines';
+import { Lock } from '@/constants/icons';
 import { useT } from '@/i18n/translate';
-import { isSettled, type TicketMessage } from '@contract/support';
+import type { Failure } from '@/types/remote';
+import { type Answer, answersTo } from '@contract/phrases';
+import { isSettled } from '@contract/support';
 
-import { AddPhoto } from './add-photo';
+import { AfterClosing } from './after-closing';
+import { Message } from './message';
+import { Offers } from './offers';
+import { Outbox } from './outbox';
 
-function FetchedPhoto({ ticketId, photoId }: { ticketId: string; photoId: string }): ReactElement {
-  return (
-    <Loaded remote={usePhoto(ticketId, photoId)}>
-      {(base64) => <TicketPhoto base64={base64} />}
-    </Loaded>
-  );
+interface Props {
+  thread: Thread;
+  error: Failure | null;
+  seenIds: string[];
+  onSeen(id: string): void;
+  onRefresh(): Promise<unknown>;
+  chat: RefObject<ChatControl | null>;
 }
 
-function Message({ photoId, ...message }: TicketMessage): ReactElement {
-  const t = useT();
-  const [isShown, setShown] = useState(false);
-  if (!photoId) return <MessageBubble {...message} />;
-  return (
-    <MessageBubble {...message}>
-      {isShown ? (
-        <FetchedPhoto ticketId={message.ticketId} photoId={photoId} />
-      ) : (
-        <Button
-          look="outline"
-          icon={Images}
-          label={t('showPhoto')}
-          onPress={() => setShown(true)}
-        />
-      )}
-    </MessageBubble>
-  );
-}
-
-/** While her first ticket waits for its first reply. */
-function PinOffer(): ReactElement | null {
-  const t = useT();
-  const navigation = useNavigation();
-  const isFirst = useTickets().data?.length === 1;
-  if (useHasPin() || !isFirst) return null;
-  return (
-    <Callout tone="accent" icon={Lock} text={t('pinOffer')}>
-      <Button look="outline" label={t('setPin')} onPress={() => navigation.navigate('Pin')} />
-    </Callout>
-  );
-}
-
-function Resolve({ id }: { id: string }): ReactElement {
-  const t = useT();
-  const resolve = useResolve(id);
-  return (
-    <>
-      <ErrorCallout error={resolve.error} />
-      <ConfirmedAction
-        trigger={(ask) => (
-          <WriteButton
-            look="link"
-            icon={Check}
-            label={t('markResolved')}
-            busy={resolve.isPending}
-            onPress={ask}
-          />
-        )}
-        title={t('resolveTitle')}
-        confirmLabel={t('resolveConfirm')}
-        onConfirm={() => resolve.mutate()}
-      >
-        <Text>{t('replyReopens')}</Text>
-      </ConfirmedAction>
-    </>
-  );
-}
-
-export function Messages({ ticket, messages }: Thread): ReactElement {
-  const t = useT();
+export function Messages({ thread, error, seenIds, onSeen, onRefresh, chat }: Props): ReactElement {
+  const { ticket, messages } = thread;
   const { id, status } = ticket;
-  const unsent = useUnsentPhotos(id);
+  const t = useT();
+  const unread = unreadIds(thread);
+  const [firstUnread] = useState(unread[0]);
   const isUnanswered = messages.every(({ author }) => author === 'User') && !isSettled(ticket);
-  const herPhotos = messages.filter(({ author, photoId }) => author === 'User' && photoId).length;
+
+  const outbox = useOutbox(id);
+  const isWaiting = outbox.length === 0 && (status === 'Open' || status === 'InProgress');
+  // A photo or a voice note that she has just added waits at the end.
+  const held = outbox.filter(({ isSending, error: failure }) => !isSending && !failure).length;
+  const heldBefore = useRef(held);
+  useEffect(() => {
+    if (held > heldBefore.current) chat.current?.showEnd();
+    heldBefore.current = held;
+  }, [held, chat]);
+
+  const answer = (questionId: string, phrase: Answer): void => {
+    const hasNextQuestion = messages
+      .slice(messages.findIndex((message) => message.id === questionId) + 1)
+      .some((next) => answersTo(next.phrase).length > 0);
+    // The next question's buttons must not move from under her finger.
+    if (hasNextQuestion) chat.current?.holdStill();
+    else if (unread.every((each) => seenIds.includes(each))) chat.current?.showEnd();
+    sendPhrase(id, { phrase, questionId });
+  };
+
   return (
-    <>
-      <MessageBubble
-        author={ticket.openedByStaff ? 'Staff' : 'User'}
-        body={ticket.description}
-        sentAt={ticket.createdAt}
-      />
+    <ChatScroll
+      ref={chat}
+      unseenIds={unread.filter((each) => !seenIds.includes(each))}
+      onSeen={onSeen}
+      onRefresh={onRefresh}
+    >
+      <FirstMessage ticket={ticket} />
       {messages.map((message) => (
-        <Message key={message.id} {...message} />
-      ))}
-      {unsent.map((photo) => (
-        <MessageBubble key={photo.requestKey} author="User">
-          <UnsentPhotoRow
-            {...photo}
-            onRetry={() => sendPhoto(id, photo)}
-            onDiscard={() => discardPhoto(id, photo)}
+        <ChatItem key={message.id} id={message.id} startsUnread={message.id === firstUnread}>
+          <Message
+            message={message}
+            thread={thread}
+            onAnswer={(phrase) => answer(message.id, phrase)}
           />
-        </MessageBubble>
+        </ChatItem>
       ))}
+      {isWaiting && <ReplyHours />}
       {isUnanswered && <Callout tone="good" text={t('ticketReceived')} />}
-      {(status === 'Open' || status === 'InProgress') && <ReplyHours />}
-      {isUnanswered && <PinOffer />}
+      {isUnanswered && <Offers />}
       {status === 'Resolved' && <Callout tone="plain" text={t('replyReopens')} />}
-      {status === 'Closed' ? (
-        <Callout tone="plain" icon={Lock} text={t('closedNote')} />
-      ) : (
-        <AddPhoto
-          target={{ id, isDraft: false }}
-          count={herPhotos + unsent.length}
-          onPicked={(base64) => sendPhoto(id, { base64 })}
-        />
-      )}
-      {!isSettled(ticket) && <Resolve id={id} />}
-    </>
+      {status === 'Closed' && <Callout tone="plain" icon={Lock} text={t('closedNote')} />}
+      <Outbox id={id} />
+      <AfterClosing />
+      {error?.code !== 'NO_CONNECTION' && <ErrorCallout error={error} />}
+    </ChatScroll>
   );
 }

@@ -1,106 +1,109 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, useEffect, useRef } from 'react';
-import { useForm } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { type ReactElement, useRef, useState } from 'react';
 
 import { useCharity } from '@/api/charity';
-import { submitWith } from '@/api/forms';
-import { keepUnsentReply, listedTicket, unsentReply, useReply, useThread } from '@/api/support';
-import { Button } from '@/components/basics/button';
+import { listedTicket } from '@/api/support';
+import { useResolve, useThread, useUnsentReply } from '@/api/thread';
 import { ErrorCallout } from '@/components/basics/callout';
+import { ConfirmedAction } from '@/components/basics/confirmed-action';
 import { EmptyState } from '@/components/basics/empty-state';
-import { Row } from '@/components/basics/layout';
 import { Loaded } from '@/components/basics/loaded';
-import { TicketChips } from '@/components/basics/status-chips';
-import { Field } from '@/components/forms/field';
-import { LeaveGuard } from '@/components/forms/leave-guard';
-import { Screen } from '@/components/frames/screen';
-import { DangerCallout } from '@/components/support/danger-callout';
-import { Lock, Send } from '@/constants/icons';
+import { Shortcut } from '@/components/basics/shortcut';
+import { TicketStatusChip } from '@/components/basics/status-chips';
+import { Text } from '@/components/basics/text';
+import { ScreenFrame } from '@/components/frames/screen-frame';
+import { ChatActions, ChatBlank, HiddenTitle } from '@/components/support/chat-parts';
+import type { ChatControl } from '@/components/support/chat-scroll';
+import { DangerBar } from '@/components/support/danger-callout';
+import { HelplinesButton } from '@/components/support/helplines';
+import { Check, Lock } from '@/constants/icons';
 import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
-import { noteUse } from '@/session/support-lock';
-import { replyInput } from '@contract/support';
+import { isSettled, type TicketSummary } from '@contract/support';
 
+import { Outbox } from './outbox';
+import { Reply } from './reply';
 import { Messages } from './thread';
+
+function Header({ ticket }: { ticket: TicketSummary }): ReactElement {
+  const t = useT();
+  const isOnline = useOnline();
+  const charity = useCharity();
+  const resolve = useResolve(ticket.id);
+  return (
+    <>
+      <ChatActions>
+        <HelplinesButton label={t('ourHelpline')} />
+        {!isSettled(ticket) && (
+          <ConfirmedAction
+            trigger={(ask) => (
+              <Shortcut
+                icon={Check}
+                label={t('markResolved')}
+                disabled={!isOnline || resolve.isPending}
+                onPress={ask}
+              />
+            )}
+            title={t('resolveTitle')}
+            confirmLabel={t('resolveConfirm')}
+            onConfirm={() => resolve.mutate()}
+          >
+            <Text>{t('replyReopens')}</Text>
+          </ConfirmedAction>
+        )}
+      </ChatActions>
+      {!isSettled(ticket) && <ErrorCallout error={resolve.error} />}
+      {ticket.urgency === 'Urgent' && <DangerBar number={charity?.emergencyNumber} />}
+    </>
+  );
+}
 
 export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   const { id } = route.params;
   const t = useT();
   const isOnline = useOnline();
   const charity = useCharity();
-  const thread = useThread(id);
-  const form = useForm({ resolver: zodResolver(replyInput), defaultValues: { body: '' } });
-  const { isDirty } = form.formState;
-  const { subscribe, setValue } = form;
-  useEffect(() => {
-    setValue('body', unsentReply(id), { shouldDirty: true });
-    return subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        noteUse();
-        keepUnsentReply(id, values.body);
-      },
-    });
-  }, [id, subscribe, setValue]);
-  const reply = useReply(id, thread.data?.messages, (sent) => {
-    // On a slow connection she may have typed on; that part is not yet sent.
-    const typed = form.getValues('body').trimStart();
-    const unsent = typed.startsWith(sent) ? typed.slice(sent.length).trim() : typed;
-    keepUnsentReply(id, unsent);
-    form.reset({ body: unsent }, { keepDefaultValues: true });
-  });
-  const send = submitWith(form, reply);
-
-  const scroll = useRef<ScrollView>(null);
-  const replies = thread.data?.messages.length;
-  useEffect(() => {
-    if (replies) requestAnimationFrame(() => scroll.current?.scrollToEnd());
-  }, [replies]);
-
+  const [seenIds, setSeenIds] = useState<string[]>([]);
+  const thread = useThread(id, seenIds);
+  const hasTyped = useUnsentReply(id) !== '';
+  const chat = useRef<ChatControl>(null);
   const ticket = thread.data?.ticket ?? listedTicket(id);
-  const composer = (
-    <>
-      <ErrorCallout error={reply.error} />
-      <Field
-        control={form.control}
-        name="body"
-        kind="reply"
-        label={t('yourReply')}
-        hint={isOnline ? undefined : t('needsConnection')}
-        action={
-          <Button
-            icon={Send}
-            label={t('send')}
-            disabled={!isOnline}
-            busy={reply.isPending}
-            onPress={send}
-          />
-        }
-      />
-    </>
-  );
+  const hasHeader =
+    ticket &&
+    (!isSettled(ticket) || ticket.urgency === 'Urgent' || Boolean(charity?.helplines?.length));
   return (
-    <Screen
+    <ScreenFrame
       hasBack
-      title={ticket?.subject ?? t('ticket')}
-      scrollRef={scroll}
-      onRefresh={thread.refetch}
-      pinned={ticket?.urgency === 'Urgent' && <DangerCallout number={charity?.emergencyNumber} />}
-      footer={ticket && (ticket.status !== 'Closed' || isDirty) && composer}
+      besideBack={ticket && <TicketStatusChip status={ticket.status} />}
+      pinned={hasHeader && <Header ticket={ticket} />}
+      hasSlimFooter
+      footer={
+        ticket &&
+        (ticket.status !== 'Closed' || hasTyped) && (
+          <Reply id={id} messages={thread.data?.messages} onSend={() => chat.current?.showEnd()} />
+        )
+      }
     >
-      {ticket && (
-        <Row wrap gap="xs">
-          <TicketChips ticket={ticket} />
-        </Row>
-      )}
-      {!thread.data && !isOnline ? (
-        <EmptyState icon={Lock} text={t('threadNotSaved')} />
+      <HiddenTitle>{t('ticket')}</HiddenTitle>
+      {thread.data ? (
+        <Messages
+          thread={thread.data}
+          error={thread.error}
+          seenIds={seenIds}
+          onSeen={(seen) => setSeenIds((ids) => (ids.includes(seen) ? ids : [...ids, seen]))}
+          onRefresh={thread.refetch}
+          chat={chat}
+        />
       ) : (
-        <Loaded remote={thread}>{(data) => <Messages {...data} />}</Loaded>
+        <ChatBlank>
+          {isOnline ? (
+            <Loaded remote={thread} />
+          ) : (
+            <EmptyState icon={Lock} text={t('threadNotSaved')} />
+          )}
+          <Outbox id={id} />
+        </ChatBlank>
       )}
-      <LeaveGuard when={isDirty} onLeave={() => keepUnsentReply(id, '')} />
-    </Screen>
+    </ScreenFrame>
   );
 }

@@ -1,16 +1,19 @@
-import { type ReactElement, use } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Clock } from '@/constants/icons';
+import { Clock, Phone } from '@/constants/icons';
 import { HELPLINE_ICONS } from '@/constants/support';
 import { COLORS, RADIUS, SIZE, SPACE, TONES } from '@/constants/theme';
 import { openOutside } from '@/device/platform';
 import { useLanguage, useT } from '@/i18n/translate';
 import { type Helpline, helplineLink, textIn } from '@contract/charity';
 
+import { Button } from '../basics/button';
+import { Dialog } from '../basics/dialog';
 import { BriefFact } from '../basics/fact';
 import { Glyph } from '../basics/glyph';
-import { Column } from '../basics/layout';
+import { Column, Row } from '../basics/layout';
+import { Shortcut } from '../basics/shortcut';
 import { Text } from '../basics/text';
 import { Touchable } from '../basics/touchable';
 import { CurrentCharity } from '../frames/current-charity';
@@ -59,6 +62,41 @@ export function Helplines(): ReactElement | null {
   );
 }
 
+/** Opens every number. It draws nothing if the charity has no lines of its own. */
+export function HelplinesButton({ label }: { label: string }): ReactElement | null {
+  const t = useT();
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  if (!use(CurrentCharity)?.helplines?.length) return null;
+  return (
+    <>
+      <Shortcut icon={Phone} label={label} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Dialog
+          title={t('numbersToCall')}
+          onClose={close}
+          buttons={<Button look="outline" label={t('close')} onPress={close} />}
+        >
+          <Helplines />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+/** The emergency number, with the other lines one tap away. */
+export function BriefHelplines(): ReactElement {
+  const t = useT();
+  const charity = use(CurrentCharity);
+  if (!charity?.helplines?.length) return <Helplines />;
+  return (
+    <Row wrap gap="xs" style={styles.brief}>
+      <HelplineRow name={t('emergency')} number={charity.emergencyNumber} kind="call" isEmergency />
+      <HelplinesButton label={t('moreNumbers')} />
+    </Row>
+  );
+}
+
 export function ReplyHours(): ReactElement | null {
   const language = useLanguage();
   const hours = use(CurrentCharity)?.replyHours;
@@ -66,7 +104,10 @@ export function ReplyHours(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  brief: { alignItems: 'stretch' },
   row: {
+    flexGrow: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
