@@ -5,6 +5,8 @@ const { findChromium, findHeadlessShell } = require('./scripts/browser');
 // The headless shell refuses notifications, so these need the whole browser.
 const WITH_NOTIFICATIONS = ['screens.spec.ts', 'updates.spec.ts'];
 
+const FAKE_MICROPHONE = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+
 module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -26,12 +28,17 @@ module.exports = defineConfig({
     {
       name: 'chromium',
       testMatch: WITH_NOTIFICATIONS,
-      use: { launchOptions: { executablePath: findChromium() } },
+      use: { launchOptions: { executablePath: findChromium(), args: FAKE_MICROPHONE } },
     },
     {
       name: 'shell',
       testIgnore: WITH_NOTIFICATIONS,
-      use: { launchOptions: { executablePath: findHeadlessShell() ?? findChromium() } },
+      use: {
+        launchOptions: {
+          executablePath: findHeadlessShell() ?? findChromium(),
+          args: FAKE_MICROPHONE,
+        },
+      },
     },
   ],
 });

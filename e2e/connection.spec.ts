@@ -182,6 +182,7 @@ test('offline, every action that writes is disabled and says why', async ({
   ];
   for (const [path, action] of actions) {
     await phone.open(path);
+    if (action === 'Send') await phone.fill({ 'Your reply': 'Hello' });
     await expect(phone.button(action)).toBeEnabled();
     await page.context().setOffline(true);
     await expect(phone.button(action)).toBeDisabled();

@@ -6,6 +6,7 @@ import { startCharity } from '../server/testing/command';
 import { startInbox } from '../server/testing/inbox';
 import { removeFolders } from '../server/testing/machine';
 import { startPushService } from '../server/testing/push-service';
+import { TEXTS } from '../src/testing/texts';
 
 export { expect };
 
@@ -63,6 +64,14 @@ export function phoneOn(page, url) {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), self.tap(choose)]);
       await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
       await expect(page.getByRole('dialog')).toHaveCount(0);
+    },
+    tick: (name) => page.getByRole('checkbox', { name, exact: true }).click(),
+    /** Records for a second, and leaves the note unsent. */
+    async record(t = TEXTS.en) {
+      await self.tap(t.recordVoice);
+      await expect(page.getByText(new RegExp(`${t.recording} 0:0[1-9]`))).toBeVisible();
+      await self.tap(t.stop);
+      await expect(self.button(t.listen).last()).toBeVisible();
     },
     async writeTicket(subject = 'My salary is late') {
       await self.choose('Employment');

@@ -101,7 +101,7 @@ test('without all that they lack, she books, and sends a ticket with a photo', a
   await phone.addPhoto(await smallPhoto());
   await phone.tap('Send');
   await phone.tap('Show photo');
-  await expect(phone.button(TEXTS.en.enlargePhoto)).toBeVisible();
+  await expect(phone.button(TEXTS.en.openPhoto)).toBeVisible();
   const rules = await page.evaluate(() => window.rules.join(''));
   expect(except(tooNewInStyle(rules), ORNAMENTS)).toEqual([]);
   // Chromium writes an element's top, right, bottom and left as inset.
@@ -199,5 +199,5 @@ test('a page that was killed behind the camera says that the photo was not sent'
   await phone.tap('Add a photo');
   await Promise.all([page.waitForEvent('filechooser'), phone.tap('Take a photo')]);
   await page.reload();
-  await expect(phone.text(TEXTS.en.photoLost)).toBeInViewport();
+  await expect(page.getByText('The app closed before it sent 1 photo')).toBeInViewport();
 });

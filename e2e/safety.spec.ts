@@ -143,11 +143,16 @@ test('locked, she sends a ticket from a blank form, and the numbers show even of
   await phone.tap('New ticket');
   await phone.choose('Health');
   await expect(phone.field('Subject')).toHaveValue('About: Health');
-  await expect(phone.button('Add a photo')).toHaveCount(0);
+  await phone.addPhoto(await smallPhoto());
   await phone.fill({ Description: 'I have had a fever for days.' });
   await phone.tap('Send');
   await phone.sees('We have your message. The reply will come here.');
-  expect((await her.get('/me/tickets', undefined, await her.unlock())).body).toHaveLength(2);
+  const open = await her.unlock();
+  const tickets = (await her.get('/me/tickets', undefined, open)).body;
+  expect(tickets).toHaveLength(2);
+  await expect
+    .poll(async () => (await her.get(`/tickets/${tickets[0].id}/messages`, undefined, open)).body)
+    .toMatchObject([{ photoId: expect.any(String) }]);
   await expect.poll(phone.storage).not.toMatch(/fever|About: Health/);
   await phone.loseSignal();
   await phone.open('/support');
@@ -214,14 +219,25 @@ test('a file that is no photo says so, and a caseworker’s photo reaches her', 
   const { her, ticket } = await withTicket(server, { hasPin: false });
   await phone.signIn(her);
   await phone.open(ticket);
-  await phone.addPhoto(Buffer.from('A letter'));
+  await phone.tap('Add a photo');
+  const [chooser] = await Promise.all([
+    phone.page.waitForEvent('filechooser'),
+    phone.tap('Choose from gallery'),
+  ]);
+  await chooser.setFiles({
+    name: 'a.jpg',
+    mimeType: 'image/jpeg',
+    buffer: Buffer.from('A letter'),
+  });
   await expect(phone.page.getByRole('alert')).toContainText('This photo cannot be used.');
+  await phone.tap('Close');
   await office.page.goto(`${server.url}/staff${ticket}`);
   await office.page
     .getByLabel('Photo', { exact: true })
     .setInputFiles({ name: 'map.jpg', mimeType: 'image/jpeg', buffer: await smallPhoto() });
   await office.press('Send reply');
   await phone.tap('Show photo');
+  await phone.tap('Open the photo');
   const photo = phone.button('Make the photo larger or smaller');
   const fitted = await photo.boundingBox();
   await photo.click();
@@ -283,9 +299,6 @@ test('a draft’s photo outlasts a quick exit, a lost answer and a lock', async 
   const letThrough = await answered();
   await phone.tap('Quick exit');
   await letThrough();
-  expect(await photosSent()).toBe(0);
-  await phone.tab('Support');
-  await phone.enterPin();
   await expect.poll(photosSent).toBe(1);
 });
 

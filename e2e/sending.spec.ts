@@ -172,7 +172,7 @@ test.describe('at 320 by 568', () => {
       phone.text('Last'),
       phone.button('Call 999'),
       phone.text(TEXTS.en.dangerNotice),
-      phone.button('Send'),
+      phone.field('Your reply'),
     ])
       await isWhole(part);
   });
