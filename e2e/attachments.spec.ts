@@ -184,10 +184,7 @@ test('a voice note plays only when she asks, after a reminder, and leaving stops
   await listen();
   await exitAndReturn();
   await listen();
-  await page.evaluate(() => {
-    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
-    document.dispatchEvent(new Event('visibilitychange'));
-  });
+  await phone.setHidden(true);
   expect(await sound()).toEqual({ playing: 0, recording: 0 });
 });
 
@@ -208,6 +205,52 @@ test('a recording ends at two minutes, and one that she discards is gone', async
   await page.clock.fastForward(2 * MINUTE);
   await phone.sees('Voice note · 2:00');
   expect(await sound()).toEqual({ playing: 0, recording: 0 });
+});
+
+test('a double tap discards one note, and one whose answer or session is lost arrives once', async ({
+  phone,
+  server,
+  page,
+}) => {
+  const { her, ticket, sent } = await inThread(phone, server);
+  for (let notes = 0; notes < 3; notes++) await phone.record();
+  await expect(phone.button('Listen')).toHaveCount(3);
+  await phone.button('Discard').last().dblclick({ delay: 50 });
+  await phone.loseAnswerTo('/voice');
+  await expect(phone.button('Listen')).toHaveCount(2);
+  await phone.button('Send').first().click();
+  await expect(phone.button('Try again')).toBeVisible();
+  await phone.regainSignal();
+  await phone.tap('Try again');
+  await expect(phone.text(en.notSent)).toHaveCount(1);
+  await expect(phone.text(en.sending)).toHaveCount(0);
+  expect(await sent()).toHaveLength(1);
+
+  const letOneThrough = await holdUploads(page);
+  await phone.tap('Send');
+  server.expireSessions();
+  await letOneThrough();
+  await phone.enterAs(her);
+  await phone.tap('Try again');
+  await letOneThrough();
+  await expect(page.getByText(/Not sent yet|Sending/)).toHaveCount(0);
+  await phone.open(ticket);
+  await expect(phone.button('Listen')).toHaveCount(2);
+});
+
+test('Support locks if she leaves while the browser asks about the microphone', async ({
+  phone,
+  server,
+  page,
+}) => {
+  await inThread(phone, server, { hasPin: true });
+  await page.evaluate(() => {
+    MediaDevices.prototype.getUserMedia = () => new Promise(() => undefined);
+  });
+  await phone.tap('Record a voice note');
+  await phone.setHidden(true);
+  await phone.setHidden(false);
+  await phone.sees('Enter your PIN');
 });
 
 test('a refused microphone says what to do, and so does a note that cannot be played', async ({

@@ -118,6 +118,14 @@ export function phoneOn(page, url) {
       };
       return page.route('**/api/me/places*', (route) => route.fulfill({ json }), { times: 1 });
     },
+    /** As when she changes to another app, and comes back. */
+    setHidden: (isHidden) =>
+      page.evaluate((hidden) => {
+        const visibilityState = hidden ? 'hidden' : 'visible';
+        for (const [name, value] of Object.entries({ hidden, visibilityState }))
+          Object.defineProperty(document, name, { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+      }, isHidden),
     words: () => page.getByRole('main').innerText(),
     storage: () => page.evaluate(() => JSON.stringify({ ...localStorage })),
   };

@@ -1,5 +1,7 @@
 import { MINUTE, PIN, TICKET } from '../server/testing/client';
 import { CAMERA, phonePhoto, smallPhoto } from '../server/testing/photos';
+import { sampleRecording } from '../server/testing/recordings';
+import { TEXTS } from '../src/testing/texts';
 import { expect, phoneOn, test } from './fixtures';
 
 const LOCKED = 'Enter your PIN';
@@ -12,14 +14,6 @@ async function withTicket(server, { hasPin = true } = {}) {
   if (hasPin) await her.put('/me/pin', { pin: PIN });
   return { her, ticket };
 }
-
-const setHidden = (page, isHidden) =>
-  page.evaluate((hidden) => {
-    const visibilityState = hidden ? 'hidden' : 'visible';
-    for (const [name, value] of Object.entries({ hidden, visibilityState }))
-      Object.defineProperty(document, name, { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
-  }, isHidden);
 
 test('locked, the app reads the same with unread replies as with no ticket', async ({
   phone,
@@ -56,6 +50,42 @@ test('locked, the app reads the same with unread replies as with no ticket', asy
   expect(await phone.storage()).not.toMatch(WORDS);
   expect(await phone.storage()).not.toContain(ticket.split('/')[2]);
 });
+
+for (const hasPin of [true, false])
+  test(`${hasPin ? 'behind a PIN, no problem,' : 'with no PIN, no'} phrase or voice note is saved or shown outside Support`, async ({
+    phone,
+    server,
+    page,
+  }) => {
+    const her = await server.worker();
+    const { id } = (await her.post('/me/tickets', { problems: ['LockedIn'], safe: 'No' })).body;
+    const ticket = `/tickets/${id}`;
+    await her.post(`${ticket}/voice`, sampleRecording(), { 'content-type': 'audio/wav' });
+    await her.post(`${ticket}/messages`, { phrase: 'ItIsWorse' });
+    await server.staff.must(`${ticket}/reply`, { phrase: 'WhoHasPassport' });
+    if (hasPin) await her.put('/me/pin', { pin: PIN });
+    const everything = /locked in|worse|passport|Voice note|data:audio/i;
+    const drawn = () => page.locator('#root').innerHTML();
+    await phone.signIn(her, { hasPin });
+    for (const path of ['/home', '/updates', ...(hasPin ? ['/support', ticket] : [])]) {
+      await page.goto(server.url + path, { waitUntil: 'networkidle' });
+      expect(await drawn(), path).not.toMatch(everything);
+    }
+
+    if (hasPin) await phone.enterPin();
+    else await phone.open(ticket);
+    await phone.choose(TEXTS.en.phrases.EmployerHasIt);
+    await phone.tap('Listen');
+    await page.getByRole('dialog').getByRole('button', { name: 'Listen' }).click();
+    await phone.record();
+    expect(await phone.storage()).not.toMatch(/worse|passport|EmployerHasIt|voiceId|[\w+/]{200}/i);
+    if (!hasPin) return;
+    expect(await phone.storage()).not.toMatch(/locked ?in/i);
+    await phone.setHidden(true);
+    await phone.setHidden(false);
+    await phone.sees(LOCKED);
+    expect(await drawn()).not.toMatch(everything);
+  });
 
 for (const where of ['this', 'another'])
   test(`a PIN that is set on ${where} phone takes the saved tickets off this one`, async ({
@@ -98,9 +128,9 @@ test('Support locks when she leaves and when she is idle, and keeps a half-typed
     await expect(phone.field('Your reply')).toHaveValue('She took my pass');
     await phone.sees('We can help');
   }
-  await setHidden(page, true);
+  await phone.setHidden(true);
   await expect(page.locator('body')).toHaveCSS('opacity', '0');
-  await setHidden(page, false);
+  await phone.setHidden(false);
   await expectLockThenReply();
   await page.clock.fastForward(4 * MINUTE);
   await phone.sees('We can help');

@@ -54,7 +54,6 @@ for (const language of ['en', 'my', 'ta']) {
       while (getComputedStyle(part).overflowY !== 'auto') part = part.parentElement;
       return part.clientHeight;
     });
-    console.log(language, height);
     expect(height).toBeGreaterThanOrEqual(568 / 2);
   });
 

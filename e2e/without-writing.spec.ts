@@ -11,7 +11,7 @@ async function inThread(phone, server, phrase) {
   await phone.signIn(her);
   await phone.open(ticket);
   const said = async () =>
-    (await her.get(`${ticket}/messages`, { markRead: false })).body
+    (await her.get(`${ticket}/messages?markRead=false`)).body
       .filter(({ author }) => author === 'User')
       .map((message) => message.phrase);
   return { her, ticket, said };
@@ -127,7 +127,7 @@ test('after one visit the pictures open with no server, and make a draft that Ho
   await phone.tap(my.unsentReminder);
   await phone.sees(my.problems.LockedIn);
   await phone.tap(my.finish);
-  await expect(page.getByRole('checkbox', { name: my.phrases.Night })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: my.phrases.Night, exact: true })).toBeChecked();
   await phone.tap(my.back);
   await expect(page.getByRole('checkbox', { name: my.problems.LockedIn })).toBeChecked();
 });
@@ -187,6 +187,76 @@ test('a wrong tap is mended, and an answer is ticked only once staff have it', a
   expect(await said()).toEqual(['Yes', 'No', 'NeedHelpNow']);
   // The question, and over each of her two answers.
   await expect(phone.text(en.phrases.MayWeCall)).toHaveCount(3);
+});
+
+test('on a slow line her last tap stands, and an answer that she has changed is not tried again', async ({
+  phone,
+  server,
+  page,
+}) => {
+  const { said } = await inThread(phone, server, 'MayWeCall');
+  const [yes, no] = ['Yes', 'No'].map((name) => answerTo(page, en.phrases.MayWeCall, name));
+  const letThrough = await phone.delayAnswerFrom('tickets/*/messages');
+  for (const answer of [no, yes, no]) await answer.click();
+  await (
+    await letThrough()
+  )();
+  await expect.poll(said).toEqual(['No', 'Yes', 'No']);
+  await expect(phone.text(en.sending)).toHaveCount(0);
+
+  const held = [];
+  await page.route('**/messages', (route) => void held.push(route), { times: 1 });
+  for (const answer of [yes, no]) await answer.click();
+  await expect.poll(() => held).toHaveLength(1);
+  await held[0].abort();
+  await expect.poll(said).toEqual(['No', 'Yes', 'No', 'No']);
+  await expect(page.getByText(/Not sent yet|Sending/)).toHaveCount(0);
+  await expect(no).toBeChecked();
+});
+
+test('a double tap at each step makes one ticket, and leaving while it is sent loses nothing', async ({
+  phone,
+  server,
+  page,
+}) => {
+  const her = await server.worker();
+  await phone.signIn(her);
+  await phone.tab('Support');
+  await phone.button(en.tellWithPictures).dblclick();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
+  await phone.tick('I am sick');
+  await phone.button('Continue').dblclick();
+  await phone.record();
+  expect((await her.get('/me/tickets')).body).toEqual([]);
+  const letThrough = await phone.delayAnswerFrom('me/tickets');
+  await phone.button('Send').dblclick();
+  const answer = await letThrough();
+  await phone.tap('Back');
+  await answer();
+  await expect(phone.card('I am sick')).toContainText('Open');
+  await expect(phone.text(en.notSent)).toHaveCount(0);
+  const { body: tickets } = await her.get('/me/tickets');
+  expect(tickets).toHaveLength(1);
+  expect((await her.get(`/tickets/${tickets[0].id}/messages`)).body).toMatchObject([
+    { voiceId: expect.any(String) },
+  ]);
+});
+
+test('pictures and a voice note outlast the end of her session', async ({ phone, server }) => {
+  const her = await server.worker();
+  await phone.signIn(her);
+  await phone.open('/support/pictures');
+  await phone.tick('I am sick');
+  await phone.tap('Continue');
+  await phone.record();
+  server.expireSessions();
+  await phone.tap('Send');
+  await phone.enterAs(her);
+  await expect(phone.button('Listen')).toBeVisible();
+  await phone.tap('Send');
+  await phone.sees(en.ticketReceived);
+  await expect(phone.page.getByText(/Not sent yet|Sending/)).toHaveCount(0);
+  await expect(phone.button('Listen')).toBeVisible();
 });
 
 test('a thread opens at its first unread reply, and only what has been in view is read', async ({

@@ -84,6 +84,19 @@ async function post(ticketId: string, item: Unsent): Promise<TicketMessage> {
   }
 }
 
+/** Of the phrases that wait: her last answer to a question or, with no question, the last of the rest. */
+function lastPhrase(ticketId: string, { questionId }: PhraseReply): Unsent | undefined {
+  return itemsOf(ticketId).findLast(
+    (item) => item.kind === 'phrase' && item.questionId === questionId,
+  );
+}
+
+/** An answer that she has since changed must not be tried again, or it would stand as her last word. */
+function isReplaced(ticketId: string, item: Unsent): boolean {
+  if (item.kind !== 'phrase' || !item.questionId) return false;
+  return (lastPhrase(ticketId, item) ?? item).requestKey !== item.requestKey;
+}
+
 /** It goes on after she has left the screen, and behind the lock. Sent again, it is stored once. */
 export function send(ticketId: string, item: Unsent, token = getLock().token): void {
   const key = keptKey('outbox', ticketId);
@@ -95,7 +108,8 @@ export function send(ticketId: string, item: Unsent, token = getLock().token): v
       discard(ticketId, item);
       void queryClient.invalidateQueries({ queryKey: ownKey('thread', ticketId) });
     } catch (error) {
-      put(key, { ...item, isSending: false, error: toApiError(error) });
+      if (isReplaced(ticketId, item)) discard(ticketId, item);
+      else put(key, { ...item, isSending: false, error: toApiError(error) });
     } finally {
       if (--underWay === 0) pass = undefined;
     }
@@ -108,12 +122,10 @@ export function send(ticketId: string, item: Unsent, token = getLock().token): v
 }
 
 export function sendPhrase(ticketId: string, reply: PhraseReply): void {
-  for (const item of itemsOf(ticketId)) {
-    if (item.kind !== 'phrase' || item.questionId !== reply.questionId) continue;
-    if (item.phrase === reply.phrase) return item.isSending ? undefined : send(ticketId, item);
-    // An answer that failed must not be tried again after the one that replaces it.
-    if (item.questionId && item.error) discard(ticketId, item);
-  }
+  const last = lastPhrase(ticketId, reply);
+  if (last?.kind === 'phrase' && last.phrase === reply.phrase)
+    return last.isSending ? undefined : send(ticketId, last);
+  if (reply.questionId && last?.error) discard(ticketId, last);
   send(ticketId, { ...reply, kind: 'phrase', requestKey: newRequestKey() });
 }
 

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { VOICE_TICK_MS } from '@/constants/timing';
+import { ASKING_LEAVES_APP } from '@/device/platform';
 import { startRecording } from '@/device/voice';
 import { useSoundTurn } from '@/session/sound';
 import { withoutLocking } from '@/session/support-lock';
@@ -28,7 +29,8 @@ export function useRecorder(id: string, count: number): Recorder {
     if (count >= MAX_ATTACHMENTS.voice) return setProblem('errorTOO_MANY_VOICE_NOTES');
     setProblem(undefined);
     const signal = turn.take();
-    const recording = await withoutLocking(startRecording).catch(() => undefined);
+    const starting = ASKING_LEAVES_APP ? withoutLocking(startRecording) : startRecording();
+    const recording = await starting.catch(() => undefined);
     if (!recording) return setProblem('microphoneRefused');
     // She left, or tapped again, while the phone was asking.
     if (signal.aborted) return void recording.stop().catch(() => undefined);

@@ -83,3 +83,6 @@ export function shapeOf(ratio: number): Pick<ViewStyle, 'aspectRatio' | 'padding
 
 /** Whether a text input of several lines follows the height of its text. */
 export const INPUT_GROWS_BY_ITSELF: boolean = true;
+
+/** Whether asking for a permission may put the app in the background. */
+export const ASKING_LEAVES_APP: boolean = true;

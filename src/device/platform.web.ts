@@ -89,3 +89,5 @@ export function shapeOf(ratio: number): Pick<ViewStyle, 'aspectRatio' | 'padding
 }
 
 export const INPUT_GROWS_BY_ITSELF = false;
+
+export const ASKING_LEAVES_APP = false;

@@ -14,6 +14,8 @@ export interface Format {
   parts(instant: Instant): { weekday: string; day: number; month: string; year: number };
   day(instant: Instant): string;
   dayAndTime(instant: Instant): string;
+  /** As a chat has it: with the day, unless that is today. */
+  stamp(instant: Instant): string;
   hours(span: TimeSpan): string;
   span(span: TimeSpan): string;
   date(date: PlainDate): string;
@@ -69,6 +71,7 @@ export function formatter(language: Language, now: Instant): Format {
     parts,
     day,
     dayAndTime,
+    stamp: (instant) => (day(instant) === day(now) ? time(instant) : dayAndTime(instant)),
     hours,
     span: (span) => `${day(span.startAt)}, ${hours(span)}`,
     date: (date) => {

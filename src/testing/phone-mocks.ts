@@ -100,6 +100,19 @@ jest.mock('expo-file-system', () => {
   return {
     cache,
     Paths: { cache: '' },
+    File: function File(...parts) {
+      const uri = parts.join('');
+      return {
+        uri,
+        get exists() {
+          return cache.has(uri);
+        },
+        create: () => void cache.set(uri, Buffer.alloc(0)),
+        write: (text, { encoding }) => void cache.set(uri, Buffer.from(text, encoding)),
+        base64: async () => cache.get(uri).toString('base64'),
+        delete: () => void cache.delete(uri),
+      };
+    },
     Directory: function Directory(_parent, name) {
       const files = [...cache.keys()].filter((uri) => uri.startsWith(`${name}/`));
       return { exists: files.length > 0, delete: () => files.forEach((uri) => cache.delete(uri)) };
@@ -121,4 +134,35 @@ jest.mock('expo-image-manipulator', () => {
     return context;
   };
   return { ImageManipulator: { manipulate }, SaveFormat: {} };
+});
+jest.mock('expo-audio', () => {
+  const { cache } = require('expo-file-system');
+  const { Platform } = require('react-native');
+  const { sampleRecording } = require('../../server/testing/recordings');
+  // `sound` is what a test looks at: the recorder's options, and what is playing.
+  const sound = { recording: undefined, playing: undefined };
+  class AudioRecorder {
+    uri = `${Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'}/recording.m4a`;
+    constructor(options) {
+      this.record = () => void (sound.recording = options);
+    }
+    prepareToRecordAsync = async () => void cache.set(this.uri, sampleRecording());
+    stop = async () => void (sound.recording = undefined);
+    release() {}
+  }
+  return {
+    sound,
+    AudioModule: { AudioRecorder },
+    AudioQuality: {},
+    IOSOutputFormat: { MPEG4AAC: 'aac ' },
+    requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
+    setAudioModeAsync: async () => undefined,
+    createAudioPlayer: ({ uri }) => ({
+      addListener: () => ({ remove() {} }),
+      play: () => void (sound.playing = uri),
+      pause: () => void (sound.playing = undefined),
+      remove() {},
+      release() {},
+    }),
+  };
 });

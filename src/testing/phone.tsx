@@ -15,7 +15,8 @@ configure({ asyncUtilTimeout: 20_000 });
 export const user = userEvent.setup();
 
 export async function tap(name, role = 'button') {
-  const target = await screen.findByRole(role, { name });
+  // An open dialog's button comes after the one that opened it.
+  const target = (await screen.findAllByRole(role, { name })).at(-1);
   // A dialog takes no taps at first.
   await waitFor(() => {
     for (let part = target; part; part = part.parent)

@@ -11,7 +11,7 @@ import {
 } from 'react';
 import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
 
-import { ChevronDown } from '@/constants/icons';
+import { ChevronDown, ChevronUp } from '@/constants/icons';
 import { CHAT_SLACK } from '@/constants/support';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { SCROLL_TICK_MS } from '@/constants/timing';
@@ -79,7 +79,7 @@ export function ChatScroll({ unseenIds, onSeen, onRefresh, ref, children }: Prop
   const isAtEnd = useRef(true);
   const knownIds = useRef(new Set<string>());
   const heights = useRef({ frame: 0, content: 0 });
-  const [outOfView, setOutOfView] = useState<string[]>([]);
+  const [outOfView, setOutOfView] = useState<Record<string, 'above' | 'below'>>({});
 
   function look(): void {
     if (!isInView || unseenIds.length === 0) return;
@@ -87,8 +87,10 @@ export function ChatScroll({ unseenIds, onSeen, onRefresh, ref, children }: Prop
       for (const id of unseenIds) {
         views.get(id)?.measureInWindow((_left, y, _itsWidth, itsHeight) => {
           const end = y + itsHeight;
-          if (end > top + SIZE.touch && end <= top + height + CHAT_SLACK) onSeen(id);
-          else setOutOfView((ids) => (ids.includes(id) ? ids : [...ids, id]));
+          const isAbove = end <= top + SIZE.touch;
+          if (!isAbove && end <= top + height + CHAT_SLACK) return onSeen(id);
+          const side = isAbove ? 'above' : 'below';
+          setOutOfView((sides) => (sides[id] === side ? sides : { ...sides, [id]: side }));
         });
       }
     });
@@ -133,7 +135,9 @@ export function ChatScroll({ unseenIds, onSeen, onRefresh, ref, children }: Prop
     if (unseenIds.every((id) => knownIds.current.has(id)) || !isAtEnd.current) look();
   });
 
-  const waiting = unseenIds.filter((id) => outOfView.includes(id));
+  const waiting = unseenIds.filter((id) => outOfView[id]);
+  const [next = ''] = waiting;
+  const isAbove = outOfView[next] === 'above';
   return (
     <View ref={frame} collapsable={false} style={scrolling.style}>
       <ScrollView
@@ -150,16 +154,16 @@ export function ChatScroll({ unseenIds, onSeen, onRefresh, ref, children }: Prop
           <ItemViews value={views}>{children}</ItemViews>
         </Column>
       </ScrollView>
-      {waiting[0] && (
+      {next !== '' && (
         <Touchable
           aria-label={t('unread', { count: waiting.length })}
-          onPress={() => show(waiting[0] ?? '')}
-          style={styles.more}
+          onPress={() => show(next)}
+          style={[styles.more, isAbove ? styles.above : styles.below]}
         >
           <Text type="tab" color={COLORS.onAccent}>
             {String(waiting.length)}
           </Text>
-          <Glyph icon={ChevronDown} color={COLORS.onAccent} />
+          <Glyph icon={isAbove ? ChevronUp : ChevronDown} color={COLORS.onAccent} />
         </Touchable>
       )}
     </View>
@@ -174,10 +178,11 @@ const styles = StyleSheet.create({
   more: {
     position: 'absolute',
     right: SPACE.xs,
-    bottom: SPACE.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.round,
     backgroundColor: COLORS.accent,
   },
+  above: { top: SPACE.sm },
+  below: { bottom: SPACE.sm },
 });

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PRIVATE_TYPING } from '@/constants/app';
 import { Mic, Send } from '@/constants/icons';
@@ -10,6 +10,7 @@ import { useT } from '@/i18n/translate';
 
 import { IconButton } from '../basics/icon-button';
 import { Row } from '../basics/layout';
+import { TapGuard } from '../basics/tap-guard';
 import { Text } from '../basics/text';
 import { Input } from '../forms/input';
 
@@ -20,15 +21,13 @@ interface Props {
   onChange(text: string): void;
   onSend(): void;
   onRecord(): void;
-  mayRecord: boolean;
   phraseButton: ReactNode;
   photoButton: ReactNode;
 }
 
 /** One row, as in any chat: once she types, Send takes the microphone's place. */
 export function Composer(props: Props): ReactElement {
-  const { text, problem, isSending, onChange, onSend, onRecord, mayRecord } = props;
-  const { phraseButton, photoButton } = props;
+  const { text, problem, isSending, onChange, onSend, onRecord, phraseButton, photoButton } = props;
   const t = useT();
   const isOnline = useOnline();
   const [textHeight, setTextHeight] = useState<number>();
@@ -73,9 +72,9 @@ export function Composer(props: Props): ReactElement {
             onPress={onSend}
           />
         ) : (
-          <View style={{ pointerEvents: mayRecord ? 'auto' : 'none' }}>
+          <TapGuard>
             <IconButton look="main" icon={Mic} label={t('recordVoice')} onPress={onRecord} />
-          </View>
+          </TapGuard>
         )}
       </Row>
     </>

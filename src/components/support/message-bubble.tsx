@@ -70,10 +70,7 @@ export function MessageBubble(props: Props): ReactElement {
       {body ? <Text selectable>{body}</Text> : null}
       {children}
       {sentAt ? (
-        <Stamp
-          text={`${writer} · ${format.dayAndTime(sentAt)}`}
-          icon={isHers ? Check : undefined}
-        />
+        <Stamp text={`${writer} · ${format.stamp(sentAt)}`} icon={isHers ? Check : undefined} />
       ) : isSending ? (
         <Stamp text={t('sending')} icon={Clock} />
       ) : (

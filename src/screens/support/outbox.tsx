@@ -6,6 +6,7 @@ import { Button } from '@/components/basics/button';
 import { ErrorCallout } from '@/components/basics/callout';
 import { IconButton } from '@/components/basics/icon-button';
 import { Row } from '@/components/basics/layout';
+import { TapGuard } from '@/components/basics/tap-guard';
 import { Text } from '@/components/basics/text';
 import { MessageBubble } from '@/components/support/message-bubble';
 import { TicketPhoto } from '@/components/support/photo-bubble';
@@ -65,7 +66,10 @@ export function Outbox(props: Props): ReactElement {
   return (
     <>
       {items.map((item) => (
-        <UnsentBubble key={item.requestKey} {...props} item={item} />
+        // When one goes, the next one's Discard takes its place.
+        <TapGuard key={item.requestKey} restartOn={items.length}>
+          <UnsentBubble {...props} item={item} />
+        </TapGuard>
       ))}
       {(props.isDraft ? items.length > 0 : isUploading) && (
         <Text type="small" color={COLORS.quiet}>

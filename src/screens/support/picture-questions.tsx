@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { useCharity } from '@/api/charity';
 import type { Draft } from '@/api/drafts';
@@ -7,8 +6,8 @@ import { useOutbox } from '@/api/outbox';
 import { useRecorder } from '@/api/recording';
 import { Button, WriteButton } from '@/components/basics/button';
 import { Callout, ErrorCallout } from '@/components/basics/callout';
+import { TapGuard } from '@/components/basics/tap-guard';
 import { Heading, Text } from '@/components/basics/text';
-import { useHasPassed } from '@/components/basics/use-has-passed';
 import { Choices } from '@/components/forms/choices';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { CurrentForm } from '@/components/forms/form-status';
@@ -23,7 +22,6 @@ import { PRIVATE_TYPING } from '@/constants/app';
 import { Mic, Send } from '@/constants/icons';
 import { CONTACT_PICTURES, SAFE_PICTURES, SAFE_TIME_PICTURES } from '@/constants/support';
 import { COLORS, SIZE, SPACE } from '@/constants/theme';
-import { TAP_GUARD_MS } from '@/constants/timing';
 import { fieldText } from '@/i18n/problems';
 import { usePhraseBook, useT } from '@/i18n/translate';
 import type { Failure } from '@/types/remote';
@@ -52,8 +50,6 @@ export function PictureQuestions({ draft, onChange, write, onSend }: Props): Rea
   const [isTyping, setTyping] = useState(false);
   const { seconds } = recorder;
   const isRecording = seconds !== undefined;
-  // Send appears where Continue or Stop was, and must not take the second of a double tap.
-  const takesTaps = useHasPassed(TAP_GUARD_MS, isRecording);
 
   const checked = picturedTicketInput.safeParse({
     problems,
@@ -71,11 +67,11 @@ export function PictureQuestions({ draft, onChange, write, onSend }: Props): Rea
   const footer = isRecording ? (
     <RecorderBar {...recorder} seconds={seconds} />
   ) : (
-    <View style={{ gap: SPACE.sm, pointerEvents: takesTaps ? 'auto' : 'none' }}>
+    <TapGuard style={{ gap: SPACE.sm }}>
       {recorder.problem && <Callout tone="danger" text={t(recorder.problem)} spoken />}
       <ErrorCallout error={write.error} />
       <WriteButton icon={Send} label={t('send')} busy={write.isPending} onPress={send} />
-    </View>
+    </TapGuard>
   );
 
   return (

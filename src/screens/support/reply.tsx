@@ -4,12 +4,10 @@ import { sendPhrase, useOutbox } from '@/api/outbox';
 import { useRecorder } from '@/api/recording';
 import { keepUnsentReply, useReply, useUnsentReply } from '@/api/thread';
 import { Callout, ErrorCallout } from '@/components/basics/callout';
-import { useHasPassed } from '@/components/basics/use-has-passed';
 import { LeaveGuard } from '@/components/forms/leave-guard';
 import { Composer } from '@/components/support/composer';
 import { PhrasePicker } from '@/components/support/phrase-picker';
 import { RecorderBar } from '@/components/support/voice';
-import { TAP_GUARD_MS } from '@/constants/timing';
 import { fieldText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';
 import { noteUse } from '@/session/support-lock';
@@ -39,8 +37,6 @@ export function Reply({ id, messages, onSend }: Props): ReactElement {
   const recorder = useRecorder(id, count('voice'));
   const reply = useReply(id, messages);
   const { seconds } = recorder;
-  // The microphone appears where Send or Stop was, and must not take the second of a double tap.
-  const mayRecord = useHasPassed(TAP_GUARD_MS, text === '' && seconds === undefined);
 
   const type = (typed: string): void => {
     noteUse();
@@ -69,7 +65,6 @@ export function Reply({ id, messages, onSend }: Props): ReactElement {
         onChange={type}
         onSend={send}
         onRecord={recorder.start}
-        mayRecord={mayRecord}
         phraseButton={
           <PhrasePicker
             onSend={(phrase) => {

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { requestRecordingPermissionsAsync, sound } from 'expo-audio';
 import { cache } from 'expo-file-system';
 import {
   getPendingResultAsync,
@@ -6,14 +7,14 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 import { switcher } from 'expo-screen-capture';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 import { PIN, TICKET } from '../../../server/testing/client';
 import { smallPhoto } from '../../../server/testing/photos';
 import { signOut } from '../../api/accounts';
 import { HANDOVER_MS } from '../../constants/timing';
 import { navigator } from '../../navigation/moves';
-import { serverForPhone, signIn, start, storedText, tap, user } from '../../testing/phone';
+import { serverForPhone, signIn, start, storedText, tap } from '../../testing/phone';
 import { TEXTS } from '../../testing/texts';
 
 const server = serverForPhone();
@@ -94,6 +95,7 @@ test('Android’s questions and the camera do not lock Support, and leave no cop
   await awayAndBack();
   await putInCache();
   await finish(TAKEN);
+  await tap('Send');
   await screen.findByText('Show photo');
   expect([...cache.keys()]).toEqual([]);
   expect(await messagesOf(ticket)).toMatchObject([{ photoId: expect.any(String) }]);
@@ -150,16 +152,16 @@ test('a photo whose app was killed behind the camera waits in its ticket, until 
   const ticket = await killBehindCamera(TAKEN);
   await screen.findByText(TEXTS.en.photoRecovered);
   await tap(new RegExp(TICKET.subject));
-  await screen.findByText('Discard');
+  await screen.findByText('Not sent yet');
   expect(await messagesOf(ticket)).toEqual([]);
-  await user.press(screen.getAllByRole('button', { name: 'Send' })[0]);
+  await tap('Send');
   await screen.findByText('Show photo');
   expect(screen.queryByText(TEXTS.en.photoRecovered)).toBeNull();
 });
 
 test('one that the phone did not keep is reported', async () => {
   await killBehindCamera(null);
-  await screen.findByText(TEXTS.en.photoLost);
+  await screen.findByText(TEXTS.en.lostAtClosing.one.replace('%{count}', '1'));
 });
 
 test('the picker’s cache is emptied at a start, and at a sign-out', async () => {
@@ -169,4 +171,61 @@ test('the picker’s cache is emptied at a start, and at a sign-out', async () =
   await putInCache();
   await act(async () => signOut());
   expect([...cache.keys()]).toEqual([]);
+});
+
+async function unlockAgain() {
+  await becomes('active');
+  for (const key of [...PIN, 'Unlock']) await tap(key);
+}
+
+test('a voice note is recorded as AAC, stops when she leaves, and leaves no file', async () => {
+  const ticket = await openHerTicket();
+  const answer = held(requestRecordingPermissionsAsync);
+  await tap('Record a voice note');
+  await awayAndBack();
+  await answer({ granted: true });
+  await screen.findByText(/Recording/);
+  expect(sound.recording).toMatchObject(
+    Platform.OS === 'ios' ? { outputFormat: 'aac ' } : { audioEncoder: 'aac' },
+  );
+  await becomes('background');
+  expect(sound.recording).toBeUndefined();
+  await unlockAgain();
+  await screen.findByText('Not sent yet');
+  expect([...cache.keys()]).toEqual([]);
+  expect(await messagesOf(ticket)).toEqual([]);
+  await tap('Send');
+  await waitFor(() => expect(screen.queryByText(/Not sent yet|Sending/)).toBeNull());
+
+  await tap('Listen');
+  await screen.findByText(TEXTS.en.othersMayHear);
+  expect(sound.playing).toBeUndefined();
+  await tap('Listen');
+  await waitFor(() => expect(sound.playing).toBeDefined());
+  await tap('Quick exit');
+  expect(sound.playing).toBeUndefined();
+  expect([...cache.keys()]).toEqual([]);
+  expect(await messagesOf(ticket)).toMatchObject([{ voiceId: expect.any(String) }]);
+});
+
+test('a refused microphone is explained, with Support still open', async () => {
+  await openHerTicket();
+  const answer = held(requestRecordingPermissionsAsync);
+  await tap('Record a voice note');
+  await awayAndBack();
+  await answer({ granted: false });
+  await screen.findByText(TEXTS.en.microphoneRefused);
+});
+
+test('locked, she asks for urgent help with pictures', async () => {
+  const { her } = await openHerTicket();
+  await tap('Quick exit');
+  await act(async () => navigator.navigate('Tabs', { screen: 'Support' }));
+  await tap(TEXTS.en.tellWithPictures);
+  await tap(TEXTS.en.problems.Hurt, 'checkbox');
+  await tap('Continue');
+  await tap('Send');
+  await screen.findByText(TEXTS.en.ticketReceived);
+  const [ticket] = (await her.get('/me/tickets', undefined, await her.unlock())).body;
+  expect(ticket).toMatchObject({ problems: ['Hurt'], urgency: 'Urgent' });
 });

@@ -32,6 +32,7 @@ export function Messages({ thread, error, seenIds, onSeen, onRefresh, chat }: Pr
   const { id, status } = ticket;
   const t = useT();
   const unread = unreadIds(thread);
+  const unseenIds = unread.filter((each) => !seenIds.includes(each));
   const [firstUnread] = useState(unread[0]);
   const isUnanswered = messages.every(({ author }) => author === 'User') && !isSettled(ticket);
 
@@ -51,17 +52,13 @@ export function Messages({ thread, error, seenIds, onSeen, onRefresh, chat }: Pr
       .some((next) => answersTo(next.phrase).length > 0);
     // The next question's buttons must not move from under her finger.
     if (hasNextQuestion) chat.current?.holdStill();
-    else if (unread.every((each) => seenIds.includes(each))) chat.current?.showEnd();
+    else if (unseenIds.every((each) => each === questionId)) chat.current?.showEnd();
+    onSeen(questionId);
     sendPhrase(id, { phrase, questionId });
   };
 
   return (
-    <ChatScroll
-      ref={chat}
-      unseenIds={unread.filter((each) => !seenIds.includes(each))}
-      onSeen={onSeen}
-      onRefresh={onRefresh}
-    >
+    <ChatScroll ref={chat} unseenIds={unseenIds} onSeen={onSeen} onRefresh={onRefresh}>
       <FirstMessage ticket={ticket} />
       {messages.map((message) => (
         <ChatItem key={message.id} id={message.id} startsUnread={message.id === firstUnread}>
