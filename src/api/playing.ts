@@ -26,7 +26,7 @@ export function usePlayer(source: SoundSource): Progress & { start(): void; stop
   const fetched = useRef<Media>(undefined);
 
   async function start(): Promise<void> {
-    const signal = turn.take();
+    const signal = turn.begin();
     const onOver = (listener: () => void): void => signal.addEventListener('abort', listener);
     function finish(outcome: Progress): void {
       if (signal.aborted) return;

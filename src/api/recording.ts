@@ -28,7 +28,7 @@ export function useRecorder(id: string, count: number): Recorder {
   async function record(): Promise<void> {
     if (count >= MAX_ATTACHMENTS.voice) return setProblem('errorTOO_MANY_VOICE_NOTES');
     setProblem(undefined);
-    const signal = turn.take();
+    const signal = turn.begin();
     const starting = ASKING_LEAVES_APP ? withoutLocking(startRecording) : startRecording();
     const recording = await starting.catch(() => undefined);
     if (!recording) return setProblem('microphoneRefused');

@@ -7,7 +7,7 @@ let current: AbortController | undefined;
 
 interface SoundTurn {
   /** Ends whatever else is playing or recording. The signal says when this turn is over. */
-  take(): AbortSignal;
+  begin(): AbortSignal;
   end(): void;
 }
 
@@ -16,13 +16,13 @@ export function useSoundTurn(): SoundTurn {
   const own = useRef<AbortController>(undefined);
   const end = useCallback(() => own.current?.abort(), []);
   useFocusEffect(useCallback(() => end, [end]));
-  function take(): AbortSignal {
+  function begin(): AbortSignal {
     current?.abort();
     current = own.current = new AbortController();
     current.signal.addEventListener('abort', onLockChange(end));
     return current.signal;
   }
-  return { take, end };
+  return { begin, end };
 }
 
 let remindedInRound: number | undefined;
