@@ -297,7 +297,7 @@ export const id: Texts = {
   dialYourself: 'Jika telepon tidak tersambung, tekan sendiri %{number}.',
   ticketOpen: 'Terkirim',
   ticketInProgress: 'Sedang ditangani',
-  ticketAwaitingUser: 'Menunggu balasan Anda',
+  ticketAwaitingUser: 'Mohon balas',
   ticketResolved: 'Selesai',
   ticketClosed: 'Ditutup',
   you: 'Anda',

@@ -300,7 +300,7 @@ export const tl: Texts = {
   dialYourself: 'Kung hindi tumuloy ang tawag, ikaw na ang pumindot ng %{number}.',
   ticketOpen: 'Naipadala',
   ticketInProgress: 'Inaasikaso',
-  ticketAwaitingUser: 'Hinihintay ang sagot mo',
+  ticketAwaitingUser: 'Pakisagot',
   ticketResolved: 'Nalutas na',
   ticketClosed: 'Sarado na',
   you: 'Ikaw',
