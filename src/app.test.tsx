@@ -92,8 +92,8 @@ test('every screen renders, with no text outside a Text', async () => {
   await visit(['EmergencyContact'], 'Emergency contact phone');
   await visit(['Pin'], 'Choose 4 to 6 numbers');
   await visit(['Ticket', { id: ticket }], 'We can help');
-  await visit(['NewTicket'], 'Urgency');
   await visit(['PictureTicket'], 'Tap one picture or more.');
+  await visit(['NewTicket'], 'Urgency');
   await user.paste(screen.getByLabelText('Subject'), 'Unsent');
   await visit(inTabs('Support'), 'Not sent yet');
 
