@@ -6,6 +6,7 @@ import { startCharity } from '../server/testing/command';
 import { startInbox } from '../server/testing/inbox';
 import { removeFolders } from '../server/testing/machine';
 import { startPushService } from '../server/testing/push-service';
+import { TEXTS } from '../src/testing/texts';
 
 export { expect };
 
@@ -64,6 +65,14 @@ export function phoneOn(page, url) {
       await chooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
       await expect(page.getByRole('dialog')).toHaveCount(0);
     },
+    tick: (name) => page.getByRole('checkbox', { name, exact: true }).click(),
+    /** Records for a second, and leaves the note unsent. */
+    async record(t = TEXTS.en) {
+      await self.tap(t.recordVoice);
+      await expect(page.getByText(new RegExp(`${t.recording} 0:0[1-9]`))).toBeVisible();
+      await self.tap(t.stop);
+      await expect(self.button(t.listen).last()).toBeVisible();
+    },
     async writeTicket(subject = 'My salary is late') {
       await self.choose('Employment');
       await self.fill({ Subject: subject, Description: 'I was not paid last month.' });
@@ -109,6 +118,14 @@ export function phoneOn(page, url) {
       };
       return page.route('**/api/me/places*', (route) => route.fulfill({ json }), { times: 1 });
     },
+    /** As when she changes to another app, and comes back. */
+    setHidden: (isHidden) =>
+      page.evaluate((hidden) => {
+        const visibilityState = hidden ? 'hidden' : 'visible';
+        for (const [name, value] of Object.entries({ hidden, visibilityState }))
+          Object.defineProperty(document, name, { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+      }, isHidden),
     words: () => page.getByRole('main').innerText(),
     storage: () => page.evaluate(() => JSON.stringify({ ...localStorage })),
   };
