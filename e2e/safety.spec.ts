@@ -265,7 +265,7 @@ test('a file that is no photo says so, and a caseworker’s photo reaches her', 
   await office.page
     .getByLabel('Photo', { exact: true })
     .setInputFiles({ name: 'map.jpg', mimeType: 'image/jpeg', buffer: await smallPhoto() });
-  await office.press('Send reply');
+  await office.press('Send');
   await phone.tap('Show photo');
   await phone.tap('Open the photo');
   const photo = phone.button('Make the photo larger or smaller');
