@@ -14,7 +14,7 @@ const FEATURES = [
   ['listings'],
   ['activities', 'courses', 'posts', 'support'],
   ['schedule', 'people'],
-  ['import', 'team', 'door', 'reports'],
+  ['import', 'team', 'door', 'reports', 'settings', 'backups', 'retention'],
 ];
 
 // A feature that is missing above may import no other, and no other may import it.

@@ -46,6 +46,7 @@ export const charityRecord = z.object({
   replyHours: textRecord.optional(),
   address: textRecord.optional(),
   openingHours: textRecord.optional(),
+  membershipFee: z.number().optional(),
   callingCode: z.string().optional(),
   logo: z.string().optional(),
   logoId: z.string().optional(),

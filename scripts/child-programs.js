@@ -3,6 +3,7 @@ const { build } = require('esbuild');
 /** What the server runs as processes of their own, by the name of each one's built file. */
 const CHILD_PROGRAMS = {
   'image-decoder': 'server/platform/image-decoder-main.ts',
+  'backup-sealer': 'server/features/backups/sealer-main.ts',
   'table-reader': 'server/features/import/reader-main.ts',
 };
 
@@ -13,8 +14,8 @@ module.exports = () =>
     outdir: '.cache/children',
     bundle: true,
     platform: 'node',
-    // With its packages in it, a program starts in half the time. Sharp has native code.
-    external: ['sharp'],
+    // With its packages in it, a program starts in half the time. These have native code.
+    external: ['sharp', 'better-sqlite3', 'pg'],
     mainFields: ['module', 'main'],
     supported: { 'dynamic-import': false },
   });

@@ -14,7 +14,7 @@ function install(what, packages) {
   });
 }
 
-/** Installs the browser, fonts and database that the tests need, where they are missing. */
+/** Installs the browser, fonts, database and age that the tests need, where they are missing. */
 export function installPrograms() {
   const hasFonts = existsSync('/usr/share/fonts/truetype/noto/NotoSansMyanmar-Regular.ttf');
   if (!(findChromium() && findHeadlessShell() && hasFonts))
@@ -24,6 +24,7 @@ export function installPrograms() {
     );
   if (!findChromium()) run('npx playwright install chromium');
   if (!findPostgres()) install('PostgreSQL', '--no-install-recommends postgresql');
+  if (!existsSync('/usr/bin/age')) install('age, which must open a backup', 'age');
 }
 
 /** Jest's command line. Without PostgreSQL it leaves those tests out, and says so at the end. */

@@ -5,6 +5,7 @@
 @import './door.css';
 @import './figures.css';
 @import './posts.css';
+@import './settings.css';
 @import './slips.css';
 @import './print.css';
 

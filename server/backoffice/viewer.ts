@@ -4,7 +4,7 @@ import { createContext } from 'react';
 import type { Instant } from '@contract/dates';
 
 import { rowById } from '../platform/db/row-by-id';
-import { STAFF_ROLES, type StaffRole } from '../platform/db/tables';
+import { type Flag, STAFF_ROLES, type StaffRole } from '../platform/db/tables';
 import { Refusal } from '../platform/errors';
 import { firstValue, HIDDEN, ifStaffPage, type ReturnedForm } from './form-state';
 
@@ -37,6 +37,7 @@ export function nameOf({ name, email }: Pick<StaffMember, 'name' | 'email'>): st
 export interface StaffSession extends StaffMember {
   sessionHash: string;
   keptForm: string | null;
+  passedSecondStep?: Flag;
   lastActedAt: Instant | null;
 }
 

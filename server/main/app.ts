@@ -2,10 +2,12 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions, LogController
 
 import { MINUTE_MS } from '@contract/dates';
 
+import { copyBeforeAnswering } from '../features/backups/noting';
 import type { Context, Log } from '../platform/context';
 import { refuseUnknown } from '../platform/errors';
 import { webApp } from '../platform/http/web-app';
 import { jobRunner, type Runner } from '../platform/jobs/runner';
+import { takeSettingsFile } from '../platform/live-settings';
 import { apiRoutes } from './api';
 import { handleError } from './error-handler';
 import { helplinesFallback } from './fallback';
@@ -46,6 +48,9 @@ export function buildApp(options: AppOptions): { app: FastifyInstance; jobs: Run
   app.decorateRequest('isLocked', false);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(refuseUnknown);
+
+  copyBeforeAnswering(app, ctx);
+  app.addHook('onReady', () => takeSettingsFile(ctx));
 
   void app.register((api) => apiRoutes(api, ctx), { prefix: '/api' });
   void app.register((staff) => staffPages(staff, ctx, options.staffOrigins), { prefix: '/staff' });

@@ -31,7 +31,7 @@ const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.rep
 
 // The rest need new records after each success.
 const REPEATABLE =
-  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|terms|member-no|note|triage|staff\/tickets$|on-call|posts|slips|languages|hand-over|person$|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid/;
+  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|terms|member-no|note|triage|staff\/tickets$|on-call|settings|replies|old-records|backups|second-step|posts|slips|languages|hand-over|person$|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid/;
 
 const API_QUERY = {
   from: START,
@@ -299,6 +299,53 @@ const GOOD = {
   }),
   'POST /staff/posts/:id': (her, ids) => GOOD['POST /staff/posts'](her, ids),
   'POST /staff/people/slips': async () => ({ person: await server.staff.addPerson() }),
+  'POST /staff/settings': () => ({
+    name: 'Sample',
+    address: 'Sample',
+    address_my: '',
+    benefits: 'One',
+    membershipFee: '1',
+    keepCasesYears: '1',
+    timeZone: 'Asia/Singapore',
+    section: '',
+  }),
+  'POST /staff/settings/helplines': () => ({
+    name: 'Sample',
+    number: '1',
+    kind: 'sms',
+    at: '',
+    remove: '',
+  }),
+  'POST /staff/saved-replies': () => ({ reply: 'Sample', reply_ta: '', at: '' }),
+  'POST /staff/settings/categories': () => ({ category: randomUUID() }),
+  'POST /staff/settings/categories/edit': () => ({
+    category: 'Sport',
+    picture: 'dance',
+    name_id: 'Tari',
+  }),
+  async 'POST /staff/settings/categories/rename'() {
+    const from = randomUUID();
+    await server.staff.mustBare('/settings/categories', { category: from });
+    return { from, to: randomUUID() };
+  },
+  'POST /staff/settings/logo': () => ({ remove: 'on', _picture: '' }),
+  async 'POST /staff/backups/key'() {
+    const page = await server.staff.get('/backups/key');
+    const { publicHalf, endingHash } = server.staff.formIn(page, '/backups/key').fields;
+    return { publicHalf, endingHash, ending: /AGE-SECRET-KEY-\w+/.exec(page.text)[0].slice(-6) };
+  },
+  async 'GET /staff/backups/latest'() {
+    await server.staff.mustBare('/backups/key', await GOOD['POST /staff/backups/key']());
+    await server.catchUp();
+    return {};
+  },
+  'POST /staff/old-records/hold': ({ id }) => ({ kind: 'people', recordId: id }),
+  'POST /staff/old-records/release': (_, ids) => ({ kind: 'cases', recordId: ids.tickets }),
+  'POST /staff/old-records/erase': ({ id }) => ({ kind: 'people', due: id }),
+  'POST /staff/second-step': () => ({ code: '123456', remember: 'on' }),
+  'POST /staff/tickets/:id/erase': async (_, ids) => ({
+    confirmNumber: (await server.rows('tickets')).find(({ id }) => id === ids.tickets).number,
+  }),
   'POST /staff/on-call': () => ({ until: server.typed(HOUR) }),
   async 'POST /staff/on-call/phones'() {
     await server.ctx.db.write((trx) => trx.deleteFrom('alertPhones').execute());

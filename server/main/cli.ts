@@ -10,6 +10,7 @@ import { LENGTHS } from '@contract/limits';
 
 import { version } from '../../package.json';
 import { log } from '../backoffice/log';
+import { keepPublicHalf, makeRecoveryKey } from '../features/backups/recovery-key';
 import { importFile, type ImportOptions } from '../features/import/command';
 import { DATE_ORDERS } from '../features/import/dates';
 import { MAX_BYTES } from '../features/import/limits';
@@ -25,6 +26,8 @@ import { RETIRED_FILE } from '../platform/db/sqlite/retired';
 import { STAFF_ROLES, type StaffRole } from '../platform/db/tables';
 import { Unavailable } from '../platform/db/unavailable';
 import { SetupError } from '../platform/errors';
+import { settingsAtStart } from '../platform/live-settings';
+import { copyRevocations } from '../platform/revocations';
 import {
   folderSettings,
   newFolderSettings,
@@ -80,7 +83,7 @@ const staff = program.command('staff').description('add and remove staff account
 
 staff
   .command('add <email>')
-  .description('add a staff account, or reset its password and role')
+  .description('add a staff account, or reset its password, role and second step')
   .addOption(new Option('--role <role>').choices(STAFF_ROLES).makeOptionMandatory())
   .option('--name <name>', 'what colleagues see')
   .action(async (typed: string, { role, name }: { role: StaffRole; name?: string }) => {
@@ -92,7 +95,9 @@ staff
       password: await readPassword(),
     };
     const db = await openDatabase(storage, { create: true, report: console.log });
-    await addStaff(db, account).finally(db.close);
+    await addStaff(db, account)
+      .then(() => copyRevocations(db, storage))
+      .finally(db.close);
     console.log(`${account.email} can now sign in as ${role === 'admin' ? 'an' : 'a'} ${role}.`);
   });
 
@@ -101,8 +106,11 @@ staff
   .description('remove a staff account and end its sessions')
   .action(async (typed: string) => {
     const email = checkedEmail(typed);
-    const db = await openDatabase(readEnvironment(folderSettings));
-    await removeStaff(db, email).finally(db.close);
+    const storage = readEnvironment(folderSettings);
+    const db = await openDatabase(storage);
+    await removeStaff(db, email)
+      .then(() => copyRevocations(db, storage))
+      .finally(db.close);
     console.log(`${email} is removed.`);
   });
 
@@ -112,9 +120,13 @@ async function withRecords(
   options?: OpenOptions,
 ): Promise<void> {
   const storage = readEnvironment(folderSettings);
-  const charity = readCharity(storage.DATA_DIR);
+  const file = readCharity(storage.DATA_DIR);
   const db = await openDatabase(storage, options);
-  await work({ db, charity, now: systemClock }).finally(db.close);
+  try {
+    await work({ db, charity: await settingsAtStart(db.read, file), now: systemClock });
+  } finally {
+    await db.close();
+  }
 }
 
 program
@@ -155,10 +167,28 @@ program
   });
 
 program
-  .command('restore <dir>')
+  .command('backup-key')
+  .description('make the recovery key for nightly backups, and print it once')
+  .action(() =>
+    withRecords(async ({ db, now }) => {
+      const { secret, publicHalf } = await makeRecoveryKey();
+      await db.write(async (trx) => {
+        await keepPublicHalf(trx, publicHalf, now());
+        await log(trx, { staffId: null, action: 'backup.key', at: now() });
+      });
+      console.log(secret);
+      console.error(
+        'Keep this key off the server. No backup from now on opens without it, and earlier ones still need theirs.',
+      );
+    }),
+  );
+
+program
+  .command('restore <backup>')
   .description('copy a backup into a DATA_DIR, or a DATABASE_URL, that has no hub')
-  .action(async (backup: string) =>
-    console.log(await restore(readEnvironment(newFolderSettings), backup)),
+  .option('--key <file>', 'the file with the recovery key, for a nightly backup')
+  .action(async (backup: string, { key }: { key?: string }) =>
+    console.log(await restore(readEnvironment(newFolderSettings), backup, key)),
   );
 
 program

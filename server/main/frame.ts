@@ -50,7 +50,7 @@ const SECTIONS: MenuSection[] = [
   {
     name: 'Tickets',
     href: '/staff/tickets',
-    pages: /^\/staff\/(tickets|on-call)/,
+    pages: /^\/staff\/(tickets|on-call|saved-replies)/,
     icon: 'M4 5h16v11H10l-4 4v-4H4z',
     lowestRole: 'caseworker',
     count: countOf((db, now) => db.selectFrom('tickets').select('id').where('dueAt', '<=', now)),
@@ -80,6 +80,13 @@ const SECTIONS: MenuSection[] = [
     name: 'Log',
     href: '/staff/log',
     icon: 'M6 3h12v18H6zM9 8h6M9 12h6M9 16h4',
+    lowestRole: 'admin',
+  },
+  {
+    name: 'Settings',
+    href: '/staff/settings',
+    pages: /^\/staff\/(settings|backups|old-records)/,
+    icon: 'M4 7h16M4 17h16M9 4v6M15 14v6',
     lowestRole: 'admin',
   },
 ];

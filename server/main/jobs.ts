@@ -1,7 +1,10 @@
 import { HOUR_MS, MINUTE_MS } from '@contract/dates';
 
 import { resetMailJob } from '../features/accounts/jobs';
+import { backupJob, lateBackupMailJob, startBackups } from '../features/backups/nightly';
+import { followRevocations } from '../features/backups/noting';
 import { announceRenewals } from '../features/membership/jobs';
+import { deleteOldNotices } from '../features/notices/old-notices';
 import { filingJob, resumeNewsPushes } from '../features/notices/outbox';
 import { receiptsJob } from '../features/notices/receipts';
 import { refusalJob } from '../features/notices/refusals';
@@ -23,6 +26,7 @@ import { repeatAlerts } from '../features/support/alerts';
 import { deleteUnsentAttachments } from '../features/support/attachments';
 import { deleteExpired } from '../platform/db/expired';
 import type { Lane, Sweep } from '../platform/jobs/jobs';
+import { followSettings } from '../platform/live-settings';
 
 const PUSHES_WAIT = 'They are tried again, and she still sees her updates in the app.';
 
@@ -37,6 +41,7 @@ export const LANES: Lane[] = [
       caseworkerMailJob,
       resetMailJob,
       staffLinkJob,
+      lateBackupMailJob,
     ],
     firstPauseMs: 1000,
     longestPauseMs: MINUTE_MS,
@@ -85,6 +90,12 @@ export const LANES: Lane[] = [
     longestPauseMs: HOUR_MS,
   },
   {
+    trouble: 'The backup failed, and is tried again.',
+    kinds: [backupJob],
+    firstPauseMs: MINUTE_MS,
+    longestPauseMs: HOUR_MS,
+  },
+  {
     trouble: 'Traces of erased records could not yet be removed from the disk. It is tried again.',
     kinds: [scrubJob],
     firstPauseMs: MINUTE_MS,
@@ -93,6 +104,10 @@ export const LANES: Lane[] = [
 ];
 
 export const SWEEPS: Sweep[] = [
+  followSettings,
+  followRevocations,
+  startBackups,
+  deleteOldNotices,
   (ctx) => deleteExpired(ctx.db, ctx.now()),
   remindOfTomorrow,
   announceRenewals,

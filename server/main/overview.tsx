@@ -1,5 +1,4 @@
 import type { FastifyInstance } from 'fastify';
-import type { ReactElement } from 'react';
 
 import { readPage } from '../backoffice/lists';
 import { Page } from '../backoffice/page';
@@ -7,6 +6,7 @@ import { Section } from '../backoffice/parts';
 import { show } from '../backoffice/render';
 import { showTime } from '../backoffice/times';
 import { hasRole } from '../backoffice/viewer';
+import { backupNotice } from '../features/backups/staff';
 import { todaySections } from '../features/door/today';
 import { stillToTell } from '../features/listings/telling-sections';
 import { Applicants } from '../features/membership/applicants';
@@ -20,6 +20,7 @@ import { WaitingCases } from '../features/support/ticket-list';
 import type { Context } from '../platform/context';
 import { VOLUNTEER } from '../platform/http/route-options';
 import { failureIn, nextJob } from '../platform/jobs/jobs';
+import { firstSteps } from './first-steps';
 import { storageTroubles } from './health';
 import { LANES } from './jobs';
 
@@ -34,29 +35,6 @@ async function listTroubles(ctx: Context): Promise<string[]> {
   return troubles.map((trouble) => `${trouble} Tell whoever runs the server.`);
 }
 
-function FirstSteps({ publicUrl }: { publicUrl: string }): ReactElement {
-  return (
-    <Section title="First steps">
-      <ol className="steps">
-        <li>
-          <a href="/staff/import">Import your members</a>, if you have them in a spreadsheet.
-        </li>
-        <li>
-          <a href="/staff/activities/new">Publish an activity</a>. One form makes a whole weekly
-          series.
-        </li>
-        <li>
-          <a href="/staff/courses/new">Publish a course</a>, if you run any.
-        </li>
-        <li>
-          Open <a href={publicUrl}>the app</a> on your phone, to see what she sees. Then share its
-          address.
-        </li>
-      </ol>
-    </Section>
-  );
-}
-
 export function overviewPage(staff: FastifyInstance, ctx: Context): void {
   staff.get('/', VOLUNTEER, async (request, reply) => {
     if (!hasRole(request.staff, 'coordinator')) return reply.redirect('/staff/today', 303);
@@ -66,11 +44,6 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
     const applicants = await readPage(1, (slice) => listApplicants(ctx.db.read, slice), SHOWN);
     const troubles = await listTroubles(ctx);
     const scrub = await nextJob(ctx.db.read, scrubJob);
-    const isNew = !(await ctx.db.read
-      .selectFrom('activities')
-      .select('id')
-      .limit(1)
-      .executeTakeFirst());
     // Today leads the page, and on a Sunday is long enough to push the tickets out of sight.
     const hasUrgent = queue && queue.rows.some(({ urgency }) => urgency === 'Urgent');
     const { name, timeZone } = ctx.charity;
@@ -88,13 +61,14 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
             {showTime(scrub.runAt, timeZone)}.
           </p>
         )}
-        {isNew && <FirstSteps publicUrl={ctx.publicUrl} />}
         {hasUrgent && (
           <p className="notice danger">
             <a href="/staff/tickets">An urgent ticket is waiting.</a>
           </p>
         )}
         {queue && <OnCallNotice team={await listCaseworkers(ctx.db.read)} ctx={ctx} />}
+        {hasRole(request.staff, 'admin') && (await backupNotice(ctx))}
+        {await firstSteps(ctx, request.staff)}
         {await todaySections(ctx)}
         {queue && (
           <Section title="Tickets">

@@ -5,6 +5,7 @@ import { reportOutcomes } from '../backoffice/action';
 import { acceptForms } from '../backoffice/uploads';
 import { activityPage } from '../features/activities/activity-page';
 import { activityPages } from '../features/activities/staff';
+import { backupPages } from '../features/backups/staff';
 import { completionPages } from '../features/courses/completion';
 import { coursePage } from '../features/courses/course-page';
 import { coursePages } from '../features/courses/staff';
@@ -19,8 +20,11 @@ import { personPage } from '../features/people/person-page';
 import { peoplePages } from '../features/people/staff';
 import { postPages } from '../features/posts/staff';
 import { reportPages } from '../features/reports/staff';
+import { retentionPages } from '../features/retention/staff';
+import { settingsPages } from '../features/settings/staff';
 import { guardStaffPages } from '../features/staff/guard';
 import { passwordPages } from '../features/staff/password-pages';
+import { secondStepPages } from '../features/staff/second-step-pages';
 import { signInPages } from '../features/staff/sign-in';
 import { onCallPages } from '../features/support/on-call-page';
 import { ticketPages } from '../features/support/staff';
@@ -55,6 +59,7 @@ export async function staffPages(
   reportOutcomes(staff, ctx);
 
   signInPages(staff, ctx);
+  secondStepPages(staff, ctx);
   passwordPages(staff, ctx);
   overviewPage(staff, ctx);
   activityPages(staff, ctx);
@@ -77,4 +82,7 @@ export async function staffPages(
   reportPages(staff, ctx);
   teamPages(staff, ctx);
   logPage(staff, ctx);
+  settingsPages(staff, ctx);
+  backupPages(staff, ctx);
+  retentionPages(staff, ctx);
 }

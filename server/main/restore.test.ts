@@ -37,7 +37,7 @@ async function admitAnother(staff) {
   return (await person.get('/me/membership')).body.memberNo;
 }
 
-test('restore leaves the backup alone, signs staff out, lists them, and gives no number twice', async () => {
+test('restore leaves the backup alone, signs everyone out, lists them, and gives no number twice', async () => {
   const { staff, env } = server;
   expect(await admitAnother(staff)).toBe('M00002');
   await server.stop();
@@ -51,6 +51,8 @@ test('restore leaves the backup alone, signs staff out, lists them, and gives no
   expect(new Set(readdirSync(storage.DATA_DIR).map(modeOf))).toEqual(new Set([0o600]));
 
   server = await startCommand('serve', { ...env, ...storage });
+  expect((await her.get('/me/membership')).status).toBe(401);
+  await her.signInAgain();
   expect((await her.get('/me/membership')).body.memberNo).toBe('M00001');
   expect((await staff.get('')).location).toBe('/staff/login');
   await staff.signIn('caseworker@example.org');
@@ -67,6 +69,7 @@ onSqlite('restore fills a folder that lost its database, and keeps its charity.j
   expect((await command(['restore', backup], env)).code).toBe(0);
   server = await startCommand('serve', env);
   expect((await server.guest.get('/charity')).body.name).toBe('Renamed');
+  await her.signInAgain();
   expect((await her.get('/me/membership')).body.memberNo).toBe('M00001');
 });
 
@@ -94,6 +97,7 @@ test('photos, private notes and her PIN come back from a backup', async () => {
   await server.stop();
   await command(['restore', later], storage);
   server = await startCommand('serve', { ...env, ...storage });
+  await her.signInAgain();
   expect((await her.get(ticket)).status).toBe(403);
   const photo = await her.get(`${ticket}/photos/${photoId}`, undefined, await her.unlock());
   expect([photo.status, photo.bytes]).toEqual([200, bytes]);

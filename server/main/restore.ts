@@ -1,38 +1,94 @@
+import { mkdirSync, mkdtempSync, rmSync, statSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+
+import { readKeyFile } from '../features/backups/recovery-key';
+import { openSealed } from '../features/backups/sealed-file';
 import { formatMemberNo } from '../features/membership/numbers';
 import { listStaff } from '../features/staff/accounts';
-import { restoreInto } from '../platform/db/backup';
+import { refuseIfInUse, restoreInto } from '../platform/db/backup';
 import { increment } from '../platform/db/counters';
 import type { Storage } from '../platform/db/database';
+import { PRIVATE_FOLDER } from '../platform/db/sqlite/connection';
+import { SetupError } from '../platform/errors';
+import { backupFolder, readRevocations, REVOCATIONS_FILE } from '../platform/revocations';
+import { shutAgain } from './shutting';
 
 /** More than a charity gives out between two backups. */
 const MEMBER_NUMBERS_SKIPPED = 1000;
 
+/** Any of these may have been ended or used since the backup was taken. */
 const WAYS_IN = [
-  'staffSessions',
-  'staffTokens',
+  'accessTokens',
+  'refreshTokens',
+  'pushDevices',
+  'supportTokens',
   'resetTokens',
   'claimCodes',
-  'supportTokens',
+  'staffSessions',
+  'staffTokens',
+  'rememberedBrowsers',
 ] as const;
 
-/** Restores a backup, undoes what it would wrongly bring back, and gives what to tell the operator. */
-export function restore(storage: Storage, backup: string): Promise<string> {
-  return restoreInto(storage, backup, async (trx) => {
-    // Any of these may have been ended or used since the backup was taken.
+/** `noteFolders` are where the list of revocations may be. */
+function restoreFolder(storage: Storage, backup: string, noteFolders: string[]): Promise<string> {
+  const lists = noteFolders.map(readRevocations).filter((list) => list !== undefined);
+  return restoreInto(storage, backup, async (hub, trx) => {
     for (const table of WAYS_IN) await trx.deleteFrom(table).execute();
-    // A phone may have changed hands. Each registers again when the app next starts.
-    await trx.deleteFrom('pushDevices').execute();
+    // The backup holds the job that made it.
+    await trx.deleteFrom('jobs').where('kind', '=', 'backup').execute();
+    const shut = await shutAgain(hub, trx, lists.flat());
     const skippedTo = await increment(trx, 'memberNo', MEMBER_NUMBERS_SKIPPED);
     const accounts = (await listStaff(trx)).map(({ email, role, name }) =>
       `  ${email} (${role}) ${name ?? ''}`.trimEnd(),
     );
+    const lastNoted = lists.flat().reduce((last, { at }) => (at > last ? at : last), '');
+    const knowledge =
+      lists.length > 0
+        ? `It read ${REVOCATIONS_FILE}, ${lastNoted ? `whose last entry is from ${lastNoted}` : 'which is empty'}, and cannot know of anything later.`
+        : `There is no ${REVOCATIONS_FILE} in ${noteFolders.join(' or ')}. So it could not know who has been erased or disabled since the backup, ` +
+          'nor whose password, PIN or email has changed: all those are back as they were. ' +
+          'If you can find that file, put it there and restore again, into a new folder. If not, erase them again, and tell the workers.';
     return [
-      `Restored into ${storage.DATABASE_URL ? 'DATABASE_URL' : storage.DATA_DIR}. The backup is unchanged, and all staff are signed out.`,
+      `Restored into ${storage.DATABASE_URL ? 'DATABASE_URL' : storage.DATA_DIR}. The backup is unchanged, and all workers and staff are signed out.`,
+      knowledge,
+      ...shut,
       `New member numbers start at ${formatMemberNo(skippedTo + 1)}.`,
-      'These staff can sign in, with the passwords they had then. Use "staff remove" for anyone who has left:',
+      'These are the staff. Use "staff remove" for anyone who has left, and "staff add" if no admin can sign in:',
       ...accounts,
-      'Workers stay signed in as they were then: a later sign-out or new password is undone. Tell them.',
-      'Erase again whoever was erased since the backup. Then take a new backup.',
+      'Then take a new backup.',
     ].join('\n');
   });
+}
+
+async function restoreSealed(
+  storage: Storage,
+  file: string,
+  keyFile: string,
+  noteFolders: string[],
+): Promise<string> {
+  const secret = await readKeyFile(keyFile);
+  refuseIfInUse(storage);
+  const made = mkdirSync(storage.DATA_DIR, { recursive: true, mode: PRIVATE_FOLDER });
+  const opened = mkdtempSync(join(storage.DATA_DIR, 'restoring-'));
+  try {
+    await openSealed(file, secret, opened);
+    return await restoreFolder(storage, opened, noteFolders);
+  } catch (error) {
+    if (made) rmSync(made, { recursive: true });
+    throw error;
+  } finally {
+    rmSync(opened, { recursive: true, force: true });
+  }
+}
+
+/** Restores a backup, undoes what it would wrongly bring back, and gives what to tell the operator. */
+export function restore(storage: Storage, backup: string, keyFile?: string): Promise<string> {
+  const noteFolders = [...new Set([dirname(backup), backupFolder(storage)])];
+  if (!statSync(backup, { throwIfNoEntry: Boolean(keyFile) })?.isFile())
+    return restoreFolder(storage, backup, noteFolders);
+  if (!keyFile)
+    throw new SetupError(
+      `${backup} needs the recovery key. Put that in a file, and add --key FILE.`,
+    );
+  return restoreSealed(storage, backup, keyFile, noteFolders);
 }

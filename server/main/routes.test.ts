@@ -42,16 +42,22 @@ const OPEN_TO_GUESTS = [
   'POST /staff/forgot-password',
   'GET /staff/new-password',
   'POST /staff/new-password',
+  'GET /staff/second-step',
+  'POST /staff/second-step',
+  'GET /staff/recovery-codes',
+  'POST /staff/recovery-codes',
 ];
 
 /** The lowest role for each staff route. It is written out here, and not read from the routes. */
 function lowestRoleFor(url) {
-  if (/^\/staff\/(team|log)\b/.test(url)) return 'admin';
-  if (/tickets|on-call|people\/:id\/(erase|clear-pin|code|join|data)/.test(url))
+  if (/^\/staff\/(team|log|settings|backups|old-records)\b/.test(url)) return 'admin';
+  if (/tickets|on-call|saved-replies|people\/:id\/(erase|clear-pin|code|join|data)/.test(url))
     return 'caseworker';
   if (/today|door|rest-absent|attendance|paid|take-back|:id\/(add|bookings|enrollments)$/.test(url))
     return 'volunteer';
-  return /^\/staff(\/|\/account.*|\/log(in|out)|\/\w+-password)?$/.test(url)
+  return /^\/staff(\/|\/account.*|\/log(in|out)|\/second-step|\/recovery-codes|\/\w+-password)?$/.test(
+    url,
+  )
     ? 'volunteer'
     : 'coordinator';
 }
@@ -200,6 +206,8 @@ test('every staff form goes through the staff action', () => {
   // These change no record, and write their own lines in the log.
   expect(apart.map(({ url }) => url.replace('/staff/', ''))).toEqual([
     'login',
+    'second-step',
+    'recovery-codes',
     'forgot-password',
     'new-password',
     'import/refused.csv',

@@ -24,6 +24,11 @@ export async function openContext(
     db,
     charity,
     logo,
+    storage: {
+      DATA_DIR: settings.DATA_DIR,
+      DATABASE_URL: settings.DATABASE_URL,
+      BACKUP_DIR: settings.BACKUP_DIR,
+    },
     publicUrl: settings.PUBLIC_URL,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     carriers: {

@@ -3,7 +3,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { PushAddress } from '@contract/notices';
 
 import type { Context } from '../platform/context';
+import { saveHubFacts } from '../platform/db/hub-facts';
 import { SetupError } from '../platform/errors';
+import { sendTestMail } from '../platform/mail';
 import type { Carrier, Outcome } from '../platform/push/carrier';
 
 // For the operator, to see whether the settings work. Each gives what to print.
@@ -14,9 +16,10 @@ const RECEIPT_PAUSE_MS = 1000;
 const NEVER = new AbortController().signal;
 
 export async function tryMail(ctx: Context, to: string): Promise<string> {
-  await ctx.mailer
-    .send({ to, subject: 'A test', text: `Mail from ${ctx.publicUrl} works.\n` }, NEVER)
-    .catch((error: Error) => Promise.reject(new SetupError(error.message)));
+  await sendTestMail(ctx, to).catch((error: Error) =>
+    Promise.reject(new SetupError(error.message)),
+  );
+  await ctx.db.write((trx) => saveHubFacts(trx, { testMailAt: ctx.now() }));
   return `The mail server has taken a mail for ${to}. Check that it arrives, and not as spam.`;
 }
 

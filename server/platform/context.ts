@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 
 import { dateInZone, type Instant, type PlainDate } from '@contract/dates';
 
-import type { Database } from './db/database';
+import type { Database, Storage } from './db/database';
 import type { Logo } from './images';
 import type { Mailer } from './mail';
 import type { Carriers } from './push/carrier';
@@ -13,6 +13,7 @@ export type Log = Record<'info' | 'error', (message: string) => void>;
 /** A charity's records and clock, which is all that a command has. */
 export interface Hub {
   db: Database;
+  /** A server changes this object in place when the settings change, so do not keep its values. */
   charity: CharitySettings;
   now(): Instant;
 }
@@ -20,6 +21,7 @@ export interface Hub {
 /** All that a service may use. */
 export interface Context extends Hub {
   logo?: Logo;
+  storage: Storage;
   publicUrl: string;
   mailer: Mailer;
   carriers: Carriers;

@@ -97,17 +97,22 @@ export interface Logo {
   bytes: Buffer;
 }
 
-/** Made small, since she pays for it on the first screen. */
+/** Made small, since she pays for it on the first screen. It is named by its source, which no new encoder changes. */
+export async function makeLogo(picture: Buffer): Promise<Logo> {
+  const { bytes: budget, ...size } = LOGO;
+  const sharp = await loadSharp();
+  const image = sharp(picture, { limitInputPixels: SIZE_LIMITS.camera.megapixels * 1e6 }).rotate();
+  const bytes = await encode(image.resize({ ...size, fit: 'inside' }), budget);
+  return { id: sha256(picture).slice(0, 16), bytes };
+}
+
 export async function readLogo(
   dataDir: string,
   { logo }: CharitySettings,
 ): Promise<Logo | undefined> {
   if (!logo) return undefined;
-  const { bytes: budget, ...size } = LOGO;
   try {
-    const image = (await loadSharp())(await readFile(join(dataDir, logo))).rotate();
-    const bytes = await encode(image.resize({ ...size, fit: 'inside' }), budget);
-    return { id: sha256(bytes).slice(0, 16), bytes };
+    return await makeLogo(await readFile(join(dataDir, logo)));
   } catch (error) {
     throw new SetupError(
       `${charityFile(dataDir)}: logo cannot be read as a picture. ${(error as Error).message}`,

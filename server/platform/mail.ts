@@ -72,6 +72,15 @@ export function givesUpOnLink(
   return (error instanceof MailFailure && error.isBadRecipient) || now >= addMs(createdAt, DAY_MS);
 }
 
+/** Whoever asks for it waits, since she is to be told why it failed. */
+export function sendTestMail(
+  { mailer, publicUrl }: { mailer: Mailer; publicUrl: string },
+  to: string,
+): Promise<void> {
+  const mail = { to, subject: 'A test', text: `Mail from ${publicUrl} works.\n` };
+  return mailer.send(mail, new AbortController().signal);
+}
+
 export function smtpMailer(url: string, from: string): Mailer {
   const transport = createTransport(
     {

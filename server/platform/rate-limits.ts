@@ -18,6 +18,8 @@ const RATE_LIMITS = {
   lookUp: { max: 100, windowMs: HOUR_MS },
   lookUpInADay: { max: 250, windowMs: 24 * HOUR_MS },
   staffResetMail: { max: 5, windowMs: HOUR_MS },
+  wrongSecondStep: { max: 10, windowMs: 15 * MINUTE_MS },
+  wrongSecondStepInADay: { max: 30, windowMs: 24 * HOUR_MS },
   wrongCode: { max: 30, windowMs: 10 * MINUTE_MS },
   allWrongCodes: { max: 1000, windowMs: 15 * MINUTE_MS },
   ticket: { max: 60, windowMs: HOUR_MS },

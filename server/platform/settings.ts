@@ -42,7 +42,22 @@ const helpline = z
     error: 'must start with + and the country code, for WhatsApp',
   });
 
-const charityFields = z.strictObject({
+const MOST_YEARS = 100;
+const BAD_YEARS = `must be a whole number of years, from 1 to ${MOST_YEARS}`;
+const years = z.int(BAD_YEARS).min(1, BAD_YEARS).max(MOST_YEARS, BAD_YEARS);
+
+const BAD_FEE = 'must be an amount such as 12.5';
+
+export const charityFields = z.strictObject({
+  membershipFee: z
+    .number(BAD_FEE)
+    .min(0, BAD_FEE)
+    .max(1e9, BAD_FEE)
+    .multipleOf(0.01, BAD_FEE)
+    .optional(),
+  keepCasesYears: years.optional(),
+  keepPeopleYears: years.optional(),
+  staffTwoStep: z.boolean('must be true or false').optional(),
   helplines: z.array(helpline).optional(),
   replyHours: inLanguages.optional(),
   address: inLanguages.optional(),
@@ -119,6 +134,7 @@ export const postgresAddress = words.regex(
 export const newFolderSettings = z.object({
   DATA_DIR: words,
   DATABASE_URL: postgresAddress.optional(),
+  BACKUP_DIR: words.optional(),
 });
 
 export const folderSettings = newFolderSettings.extend({

@@ -22,6 +22,7 @@ export const CHARITY = {
   privacyUrl: 'https://example.org/privacy',
   categories: ['Social', 'Sport'],
   benefits: { en: ['Members-only outings'] },
+  staffTwoStep: false,
 };
 
 export const APPLICATION = {

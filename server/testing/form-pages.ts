@@ -34,7 +34,7 @@ export async function pageWithForm(path, typed, ask) {
 
   if (/^\/(activities|courses|people|posts|tickets)$/.test(path)) return `${path}/new`;
   if (path === '/logout') return '/account';
-  if (!id || kind === 'on-call' || kind === 'account') return `/${kind}`;
+  if (!id || /^(on-call|account|settings|backups|old-records)$/.test(kind)) return `/${kind}`;
   if (/^(attendance|paid|take-back|rest-absent)$/.test(verb))
     return `${kind === 'bookings' ? await listing() : record}/door`;
   if (/^(bookings|enrollments)$/.test(verb))

@@ -52,6 +52,7 @@ export async function startServer({
       (ctx = {
         db,
         charity: { ...CHARITY, timeZone, ...charity },
+        storage,
         publicUrl: url,
         mailer: smtpMailer(smtpUrl ?? inbox.url, 'hub@example.org'),
         carriers: { expo: expoCarrier(undefined), web: webCarrier(db, url, push.url) },

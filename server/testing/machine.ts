@@ -24,7 +24,10 @@ export function removeFolders() {
 }
 
 export function bytesOf(folder) {
-  return Buffer.concat(readdirSync(folder).map((name) => readFileSync(join(folder, name))));
+  const files = readdirSync(folder, { recursive: true, withFileTypes: true }).filter((each) =>
+    each.isFile(),
+  );
+  return Buffer.concat(files.map(({ parentPath, name }) => readFileSync(join(parentPath, name))));
 }
 
 // A port is chosen some time before it is used. So each worker has a block of its own, below those

@@ -14,7 +14,7 @@ import { countAttempt, refuseAtLimit } from '../../platform/rate-limits';
 import { sha256 } from '../../platform/secrets';
 import { languageFor } from './own-choices';
 import { regainAccount } from './passwords';
-import { getProfileRow, refuseTakenEmail } from './service';
+import { getProfileRow, refuseTakenEmail, shutOutOldMailbox } from './service';
 import { refuseSharedPassword } from './shared-phones';
 import { admit } from './signing-in';
 
@@ -88,6 +88,7 @@ export async function claim(
     const { profileId, staffId } = (await findCode(trx, code, now)) ?? {};
     if (!profileId || !staffId) throw wrong;
     if (email) await refuseTakenEmail(trx, email, profileId);
+    if (email && record.email && email !== record.email) await shutOutOldMailbox(trx, [profileId]);
     const her = (): Promise<ProfileRow> => getProfileRow(trx, profileId);
     await trx
       .updateTable('profiles')

@@ -9,6 +9,7 @@ import { invalid } from '../../platform/errors';
 import { rememberPlaces, type Visitor } from '../../platform/known-places';
 import { hashPassword, passwordMatches, recheckPassword } from '../../platform/passwords';
 import { clearAttempts } from '../../platform/rate-limits';
+import { noteRevocation } from '../../platform/revocations';
 import { sha256 } from '../../platform/secrets';
 import { saveOwnDetails } from './own-choices';
 import { dropResetLinks, getProfileRow, hasAccount } from './service';
@@ -42,6 +43,7 @@ async function setPassword(
     .set({ passwordHash, passwordChangeHash })
     .where('id', '=', profileId)
     .execute();
+  await noteRevocation(trx, 'password', profileId);
   await dropResetLinks(trx, [profileId]);
   await trx.deleteFrom('claimCodes').where('profileId', '=', profileId).execute();
 }

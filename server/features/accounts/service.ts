@@ -8,6 +8,7 @@ import { rowById } from '../../platform/db/row-by-id';
 import type { ProfileRow } from '../../platform/db/tables';
 import { invalid } from '../../platform/errors';
 import { recheckPassword } from '../../platform/passwords';
+import { noteRevocation } from '../../platform/revocations';
 import { searchable } from './search-name';
 import { refuseSharedPassword } from './shared-phones';
 
@@ -44,6 +45,12 @@ export function findByEmail(db: Reader, email: string): Promise<ProfileRow | und
 
 export async function dropResetLinks(trx: Trx, profileIds: string[]): Promise<void> {
   await trx.deleteFrom('resetTokens').where(isIn('profileId', profileIds)).execute();
+}
+
+/** For an email that is changed or removed. Whoever reads the old mailbox must not keep a way in. */
+export async function shutOutOldMailbox(trx: Trx, profileIds: string[]): Promise<void> {
+  await dropResetLinks(trx, profileIds);
+  for (const id of profileIds) await noteRevocation(trx, 'email', id);
 }
 
 export async function notePhoneChange(
@@ -97,8 +104,7 @@ export async function changeProfile(
   return ctx.db.write(async (trx) => {
     if (newEmail) {
       await refuseTakenEmail(trx, newEmail, id);
-      // Whoever reads the old mailbox must not keep a way in.
-      await dropResetLinks(trx, [id]);
+      if (before.email) await shutOutOldMailbox(trx, [id]);
     }
     const searchName = details.fullName && searchable(details.fullName);
     const changes: Partial<ProfileRow> = { ...details, email: newEmail, searchName };

@@ -61,6 +61,13 @@ async function issueTokens(
   origin: Origin & { parentHash: string | null },
   now: Instant,
 ): Promise<Tokens> {
+  const lastSeenOn = now.slice(0, 10);
+  await trx
+    .updateTable('profiles')
+    .set({ lastSeenOn })
+    .where('id', '=', session.profileId)
+    .where('lastSeenOn', 'is distinct from', lastSeenOn)
+    .execute();
   const accessToken = newToken();
   const refreshToken = newToken();
   await trx

@@ -43,7 +43,7 @@ test('Today has what is on in the charity’s day, and leads the overview', asyn
     'Sample course',
     'Late',
   ]);
-  expect(await words('')).toMatch(/Go on call Today Early.*In figures/);
+  expect(await words('')).toMatch(/Go on call.* Today Early.*In figures/);
   expect(await words('/today?day=2027-06-13')).toMatch(/Late.*Tomorrow/);
 });
 

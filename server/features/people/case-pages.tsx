@@ -1,10 +1,10 @@
-// Opening a case that did not come through the app, and joining one to a record.
+// Opening a case that did not come through the app, joining one to a record, and erasing one.
 
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 
-import { anyText, text } from '@contract/fields';
+import { anyText, plainCharacters, text } from '@contract/fields';
 import { PAGE_SIZE } from '@contract/limits';
 
 import { staffAction } from '../../backoffice/action';
@@ -17,16 +17,20 @@ import { Page } from '../../backoffice/page';
 import { List, Section } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import { type Context, today } from '../../platform/context';
-import { noLongerApplies, parseInput } from '../../platform/errors';
+import { invalid, noLongerApplies, parseInput } from '../../platform/errors';
 import { type ById, CASEWORKER } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
 import { getProfileRow } from '../accounts/service';
 import { findHolderToCheck, requireHolderChecked } from '../support/account-holder';
 import { ABOUT_LENGTH, whoseFact } from '../support/case-details';
+import { getCaseFile } from '../support/case-file';
+import { threadFacts } from '../support/case-form';
 import { moveCase, type NewCase, openCase, showInApp } from '../support/casework';
 import { NewCaseFields, readNewCase } from '../support/new-case-fields';
+import { ticketPage } from '../support/ticket-page';
 import { getTicketRow } from '../support/tickets';
 import { HerCaseFields } from './casework-sections';
+import { eraseCase } from './erasure';
 import { readFields } from './fields';
 import { personPage } from './person-page';
 import { PersonRow } from './person-row';
@@ -199,6 +203,21 @@ export function casePages(staff: FastifyInstance, ctx: Context): void {
       return { recordId: ticketId, profileId };
     },
     page: (id, request) => personPage(ctx, id, request),
+  });
+
+  staffAction(staff, ctx, '/tickets/:id/erase', {
+    access: 'caseworker',
+    outcome: { name: 'ticket.erase', says: 'The case is erased.' },
+    shown: async (db, id) => threadFacts(await getCaseFile(db, id, ctx.now())),
+    async run(trx, { id, values }) {
+      const { number } = await getTicketRow(trx, id);
+      if (Number(plainCharacters(firstValue(values, 'confirmNumber') ?? '')) !== number)
+        throw invalid({ confirmNumber: 'This is not the number of this case.' });
+      await eraseCase(ctx, trx, id);
+      return { recordId: null };
+    },
+    next: () => '/staff/tickets',
+    page: (id, request) => ticketPage(ctx, id, request),
   });
 
   staffAction(staff, ctx, '/tickets/:id/person', {

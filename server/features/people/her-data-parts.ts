@@ -51,6 +51,8 @@ const details: Gatherer = async (ctx, profileId, time) => {
     'On record since': time(profile.createdAt),
     'Gave her consent': time(profile.consentedAt),
     'Her number last changed': time(profile.phoneChangedAt ?? null),
+    'Last used the app': showDate(profile.lastSeenOn ?? null),
+    'Kept on hold': profile.isHeld ? true : null,
     'Has a password': profile.passwordHash !== null,
     'Takes pushes of news': profile.newsPushes !== 0,
     'Has a PIN': profile.pinHash !== null,

@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import { noLongerApplies } from '../../platform/errors';
 import { forgetPlaces } from '../../platform/known-places';
+import { noteRevocation } from '../../platform/revocations';
 import { getProfileRow } from '../accounts/service';
 import { moveBookings } from '../activities/bookings';
 import { moveEnrollments } from '../courses/enrollments';
@@ -82,9 +83,11 @@ export async function joinRecords(
   await moveMembership(ctx, trx, from, { profileId: to, staffId }, outcome.memberNo);
   await moveTheRest(trx, from, to);
   // Tickets that were behind a PIN stay so.
-  const { pinHash } = await getProfileRow(trx, from);
+  const { pinHash, isHeld } = await getProfileRow(trx, from);
   if (pinHash && !(await getProfileRow(trx, to)).pinHash) await storePin(trx, to, pinHash);
+  if (isHeld) await trx.updateTable('profiles').set({ isHeld }).where('id', '=', to).execute();
   await forgetPlaces(trx, from);
+  await noteRevocation(trx, 'joined', from, to);
   await trx.deleteFrom('profiles').where('id', '=', from).execute();
 
   const kept = await getRecord(trx, to);

@@ -1,11 +1,12 @@
 import { dateInZone, type PlainDate } from '@contract/dates';
 
-import type { Context } from '../../platform/context';
+import type { Hub } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
-import type { Tables } from '../../platform/db/tables';
+import type { Tables, TicketRow } from '../../platform/db/tables';
 import { BOOKED } from '../listings/news';
 import { figuresOf, selectTicketFacts } from '../support/figures';
+import { updateTicket } from '../support/tickets';
 
 type ErasedPlace = Omit<Tables['erasedPlaces'], 'count'>;
 
@@ -32,7 +33,7 @@ async function listOutcomes(trx: Trx, profileId: string): Promise<ErasedPlace[]>
 }
 
 /** Before an erasure. What is kept names nobody, and has only days and codes. */
-export async function keepPastTotals(ctx: Context, trx: Trx, profileId: string): Promise<void> {
+export async function keepPastTotals(ctx: Hub, trx: Trx, profileId: string): Promise<void> {
   for (const place of await listOutcomes(trx, profileId)) {
     await trx
       .insertInto('erasedPlaces')
@@ -44,20 +45,36 @@ export async function keepPastTotals(ctx: Context, trx: Trx, profileId: string):
       )
       .execute();
   }
-  let helpedBeforeOn: PlainDate | null = null;
-  for (const ticket of await selectTicketFacts(trx)
-    .where('profileId', '=', profileId)
-    .orderBy('createdAt')
-    .execute()) {
+  const cases = trx
+    .selectFrom('tickets')
+    .select(['id', 'profileId'])
+    .where('profileId', '=', profileId);
+  for (const ticket of await cases.execute()) await keepCaseTotals(ctx, trx, ticket);
+}
+
+/** A report counts her once. So each case keeps the day of the last before it in which she was helped. */
+export async function keepCaseTotals(
+  { charity }: Hub,
+  trx: Trx,
+  { id, profileId }: Pick<TicketRow, 'id' | 'profileId'>,
+): Promise<void> {
+  const hers = selectTicketFacts(trx).where(profileId ? 'profileId' : 'id', '=', profileId ?? id);
+  let lastHelpedOn: PlainDate = '';
+  for (const ticket of await hers.orderBy('createdAt').orderBy('id').execute()) {
     const [figures, createdOn] = [
       figuresOf(ticket),
-      dateInZone(ticket.createdAt, ctx.charity.timeZone),
+      dateInZone(ticket.createdAt, charity.timeZone),
     ];
-    await trx
-      .insertInto('erasedTickets')
-      .values({ ...figures, createdOn, helpedBeforeOn })
-      .execute();
-    if (figures.isHelped) helpedBeforeOn = createdOn;
+    if ((ticket.helpedBeforeOn ?? '') > lastHelpedOn) lastHelpedOn = ticket.helpedBeforeOn ?? '';
+    const helpedBeforeOn = lastHelpedOn || null;
+    if (ticket.id === id)
+      await trx
+        .insertInto('erasedTickets')
+        .values({ ...figures, createdOn, helpedBeforeOn })
+        .execute();
+    else if (helpedBeforeOn !== ticket.helpedBeforeOn)
+      await updateTicket(trx, ticket.id, { helpedBeforeOn });
+    if (figures.isHelped) lastHelpedOn = createdOn;
   }
 }
 

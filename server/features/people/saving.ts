@@ -9,7 +9,7 @@ import type { Term } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
 import { inSteps } from '../../platform/in-steps';
 import { searchable } from '../accounts/search-name';
-import { dropResetLinks, notePhoneChange } from '../accounts/service';
+import { notePhoneChange, shutOutOldMailbox } from '../accounts/service';
 import { type Decided, saveDecisions } from '../membership/history';
 import { hasNumberIn, reserveMemberNos, takeMemberNos } from '../membership/numbers';
 import { APPLIED_DETAILS, NO_MEMBERSHIP, readStates, settledWith } from '../membership/state';
@@ -83,10 +83,9 @@ async function saveDetails(ctx: Hub, trx: Trx, people: Identified[]): Promise<vo
       'staff',
       ctx.now(),
     );
-  // Whoever reads the old mailbox must not keep a way in.
-  await dropResetLinks(
+  await shutOutOldMailbox(
     trx,
-    changedIn(people, ['email']).flatMap(({ before }) => before?.id ?? []),
+    changedIn(people, ['email']).flatMap(({ before }) => (before?.email ? before.id : [])),
   );
 }
 

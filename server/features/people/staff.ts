@@ -23,7 +23,7 @@ import { casePages } from './case-pages';
 import { erasureFacts } from './casework-sections';
 import { codePage } from './code-page';
 import { detailFacts, readChanges } from './details-form';
-import { erase } from './erasure';
+import { confirmErasure, erase } from './erasure';
 import { exportPages } from './exports';
 import { requireField } from './fields';
 import { joiningPages } from './joining-pages';
@@ -110,7 +110,8 @@ export function peoplePages(staff: FastifyInstance, ctx: Context): void {
     outcome: { name: 'person.erase', says: 'She is erased.' },
     shown: async (db, id) => erasureFacts(await listTickets(db, id, ctx.now())),
     async run(trx, { id, values }) {
-      await erase(ctx, trx, id, parseInput(erasureForm, values).confirmEmail);
+      await confirmErasure(trx, id, parseInput(erasureForm, values).confirmEmail);
+      await erase(ctx, trx, id);
       return { recordId: null };
     },
     next: () => '/staff/people',

@@ -60,7 +60,7 @@ export async function countTickets(
   for await (const step of inKeyOrder(kept, { createdAt: startAt, id: '' }, TICKETS_PER_STEP)) {
     for (const ticket of step) {
       const [figures, person] = [figuresOf(ticket), ticket.profileId ?? ticket.id];
-      addTo(totals, figures, !helped.has(person));
+      addTo(totals, figures, !helped.has(person) && (ticket.helpedBeforeOn ?? '') < from);
       if (figures.isHelped) helped.add(person);
     }
   }

@@ -20,6 +20,7 @@ import { hashPassword, recheckPassword } from '../../platform/passwords';
 import { storePassword } from './accounts';
 import { LanguagesForm, saveLanguages } from './languages';
 import { requestStaffReset, resetStaffPassword } from './passwords';
+import { countRecoveryCodes } from './second-step';
 import { enter } from './sign-in';
 
 const SIGN_IN = { label: 'Sign in', href: '/staff/login' };
@@ -73,10 +74,15 @@ function NewPasswordPage({ charity }: { charity: string }): ReactElement {
 
 async function accountPage(ctx: Context, { staff }: FastifyRequest): Promise<ReactElement> {
   const me = await getStaffRow(ctx.db.read, staff?.id ?? '');
+  const secondStep =
+    me.authenticator &&
+    `Set up, with ${await countRecoveryCodes(ctx.db.read, me.id)} recovery codes left. For a new phone or new codes, ask an admin to remove it.`;
   return (
     <Page title="Your account">
       <Section title="Details">
-        <Facts facts={{ Name: nameOf(me), Email: me.email, Role: me.role }} />
+        <Facts
+          facts={{ Name: nameOf(me), Email: me.email, Role: me.role, 'Second step': secondStep }}
+        />
         <LanguagesForm me={me} />
       </Section>
       <Section title="Change your password">
@@ -120,11 +126,10 @@ export function passwordPages(staff: FastifyInstance, ctx: Context): void {
       const pageKey = firstValue(values, HIDDEN.key);
       const token = link.trim().replace(/^.*token=/, '');
       const email = await resetStaffPassword(ctx, { token, password, pageKey }, visitor);
-      await enter(ctx, reply, { email, password }, visitor);
+      return await enter(ctx, reply, { email, password }, visitor);
     } catch (error) {
       return sendBack(reply, error, newPasswordPage);
     }
-    return reply.redirect('/staff', 303);
   });
 
   staff.get('/account', VOLUNTEER, async (request, reply) =>

@@ -1,5 +1,5 @@
 import type { Credentials } from '@contract/accounts';
-import { addMs, HOUR_MS } from '@contract/dates';
+import { addMs } from '@contract/dates';
 
 import { log } from '../../backoffice/log';
 import type { StaffSession } from '../../backoffice/viewer';
@@ -9,8 +9,7 @@ import { rememberPlaces, type Visitor } from '../../platform/known-places';
 import { checkPassword } from '../../platform/passwords';
 import { newToken, sha256 } from '../../platform/secrets';
 import { findStaff } from './accounts';
-
-export const STAFF_SESSION_MS = 12 * HOUR_MS;
+import { BETWEEN_STEPS_MS, isRemembered, isSecondStepDue, STAFF_SESSION_MS } from './second-step';
 
 export const SESSION_COOKIE = 'staff_session';
 
@@ -19,7 +18,7 @@ export async function signInStaff(
   ctx: Context,
   credentials: Credentials,
   visitor: Visitor,
-  keptForm?: string,
+  { keptForm, rememberedAs = '' }: { keptForm?: string; rememberedAs?: string },
 ): Promise<string> {
   const account = await findStaff(ctx.db.read, credentials.email);
   const [matches] = await checkPassword(ctx, 'staff', {
@@ -35,12 +34,15 @@ export async function signInStaff(
       throw new Refusal('VALIDATION', { message: 'Email or password is incorrect' });
     }
     const [token, now] = [newToken(), ctx.now()];
+    const passedSecondStep = (await isRemembered(trx, row.id, rememberedAs, now)) ? 1 : 0;
+    const isHalfway = isSecondStepDue(ctx, { ...row, passedSecondStep });
     await trx
       .insertInto('staffSessions')
       .values({
         hash: sha256(token),
         staffId: row.id,
-        expiresAt: addMs(now, STAFF_SESSION_MS),
+        expiresAt: addMs(now, isHalfway ? BETWEEN_STEPS_MS : STAFF_SESSION_MS),
+        passedSecondStep,
         keptForm,
       })
       .execute();
@@ -62,11 +64,12 @@ export function signOutStaff(ctx: Context, token: string): Promise<void> {
   });
 }
 
+/** Its second step may still be due. */
 export function findStaffSession(ctx: Context, token: string): Promise<StaffSession | undefined> {
   return ctx.db.read
     .selectFrom('staffSessions')
     .innerJoin('staff', 'staff.id', 'staffId')
-    .select(['id', 'email', 'name', 'role', 'keptForm', 'hash as sessionHash'])
+    .select(['id', 'email', 'name', 'role', 'keptForm', 'passedSecondStep', 'hash as sessionHash'])
     .select((eb) =>
       eb
         .selectFrom('staffLog')
@@ -82,12 +85,12 @@ export function findStaffSession(ctx: Context, token: string): Promise<StaffSess
     .executeTakeFirst();
 }
 
-export async function dropKeptForm(ctx: Context, token: string): Promise<void> {
+export async function storeKeptForm(
+  ctx: Context,
+  token: string,
+  keptForm: string | null,
+): Promise<void> {
   await ctx.db.write((trx) =>
-    trx
-      .updateTable('staffSessions')
-      .set({ keptForm: null })
-      .where('hash', '=', sha256(token))
-      .execute(),
+    trx.updateTable('staffSessions').set({ keptForm }).where('hash', '=', sha256(token)).execute(),
   );
 }

@@ -1,27 +1,27 @@
-import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import type { ReactElement } from 'react';
 
 import { type Credentials, credentialsInput } from '@contract/accounts';
-import { MINUTE_MS } from '@contract/dates';
 
 import { Input } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
-import { firstValue, HIDDEN, ifStaffPage, readForm } from '../../backoffice/form-state';
+import { firstValue, HIDDEN, readForm } from '../../backoffice/form-state';
 import { Page } from '../../backoffice/page';
 import { sendBack, show } from '../../backoffice/render';
 import { TypedText } from '../../backoffice/returned';
+import { getStaffRow } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import { parseInput } from '../../platform/errors';
 import { cookieOptions, markBrowser, visitorOf } from '../../platform/http/cookies';
 import { PUBLIC, VOLUNTEER } from '../../platform/http/route-options';
 import type { Visitor } from '../../platform/known-places';
 import { keepForm, readKeptForm } from './kept-form';
-import { SESSION_COOKIE, signInStaff, signOutStaff, STAFF_SESSION_MS } from './sessions';
+import { isSecondStepDue, passSecondStep, STAFF_SESSION_MS } from './second-step';
+import { REMEMBER_COOKIE, SECOND_STEP } from './second-step-pages';
+import { findStaffSession, SESSION_COOKIE, signInStaff, signOutStaff } from './sessions';
+import { goBack, noteWayBack } from './way-back';
 
 const SIGN_IN = '/staff/login';
-const RETURN_COOKIE = 'staff_return';
-const RETURN_MS = 15 * MINUTE_MS;
 
 function SignInPage({ charity, kept }: { charity: string; kept?: string }): ReactElement {
   const typed = readKeptForm(kept)?.form.values;
@@ -54,52 +54,59 @@ function SignInPage({ charity, kept }: { charity: string; kept?: string }): Reac
 
 /** Answers a request that has no session, in a way that leads back to it. */
 export function askToSignIn(ctx: Context, reply: FastifyReply): FastifyReply {
-  const { method, url, body } = reply.request;
-  const kept = keepForm(readForm(body));
+  const kept = keepForm(readForm(reply.request.body));
   if (kept) return show(reply.code(401), <SignInPage charity={ctx.charity.name} kept={kept} />);
-  // Not its query, which may be a search for someone.
-  const wanted = method === 'GET' && ifStaffPage(url.split('?')[0]);
-  if (wanted) reply.setCookie(RETURN_COOKIE, wanted, cookieOptions(ctx, '/staff', RETURN_MS));
+  noteWayBack(ctx, reply);
   return reply.redirect(SIGN_IN, 303);
 }
 
+/** Signs her in, and leads on to the second step if it is due. Its `code` may come with the password. */
 export async function enter(
   ctx: Context,
   reply: FastifyReply,
-  credentials: Credentials,
+  { code, keptForm, ...credentials }: Credentials & { code?: string; keptForm?: string },
   visitor: Visitor,
-  keptForm?: string,
-): Promise<void> {
-  const token = await signInStaff(ctx, credentials, visitor, keptForm);
+): Promise<FastifyReply> {
+  const rememberedAs = reply.request.cookies[REMEMBER_COOKIE];
+  const token = await signInStaff(ctx, credentials, visitor, { keptForm, rememberedAs });
+  const session = await findStaffSession(ctx, token);
+  const isDue = session && isSecondStepDue(ctx, session);
+  const hasCode = isDue && code && (await getStaffRow(ctx.db.read, session.id)).authenticator;
+  if (hasCode) await passSecondStep(ctx, token, code);
   reply.setCookie(SESSION_COOKIE, token, cookieOptions(ctx, '/staff', STAFF_SESSION_MS));
   markBrowser(ctx, reply, '/staff', visitor);
+  return isDue && !hasCode
+    ? reply.redirect(SECOND_STEP, 303)
+    : goBack(ctx, reply, keptForm ?? null);
 }
 
 export function signInPages(staff: FastifyInstance, ctx: Context): void {
-  const cookie = (): CookieSerializeOptions => cookieOptions(ctx, '/staff');
-
   staff.get('/login', PUBLIC, (_request, reply) =>
     show(reply, <SignInPage charity={ctx.charity.name} />),
   );
 
   staff.post('/login', PUBLIC, async (request, reply) => {
     const values = readForm(request.body);
-    const kept = firstValue(values, 'kept');
+    const [keptForm, code] = [firstValue(values, 'kept'), firstValue(values, 'code')];
     try {
-      await enter(ctx, reply, parseInput(credentialsInput, values), visitorOf(request), kept);
+      return await enter(
+        ctx,
+        reply,
+        { ...parseInput(credentialsInput, values), code, keptForm },
+        visitorOf(request),
+      );
     } catch (error) {
       // As this form, whatever the post claims to be.
       request.body = { email: values.email, [HIDDEN.action]: SIGN_IN };
-      return sendBack(reply, error, () => <SignInPage charity={ctx.charity.name} kept={kept} />);
+      return sendBack(reply, error, () => (
+        <SignInPage charity={ctx.charity.name} kept={keptForm} />
+      ));
     }
-    const wanted = readKeptForm(kept)?.page ?? ifStaffPage(request.cookies[RETURN_COOKIE]);
-    if (request.cookies[RETURN_COOKIE]) reply.clearCookie(RETURN_COOKIE, cookie());
-    return reply.redirect(wanted ?? '/staff', 303);
   });
 
   staff.post('/logout', VOLUNTEER, async (request, reply) => {
     // First, so that she is signed out of this browser even if nothing can be written.
-    reply.clearCookie(SESSION_COOKIE, cookie());
+    reply.clearCookie(SESSION_COOKIE, cookieOptions(ctx, '/staff'));
     await signOutStaff(ctx, request.cookies[SESSION_COOKIE] ?? '');
     return reply.redirect(SIGN_IN, 303);
   });

@@ -50,15 +50,20 @@ export function alertFacts(
   return { ...ownerFact(ticket, team), alert };
 }
 
-export function caseFacts(hub: Hub, { ticket, thread }: CaseFile, team: Caseworker[]): Shown {
+export function threadFacts({ ticket, thread }: CaseFile): Shown {
+  return Object.fromEntries(
+    thread.map((entry) => [
+      entry.key,
+      { label: WRITERS[entry.kind], text: inWords(entry, ticket) },
+    ]),
+  );
+}
+
+export function caseFacts(hub: Hub, file: CaseFile, team: Caseworker[]): Shown {
+  const { ticket } = file;
   const day = chosenDay(ticket, clockOf(hub));
   return {
-    ...Object.fromEntries(
-      thread.map((entry) => [
-        entry.key,
-        { label: WRITERS[entry.kind], text: inWords(entry, ticket) },
-      ]),
-    ),
+    ...threadFacts(file),
     status: { label: 'Status', text: STATUSES[ticket.status].name },
     ...ownerFact(ticket, team),
     ...editable('followUpOn', 'Next day', showDate(day) ?? 'None is chosen', day ?? ''),

@@ -100,6 +100,9 @@ export async function casesPage(ctx: Context, request: FastifyRequest): Promise<
   );
   const actions = (
     <>
+      <a className="button outline" href="/staff/saved-replies">
+        Saved replies
+      </a>
       <a className="button outline" href="/staff/on-call">
         On call
       </a>

@@ -16,6 +16,7 @@ const COLUMNS = [
   'caseProblems',
   'claimedCents',
   'recoveredCents',
+  'helpedBeforeOn',
 ] as const;
 
 /** All of a ticket that a report may use. */

@@ -209,7 +209,7 @@ export function onCallPages(staff: FastifyInstance, ctx: Context): void {
     setOnCall(trx, me.id, readUntil(ctx, values)),
   );
   action('/end', 'onCall.end', 'You are off call.', (trx, { staff: me }) =>
-    setOnCall(trx, me.id, null),
+    setOnCall(trx, me.id, ctx.now()),
   );
   action(
     '/phones',

@@ -56,10 +56,6 @@ export async function removePhone(
     .execute();
 }
 
-export async function setOnCall(
-  trx: Trx,
-  staffId: string,
-  onCallUntil: Instant | null,
-): Promise<void> {
+export async function setOnCall(trx: Trx, staffId: string, onCallUntil: Instant): Promise<void> {
   await trx.updateTable('staff').set({ onCallUntil }).where('id', '=', staffId).execute();
 }

@@ -5,6 +5,7 @@ import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import { invalid, noLongerApplies, Refusal } from '../../platform/errors';
 import { hashPassword, passwordMatches } from '../../platform/passwords';
+import { noteRevocation } from '../../platform/revocations';
 import { newToken, sha256 } from '../../platform/secrets';
 import { getProfileRow } from '../accounts/service';
 import { makeRoomForToken, type Session } from '../accounts/sessions';
@@ -60,6 +61,7 @@ export async function storePin(
     .set({ pinHash, ...NO_FAILURES })
     .where('id', '=', profileId)
     .execute();
+  await noteRevocation(trx, 'pin', profileId);
   await trx
     .deleteFrom('supportTokens')
     .where('profileId', '=', profileId)

@@ -5,6 +5,7 @@ import type { Language } from '@contract/languages';
 import { PAGE_SIZE } from '@contract/limits';
 import { isSettled } from '@contract/support';
 
+import { Input } from '../../backoffice/fields';
 import { Confirm, Form } from '../../backoffice/form';
 import { Page } from '../../backoffice/page';
 import { Facts, LANGUAGE_NAMES, Section } from '../../backoffice/parts';
@@ -20,7 +21,14 @@ import { dayToPark, isToCheck, needsAttention } from './attention';
 import { CaseDetails, whoseFact } from './case-details';
 import { clockOf } from './case-events';
 import { type CaseFile, openCaseFile } from './case-file';
-import { alertFacts, caseFacts, CaseForm, ownerFact, withSavedReply } from './case-form';
+import {
+  alertFacts,
+  caseFacts,
+  CaseForm,
+  ownerFact,
+  threadFacts,
+  withSavedReply,
+} from './case-form';
 import { type Caseworker, listCaseworkers } from './caseworkers';
 import { ReachingHer } from './reaching-her';
 import { listTickets } from './service';
@@ -107,6 +115,30 @@ function Readers({
         ),
       )}
     </Section>
+  );
+}
+
+function Erasing({ file }: Pick<Case, 'file'>): ReactElement {
+  const { id, number } = file.ticket;
+  return (
+    <Confirm
+      summary="Erase this case"
+      action={`/staff/tickets/${id}/erase`}
+      button="Erase it for good"
+      shown={threadFacts(file)}
+    >
+      <p>
+        This removes its messages, notes, photos and voice notes, here and in her app, and cannot be
+        undone. If she asked for it, check that it was she.
+      </p>
+      <Input
+        name="confirmNumber"
+        label={`Type its number, ${number}, to confirm`}
+        inputMode="numeric"
+        autoComplete="off"
+        required
+      />
+    </Confirm>
   );
 }
 
@@ -219,6 +251,7 @@ export async function ticketPage(
             <CaseDetails ticket={ticket} currency={charity.currency} />
           </Section>
           {await herRecord(ctx, ticket, profile)}
+          <Erasing file={file} />
         </div>
       </div>
     </Page>

@@ -9,9 +9,11 @@ import type { Database, Reader, Trx } from '../../platform/db/database';
 import type { StaffRole, StaffRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies } from '../../platform/errors';
 import { hashPassword } from '../../platform/passwords';
+import { noteRevocation } from '../../platform/revocations';
 import { dropCodesGivenBy } from '../accounts/codes';
 import { findStaff, storePassword } from '../staff/accounts';
 import { mailLink } from '../staff/passwords';
+import { removeSecondStep } from '../staff/second-step';
 import { leaveCasework } from '../support/casework';
 
 interface Colleague {
@@ -44,6 +46,8 @@ export async function changeColleague(
     throw noLongerApplies(`${before.email} is the last admin. Make someone else an admin first.`);
   const after = await getStaffRow(trx, id);
   if (after.removed) await storePassword(trx, after, '');
+  if (after.removed) await noteRevocation(trx, 'disabled', id);
+  if (!hasRole(after, before.role)) await noteRevocation(trx, 'demoted', id);
   if (after.removed || !hasRole(after, 'caseworker')) await leaveCasework(trx, id, now);
   if (after.removed || !hasRole(after, before.role)) await dropCodesGivenBy(trx, id);
 }
@@ -72,7 +76,7 @@ export async function invite(trx: Trx, colleague: Colleague, now: Instant): Prom
   return id;
 }
 
-/** For the command line. An account that exists loses its sessions. Gives the id. */
+/** For the command line. An account that exists loses its sessions and its second step. Gives the id. */
 export async function addStaff(
   db: Database,
   { password, ...colleague }: Colleague & Credentials,
@@ -81,6 +85,7 @@ export async function addStaff(
   return db.write(async (trx) => {
     const id = await enlist(trx, colleague);
     await storePassword(trx, { id, email: colleague.email }, passwordHash);
+    await removeSecondStep(trx, id);
     return id;
   });
 }

@@ -21,13 +21,14 @@ import { optional } from '../../platform/optional-field';
 import { listUnsentLinks, type UnsentLink } from '../staff/jobs';
 import { nameLanguages } from '../staff/languages';
 import { mailLink } from '../staff/passwords';
+import { removeSecondStep } from '../staff/second-step';
 import { changeColleague, invite, listTeam } from './service';
 
 const ROLES: Record<StaffRole, string> = {
   volunteer: 'Volunteer: today’s door lists, and nothing else',
   coordinator: 'Coordinator: also people, activities and courses',
   caseworker: 'Caseworker: also tickets, erasure and people’s sign-in',
-  admin: 'Admin: also the team and the log',
+  admin: 'Admin: also the team, the log, settings and backups',
 };
 
 const colleagueForm = z.object({
@@ -145,6 +146,19 @@ async function colleaguePage(ctx: Context, id: string): Promise<ReactElement> {
         Log
       </a>
       <Form action={`${page}/link`} button={linkButton} tone="outline" shown={shown} />
+      {colleague.authenticator && (
+        <Confirm
+          summary="Remove second step"
+          action={`${page}/second-step`}
+          button="Yes, remove it"
+          shown={shown}
+        >
+          <p>
+            This is for a lost or a new phone. Check that it is she who asks, since whoever has her
+            password can then set up their own. It signs her out everywhere.
+          </p>
+        </Confirm>
+      )}
       {!colleague.removed && (
         <Confirm
           summary="Disable"
@@ -225,6 +239,15 @@ export function teamPages(staff: FastifyInstance, ctx: Context): void {
     ...onColleague,
     outcome: { name: 'team.disable', says: 'The account is disabled.' },
     run: (trx, { id }) => changeColleague(trx, id, { removed: 1 }, ctx.now()),
+  });
+
+  staffAction(staff, ctx, '/team/:id/second-step', {
+    ...onColleague,
+    outcome: {
+      name: 'team.removeSecondStep',
+      says: 'It is removed. She sets up another at her next sign-in.',
+    },
+    run: (trx, { id }) => removeSecondStep(trx, id),
   });
 
   staffAction(staff, ctx, '/team/:id/link', {

@@ -14,8 +14,9 @@ import {
 } from 'node:fs';
 import { join } from 'node:path';
 
+import { type Hub, systemClock } from '../context';
 import { SetupError } from '../errors';
-import { charityFile, LOGO_FILE } from '../settings';
+import { charityFile, LOGO_FILE, readCharity } from '../settings';
 import type { Storage, Trx } from './database';
 import {
   claimFolder,
@@ -34,7 +35,7 @@ function copyPrivately(from: string, to: string): void {
   chmodSync(to, PRIVATE_FILE);
 }
 
-function refuseDamaged(copy: string, backup: string): void {
+export function refuseDamaged(copy: string, backup: string): void {
   try {
     const sqlite = connect(copy);
     const verdict = sqlite.pragma('quick_check(1)', { simple: true });
@@ -71,6 +72,12 @@ async function snapshotPostgres(url: string, folder: string): Promise<void> {
   await copyFromPostgres(url, sqlite).finally(() => sqlite.close());
 }
 
+/** Writes the database as it is at one moment into `folder`, on SQLite. */
+export async function snapshot({ DATA_DIR, DATABASE_URL }: Storage, folder: string): Promise<void> {
+  if (DATABASE_URL) await snapshotPostgres(DATABASE_URL, folder);
+  else snapshotSqlite(DATA_DIR, folder);
+}
+
 /** A backup is a data folder on SQLite, from either engine. */
 export async function backUp({ DATA_DIR, DATABASE_URL }: Storage, target: string): Promise<void> {
   if (!DATABASE_URL) requireDatabase(DATA_DIR);
@@ -81,8 +88,7 @@ export async function backUp({ DATA_DIR, DATABASE_URL }: Storage, target: string
   // Until its last step, an interrupted backup does not look like a data folder.
   const unfinished = mkdtempSync(join(target, 'unfinished-'));
   try {
-    if (DATABASE_URL) await snapshotPostgres(DATABASE_URL, unfinished);
-    else snapshotSqlite(DATA_DIR, unfinished);
+    await snapshot({ DATA_DIR, DATABASE_URL }, unfinished);
     renameSync(databaseFile(unfinished), databaseFile(target));
   } finally {
     rmSync(unfinished, { recursive: true });
@@ -103,11 +109,18 @@ export async function copyHub(dataDir: string, url: string): Promise<number> {
   return rows;
 }
 
+export function refuseIfInUse({ DATA_DIR, DATABASE_URL }: Storage): void {
+  if (!DATABASE_URL && hasDatabase(DATA_DIR))
+    throw new SetupError(
+      `DATA_DIR: ${DATA_DIR} has a database already. Restore into a new folder.`,
+    );
+}
+
 /** Brings a backup back. The hub gets it only once `prepare` has changed the copy. */
 export async function restoreInto<Result>(
   { DATA_DIR: dataDir, DATABASE_URL }: Storage,
   backup: string,
-  prepare: (trx: Trx) => Promise<Result>,
+  prepare: (hub: Hub, trx: Trx) => Promise<Result>,
 ): Promise<Result> {
   if (
     !existsSync(charityFile(backup)) ||
@@ -115,9 +128,7 @@ export async function restoreInto<Result>(
   ) {
     throw new SetupError(`${backup} is not a whole backup. It needs charity.db and charity.json.`);
   }
-  if (!DATABASE_URL && hasDatabase(dataDir)) {
-    throw new SetupError(`DATA_DIR: ${dataDir} has a database already. Restore into a new folder.`);
-  }
+  refuseIfInUse({ DATA_DIR: dataDir, DATABASE_URL });
   mkdirSync(dataDir, { recursive: true, mode: PRIVATE_FOLDER });
   const unfinished = mkdtempSync(join(dataDir, 'restoring-'));
   try {
@@ -127,9 +138,11 @@ export async function restoreInto<Result>(
     }
     refuseDamaged(unfinished, backup);
     // A migration may ask for them.
-    copySettings(backup, unfinished);
-    const db = openSqlite(unfinished);
-    const result = await db.write(prepare).finally(db.close);
+    for (const from of [dataDir, backup]) copySettings(from, unfinished);
+    const [charity, db] = [readCharity(unfinished), openSqlite(unfinished)];
+    const result = await db
+      .write((trx) => prepare({ db, charity, now: systemClock }, trx))
+      .finally(db.close);
 
     if (DATABASE_URL) await copyHub(unfinished, DATABASE_URL);
     copySettings(backup, dataDir);

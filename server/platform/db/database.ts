@@ -43,4 +43,5 @@ export interface OpenOptions {
 export interface Storage {
   DATA_DIR: string;
   DATABASE_URL?: string;
+  BACKUP_DIR?: string;
 }

@@ -12,6 +12,7 @@ const EXPIRING = [
   'pushDevices',
   'supportTokens',
   'staffSessions',
+  'rememberedBrowsers',
   'knownPlaces',
 ] as const;
 const ROWS_PER_WRITE = 200;

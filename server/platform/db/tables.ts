@@ -39,6 +39,10 @@ export interface ProfileRow {
   pinFailures: number;
   pinWaitsUntil: Instant | null;
   newsPushes?: Flag;
+  /** The day, in UTC, on which her app last signed in or refreshed. */
+  lastSeenOn?: PlainDate | null;
+  /** An admin keeps her, however long she has had no contact. */
+  isHeld?: Flag;
   consentedAt: Instant | null;
   createdAt: Instant;
 }
@@ -46,6 +50,12 @@ export interface ProfileRow {
 interface TokenRow {
   hash: string;
   profileId: string;
+  expiresAt: Instant;
+}
+
+interface StaffTokenRow {
+  hash: string;
+  staffId: string;
   expiresAt: Instant;
 }
 
@@ -110,6 +120,9 @@ export interface StaffRow {
   /** Those that she reads, with commas between. */
   languages?: string | null;
   onCallUntil?: Instant | null;
+  /** The secret that her authenticator shares, and the 30-second step of the last code that she used. */
+  authenticator?: string | null;
+  lastCodeStep?: number;
 }
 
 /** A browser in which a caseworker has turned on alerts. It outlasts her sign-in. */
@@ -265,6 +278,9 @@ export interface TicketRow extends NewTicket {
   mustBeOpened: Flag;
   /** From when it needs attention. `support/attention.ts` works it out, and nothing else sets it. */
   dueAt: Instant | null;
+  isHeld?: Flag;
+  /** As in `erasedTickets`, for an earlier case of hers that was erased. */
+  helpedBeforeOn?: PlainDate | null;
   resolvedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;
@@ -388,8 +404,25 @@ export interface Tables {
   knownPlaces: { hash: string; accountId: string; expiresAt: Instant };
   staff: StaffRow;
   /** `keptForm` is one that was posted after the last session ended, until its page is shown. */
-  staffSessions: { hash: string; staffId: string; expiresAt: Instant; keptForm: string | null };
-  staffTokens: { hash: string; staffId: string; expiresAt: Instant };
+  staffSessions: StaffTokenRow & {
+    keptForm: string | null;
+    passedSecondStep?: Flag;
+    /** The secret that this session is shown while she sets it up. */
+    newAuthenticator?: string | null;
+  };
+  recoveryCodes: { hash: string; staffId: string };
+  rememberedBrowsers: StaffTokenRow;
+  /** One row. `values` are in force, and `fileValues` are charity.json as it was last read. Both are JSON. */
+  settings: {
+    id: number;
+    version: number;
+    values: string;
+    fileValues: string;
+    logo: Buffer | null;
+  };
+  hubFacts: { name: string; value: string };
+  revocations: { kind: string; subject: string; at: Instant; sequence: number };
+  staffTokens: StaffTokenRow;
   staffLog: LogRow;
   /** A spreadsheet between its preview and its import. The key to it is only in the staff's form. */
   importDrafts: { hash: string; sealed: Buffer; expiresAt: Instant };

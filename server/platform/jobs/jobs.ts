@@ -31,7 +31,7 @@ export interface Lane {
 }
 
 /** Looks for what the clock has made due. It writes only if it finds something. */
-export type Sweep = (ctx: Context) => Promise<void>;
+export type Sweep = ((ctx: Context) => Promise<void>) & { everyMs?: number };
 
 type JobDetails = Partial<
   Pick<JobRow, 'id' | 'key' | 'recordId' | 'profileId' | 'details' | 'runAt'>

@@ -26,7 +26,10 @@ export function jobRunner(ctx: Context, lanes: Lane[], sweeps: Sweep[]): Runner 
   setMaxListeners(0, soon.signal, now.signal);
   const stopping = { soon: soon.signal, now: now.signal };
   const chores = [
-    ...sweeps.map((sweep) => ({ everyMs: SWEEP_EVERY_MS, work: () => sweep(ctx) })),
+    ...sweeps.map((sweep) => ({
+      everyMs: sweep.everyMs ?? SWEEP_EVERY_MS,
+      work: () => sweep(ctx),
+    })),
     ...lanes.map((lane) => ({ everyMs: LOOK_EVERY_MS, work: () => drain(ctx, lane, stopping) })),
   ].map((chore) => ({ ...chore, alone: pLimit(1) }));
   let loops: Promise<void>[] = [];

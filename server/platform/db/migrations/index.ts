@@ -14,6 +14,7 @@ import { herOwnChoices } from './0012-her-own-choices';
 import { helpWithoutWriting } from './0013-help-without-writing';
 import { caseload } from './0014-caseload';
 import { reachingEveryone } from './0015-reaching-everyone';
+import { anOwnedHub } from './0016-an-owned-hub';
 import type { Step } from './step';
 
 export interface Applied {
@@ -43,6 +44,7 @@ export const MIGRATIONS: Migration[] = [
   { name: '0013-help-without-writing', release: '0.3.0', steps: [helpWithoutWriting] },
   { name: '0014-caseload', release: '0.3.0', steps: caseload },
   { name: '0015-reaching-everyone', release: '0.3.0', steps: [reachingEveryone] },
+  { name: '0016-an-owned-hub', release: '0.3.0', steps: [anOwnedHub] },
 ];
 
 export const CREATE_LIST =

@@ -1,0 +1,120 @@
+import { spawnSync } from 'node:child_process';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import fc from 'fast-check';
+
+import { DAY, HOUR, MINUTE, TICKET } from '../../testing/client';
+import { wordsOf } from '../../testing/forms';
+import { serverForEachTest, START } from '../../testing/harness';
+import { bytesOf, emptyFolder } from '../../testing/machine';
+import { toKeep } from './files';
+
+const server = serverForEachTest();
+
+let admin;
+beforeEach(async () => void (admin = await server.staffAs('admin')));
+
+const folder = () => join(server.folder, 'backups');
+const backups = () => readdirSync(folder()).filter((name) => name.endsWith('.age'));
+const overview = async () => wordsOf((await admin.get('')).text);
+
+async function makeKey(ending?) {
+  const page = await admin.get('/backups/key');
+  const [key] = /AGE-SECRET-KEY-\w+/.exec(page.text);
+  await admin.formIn(page, '/backups/key').send({ ending: ending ?? key.slice(-6).toLowerCase() });
+  await server.catchUp();
+  return key;
+}
+
+async function at(instant) {
+  await server.travelTo(instant);
+  await admin.signIn('admin@example.org');
+  await server.catchUp();
+}
+
+test('the overview asks for the key, which counts once she has kept it, and is never stored', async () => {
+  await (await server.worker()).post('/me/tickets', TICKET);
+  expect((await admin.postBare('/backups/now')).status).toBe(409);
+  await makeKey('wrong1');
+  expect(await overview()).toContain('No backups are being made.');
+  const key = await makeKey();
+  expect(await overview()).toContain('The last backup was made 0 min ago.');
+  expect((await server.bytes()).includes(key.slice(16))).toBe(false);
+  expect(readdirSync(folder()).sort()).toEqual([
+    'charity-2027-06-12T040000Z.age',
+    'revocations.txt',
+  ]);
+  expect(readdirSync(server.folder).filter((name) => /unfinished/.test(name))).toEqual([]);
+  expect(bytesOf(folder()).includes(TICKET.subject)).toBe(false);
+  expect(
+    (await admin.get('/backups/latest')).bytes.equals(readFileSync(join(folder(), backups()[0]))),
+  ).toBe(true);
+});
+
+const hasAge = spawnSync('age', ['--version']).status === 0 || process.env.CI;
+(hasAge ? test : test.skip)('the standard age tool opens it', async () => {
+  await (await server.worker()).post('/me/tickets', TICKET);
+  const keyFile = join(emptyFolder(), 'key');
+  writeFileSync(keyFile, await makeKey());
+  const { stdout } = spawnSync('age', ['-d', '-i', keyFile, join(folder(), backups()[0])], {
+    maxBuffer: 1e8,
+  });
+  expect([stdout.toString('latin1', 0, 15), stdout.includes(TICKET.subject)]).toEqual([
+    'SQLite format 3',
+    true,
+  ]);
+});
+
+test('one is made each night at two, and when an admin asks', async () => {
+  await makeKey();
+  await at('2027-06-12T17:59:59Z');
+  expect(backups()).toHaveLength(1);
+  await at('2027-06-12T18:00:00Z');
+  for (const hour of ['19', '20']) {
+    await at(`2027-06-12T${hour}:00:00Z`);
+    await admin.must('/backups/now');
+    await server.catchUp();
+  }
+  expect(backups().map((name) => name.slice(19, 21))).toEqual(['04', '18', '20']);
+});
+
+test('a failing backup is shown, and once it is late is mailed daily, until it works', async () => {
+  await makeKey();
+  rmSync(folder(), { recursive: true });
+  writeFileSync(folder(), 'In the way');
+  const mailsAt = async (ms) => {
+    await at(Date.parse(START) + ms);
+    return server.inbox.mails.splice(0).map(({ to, subject }) => `${to} ${subject}`);
+  };
+  expect(await mailsAt(DAY)).toEqual([]);
+  expect(await overview()).toContain('The backup failed');
+  const late = ['admin@example.org The hub’s backup is late'];
+  expect([await mailsAt(31 * HOUR), await mailsAt(32 * HOUR), await mailsAt(56 * HOUR)]).toEqual([
+    late,
+    [],
+    late,
+  ]);
+  expect(await overview()).toContain('The backup is late.');
+  rmSync(folder());
+  await mailsAt(57 * HOUR + MINUTE);
+  expect(await overview()).not.toMatch(/backup (failed|is late)/);
+});
+
+test('however nights are missed, seven days and four weeks before them are kept', () =>
+  fc.assert(
+    fc.property(
+      fc.array(fc.integer({ min: 1, max: 50 }), { minLength: 150, maxLength: 150 }),
+      (gaps) => {
+        let [kept, time] = [[], Date.parse(START)];
+        for (const hours of gaps) {
+          const all = [{ at: new Date((time += hours * HOUR)).toISOString() }, ...kept];
+          kept = all.filter((file) => toKeep(all, 'Asia/Singapore').includes(file));
+        }
+        expect([11, 12]).toContain(kept.length);
+        expect(Date.parse(kept[0].at)).toBe(time);
+        expect(time - Date.parse(kept.at(-1).at)).toBeGreaterThan(25 * DAY);
+      },
+    ),
+    { seed: 26, numRuns: 5 },
+  ));

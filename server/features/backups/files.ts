@@ -1,0 +1,51 @@
+import { existsSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { Instant } from '@contract/dates';
+
+import { inZone } from '../../backoffice/times';
+import { groupBy } from '../../platform/group-by';
+
+export const KEPT = { days: 7, weeks: 4 };
+
+const NAME = /^charity-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z\.age$/;
+
+export interface BackupFile {
+  name: string;
+  at: Instant;
+  bytes: number;
+}
+
+export function backupName(at: Instant): string {
+  return `charity-${at.slice(0, 19).replaceAll(':', '')}Z.age`;
+}
+
+/** The newest first. Only a whole one has such a name. */
+export function listBackups(folder: string): BackupFile[] {
+  const names = existsSync(folder) ? readdirSync(folder).filter((name) => NAME.test(name)) : [];
+  return names
+    .sort()
+    .reverse()
+    .map((name) => ({
+      name,
+      at: name.replace(NAME, '$1T$2:$3:$4.000Z'),
+      bytes: statSync(join(folder, name)).size,
+    }));
+}
+
+/** The latest, the first of each of the last days that have one, and the first of each of the weeks before those. */
+export function toKeep(newestFirst: BackupFile[], zone: string): BackupFile[] {
+  const firstOfEach = (files: BackupFile[], period: string, count: number): BackupFile[] =>
+    [...groupBy(files, ({ at }) => inZone(at, zone).toFormat(period)).values()]
+      .slice(0, count)
+      .flatMap((ofPeriod) => ofPeriod.slice(-1));
+  const daily = firstOfEach(newestFirst, 'yyyy-MM-dd', KEPT.days);
+  const older = newestFirst.filter(({ at }) => at < (daily.at(-1)?.at ?? ''));
+  return [...newestFirst.slice(0, 1), ...daily, ...firstOfEach(older, 'kkkk-WW', KEPT.weeks)];
+}
+
+export function pruneBackups(folder: string, zone: string): void {
+  const files = listBackups(folder);
+  const kept = toKeep(files, zone);
+  for (const file of files) if (!kept.includes(file)) rmSync(join(folder, file.name));
+}

@@ -1,0 +1,19 @@
+import { rmSync } from 'node:fs';
+
+import { type Sealing, writeSealed } from './sealed-file';
+
+// The program that `takeBackup` starts, so that the server goes on answering meanwhile.
+
+async function main(sealing: Sealing): Promise<void> {
+  process.once('exit', () => rmSync(sealing.workFolder, { recursive: true, force: true }));
+  // The server has been killed, and would never remove the plain copy.
+  process.once('disconnect', () => process.exit(1));
+  try {
+    await writeSealed(sealing);
+    process.exit(0);
+  } catch (error) {
+    process.stderr.write((error as Error).message, () => process.exit(1));
+  }
+}
+
+process.once('message', (sealing: Sealing) => void main(sealing));
