@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import type { FastifyInstance } from 'fastify';
 
 import { type StaffAction, staffAction } from '../../backoffice/action';
@@ -69,7 +67,9 @@ export function settingsPages(staff: FastifyInstance, ctx: Context): void {
         await saveSettings(trx, changes);
         const keys = Object.keys(changes) as (keyof Changes)[];
         return {
-          summary: keys.filter((key) => !isDeepStrictEqual(changes[key], before[key])).join(', '),
+          summary: keys
+            .filter((key) => JSON.stringify(changes[key]) !== JSON.stringify(before[key]))
+            .join(', '),
         };
       },
       next: (_id, { values }) => thenTo(`/staff/settings${tab(values)}`),
