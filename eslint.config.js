@@ -9,7 +9,7 @@ const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'bench/**'];
 
 /** From the bottom. A feature imports only those in earlier rows. */
 const FEATURES = [
-  ['staff', 'accounts', 'notices', 'pictures'],
+  ['staff', 'accounts', 'notices', 'pictures', 'cash'],
   ['membership'],
   ['listings'],
   ['activities', 'courses', 'posts', 'support'],

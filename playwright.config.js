@@ -7,8 +7,6 @@ const WITH_NOTIFICATIONS = ['on-call.spec.ts', 'screens.spec.ts', 'updates.spec.
 
 const FAKE_MICROPHONE = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
 
-const FAKE_MICROPHONE = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
-
 module.exports = defineConfig({
   testDir: 'e2e',
   fullyParallel: true,

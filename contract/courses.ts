@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Instant } from './dates';
-import { presentationFields } from './translations';
+import { listingLookFields } from './translations';
 
 const courseRecord = z.object({
   id: z.string(),
@@ -19,7 +19,7 @@ const courseRecord = z.object({
   sessionsCount: z.number(),
   startAt: z.string(),
   version: z.number(),
-  ...presentationFields,
+  ...listingLookFields,
 });
 export type Course = z.infer<typeof courseRecord>;
 
@@ -56,6 +56,8 @@ export const courseDetailRecord = fullCourseRecord.extend({
   myEnrollment: enrollmentRecord.nullable(),
   /** When staff took her seat away, if she has not enrolled again. */
   removedAt: z.string().optional(),
+  /** If she has no seat now: the ids of the sessions that she came to while she had one. */
+  attendedBefore: z.string().array().optional(),
 });
 export type CourseDetail = z.infer<typeof courseDetailRecord>;
 

@@ -31,3 +31,6 @@ export const MAX_ATTACHMENTS = { photo: 20, voice: 60 } as const;
 export type AttachmentKind = keyof typeof MAX_ATTACHMENTS;
 
 export const VOICE_NOTE = { seconds: 120, bytes: 1024 * 1024, bitsPerSecond: 24_000 } as const;
+
+/** The activities in one page of her past. */
+export const PAST_PAGE_SIZE = 20;

@@ -7,7 +7,7 @@ import { NOTICE_KINDS } from './notice-kinds';
 import type { ScheduleItem } from './schedule';
 import { translationsRecord } from './translations';
 
-export const REASONS = ['Weather', 'TooFew', 'TrainerAway'] as const;
+export const REASONS = ['Weather', 'TooFew', 'TrainerAway', 'Holiday'] as const;
 
 /** The Android channel that the app makes and every push names. */
 export const PUSH_CHANNEL = 'updates';

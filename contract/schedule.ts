@@ -18,7 +18,7 @@ export const scheduleItemRecord = z.object({
 });
 export type ScheduleItem = z.infer<typeof scheduleItemRecord>;
 
-/** All that she has booked, joined or waits for. One with no booking or enrollment is one that staff took her off. */
+/** All that she has booked, joined or waits for. One with no place of hers is one that she has left, or was taken off. */
 export const placesRecord = z.object({
   activities: activityDetailRecord.array(),
   courses: courseDetailRecord.array(),

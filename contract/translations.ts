@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Language } from './languages';
+import { CATEGORY_PICTURES } from './pictures';
 
 export const TRANSLATED = ['id', 'tl', 'my', 'ta'] as const satisfies Language[];
 
@@ -50,4 +51,10 @@ export function onlyIn<Listing extends Translatable>(
 export const presentationFields = {
   translations: translationsRecord.optional(),
   pictureId: z.string().optional(),
+};
+
+/** An activity or course may also have a drawing that staff chose. */
+export const listingLookFields = {
+  ...presentationFields,
+  drawing: z.enum(CATEGORY_PICTURES).optional(),
 };

@@ -35,7 +35,8 @@ async function install(): Promise<void> {
 }
 
 async function activate(): Promise<void> {
-  for (const name of await caches.keys()) if (name !== RELEASE.name) await caches.delete(name);
+  const inUse = [RELEASE.name, 'back-office'];
+  for (const name of await caches.keys()) if (!inUse.includes(name)) await caches.delete(name);
   await self.clients.claim();
 }
 

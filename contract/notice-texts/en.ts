@@ -23,6 +23,7 @@ export const noticesEn = {
   reasonWeather: 'Because of the weather.',
   reasonTooFew: 'Too few people joined.',
   reasonTrainerAway: 'The trainer is away.',
+  reasonHoliday: 'We are closed for a holiday.',
 };
 
 export type NoticeTexts = typeof noticesEn;

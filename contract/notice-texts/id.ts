@@ -25,4 +25,5 @@ export const noticesId: NoticeTexts = {
   reasonWeather: 'Karena cuaca.',
   reasonTooFew: 'Pesertanya terlalu sedikit.',
   reasonTrainerAway: 'Pengajar berhalangan.',
+  reasonHoliday: 'Kami tutup karena hari libur.',
 };

@@ -25,4 +25,5 @@ export const noticesMy: NoticeTexts = {
   reasonWeather: 'ရာသီဥတုကြောင့် ဖြစ်သည်။',
   reasonTooFew: 'ပါဝင်သူ နည်းလွန်းသည်။',
   reasonTrainerAway: 'သင်တန်းဆရာ မအားပါ။',
+  reasonHoliday: 'အားလပ်ရက်ဖြစ်၍ ပိတ်ထားပါသည်။',
 };

@@ -25,4 +25,5 @@ export const noticesTa: NoticeTexts = {
   reasonWeather: 'வானிலை காரணமாக.',
   reasonTooFew: 'போதுமான பேர் சேரவில்லை.',
   reasonTrainerAway: 'பயிற்சியாளர் வர இயலவில்லை.',
+  reasonHoliday: 'விடுமுறை காரணமாக மூடப்பட்டுள்ளது.',
 };

@@ -25,4 +25,5 @@ export const noticesTl: NoticeTexts = {
   reasonWeather: 'Dahil sa panahon.',
   reasonTooFew: 'Kulang ang sumali.',
   reasonTrainerAway: 'Wala ang tagapagturo.',
+  reasonHoliday: 'Sarado kami dahil holiday.',
 };

@@ -24,7 +24,24 @@
 }
 
 .door-bar > .tally {
+  flex: 1 1 60%;
   font-weight: 700;
+}
+
+.door-bar > .seats {
+  flex: 0 1 auto;
+}
+
+.door-bar > .note {
+  flex-basis: 100%;
+}
+
+.door #waiting {
+  scroll-margin-top: 8rem;
+}
+
+.waiting-list small {
+  display: block;
 }
 
 /* At the foot, so that its coming and going moves no line. */
@@ -135,7 +152,7 @@
 }
 
 /* Its room is kept, so that no other button moves under a thumb. */
-.lines form:has([data-mark='Attended'][aria-pressed='true']) .minor {
+.lines form:has([data-mark='Attended'][aria-pressed='true']) .minor:not(.waive) {
   visibility: hidden;
 }
 

@@ -17,6 +17,10 @@ const PROBLEMS: Partial<Record<FieldCode, string>> = {
   INVALID_DATE: 'Give a real date, as YYYY-MM-DD.',
 };
 
+export function showProblem(error: string): string {
+  return isFieldCode(error) ? (PROBLEMS[error] ?? 'This is not valid.') : error;
+}
+
 interface FieldProps {
   name: string;
   label: string;
@@ -46,7 +50,7 @@ function Field(props: FieldProps & { control(props: ControlProps): ReactElement 
   const { values, errors } = use(CurrentForm);
   const id = useId();
   const error = errors[index === undefined ? name : `${name}.${index}`];
-  const problem = isFieldCode(error) ? (PROBLEMS[error] ?? 'This is not valid.') : error;
+  const problem = error && showProblem(error);
   const note = [problem, hint].filter(Boolean).join(' ');
   return (
     <div className="field">

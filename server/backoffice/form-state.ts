@@ -18,6 +18,8 @@ export interface FormState {
 export interface ReturnedForm extends FormState {
   /** The address of the form, which is not always that of the button. */
   action: string;
+  /** Set if it was refused. */
+  code?: Refusal['code'];
   notice?: { tone: 'danger' | 'waiting'; text: string };
   /** What is no longer as her page showed it, by the fact's key. */
   changes?: Record<string, { label: string; text: string }>;
@@ -86,6 +88,7 @@ export function returnedForm({ body, url }: FastifyRequest, refusal?: Refusal): 
     action: firstValue(values, HIDDEN.action) ?? url,
     values,
     errors: refusal?.details.fields ?? {},
+    code: refusal?.code,
     notice: refusal && { tone: 'danger', text: refusal.message },
   };
 }

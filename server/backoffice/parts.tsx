@@ -111,7 +111,7 @@ export function Phone({ number }: { number: string | null }): ReactNode {
 export function Fullness({ taken, of }: { taken: number; of: number }): ReactElement {
   return (
     <span className="fullness">
-      {`${taken} of ${of}`}
+      {`${taken} of ${of}${taken > of ? `, ${taken - of} over` : ''}`}
       <progress value={taken} max={of} aria-hidden />
     </span>
   );

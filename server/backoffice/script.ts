@@ -1,6 +1,7 @@
 // Runs in the staff's browser. Every page works without it.
 
 import { startCopying } from './browser/copying';
+import { forgetKeptLists } from './browser/kept-lists';
 import { keepLive } from './browser/live-parts';
 import { startRecorder } from './browser/recorder';
 import { startTabs } from './browser/tabs';
@@ -25,6 +26,7 @@ function startPage(): void {
   document.querySelectorAll<HTMLElement>('[data-recorder]').forEach(startRecorder);
 }
 
+if (!document.body.dataset.staff) forgetKeptLists();
 startPage();
 keepUnsentForms(startPage);
 

@@ -43,7 +43,7 @@ const SECTIONS: MenuSection[] = [
   {
     name: 'Today',
     href: '/staff/today',
-    pages: /^\/staff\/today|\/door\b|door=./,
+    pages: /^\/staff\/(today|cash)|\/door\b|door=./,
     icon: 'M6 21V4h12v17M3 21h18M14 12v1',
     lowestRole: 'volunteer',
   },
@@ -62,7 +62,12 @@ const SECTIONS: MenuSection[] = [
     icon: 'M12 12a4 4 0 1 0 0-8 4 4 0 0 0 0 8zM5 20c0-3 3-5 7-5s7 2 7 5',
     count: countOf((db) => db.selectFrom('applications').select('profileId').where(IS_WAITING)),
   },
-  { name: 'Activities', href: '/staff/activities', icon: 'M4 6h16v14H4zM4 11h16M8 3v5M16 3v5' },
+  {
+    name: 'Activities',
+    href: '/staff/activities',
+    pages: /^\/staff\/(activities|days)/,
+    icon: 'M4 6h16v14H4zM4 11h16M8 3v5M16 3v5',
+  },
   {
     name: 'Courses',
     href: '/staff/courses',

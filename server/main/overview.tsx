@@ -7,7 +7,7 @@ import { show } from '../backoffice/render';
 import { showTime } from '../backoffice/times';
 import { hasRole } from '../backoffice/viewer';
 import { backupNotice } from '../features/backups/staff';
-import { todaySections } from '../features/door/today';
+import { todaySection } from '../features/door/today';
 import { stillToTell } from '../features/listings/telling-sections';
 import { Applicants } from '../features/membership/applicants';
 import { listApplicants } from '../features/membership/service';
@@ -69,7 +69,7 @@ export function overviewPage(staff: FastifyInstance, ctx: Context): void {
         {queue && <OnCallNotice team={await listCaseworkers(ctx.db.read)} ctx={ctx} />}
         {hasRole(request.staff, 'admin') && (await backupNotice(ctx))}
         {await firstSteps(ctx, request.staff)}
-        {await todaySections(ctx)}
+        {await todaySection(ctx)}
         {queue && (
           <Section title="Tickets">
             <WaitingCases cases={queue.rows} now={ctx.now()} />

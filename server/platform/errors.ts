@@ -17,6 +17,7 @@ const MESSAGES: Record<ErrorCode, string> = {
   CANCELLED: 'This activity has been cancelled.',
   CHANGED: 'Its time, venue or fee has changed.',
   CLOSED: 'This is closed.',
+  NOT_OPEN: 'Booking has not opened yet.',
   TOO_LATE: 'It is too late for this.',
   NOT_ALLOWED: 'This is not possible now.',
   TOO_LARGE:

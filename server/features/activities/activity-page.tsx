@@ -1,29 +1,33 @@
 import type { FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
-import { type Activity, isBookingClosed } from '@contract/activities';
+import { type Activity, isBeforeOpening, isBookingClosed } from '@contract/activities';
 import type { Instant } from '@contract/dates';
 import { isUpcoming } from '@contract/schedule';
 
+import { PAGE_SIZE } from '@contract/limits';
+
 import { CopyLink } from '../../backoffice/copy';
-import { Confirm } from '../../backoffice/form';
+import { Confirm, Form } from '../../backoffice/form';
 import { Pager, readListQuery, readPage } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { Fullness, List, Row, Section, Tag } from '../../backoffice/parts';
+import { Fullness, List, Row, Section, Tag, type Tone } from '../../backoffice/parts';
 import { Tabs } from '../../backoffice/tabs';
 import { showDay, showHours, showSpan, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
-import { AttendanceTag } from '../listings/attendance';
 import { showFee } from '../listings/form';
 import { Summary } from '../listings/summary';
 import { ReasonFields, WhoWillBeTold } from '../listings/telling-forms';
 import { tellingTabs } from '../listings/telling-sections';
-import { listAttendees, saysCannotCome } from './bookings';
+import { listAttendees } from './attendance';
+import { type BookingState, STATE_NAMES, stateOf } from './booking-state';
 import { wasBooked } from './changes';
 import { activityFacts, ActivityForm, type Reaches, ReachField, weekFacts } from './form';
 import { countBookers, laterIn, listSeries } from './series';
 import { getActivityRow, toActivity } from './service';
+import { countTurnout } from './turnout';
+import { listWaiting } from './waitlist';
 
 export const ACTIVITIES = { label: 'Activities', href: '/staff/activities' };
 
@@ -33,6 +37,7 @@ function ActivityTags({ activity, now }: { activity: Activity; now: Instant }): 
     if (activity.endAt <= now) return <Tag tone="plain">Over</Tag>;
     if (activity.startAt <= now) return <Tag tone="good">Under way</Tag>;
     if (isBookingClosed(activity, now)) return <Tag tone="plain">Booking closed</Tag>;
+    if (isBeforeOpening(activity, now)) return <Tag tone="plain">Not open yet</Tag>;
     return <Tag tone={activity.status === 'Full' ? 'waiting' : 'good'}>{activity.status}</Tag>;
   };
   return (
@@ -62,6 +67,57 @@ export function ActivityRowLink(props: {
   );
 }
 
+function StateTag({ state }: { state: BookingState }): ReactElement | null {
+  const tones: Partial<Record<BookingState, Tone>> = {
+    Attended: 'good',
+    NoShow: 'plain',
+    CannotCome: 'waiting',
+  };
+  const tone = tones[state];
+  return tone ? <Tag tone={tone}>{STATE_NAMES[state]}</Tag> : null;
+}
+
+async function waitlistSection(
+  ctx: Context,
+  activity: Activity,
+  request: FastifyRequest,
+): Promise<ReactElement> {
+  const query = readListQuery(request, 'waitPage');
+  const { rows, hasMore } = await readPage(query.page, (slice) =>
+    listWaiting(ctx.db.read, activity.id, slice),
+  );
+  const canSeat = activity.status === 'Open' && isUpcoming(activity, ctx.now());
+  return (
+    <Section title="Waitlist">
+      <p className="quiet">
+        {isBookingClosed(activity, ctx.now())
+          ? 'Booking has closed, so only you can give them a seat.'
+          : 'A seat that comes free goes to the first of these, and she is told.'}
+      </p>
+      <List empty="Nobody more.">
+        {rows.map((person, index) => (
+          <ContactRow
+            key={person.profileId}
+            contact={person}
+            note={`Position ${(query.page - 1) * PAGE_SIZE + index + 1}`}
+          >
+            {canSeat && (
+              <Form
+                action={`/staff/activities/${activity.id}/bookings?person=${person.profileId}`}
+                button="Give her a seat"
+                tone="outline"
+              >
+                <input type="hidden" name="profileId" value={person.profileId} />
+              </Form>
+            )}
+          </ContactRow>
+        ))}
+      </List>
+      <Pager query={query} hasMore={hasMore} />
+    </Section>
+  );
+}
+
 async function attendeeSection(
   ctx: Context,
   activity: Activity,
@@ -77,9 +133,7 @@ async function attendeeSection(
       <List empty={activity.bookedCount ? 'Nobody more.' : 'Nobody has booked.'}>
         {rows.map((attendee) => (
           <ContactRow key={attendee.bookingId} contact={attendee}>
-            <AttendanceTag attendance={attendee.attendance} />
-            {saysCannotCome(attendee) && <Tag tone="waiting">Can’t come</Tag>}
-            {attendee.seatGiven === 1 && <Tag tone="plain">Seat given away</Tag>}
+            <StateTag state={stateOf(attendee)} />
             {isCancelled || attendee.attendance === 'Attended' || (
               <Confirm
                 summary="Cancel booking"
@@ -106,17 +160,18 @@ export async function activityPage(
   const activity = toActivity(row);
   const series = await listSeries(db, row);
   const later = laterIn(series, row, now);
-  const toTell = isUpcoming(row, now) ? row.bookedCount : 0;
+  const { booked, waiting } = await countTurnout(db, id);
+  const toTell = isUpcoming(row, now) ? booked : 0;
   const reaches: Reaches = {
     later: later.length,
     bookers: {
-      this: row.bookedCount,
+      this: booked,
       later: later.length > 0 ? await countBookers(db, [row, ...later]) : 0,
     },
   };
   // In a series the number depends on her choice, and stands beside it.
   const told = later.length > 0 ? (reaches.bookers.later > 0 ? 'booked' : 0) : toTell;
-  const telling = await tellingTabs(ctx, { activityId: id }, row.bookedCount, request);
+  const telling = await tellingTabs(ctx, { activityId: id }, booked, request);
   const shown = activityFacts(activity, charity);
 
   const actions = (
@@ -145,7 +200,7 @@ export async function activityPage(
           button="Yes, cancel the activity"
           shown={shown}
         >
-          <ReasonFields toTell={told} />
+          <ReasonFields toTell={later.length > 0 || !toTell ? told : toTell + waiting} />
           <ReachField {...reaches} />
         </Confirm>
       )}
@@ -163,7 +218,7 @@ export async function activityPage(
     </>
   );
   const weeks = series.length > 1 && (
-    <Section title="The weekly series">
+    <Section title="The series">
       {later.length > 0 && !row.cancelled && (
         <Confirm
           summary="Make the later ones like this one"
@@ -211,9 +266,10 @@ export async function activityPage(
         facts={{
           When: showSpan(activity, zone),
           Venue: activity.venue,
-          Booked: <Fullness taken={activity.bookedCount} of={activity.capacity} />,
+          'Seats taken': <Fullness taken={activity.bookedCount} of={activity.capacity} />,
           Fee: showFee(activity.fee, charity),
           Category: activity.category,
+          'Booking opens': row.bookingOpensAt && showTime(row.bookingOpensAt, zone),
           'Booking closes':
             row.bookingClosesAt < row.startAt && showTime(row.bookingClosesAt, zone),
         }}
@@ -222,6 +278,11 @@ export async function activityPage(
         first={telling.first}
         tabs={[
           { id: 'people', name: 'Booked', content: await attendeeSection(ctx, activity, request) },
+          {
+            id: 'waitlist',
+            name: `Waitlist (${waiting})`,
+            content: waiting > 0 && (await waitlistSection(ctx, activity, request)),
+          },
           ...telling.tabs,
           { id: 'series', name: 'Series', content: weeks },
           { id: 'edit', name: 'Edit', content: edit },

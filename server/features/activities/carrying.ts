@@ -5,11 +5,12 @@ import { inZone } from '../../backoffice/times';
 import { daysApart, movedClosing } from '../listings/times';
 import { shiftSpan, shiftTime, WEEK_DAYS } from '../listings/weekly';
 import { presentationOf, storedTranslations, translationFields } from '../listings/words';
+import { openingTime, opensDaysBefore } from './opening';
 import type { ActivityFields } from './service';
 
 // An edit carries each changed value to the later weeks that still had the old one.
 
-type Times = Pick<ActivityFields, 'startAt' | 'endAt' | 'bookingClosesAt'>;
+type Times = Pick<ActivityFields, 'startAt' | 'endAt' | 'bookingOpensAt' | 'bookingClosesAt'>;
 
 /** One thing that a week can have of its own. */
 interface Value {
@@ -23,7 +24,12 @@ interface Value {
 export function shiftActivity(fields: ActivityFields, days: number, zone: string): ActivityFields {
   const span = shiftSpan(fields, days, zone);
   const closesAt = shiftTime(fields.bookingClosesAt, days, zone);
-  return { ...fields, ...span, bookingClosesAt: closesAt < span.startAt ? closesAt : span.startAt };
+  return {
+    ...fields,
+    ...span,
+    bookingOpensAt: fields.bookingOpensAt && shiftTime(fields.bookingOpensAt, days, zone),
+    bookingClosesAt: closesAt < span.startAt ? closesAt : span.startAt,
+  };
 }
 
 /** By the charity's clocks, so that weeks are alike on both sides of daylight saving. */
@@ -52,6 +58,7 @@ const PLAIN: Record<Exclude<keyof ActivityFields, keyof Times | 'translations'>,
   feeCents: 'fee',
   membersOnly: 'choice of who may join',
   pictureId: 'photo',
+  drawing: 'picture',
 };
 
 function translationsOf(week: ActivityFields): Translations {
@@ -85,6 +92,13 @@ const VALUES: Value[] = [
       const { startAt, endAt } = onDayOf(week, model, zone);
       return { startAt, endAt, bookingClosesAt: closingLike(week, startAt, zone) };
     },
+  },
+  {
+    label: 'opening time',
+    of: opensDaysBefore,
+    copy: (model, week, zone) => ({
+      bookingOpensAt: openingTime(week.startAt, opensDaysBefore(model, zone), zone),
+    }),
   },
   {
     label: 'closing time',

@@ -7,18 +7,13 @@ import { termsOf, toMeeting } from '@contract/listings';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { ActivityRow, Versions } from '../../platform/db/tables';
 import { refuseToCancelIfAttended } from '../listings/marks';
-import {
-  type Editing,
-  newsOf,
-  type Reason,
-  seatHolders,
-  type Subject,
-  tellOfChange,
-} from '../listings/news';
+import { type Editing, newsOf, type Reason, seatHolders, tellOfChange } from '../listings/news';
 import { FIRST_VERSION, nextVersion } from '../listings/versions';
 import { tellAll } from '../notices/tell';
 import { requirePicture } from '../pictures/service';
-import { type ActivityFields, getActivity, getLiveActivity } from './service';
+import { fillSeats } from './seats';
+import { type ActivityFields, activitySubject, getActivity, getLiveActivity } from './service';
+import { countTurnout } from './turnout';
 
 function withLength(fields: ActivityFields): ActivityFields & { minutes: number } {
   const minutes = Math.ceil((Date.parse(fields.endAt) - Date.parse(fields.startAt)) / MINUTE_MS);
@@ -39,10 +34,6 @@ export async function publishActivity(
   return id;
 }
 
-export function activitySubject({ id, title, translations, endAt }: Activity): Subject {
-  return { ref: { activityId: id }, title, translations, endAt };
-}
-
 export async function editActivity(
   trx: Trx,
   stored: Activity & Versions,
@@ -56,8 +47,16 @@ export async function editActivity(
     .set({ ...withLength(fields), ...nextVersion(stored, before, after) })
     .where('id', '=', stored.id)
     .execute();
+  if (fields.endAt !== stored.endAt) {
+    await trx
+      .updateTable('bookings')
+      .set({ endsAt: fields.endAt })
+      .where('activityId', '=', stored.id)
+      .execute();
+  }
   const subject = activitySubject(await getActivity(trx, stored.id));
   await tellOfChange(trx, subject, { before, after, isSpelling }, now);
+  await fillSeats(trx, stored.id, now);
 }
 
 /** Its bookings stay as they are, so that it keeps its place in her schedule. */
@@ -76,18 +75,20 @@ export async function cancelActivity(
     .execute();
   const subject = activitySubject(activity);
   const news = newsOf(subject, 'ActivityCancelled', { ...reason, meetings: [toMeeting(activity)] });
-  await tellAll(trx, seatHolders(trx, subject.ref), news, now);
+  const waiting = trx.selectFrom('waitlist').select('profileId').where('activityId', '=', id);
+  await tellAll(trx, seatHolders(trx, subject.ref).union(waiting), news, now);
 }
 
 /** Someone whose booking staff cancelled counts too: her schedule must go on saying so. */
-export async function wasBooked(db: Reader, { id, bookedCount }: ActivityRow): Promise<boolean> {
+export async function wasBooked(db: Reader, { id }: ActivityRow): Promise<boolean> {
   const takenOff = db
     .selectFrom('bookings')
     .select('id')
     .where('activityId', '=', id)
-    .where((eb) => eb('cancelledByOrganiser', '=', 1).or('status', '=', 'Booked'))
+    .where('cancelledByOrganiser', '=', 1)
     .limit(1);
-  return bookedCount > 0 || (await takenOff.executeTakeFirst()) !== undefined;
+  const { booked, waiting } = await countTurnout(db, id);
+  return booked + waiting > 0 || (await takenOff.executeTakeFirst()) !== undefined;
 }
 
 /** Only for one that `wasBooked` denies. */

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 
 import type { Activity } from '@contract/activities';
-import { addDays, dateInZone } from '@contract/dates';
+import { dateInZone, daysBetween } from '@contract/dates';
 
 import { Input, Radios, Select } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
@@ -15,14 +15,14 @@ import type { ActivityRow } from '../../platform/db/tables';
 import { parseInput } from '../../platform/errors';
 import { optional } from '../../platform/optional-field';
 import type { CharitySettings } from '../../platform/settings';
-import { listingFacts, readListing, SeatFields } from '../listings/form';
+import { listingFacts, readListing, PictureFields, SeatFields } from '../listings/form';
 import { headcount } from '../listings/telling-forms';
 import { closingFact, readClosing, readSpan, timeFact } from '../listings/times';
-import { type Repeat, WEEK_DAYS, wholeWeeksPast } from '../listings/weekly';
-import { readRepeats, ShowDaysButton, WeeklyFields } from '../listings/weekly-fields';
+import { nextDays, type Repeat, rhythmOf } from '../listings/weekly';
+import { readRepeats, rhythmValues, ShowDaysButton, WeeklyFields } from '../listings/weekly-fields';
 import { line, LINE_HINT, TitleFields, TranslationFields } from '../listings/words';
-import { CoverField } from '../pictures/photo-field';
 import { shiftActivity } from './carrying';
+import { openingFact, readOpening } from './opening';
 import type { Reach } from './series';
 import { type ActivityFields, toActivity } from './service';
 
@@ -41,12 +41,14 @@ export function readActivityForm(
   const span = readSpan(ctx, form, { start: 'startAt', end: 'endAt' }, stored ? [stored] : []);
   const closing = stored && { ...stored, closesAt: stored.bookingClosesAt };
   const repeats = stored ? [] : readRepeats(form, [span], ctx.charity.timeZone);
+  const closesAt = readClosing(ctx, form, 'bookingClosesAt', span.startAt, closing);
   const fields = form.finish<ActivityFields>({
     ...readListing(form, stored, stored?.bookedCount),
     ...span,
     category: form.read('category', line.pipe(category)),
     venue: form.read('venue', line),
-    bookingClosesAt: readClosing(ctx, form, 'bookingClosesAt', span.startAt, closing),
+    bookingOpensAt: readOpening(form, { ...span, closesAt }, stored, ctx.charity.timeZone),
+    bookingClosesAt: closesAt,
   });
   return { fields, repeats };
 }
@@ -89,6 +91,7 @@ export function activityFacts(activity: Activity, charity: CharitySettings): Sho
     ...editable('venue', 'Venue', activity.venue),
     ...timeFact('startAt', 'Starts', startAt, zone),
     ...timeFact('endAt', 'Ends', endAt, zone),
+    ...openingFact(activity, zone),
     ...closingFact('bookingClosesAt', 'Booking closes', { startAt, closesAt }, zone),
   };
 }
@@ -106,18 +109,24 @@ export function weekFacts(weeks: ActivityRow[], { timeZone }: CharitySettings): 
   );
 }
 
-/** On the same weekday, after the last of its series and after today. */
+/** On the same weekday and in the same rhythm, after the last of its series and after today. */
 export function activityCopy(ctx: Context, row: ActivityRow, series: ActivityRow[]): FormValues {
   const zone = ctx.charity.timeZone;
-  const [day, last] = [
-    dateInZone(row.startAt, zone),
-    dateInZone((series.at(-1) ?? row).startAt, zone),
-  ];
-  const days = wholeWeeksPast(day, last > today(ctx) ? last : today(ctx));
-  const copy = toActivity({ ...row, ...shiftActivity(row, days, zone) });
-  const repeatUntil =
-    series.length > 1 ? addDays(day, days + WEEK_DAYS * (series.length - 1)) : undefined;
-  return { ...valuesOf(activityFacts(copy, ctx.charity)), repeatUntil };
+  const day = dateInZone(row.startAt, zone);
+  const held = series.map(({ startAt }) => dateInZone(startAt, zone));
+  const [last = day, rhythm] = [held.at(-1), rhythmOf(held)];
+  const [first = day, ...later] = nextDays(
+    day,
+    rhythm,
+    last > today(ctx) ? last : today(ctx),
+    held.length || 1,
+  );
+  const copy = toActivity({ ...row, ...shiftActivity(row, daysBetween(day, first), zone) });
+  return {
+    ...valuesOf(activityFacts(copy, ctx.charity)),
+    ...rhythmValues(rhythm),
+    repeatUntil: later.at(-1),
+  };
 }
 
 interface Props {
@@ -177,13 +186,21 @@ export function ActivityForm({
       </div>
       {!activity && <WeeklyFields zone={charity.timeZone} hint="Leave empty for a single day." />}
       <SeatFields currency={charity.currency} />
-      <Input
-        name="bookingClosesAt"
-        label="Booking closes"
-        type="datetime-local"
-        hint="Leave empty to close at the start. Unless you change it, it moves with the start."
-      />
-      <CoverField />
+      <div className="grid">
+        <Input
+          name="opensDaysBefore"
+          label="Booking opens, days before"
+          inputMode="numeric"
+          hint="At 9 pm on that day. Leave empty to open at once."
+        />
+        <Input
+          name="bookingClosesAt"
+          label="Booking closes"
+          type="datetime-local"
+          hint="Leave empty to close at the start. Unless you change it, it moves with the start."
+        />
+      </div>
+      <PictureFields />
       <TranslationFields />
       {children}
     </Form>

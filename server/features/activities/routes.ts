@@ -5,11 +5,14 @@ import {
   activityDetailRecord,
   activityRecord,
   bookingRecord,
+  otherDateRecord,
+  waitlistPlaceRecord,
 } from '@contract/activities';
-import { anyText, problem } from '@contract/fields';
+import { anyText } from '@contract/fields';
 import { joiningInput } from '@contract/listings';
 
 import type { Context } from '../../platform/context';
+import { instant } from '../../platform/http/instant-field';
 import { keptAnswers } from '../../platform/http/kept-answers';
 import { GUESTS_TOO, PUBLIC } from '../../platform/http/route-options';
 import { type Api, BY_ID } from '../../platform/http/typed-routes';
@@ -17,15 +20,10 @@ import { optional } from '../../platform/optional-field';
 import { pageQuery } from '../../platform/paging';
 import { sendCalendar } from '../listings/calendar';
 import { languageQuery } from '../listings/words';
-import { sayCannotCome, takeBackCannotCome } from './attendance';
-import { book, cancelOwnBooking, getActivityDetail } from './bookings';
-import { findPage, getActivity, listActivityDays } from './service';
-
-const instant = z.iso
-  .datetime({ offset: true, ...problem('INVALID_DATE') })
-  .transform((typed) => new Date(typed).toISOString())
-  // An offset can push a time past year 9999, whose text no longer sorts.
-  .refine((utc) => /^\d/.test(utc), problem('INVALID_DATE'));
+import { book, cancelOwnBooking, sayCannotCome, takeBackCannotCome } from './bookings';
+import { getActivityDetail } from './her-activities';
+import { findPage, getActivity, listActivityDays, listOtherDates } from './service';
+import { joinWaitlist, leaveWaitlist } from './waitlist';
 
 const activityQuery = pageQuery.extend({
   ...languageQuery.shape,
@@ -70,6 +68,38 @@ export function activityRoutes(api: Api, ctx: Context): void {
     { ...GUESTS_TOO, schema: { params: BY_ID, response: { 200: activityDetailRecord } } },
     async ({ params, profileId }) =>
       getActivityDetail(ctx.db.read, { activityId: params.id, profileId }),
+  );
+
+  api.get(
+    '/activities/:id/dates',
+    { ...PUBLIC, schema: { params: BY_ID, response: { 200: otherDateRecord.array() } } },
+    async ({ params }) => listOtherDates(ctx.db.read, params.id, ctx.now()),
+  );
+
+  api.post(
+    '/activities/:id/waitlist',
+    {
+      schema: {
+        params: BY_ID,
+        body: joiningInput,
+        response: { 200: waitlistPlaceRecord, 201: waitlistPlaceRecord },
+      },
+    },
+    async ({ params, profileId, body }, reply) => {
+      const seat = { activityId: params.id, profileId };
+      const { position, isNew } = await joinWaitlist(ctx, seat, body.version);
+      reply.code(isNew ? 201 : 200);
+      return { position };
+    },
+  );
+
+  api.delete(
+    '/activities/:id/waitlist',
+    { schema: { params: BY_ID } },
+    async ({ params, profileId }, reply) => {
+      await leaveWaitlist(ctx, { activityId: params.id, profileId });
+      reply.code(204);
+    },
   );
 
   api.post(

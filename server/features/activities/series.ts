@@ -10,6 +10,7 @@ import type { Reader, Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 import type { ActivityRow } from '../../platform/db/tables';
 import { invalid, noLongerApplies, Refusal } from '../../platform/errors';
+import { isTooFew } from '../listings/form';
 import { changesDay, refuseToMoveIfMarked } from '../listings/marks';
 import { BOOKED, type Editing, type Reason } from '../listings/news';
 import type { Repeat } from '../listings/weekly';
@@ -122,19 +123,25 @@ async function saveWeeks(
   zone: string,
 ): Promise<number> {
   const edits = all.filter(({ row, fields }) => !isDeepStrictEqual(fieldsOf(row), fields));
-  const overfull = edits.filter(({ row, fields }) => row.bookedCount > fields.capacity);
+  const overfull = edits.filter(({ row, fields }) =>
+    isTooFew(fields.capacity, row.capacity, row.bookedCount),
+  );
   if (overfull.length > 0) {
     const named = overfull.map(({ row }) => `${showDay(row.startAt, zone)} (${row.bookedCount})`);
     const message = `Nothing was changed. Capacity cannot be below the seats taken on ${named.join(', ')}.`;
     throw new Refusal('VALIDATION', { message });
   }
+  const shut = edits.find(({ fields }) => (fields.bookingOpensAt ?? '') >= fields.bookingClosesAt);
+  if (shut) {
+    const message = `Nothing was changed. On ${showDay(shut.fields.startAt, zone)} booking would close before it opens.`;
+    throw new Refusal('VALIDATION', { message });
+  }
   await refuseImpossibleMoves(trx, edits, editing.now, zone);
   for (const { row, fields } of edits) {
-    if (changesDay(row, fields.startAt, zone)) {
-      await refuseToMoveIfMarked(trx, row, zone);
-      await forgetCannotCome(trx, row.id);
-    }
+    const isNewDay = changesDay(row, fields.startAt, zone);
+    if (isNewDay) await refuseToMoveIfMarked(trx, row, zone);
     await editActivity(trx, toActivity(row), fields, editing);
+    if (isNewDay) await forgetCannotCome(trx, row.id, editing.now);
   }
   return edits.length;
 }

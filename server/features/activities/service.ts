@@ -1,6 +1,6 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import type { Activity } from '@contract/activities';
+import type { Activity, OtherDate } from '@contract/activities';
 import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
 import type { Language } from '@contract/languages';
 import { onlyIn } from '@contract/translations';
@@ -9,12 +9,14 @@ import { inZone } from '../../backoffice/times';
 import { type Context, localNow } from '../../platform/context';
 import { compiled, type Query, type Slots } from '../../platform/db/compiled';
 import type { Reader } from '../../platform/db/database';
+import { contains } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
 import type { ActivityRow, Tables, Versions } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
 import type { Source } from '../../platform/http/kept-answers';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
+import type { Subject } from '../listings/news';
 import { presentationOf } from '../listings/words';
 
 export type ActivityFields = Omit<
@@ -31,7 +33,8 @@ export interface ActivityFilter extends PageQuery {
 }
 
 const DAYS_LISTED = 30;
-const END_OF_TIME = '9999-12-31T23:59:59.999Z';
+const OTHER_DATES_LISTED = 26;
+export const END_OF_TIME = '9999-12-31T23:59:59.999Z';
 
 export function fieldsOf(row: ActivityRow): ActivityFields {
   const { id, seriesId, bookedCount, cancelled, minutes, version, termsVersion, ...fields } = row;
@@ -52,12 +55,18 @@ export function toActivity(row: ActivityRow): Activity & Versions {
     bookedCount: row.bookedCount,
     membersOnly: row.membersOnly === 1,
     fee: row.feeCents / 100,
+    bookingOpensAt: row.bookingOpensAt ?? undefined,
     bookingClosesAt: row.bookingClosesAt,
     status: row.cancelled ? 'Cancelled' : seatStatus,
     version: row.version,
     termsVersion: row.termsVersion,
+    drawing: row.drawing ?? undefined,
     ...presentationOf(row),
   };
+}
+
+export function activitySubject({ id, title, translations, endAt }: Activity): Subject {
+  return { ref: { activityId: id }, title, translations, endAt };
 }
 
 type ListValues = Cursor & { to: Instant; endsAfter: Instant; limit: number; category: string };
@@ -148,19 +157,41 @@ export async function listActivityDays(ctx: Context): Promise<Instant[]> {
   return days;
 }
 
-/** Those not yet over soonest first, or finished ones latest first. */
+/** Those to come in its series or under its title, so that a copy of a series that has ended counts too. */
+export async function listOtherDates(db: Reader, id: string, now: Instant): Promise<OtherDate[]> {
+  const { seriesId, title } = await getActivityRow(db, id);
+  const rows = await db
+    .selectFrom('activities')
+    .selectAll()
+    .where('startAt', '>', now)
+    .where('id', '<>', id)
+    .where('cancelled', '=', 0)
+    .where((eb) => eb('title', '=', title).or('seriesId', '=', seriesId ?? ''))
+    .orderBy('startAt')
+    .orderBy('id')
+    .limit(OTHER_DATES_LISTED)
+    .execute();
+  return rows.map(toActivity);
+}
+
+// Both engines change the case of ASCII letters alone.
+const SEARCHED = sql`lower("title" || ' ' || "venue" || ' ' || "category")`;
+
+/** Those not yet over soonest first, or finished ones latest first, that have every word of `search`. */
 export async function activitiesForStaff(
   ctx: Context,
-  past: boolean,
+  { past, search }: { past: boolean; search: string },
   { limit, offset }: Slice,
 ): Promise<Activity[]> {
   const now = ctx.now();
   const direction = past ? 'desc' : 'asc';
+  const words = search.replace(/[A-Z]/g, (letter) => letter.toLowerCase()).match(/\S+/g) ?? [];
   const rows = await ctx.db.read
     .selectFrom('activities')
     .selectAll()
     .where('startAt', past ? '<' : '>=', past ? now : await earliestStartUnderWay(ctx.db.read, now))
     .where('endAt', past ? '<=' : '>', now)
+    .where((eb) => eb.and(words.map((word) => contains(SEARCHED, word))))
     .orderBy('startAt', direction)
     .orderBy('id', direction)
     .limit(limit)

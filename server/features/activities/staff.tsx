@@ -1,12 +1,22 @@
 import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
+import { z } from 'zod';
 
 import type { Activity } from '@contract/activities';
-import type { Instant } from '@contract/dates';
+import { dateInZone, type Instant } from '@contract/dates';
+import { text } from '@contract/fields';
 
 import { type StaffAction, staffAction } from '../../backoffice/action';
 import type { FormValues } from '../../backoffice/form-state';
-import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
+import { Input } from '../../backoffice/fields';
+import {
+  FilterForm,
+  Pager,
+  readFilter,
+  readListQuery,
+  readPage,
+  Views,
+} from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
 import { List, Section } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
@@ -22,8 +32,7 @@ import { isSpellingOnly, readReason, telling } from '../listings/telling-forms';
 import { wantsDays } from '../listings/weekly-fields';
 import { coverUpload } from '../pictures/photo-field';
 import { ACTIVITIES, activityPage, ActivityRowLink } from './activity-page';
-import { cancelBookingAsStaff, getBooking } from './bookings';
-import { activitySubject } from './changes';
+import { cancelBookingAsStaff } from './attendance';
 import {
   activityCopy,
   activityFacts,
@@ -32,6 +41,7 @@ import {
   readReach,
   weekFacts,
 } from './form';
+import { getBooking } from './seats';
 import {
   cancelSeries,
   deleteSeries,
@@ -43,10 +53,18 @@ import {
   type SeriesOutcome,
   within,
 } from './series';
-import { activitiesForStaff, getActivity, getActivityRow, getLiveActivity } from './service';
+import {
+  activitiesForStaff,
+  activitySubject,
+  getActivity,
+  getActivityRow,
+  getLiveActivity,
+} from './service';
 
 /** The message travels in a cookie, which has little room. */
 const EXCEPTIONS_NAMED = 12;
+
+const searchFilter = z.object({ q: text({ min: 0, max: 200 }).default('') });
 
 function dayCount(count: number): string {
   return count === 1 ? '1 day' : `${count} days`;
@@ -82,6 +100,11 @@ function Programme({
           <ActivityRowLink key={activity.id} {...{ activity, zone, now }} />
         ))}
       </List>
+      {onDay.some(({ endAt, status }) => endAt > now && status !== 'Cancelled') && (
+        <a className="aside" href={`/staff/days/${dateInZone(onDay[0].startAt, zone)}`}>
+          Close this day, or message everyone
+        </a>
+      )}
     </Section>
   ));
 }
@@ -100,8 +123,10 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
   staff.get('/activities', async (request, reply) => {
     const query = readListQuery(request);
     const isPast = query.view === 'past';
+    const { filter, form } = readFilter(searchFilter, request);
+    const search = filter?.q ?? '';
     const { rows, hasMore } = await readPage(query.page, (slice) =>
-      activitiesForStaff(ctx, isPast, slice),
+      activitiesForStaff(ctx, { past: isPast, search }, slice),
     );
     return show(
       reply,
@@ -114,11 +139,15 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
         }
       >
         <Views views={{ '': 'Upcoming and under way', past: 'Past' }} current={query.view} />
+        <FilterForm action="/staff/activities" button="Find" form={form}>
+          <input type="hidden" name="view" value={query.view} />
+          <Input name="q" label="Title, venue or category" type="search" />
+        </FilterForm>
         <Programme activities={rows} zone={charity.timeZone} now={ctx.now()} />
         {rows.length === 0 && (
           <section className="quiet">
-            No activities here.{' '}
-            {!isPast && 'Start with New activity: one form makes a whole weekly series.'}
+            {search ? 'No activity here has all these words.' : 'No activities here.'}{' '}
+            {!isPast && !search && 'Start with New activity: one form makes a whole weekly series.'}
           </section>
         )}
         <Pager query={query} hasMore={hasMore} />
@@ -229,7 +258,7 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
     (await getBooking(ctx.db.read, id)).activityId;
 
   staffAction(staff, ctx, '/bookings/:id/cancel', {
-    outcome: { name: 'booking.cancel', says: 'Her booking is cancelled, and the seat is free.' },
+    outcome: { name: 'booking.cancel', says: 'Her booking is cancelled.' },
     run: async (trx, { id }) => ({
       profileId: (await cancelBookingAsStaff(trx, id, ctx.now())).profileId,
     }),

@@ -5,11 +5,10 @@ import type { FullCourse } from '@contract/courses';
 
 import { Form } from '../../backoffice/form';
 import { allValues, type ReturnedForm } from '../../backoffice/form-state';
-import { Section, WideTable } from '../../backoffice/parts';
+import { Section, Tag, WideTable } from '../../backoffice/parts';
 import { inZone } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
-import { hasLastSessionBegun, listMarks, SHARE_TO_COMPLETE } from './attendance';
-import type { Student } from './enrollments';
+import { hasLastSessionBegun, listClass, listMarks, SHARE_TO_COMPLETE } from './attendance';
 
 const SIGNS = {
   Attended: ['✓', 'Here'],
@@ -28,17 +27,17 @@ function Sign({ attendance }: { attendance: Attendance | undefined }): ReactElem
   );
 }
 
-/** False before the course has begun. `students` are those of one page. */
+/** False before the course has begun. */
 export async function attendanceSection(
   ctx: Context,
   course: FullCourse,
-  students: Student[],
   returned: ReturnedForm | null,
 ): Promise<ReactElement | false> {
   const held = course.sessions.filter(
     ({ cancelled, startAt }) => !cancelled && startAt <= ctx.now(),
   );
-  if (held.length === 0 || students.length === 0) return false;
+  const students = held.length > 0 ? await listClass(ctx.db.read, course.id) : [];
+  if (students.length === 0) return false;
   const marks = await listMarks(ctx.db.read, course.id);
   const byPlace = new Map(
     marks.map((mark) => [`${mark.sessionId} ${mark.enrollmentId}`, mark.attendance]),
@@ -47,18 +46,18 @@ export async function attendanceSection(
   const isEnding = hasLastSessionBegun(course, ctx.now());
   const action = `/staff/courses/${course.id}/complete`;
   const lines = students.map((student) => {
-    const hers = held.map(({ id }) => byPlace.get(`${id} ${student.enrollmentId}`));
+    const hers = held.map(({ id }) => byPlace.get(`${id} ${student.id}`));
     const attended = hers.filter((mark) => mark === 'Attended').length;
     const isSuggested = isEnding && taken > 0 && attended >= taken * SHARE_TO_COMPLETE;
     const isTicked =
       returned?.action === action
-        ? allValues(returned.values, 'enrollmentId').includes(student.enrollmentId)
+        ? allValues(returned.values, 'enrollmentId').includes(student.id)
         : isSuggested;
-    return { ...student, hers, attended, isTicked };
+    return { ...student, enrollmentId: student.id, hers, attended, isTicked };
   });
   const [graduates, others] = [
     lines.filter(({ completed }) => completed),
-    lines.filter(({ completed }) => !completed),
+    lines.filter(({ completed, status }) => !completed && status === 'Enrolled'),
   ];
 
   return (
@@ -79,9 +78,11 @@ export async function attendanceSection(
             </tr>
           </thead>
           <tbody>
-            {lines.map(({ enrollmentId, fullName, attended, hers }) => (
+            {lines.map(({ enrollmentId, fullName, status, attended, hers }) => (
               <tr key={enrollmentId}>
-                <th scope="row">{fullName}</th>
+                <th scope="row">
+                  {fullName} {status !== 'Enrolled' && <Tag tone="plain">Left</Tag>}
+                </th>
                 <td>{`${attended} of ${taken}`}</td>
                 {hers.map((mark, index) => (
                   <Sign key={index} attendance={mark} />

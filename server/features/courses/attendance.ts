@@ -8,10 +8,15 @@ import type { Context } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { EnrollmentRow, SessionRow, Tables } from '../../platform/db/tables';
 import { noLongerApplies, Refusal } from '../../platform/errors';
-import { refuseIfFarAhead, requireMemberAtDesk } from '../listings/attendance';
+import {
+  type Admission,
+  refuseIfFarAhead,
+  refuseIfFull,
+  requireMemberAtDesk,
+} from '../listings/attendance';
 import { addEnrollment, getEnrollment, liveEnrollment, type Place } from './enrollments';
 import { getLiveCourse } from './service';
-import { promote, takeSeat, tellOfSeat } from './waitlist';
+import { countSeats, promote, tellOfSeat } from './waitlist';
 
 /** Of the sessions where attendance was taken. */
 export const SHARE_TO_COMPLETE = 3 / 4;
@@ -21,18 +26,16 @@ export async function enrollAsStaff(
   ctx: Context,
   trx: Trx,
   place: Place,
-  { walkIn = false } = {},
+  admission: Admission = {},
 ): Promise<string> {
   const course = await getLiveCourse(trx, place.courseId, ctx.now());
   const [existing] = await liveEnrollment(trx, place);
   if (existing?.status === 'Enrolled') return existing.id;
   if (course.membersOnly && !existing) await requireMemberAtDesk(ctx, trx, place.profileId);
-  if (!(await takeSeat(trx, course.id)))
-    throw new Refusal('FULL', {
-      message: `All ${course.capacity} seats are taken. A coordinator can remove someone, or raise the capacity.`,
-    });
+  refuseIfFull(course.enrolledCount, course.capacity, admission);
+  await countSeats(trx, course.id, 1);
   if (existing) await promote(trx, existing.id, ctx.now());
-  await tellOfSeat(trx, place, existing ? 'Promoted' : 'Booked', ctx.now(), { isAtDoor: walkIn });
+  await tellOfSeat(trx, place, existing ? 'Promoted' : 'Booked', ctx.now(), admission);
   return (existing ?? (await addEnrollment(trx, place, 'Enrolled', ctx.now()))).id;
 }
 
@@ -47,7 +50,7 @@ export async function getStudent(
   return enrollment;
 }
 
-/** Null takes a mark back. */
+/** Null takes a mark back. She may have lost her seat since she came. */
 export async function markSession(
   trx: Trx,
   session: SessionRow,
@@ -55,7 +58,6 @@ export async function markSession(
   attendance: Attendance | null,
   now: Instant,
 ): Promise<void> {
-  await getStudent(trx, session.courseId, enrollmentId);
   if (session.cancelled) throw noLongerApplies('This session has been cancelled.');
   const key = { sessionId: session.id, enrollmentId };
   await trx
@@ -100,6 +102,26 @@ export function listMarks(db: Reader, courseId: string): Promise<Tables['session
     .selectAll('sessionMarks')
     .where('courseId', '=', courseId)
     .where('cancelled', '=', 0)
+    .execute();
+}
+
+export type Pupil = Pick<EnrollmentRow, 'id' | 'status' | 'completed'> & { fullName: string };
+
+/** By name: all who have a seat, and whoever was marked while she had one. */
+export function listClass(db: Reader, courseId: string): Promise<Pupil[]> {
+  const marks = db.selectFrom('sessionMarks').select('enrollmentId');
+  return db
+    .selectFrom('enrollments')
+    .innerJoin('profiles', 'profiles.id', 'profileId')
+    .select(['enrollments.id', 'status', 'completed', 'fullName'])
+    .where('courseId', '=', courseId)
+    .where((eb) =>
+      eb('status', '=', 'Enrolled').or(
+        eb.exists(marks.where('enrollmentId', '=', eb.ref('enrollments.id'))),
+      ),
+    )
+    .orderBy('searchName')
+    .orderBy('enrollments.id')
     .execute();
 }
 

@@ -191,7 +191,7 @@ export async function coursePage(
   const waitingCount = await countWaiting(db.read, id);
   const firstPosition = await countWaiting(db.read, id, waiting[0]?.sequence ?? 0);
   const telling = await tellingTabs(ctx, { courseId: id }, course.enrolledCount, request);
-  const attendance = await attendanceSection(ctx, course, enrolled, request.returned);
+  const attendance = await attendanceSection(ctx, course, request.returned);
   const isOver = isCourseOver(course, ctx.now());
   const shown = courseFacts(course, charity);
 
@@ -272,16 +272,7 @@ export async function coursePage(
         first={telling.first}
         tabs={[
           { id: 'people', name: 'Enrolled', content: students },
-          {
-            id: 'attendance',
-            name: 'Attendance',
-            content: attendance && (
-              <>
-                {attendance}
-                <Pager query={query} hasMore={hasMore} />
-              </>
-            ),
-          },
+          { id: 'attendance', name: 'Attendance', content: attendance },
           ...telling.tabs,
           {
             id: 'dates',

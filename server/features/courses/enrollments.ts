@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 
 import { canWithdraw, type CourseDetail, type Enrollment } from '@contract/courses';
 import type { Instant } from '@contract/dates';
+import type { TimeSpan } from '@contract/schedule';
 
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
@@ -11,7 +12,7 @@ import type { Reader, Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
 import { nextSequence } from '../../platform/db/sequence';
-import type { EnrollmentRow, Flag } from '../../platform/db/tables';
+import type { EnrollmentRow } from '../../platform/db/tables';
 import { noLongerApplies, Refusal } from '../../platform/errors';
 import { groupBy } from '../../platform/group-by';
 import type { Slice } from '../../platform/paging';
@@ -22,7 +23,7 @@ import { requireMember } from '../membership/service';
 import { tell } from '../notices/tell';
 import { getCourse, getFullCourse } from './service';
 import { courseSubject, getCourseRow } from './subject';
-import { countWaiting, fillSeats, takeSeat } from './waitlist';
+import { countSeats, countWaiting, fillSeats, takeSeat } from './waitlist';
 
 export interface Place {
   courseId: string;
@@ -37,18 +38,22 @@ const sessionsAttended = compiled<{ id: string }, { sessionId: string }>((db, sl
     .where('attendance', '=', 'Attended'),
 );
 
+async function listAttended(db: Reader, { id }: EnrollmentRow): Promise<string[] | undefined> {
+  const marks = await sessionsAttended(db, { id });
+  return marks.length > 0 ? marks.map(({ sessionId }) => sessionId) : undefined;
+}
+
 async function toEnrollment(db: Reader, row: EnrollmentRow): Promise<Enrollment> {
   const { id, courseId, profileId, status, createdAt } = row;
   const waitlistPos =
     status === 'Waitlisted' ? await countWaiting(db, courseId, row.sequence) : null;
-  const attended = status === 'Enrolled' ? await sessionsAttended(db, { id }) : [];
   return {
     id,
     courseId,
     profileId,
     status: row.completed ? 'Completed' : status,
     waitlistPos,
-    attended: attended.length > 0 ? attended.map(({ sessionId }) => sessionId) : undefined,
+    attended: status === 'Enrolled' ? await listAttended(db, row) : undefined,
     createdAt,
   };
 }
@@ -76,38 +81,54 @@ export const WAS_REMOVED = sql<boolean>`"enrollments"."removedAt" is not null an
     and "later"."sequence" > "enrollments"."sequence"
 )`;
 
-const enrollmentsOf = compiled<{ profileId: string }, EnrollmentRow>((db, slot) =>
+/** Who was here is a fact, which outlasts her seat. */
+const HAS_ATTENDED = sql<boolean>`exists (
+  select 1 from "sessionMarks" where "enrollmentId" = "enrollments"."id" and "attendance" = 'Attended'
+)`;
+
+/** For a query that has her enrollment, the session as `session`, and her mark there if she has one. */
+export const IS_ON_SESSION = sql<boolean>`("enrollments"."status" = 'Enrolled' or "attendance" is not null
+  or ("session"."endAt" <= "enrollments"."removedAt" and ${WAS_REMOVED}))`;
+
+const enrollmentsOf = compiled<TimeSpan & { profileId: string }, EnrollmentRow>((db, slot) =>
   db
     .selectFrom('enrollments')
-    .selectAll()
+    .innerJoin('courses', 'courses.id', 'courseId')
+    .selectAll('enrollments')
     .where('profileId', '=', slot('profileId'))
-    .where((eb) => eb.or([LIVE, WAS_REMOVED])),
+    .where('endAt', '>', slot('startAt'))
+    .where('endAt', '<=', slot('endAt'))
+    .where((eb) => eb.or([LIVE, WAS_REMOVED, HAS_ATTENDED])),
 );
 
-/** Those that she has a seat in or waits for, and those that staff took her off. */
+/** Those that end in this span, and that she has a seat in, waits for, came to or was taken off. */
 export async function listHerCourses(
   db: Reader,
   profileId: string,
+  ending: TimeSpan,
   now: Instant,
 ): Promise<CourseDetail[]> {
   return Promise.all(
-    (await enrollmentsOf(db, { profileId })).map(async (row) => ({
+    (await enrollmentsOf(db, { profileId, ...ending })).map(async (row) => ({
       ...(await getFullCourse(db, row.courseId, now)),
-      myEnrollment: row.removedAt ? null : await toEnrollment(db, row),
+      myEnrollment: row.status === 'Withdrawn' ? null : await toEnrollment(db, row),
       removedAt: row.removedAt ?? undefined,
+      attendedBefore: row.status === 'Enrolled' ? undefined : await listAttended(db, row),
     })),
   );
 }
 
-const everyEnrollment = compiled<Place, EnrollmentRow>((db, slot) =>
+/** The latest last. */
+export const everyEnrollment = compiled<Place, EnrollmentRow>((db, slot) =>
   db
     .selectFrom('enrollments')
     .selectAll()
     .where('profileId', '=', slot('profileId'))
-    .where('courseId', '=', slot('courseId')),
+    .where('courseId', '=', slot('courseId'))
+    .orderBy('sequence'),
 );
 
-/** Moves her marks, payment and completion to `kept`. A session that she attended under any counts once. */
+/** Moves her marks and completion to `kept`. A session that she attended under any counts once. */
 async function gatherRecords(
   trx: Trx,
   kept: EnrollmentRow,
@@ -128,11 +149,9 @@ async function gatherRecords(
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
-  const inAny = (flag: 'paid' | 'completed'): Flag => (all.some((row) => row[flag]) ? 1 : 0);
-  await trx.updateTable('enrollments').set({ paid: 0 }).where(isIn('id', ids)).execute();
   await trx
     .updateTable('enrollments')
-    .set({ paid: inAny('paid'), completed: inAny('completed') })
+    .set({ completed: all.some(({ completed }) => completed) ? 1 : 0 })
     .where('id', '=', kept.id)
     .execute();
 }
@@ -151,7 +170,6 @@ export async function addEnrollment(
     sequence: await nextSequence(trx, 'enrollments', place.courseId),
     promotedAt: null,
     removedAt: null,
-    paid: 0,
     completed: 0,
     createdAt: now,
   };
@@ -191,11 +209,7 @@ async function release(trx: Trx, enrollment: EnrollmentRow, now: Instant): Promi
     .where('id', '=', enrollment.id)
     .execute();
   if (enrollment.status !== 'Enrolled') return;
-  await trx
-    .updateTable('courses')
-    .set((eb) => ({ enrolledCount: eb('enrolledCount', '-', 1) }))
-    .where('id', '=', enrollment.courseId)
-    .execute();
+  await countSeats(trx, enrollment.courseId, -1);
   await fillSeats(trx, enrollment.courseId, now);
 }
 

@@ -7,11 +7,10 @@ import { Hidden, Input, TextArea } from '../../backoffice/fields';
 import { Form, RedrawButton } from '../../backoffice/form';
 import { CurrentForm, type FormValues } from '../../backoffice/form-state';
 import type { CharitySettings } from '../../platform/settings';
-import { SeatFields } from '../listings/form';
+import { PictureFields, SeatFields } from '../listings/form';
 import { WhoWillBeTold } from '../listings/telling-forms';
 import { ShowDaysButton, WeeklyFields } from '../listings/weekly-fields';
 import { TitleFields, TranslationFields } from '../listings/words';
-import { CoverField } from '../pictures/photo-field';
 import { courseFacts, MAX_PREREQUISITES, sessionRows, wantsMoreSessions } from './read-form';
 
 const ROWS_ADDED = 3;
@@ -90,7 +89,7 @@ export function CourseForm({ charity, initial, course, toTell = 0 }: Props): Rea
         type="datetime-local"
         hint="Leave empty to close when the first session starts. Unless you change it, it moves with that session."
       />
-      <CoverField />
+      <PictureFields />
       <TranslationFields />
       <WhoWillBeTold toTell={toTell} />
     </Form>

@@ -55,6 +55,7 @@ function toCourse(row: CourseRow, now: Instant): Course & Versions {
     startAt: row.startAt,
     version: row.version,
     termsVersion: row.termsVersion,
+    drawing: row.drawing ?? undefined,
     ...presentationOf(row),
   };
 }

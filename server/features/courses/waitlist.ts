@@ -20,9 +20,17 @@ const seatIfFree = compiledWrite<{ courseId: string; now: Instant }>((db, slot) 
     .returning('enrolledCount'),
 );
 
-/** False when the course is full, cancelled or started before `now`. Staff leave that out. */
-export async function takeSeat(trx: Trx, courseId: string, now: Instant = ''): Promise<boolean> {
+/** False when the course is full, cancelled or has started. */
+export async function takeSeat(trx: Trx, courseId: string, now: Instant): Promise<boolean> {
   return (await seatIfFree(trx, { courseId, now })).length > 0;
+}
+
+export async function countSeats(trx: Trx, courseId: string, change: 1 | -1): Promise<void> {
+  await trx
+    .updateTable('courses')
+    .set((eb) => ({ enrolledCount: eb('enrolledCount', '+', change) }))
+    .where('id', '=', courseId)
+    .execute();
 }
 
 /** She is told of its next session. */
@@ -31,7 +39,7 @@ export async function tellOfSeat(
   { courseId, profileId }: Pick<EnrollmentRow, 'courseId' | 'profileId'>,
   kind: 'Booked' | 'Promoted',
   now: Instant,
-  telling?: { isAtDoor: boolean },
+  telling?: { isAtDoor?: boolean },
 ): Promise<void> {
   const { feeCents } = await getCourseRow(trx, courseId);
   const terms = termsOf({ fee: feeCents / 100, sessions: await listSessions(trx, courseId) });

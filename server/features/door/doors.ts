@@ -1,6 +1,5 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import type { Attendance } from '@contract/attendance';
 import { addMs, DAY_MS, type Instant, type PlainDate } from '@contract/dates';
 import type { Meeting } from '@contract/listings';
 import { overlaps } from '@contract/schedule';
@@ -12,8 +11,6 @@ import type { Reader } from '../../platform/db/database';
 import type { Flag } from '../../platform/db/tables';
 import { found, Refusal } from '../../platform/errors';
 import { earliestStartUnderWay } from '../activities/service';
-import { BOOKED } from '../listings/news';
-import { countErasedAttendances } from '../people/past-totals';
 
 /** An activity, or one session of a course. */
 export interface Door extends Meeting {
@@ -30,21 +27,6 @@ export interface Door extends Meeting {
 }
 
 export type DoorKind = Door['kind'];
-
-/** Someone on a door list. It holds nothing that a volunteer may not see. */
-export interface Line {
-  /** Her booking's or enrollment's. */
-  id: string;
-  fullName: string;
-  searchName: string;
-  memberNo: string | null;
-  phoneEnd: string | null;
-  attendance: Attendance | null;
-  paid: Flag;
-  cannotCome: Flag;
-  seatGiven: Flag;
-  walkIn: Flag;
-}
 
 const OF_LISTING = ['title', 'capacity', 'feeCents', 'membersOnly'] as const;
 
@@ -93,8 +75,7 @@ export function listingPage({ kind, listingId }: Door): string {
 const LONGEST_SESSION_MS = 31 * DAY_MS;
 
 /** Those that are on at some time that day, by start. */
-export async function listDoors(ctx: Context, day: PlainDate): Promise<Door[]> {
-  const db = ctx.db.read;
+export async function listDoors(ctx: Context, db: Reader, day: PlainDate): Promise<Door[]> {
   const { startAt, endAt } = spanOfDays(day, day, ctx.charity.timeZone);
   const within = (kind: DoorKind, earliest: Instant): Promise<Door[]> =>
     selectDoors(db, kind)
@@ -128,72 +109,4 @@ export async function openDoor(
   const door = await getDoor(db, kind, id);
   requireAccess(ctx, staff, [door]);
   return door;
-}
-
-const OF_PERSON = [
-  'fullName',
-  'searchName',
-  'memberNo',
-  sql<string | null>`substr("phone", length("phone") - 3)`.as('phoneEnd'),
-] as const;
-
-/** By name. */
-export function listLines(db: Reader, { kind, id, listingId }: Door): Promise<Line[]> {
-  const people = db
-    .selectFrom('profiles')
-    .leftJoin('memberships', 'memberships.profileId', 'profiles.id')
-    .select(OF_PERSON)
-    .orderBy('searchName')
-    .orderBy('profiles.id');
-  if (kind === 'activities') {
-    return people
-      .innerJoin('bookings', 'bookings.profileId', 'profiles.id')
-      .select(['bookings.id', 'attendance', 'paid', 'cannotCome', 'seatGiven', 'walkIn'])
-      .where('activityId', '=', id)
-      .where('bookings.status', '=', BOOKED)
-      .execute();
-  }
-  const never = sql.lit<Flag>(0);
-  return people
-    .innerJoin('enrollments', 'enrollments.profileId', 'profiles.id')
-    .leftJoin('sessionMarks', (join) =>
-      join.onRef('enrollmentId', '=', 'enrollments.id').on('sessionId', '=', id),
-    )
-    .select([
-      'enrollments.id',
-      'attendance',
-      'paid',
-      never.as('cannotCome'),
-      never.as('seatGiven'),
-      never.as('walkIn'),
-    ])
-    .where('courseId', '=', listingId)
-    .where('enrollments.status', '=', 'Enrolled')
-    .execute();
-}
-
-export interface Turnout {
-  here: number;
-  cannotCome: number;
-}
-
-/** Those on its list, and those who came and have since been erased. */
-export async function countTurnout(db: Reader, { kind, id }: Door): Promise<Turnout> {
-  const here = sql<number>`count(*) filter (where "attendance" = 'Attended')`.as('here');
-  const cannotCome =
-    sql<number>`count(*) filter (where "cannotCome" = 1 and "attendance" is null)`.as('cannotCome');
-  const listed = await (kind === 'activities'
-    ? db
-        .selectFrom('bookings')
-        .select([here, cannotCome])
-        .where('activityId', '=', id)
-        .executeTakeFirstOrThrow()
-    : db
-        .selectFrom('sessionMarks')
-        .innerJoin('enrollments', 'enrollments.id', 'enrollmentId')
-        .select([here, sql.lit<number>(0).as('cannotCome')])
-        .where('sessionId', '=', id)
-        .where('status', '=', 'Enrolled')
-        .executeTakeFirstOrThrow());
-  return { ...listed, here: listed.here + (await countErasedAttendances(db, [id])) };
 }

@@ -11,33 +11,89 @@ import { show } from '../../backoffice/render';
 import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import type { BookingRow, EnrollmentRow } from '../../platform/db/tables';
-import { noLongerApplies, parseInput } from '../../platform/errors';
+import { noLongerApplies, parseInput, Refusal } from '../../platform/errors';
 import { gzipAnswers } from '../../platform/http/compression';
 import { type ById, VOLUNTEER } from '../../platform/http/route-options';
 import { markBooking, markRestAbsent } from '../activities/attendance';
-import { getBooking, release, updateBooking } from '../activities/bookings';
-import { getStudent, markRestOfClassAbsent, markSession } from '../courses/attendance';
+import { cancelBooking, getBooking, liveBooking } from '../activities/seats';
+import {
+  type Charge,
+  listPayments,
+  readSettlement,
+  settle,
+  settlementOf,
+  stands,
+} from '../cash/payments';
+import { markRestOfClassAbsent, markSession } from '../courses/attendance';
+import { everyEnrollment, getEnrollment } from '../courses/enrollments';
 import { getSessionRow } from '../courses/sessions';
 import { headcount } from '../listings/telling-forms';
-import { DoorPage, versionOf } from './door-page';
-import { type DoorKind, doorPath, listLines, openDoor } from './doors';
+import { DoorPage, PAID_VALUES, versionOf } from './door-page';
+import { type Door, type DoorKind, doorPath, openDoor } from './doors';
+import { takeTap } from './last-taps';
+import { readDoorList } from './lines';
 
 const markForm = z.object({ status: oneOf([...ATTENDANCES, 'Booked', 'Enrolled']) });
 const studentForm = z.object({ enrollmentId: requiredText });
 
-/** `stored` is her mark now. A list that has not yet shown a colleague's Here cannot overrule it. */
-function readMark(values: FormValues, stored: Attendance | null | undefined): Attendance | null {
-  const { status } = parseInput(markForm, values);
-  const was = firstValue(values, 'was');
-  if (stored === 'Attended' && status !== stored && was && was !== stored)
-    throw noLongerApplies('A colleague has marked her as here.');
-  return ATTENDANCES.find((mark) => mark === status) ?? null;
-}
-
 /** What the log calls a tap. */
 const markAction = (values: FormValues): string =>
   `attendance.${ATTENDANCES.find((mark) => mark === values.status) ?? 'undo'}`;
-const payAction = ({ paid }: FormValues): string => (paid ? 'attendance.pay' : 'attendance.unpay');
+const payAction = ({ paid }: FormValues): string =>
+  `attendance.${{ Paid: 'pay', Waived: 'waive', none: 'unpay' }[readSettlement(paid) ?? 'none']}`;
+
+/** A tap on one person's line. */
+interface Tapped extends Posted {
+  door: Door;
+  profileId: string;
+}
+
+/** A list that was drawn while she had her place may mark her as here after she has lost it. */
+function isFromList({ values }: Tapped): boolean {
+  return 'was' in values;
+}
+
+async function mark(
+  ctx: Context,
+  trx: Trx,
+  { door, profileId, values }: Tapped,
+  stored: Attendance | null | undefined,
+  save: (attendance: Attendance | null) => Promise<void>,
+): Promise<void> {
+  const { status } = parseInput(markForm, values);
+  const wanted = ATTENDANCES.find((each) => each === status) ?? null;
+  const change = {
+    button: [door.id, profileId, 'mark'],
+    stored: stored ?? 'Booked',
+    wanted: wanted ?? 'Booked',
+    shown: firstValue(values, 'was'),
+    overrules: stored === 'Attended' ? 'A colleague has marked her as here.' : undefined,
+  };
+  if (await takeTap(trx, values, change, ctx.now())) await save(wanted);
+}
+
+function chargeAt({ kind, listingId, title, feeCents }: Door, profileId: string): Charge {
+  const paidFor = kind === 'activities' ? 'Activity' : 'Course';
+  return { profileId, kind: paidFor, forId: listingId, title, cents: feeCents };
+}
+
+async function pay(
+  ctx: Context,
+  trx: Trx,
+  { door, profileId, values, staff }: Tapped,
+): Promise<void> {
+  const payments = await listPayments(trx, { profileId, forId: door.listingId });
+  const [stored, wanted] = [settlementOf(payments.findLast(stands)), readSettlement(values.paid)];
+  const change = {
+    button: [door.listingId, profileId, 'paid'],
+    stored: stored ? PAID_VALUES[stored] : '',
+    wanted: wanted ? PAID_VALUES[wanted] : '',
+    shown: firstValue(values, 'wasPaid'),
+    overrules: stored ? `A colleague has marked her fee as ${stored.toLowerCase()}.` : undefined,
+  };
+  if (await takeTap(trx, values, change, ctx.now()))
+    await settle(ctx, trx, chargeAt(door, profileId), wanted, staff.id);
+}
 
 async function doorPage(
   ctx: Context,
@@ -46,7 +102,7 @@ async function doorPage(
   request: FastifyRequest,
 ): Promise<ReactElement> {
   const door = await openDoor(ctx, ctx.db.read, request.staff, kind, id);
-  return <DoorPage {...{ ctx, door, request }} lines={await listLines(ctx.db.read, door)} />;
+  return <DoorPage {...{ ctx, door, request }} list={await readDoorList(ctx.db.read, door)} />;
 }
 
 function bookingTaps(staff: FastifyInstance, ctx: Context): void {
@@ -55,16 +111,17 @@ function bookingTaps(staff: FastifyInstance, ctx: Context): void {
   function tap(
     path: string,
     nameOf: (values: FormValues) => string,
-    run: (trx: Trx, booking: BookingRow, values: FormValues) => Promise<void>,
+    run: (trx: Trx, tapped: Tapped, booking: BookingRow) => Promise<void>,
   ): void {
     staffAction(staff, ctx, `/bookings/:id/${path}`, {
       access: 'volunteer',
       outcome: (values) => ({ name: nameOf(values), says: '' }),
-      async run(trx, { id, values, staff: me }) {
-        const booking = await getBooking(trx, id);
-        await openDoor(ctx, trx, me, 'activities', booking.activityId);
-        await run(trx, booking, values);
-        return { profileId: booking.profileId };
+      async run(trx, posted) {
+        const booking = await getBooking(trx, posted.id);
+        const { activityId, profileId } = booking;
+        const door = await openDoor(ctx, trx, posted.staff, 'activities', activityId);
+        await run(trx, { ...posted, door, profileId }, booking);
+        return { profileId };
       },
       next: async (id) =>
         `${doorPath({ kind: 'activities', id: await activityOf(id) })}#line-${id}`,
@@ -72,18 +129,25 @@ function bookingTaps(staff: FastifyInstance, ctx: Context): void {
     });
   }
 
-  tap('attendance', markAction, (trx, { id, attendance }, values) =>
-    markBooking(trx, id, readMark(values, attendance), ctx.now()),
-  );
-  tap('paid', payAction, (trx, { id }, { paid }) => updateBooking(trx, id, { paid: paid ? 1 : 0 }));
+  tap('attendance', markAction, async (trx, tapped, shown) => {
+    if (shown.status === 'Cancelled' && !isFromList(tapped))
+      throw noLongerApplies('Her booking has been cancelled.');
+    // She may have booked again since.
+    const [booking = shown] = await liveBooking(trx, shown);
+    await mark(ctx, trx, tapped, booking.attendance, (attendance) =>
+      markBooking(trx, booking, attendance, ctx.now()),
+    );
+  });
+  tap('paid', payAction, (trx, tapped) => pay(ctx, trx, tapped));
   tap(
     'take-back',
     () => 'booking.takeBack',
-    async (trx, booking) => {
+    async (trx, { door, profileId, staff: me }, booking) => {
       if (booking.status === 'Cancelled') return;
       if (!booking.walkIn || booking.attendance === 'Attended')
         throw noLongerApplies('Only a walk-in who is not marked as here can be removed.');
-      await release(trx, booking, 'her');
+      await settle(ctx, trx, chargeAt(door, profileId), null, me.id);
+      await cancelBooking(trx, booking, 'her', ctx.now());
     },
   );
 }
@@ -92,19 +156,27 @@ function sessionTaps(staff: FastifyInstance, ctx: Context): void {
   function tap(
     path: string,
     nameOf: (values: FormValues) => string,
-    run: (trx: Trx, student: EnrollmentRow, posted: Posted) => Promise<unknown>,
+    run: (trx: Trx, tapped: Tapped, student: EnrollmentRow, stored?: Attendance) => Promise<void>,
   ): void {
     staffAction(staff, ctx, `/sessions/:id/${path}`, {
       access: 'volunteer',
       outcome: (values) => ({ name: nameOf(values), says: '' }),
       async run(trx, posted) {
-        const { listingId } = await openDoor(ctx, trx, posted.staff, 'sessions', posted.id);
-        const student = await getStudent(
-          trx,
-          listingId,
-          parseInput(studentForm, posted.values).enrollmentId,
-        );
-        await run(trx, student, posted);
+        const door = await openDoor(ctx, trx, posted.staff, 'sessions', posted.id);
+        const shown = await getEnrollment(trx, parseInput(studentForm, posted.values).enrollmentId);
+        if (shown.courseId !== door.listingId) throw new Refusal('NOT_FOUND');
+        // If she has enrolled again since, her marks have moved with her.
+        const all = await everyEnrollment(trx, shown);
+        const student = all.find(({ status }) => status !== 'Withdrawn') ?? all.at(-1) ?? shown;
+        const stored = await trx
+          .selectFrom('sessionMarks')
+          .select('attendance')
+          .where((eb) => eb.and({ sessionId: door.id, enrollmentId: student.id }))
+          .executeTakeFirst();
+        const tapped = { ...posted, door, profileId: student.profileId };
+        if (student.status !== 'Enrolled' && !stored && !isFromList(tapped))
+          throw noLongerApplies('She has no seat in this course.');
+        await run(trx, tapped, student, stored?.attendance);
         return { recordId: student.id, profileId: student.profileId };
       },
       next: (enrollmentId, { id }) => `${doorPath({ kind: 'sessions', id })}#line-${enrollmentId}`,
@@ -112,27 +184,12 @@ function sessionTaps(staff: FastifyInstance, ctx: Context): void {
     });
   }
 
-  tap('attendance', markAction, async (trx, student, { id, values }) => {
-    const stored = await trx
-      .selectFrom('sessionMarks')
-      .select('attendance')
-      .where((eb) => eb.and({ sessionId: id, enrollmentId: student.id }))
-      .executeTakeFirst();
-    await markSession(
-      trx,
-      await getSessionRow(trx, id),
-      student.id,
-      readMark(values, stored?.attendance),
-      ctx.now(),
-    );
-  });
-  tap('paid', payAction, (trx, { id }, { values }) =>
-    trx
-      .updateTable('enrollments')
-      .set({ paid: values.paid ? 1 : 0 })
-      .where('id', '=', id)
-      .execute(),
+  tap('attendance', markAction, (trx, tapped, student, stored) =>
+    mark(ctx, trx, tapped, stored, async (attendance) =>
+      markSession(trx, await getSessionRow(trx, tapped.id), student.id, attendance, ctx.now()),
+    ),
   );
+  tap('paid', payAction, (trx, tapped) => pay(ctx, trx, tapped));
 }
 
 export async function doorLists(staff: FastifyInstance, ctx: Context): Promise<void> {
@@ -142,10 +199,10 @@ export async function doorLists(staff: FastifyInstance, ctx: Context): Promise<v
   for (const kind of ['activities', 'sessions'] as const) {
     staff.get<ById>(`/${kind}/:id/door`, VOLUNTEER, async (request, reply) => {
       const door = await openDoor(ctx, ctx.db.read, request.staff, kind, request.params.id);
-      const lines = await listLines(ctx.db.read, door);
-      if (readForm(request.query).version === versionOf(ctx, door, lines))
+      const list = await readDoorList(ctx.db.read, door);
+      if (readForm(request.query).version === versionOf(ctx, door, list))
         return reply.code(204).send();
-      return show(reply, <DoorPage {...{ ctx, door, lines, request }} />);
+      return show(reply, <DoorPage {...{ ctx, door, list, request }} />);
     });
 
     staffAction(staff, ctx, `/${kind}/:id/rest-absent`, {

@@ -1,7 +1,8 @@
 // Runs in the browser at the door. The list works without it, one page load for each tap.
 
 import { submitterOf } from '../../backoffice/browser/submitter';
-import { tally } from './tally';
+import { keepForOffline } from './offline';
+import { tally, type Unlisted } from './tally';
 import { type Tap, withTap } from './taps';
 
 const POLL_MS = 3000;
@@ -9,6 +10,8 @@ const ANSWER_MS = 8000;
 /** A second tap on one button within this is the same tap. */
 const DOUBLE_TAP_MS = 500;
 const SENDING = 'Sending…';
+const SENDER = 'doorSender';
+const NEEDS_SIGNAL = 'This needs a connection. The list still works, so note her name for later.';
 
 function part<Part extends HTMLElement>(selector: string, within: ParentNode = document): Part {
   return within.querySelector(selector) as Part;
@@ -24,6 +27,14 @@ const path = door.dataset.path ?? '';
 // Kept across a reload, and a new sign-in. It holds ids alone.
 let waiting = (JSON.parse(sessionStorage.getItem(path) ?? '[]') as Tap[]).reduce(withTap, []);
 let sending: Tap | undefined;
+// By this the server knows which taps are this list's, and their order.
+const sender = (JSON.parse(sessionStorage.getItem(SENDER) ?? 'null') as {
+  listId: string;
+  tap: number;
+} | null) ?? {
+  listId: crypto.getRandomValues(new Uint32Array(2)).join('-'),
+  tap: 0,
+};
 const refusals = new Map<string, string>();
 /** As the server last gave each line. */
 const sources = new Map(linesIn(list).map((line) => [line.id, line.outerHTML]));
@@ -39,20 +50,15 @@ function linesIn(parent: Element): HTMLElement[] {
   return [...parent.children] as HTMLElement[];
 }
 
-function press(
-  button: HTMLButtonElement | null,
-  isPressed: boolean,
-  [on, off]: [string, string],
-): void {
-  if (button)
-    Object.assign(button, { ariaPressed: String(isPressed), value: isPressed ? off : on });
+function press(button: HTMLButtonElement, isPressed: boolean, [on, off]: [string, string]): void {
+  Object.assign(button, { ariaPressed: String(isPressed), value: isPressed ? off : on });
 }
 
 /** What the server last said of a line, with her taps on top. */
 function marksOf(line: HTMLElement): Tap['fields'] {
   const saved = {
     status: part<HTMLInputElement>('[name=was]', line).value,
-    paid: line.dataset.paid ?? '',
+    paid: part<HTMLInputElement>('[name=wasPaid]', line).value,
   };
   return unanswered()
     .filter(({ lineId }) => lineId === line.id)
@@ -74,7 +80,8 @@ function showNote(within: HTMLElement, note: string | undefined): void {
 
 function showLine(line: HTMLElement): void {
   const { status, paid } = marksOf(line);
-  press(line.querySelector('[name=paid]'), paid === 'on', ['on', '']);
+  for (const button of line.querySelectorAll<HTMLButtonElement>('[name=paid]'))
+    press(button, button.dataset.on === paid, [button.dataset.on ?? '', '']);
   for (const button of line.querySelectorAll<HTMLButtonElement>('[data-mark]'))
     press(button, button.dataset.mark === status, [button.dataset.mark ?? '', 'Booked']);
   const isUnsent = unanswered().some(({ lineId }) => lineId === line.id);
@@ -118,11 +125,12 @@ function draw(): void {
   }
   part('.nobody').hidden = lines.some(({ hidden }) => !hidden);
   const count = tally(
-    lines.map((line) => ({
-      attendance: line.querySelector<HTMLElement>('[data-mark][aria-pressed=true]')?.dataset.mark,
-      isExcused: 'excused' in line.dataset,
-      hasPaid: line.querySelector('[name=paid]')?.ariaPressed === 'true',
-    })),
+    lines.map((line) => {
+      const { status = '', paid } = marksOf(line);
+      const isExcused = status === 'Booked' && 'excused' in line.dataset;
+      return { state: isExcused ? 'CannotCome' : status, hasPaid: paid === 'on' };
+    }),
+    JSON.parse(door.dataset.unlisted ?? '') as Unlisted,
   );
   if (part('.tally').textContent !== count) part('.tally').textContent = count;
   showTrouble();
@@ -130,7 +138,7 @@ function draw(): void {
 
 /** Replaces only what differs, so that her place, her focus and an open question stay. */
 function adopt(fresh: HTMLElement): void {
-  door.dataset.version = fresh.dataset.version;
+  Object.assign(door.dataset, fresh.dataset);
   const focused = document.activeElement?.closest('.lines > li');
   const label = document.activeElement?.ariaLabel;
   const lines = linesIn(part('.lines', fresh));
@@ -174,6 +182,7 @@ async function exchange(tap?: Tap): Promise<boolean> {
     const why = answer.ok ? undefined : (reason?.textContent ?? 'That did not work.');
     if (tap && why) refusals.set(tap.lineId, why);
     whyClosed = fresh ? undefined : why;
+    if (fresh && answer.ok) keepForOffline(path, page);
     if (fresh) adopt(fresh);
     return true;
   } catch {
@@ -213,9 +222,14 @@ list.addEventListener('submit', (event) => {
   const label = `${lineId} ${button.ariaLabel}`;
   if (label === last.label && event.timeStamp - last.at < DOUBLE_TAP_MS) return;
   last = { label, at: event.timeStamp };
+  sender.tap++;
+  sessionStorage.setItem(SENDER, JSON.stringify(sender));
   const fields = {
     ...Object.fromEntries(new FormData(form)),
+    listId: sender.listId,
+    tap: String(sender.tap),
     was: marksOf(line).status,
+    wasPaid: marksOf(line).paid,
     ...(button.name && { [button.name]: button.value }),
   };
   waiting = withTap(waiting, {
@@ -228,27 +242,37 @@ list.addEventListener('submit', (event) => {
   void sync();
 });
 
-/** The rest are not absent while a tap says otherwise, so their form waits for the taps. */
-async function submitAfterTaps(form: HTMLFormElement): Promise<void> {
+/** Leaving with no connection would lose the list. And the rest are not absent while a tap says otherwise. */
+async function leaveAfterTaps(beside: HTMLElement, leave: () => void): Promise<void> {
   const taps = [...unanswered()];
-  showNote(form, SENDING);
+  if (beside.querySelector('.note')?.textContent === SENDING) return;
+  showNote(beside, SENDING);
   await sync();
-  if (unanswered().length > 0 || taps.some(({ lineId }) => refusals.has(lineId)))
-    showNote(
-      form,
-      'Nobody was marked absent, because a tap did not go through. Check the list, and try again.',
-    );
-  else form.submit();
+  const isRefused = taps.some(({ lineId }) => refusals.has(lineId));
+  const isBlocked = taps.length > 0 && (unanswered().length > 0 || isRefused);
+  const why =
+    isBlocked && beside instanceof HTMLFormElement
+      ? 'Nobody was marked or let in, because a tap did not go through. Check the list, and try again.'
+      : fault === 'offline'
+        ? NEEDS_SIGNAL
+        : undefined;
+  showNote(beside, why);
+  if (!why) leave();
 }
 
 door.addEventListener('submit', (event) => {
-  if (event.defaultPrevented || unanswered().length === 0) return;
+  if (event.defaultPrevented) return;
   event.preventDefault();
-  void submitAfterTaps(event.target as HTMLFormElement);
+  const form = event.target as HTMLFormElement;
+  void leaveAfterTaps(form, () => form.submit());
 });
 
 const walkIn = door.querySelector<HTMLAnchorElement>('[data-walk-in]');
 const walkInPage = walkIn?.href;
+walkIn?.addEventListener('click', (event) => {
+  event.preventDefault();
+  void leaveAfterTaps(part('.door-bar'), () => location.assign(walkIn.href));
+});
 search.hidden = false;
 search.addEventListener('input', () => {
   if (walkIn) walkIn.href = `${walkInPage}&q=${encodeURIComponent(search.value)}`;
@@ -260,5 +284,7 @@ trouble.addEventListener('click', () => void sync());
 addEventListener('online', () => void sync());
 addEventListener('beforeunload', (event) => unanswered().length > 0 && event.preventDefault());
 setInterval(() => document.hidden || void sync(), POLL_MS);
+keepForOffline(path, document);
 draw();
-if (waiting.length > 0) void sync();
+// A copy that was kept may be old, and does not say by itself that the connection is gone.
+if (waiting.length > 0 || 'kept' in document.body.dataset) void sync();

@@ -1,21 +1,22 @@
 // For the server and the browser alike.
 
 interface Mark {
-  attendance: string | null | undefined;
-  /** She said that she cannot come. */
-  isExcused: boolean;
+  state: string;
   hasPaid: boolean;
 }
 
-export function tally(marks: Mark[]): string {
-  const count = (holds: (mark: Mark) => unknown): number => marks.filter(holds).length;
+/** Those who were erased, and so have no line. */
+export type Unlisted = Record<'booked' | 'here' | 'absent', number>;
+
+export function tally(marks: Mark[], unlisted: Unlisted): string {
+  const count = (wanted: string): number => marks.filter(({ state }) => state === wanted).length;
   const others = {
-    absent: count(({ attendance }) => attendance === 'NoShow'),
-    'can’t come': count(({ attendance, isExcused }) => isExcused && !attendance),
-    paid: count(({ hasPaid }) => hasPaid),
+    absent: count('NoShow') + unlisted.absent,
+    'can’t come': count('CannotCome'),
+    paid: marks.filter(({ hasPaid }) => hasPaid).length,
   };
   return [
-    `${count(({ attendance }) => attendance === 'Attended')} of ${marks.length} here`,
+    `${count('Attended') + unlisted.here} of ${marks.length + unlisted.booked} here`,
     ...Object.entries(others).flatMap(([what, many]) => (many > 0 ? `${many} ${what}` : [])),
   ].join(' · ');
 }

@@ -2,13 +2,13 @@
 export interface Tap {
   lineId: string;
   action: string;
-  /** `was` is the mark that her line showed before the tap. */
+  /** `was` and `wasPaid` are what her line showed before the tap. */
   fields: Record<string, string>;
 }
 
 /**
- * Keeps one waiting tap for each mark, from where the first began to where the last ended. An undo
- * sent after its own tap could not be told from a wish to overrule a colleague.
+ * Keeps only the last tap on each button, with what the line showed before the first. Even a tap
+ * and its undo are sent, since the tap may have arrived although its answer did not.
  */
 export function withTap(waiting: Tap[], tap: Tap): Tap[] {
   const earlier = waiting.find(
@@ -16,7 +16,6 @@ export function withTap(waiting: Tap[], tap: Tap): Tap[] {
   );
   if (!earlier) return [...waiting, tap];
   const others = waiting.filter((other) => other !== earlier);
-  const { was = '', paid } = earlier.fields;
-  const isUndo = tap.fields.status === was || tap.fields.paid !== paid;
-  return isUndo ? others : [...others, { ...tap, fields: { ...tap.fields, was } }];
+  const { was = '', wasPaid = '' } = earlier.fields;
+  return [...others, { ...tap, fields: { ...tap.fields, was, wasPaid } }];
 }

@@ -2,10 +2,11 @@ import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
-import { addDays, type PlainDate } from '@contract/dates';
+import type { PlainDate } from '@contract/dates';
 
 import { Input } from '../../backoffice/fields';
 import { FilterForm, readFilter } from '../../backoffice/lists';
+import { showMoney } from '../../backoffice/money';
 import { Page } from '../../backoffice/page';
 import { List, Row, Section, Tag } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
@@ -14,14 +15,17 @@ import { hasRole, requireRole } from '../../backoffice/viewer';
 import { type Context, today } from '../../platform/context';
 import { VOLUNTEER } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
-import { countTurnout, type Door, doorPath, listDoors, type Turnout } from './doors';
+import type { Turnout } from '../activities/turnout';
+import { takenOn } from '../cash/sheet';
+import { type Door, doorPath, listDoors } from './doors';
+import { countAtDoor } from './lines';
 
 const dayFilter = z.object({ day: optional(knownDay) });
 
 async function withTurnout(ctx: Context, day: PlainDate): Promise<(Door & Turnout)[]> {
-  const doors = await listDoors(ctx, day);
+  const doors = await listDoors(ctx, ctx.db.read, day);
   return Promise.all(
-    doors.map(async (door) => ({ ...door, ...(await countTurnout(ctx.db.read, door)) })),
+    doors.map(async (door) => ({ ...door, ...(await countAtDoor(ctx.db.read, door)) })),
   );
 }
 
@@ -35,13 +39,18 @@ function Doors({ doors, zone }: { doors: (Door & Turnout)[]; zone: string }): Re
           title={door.title}
           detail={`${showHours(door, zone)} · ${door.venue}`}
         >
-          {door.cannotCome > 0 && <Tag tone="waiting">{`${door.cannotCome} can’t come`}</Tag>}
+          {!door.cancelled && door.seatsTaken > door.capacity && (
+            <Tag tone="danger">{`${door.seatsTaken - door.capacity} over capacity`}</Tag>
+          )}
+          {!door.cancelled && door.waiting > 0 && (
+            <Tag tone="waiting">{`${door.waiting} waiting`}</Tag>
+          )}
           {door.cancelled ? (
             <Tag tone="danger">Cancelled</Tag>
           ) : (
             <Tag
               tone={door.here > 0 ? 'good' : 'plain'}
-            >{`${door.here} here, ${door.seatsTaken} ${door.kind === 'sessions' ? 'enrolled' : 'booked'}`}</Tag>
+            >{`${door.here} here, ${door.booked} ${door.kind === 'sessions' ? 'enrolled' : 'booked'}`}</Tag>
           )}
         </Row>
       ))}
@@ -49,23 +58,12 @@ function Doors({ doors, zone }: { doors: (Door & Turnout)[]; zone: string }): Re
   );
 }
 
-/** For the overview. Tomorrow's shows only where someone has said that she cannot come. */
-export async function todaySections(ctx: Context): Promise<ReactElement> {
-  const zone = ctx.charity.timeZone;
-  const tomorrow = (await withTurnout(ctx, addDays(today(ctx), 1))).filter(
-    ({ cannotCome, cancelled }) => cannotCome > 0 && !cancelled,
-  );
+/** For the overview. */
+export async function todaySection(ctx: Context): Promise<ReactElement> {
   return (
-    <>
-      <Section title="Today">
-        <Doors doors={await withTurnout(ctx, today(ctx))} zone={zone} />
-      </Section>
-      {tomorrow.length > 0 && (
-        <Section title="Seats to give away tomorrow">
-          <Doors doors={tomorrow} zone={zone} />
-        </Section>
-      )}
-    </>
+    <Section title="Today">
+      <Doors doors={await withTurnout(ctx, today(ctx))} zone={ctx.charity.timeZone} />
+    </Section>
   );
 }
 
@@ -76,12 +74,28 @@ export function todayPage(staff: FastifyInstance, ctx: Context): void {
     const isToday = day === today(ctx);
     if (!isToday && request.staff) requireRole(request.staff, 'coordinator');
     const date = showDay(day, 'utc');
+    const mine = await takenOn(ctx, day, request.staff?.id ?? '');
+    const actions = hasRole(request.staff, 'coordinator') && (
+      <>
+        <a className="button outline" href={`/staff/cash?day=${day}`}>
+          Cash sheet
+        </a>
+        <a className="button outline" href={`/staff/days/${day}`}>
+          Close or message
+        </a>
+      </>
+    );
     return show(
       reply.code(filter ? 200 : 422),
-      <Page title={isToday ? 'Today' : date} intro={isToday && date}>
+      <Page title={isToday ? 'Today' : date} intro={isToday && date} actions={actions}>
         <section className="doors">
           <Doors doors={await withTurnout(ctx, day)} zone={ctx.charity.timeZone} />
         </section>
+        {isToday && mine !== 0 && (
+          <p>
+            Cash that you have taken today: <strong>{showMoney(mine, ctx.charity.currency)}</strong>
+          </p>
+        )}
         {hasRole(request.staff, 'coordinator') && (
           <FilterForm action="/staff/today" button="Show" form={form}>
             <Input name="day" label="Another day" type="date" required />

@@ -19,11 +19,13 @@ import type { Reader, Trx } from '../../platform/db/database';
 import { invalid, noLongerApplies, Refusal } from '../../platform/errors';
 import { type ById, VOLUNTEER } from '../../platform/http/route-options';
 import { optional } from '../../platform/optional-field';
-import { bookAsStaff, countUnusedSeats, markBooking } from '../activities/attendance';
+import { bookAsStaff, markBooking } from '../activities/attendance';
+import { getBooking } from '../activities/seats';
 import { getActivityRow } from '../activities/service';
 import { enrollAsStaff, markSession } from '../courses/attendance';
 import { getFullCourse } from '../courses/service';
 import { getSessionRow } from '../courses/sessions';
+import type { Admission } from '../listings/attendance';
 import { addPerson, hasUnseen, SeenMatches } from '../people/adding';
 import { MainDetails } from '../people/details-form';
 import { listRecords, type PersonRecord } from '../people/records';
@@ -35,7 +37,6 @@ const walkInFilter = searchFilter.extend({ door: optional(anyText) });
 
 interface Listing {
   title: string;
-  /** With those that staff can give away. */
   seatsFree: number;
   meetings: Meeting[];
 }
@@ -48,7 +49,7 @@ const KINDS = {
     outcome: { name: 'booking.add', says: 'She is booked.' },
     async get(_ctx: Context, db: Reader, id: string): Promise<Listing> {
       const row = await getActivityRow(db, id);
-      const seatsFree = row.capacity - row.bookedCount + (await countUnusedSeats(db, id));
+      const seatsFree = row.capacity - row.bookedCount;
       return { title: row.title, seatsFree, meetings: [row] };
     },
     async seat(
@@ -56,10 +57,11 @@ const KINDS = {
       trx: Trx,
       activityId: string,
       profileId: string,
+      admission: Admission,
       door?: Door,
     ): Promise<string> {
-      const id = await bookAsStaff(ctx, trx, { activityId, profileId }, { walkIn: Boolean(door) });
-      if (door) await markBooking(trx, id, 'Attended', ctx.now());
+      const id = await bookAsStaff(ctx, trx, { activityId, profileId }, admission);
+      if (door) await markBooking(trx, await getBooking(trx, id), 'Attended', ctx.now());
       return id;
     },
   },
@@ -81,9 +83,10 @@ const KINDS = {
       trx: Trx,
       courseId: string,
       profileId: string,
+      admission: Admission,
       door?: Door,
     ): Promise<string> {
-      const id = await enrollAsStaff(ctx, trx, { courseId, profileId }, { walkIn: Boolean(door) });
+      const id = await enrollAsStaff(ctx, trx, { courseId, profileId }, admission);
       if (door)
         await markSession(trx, await getSessionRow(trx, door.id), id, 'Attended', ctx.now());
       return id;
@@ -124,7 +127,7 @@ function Found(props: {
   people: PersonRecord[];
   action: string;
   button: string;
-  doorId: string | undefined;
+  fields: ReactElement;
   day: string;
   empty: string;
 }): ReactElement {
@@ -147,7 +150,7 @@ function Found(props: {
           </div>
           <Form action={`${props.action}?person=${id}`} button={props.button}>
             <input type="hidden" name="profileId" value={id} />
-            <input type="hidden" name="doorId" value={props.doorId ?? ''} />
+            {props.fields}
           </Form>
         </li>
       ))}
@@ -167,7 +170,18 @@ async function addPage(
   const { listing, door, isHere } = await openVisit(ctx, ctx.db.read, kind, id, staff, doorId);
   const [page, isCoordinator] = [`/staff/${kind}/${id}`, hasRole(staff, 'coordinator')];
   const action = `${page}/${KINDS[kind].places}`;
-  const button = isHere ? 'Let her in' : `${KINDS[kind].verb} her`;
+  const isQuestion = isHere && returned?.code === 'FULL';
+  const button = isQuestion
+    ? 'Let her in, over capacity'
+    : isHere
+      ? 'Let her in'
+      : `${KINDS[kind].verb} her`;
+  const fields = (
+    <>
+      <input type="hidden" name="doorId" value={doorId ?? ''} />
+      {isQuestion && <input type="hidden" name="overCapacity" value="on" />}
+    </>
+  );
   const isNewPerson = returned !== null && 'fullName' in returned.values;
   const picked = firstValue(returned?.values ?? {}, 'profileId');
   const found = isNewPerson
@@ -182,7 +196,7 @@ async function addPage(
   return (
     <Page
       title={isHere ? 'Walk-in' : `${KINDS[kind].verb} someone`}
-      intro={`${listing.title} · ${listing.seatsFree} ${listing.seatsFree === 1 ? 'seat' : 'seats'} available`}
+      intro={`${listing.title} · ${Math.max(listing.seatsFree, 0)} ${listing.seatsFree === 1 ? 'seat' : 'seats'} available`}
       back={
         door
           ? { label: 'Door list', href: doorPath(door) }
@@ -208,7 +222,7 @@ async function addPage(
       {people && (people.length > 0 || !isNewPerson) && (
         <Section title={isNewPerson ? 'Is she one of these?' : 'Found'}>
           <Found
-            {...{ people, action, button, doorId }}
+            {...{ people, action, button, fields }}
             day={today(ctx)}
             empty={whenNobodyIsFound(staff, filter?.q)}
           />
@@ -218,13 +232,13 @@ async function addPage(
         <Form
           action={action}
           button={
-            matches.length > 0
+            matches.length > 0 && !isQuestion
               ? 'She is someone else: add her'
               : `Add her, and ${button.toLowerCase()}`
           }
           tone="outline"
         >
-          <input type="hidden" name="doorId" value={doorId ?? ''} />
+          {fields}
           <SeenMatches matches={matches} />
           <MainDetails callingCode={ctx.charity.callingCode} />
           {isCoordinator && <Checkbox name="isMember" label="Make her a member now" />}
@@ -282,7 +296,15 @@ export function walkInPages(staff: FastifyInstance, ctx: Context): void {
           firstValue(posted.values, 'doorId'),
         );
         const profileId = await personIn(ctx, trx, posted, matches);
-        const recordId = await seat(ctx, trx, posted.id, profileId, isHere ? door : undefined);
+        const admission = { isAtDoor: isHere, isOverCapacity: posted.values.overCapacity === 'on' };
+        const recordId = await seat(
+          ctx,
+          trx,
+          posted.id,
+          profileId,
+          admission,
+          isHere ? door : undefined,
+        );
         return {
           recordId,
           profileId,

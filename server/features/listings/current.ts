@@ -60,7 +60,7 @@ async function readPlaces(
   const isWanted = profileIds ? isIn('profileId', profileIds) : sql.lit(true);
   const rows = await db
     .selectFrom('bookings')
-    .select(['profileId', 'activityId as listingId', sql<number>`1 - "seatGiven"`.as('seats')])
+    .select(['profileId', 'activityId as listingId', sql<number>`1 - "cannotCome"`.as('seats')])
     .where(isIn('activityId', listingIds))
     .where('status', '=', BOOKED)
     .where(isWanted)
@@ -71,6 +71,13 @@ async function readPlaces(
         .select(sql<number>`case "status" when 'Enrolled' then 1 else 0 end`.as('seats'))
         .where(isIn('courseId', listingIds))
         .where(LIVE)
+        .where(isWanted),
+    )
+    .unionAll(
+      db
+        .selectFrom('waitlist')
+        .select(['profileId', 'activityId as listingId', sql.lit<number>(0).as('seats')])
+        .where(isIn('activityId', listingIds))
         .where(isWanted),
     )
     .execute();

@@ -3,7 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { replyInput } from '@contract/support';
 
 import { type StaffAction, staffAction } from '../../backoffice/action';
-import { firstValue, HIDDEN, ifStaffPage } from '../../backoffice/form-state';
+import { allValues, firstValue, HIDDEN, ifStaffPage } from '../../backoffice/form-state';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { parseInput } from '../../platform/errors';
@@ -23,7 +23,9 @@ export function toldForms(staff: FastifyInstance, ctx: Context, pages: ListingPa
   for (const { path, mark, says } of ticks) {
     staffAction(staff, ctx, `/notices/:id/${path}`, {
       outcome: { name: `notice.${path}`, says },
-      run: async (trx, { id }) => ({ profileId: await mark(trx, id) }),
+      run: async (trx, { id, values }) => ({
+        profileId: await mark(trx, id, allValues(values, 'listingId')),
+      }),
       async next(id, { values }) {
         const { ref, profileId } = await getListingNotice(ctx.db.read, id);
         // Every week of a series shows the list, so the notice may be another week's.

@@ -21,6 +21,7 @@ const REASON_NAMES: Record<'' | (typeof REASONS)[number], string> = {
   Weather: 'Weather',
   TooFew: 'Too few people',
   TrainerAway: 'Trainer away',
+  Holiday: 'Holiday',
 };
 
 const reasonForm = z.object({
@@ -115,17 +116,23 @@ export function isSpellingOnly(values: FormValues): boolean {
   return values.sameVenue === 'on';
 }
 
+export function MessageField(): ReactElement {
+  return (
+    <TextArea
+      name="body"
+      label="Message to everyone with a seat"
+      rows={3}
+      hint={`Not translated, and it may show on her lock screen. Up to ${LENGTHS.body.max} characters.`}
+      required
+    />
+  );
+}
+
 export function MessageForm({ page, count }: { page: string; count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
     <Form action={`${page}/message`} button={`Send to ${headcount(count)}`}>
-      <TextArea
-        name="body"
-        label="Message to everyone with a seat"
-        rows={3}
-        hint={`Not translated, and it may show on her lock screen. Up to ${LENGTHS.body.max} characters.`}
-        required
-      />
+      <MessageField />
     </Form>
   );
 }

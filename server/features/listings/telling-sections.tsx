@@ -16,7 +16,15 @@ import { ContactRow } from '../accounts/contact-row';
 import { asText, voiceOf } from '../notices/push-text';
 import type { ListingRef } from './news';
 import { headcount, MessageForm } from './telling-forms';
-import { isUntold, listContacts, listSent, listUntold, readUnseen, type Sent } from './unseen';
+import {
+  isUntold,
+  listContacts,
+  listSent,
+  listUntold,
+  readUnseen,
+  type Sent,
+  type UnseenNews,
+} from './unseen';
 
 const OVERVIEW = { lists: 8, names: 5 };
 
@@ -67,7 +75,11 @@ function UnseenRow({
         action={`/staff/notices/${newestId}/${isTold ? 'untold' : 'told'}`}
         button={isTold ? 'Told (undo)' : 'Told'}
         tone={isTold ? 'ticked' : 'unticked'}
-      />
+      >
+        {[...new Set(news.map(listingOf))].map((id) => (
+          <input key={id} type="hidden" name="listingId" value={id} />
+        ))}
+      </Form>
     </ContactRow>
   );
 }
@@ -88,31 +100,18 @@ function SentRow({ sent, charity }: { sent: Sent; charity: CharitySettings }): R
   );
 }
 
-export interface Telling {
-  untold: number;
-  /** Who has not yet seen her news, and the message form with what was sent. */
-  tabs: Tab[];
-  /** The tab to open on, while anyone is still to be told of more than a seat that staff gave her. */
-  first: string | undefined;
-}
-
-export async function tellingTabs(
-  ctx: Context,
-  ref: ListingRef,
-  seats: number,
+/** One line for each person who has not opened this news. */
+export async function peopleToTell(
+  { db, charity }: Context,
+  news: UnseenNews,
   request: FastifyRequest,
-): Promise<Telling> {
-  const [db, charity] = [ctx.db.read, ctx.charity];
+): Promise<{ untold: number; section: ReactElement | null }> {
   const query = readListQuery(request, 'tellPage');
-  const [news, sent] = [await readUnseen(db, ref, ctx.now()), await listSent(db, ref)];
   const { rows, hasMore } = await readPage(query.page, (slice) =>
-    listContacts(db, [...news.keys()], slice),
+    listContacts(db.read, [...news.keys()], slice),
   );
   const untold = [...news.values()].filter((hers) => hers.some(isUntold)).length;
-  const isPressing = [...news.values()]
-    .flat()
-    .some((each) => !each.told && each.kind !== 'Booked' && listingOf(each) === listingOf(ref));
-  const unseen =
+  const section =
     rows.length === 0 && query.page === 1 ? null : (
       <Section title="People to tell">
         <p className={`notice ${untold > 0 ? 'waiting' : 'good'}`}>
@@ -133,6 +132,29 @@ export async function tellingTabs(
         <Pager query={query} hasMore={hasMore} />
       </Section>
     );
+  return { untold, section };
+}
+
+export interface Telling {
+  untold: number;
+  /** Who has not yet seen her news, and the message form with what was sent. */
+  tabs: Tab[];
+  /** The tab to open on, while anyone is still to be told of more than a seat that staff gave her. */
+  first: string | undefined;
+}
+
+export async function tellingTabs(
+  ctx: Context,
+  ref: ListingRef,
+  seats: number,
+  request: FastifyRequest,
+): Promise<Telling> {
+  const [db, charity] = [ctx.db.read, ctx.charity];
+  const [news, sent] = [await readUnseen(db, ref, ctx.now()), await listSent(db, ref)];
+  const { untold, section } = await peopleToTell(ctx, news, request);
+  const isPressing = [...news.values()]
+    .flat()
+    .some((each) => !each.told && each.kind !== 'Booked' && listingOf(each) === listingOf(ref));
   const messages =
     seats + sent.length === 0 ? null : (
       <Section title="Messages">
@@ -150,7 +172,7 @@ export async function tellingTabs(
     untold,
     first: isPressing ? 'tell' : undefined,
     tabs: [
-      { id: 'tell', name: 'To tell', count: untold, content: unseen },
+      { id: 'tell', name: 'To tell', count: untold, content: section },
       { id: 'messages', name: 'Messages', content: messages },
     ],
   };

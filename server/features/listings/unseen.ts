@@ -157,37 +157,38 @@ export async function getListingNotice(
   };
 }
 
-async function setTold(
-  trx: Trx,
-  { profileId, ref }: { profileId: string; ref: ListingRef },
-  { from, to, upTo }: { from: number; to: number; upTo: number },
-): Promise<void> {
-  const ids = await idsOnList(trx, ref);
+/**
+ * Covers this notice and her earlier ones on its list or about `listingIds`, and none that came
+ * after the page was shown. Gives her id.
+ */
+export async function markTold(trx: Trx, id: string, listingIds: string[] = []): Promise<string> {
+  const [{ profileId, ref }, number] = [await getListingNotice(trx, id), noticeNumber(id)];
+  const ids = [...(await idsOnList(trx, ref)), ...listingIds];
   const onList = trx
     .selectFrom('events')
     .select('id')
     .where((eb) => eb.or([isIn('activityId', ids), isIn('courseId', ids)]));
   await trx
     .updateTable('notices')
-    .set({ told: to })
+    .set({ told: number })
     .where(FILED_OR_NOT)
     .where('profileId', '=', profileId)
-    .where('told', '=', from)
-    .where('id', '<=', upTo)
+    .where('told', '=', 0)
+    .where('id', '<=', number)
     .where('eventId', 'in', onList)
     .execute();
-}
-
-/** Covers this notice and her earlier ones on its list, and none that came after the page was shown. Gives her id. */
-export async function markTold(trx: Trx, id: string): Promise<string> {
-  const [notice, number] = [await getListingNotice(trx, id), noticeNumber(id)];
-  await setTold(trx, notice, { from: 0, to: number, upTo: number });
-  return notice.profileId;
+  return profileId;
 }
 
 /** Takes back the tick that covers this notice, and no earlier one. Gives her id. */
 export async function unmarkTold(trx: Trx, id: string): Promise<string> {
-  const notice = await getListingNotice(trx, id);
-  await setTold(trx, notice, { from: notice.told, to: 0, upTo: Number.MAX_SAFE_INTEGER });
-  return notice.profileId;
+  const { profileId, told } = await getListingNotice(trx, id);
+  await trx
+    .updateTable('notices')
+    .set({ told: 0 })
+    .where(FILED_OR_NOT)
+    .where('profileId', '=', profileId)
+    .where('told', '=', told)
+    .execute();
+  return profileId;
 }

@@ -180,7 +180,7 @@ function Standing({ file: { membership, state }, today, person, shown }: PartPro
   );
 }
 
-export function MembershipSections(props: Props): ReactElement {
+export function MembershipSections({ fee, ...props }: Props & { fee: ReactNode }): ReactElement {
   const { file, zone } = props;
   const parts = {
     ...props,
@@ -191,6 +191,7 @@ export function MembershipSections(props: Props): ReactElement {
     <>
       <Waiting {...parts} />
       <Standing {...parts} />
+      {fee}
       <Terms {...parts} />
       <History {...parts} />
     </>

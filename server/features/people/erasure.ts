@@ -6,7 +6,7 @@ import { folded } from '../../platform/folding';
 import { forgetPlaces } from '../../platform/known-places';
 import { clearAttempts } from '../../platform/rate-limits';
 import { noteRevocation } from '../../platform/revocations';
-import { releaseFutureBookings } from '../activities/bookings';
+import { releaseFutureBookings } from '../activities/her-activities';
 import { releaseFutureEnrollments } from '../courses/enrollments';
 import { forgetNotices } from '../notices/service';
 import { followAlert } from '../support/alerts';
@@ -61,7 +61,7 @@ export async function erase(ctx: Hub, trx: Trx, profileId: string): Promise<void
   await forgetPlaces(trx, profileId);
   await forgetNotices(trx, profileId);
   await forgetInLog(trx, profileId);
-  // Every other record of hers goes with the profile, by ON DELETE CASCADE.
+  // Every other record of hers goes with the profile, by ON DELETE CASCADE. Her payments stay, without her.
   await trx.deleteFrom('profiles').where('id', '=', profileId).execute();
   await noteRevocation(trx, 'erased', profileId);
   await scheduleScrub(ctx, trx);

@@ -8,20 +8,13 @@ import { type Context, today } from '../../platform/context';
 import { type CsvRow, toCsv } from '../../platform/csv';
 import type { Reader } from '../../platform/db/database';
 import { type ById, CASEWORKER } from '../../platform/http/route-options';
-import { inSteps } from '../../platform/in-steps';
 import { getProfileRow } from '../accounts/service';
 import { getActivityRow } from '../activities/service';
 import { getCourseRow } from '../courses/subject';
-import { BOOKED, LIVE } from '../listings/news';
-import { PERSON_FIELDS, type PersonField } from './fields';
+import { PERSON_FIELDS } from './fields';
 import { herData } from './her-data';
-import { BOOKING_STATE, ENROLLMENT_STATE } from './places';
-import { type PersonRecord, selectRecords } from './records';
+import { activityCsv, courseCsv } from './list-exports';
 import { everyoneIn, type PeopleView, viewNamed } from './views';
-
-/** A list may end up at a venue's door, so it has no more than is needed there. */
-const ON_A_LIST: PersonField[] = ['fullName', 'phone', 'language', 'nationality', 'memberNo'];
-const ROWS_PER_STEP = 500;
 
 export function peopleCsv(
   db: Reader,
@@ -34,11 +27,6 @@ export function peopleCsv(
       yield people.map((person) => PERSON_FIELDS.map((field) => person[field]));
   }
   return toCsv(PERSON_FIELDS, rows(), options);
-}
-
-function listCsv(people: (PersonRecord & { place: string })[]): AsyncIterable<string> {
-  const rows = people.map((person) => [...ON_A_LIST.map((field) => person[field]), person.place]);
-  return toCsv([...ON_A_LIST, 'status'], inSteps(rows, ROWS_PER_STEP));
 }
 
 export function exportPages(staff: FastifyInstance, ctx: Context): void {
@@ -57,38 +45,23 @@ export function exportPages(staff: FastifyInstance, ctx: Context): void {
 
   staff.get<ById>('/activities/:id/list.csv', async ({ params }, reply) => {
     const { id } = await getActivityRow(db, params.id);
-    const people = await selectRecords(db)
-      .innerJoin('bookings', 'bookings.profileId', 'profiles.id')
-      .select(BOOKING_STATE.as('place'))
-      .where('activityId', '=', id)
-      .where('bookings.status', '=', BOOKED)
-      .orderBy('searchName')
-      .execute();
     return sendDownload(ctx, reply, {
       action: 'activity.export',
       recordId: id,
       name: 'activity',
       type: 'csv',
-      content: listCsv(people),
+      content: await activityCsv(ctx, id),
     });
   });
 
   staff.get<ById>('/courses/:id/list.csv', async ({ params }, reply) => {
     const { id } = await getCourseRow(db, params.id);
-    const people = await selectRecords(db)
-      .innerJoin('enrollments', 'enrollments.profileId', 'profiles.id')
-      .select(ENROLLMENT_STATE.as('place'))
-      .where('courseId', '=', id)
-      .where(LIVE)
-      .orderBy('enrollments.status')
-      .orderBy('enrollments.sequence')
-      .execute();
     return sendDownload(ctx, reply, {
       action: 'course.export',
       recordId: id,
       name: 'course',
       type: 'csv',
-      content: listCsv(people),
+      content: await courseCsv(ctx, id),
     });
   });
 

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import type { TypedBytes } from '../../platform/http/ranges';
 import { getProfileRow } from '../accounts/service';
+import { listPayments, showPayment } from '../cash/payments';
 import { getMembershipFile } from '../membership/history';
 import {
   describeDays,
@@ -26,7 +27,7 @@ import { listTickets } from '../support/service';
 import { inWords } from '../support/thread';
 import { STATUSES } from '../support/ticket-list';
 import { FIELDS, PERSON_FIELDS, showField } from './fields';
-import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
+import { listBookingsOf, listEnrollmentsOf, listWaitsOf, type Place } from './places';
 import { getRecord } from './records';
 
 // Each field is named here, with its label. A column that is not named is never printed.
@@ -90,14 +91,13 @@ const details: Gatherer = async (ctx, profileId, time) => {
   ];
 };
 
-const programme: Gatherer = async ({ db: { read: db } }, profileId, time) => {
+const programme: Gatherer = async ({ db: { read: db }, charity }, profileId, time) => {
   const toEntry = (place: Place): Entry => ({
     Title: place.title,
     Starts: time(place.startAt),
     Status: place.status,
     Joined: time(place.createdAt),
     'Called off': place.cancelled ? true : null,
-    Paid: place.paid ? true : null,
   });
   const marks = await db
     .selectFrom('enrollments')
@@ -110,6 +110,17 @@ const programme: Gatherer = async ({ db: { read: db } }, profileId, time) => {
     .execute();
   return [
     ['Bookings', (await listBookingsOf(db, profileId, ALL)).map(toEntry)],
+    ['Waitlists', (await listWaitsOf(db, profileId)).map(toEntry)],
+    [
+      'Payments',
+      (await listPayments(db, { profileId })).map((payment) => ({
+        For: payment.title,
+        Amount: showPayment(payment, charity.currency),
+        When: time(payment.takenAt),
+        'Recorded by': payment.collector,
+        Undone: time(payment.returnedAt),
+      })),
+    ],
     ['Courses', (await listEnrollmentsOf(db, profileId)).map(toEntry)],
     [
       'Attendance at courses',

@@ -6,7 +6,7 @@ import { noLongerApplies } from '../../platform/errors';
 import { forgetPlaces } from '../../platform/known-places';
 import { noteRevocation } from '../../platform/revocations';
 import { getProfileRow } from '../accounts/service';
-import { moveBookings } from '../activities/bookings';
+import { moveBookings } from '../activities/her-activities';
 import { moveEnrollments } from '../courses/enrollments';
 import { moveMembership } from '../membership/joining';
 import { moveNotices } from '../notices/service';
@@ -47,6 +47,7 @@ function missingDetails({ kept, removed }: JoinOutcome): Partial<PersonFields> {
 
 async function moveTheRest(trx: Trx, from: string, to: string): Promise<void> {
   await trx.updateTable('tickets').set({ profileId: to }).where('profileId', '=', from).execute();
+  await trx.updateTable('payments').set({ profileId: to }).where('profileId', '=', from).execute();
   // Those about a ticket. A mail to the removed account's address goes with it.
   await trx
     .updateTable('jobs')
@@ -77,7 +78,7 @@ export async function joinRecords(
   const outcome = planJoin(await getRecord(trx, ids.hers), await getRecord(trx, ids.other));
   const [from, to] = [outcome.removed.id, outcome.kept.id];
 
-  await moveBookings(trx, from, to);
+  await moveBookings(trx, from, to, ctx.now());
   await moveEnrollments(trx, from, to, ctx.now());
   await moveNotices(trx, from, to);
   await moveMembership(ctx, trx, from, { profileId: to, staffId }, outcome.memberNo);

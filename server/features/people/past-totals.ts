@@ -1,8 +1,7 @@
 import { dateInZone, type PlainDate } from '@contract/dates';
 
 import type { Hub } from '../../platform/context';
-import type { Reader, Trx } from '../../platform/db/database';
-import { isIn } from '../../platform/db/lists';
+import type { Trx } from '../../platform/db/database';
 import type { Tables, TicketRow } from '../../platform/db/tables';
 import { BOOKED } from '../listings/news';
 import { figuresOf, selectTicketFacts } from '../support/figures';
@@ -22,7 +21,13 @@ async function listOutcomes(trx: Trx, profileId: string): Promise<ErasedPlace[]>
     .innerJoin('sessionMarks', 'enrollmentId', 'enrollments.id')
     .select(['sessionId as meetingId', 'attendance as outcome']);
   const completed = await enrollments.select('courseId').where('completed', '=', 1).execute();
+  const waits = await trx
+    .selectFrom('waitlist')
+    .select('activityId')
+    .where('profileId', '=', profileId)
+    .execute();
   return [
+    ...waits.map(({ activityId }) => ({ meetingId: activityId, outcome: 'Waited' as const })),
     ...bookings.map(({ activityId, attendance }) => ({
       meetingId: activityId,
       outcome: attendance ?? ('Booked' as const),
@@ -76,14 +81,4 @@ export async function keepCaseTotals(
       await updateTicket(trx, ticket.id, { helpedBeforeOn });
     if (figures.isHelped) lastHelpedOn = createdOn;
   }
-}
-
-export async function countErasedAttendances(db: Reader, meetingIds: string[]): Promise<number> {
-  const places = await db
-    .selectFrom('erasedPlaces')
-    .select('count')
-    .where(isIn('meetingId', meetingIds))
-    .where('outcome', '=', 'Attended')
-    .execute();
-  return places.reduce((sum, { count }) => sum + count, 0);
 }

@@ -10,6 +10,7 @@ import { showDay, showTime } from '../../backoffice/times';
 import { hasRole } from '../../backoffice/viewer';
 import { type Context, today } from '../../platform/context';
 import { getProfileRow } from '../accounts/service';
+import { feeSection } from '../membership/fee';
 import { getMembershipFile } from '../membership/history';
 import { MembershipSections } from '../membership/sections';
 import { findHolderToCheck } from '../support/account-holder';
@@ -18,7 +19,7 @@ import { DataSection, TicketsSection } from './casework-sections';
 import { detailFacts, MainDetails, OtherDetails } from './details-form';
 import { likelyRecords } from './joining-pages';
 import { PersonTags } from './person-row';
-import { listBookingsOf, listEnrollmentsOf, type Place } from './places';
+import { listBookingsOf, listEnrollmentsOf, listWaitsOf, type Place } from './places';
 import { getRecord, waysIn } from './records';
 
 function Places(props: {
@@ -54,6 +55,7 @@ async function placeSections(
 ): Promise<ReactElement> {
   const [db, zone, query] = [ctx.db.read, ctx.charity.timeZone, readListQuery(request)];
   const { rows, hasMore } = await readPage(query.page, (slice) => listBookingsOf(db, id, slice));
+  const waits = await listWaitsOf(db, id);
   return (
     <>
       <Section title="Courses">
@@ -73,6 +75,11 @@ async function placeSections(
         />
         <Pager query={query} hasMore={hasMore} />
       </Section>
+      {waits.length > 0 && (
+        <Section title="Waitlists">
+          <Places places={waits} under="/staff/activities" empty="" zone={zone} />
+        </Section>
+      )}
     </>
   );
 }
@@ -125,7 +132,12 @@ export async function personPage(
   const membership = (
     <>
       {await likelyRecords(ctx, her, isCaseworker)}
-      <MembershipSections file={file} zone={zone} today={today(ctx)} />
+      <MembershipSections
+        file={file}
+        zone={zone}
+        today={today(ctx)}
+        fee={await feeSection(ctx, file)}
+      />
     </>
   );
   const edit = (

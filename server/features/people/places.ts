@@ -5,6 +5,7 @@ import type { Instant } from '@contract/dates';
 import type { Reader } from '../../platform/db/database';
 import type { Flag } from '../../platform/db/tables';
 import type { Slice } from '../../platform/paging';
+import { STATE_COLUMNS, STATE_NAMES, stateOf } from '../activities/booking-state';
 
 export interface Place {
   id: string;
@@ -15,22 +16,17 @@ export interface Place {
   /** In words for staff. */
   status: string;
   createdAt: Instant;
-  paid: Flag;
 }
-
-export const BOOKING_STATE = sql<string>`case
-  when "attendance" = 'NoShow' then 'Absent' when "attendance" is not null then 'Attended'
-  when "cannotCome" = 1 then 'Can’t come' else "bookings"."status" end`;
 
 export const ENROLLMENT_STATE = sql<string>`case when "completed" = 1 then 'Completed' else "enrollments"."status" end`;
 
 /** Latest first, with those that were cancelled. */
-export function listBookingsOf(
+export async function listBookingsOf(
   db: Reader,
   profileId: string,
   { limit, offset }: Slice,
 ): Promise<Place[]> {
-  return db
+  const bookings = await db
     .selectFrom('bookings')
     .innerJoin('activities', 'activities.id', 'activityId')
     .select([
@@ -39,15 +35,27 @@ export function listBookingsOf(
       'title',
       'startAt',
       'cancelled',
-      BOOKING_STATE.as('status'),
+      ...STATE_COLUMNS,
       'createdAt',
-      'paid',
     ])
     .where('profileId', '=', profileId)
     .orderBy('startAt', 'desc')
     .orderBy('createdAt', 'desc')
     .limit(limit)
     .offset(offset)
+    .execute();
+  return bookings.map((booking) => ({ ...booking, status: STATE_NAMES[stateOf(booking)] }));
+}
+
+/** The activities that she waits for, or never got a seat at. Latest first. */
+export function listWaitsOf(db: Reader, profileId: string): Promise<Place[]> {
+  return db
+    .selectFrom('waitlist')
+    .innerJoin('activities', 'activities.id', 'activityId')
+    .select(['id', 'id as listingId', 'title', 'startAt', 'cancelled', 'createdAt'])
+    .select(sql.lit('Waitlisted').as('status'))
+    .where('profileId', '=', profileId)
+    .orderBy('startAt', 'desc')
     .execute();
 }
 
@@ -63,7 +71,6 @@ export function listEnrollmentsOf(db: Reader, profileId: string): Promise<Place[
       'cancelled',
       ENROLLMENT_STATE.as('status'),
       'createdAt',
-      'paid',
     ])
     .where('profileId', '=', profileId)
     .orderBy('startAt', 'desc')

@@ -1,44 +1,37 @@
 import type { ReactElement } from 'react';
 
-import { addDays } from '@contract/dates';
+import { addDays, type PlainDate } from '@contract/dates';
 
 import { Figures, showCount } from '../../backoffice/parts';
 import { spanOfDays } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
-import { isIn } from '../../platform/db/lists';
+import { countTurnouts, type Turnout } from '../activities/turnout';
 import { WEEK_DAYS } from '../listings/weekly';
-import { countErasedAttendances } from '../people/past-totals';
 import { countIn } from '../people/views';
 
 /** For the overview. Each leads to what it counts. */
 export async function headlines(ctx: Context): Promise<ReactElement> {
   const [db, day, zone] = [ctx.db.read, today(ctx), ctx.charity.timeZone];
   const [weekAgo, inAWeek] = [addDays(day, 1 - WEEK_DAYS), addDays(day, WEEK_DAYS - 1)];
-  const activitiesIn = (
-    from: string,
-    to: string,
-  ): Promise<{ id: string; bookedCount: number }[]> => {
+  async function total(figure: keyof Turnout, from: PlainDate, to: PlainDate): Promise<number> {
     const { startAt, endAt } = spanOfDays(from, to, zone);
-    return db
+    const held = await db
       .selectFrom('activities')
-      .select(['id', 'bookedCount'])
+      .select('id')
       .where('startAt', '>=', startAt)
       .where('startAt', '<', endAt)
       .where('cancelled', '=', 0)
       .execute();
-  };
-  const held = (await activitiesIn(weekAgo, day)).map(({ id }) => id);
-  const { marked } = await db
-    .selectFrom('bookings')
-    .select((eb) => eb.fn.countAll<number>().as('marked'))
-    .where(isIn('activityId', held))
-    .where('attendance', '=', 'Attended')
-    .executeTakeFirstOrThrow();
-  const attended = marked + (await countErasedAttendances(db, held));
-  const booked = (await activitiesIn(day, inAWeek)).reduce(
-    (sum, { bookedCount }) => sum + bookedCount,
-    0,
-  );
+    const turnouts = await countTurnouts(
+      db,
+      held.map(({ id }) => id),
+    );
+    return [...turnouts.values()].reduce((sum, turnout) => sum + turnout[figure], 0);
+  }
+  const [attended, booked] = [
+    await total('here', weekAgo, day),
+    await total('booked', day, inAWeek),
+  ];
   const link = (count: number, page: string): ReactElement => (
     <a href={`/staff/${page}`}>{showCount(count)}</a>
   );

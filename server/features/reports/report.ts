@@ -5,18 +5,14 @@ import { TICKET_CATEGORIES } from '@contract/support';
 
 import type { Context } from '../../platform/context';
 import { groupBy } from '../../platform/group-by';
+import type { Turnout } from '../activities/turnout';
+import { listSubtotals, type Subtotal, sumOf } from '../cash/sheet';
 import { OUTCOMES } from '../support/case-details';
 import { PROBLEM_FACTS } from '../support/problems';
 import { countMembers } from './members';
 import type { Period } from './period';
 import { countTickets, median, type TicketTotals } from './tickets';
-import {
-  type ActivityTurnout,
-  countActivities,
-  countCourses,
-  countNationalities,
-  type Turnout,
-} from './turnout';
+import { type ActivityTurnout, countActivities, countCourses, countNationalities } from './turnout';
 
 // The page and the CSV are both made from this, so they cannot differ.
 
@@ -52,7 +48,7 @@ function figure(name: string, value: Value, definition: string): Figure {
 function totalsOf(activities: ActivityTurnout[]): number[] {
   const sum = (name: keyof Turnout): number =>
     activities.reduce((total, each) => total + each[name], 0);
-  return [sum('bookings'), sum('attendances'), sum('noShows')];
+  return [sum('booked'), sum('here'), sum('absent')];
 }
 
 function activitySection(activities: ActivityTurnout[]): ReportSection {
@@ -80,6 +76,11 @@ function activitySection(activities: ActivityTurnout[]): ReportSection {
         noShows,
         'Bookings marked absent. Unmarked is not absent, and nor is “I can’t come”.',
       ),
+      figure(
+        'Never got a seat',
+        activities.reduce((total, { waiting }) => total + waiting, 0),
+        'Places still on the waitlists of those activities, once booking has closed.',
+      ),
     ],
     breakdowns: [
       {
@@ -104,6 +105,36 @@ function activitySection(activities: ActivityTurnout[]): ReportSection {
           ({ month, category }) => `${monthName(month)}, ${category}`,
         ),
       },
+    ],
+  };
+}
+
+const FEE_NAMES: Record<Subtotal['kind'], string> = {
+  Activity: 'Activities',
+  Course: 'Courses',
+  Membership: 'Membership',
+};
+
+function cashSection(subtotals: Subtotal[], currency: string): ReportSection {
+  const { cents, paid, waived } = sumOf(subtotals);
+  const rowsBy = (nameOf: (each: Subtotal) => string): Breakdown['rows'] =>
+    [...groupBy(subtotals, nameOf)]
+      .sort(([a], [b]) => a.localeCompare(b, 'en'))
+      .map(([name, group]) => [name, sumOf(group).cents / 100]);
+  return {
+    title: 'Cash',
+    figures: [
+      figure(
+        `Cash taken (${currency})`,
+        cents / 100,
+        'Recorded in the range, less what was given back in it.',
+      ),
+      figure('Fees paid', paid, 'The payments that make up that cash.'),
+      figure('Fees waived', waived, 'Recorded as waived in the range.'),
+    ],
+    breakdowns: [
+      { by: 'Fee', rows: rowsBy(({ kind }) => FEE_NAMES[kind]) },
+      { by: 'Collector', rows: rowsBy(({ collector }) => collector) },
     ],
   };
 }
@@ -212,6 +243,7 @@ export async function makeReport(
       ],
       breakdowns: [],
     },
+    cashSection(await listSubtotals(ctx.db.read, period), ctx.charity.currency),
     ...(withTickets
       ? [ticketSection(await countTickets(ctx.db.read, period), ctx.charity.currency)]
       : []),

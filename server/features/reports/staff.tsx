@@ -1,26 +1,20 @@
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import type { DateTime } from 'luxon';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
-
-import { addDays, addYears } from '@contract/dates';
 
 import { sendDownload } from '../../backoffice/downloads';
 import { Input } from '../../backoffice/fields';
 import type { FormState } from '../../backoffice/form-state';
-import { FilterForm, readFilter } from '../../backoffice/lists';
+import { FilterForm } from '../../backoffice/lists';
 import { Page, PrintButton } from '../../backoffice/page';
 import { Section, showCount, WideTable } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
-import { knownDay, showDate, spanOfDays } from '../../backoffice/times';
+import { showDate } from '../../backoffice/times';
 import { hasRole } from '../../backoffice/viewer';
-import { type Context, localNow, today } from '../../platform/context';
+import { type Context, localNow } from '../../platform/context';
 import { type CsvRow, toCsv } from '../../platform/csv';
-import { optional } from '../../platform/optional-field';
-import type { Period } from './period';
+import { type Period, readPeriod } from './period';
 import { type Breakdown, makeReport, type ReportSection, type Value } from './report';
-
-const MOST_YEARS = 10;
 
 function presets(ctx: Context): Record<string, { from: string; to: string }> {
   const now = localNow(ctx);
@@ -39,23 +33,6 @@ function presets(ctx: Context): Record<string, { from: string; to: string }> {
     'Last quarter': whole('quarter'),
     'Last year': whole('year'),
   };
-}
-
-function readPeriod(ctx: Context, request: FastifyRequest): { period?: Period; form: FormState } {
-  const schema = z
-    .object({ from: optional(knownDay), to: optional(knownDay) })
-    .transform(({ from, to = today(ctx) }) => ({ from: from ?? addDays(addYears(to, -1), 1), to }))
-    .refine(({ from, to }) => from <= to, { path: ['to'], error: 'This is before the first day.' })
-    .refine(({ from, to }) => to < addYears(from, MOST_YEARS), {
-      path: ['from'],
-      error: `A report covers ${MOST_YEARS} years at most. Check the year.`,
-    });
-  const { filter, form } = readFilter(schema, request);
-  const period = filter && {
-    ...filter,
-    ...spanOfDays(filter.from, filter.to, ctx.charity.timeZone),
-  };
-  return { period, form: { ...form, values: { ...form.values, ...filter } } };
 }
 
 function showValue(value: Value): string {
@@ -182,6 +159,9 @@ function ReportsPage(props: {
     <>
       <a className="button outline" href={`/staff/reports.csv${queryOf(period)}`}>
         Download as CSV
+      </a>
+      <a className="button outline" href={`/staff/cash.csv${queryOf(period)}`}>
+        Download the cash
       </a>
       <PrintButton />
     </>

@@ -2,6 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import { sql } from 'kysely';
 
+import { isBookingClosed } from '@contract/activities';
 import { dateInZone } from '@contract/dates';
 
 import type { Context } from '../../platform/context';
@@ -12,18 +13,12 @@ import { isIn } from '../../platform/db/lists';
 import { groupBy } from '../../platform/group-by';
 import { inSteps } from '../../platform/in-steps';
 import { folded } from '../../platform/folding';
-import { BOOKED } from '../listings/news';
+import { countTurnouts, NO_TURNOUT, type Turnout } from '../activities/turnout';
 import type { Period } from './period';
 
 const SEATS_PER_STEP = 4000;
 const LISTINGS_PER_STEP = 100;
 const IDS_PER_STEP = 1000;
-
-export interface Turnout {
-  bookings: number;
-  attendances: number;
-  noShows: number;
-}
 
 export interface ActivityTurnout extends Turnout {
   category: string;
@@ -36,8 +31,6 @@ export interface CourseFigures {
   attendances: number;
   absences: number;
 }
-
-const FIGURE_OF: Record<string, keyof Turnout> = { Attended: 'attendances', NoShow: 'noShows' };
 
 const COUNT = sql<number>`count(*)`.as('count');
 const PEOPLE = sql<
@@ -56,13 +49,13 @@ function erasedAt(
   return db.selectFrom('erasedPlaces').selectAll().where(isIn('meetingId', ids)).execute();
 }
 
-type Held = Pick<ActivityRow, 'id' | 'category' | 'startAt' | 'bookedCount'>;
+type Held = Pick<ActivityRow, 'id' | 'category' | 'startAt' | 'bookedCount' | 'bookingClosesAt'>;
 
 /** Those held in the period, in parts of about so many seats, however those are spread. */
 async function* activitiesIn(db: Reader, { startAt, endAt }: Period): AsyncGenerator<Held[]> {
   const held = db
     .selectFrom('activities')
-    .select(['id', 'category', 'startAt', 'bookedCount'])
+    .select(['id', 'category', 'startAt', 'bookedCount', 'bookingClosesAt'])
     .where('startAt', '<', endAt)
     .where('cancelled', '=', 0);
   let [part, seats]: [Held[], number] = [[], 0];
@@ -90,43 +83,31 @@ export async function countActivities(
   function turnoutOf({ category, startAt }: Held): ActivityTurnout {
     const month = dateInZone(startAt, ctx.charity.timeZone).slice(0, 7);
     const key = `${month} ${category}`;
-    const turnout = turnouts.get(key) ?? {
-      category,
-      month,
-      bookings: 0,
-      attendances: 0,
-      noShows: 0,
-    };
+    const turnout = turnouts.get(key) ?? { category, month, ...NO_TURNOUT };
     turnouts.set(key, turnout);
     return turnout;
   }
 
   for await (const part of activitiesIn(db, period)) {
-    const byId = new Map(part.map((activity) => [activity.id, turnoutOf(activity)]));
-    function add(id: string, figure: keyof Turnout | undefined, count: number): void {
-      const turnout = byId.get(id);
-      if (turnout && figure) turnout[figure] += count;
+    const ids = part.map(({ id }) => id);
+    const counted = await countTurnouts(db, ids);
+    for (const activity of part) {
+      const [sum, { booked, here, absent, waiting } = NO_TURNOUT] = [
+        turnoutOf(activity),
+        counted.get(activity.id),
+      ];
+      sum.booked += booked;
+      sum.here += here;
+      sum.absent += absent;
+      if (isBookingClosed(activity, ctx.now())) sum.waiting += waiting;
     }
-    const ids = [...byId.keys()];
-    const bookings = db
+    const { people } = await db
       .selectFrom('bookings')
-      .select(['activityId', COUNT])
+      .select(PEOPLE)
       .where(isIn('activityId', ids))
-      .groupBy('activityId');
-    for (const { activityId, count } of await bookings.where('status', '=', BOOKED).execute())
-      add(activityId, 'bookings', count);
-    const marked = bookings
-      .select(['attendance', PEOPLE])
-      .where('attendance', 'is not', null)
-      .groupBy('attendance');
-    for (const { activityId, attendance, count, people } of await marked.execute()) {
-      add(activityId, FIGURE_OF[attendance ?? ''], count);
-      addPeople(served, people);
-    }
-    for (const { meetingId, outcome, count } of await erasedAt(db, ids)) {
-      add(meetingId, 'bookings', count);
-      add(meetingId, FIGURE_OF[outcome], count);
-    }
+      .where('attendance', '=', sql.lit('Attended'))
+      .executeTakeFirstOrThrow();
+    addPeople(served, people);
   }
   return [...turnouts.values()];
 }

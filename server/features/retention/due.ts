@@ -42,6 +42,7 @@ function contactsSince(day: PlainDate): Expression<SqlBool>[] {
     hers('terms', sql`"expiresAt" >= ${day}`),
     hers('applications', sql`("appliedAt" >= ${day} or "rejectReason" is null)`),
     hers('bookings', endsLater('activities', 'activityId')),
+    hers('waitlist', endsLater('activities', 'activityId')),
     hers('enrollments', endsLater('courses', 'courseId')),
     ...['refreshTokens', 'claimCodes'].map((table) => hers(table)),
     // Erasing her would take it along, before its own time or in spite of a hold.

@@ -5,7 +5,7 @@ import type { Instant } from '@contract/dates';
 
 import { type Context, localNow } from '../../platform/context';
 import type { Sweep } from '../../platform/jobs/jobs';
-import { BOOKED } from '../listings/news';
+import { IS_EXPECTED } from '../activities/booking-state';
 import { tellOnce } from '../notices/tell';
 
 const REMINDER_HOUR = 19;
@@ -28,8 +28,7 @@ export const remindOfTomorrow: Sweep = async (ctx) => {
     .select(['profileId', 'createdAt as since'])
     .where((eb) => eb.between('startAt', from, to))
     .where('cancelled', '=', 0)
-    .where('status', '=', BOOKED)
-    .where('cannotCome', '=', 0);
+    .where(IS_EXPECTED);
   const enrolled = read
     .selectFrom('courseSessions')
     .innerJoin('enrollments', 'enrollments.courseId', 'courseSessions.courseId')

@@ -1,21 +1,23 @@
 import { sql } from 'kysely';
 
-import type { Attendance } from '@contract/attendance';
 import type { Language } from '@contract/languages';
 import type { ScheduleItem } from '@contract/schedule';
 import { translated } from '@contract/translations';
 
 import { compiled } from '../../platform/db/compiled';
 import type { Reader } from '../../platform/db/database';
-import { WAS_REMOVED } from '../courses/enrollments';
+import type { Flag } from '../../platform/db/tables';
+import { type BookingFacts, stateOf } from '../activities/booking-state';
+import { IS_ON_SESSION, WAS_REMOVED } from '../courses/enrollments';
 import { BOOKED } from '../listings/news';
 import { presentationOf } from '../listings/words';
 
-interface ScheduleRow extends Pick<ScheduleItem, 'kind' | 'title' | 'startAt' | 'endAt' | 'venue'> {
+interface ScheduleRow
+  extends
+    Pick<ScheduleItem, 'kind' | 'title' | 'startAt' | 'endAt' | 'venue'>,
+    Omit<BookingFacts, 'status'> {
   id: string;
   cancelled: number;
-  attendance: Attendance | null;
-  cannotCome: number;
   translations: string | null;
 }
 
@@ -33,7 +35,7 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
       'venue',
       sql<number>`"cancelled" + "cancelledByOrganiser"`.as('cancelled'),
       'attendance',
-      sql<number>`"cannotCome"`.as('cannotCome'),
+      'cannotCome',
     ])
     .where('profileId', '=', slot('profileId'))
     .where((eb) => eb('status', '=', BOOKED).or('cancelledByOrganiser', '=', 1));
@@ -52,18 +54,12 @@ const scheduleRows = compiled<{ profileId: string }, ScheduleRow>((db, slot) => 
       'session.startAt as startAt',
       'session.endAt as endAt',
       'venue',
-      sql<number>`case when "removedAt" is null then "session"."cancelled" else 1 end`.as(
-        'cancelled',
-      ),
+      sql<number>`case when ${IS_ON_SESSION} then "session"."cancelled" else 1 end`.as('cancelled'),
       'attendance',
-      sql.lit<number>(0).as('cannotCome'),
+      sql.lit<Flag>(0).as('cannotCome'),
     ])
     .where('profileId', '=', slot('profileId'))
-    .where((eb) =>
-      eb('status', '=', sql.lit('Enrolled')).or(
-        eb('session.endAt', '>', eb.ref('removedAt').$notNull()).and(WAS_REMOVED),
-      ),
-    );
+    .where((eb) => eb.or([IS_ON_SESSION, WAS_REMOVED]));
   return booked.unionAll(enrolled).orderBy('startAt').orderBy('id');
 });
 
@@ -85,6 +81,8 @@ export async function getSchedule(
     venue: row.venue,
     cancelledByOrganiser: row.cancelled > 0,
     attended: row.attendance === 'Attended' || undefined,
-    cannotCome: (row.cannotCome === 1 && !row.attendance) || undefined,
+    cannotCome:
+      stateOf({ status: 'Booked', attendance: row.attendance, cannotCome: row.cannotCome }) ===
+        'CannotCome' || undefined,
   }));
 }

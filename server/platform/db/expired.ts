@@ -14,6 +14,7 @@ const EXPIRING = [
   'staffSessions',
   'rememberedBrowsers',
   'knownPlaces',
+  'doorTaps',
 ] as const;
 const ROWS_PER_WRITE = 200;
 

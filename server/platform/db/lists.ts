@@ -14,12 +14,15 @@ function toJson(list: unknown[]): string {
   );
 }
 
+function operand(column: string | Expression<unknown>): Expression<unknown> {
+  return typeof column === 'string' ? sql.ref(column) : column;
+}
+
 export function isInJson(
   column: string | Expression<unknown>,
   json: string | Expression<string>,
 ): Expression<SqlBool> {
-  const tested = typeof column === 'string' ? sql.ref(column) : column;
-  return sql`${tested} in (select "value" from json_each(${json}))`;
+  return sql`${operand(column)} in (select "value" from json_each(${json}))`;
 }
 
 export function isIn(column: string | Expression<unknown>, values: string[]): Expression<SqlBool> {
@@ -61,8 +64,8 @@ export async function upsert<Row>(
 }
 
 /** With `part` taken as it is, and not as a pattern. */
-export function contains(column: string, part: string): Expression<SqlBool> {
-  return sql`${sql.ref(column)} like ${`%${part.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
+export function contains(column: string | Expression<unknown>, part: string): Expression<SqlBool> {
+  return sql`${operand(column)} like ${`%${part.replace(/[\\%_]/g, '\\$&')}%`} escape '\\'`;
 }
 
 /** From a column that holds codes with commas between. */

@@ -3,6 +3,7 @@ import type { Trx } from './database';
 /** Tables whose rows are numbered from 1 within their parent, and the column that names it. */
 const PARENT = {
   enrollments: 'courseId',
+  waitlist: 'activityId',
   ticketMessages: 'ticketId',
   ticketNotes: 'ticketId',
 } as const;

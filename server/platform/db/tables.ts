@@ -7,6 +7,7 @@ import type { EmergencyContact, MemberDetails } from '@contract/membership';
 import type { NoticeKind } from '@contract/notice-kinds';
 import type { AttachmentKind } from '@contract/limits';
 import type { Phrase } from '@contract/phrases';
+import type { CategoryPicture } from '@contract/pictures';
 import type { Post } from '@contract/posts';
 import type { SafeAnswer } from '@contract/problems';
 import type { NewTicket } from '@contract/support';
@@ -173,6 +174,7 @@ interface ListingRow extends Versions {
   /** `Translations`, as JSON. */
   translations: string | null;
   pictureId: string | null;
+  drawing: CategoryPicture | null;
 }
 
 export interface ActivityRow extends ListingRow {
@@ -180,7 +182,9 @@ export interface ActivityRow extends ListingRow {
   seriesId: string | null;
   category: string;
   venue: string;
+  /** The seats taken. Only the door takes it past `capacity`. */
   bookedCount: number;
+  bookingOpensAt: Instant | null;
   bookingClosesAt: Instant;
   /** Its length, rounded up. The longest tells how far back one that is under way may have started. */
   minutes: number;
@@ -195,9 +199,9 @@ export interface BookingRow {
   cancelledByOrganiser: Flag;
   attendance: Attendance | null;
   cannotCome: Flag;
-  /** Someone else has her seat, so the activity's `bookedCount` leaves her out. */
-  seatGiven: Flag;
-  paid: Flag;
+  fromWaitlist: Flag;
+  /** Its activity's end, so that an index finds what she has ahead without reading her past. */
+  endsAt: Instant;
   /** Made at the door, where it can also be taken back. */
   walkIn: Flag;
   createdAt: Instant;
@@ -228,9 +232,26 @@ export interface EnrollmentRow {
   promotedAt: Instant | null;
   /** When staff took her seat away. */
   removedAt: Instant | null;
-  paid: Flag;
   completed: Flag;
   createdAt: Instant;
+}
+
+export interface PaymentRow {
+  id: string;
+  /** Null once she is erased. */
+  profileId: string | null;
+  kind: 'Activity' | 'Course' | 'Membership';
+  /** An activity's or a course's id, or the number of one of her terms. */
+  forId: string;
+  /** As it was then. */
+  title: string;
+  cents: number;
+  waived: Flag;
+  takenBy: string | null;
+  takenAt: Instant;
+  /** Set if it was undone on a later day. */
+  returnedBy: string | null;
+  returnedAt: Instant | null;
 }
 
 export interface TicketRow extends NewTicket {
@@ -441,12 +462,21 @@ export interface Tables {
   pictures: { id: string; uploadedAt: Instant; thumbnail: Buffer; cover: Buffer };
   activities: ActivityRow;
   bookings: BookingRow;
+  /** For activities. Whoever is still here when booking closes got no seat. */
+  waitlist: { activityId: string; profileId: string; sequence: number; createdAt: Instant };
+  payments: PaymentRow;
+  /** The last tap on each button of a door list, and the open list that sent it. */
+  doorTaps: { hash: string; listId: string; number: number; state: string; expiresAt: Instant };
   courses: CourseRow;
   courseSessions: SessionRow;
   enrollments: EnrollmentRow;
   sessionMarks: { sessionId: string; enrollmentId: string; attendance: Attendance };
   /** What erased people add to past totals. `meetingId` is an activity's, a session's or, for completions, a course's. */
-  erasedPlaces: { meetingId: string; outcome: Attendance | 'Booked' | 'Completed'; count: number };
+  erasedPlaces: {
+    meetingId: string;
+    outcome: Attendance | 'Booked' | 'Waited' | 'Completed';
+    count: number;
+  };
   erasedTickets: Pick<
     TicketRow,
     'category' | 'outcome' | 'problems' | 'claimedCents' | 'recoveredCents'

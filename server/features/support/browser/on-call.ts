@@ -1,7 +1,6 @@
 // Runs in a caseworker's browser, and signs it up for her alerts.
 
-const WORKER = '/back-office-worker.js';
-const SCOPE = '/staff';
+import { registerWorker, WORKER_SCOPE } from '../../../backoffice/browser/worker';
 
 const NOT_ALLOWED =
   'This browser does not allow notifications from here. Allow them in its settings for this site, and try again.';
@@ -11,10 +10,7 @@ const NOT_REACHED =
 const canTakeAlerts = 'serviceWorker' in navigator && 'PushManager' in window;
 
 async function subscribe(applicationServerKey: string): Promise<PushSubscriptionJSON> {
-  const { pushManager, active, installing, waiting } = await navigator.serviceWorker.register(
-    WORKER,
-    { scope: SCOPE },
-  );
+  const { pushManager, active, installing, waiting } = await registerWorker();
   const starting = active ? undefined : (installing ?? waiting);
   while (starting && !/^(activat|redundant)/.test(starting.state))
     await new Promise((resolve) =>
@@ -37,8 +33,9 @@ async function turnOn(form: HTMLFormElement, box: HTMLElement): Promise<string |
 async function showThisPhone(): Promise<void> {
   const box = document.querySelector<HTMLElement>('[data-push-key]');
   if (!box || !canTakeAlerts) return;
-  const registration = await navigator.serviceWorker.getRegistration(SCOPE);
-  const isOurs = registration?.scope.endsWith(SCOPE) && Notification.permission === 'granted';
+  const registration = await navigator.serviceWorker.getRegistration(WORKER_SCOPE);
+  const isOurs =
+    registration?.scope.endsWith(WORKER_SCOPE) && Notification.permission === 'granted';
   const endpoint = isOurs && (await registration?.pushManager.getSubscription())?.endpoint;
   const listed = [...document.querySelectorAll<HTMLElement>('[data-token]')].find(
     ({ dataset }) => dataset.token === endpoint,

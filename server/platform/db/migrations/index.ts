@@ -15,6 +15,7 @@ import { helpWithoutWriting } from './0013-help-without-writing';
 import { caseload } from './0014-caseload';
 import { reachingEveryone } from './0015-reaching-everyone';
 import { anOwnedHub } from './0016-an-owned-hub';
+import { aFairSunday } from './0017-a-fair-sunday';
 import type { Step } from './step';
 
 export interface Applied {
@@ -45,6 +46,7 @@ export const MIGRATIONS: Migration[] = [
   { name: '0014-caseload', release: '0.3.0', steps: caseload },
   { name: '0015-reaching-everyone', release: '0.3.0', steps: [reachingEveryone] },
   { name: '0016-an-owned-hub', release: '0.3.0', steps: [anOwnedHub] },
+  { name: '0017-a-fair-sunday', release: '0.3.0', steps: [aFairSunday] },
 ];
 
 export const CREATE_LIST =

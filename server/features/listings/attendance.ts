@@ -1,9 +1,5 @@
-import type { ReactElement } from 'react';
-
-import type { Attendance } from '@contract/attendance';
 import { addMs, DAY_MS, type Instant } from '@contract/dates';
 
-import { Tag } from '../../backoffice/parts';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { noLongerApplies, Refusal } from '../../platform/errors';
@@ -31,15 +27,22 @@ export async function requireMemberAtDesk(
   throw new Refusal('MEMBERS_ONLY', { message: `This is for members only, and ${why}.` });
 }
 
-export function AttendanceTag({
-  attendance,
-}: {
-  attendance: Attendance | null;
-}): ReactElement | null {
-  if (!attendance) return null;
-  return attendance === 'Attended' ? (
-    <Tag tone="good">Attended</Tag>
-  ) : (
-    <Tag tone="plain">Absent</Tag>
-  );
+export interface Admission {
+  /** She stands at the door, and is about to be marked as here. */
+  isAtDoor?: boolean;
+  /** Staff have confirmed that she may come in although all seats are taken. */
+  isOverCapacity?: boolean;
+}
+
+/** At the door it is a question, which staff answer by sending the form again. */
+export function refuseIfFull(taken: number, capacity: number, admission: Admission): void {
+  if (taken < capacity || (admission.isAtDoor && admission.isOverCapacity)) return;
+  const full =
+    taken > capacity
+      ? `${taken} people have the ${capacity} seats.`
+      : `All ${capacity} seats are taken.`;
+  const next = admission.isAtDoor
+    ? 'She is not on the list yet. You can still let her in, if there is room.'
+    : 'A coordinator can raise the capacity, and at the door you can let her in as a walk-in.';
+  throw new Refusal('FULL', { message: `${full} ${next}` });
 }

@@ -1,0 +1,20 @@
+// Runs in the browser. With no connection, the back office's worker shows the copy that is kept here.
+
+import { forgetKeptLists, KEPT_LIST } from '../../backoffice/browser/kept-lists';
+import { registerWorker } from '../../backoffice/browser/worker';
+
+if ('serviceWorker' in navigator) registerWorker().catch(() => undefined);
+
+export function keepForOffline(path: string, page: Document): void {
+  const copy = page.documentElement.cloneNode(true) as HTMLElement;
+  copy.querySelector('body')?.setAttribute('data-kept', '');
+  for (const notice of copy.querySelectorAll('main > .notice')) notice.remove();
+  const keep = (): void =>
+    sessionStorage.setItem(KEPT_LIST + path, `<!doctype html>${copy.outerHTML}`);
+  try {
+    keep();
+  } catch {
+    // The tab's storage is full, and its room is needed for taps that are not sent.
+    forgetKeptLists();
+  }
+}
