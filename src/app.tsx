@@ -20,6 +20,7 @@ import { keepTally } from './api/unsent';
 import { CrashScreen } from './components/frames/crash-screen';
 import { CurrentCharity } from './components/frames/current-charity';
 import { DEFAULT_LANGUAGE } from './constants/languages';
+import { endLinkPreview } from './device/opening-link';
 import { declareLanguage } from './device/platform';
 import {
   LanguageIsMissing,
@@ -80,7 +81,10 @@ function Started({ first }: { first: Languages }): ReactElement {
       <LanguageWish value={wish}>
         <LanguageIsMissing value={isMissing}>
           <View role="main" style={{ flex: 1 }}>
-            <ErrorBoundary fallback={<CrashScreen emergencyNumber={charity?.emergencyNumber} />}>
+            <ErrorBoundary
+              fallback={<CrashScreen emergencyNumber={charity?.emergencyNumber} />}
+              onError={endLinkPreview}
+            >
               <CurrentCharity value={charity}>
                 <Navigation />
               </CurrentCharity>

@@ -5,7 +5,6 @@ import { endSession, getSession, startSession } from '@/session/store';
 import type { Remote } from '@/types/remote';
 import type {
   Claim,
-  Credentials,
   PasswordChange,
   PasswordReset,
   Profile,
@@ -13,6 +12,8 @@ import type {
   Registration,
   ResetRequest,
   SignedIn,
+  SignIn,
+  SignInRecord,
 } from '@contract/accounts';
 import type { Language } from '@contract/languages';
 
@@ -25,7 +26,7 @@ import { queryClient } from './query-client';
 /** Told whether someone else's session was on this phone. It runs even if she has left the form. */
 type OnArrival = (replacedAccount: boolean) => void;
 
-async function enter(path: string, body: Credentials | Registration | Claim): Promise<boolean> {
+async function enter(path: string, body: SignIn | Registration | Claim): Promise<boolean> {
   const { profile, ...tokens } = (await publicApi.post<SignedIn>(path, body)).data;
   const previous = getSession().accountId;
   startSession(profile.id, tokens);
@@ -34,14 +35,14 @@ async function enter(path: string, body: Credentials | Registration | Claim): Pr
   return previous !== null && previous !== profile.id;
 }
 
-export function useSignIn(onArrival: OnArrival): Write<Credentials> {
+export function useSignIn(onArrival: OnArrival): Write<SignIn> {
   return useMutation({
     mutationFn: async (credentials) => onArrival(await enter('/auth/login', credentials)),
   });
 }
 
 /** A refusal may come of her own earlier try, whose answer was lost. Her password tells. */
-function enterIfHers({ email, password }: Credentials, refusal: ApiError): Promise<boolean> {
+function enterIfHers({ email, password }: SignIn, refusal: ApiError): Promise<boolean> {
   return enter('/auth/login', { email, password }).catch((error: ApiError) => {
     throw error.code === 'NO_CONNECTION' ? error : refusal;
   });
@@ -52,7 +53,7 @@ export function useClaim(onArrival: OnArrival): Write<Claim> {
     mutationFn: async (claim) =>
       onArrival(
         await enter('/auth/claim', claim).catch((error: ApiError) => {
-          if (!error.fields.code) throw error;
+          if (!error.fields.code || !claim.email) throw error;
           return enterIfHers(claim, error);
         }),
       ),
@@ -112,6 +113,21 @@ export function useIsResetLinkDead(token: string): boolean {
 
 export function useChangePassword(): Write<PasswordChange> {
   return useMutation({ mutationFn: (change) => api.post('/me/password', change) });
+}
+
+export function useSignIns(): Remote<SignInRecord[]> {
+  return useOwnQuery('signIns', '/me/sign-ins');
+}
+
+export function useSignOutOthers(): Write<void> {
+  return useMutation({
+    async mutationFn() {
+      await api.delete('/me/sign-ins');
+      updateCached<SignInRecord[]>(ownKey('signIns'), (all) =>
+        all?.filter(({ isThisOne }) => isThisOne),
+      );
+    },
+  });
 }
 
 export function useProfile(): Remote<Profile> {

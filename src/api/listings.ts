@@ -121,6 +121,7 @@ const TRANSLATED_QUERIES: unknown[] = [
   'filteredActivities',
   'courses',
   'schedule',
+  'posts',
 ] satisfies QueryName[];
 
 /** Lists come in one language, so a new one needs them again. */

@@ -11,6 +11,7 @@ import { plansOn } from '@contract/schedule';
 import { useCharity } from './charity';
 import { recordsOf } from './her-records';
 import { useLookingForNews, useNotices } from './notices';
+import { usePosts } from './posts';
 import { useSchedule } from './schedule';
 
 /** What the phone knows now of her places and plans. */
@@ -21,9 +22,13 @@ export function useRecords(): Records {
   return { now: useNow(), ...recordsOf(places), plansOn: (day) => plansOn(schedule, day, zone) };
 }
 
+function usePostIds(): string[] | undefined {
+  return usePosts().data?.map(({ id }) => id);
+}
+
 /** What she has not opened and still holds, most pressing first. A reply has its row from her tickets. */
 export function useUnreadNews(membership?: Records['membership']): Update[] {
-  const records = { ...useRecords(), membership };
+  const records = { ...useRecords(), membership, postIds: usePostIds() };
   const { data = [], error, loadMore } = useNotices();
   // Edits of a long series can fill a page, and tomorrow's news may lie behind them.
   const mayHaveMore = data.at(-1)?.read === false && data.length < MAX_UNREAD_NOTICES && !error;
@@ -35,11 +40,13 @@ export function useUnreadNews(membership?: Records['membership']): Update[] {
 /** Her history. Only a reminder, which has no words of its own, lists what is still on and goes once nothing is. */
 export function useUpdates(): PagedRemote<Update> {
   const [notices, schedule, records] = [useNotices(), useSchedule(), useRecords()];
+  const postIds = usePostIds();
   return {
     ...notices,
     data: notices.data
       // A reply that she has read leaves no trace outside Support.
       ?.filter(({ kind, read }) => !(read && NOTICES[kind].shows === 'behindPin'))
+      .filter(({ postId }) => !postId || !postIds || postIds.includes(postId))
       .flatMap((notice) => (notice.day ? currentNews([notice], records) : notice)),
     refetch: () => Promise.all([notices.refetch(), schedule.refetch()]),
   };

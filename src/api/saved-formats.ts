@@ -7,6 +7,7 @@ import { charityRecord } from '@contract/charity';
 import { courseDetailRecord, listedCourseRecord, sessionRecord } from '@contract/courses';
 import { membershipCardRecord } from '@contract/membership';
 import { noticeRecord } from '@contract/notices';
+import { postRecord } from '@contract/posts';
 import { hasSeat, placesRecord, scheduleItemRecord } from '@contract/schedule';
 import { ticketSummaryRecord } from '@contract/support';
 
@@ -45,6 +46,7 @@ export const SAVED: Record<string, z.ZodType> = {
   notices: pagesOf(noticeRecord.extend({ kind: z.string() })),
   profile: profileRecord.extend({ hasPin: z.boolean().default(false) }),
   membership: membershipCardRecord,
+  posts: postRecord.array(),
   tickets: ticketSummaryRecord.array(),
   draft: draftRecord,
   tally: tallyRecord,

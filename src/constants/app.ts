@@ -11,8 +11,12 @@ export const GATEWAY_STATUSES = [502, 503, 504];
 
 export const SERVICE_WORKER_PATH = '/service-worker.js';
 
+/** Where a code's QR leads. */
+export const CODE_PATH = '/code';
+
 export const HOME_SCHEDULE_ITEMS = 3;
 export const HOME_UPDATES = 2;
+export const HOME_POSTS = 3;
 export const HOME_SUGGESTIONS = 3;
 
 /** How far back the phone looks through unread notices for news that still holds. */

@@ -113,3 +113,6 @@ export const ART = {
   /** Each row starts `stride` looks after the one above. */
   mosaic: { tile: 76, stride: 5, turn: '-8deg', leastHeight: 56 },
 } as const;
+
+/** On Home, while she has booked nothing. */
+export const INVITATION_PICTURE = { id: 'invitation', category: 'social' } as const;

@@ -30,6 +30,8 @@ export type QueryName =
   | 'activity'
   | 'courses'
   | 'course'
+  | 'posts'
+  | 'signIns'
   | 'tickets'
   | 'thread'
   | 'photo'

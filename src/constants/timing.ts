@@ -15,6 +15,8 @@ export const HANDOVER_MS = 3000;
 export const CHARITY_FRESH_MS = 10 * MINUTE_MS;
 /** Home's offers are no reason to pay for the whole list each time that she comes back to it. */
 export const SUGGESTIONS_FRESH_MS = 10 * MINUTE_MS;
+/** Posts come whole, with every guide, so they too are not fetched at each return to a tab. */
+export const POSTS_FRESH_MS = 10 * MINUTE_MS;
 export const SAVED_DATA_MS = 30 * DAY_MS;
 /** How often screens look at the clock. They are drawn again only when the minute has changed. */
 export const CLOCK_CHECK_MS = 5_000;

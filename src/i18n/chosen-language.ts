@@ -5,6 +5,7 @@ import { createContext, use, useCallback, useEffect, useState } from 'react';
 import { DEFAULT_LANGUAGE, LANGUAGE_ALIASES } from '@/constants/languages';
 import { STORAGE_KEYS } from '@/constants/storage';
 import { RECONNECT_MS } from '@/constants/timing';
+import { linkedLanguage } from '@/device/opening-link';
 import { ifStorageWorks } from '@/device/stored-json';
 import type { LanguageInUse } from '@contract/accounts';
 import { type Language, LANGUAGES } from '@contract/languages';
@@ -44,12 +45,22 @@ function firstKnownLanguage(codes: (string | null | undefined)[]): Language {
   return known.find(Boolean) ?? DEFAULT_LANGUAGE;
 }
 
+export function languageOfLink(): Language | undefined {
+  return LANGUAGES.find((language) => language === linkedLanguage());
+}
+
 export async function restoreLanguage(): Promise<WantedLanguage> {
-  const [saved, picked] = await Promise.all(
-    [STORAGE_KEYS.language, STORAGE_KEYS.languageIsPicked].map((key) =>
+  const [saved, picked, account] = await Promise.all(
+    [STORAGE_KEYS.language, STORAGE_KEYS.languageIsPicked, STORAGE_KEYS.account].map((key) =>
       ifStorageWorks(AsyncStorage.getItem(key)),
     ),
   );
+  const linked = languageOfLink();
+  if (linked && !picked && !account) {
+    const wanted = { language: linked, isPicked: false };
+    saveLanguage(wanted);
+    return wanted;
+  }
   const ofPhone = getLocales().map(({ languageCode }) => languageCode);
   return { language: firstKnownLanguage([saved, ...ofPhone]), isPicked: Boolean(picked) };
 }

@@ -13,5 +13,7 @@ export function errorText(t: Translate, code: string): string {
 
 export function fieldText(t: Translate, name: string, code: string | undefined): string {
   const limits: Record<string, LengthLimit> = LENGTHS;
+  // She was changing her phone, on a form where she cannot choose a password.
+  if (name === 'currentPassword' && code === 'PASSWORD_TAKEN') return t('changePasswordFirst');
   return t(isFieldCode(code) ? `field${code}` : 'fieldINVALID', { ...limits[name] });
 }

@@ -10,7 +10,8 @@ import { watchReleases } from '@/device/releases';
 import { WelcomeScreen } from '@/screens/accounts/welcome';
 import { ActivityScreen } from '@/screens/activities/activity';
 import { CourseScreen } from '@/screens/courses/course';
-import { UpdatesScreen } from '@/screens/notices/updates';
+import { GuideScreen } from '@/screens/posts/guide';
+import { PostScreen } from '@/screens/posts/post';
 import { getSession, onSessionChange } from '@/session/store';
 
 import { signedIn } from './gates';
@@ -18,7 +19,7 @@ import { linking } from './links';
 import { navigator } from './moves';
 import { loadRareScreens, onDemand } from './on-demand';
 import type { RootRoutes } from './routes';
-import { inSupport } from './support-gate';
+import { inOpenSupport, inSupport } from './support-gate';
 import { Tabs } from './tabs';
 import { followPushes } from './updates';
 
@@ -32,6 +33,8 @@ const ForgotPasswordScreen = onDemand('ForgotPasswordScreen');
 const ResetPasswordScreen = onDemand('ResetPasswordScreen');
 const MembershipScreen = onDemand('MembershipScreen');
 const SignInScreen = onDemand('SignInScreen');
+const SignInsScreen = onDemand('SignInsScreen');
+const UpdatesScreen = onDemand('UpdatesScreen');
 const NewTicketScreen = onDemand('NewTicketScreen');
 const PictureTicketScreen = onDemand('PictureTicketScreen');
 const TicketScreen = onDemand('TicketScreen');
@@ -86,6 +89,13 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Activity" component={ActivityScreen} getId={byRecord} />
         <Stack.Screen name="Course" component={CourseScreen} getId={byRecord} />
+        <Stack.Screen name="Post" component={PostScreen} getId={byRecord} />
+        <Stack.Screen
+          name="Guide"
+          component={GuideScreen}
+          getId={byRecord}
+          layout={inOpenSupport}
+        />
         <Stack.Screen
           name="Membership"
           component={MembershipScreen}
@@ -106,6 +116,7 @@ export function Navigation(): ReactElement {
           component={ChangePasswordScreen}
           layout={signedIn('changePassword')}
         />
+        <Stack.Screen name="SignIns" component={SignInsScreen} layout={signedIn('signIns')} />
         <Stack.Screen
           name="EmergencyContact"
           component={EmergencyContactScreen}

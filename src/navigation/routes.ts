@@ -13,14 +13,16 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Welcome: undefined;
-  SignIn: undefined;
+  SignIn: { by?: 'phone' } | undefined;
   CreateAccount: undefined;
   Claim: undefined;
-  ForgotPassword: undefined;
+  ForgotPassword: { by?: 'phone' } | undefined;
   ResetPassword: { token?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Activity: { id: string };
   Course: { id: string };
+  Post: { id: string };
+  Guide: { id: string };
   Membership: undefined;
   /** `open` names the notice of a push that she has tapped. */
   Updates: { open?: string } | undefined;
@@ -31,6 +33,7 @@ export type RootRoutes = {
   Pin: undefined;
   EditProfile: undefined;
   ChangePassword: undefined;
+  SignIns: undefined;
   EmergencyContact: undefined;
 };
 

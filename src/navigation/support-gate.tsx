@@ -29,6 +29,21 @@ function notice(): boolean {
   return false;
 }
 
+function Discreet({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    setHasExited(false);
+    noteUse();
+    return hideFromAppSwitcher();
+  }, [isFocused]);
+  return (
+    <View style={{ flex: 1 }} onStartShouldSetResponderCapture={notice}>
+      <TopAction value={QUICK_EXIT}>{children}</TopAction>
+    </View>
+  );
+}
+
 interface Props {
   hasBack: boolean;
   /** A blank form needs no PIN, until she leaves it with her words in it. */
@@ -41,13 +56,6 @@ function SupportGate({ hasBack, startsBlank, children }: Props): ReactElement {
   const { round } = useLock();
   const [openRound] = useState(startsBlank ? round : undefined);
   const isShut = useIsLocked() && round !== openRound;
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    setHasExited(false);
-    noteUse();
-    return hideFromAppSwitcher();
-  }, [isFocused]);
   const standIn =
     status !== 'signedIn' ? (
       <GuestSupport hasBack={hasBack} />
@@ -55,13 +63,11 @@ function SupportGate({ hasBack, startsBlank, children }: Props): ReactElement {
       <LockedSupport hasBack={hasBack} />
     ) : null;
   return (
-    <View style={{ flex: 1 }} onStartShouldSetResponderCapture={notice}>
-      <TopAction value={QUICK_EXIT}>
-        <StandIn key={accountId} value={standIn}>
-          {children}
-        </StandIn>
-      </TopAction>
-    </View>
+    <Discreet>
+      <StandIn key={accountId} value={standIn}>
+        {children}
+      </StandIn>
+    </Discreet>
   );
 }
 
@@ -81,4 +87,9 @@ export function inSupport({
       {children}
     </SupportGate>
   );
+}
+
+/** The same with no lock, for a screen that holds nothing of hers and needs no account. */
+export function inOpenSupport({ children }: { children: ReactNode }): ReactElement {
+  return <Discreet>{children}</Discreet>;
 }

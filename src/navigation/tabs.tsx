@@ -10,11 +10,11 @@ import { TabBar } from '@/components/frames/tab-bar';
 import { STACK_OPTIONS } from '@/constants/app';
 import { BookOpen, CalendarDays, House, type Icon, MessageCircle, User } from '@/constants/icons';
 import { type TextKey, useT } from '@/i18n/translate';
-import { ProfileScreen } from '@/screens/accounts/profile';
+import { GuestProfileScreen } from '@/screens/accounts/guest-profile';
 import { ActivitiesScreen } from '@/screens/activities/activities';
 import { CoursesScreen } from '@/screens/courses/courses';
 import { HomeScreen } from '@/screens/home/home';
-import { ScheduleScreen } from '@/screens/schedule/schedule';
+import { useSession } from '@/session/store';
 
 import { signedIn } from './gates';
 import { onDemand } from './on-demand';
@@ -24,6 +24,8 @@ import { inSupport } from './support-gate';
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Home = createStackNavigator<HomeRoutes>();
 
+const OwnProfileScreen = onDemand('OwnProfileScreen');
+const ScheduleScreen = onDemand('ScheduleScreen');
 const SupportScreen = onDemand('SupportScreen');
 
 function HomeTab(): ReactElement {
@@ -33,6 +35,10 @@ function HomeTab(): ReactElement {
       <Home.Screen name="Schedule" component={ScheduleScreen} layout={signedIn('mySchedule')} />
     </Home.Navigator>
   );
+}
+
+function ProfileTab(): ReactElement {
+  return useSession().status === 'signedIn' ? <OwnProfileScreen /> : <GuestProfileScreen />;
 }
 
 export function Tabs(): ReactElement {
@@ -56,7 +62,7 @@ export function Tabs(): ReactElement {
         layout={inSupport}
         options={tab('support', MessageCircle)}
       />
-      <Tab.Screen name="Profile" component={ProfileScreen} options={tab('profile', User)} />
+      <Tab.Screen name="Profile" component={ProfileTab} options={tab('profile', User)} />
     </Tab.Navigator>
   );
 }

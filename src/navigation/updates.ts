@@ -19,6 +19,7 @@ const OPENERS: Record<NoticeScreen, Opener> = {
     else markNoticesRead([notice]);
   },
   membership: (navigation) => navigation.navigate('Membership'),
+  post: (navigation, { postId = '' }) => navigation.navigate('Post', { id: postId }),
   schedule(navigation, notice) {
     markNoticesRead([notice]);
     // Going back to the tabs would close a form that the push has interrupted.

@@ -11,7 +11,7 @@ import {
   Mail,
   Megaphone,
 } from '@/constants/icons';
-import { COLORS, RADIUS, SIZE, SPACE, TONES } from '@/constants/theme';
+import { COLORS, SIZE, SPACE, TONES } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
 import { type Claim, NOTICES } from '@contract/notice-kinds';
@@ -28,6 +28,7 @@ import { Badge } from '../basics/badge';
 import { Callout } from '../basics/callout';
 import { Card } from '../basics/card';
 import type { ChipLook } from '../basics/chip';
+import { Emblem } from '../basics/emblem';
 import { Glyph } from '../basics/glyph';
 import { Column, Row } from '../basics/layout';
 import { LinkedText } from '../basics/linked-text';
@@ -47,6 +48,7 @@ const LOOKS: Record<Claim, ChipLook> = {
   cardChanged: { icon: IdCard, tone: 'waiting' },
   renewable: { icon: IdCard, tone: 'accent' },
   plans: { icon: Bell, tone: 'accent' },
+  posted: { icon: Megaphone, tone: 'accent' },
   reply: { icon: Mail, tone: 'accent' },
 };
 
@@ -91,13 +93,11 @@ export function UpdateRow({ update, onPress }: Props): ReactElement {
   const t = useT();
   const format = useFormat();
   const { headline, subject, lines, icon, tone } = useWording(update);
-  const { ink, fill } = TONES[tone];
+  const { ink } = TONES[tone];
   return (
     <Card onPress={onPress} style={[styles.row, !update.read && { borderColor: ink }]}>
       <Row>
-        <View style={[styles.badge, { backgroundColor: fill }]}>
-          <Glyph icon={icon} color={ink} />
-        </View>
+        <Emblem icon={icon} tone={tone} />
         <Column gap="xxs" style={styles.body}>
           <Text type={subject ? 'label' : 'strong'} color={subject ? ink : COLORS.text}>
             {headline}
@@ -132,11 +132,4 @@ const styles = StyleSheet.create({
   news: { padding: SPACE.sm, minHeight: SIZE.touch, justifyContent: 'center' },
   heading: { rowGap: 0 },
   body: { flex: 1 },
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    width: SIZE.badge,
-    height: SIZE.badge,
-    borderRadius: RADIUS.round,
-  },
 });

@@ -12,7 +12,11 @@ type Detail = 'fullName' | 'phone' | 'nationality' | 'email';
 
 export function ProfileFields<Values extends Record<Detail, string>, Output>({
   control,
+  hidesEmail,
+  emailHint,
 }: {
+  hidesEmail?: boolean;
+  emailHint?: string;
   control: Control<Values, unknown, Output>;
 }): ReactElement {
   const t = useT();
@@ -26,7 +30,7 @@ export function ProfileFields<Values extends Record<Detail, string>, Output>({
       <Field {...bind('fullName')} kind="name" />
       <PhoneField {...bind('phone')} />
       <NationalityField {...bind('nationality')} />
-      <Field {...bind('email')} kind="email" />
+      {!hidesEmail && <Field {...bind('email')} kind="email" hint={emailHint} />}
     </>
   );
 }

@@ -27,12 +27,14 @@ interface Props<Item> extends FrameProps {
   list: PagedRemote<Item>;
   controls?: ReactNode;
   empty: ReactNode;
+  /** Follows the last row. */
+  after?: ReactNode;
   keyOf(item: Item): string;
   renderItem(item: Item, index: number): ReactElement;
 }
 
 export function ListScreen<Item>(props: Props<Item>): ReactElement {
-  const { title, list, controls, empty, keyOf, renderItem, ...frame } = props;
+  const { title, list, controls, empty, after, keyOf, renderItem, ...frame } = props;
   const t = useT();
   const scrolling = useScrolling(frame.hasBack, list.refetch);
   const loadMore = useOnline() && list.loadMore ? () => void list.loadMore?.() : undefined;
@@ -68,7 +70,10 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
           </Column>
         }
         ListFooterComponent={
-          loadMore && <Button look="link" label={t('showMore')} onPress={loadMore} />
+          <>
+            {loadMore && <Button look="link" label={t('showMore')} onPress={loadMore} />}
+            {after && <Column style={{ paddingTop: SPACE.lg }}>{after}</Column>}
+          </>
         }
       />
     </ScreenFrame>

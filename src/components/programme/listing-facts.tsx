@@ -14,9 +14,16 @@ import { BriefFact, LeadFact } from '../basics/fact';
 import { AvailabilityChip, availabilityOf, MembersOnlyChip } from '../basics/status-chips';
 import { CurrentCharity } from '../frames/current-charity';
 
-export function VenueFact({ venue }: { venue: string }): ReactElement {
+/** `onMap` is the name that a map knows it by. */
+export function VenueFact({
+  venue,
+  onMap = venue,
+}: {
+  venue: string;
+  onMap?: string;
+}): ReactElement {
   const t = useT();
-  const openMap = (): void => openOutside(MAP_SEARCH_URL + encodeURIComponent(venue));
+  const openMap = (): void => openOutside(MAP_SEARCH_URL + encodeURIComponent(onMap));
   return (
     <LeadFact icon={MapPin} action={<Button look="link" label={t('map')} onPress={openMap} />}>
       {venue}

@@ -69,13 +69,18 @@ export function ScheduleCard({ item, showsDay, isChanged }: Props): ReactElement
   );
 }
 
-export function NextDayOut({ item, isChanged }: Props): ReactElement {
+/** Under news it does without its cover, so that it stays whole on the first screen. */
+export function NextDayOut({
+  item,
+  isChanged,
+  hasCover,
+}: Props & { hasCover: boolean }): ReactElement {
   const now = useNow();
   const t = useT();
   const format = useFormat();
   return (
     <Card onPress={useOpener(item)} style={styles.next}>
-      <Cover listing={picturedOf(item)} style={styles.cover} />
+      {hasCover && <Cover listing={picturedOf(item)} style={styles.cover} />}
       <Column gap="xs" style={styles.words}>
         <Row wrap style={styles.spread}>
           <Text type="title" color={COLORS.accent}>

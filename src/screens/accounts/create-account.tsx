@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, use } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -10,23 +10,22 @@ import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
 import { Row } from '@/components/basics/layout';
 import { Text } from '@/components/basics/text';
+import { askedIf } from '@/components/forms/asked-if';
 import { ConsentField } from '@/components/forms/consent-field';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { FormScreen } from '@/components/forms/form-screen';
 import { NewPasswordFields } from '@/components/forms/new-password-fields';
 import { ProfileFields } from '@/components/forms/profile-fields';
 import { Screen } from '@/components/frames/screen';
-import { Mail } from '@/constants/icons';
+import { Mail, Smartphone } from '@/constants/icons';
 import { LanguageWish, useLanguageInUse } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
 import { returnAfterSignIn } from '@/navigation/moves';
 import type { ScreenProps } from '@/navigation/routes';
 import { passwordsMatch, registrationInput } from '@contract/accounts';
+import { email } from '@contract/fields';
 
-const typedFields = registrationInput
-  .omit({ language: true })
-  .extend({ repeated: z.string() })
-  .check(passwordsMatch);
+const typedFields = registrationInput.omit({ language: true }).extend({ repeated: z.string() });
 
 const EMPTY = {
   fullName: '',
@@ -44,10 +43,19 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
   const register = useRegister((replacedAccount) =>
     returnAfterSignIn(replacedAccount, ['Activity', 'Course']),
   );
-  const schema = typedFields.transform(({ repeated: _, ...details }) => ({ ...details, ...inUse }));
+  const [hasEmail, setHasEmail] = useState(true);
+  const schema = typedFields
+    .extend({ email: askedIf(hasEmail, email) })
+    .check(passwordsMatch)
+    .transform(({ repeated: _, ...details }) => ({ ...details, ...inUse }));
   const form = useForm({ resolver: zodResolver(schema), defaultValues: EMPTY });
   const { control } = form;
-  const isTaken = form.formState.errors.email?.message === 'EMAIL_TAKEN';
+  const { errors } = form.formState;
+  const isTaken = errors.email?.message === 'EMAIL_TAKEN';
+  const switchWay = (): void => {
+    form.clearErrors('email');
+    setHasEmail(!hasEmail);
+  };
   if (register.error?.fields.email === 'LINK_SENT') {
     return (
       <Screen
@@ -79,7 +87,17 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
       button={{ label: t('createAccount'), onPress: submitWith(form, register) }}
       guardsLeaving
     >
-      <ProfileFields control={control} />
+      <ProfileFields control={control} hidesEmail={!hasEmail} />
+      {!hasEmail && <Callout tone="accent" icon={Smartphone} text={t('noEmailNote')} spoken />}
+      <Row>
+        <Button
+          look="link"
+          icon={hasEmail ? Smartphone : Mail}
+          label={t(hasEmail ? 'noEmail' : 'useEmail')}
+          disabled={register.isPending}
+          onPress={switchWay}
+        />
+      </Row>
       {isTaken && (
         <Row wrap gap="lg">
           <Button
@@ -95,6 +113,13 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
         </Row>
       )}
       <NewPasswordFields control={control} />
+      {errors.password?.message === 'PASSWORD_TAKEN' && (
+        <Button
+          look="outline"
+          label={t('signIn')}
+          onPress={() => navigation.navigate('SignIn', { by: 'phone' })}
+        />
+      )}
       <FieldFrame label={t('preferredLanguage')}>
         <LanguagePicker onChange={use(LanguageWish).choose} />
       </FieldFrame>

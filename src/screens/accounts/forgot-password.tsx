@@ -4,15 +4,39 @@ import { useForm } from 'react-hook-form';
 
 import { useForgotPassword } from '@/api/accounts';
 import { submitWith } from '@/api/forms';
+import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
-import { Text } from '@/components/basics/text';
+import { Row } from '@/components/basics/layout';
+import { Heading, Text } from '@/components/basics/text';
 import { Field } from '@/components/forms/field';
 import { FormScreen } from '@/components/forms/form-screen';
+import { Screen } from '@/components/frames/screen';
+import { CharityPlace } from '@/components/support/charity-place';
+import { HelplinesButton } from '@/components/support/helplines';
+import { Mail, QrCode } from '@/constants/icons';
 import { useLanguageInUse } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
+import type { ScreenProps } from '@/navigation/routes';
 import { forgotPasswordInput } from '@contract/accounts';
 
-export function ForgotPasswordScreen(): ReactElement {
+function AskForCode(): ReactElement {
+  const t = useT();
+  return (
+    <>
+      <Heading>{t('askForCode')}</Heading>
+      <Text>{t('askForCodeBody')}</Text>
+      <Row>
+        <HelplinesButton label={t('numbersToCall')} />
+      </Row>
+      <CharityPlace />
+    </>
+  );
+}
+
+export function ForgotPasswordScreen({
+  route,
+  navigation,
+}: ScreenProps<'ForgotPassword'>): ReactElement {
   const t = useT();
   const inUse = useLanguageInUse();
   const request = useForgotPassword();
@@ -21,6 +45,24 @@ export function ForgotPasswordScreen(): ReactElement {
     defaultValues: { email: '' },
   });
   const submit = submitWith(form, request);
+  const haveCode = {
+    icon: QrCode,
+    label: t('haveCode'),
+    onPress: () => navigation.navigate('Claim'),
+  };
+  if (route.params?.by === 'phone') {
+    return (
+      <Screen hasBack title={t('forgotPassword')} footer={<Button {...haveCode} />}>
+        <AskForCode />
+        <Button
+          look="link"
+          icon={Mail}
+          label={t('useEmail')}
+          onPress={() => navigation.setParams({ by: undefined })}
+        />
+      </Screen>
+    );
+  }
   return (
     <FormScreen
       title={t('forgotPassword')}
@@ -37,6 +79,8 @@ export function ForgotPasswordScreen(): ReactElement {
         onSubmit={submit}
       />
       {request.isSuccess && <Callout tone="good" text={t('linkSent')} spoken />}
+      <AskForCode />
+      <Button look="outline" {...haveCode} />
     </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import { Heading, Text } from '@/components/basics/text';
 import { BrandPanel } from '@/components/frames/brand-panel';
 import { Mosaic } from '@/components/frames/mosaic';
 import { Screen } from '@/components/frames/screen';
+import { Eye, LogIn, Phone, QrCode, UserPlus } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { LanguageWish } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
@@ -27,19 +28,36 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
     <Screen
       footer={
         <>
-          <Button label={t('createAccount')} onPress={() => navigation.navigate('CreateAccount')} />
+          <Button
+            icon={UserPlus}
+            label={t('createAccount')}
+            onPress={() => navigation.navigate('CreateAccount')}
+          />
           <Button
             look="outline"
+            icon={LogIn}
             label={t('signIn')}
             onPress={() => navigation.navigate('SignIn')}
           />
-          <Row wrap gap="lg" style={{ justifyContent: 'space-evenly', rowGap: 0 }}>
+          <Row wrap gap="sm" style={{ justifyContent: 'space-evenly', rowGap: 0 }}>
             <Button
               look="link"
+              icon={QrCode}
               label={t('haveCode')}
               onPress={() => navigation.navigate('Claim')}
             />
-            <Button look="link" label={t('browseAsGuest')} onPress={() => startOver('Tabs')} />
+            <Button
+              look="link"
+              icon={Phone}
+              label={t('getHelp')}
+              onPress={() => navigation.navigate('Tabs', { screen: 'Support' })}
+            />
+            <Button
+              look="link"
+              icon={Eye}
+              label={t('browseAsGuest')}
+              onPress={() => startOver('Tabs')}
+            />
           </Row>
         </>
       }

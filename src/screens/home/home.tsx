@@ -7,9 +7,12 @@ import { isChangedIn } from '@/api/her-records';
 import { type KnownMembership, useCharityToday, useMembership } from '@/api/membership';
 import { useUnreadNews } from '@/api/news';
 import { useNotices } from '@/api/notices';
+import { usePosts } from '@/api/posts';
 import { useSchedule } from '@/api/schedule';
 import { useTickets } from '@/api/support';
 import { useHasStranded } from '@/api/unsent';
+import { InvitationToBook, InvitationToJoin } from '@/components/account/invitations';
+import { PhoneReminder } from '@/components/account/phone-reminder';
 import { SignInInvitation } from '@/components/account/sign-in-invitation';
 import { NewsRow } from '@/components/account/update-row';
 import { Button } from '@/components/basics/button';
@@ -21,12 +24,7 @@ import { Heading, Text } from '@/components/basics/text';
 import { HomeHeader } from '@/components/frames/home-header';
 import { Screen } from '@/components/frames/screen';
 import { CourseCard } from '@/components/programme/course-card';
-import {
-  NextDayOut,
-  NothingBooked,
-  ScheduleCard,
-  scheduleKey,
-} from '@/components/programme/schedule-card';
+import { NextDayOut, ScheduleCard, scheduleKey } from '@/components/programme/schedule-card';
 import { HOME_SCHEDULE_ITEMS, HOME_UPDATES } from '@/constants/app';
 import { BookOpen, CalendarDays, IdCard, Mail, MessageCircle, Pencil } from '@/constants/icons';
 import { COLORS, SPACE } from '@/constants/theme';
@@ -41,6 +39,7 @@ import { canApply, hasTerm, renewalOpensOn } from '@contract/membership';
 import type { Update } from '@contract/notices';
 import { isUpcoming } from '@contract/schedule';
 
+import { CharityNews } from './charity-news';
 import { Suggestions } from './suggestions';
 
 function Shortcuts(): ReactElement {
@@ -57,20 +56,28 @@ function Shortcuts(): ReactElement {
   );
 }
 
+interface ComingUpProps {
+  schedule: Plan[];
+  news: Update[];
+  isUnderNews: boolean;
+}
+
 /** A cancelled one is shown only in a place that no real booking needs. */
-function ComingUp({ schedule, news }: { schedule: Plan[]; news: Update[] }): ReactElement {
+function ComingUp({ schedule, news, isUnderNews }: ComingUpProps): ReactElement {
   const now = useNow();
   const chosen = schedule
     .filter((item) => isUpcoming(item, now))
     .sort((a, b) => Number(a.cancelledByOrganiser) - Number(b.cancelledByOrganiser))
     .slice(0, HOME_SCHEDULE_ITEMS);
-  if (chosen.length === 0) return <NothingBooked />;
+  if (chosen.length === 0) return <InvitationToBook />;
   return (
     <Column gap="sm">
       {chosen.map((item, index) => {
-        const Shown = index === 0 && !item.cancelledByOrganiser ? NextDayOut : ScheduleCard;
-        return (
-          <Shown key={scheduleKey(item)} item={item} isChanged={isChangedIn(news, item)} showsDay />
+        const shown = { item, isChanged: isChangedIn(news, item) };
+        return index === 0 && !item.cancelledByOrganiser ? (
+          <NextDayOut key={scheduleKey(item)} {...shown} hasCover={!isUnderNews} />
+        ) : (
+          <ScheduleCard key={scheduleKey(item)} {...shown} showsDay />
         );
       })}
     </Column>
@@ -143,6 +150,7 @@ export function HomeScreen(): ReactElement {
   const schedule = useSchedule();
   const tickets = useTickets();
   const notices = useNotices();
+  const posts = usePosts();
   const today = useCharityToday();
   const unread = useUnreadNews(membership.data && { ...membership.data, today });
   const title = profile.data ? t('greeting', { name: profile.data.fullName }) : t('greetingGuest');
@@ -150,14 +158,19 @@ export function HomeScreen(): ReactElement {
 
   if (status !== 'signedIn') {
     return (
-      <Screen title={title}>
+      <Screen title={title} onRefresh={posts.refetch}>
         <SignInInvitation />
         <Shortcuts />
+        <CharityNews posts={posts.data} />
         <Suggestions schedule={[]} isMember={false} />
       </Screen>
     );
   }
 
+  const leading = unread.slice(0, HOME_UPDATES);
+  const replied = tickets.data?.filter(({ unreadForUser }) => unreadForUser > 0) ?? [];
+  const otherPosts = posts.data?.filter(({ id }) => !leading.some(({ postId }) => postId === id));
+  const isUnderNews = leading.length + replied.length > 0;
   const hasPlans = schedule.data?.some(
     (item) => !item.cancelledByOrganiser && isUpcoming(item, now),
   );
@@ -165,26 +178,33 @@ export function HomeScreen(): ReactElement {
     <Screen
       onRefresh={() =>
         Promise.all(
-          [profile, membership, notices, schedule, tickets].map(({ refetch }) => refetch()),
+          [profile, membership, notices, schedule, tickets, posts].map(({ refetch }) => refetch()),
         )
       }
     >
       <HomeHeader greeting={title} status={membership.data?.status} unread={unread.length} />
-      {unread.slice(0, HOME_UPDATES).map((update) => (
-        <NewsRow key={update.id} update={update} onPress={() => openUpdate(navigation, update)} />
-      ))}
-      {/* No subject or category: she may be showing Home to her employer. */}
-      {tickets.data
-        ?.filter(({ unreadForUser }) => unreadForUser > 0)
-        .map(({ id }) => (
-          <LinkRow
-            key={id}
-            icon={Mail}
-            label={t('newReply')}
-            isNew
-            onPress={() => navigation.navigate('Ticket', { id })}
-          />
-        ))}
+      {isUnderNews && (
+        <Column gap="xs">
+          {leading.map((update) => (
+            <NewsRow
+              key={update.id}
+              update={update}
+              onPress={() => openUpdate(navigation, update)}
+            />
+          ))}
+          {/* No subject or category: she may be showing Home to her employer. */}
+          {replied.map(({ id }) => (
+            <LinkRow
+              key={id}
+              icon={Mail}
+              label={t('newReply')}
+              isNew
+              onPress={() => navigation.navigate('Ticket', { id })}
+            />
+          ))}
+        </Column>
+      )}
+      <PhoneReminder profile={profile.data} />
       {profile.data?.hasPin === false && <UnsentReminder />}
       <Row wrap style={{ justifyContent: 'space-between', rowGap: 0, marginBottom: -SPACE.sm }}>
         <Heading>{t(hasPlans ? 'nextDayOut' : 'comingUp')}</Heading>
@@ -196,8 +216,12 @@ export function HomeScreen(): ReactElement {
           }
         />
       </Row>
-      <Loaded remote={schedule}>{(items) => <ComingUp schedule={items} news={unread} />}</Loaded>
+      <Loaded remote={schedule}>
+        {(items) => <ComingUp schedule={items} news={unread} isUnderNews={isUnderNews} />}
+      </Loaded>
+      {membership.data?.status === 'None' && <InvitationToJoin />}
       <Shortcuts />
+      <CharityNews posts={otherPosts} />
       <Waitlists courses={schedule.places.courses} />
       <Suggestions schedule={schedule.data} isMember={isMember} />
       {membership.data && <Renewal membership={membership.data} />}

@@ -5,6 +5,7 @@ import type { Listing } from '@/api/newest';
 import { Callout } from '@/components/basics/callout';
 import { Loaded } from '@/components/basics/loaded';
 import { Screen } from '@/components/frames/screen';
+import { useLinkPreviewUntil } from '@/components/frames/use-link-preview';
 import { ShareButton } from '@/components/programme/share-button';
 import { Clock } from '@/constants/icons';
 import { useNow } from '@/device/clock';
@@ -39,6 +40,7 @@ export function ListingScreen<Item extends Listing>({
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
+  useLinkPreviewUntil(remote);
   const known = remote.data;
   const share = known && (
     <ShareButton

@@ -5,6 +5,7 @@ import { useCharity } from '@/api/charity';
 import { submitWith } from '@/api/forms';
 import { type KnownMembership, useApply, useCharityToday, useMembership } from '@/api/membership';
 import { MembershipCard } from '@/components/account/membership-card';
+import { PhoneReminder } from '@/components/account/phone-reminder';
 import { WriteButton } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
 import { Card } from '@/components/basics/card';
@@ -79,6 +80,7 @@ function Standing({ membership }: { membership: KnownMembership }): ReactElement
           expiresAt={expiresAt}
         />
       )}
+      <PhoneReminder profile={profile.data} />
       {(status === 'Pending' || renewalPending) && (
         <Callout
           tone="waiting"
@@ -100,6 +102,7 @@ export function MembershipScreen(): ReactElement {
   const t = useT();
   const remote = useMembership();
   const today = useCharityToday();
+  const profile = useProfile();
   const apply = useApply();
   const form = useApplicationForm(remote.data);
   const [hasOpenedForm, setOpenedForm] = useState(false);
@@ -123,6 +126,7 @@ export function MembershipScreen(): ReactElement {
         button={{ label: t(isRenewal ? 'renew' : 'apply'), onPress }}
         guardsLeaving
       >
+        <PhoneReminder profile={profile.data} />
         {membership.status === 'None' && <Benefits />}
         <ApplicationFields control={form.control} />
       </FormScreen>

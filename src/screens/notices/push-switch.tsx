@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 
+import { useChangeProfile } from '@/api/accounts';
 import { isPushOn, type PushState, turnPushOff, turnPushOn, usePush } from '@/api/push';
+import { ErrorCallout } from '@/components/basics/callout';
 import { SwitchRow } from '@/components/basics/switch-row';
-import { Bell } from '@/constants/icons';
+import { Bell, Megaphone } from '@/constants/icons';
 import { adviceWithoutPush } from '@/device/push';
 import { type TextKey, useT } from '@/i18n/translate';
+import type { Profile } from '@contract/accounts';
 
 function noteOn(push: PushState): TextKey {
   if (push.permission === 'unavailable') return adviceWithoutPush();
@@ -24,5 +27,27 @@ export function PushSwitch(): ReactElement {
       disabled={push.permission === 'unavailable'}
       onChange={(isOn) => (isOn ? void turnPushOn(t('updates')) : turnPushOff())}
     />
+  );
+}
+
+/** Offered where pushes are on. It holds for all her phones. */
+export function NewsPushSwitch({ profile }: { profile: Profile }): ReactElement | null {
+  const t = useT();
+  const change = useChangeProfile();
+  const stored = profile.newsPushes !== false;
+  const wanted = change.variables?.newsPushes ?? stored;
+  if (!isPushOn(usePush())) return null;
+  return (
+    <>
+      <SwitchRow
+        icon={Megaphone}
+        label={t('newsPushes')}
+        note={t('newsPushesBody')}
+        isOn={change.isPending ? wanted : stored}
+        disabled={change.isPending}
+        onChange={(newsPushes) => change.mutate({ newsPushes })}
+      />
+      {wanted !== stored && <ErrorCallout error={change.error} />}
+    </>
   );
 }

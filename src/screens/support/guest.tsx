@@ -5,11 +5,14 @@ import { Screen } from '@/components/frames/screen';
 import { Helplines } from '@/components/support/helplines';
 import { useT } from '@/i18n/translate';
 
+import { ForEveryone } from './for-everyone';
+
 export function GuestSupport({ hasBack }: { hasBack: boolean }): ReactElement {
   return (
     <Screen title={useT()('support')} hasBack={hasBack}>
       <Helplines />
       <SignInInvitation />
+      <ForEveryone />
     </Screen>
   );
 }

@@ -16,6 +16,8 @@ import { errorText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';
 import { useLock } from '@/session/support-lock';
 
+import { ForEveryone } from './for-everyone';
+
 /** The same whatever she has, and whichever screen of Support was asked for. */
 export function LockedSupport({ hasBack }: { hasBack: boolean }): ReactElement {
   const t = useT();
@@ -53,6 +55,7 @@ export function LockedSupport({ hasBack }: { hasBack: boolean }): ReactElement {
       <Text type="small" color={COLORS.quiet}>
         {t('forgotPin')}
       </Text>
+      <ForEveryone />
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ import { useT } from '@/i18n/translate';
 import type { TicketSummary } from '@contract/support';
 
 import { AfterClosing } from './after-closing';
+import { ForEveryone } from './for-everyone';
 
 function Listed({ ticket }: { ticket: TicketSummary }): ReactElement {
   return <TicketCard ticket={ticket} hasUnsent={useHasUnsent(ticket.id)} />;
@@ -58,6 +59,7 @@ export function SupportScreen(): ReactElement {
         </>
       }
       empty={drafts.length === 0 && <EmptyState icon={MessageCircle} text={t('noTickets')} />}
+      after={<ForEveryone />}
       keyOf={({ id }) => id}
       renderItem={(ticket) => <Listed ticket={ticket} />}
       footer={

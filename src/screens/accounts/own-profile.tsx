@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, use } from 'react';
+import type { ReactElement } from 'react';
 
-import { signOut, useChangeLanguage, useProfile } from '@/api/accounts';
+import { useChangeLanguage, useProfile } from '@/api/accounts';
 import { useCharity } from '@/api/charity';
 import { useMembership } from '@/api/membership';
 import { useSchedule } from '@/api/schedule';
 import { DetailFacts } from '@/components/account/detail-facts';
 import { LanguagePicker } from '@/components/account/language-picker';
-import { SignInInvitation } from '@/components/account/sign-in-invitation';
+import { hasNoWayBack, PhoneReminder } from '@/components/account/phone-reminder';
 import { Button } from '@/components/basics/button';
 import { ErrorCallout } from '@/components/basics/callout';
 import { Card } from '@/components/basics/card';
-import { ConfirmedAction } from '@/components/basics/confirmed-action';
 import { Fact } from '@/components/basics/fact';
 import { LinkRow } from '@/components/basics/link-row';
 import { Loaded } from '@/components/basics/loaded';
@@ -21,26 +20,23 @@ import { Screen } from '@/components/frames/screen';
 import { CompletedCourses } from '@/components/programme/completed-courses';
 import {
   ExternalLink,
-  FileText,
   IdCard,
   KeyRound,
   Lock,
-  LogOut,
   Mail,
   Pencil,
   Phone,
+  Smartphone,
   Trash,
 } from '@/constants/icons';
 import { COLORS } from '@/constants/theme';
 import { openOutside } from '@/device/platform';
 import { useOnline } from '@/device/status';
-import { LanguageWish } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
-import { startOver } from '@/navigation/moves';
-import { useSession } from '@/session/store';
 import type { Profile } from '@contract/accounts';
 
-import { PushSwitch } from '../notices/push-switch';
+import { NewsPushSwitch, PushSwitch } from '../notices/push-switch';
+import { DocumentRows, SignOutRow } from './profile-rows';
 
 function Details({ profile }: { profile: Profile }): ReactElement {
   const t = useT();
@@ -50,11 +46,14 @@ function Details({ profile }: { profile: Profile }): ReactElement {
   const membership = useMembership().data;
   return (
     <>
+      <PhoneReminder profile={profile} />
       <Card>
         <DetailFacts {...profile} />
-        <Fact icon={Mail} label={t('email')}>
-          {profile.email}
-        </Fact>
+        {profile.email !== '' && (
+          <Fact icon={Mail} label={t('email')}>
+            {profile.email}
+          </Fact>
+        )}
         <Button
           look="outline"
           icon={Pencil}
@@ -70,6 +69,7 @@ function Details({ profile }: { profile: Profile }): ReactElement {
         <ErrorCallout error={changeLanguage.error} />
       )}
       <PushSwitch />
+      <NewsPushSwitch profile={profile} />
       <LinkRow
         icon={IdCard}
         label={t('membership')}
@@ -88,61 +88,25 @@ function Details({ profile }: { profile: Profile }): ReactElement {
         label={t('changePassword')}
         onPress={() => navigation.navigate('ChangePassword')}
       />
+      <LinkRow
+        icon={Smartphone}
+        label={t('signIns')}
+        onPress={() => navigation.navigate('SignIns')}
+      />
     </>
   );
 }
 
-function SignOutRow(): ReactElement {
+export function OwnProfileScreen(): ReactElement {
   const t = useT();
-  const leave = (): void => {
-    signOut();
-    startOver('Welcome');
-  };
-  return (
-    <ConfirmedAction
-      trigger={(ask) => <LinkRow icon={LogOut} label={t('signOut')} onPress={ask} />}
-      title={t('signOutTitle')}
-      confirmLabel={t('signOut')}
-      onConfirm={leave}
-      worksOffline
-    >
-      <Text>{t('signOutBody')}</Text>
-    </ConfirmedAction>
-  );
-}
-
-export function ProfileScreen(): ReactElement {
-  const t = useT();
-  const { status } = useSession();
   const profile = useProfile();
   const charity = useCharity();
-  const chooseLanguage = use(LanguageWish).choose;
-  const isSignedIn = status === 'signedIn';
   return (
-    <Screen title={t('profile')} onRefresh={isSignedIn ? profile.refetch : undefined}>
-      {isSignedIn ? (
-        <Loaded remote={profile}>{(data) => <Details profile={data} />}</Loaded>
-      ) : (
-        <>
-          <SignInInvitation />
-          <FieldFrame label={t('language')}>
-            <LanguagePicker onChange={chooseLanguage} />
-          </FieldFrame>
-        </>
-      )}
-      {charity &&
-        (['privacy', 'terms'] as const).map((name) => (
-          <LinkRow
-            key={name}
-            icon={FileText}
-            endIcon={ExternalLink}
-            label={t(name)}
-            onPress={() => openOutside(charity[`${name}Url`])}
-          />
-        ))}
-      {/* Also after an expiry, when her draft is still on the phone. */}
-      {status !== 'guest' && <SignOutRow />}
-      {isSignedIn && charity && (
+    <Screen title={t('profile')} onRefresh={profile.refetch}>
+      <Loaded remote={profile}>{(data) => <Details profile={data} />}</Loaded>
+      <DocumentRows />
+      <SignOutRow isFinal={hasNoWayBack(profile.data)} />
+      {charity && (
         <LinkRow
           icon={Trash}
           endIcon={ExternalLink}
