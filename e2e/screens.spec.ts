@@ -131,8 +131,13 @@ for (const language of LANGUAGES) {
       await expect(phone.text(t.welcomeBody)).toHaveCSS('font-size', `${16 * scale}px`);
       await visit('create-account', phone.tap(t.createAccount), t.fullName);
       await visit('create-account-errors', phone.tap(t.createAccount), t.fieldMUST_AGREE);
+      await visit('no-email', phone.tap(t.noEmail), t.noEmailNote);
       await visit('sign-in', phone.open('/sign-in'), t.forgotPassword);
       await visit('forgot-password', phone.tap(t.forgotPassword), t.sendLink);
+      await phone.tap(t.back);
+      await visit('sign-in-by-phone', phone.tap(t.usePhone), t.useEmail);
+      await visit('ask-for-code', phone.tap(t.forgotPassword), t.askForCodeBody);
+      await visit('scanned-code', phone.open(`/code#code=${'1234'.repeat(5)}`), t.scannedCodeBody);
       await visit('code', phone.open('/code'), t.haveCodeBody);
       await visit('code-errors', phone.tap(t.goOn), t.fieldMUST_AGREE);
       const staff = demo.browser();
@@ -160,7 +165,11 @@ for (const language of LANGUAGES) {
       );
       await visit('dead-link', phone.open('/reset-password#token=sample'), t.fieldLINK_EXPIRED);
       await visit('guest-home', phone.open('/home'), t.signInInvitation);
+      await visit('news', phone.card('A new course').click(), t.seeCourse);
+      await visit('no-post', phone.open('/posts/none'), t.postIsGone);
       await visit('guest-support', phone.open('/support'), t.callLogNote);
+      await visit('guides', phone.button(t.map).scrollIntoViewIfNeeded(), t.guides);
+      await visit('guide', phone.card('Before you see a doctor').click(), t.askUs);
 
       await visit('empty-home', signIn('worker@example.org'), t.nothingBooked);
       await demo.guest.post('/auth/forgot-password', { email: 'worker@example.org' });
@@ -176,7 +185,7 @@ for (const language of LANGUAGES) {
         t.passwordHint,
       );
       await phone.open('/home');
-      await visit('no-updates', phone.tap(t.updates), t.noUpdates);
+      await visit('news-in-updates', phone.card(t.updates).click(), t.markAllRead);
       await phone.tap(t.back);
       await visit('apply', phone.card(t.membershipNone).click(), t.dateOfBirth);
       await visit('apply-errors', phone.tap(t.apply), t.fieldMUST_AGREE);
@@ -285,6 +294,8 @@ for (const language of LANGUAGES) {
       await visit('completed', phone.card(t.completed).click(), t.attended);
       await phone.tap(t.back);
       await visit('sign-out', phone.tap(t.signOut), t.signOutBody);
+      await visit('sign-ins', phone.open('/profile/sign-ins'), t.thisPhone);
+      await visit('sign-out-others', phone.tap(t.signOutOthers), t.signOutOthersBody);
       await visit('edit-profile', phone.open('/profile/edit'), t.nationalityOther);
       await visit('change-password', phone.open('/profile/password'), t.repeatPassword);
       await visit(
@@ -502,4 +513,25 @@ test('the staff’s pages for the door and the figures', async ({ page, demo }) 
   await visit('completed', 'Courses', 'Finished', SAMPLE_COURSES.money.title, 'Attendance');
   await visit('certificates', 'Print certificates');
   await visit('reports', 'Reports');
+});
+
+test('the staff’s pages for posts and slips', async ({ page, demo }) => {
+  const { visit, press } = staffWalk(page);
+  await signInAsStaff(page, demo.url, 'sample123');
+  await visit('posts', 'Posts');
+  await visit('post', 'Beware of false loan');
+  await visit('post-whatsapp', 'Copy for WhatsApp');
+  await visit('post-edit', 'Edit');
+  await visit('new-post', 'Posts', 'Post news');
+  await page.getByLabel('Title', { exact: true }).fill('The office is closed on Monday');
+  await page.getByLabel('Text', { exact: true }).fill('We open again on Tuesday.');
+  await press('Preview');
+  await expect(page.locator('.phone')).toContainText('We open again');
+  await visit('post-preview');
+  await page.goto(`${demo.url}/staff/people/slips`);
+  await visit('slips');
+  await press('Make slips');
+  await expect(page.locator('.slip').first()).toBeVisible();
+  await visit('printed-slips');
+  if (WANTS_PICTURES) await page.pdf({ path: test.info().outputPath('slips.pdf'), format: 'A4' });
 });
