@@ -1,3 +1,4 @@
+import { LANGUAGES } from '../contract/languages';
 import { DAY, PIN, TICKET } from '../server/testing/client';
 import { TEXTS } from '../src/testing/texts';
 import { expect, test } from './fixtures';
@@ -175,7 +176,12 @@ test('with two changes and a reply waiting, her next day out is whole on the fir
   await phone.signIn(her);
   await phone.sees(en.newReply);
   await expect(phone.card(/^Changed/)).toHaveCount(2);
-  await expect(phone.card(/In \d days Morning dance/)).toBeInViewport({ ratio: 1 });
+  for (const language of LANGUAGES) {
+    await her.patch('/me/profile', { language });
+    await page.reload();
+    const day = phone.card(TEXTS[language].inDays.replace('%{days}', '3'));
+    await expect.soft(day, language).toBeInViewport({ ratio: 1 });
+  }
 });
 
 test('a newcomer is invited to book and to join', async ({ phone, server }) => {

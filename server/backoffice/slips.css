@@ -4,6 +4,10 @@
   margin-inline: auto;
 }
 
+.slip-choices fieldset {
+  margin-top: 1rem;
+}
+
 .slip-choices .choices {
   grid-template-columns: repeat(auto-fill, minmax(min(18rem, 100%), 1fr));
 }

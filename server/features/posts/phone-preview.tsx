@@ -42,7 +42,7 @@ export function PhonePreview({ post }: { post: Words & Pick<Post, 'kind'> }): Re
                 className="phone"
                 lang={language}
                 tabIndex={0}
-                role="group"
+                role="region"
                 aria-label={`On a phone, in ${LANGUAGE_NAMES[language]}`}
               >
                 {pictureId && (

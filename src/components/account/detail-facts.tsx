@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Globe, Phone, User } from '@/constants/icons';
+import { Phone, User } from '@/constants/icons';
+import { Globe } from '@/constants/rare-icons';
 import { useT } from '@/i18n/translate';
 import type { TypedDetails } from '@contract/accounts';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { CircleCheck, Monitor, Smartphone } from '@/constants/icons';
+import { CircleCheck } from '@/constants/icons';
+import { Monitor, Smartphone } from '@/constants/rare-icons';
 import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';

@@ -68,7 +68,11 @@ interface Props {
 
 /** For Home, where all are new, and her next day out must stay in view below them. */
 export function NewsRow({ update, onPress }: Props): ReactElement {
-  const { headline, subject, lines, icon, tone } = useWording(update, FEW_MEETINGS);
+  const { headline, subject, lines: all, icon, tone } = useWording(update, FEW_MEETINGS);
+  const t = useT();
+  // What it was before is one tap away.
+  const saysWhatIsNow = all.some((line) => line.startsWith(`${t('now')}:`));
+  const lines = all.filter((line) => !(saysWhatIsNow && line.startsWith(`${t('before')}:`)));
   const { ink, fill } = TONES[tone];
   return (
     <Card onPress={onPress} style={[styles.news, { backgroundColor: fill, borderColor: fill }]}>

@@ -40,6 +40,6 @@ export function LinkRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
-  new: { borderColor: TONES.waiting.ink, backgroundColor: TONES.waiting.fill },
+  new: { borderColor: TONES.waiting.fill, backgroundColor: TONES.waiting.fill },
   body: { flex: 1, justifyContent: 'space-between' },
 });

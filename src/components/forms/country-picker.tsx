@@ -2,7 +2,8 @@ import { type ReactElement, use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { COUNTRIES, NO_CODE } from '@/constants/countries';
-import { ChevronDown, Globe } from '@/constants/icons';
+import { ChevronDown } from '@/constants/icons';
+import { Globe } from '@/constants/rare-icons';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 

@@ -2,7 +2,8 @@ import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { PRIVATE_TYPING } from '@/constants/app';
-import { Eye, EyeOff } from '@/constants/icons';
+import { Eye } from '@/constants/icons';
+import { EyeOff } from '@/constants/rare-icons';
 import { SIZE } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 

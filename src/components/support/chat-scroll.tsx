@@ -11,7 +11,8 @@ import {
 } from 'react';
 import { type NativeScrollEvent, ScrollView, StyleSheet, View } from 'react-native';
 
-import { ChevronDown, ChevronUp } from '@/constants/icons';
+import { ChevronDown } from '@/constants/icons';
+import { ChevronUp } from '@/constants/rare-icons';
 import { CHAT_SLACK } from '@/constants/support';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { SCROLL_TICK_MS } from '@/constants/timing';

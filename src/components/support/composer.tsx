@@ -2,7 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PRIVATE_TYPING } from '@/constants/app';
-import { Mic, Send } from '@/constants/icons';
+import { Mic, Send } from '@/constants/rare-icons';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { INPUT_GROWS_BY_ITSELF } from '@/device/platform';
 import { useOnline } from '@/device/status';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Pencil, Trash, TriangleAlert } from '@/constants/icons';
+import { Pencil, TriangleAlert } from '@/constants/icons';
+import { Trash } from '@/constants/rare-icons';
 import { PROBLEMS_ON_CARD } from '@/constants/support';
 import { TONES } from '@/constants/theme';
 import { useT } from '@/i18n/translate';

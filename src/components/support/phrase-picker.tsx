@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MessageSquareText, Send } from '@/constants/icons';
-import { PHRASE_PICTURES } from '@/constants/support';
+import { MessageSquareText, Send } from '@/constants/rare-icons';
+import { PHRASE_PICTURES } from '@/constants/ticket-pictures';
 import { SPACE } from '@/constants/theme';
 import { useOnline } from '@/device/status';
 import { usePhraseBook, useT } from '@/i18n/translate';

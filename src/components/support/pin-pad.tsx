@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Check, Delete } from '@/constants/icons';
+import { Check } from '@/constants/icons';
+import { Delete } from '@/constants/rare-icons';
 import { PIN_KEYS } from '@/constants/support';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useT } from '@/i18n/translate';

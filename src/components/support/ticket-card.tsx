@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { Mail, TriangleAlert } from '@/constants/icons';
-import { PROBLEMS_ON_CARD, TICKET_PICTURES } from '@/constants/support';
+import { PROBLEMS_ON_CARD } from '@/constants/support';
+import { TICKET_PICTURES } from '@/constants/ticket-pictures';
 import { COLORS } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Mic, Play, Square, Trash } from '@/constants/icons';
+import { Mic, Play, Square, Trash } from '@/constants/rare-icons';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { twoDigits } from '@/device/calendar';
 import { useT } from '@/i18n/translate';

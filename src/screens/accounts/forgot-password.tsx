@@ -14,6 +14,7 @@ import { Screen } from '@/components/frames/screen';
 import { CharityPlace } from '@/components/support/charity-place';
 import { HelplinesButton } from '@/components/support/helplines';
 import { Mail, QrCode } from '@/constants/icons';
+import { SPACE } from '@/constants/theme';
 import { useLanguageInUse } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
@@ -23,7 +24,7 @@ function AskForCode(): ReactElement {
   const t = useT();
   return (
     <>
-      <Heading>{t('askForCode')}</Heading>
+      <Heading style={{ marginTop: SPACE.md }}>{t('askForCode')}</Heading>
       <Text>{t('askForCodeBody')}</Text>
       <Row>
         <HelplinesButton label={t('numbersToCall')} />

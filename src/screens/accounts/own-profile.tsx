@@ -18,17 +18,8 @@ import { Text } from '@/components/basics/text';
 import { FieldFrame } from '@/components/forms/field-frame';
 import { Screen } from '@/components/frames/screen';
 import { CompletedCourses } from '@/components/programme/completed-courses';
-import {
-  ExternalLink,
-  IdCard,
-  KeyRound,
-  Lock,
-  Mail,
-  Pencil,
-  Phone,
-  Smartphone,
-  Trash,
-} from '@/constants/icons';
+import { ExternalLink, IdCard, Lock, Mail, Pencil, Phone } from '@/constants/icons';
+import { KeyRound, Smartphone, Trash } from '@/constants/rare-icons';
 import { COLORS } from '@/constants/theme';
 import { openOutside } from '@/device/platform';
 import { useOnline } from '@/device/status';

@@ -6,7 +6,7 @@ import { Callout } from '@/components/basics/callout';
 import { Dialog } from '@/components/basics/dialog';
 import { IconButton } from '@/components/basics/icon-button';
 import { Text } from '@/components/basics/text';
-import { Camera, Images } from '@/constants/icons';
+import { Camera, Images } from '@/constants/rare-icons';
 import type { PhotoSource } from '@/device/shrinking';
 import { useT } from '@/i18n/translate';
 import { MAX_ATTACHMENTS } from '@contract/limits';

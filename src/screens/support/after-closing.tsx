@@ -6,7 +6,7 @@ import { useIsLocked } from '@/api/pin';
 import { dismissLost, useLostCount } from '@/api/unsent';
 import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
-import { Camera } from '@/constants/icons';
+import { Camera } from '@/constants/rare-icons';
 import { useT } from '@/i18n/translate';
 
 /** Says what became of the things that she had not sent when the app was closed. */

@@ -10,7 +10,7 @@ import { Screen } from '@/components/frames/screen';
 import { BriefHelplines } from '@/components/support/helplines';
 import { PicturesLead } from '@/components/support/pictures-lead';
 import { PinPad } from '@/components/support/pin-pad';
-import { Plus } from '@/constants/icons';
+import { Plus } from '@/constants/rare-icons';
 import { COLORS } from '@/constants/theme';
 import { errorText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';

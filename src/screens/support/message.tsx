@@ -8,7 +8,7 @@ import { Loaded } from '@/components/basics/loaded';
 import { AnswerButtons } from '@/components/support/answer-buttons';
 import { MessageBubble } from '@/components/support/message-bubble';
 import { TicketPhoto } from '@/components/support/photo-bubble';
-import { Images } from '@/constants/icons';
+import { Images } from '@/constants/rare-icons';
 import { usePhraseBook, useT } from '@/i18n/translate';
 import { type Answer, answersTo } from '@contract/phrases';
 import type { TicketMessage } from '@contract/support';

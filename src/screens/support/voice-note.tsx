@@ -7,7 +7,7 @@ import { Row } from '@/components/basics/layout';
 import { Text } from '@/components/basics/text';
 import { SmallPicture } from '@/components/programme/category-art';
 import { VoicePlayer } from '@/components/support/voice';
-import { OUT_LOUD_PICTURE } from '@/constants/support';
+import { OUT_LOUD_PICTURE } from '@/constants/ticket-pictures';
 import { useT } from '@/i18n/translate';
 import { needsReminder, noteReminded } from '@/session/sound';
 

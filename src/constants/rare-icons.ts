@@ -1,0 +1,27 @@
+// Only screens that are fetched on demand use these, so they are no part of her first load.
+export { default as Briefcase } from 'lucide-react-native/icons/briefcase';
+export { default as Camera } from 'lucide-react-native/icons/camera';
+export { default as ChevronUp } from 'lucide-react-native/icons/chevron-up';
+export { default as CircleQuestionMark } from 'lucide-react-native/icons/circle-question-mark';
+export { default as Delete } from 'lucide-react-native/icons/delete';
+export { default as EyeOff } from 'lucide-react-native/icons/eye-off';
+export { default as Globe } from 'lucide-react-native/icons/globe';
+export { default as Images } from 'lucide-react-native/icons/images';
+export { default as KeyRound } from 'lucide-react-native/icons/key-round';
+export { default as Monitor } from 'lucide-react-native/icons/monitor';
+export { default as Smartphone } from 'lucide-react-native/icons/smartphone';
+export { default as MessageSquareText } from 'lucide-react-native/icons/message-square-text';
+export { default as Mic } from 'lucide-react-native/icons/mic';
+export { default as Moon } from 'lucide-react-native/icons/moon';
+export { default as PhoneOff } from 'lucide-react-native/icons/phone-off';
+export { default as Play } from 'lucide-react-native/icons/play';
+export { default as Plus } from 'lucide-react-native/icons/plus';
+export { default as Send } from 'lucide-react-native/icons/send';
+export { default as Square } from 'lucide-react-native/icons/square';
+export { default as Sunrise } from 'lucide-react-native/icons/sunrise';
+export { default as Sunset } from 'lucide-react-native/icons/sunset';
+export { default as Tag } from 'lucide-react-native/icons/tag';
+export { default as Trash } from 'lucide-react-native/icons/trash';
+export { default as TrendingDown } from 'lucide-react-native/icons/trending-down';
+export { default as Volume2 } from 'lucide-react-native/icons/volume-2';
+export { default as VolumeX } from 'lucide-react-native/icons/volume-x';
