@@ -1,133 +1,19 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useMutation } from '@tanstack/react-query';
 
-import { endSession, getSession, startSession } from '@/session/store';
+import { endSession } from '@/session/store';
 import type { Remote } from '@/types/remote';
-import type {
-  Claim,
-  PasswordChange,
-  PasswordReset,
-  Profile,
-  ProfileChange,
-  Registration,
-  ResetRequest,
-  SignedIn,
-  SignIn,
-  SignInRecord,
-} from '@contract/accounts';
+import type { Profile, ProfileChange } from '@contract/accounts';
 import type { Language } from '@contract/languages';
 
-import { api, endLeftSessionsOnServer, publicApi } from './client';
-import { ApiError } from './errors';
-import { ownKey, sharedKey } from './keys';
+import { api, endLeftSessionsOnServer } from './client';
+import { ownKey } from './keys';
 import { refetch, updateCached, useCached, useOwnQuery, type Write } from './queries';
 import { queryClient } from './query-client';
-
-/** Told whether someone else's session was on this phone. It runs even if she has left the form. */
-type OnArrival = (replacedAccount: boolean) => void;
-
-async function enter(path: string, body: SignIn | Registration | Claim): Promise<boolean> {
-  const { profile, ...tokens } = (await publicApi.post<SignedIn>(path, body)).data;
-  const previous = getSession().accountId;
-  startSession(profile.id, tokens);
-  endLeftSessionsOnServer();
-  updateCached(ownKey('profile'), () => profile);
-  return previous !== null && previous !== profile.id;
-}
-
-export function useSignIn(onArrival: OnArrival): Write<SignIn> {
-  return useMutation({
-    mutationFn: async (credentials) => onArrival(await enter('/auth/login', credentials)),
-  });
-}
-
-/** A refusal may come of her own earlier try, whose answer was lost. Her password tells. */
-function enterIfHers({ email, password }: SignIn, refusal: ApiError): Promise<boolean> {
-  return enter('/auth/login', { email, password }).catch((error: ApiError) => {
-    throw error.code === 'NO_CONNECTION' ? error : refusal;
-  });
-}
-
-export function useClaim(onArrival: OnArrival): Write<Claim> {
-  return useMutation({
-    mutationFn: async (claim) =>
-      onArrival(
-        await enter('/auth/claim', claim).catch((error: ApiError) => {
-          if (!error.fields.code || !claim.email) throw error;
-          return enterIfHers(claim, error);
-        }),
-      ),
-  });
-}
-
-async function enterTakenAccount(
-  registration: Registration,
-  taken: ApiError,
-  wasTriedHere: boolean,
-): Promise<boolean> {
-  const { fullName, phone, nationality, language, languageIsDefault } = registration;
-  const details = { fullName, phone, nationality, ...(!languageIsDefault && { language }) };
-  const replacedAccount = await enterIfHers(registration, taken);
-  // She may have corrected something between the tries. If this fails, Profile shows what is stored.
-  if (wasTriedHere) changeProfile(details).catch(() => undefined);
-  return replacedAccount;
-}
-
-export function useRegister(onArrival: OnArrival): Write<Registration> {
-  const wasUnanswered = useRef(false);
-  return useMutation({
-    mutationFn: async (registration) =>
-      onArrival(
-        await enter('/auth/register', registration).catch((error: ApiError) => {
-          wasUnanswered.current ||= error.code === 'NO_CONNECTION';
-          if (error.fields.email !== 'EMAIL_TAKEN') throw error;
-          return enterTakenAccount(registration, error, wasUnanswered.current);
-        }),
-      ),
-  });
-}
 
 /** The phone is wiped at once. The server is told now, or when the signal returns. */
 export function signOut(): void {
   endSession();
   endLeftSessionsOnServer();
-}
-
-export function useForgotPassword(): Write<ResetRequest> {
-  return useMutation({ mutationFn: (body) => publicApi.post('/auth/forgot-password', body) });
-}
-
-export function useResetPassword(): Write<PasswordReset> {
-  return useMutation({ mutationFn: (reset) => publicApi.post('/auth/reset-password', reset) });
-}
-
-/** Asks again when the connection returns. While that is unknown, the link counts as good. */
-export function useIsResetLinkDead(token: string): boolean {
-  const { error } = useQuery({
-    queryKey: sharedKey('resetLink', token),
-    queryFn: async () => (await publicApi.post('/auth/check-reset', { token })).status,
-    gcTime: 0,
-  });
-  return error?.fields.token !== undefined;
-}
-
-export function useChangePassword(): Write<PasswordChange> {
-  return useMutation({ mutationFn: (change) => api.post('/me/password', change) });
-}
-
-export function useSignIns(): Remote<SignInRecord[]> {
-  return useOwnQuery('signIns', '/me/sign-ins');
-}
-
-export function useSignOutOthers(): Write<void> {
-  return useMutation({
-    async mutationFn() {
-      await api.delete('/me/sign-ins');
-      updateCached<SignInRecord[]>(ownKey('signIns'), (all) =>
-        all?.filter(({ isThisOne }) => isThisOne),
-      );
-    },
-  });
 }
 
 export function useProfile(): Remote<Profile> {
@@ -138,7 +24,7 @@ export function useProfileLanguage(): Language | undefined {
   return useCached(() => queryClient.getQueryData<Profile>(ownKey('profile'))?.language);
 }
 
-async function changeProfile(change: ProfileChange): Promise<void> {
+export async function changeProfile(change: ProfileChange): Promise<void> {
   const { data } = await api.patch<Profile>('/me/profile', change);
   updateCached(ownKey('profile'), () => data);
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useChangePassword } from '@/api/accounts';
+import { useChangePassword } from '@/api/credentials';
 import { submitWith } from '@/api/forms';
 import { Callout } from '@/components/basics/callout';
 import { Field } from '@/components/forms/field';

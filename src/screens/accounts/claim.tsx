@@ -3,7 +3,7 @@ import { type ReactElement, use, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useClaim } from '@/api/accounts';
+import { useClaim } from '@/api/credentials';
 import { submitWith } from '@/api/forms';
 import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';

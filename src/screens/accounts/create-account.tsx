@@ -3,7 +3,7 @@ import { type ReactElement, use, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useRegister } from '@/api/accounts';
+import { useRegister } from '@/api/credentials';
 import { submitWith } from '@/api/forms';
 import { LanguagePicker } from '@/components/account/language-picker';
 import { Button } from '@/components/basics/button';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useForgotPassword } from '@/api/accounts';
+import { useForgotPassword } from '@/api/credentials';
 import { submitWith } from '@/api/forms';
 import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';

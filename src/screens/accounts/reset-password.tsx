@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, use, useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { useIsResetLinkDead, useResetPassword } from '@/api/accounts';
+import { useIsResetLinkDead, useResetPassword } from '@/api/credentials';
 import { submitWith } from '@/api/forms';
 import { DetailFacts } from '@/components/account/detail-facts';
 import { Button } from '@/components/basics/button';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { useSignIn } from '@/api/accounts';
+import { useSignIn } from '@/api/credentials';
 import { submitWith } from '@/api/forms';
 import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';

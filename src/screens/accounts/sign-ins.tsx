@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useSignIns, useSignOutOthers } from '@/api/accounts';
+import { useSignIns, useSignOutOthers } from '@/api/credentials';
 import { SignInCard } from '@/components/account/sign-in-card';
 import { WriteButton } from '@/components/basics/button';
 import { Callout, ErrorCallout } from '@/components/basics/callout';

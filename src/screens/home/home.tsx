@@ -15,7 +15,6 @@ import { InvitationToBook, InvitationToJoin } from '@/components/account/invitat
 import { PhoneReminder } from '@/components/account/phone-reminder';
 import { SignInInvitation } from '@/components/account/sign-in-invitation';
 import { NewsRow } from '@/components/account/update-row';
-import { Button } from '@/components/basics/button';
 import { Column, Row } from '@/components/basics/layout';
 import { LinkRow } from '@/components/basics/link-row';
 import { Loaded } from '@/components/basics/loaded';
@@ -26,8 +25,16 @@ import { Screen } from '@/components/frames/screen';
 import { CourseCard } from '@/components/programme/course-card';
 import { NextDayOut, ScheduleCard, scheduleKey } from '@/components/programme/schedule-card';
 import { HOME_SCHEDULE_ITEMS, HOME_UPDATES } from '@/constants/app';
-import { BookOpen, CalendarDays, IdCard, Mail, MessageCircle, Pencil } from '@/constants/icons';
-import { COLORS, SPACE } from '@/constants/theme';
+import {
+  BookOpen,
+  CalendarClock,
+  CalendarDays,
+  IdCard,
+  Mail,
+  MessageCircle,
+  Pencil,
+} from '@/constants/icons';
+import { COLORS } from '@/constants/theme';
 import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
@@ -206,19 +213,17 @@ export function HomeScreen(): ReactElement {
       )}
       <PhoneReminder profile={profile.data} />
       {profile.data?.hasPin === false && <UnsentReminder />}
-      <Row wrap style={{ justifyContent: 'space-between', rowGap: 0, marginBottom: -SPACE.sm }}>
-        <Heading>{t(hasPlans ? 'nextDayOut' : 'comingUp')}</Heading>
-        <Button
-          look="link"
-          label={t('mySchedule')}
-          onPress={() =>
-            navigation.navigate('Tabs', { screen: 'HomeTab', params: { screen: 'Schedule' } })
-          }
-        />
-      </Row>
+      <Heading>{t(hasPlans ? 'nextDayOut' : 'comingUp')}</Heading>
       <Loaded remote={schedule}>
         {(items) => <ComingUp schedule={items} news={unread} isUnderNews={isUnderNews} />}
       </Loaded>
+      <LinkRow
+        icon={CalendarClock}
+        label={t('mySchedule')}
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'HomeTab', params: { screen: 'Schedule' } })
+        }
+      />
       {membership.data?.status === 'None' && <InvitationToJoin />}
       <Shortcuts />
       <CharityNews posts={otherPosts} />
