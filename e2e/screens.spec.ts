@@ -533,5 +533,6 @@ test('the staff’s pages for posts and slips', async ({ page, demo }) => {
   await press('Make slips');
   await expect(page.locator('.slip').first()).toBeVisible();
   await visit('printed-slips');
-  if (WANTS_PICTURES) await page.pdf({ path: test.info().outputPath('slips.pdf'), format: 'A4' });
+  const sheets = (await page.pdf({ format: 'A4' })).toString('latin1').match(/\/Type \/Page\b/g);
+  expect(sheets).toHaveLength(Math.ceil((await page.locator('.slip').count()) / 8));
 });

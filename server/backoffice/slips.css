@@ -24,8 +24,8 @@
 
 .slip {
   display: grid;
-  grid-template-columns: 34mm minmax(0, 1fr);
-  align-content: start;
+  grid-template-columns: 38mm minmax(0, 1fr);
+  align-content: center;
   gap: 0 2mm;
   padding: 3mm;
   border: 1px dashed #777;
@@ -50,6 +50,7 @@
 
 .slip > :is(p, small) {
   grid-column: 1 / -1;
+  font-size: inherit;
   text-align: center;
 }
 

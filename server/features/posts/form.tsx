@@ -136,7 +136,7 @@ async function listingChoices(hub: Hub, chosen: string): Promise<Record<string, 
   return choices;
 }
 
-export function wordReach({ people, byPush }: Reach, kind: Post['kind']): string {
+function wordReach({ people, byPush }: Reach, kind: Post['kind']): string {
   const pushed = kind === 'News' ? `, ${showCount(byPush)} of them by push` : '';
   return `${showCount(people)} with the app${pushed}`;
 }

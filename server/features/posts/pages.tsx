@@ -11,13 +11,13 @@ import { Confirm, Form } from '../../backoffice/form';
 import { firstValue, readForm } from '../../backoffice/form-state';
 import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { Facts, LANGUAGE_NAMES, List, Row, Section, Tag } from '../../backoffice/parts';
+import { Facts, LANGUAGE_NAMES, List, Row, Section, showCount, Tag } from '../../backoffice/parts';
 import { Tabs } from '../../backoffice/tabs';
 import { showDate, showDay } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import type { PostRow } from '../../platform/db/tables';
 import { reachOf } from './announcing';
-import { postForm, wordReach } from './form';
+import { postForm } from './form';
 import { languagesOf, PhonePreview } from './phone-preview';
 import { getPostRow, isShown, toPost } from './service';
 
@@ -135,6 +135,7 @@ export async function postPage(ctx: Context, id: string): Promise<ReactElement> 
       </Confirm>
     </>
   );
+  const reach = await reachOf(ctx, row);
   const edit = <Section title="Edit">{await postForm(ctx, post.kind, post)}</Section>;
   return (
     <Page
@@ -148,7 +149,8 @@ export async function postPage(ctx: Context, id: string): Promise<ReactElement> 
           facts={{
             Published: showDay(post.createdAt, ctx.charity.timeZone),
             'Last day': showDate(row.until) ?? 'None',
-            Reaches: `${post.membersOnly ? '' : 'Guests, and '}${wordReach(await reachOf(ctx, row), post.kind)}`,
+            Reaches: `${post.membersOnly ? '' : 'Guests, and '}${showCount(reach.people)} with the app`,
+            ...(post.kind === 'News' && { 'By push': showCount(reach.byPush) }),
           }}
         />
       </section>
