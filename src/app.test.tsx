@@ -52,6 +52,9 @@ test('every screen renders, with no text outside a Text', async () => {
   await server.staff.admit(her);
   const ticket = (await her.post('/me/tickets', { ...TICKET, urgency: 'Urgent' })).body.id;
   await server.staff.must(`/tickets/${ticket}/reply`, { body: 'We can help' });
+  const publish = (kind) =>
+    server.staff.mustBare('/posts', { kind, title: 'Sample post', body: `Text of ${kind}` });
+  const [news, guide] = [await publish('News'), await publish('Guide')];
 
   const visited = new Set();
   async function visit([name, params], text) {
@@ -86,6 +89,9 @@ test('every screen renders, with no text outside a Text', async () => {
   await visit(['Activity', { id: booked }], 'You are booked');
   await visit(['Course', { id: course }], 'Room 2');
   await visit(['Updates'], 'Your membership is approved');
+  await visit(['Post', { id: news }], 'Text of News');
+  await visit(['Guide', { id: guide }], 'Text of Guide');
+  await visit(['SignIns'], 'This one');
   await visit(['Membership'], 'Member number');
   await visit(['EditProfile'], 'Nationality');
   await visit(['ChangePassword'], 'New password');
