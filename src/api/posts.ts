@@ -32,14 +32,15 @@ let askedWith: string | undefined;
 export function usePosts(staleTime = POSTS_FRESH_MS): Remote<Post[]> & { isFetching: boolean } {
   const [language, today, isFocused] = [useLanguage(), useCharityToday(), useIsFocused()];
   const card = useCached(cachedCard);
-  const isOutsider = card !== undefined && statusOn(card, today) !== 'Active';
+  const isMember = card !== undefined && statusOn(card, today) === 'Active';
+  const isOutsider = card !== undefined && !isMember;
   const { data, error, refetch, isFetching } = useQuery({
     queryKey: ownKey('posts'),
     queryFn: async () => (await api.get<Post[]>('/posts', { params: { language } })).data,
     staleTime,
     subscribed: isFocused,
   });
-  const known = [isOutsider, useCached(newestAnnounced)].join();
+  const known = [isMember, useCached(newestAnnounced)].join();
   useEffect(() => {
     if (!isFocused || askedWith === known) return;
     askedWith = known;

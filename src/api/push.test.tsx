@@ -99,7 +99,7 @@ test('a push that comes while the app is open shows on Home', async () => {
   await screen.findByText('Hall');
   await pushAbout(id, 'Garden');
   await act(() => phone.handler.handleNotification());
-  await screen.findByText('Now: Garden');
+  await screen.findByText(/Now: Garden$/);
 });
 
 test('denied: no token is made, she is not asked again, and Profile says why', async () => {
@@ -176,4 +176,18 @@ test('turned off with no signal, the phone stops listening, and her no is not th
   await signIn(other);
   await open('Activity', { id });
   await screen.findByText(OFFER);
+});
+
+test('she turns off pushes for news alone', async () => {
+  const { her } = await firstBooking();
+  await tap('Yes, tell me');
+  await openProfile();
+  await tap('News from the charity', 'switch');
+  await screen.findByRole('switch', {
+    name: 'News from the charity',
+    checked: false,
+    disabled: false,
+  });
+  expect((await her.get('/me/profile')).body.newsPushes).toBe(false);
+  await registeredTo(her);
 });
