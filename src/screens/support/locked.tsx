@@ -10,11 +10,13 @@ import { Screen } from '@/components/frames/screen';
 import { BriefHelplines } from '@/components/support/helplines';
 import { PicturesLead } from '@/components/support/pictures-lead';
 import { PinPad } from '@/components/support/pin-pad';
-import { Plus } from '@/constants/icons';
+import { Plus } from '@/constants/rare-icons';
 import { COLORS } from '@/constants/theme';
 import { errorText } from '@/i18n/problems';
 import { useT } from '@/i18n/translate';
 import { useLock } from '@/session/support-lock';
+
+import { ForEveryone } from './for-everyone';
 
 /** The same whatever she has, and whichever screen of Support was asked for. */
 export function LockedSupport({ hasBack }: { hasBack: boolean }): ReactElement {
@@ -53,6 +55,7 @@ export function LockedSupport({ hasBack }: { hasBack: boolean }): ReactElement {
       <Text type="small" color={COLORS.quiet}>
         {t('forgotPin')}
       </Text>
+      <ForEveryone />
     </Screen>
   );
 }

@@ -12,13 +12,15 @@ import { DraftCard } from '@/components/support/draft-card';
 import { BriefHelplines } from '@/components/support/helplines';
 import { PicturesLead } from '@/components/support/pictures-lead';
 import { TicketCard } from '@/components/support/ticket-card';
-import { MessageCircle, Pencil, Plus } from '@/constants/icons';
+import { MessageCircle, Pencil } from '@/constants/icons';
+import { Plus } from '@/constants/rare-icons';
 import { TICKETS_POLL_MS } from '@/constants/timing';
 import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 import type { TicketSummary } from '@contract/support';
 
 import { AfterClosing } from './after-closing';
+import { ForEveryone } from './for-everyone';
 
 function Listed({ ticket }: { ticket: TicketSummary }): ReactElement {
   return <TicketCard ticket={ticket} hasUnsent={useHasUnsent(ticket.id)} />;
@@ -58,6 +60,7 @@ export function SupportScreen(): ReactElement {
         </>
       }
       empty={drafts.length === 0 && <EmptyState icon={MessageCircle} text={t('noTickets')} />}
+      after={<ForEveryone />}
       keyOf={({ id }) => id}
       renderItem={(ticket) => <Listed ticket={ticket} />}
       footer={
