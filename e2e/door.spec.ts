@@ -1,5 +1,6 @@
 import { HOUR, MINUTE, PASSWORD } from '../server/testing/client';
 import { command } from '../server/testing/command';
+import { ask } from '../server/testing/storage';
 import { expect, test } from './fixtures';
 
 const nameOf = (index) => `Sample Guest ${String(index).padStart(2, '0')}`;
@@ -126,12 +127,102 @@ test('a tap outlasts the end of her session, and a refused one says why and is u
   await server.staff.must(`/activities/${id}/bookings`, {
     fullName: 'Sample Walker',
     phone: '+6580000001',
+    doorId: id,
+    overCapacity: 'on',
   });
-  await her.here(0).tap();
-  await expect(her.page.getByRole('alert')).toHaveText(
-    'Her seat was given away, and no other is free.',
+  await her.page.context().setOffline(true);
+  await her.button(`Absent: ${nameOf(1)}`).tap();
+  const [{ id: bookingId }] = await ask(
+    server.env,
+    `select bookings.id from bookings join profiles on profiles.id = profileId where fullName = '${nameOf(1)}'`,
   );
-  await expect(her.tally).toHaveText('0 of 3 here · 1 absent');
+  await server.staff.must(`/bookings/${bookingId}/attendance`, { status: 'Attended' });
+  await her.page.context().setOffline(false);
+  await expect(her.page.getByRole('alert')).toHaveText('A colleague has marked her as here.');
+  await expect(her.tally).toHaveText('2 of 3 here · 1 absent');
+});
+
+test('a Here without signal stands, though a colleague has marked her absent and let in a walk-in', async ({
+  browser,
+  server,
+}) => {
+  await crowd(server, 1, { capacity: '1' });
+  const [one, other] = [
+    await volunteerAt(browser, server, 'one'),
+    await volunteerAt(browser, server, 'other'),
+  ];
+  await one.page.context().setOffline(true);
+  await one.here(0).tap();
+  await one.button(`Paid: ${nameOf(0)}`).tap();
+  await other.page.getByText('Mark the rest absent').click();
+  await other.button('Yes, mark them absent').tap();
+  await expect(other.tally).toHaveText('0 of 1 here · 1 absent');
+  await other.page.getByRole('link', { name: 'Walk-in' }).click();
+  await other.page.getByLabel('Full name').fill('Sample Walker');
+  await other.page.getByLabel('Phone', { exact: true }).fill('+6580000001');
+  await other.button('Add her, and let her in').tap();
+  await other.button('Add her, and let her in, over capacity').tap();
+  await expect(other.tally).toHaveText('1 of 2 here · 1 absent');
+  await one.page.context().setOffline(false);
+  for (const { tally, page } of [one, other]) {
+    await expect(tally).toHaveText('2 of 2 here · 1 paid');
+    await expect(page.getByText('1 over capacity')).toBeVisible();
+  }
+});
+
+test('a tap whose answer is lost is undone by the next', async ({ browser, server }) => {
+  await crowd(server, 2);
+  const her = await volunteerAt(browser, server, 'one', { serviceWorkers: 'block' });
+  const marked = async () =>
+    (await ask(server.env, `select id from bookings where attendance is not null`)).length;
+  await her.page.route('**/attendance', (route) => route.fetch().then(() => route.abort()));
+  await her.here(0).tap();
+  await expect(her.page.getByText('Not sent', { exact: true })).toBeVisible();
+  expect(await marked()).toBe(1);
+  await her.button(`Waived: ${nameOf(1)}`).tap();
+  await her.here(0).tap();
+  await her.page.unrouteAll({ behavior: 'wait' });
+  await expect(her.page.locator('.unsent')).toHaveCount(0);
+  await expect(her.tally).toHaveText('0 of 2 here');
+  expect([await marked(), await ask(server.env, 'select waived from payments')]).toEqual([
+    0,
+    [{ waived: 1 }],
+  ]);
+});
+
+test('with no signal, a list outlasts Walk-in and a reload, and is not kept past signing out', async ({
+  browser,
+  server,
+}) => {
+  await crowd(server, 2);
+  const her = await volunteerAt(browser, server, 'one');
+  const [door, context] = [her.page.url(), her.page.context()];
+  await her.page.evaluate(() => navigator.serviceWorker.ready);
+  await her.here(0).tap();
+  await expect(her.page.locator('.unsent')).toHaveCount(0);
+  const cutOff = async () => {
+    await context.setOffline(true);
+    await context.route('**', (route) => route.abort());
+  };
+  await cutOff();
+  await her.page.getByRole('link', { name: 'Walk-in' }).click();
+  await expect(her.page.getByRole('alert')).toContainText('This needs a connection');
+  await her.page.reload();
+  await expect(her.page.getByRole('status')).toContainText('No connection');
+  await her.here(1).tap();
+  await expect(her.tally).toHaveText('2 of 2 here');
+  await context.unrouteAll();
+  await context.setOffline(false);
+  await expect(her.page.locator('.unsent')).toHaveCount(0);
+  expect(
+    await ask(server.env, `select id from bookings where attendance = 'Attended'`),
+  ).toHaveLength(2);
+
+  await her.button('Sign out').click();
+  await expect(her.button('Sign in')).toBeVisible();
+  await cutOff();
+  await her.page.goto(door);
+  await expect(her.page.locator('body')).toHaveText('No connection. Try again');
 });
 
 /** Holds back every tap. Gives the way to let them through. */
@@ -153,7 +244,7 @@ test('a tap and its undo without signal leave a colleague’s Here alone', async
   ];
   await one.page.context().setOffline(true);
   for (const index of [0, 1, 0]) await one.here(index).tap();
-  await expect(one.page.getByRole('status')).toContainText('1 tap is not sent');
+  await expect(one.page.getByRole('status')).toContainText('2 taps are not sent');
   await other.here(0).tap();
   await expect(other.page.locator('.unsent')).toHaveCount(0);
   await one.page.context().setOffline(false);

@@ -56,7 +56,7 @@ test('the built files need nothing that Safari 15 or Chrome 85 lacks', () => {
     // A service worker gets no push in a browser that cannot show one.
     const allowed = name.startsWith('_expo')
       ? Object.values(IN_THE_APP).flat()
-      : ['showNotification'];
+      : ['showNotification', ...(name === 'on-call.js' ? IN_THE_APP.onlyWherePushWorks : [])];
     const found = tooNewInScript(readFileSync(`dist/web/${name}`, 'utf8'));
     expect.soft(except(found, allowed), name).toEqual([]);
   }

@@ -31,7 +31,7 @@ const ODD_IDS = ['%00', '%E0', '%20', '__proto__', 'a%2Fb', '%ED%A0%80', 'x'.rep
 
 // The rest need new records after each success.
 const REPEATABLE =
-  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|terms|member-no|note|triage|staff\/tickets$|on-call|settings|replies|old-records|backups|second-step|posts|slips|languages|hand-over|person$|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid/;
+  /(activities|courses)(\/:id)?$|login|check-reset|contact|register|refresh|me\/tickets|message|notices|push-token|reply|status|last-day|terms|member-no|note|triage|staff\/tickets$|on-call|settings|replies|old-records|backups|second-step|posts|slips|languages|hand-over|person$|people(\/:id(\/tickets)?)?$|team\/:id$|refused|attendance|paid|fee|waitlist/;
 
 const API_QUERY = {
   from: START,
@@ -45,7 +45,16 @@ const API_QUERY = {
 };
 const STAFF_QUERY = { q: 'sample', page: '1', tellPage: '1', view: '', copy: '' };
 
-const SERIES = { repeatUntil: '2027-06-30', keptDay: '', title_my: 'အက', pictureId: '', photo: '' };
+const SERIES = {
+  repeatUntil: '2027-06-30',
+  repeatEvery: 'week',
+  repeatWeek: '4',
+  drawing: 'food',
+  keptDay: '',
+  title_my: 'အက',
+  pictureId: '',
+  photo: '',
+};
 const REASON = { reason: 'Weather', reasonText: 'Rain' };
 
 const PERSON = {
@@ -157,8 +166,25 @@ const GOOD = {
   'GET /staff/activities/:id/add': (_, ids) => ({ q: 'nobody', door: ids.activities }),
   'GET /staff/courses/:id/add': (_, ids) => ({ q: 'nobody', door: ids.sessions }),
   'POST /api/bookings/:id/cannot-come': (_, ids) => moved(ids, HOUR),
-  'POST /staff/bookings/:id/attendance': () => ({ status: 'Booked', was: '' }),
-  'POST /staff/bookings/:id/paid': () => ({ paid: 'on' }),
+  'POST /staff/bookings/:id/attendance': () => ({
+    status: 'Booked',
+    was: '',
+    listId: 'a',
+    tap: '1',
+  }),
+  'POST /staff/bookings/:id/paid': () => ({ paid: 'on', wasPaid: '' }),
+  'POST /staff/people/:id/fee': () => ({ paid: 'on', waive: '' }),
+  'GET /staff/cash': () => ({ day: '2027-06-12' }),
+  'GET /staff/cash.csv': () => ({ from: '2027-01-01', to: '2027-12-31' }),
+  'POST /staff/days/:id/cancel': (_, ids) => ({ ...REASON, ticked: ids.activities }),
+  'POST /staff/days/:id/message': (_, ids) => ({ body: 'Hello', ticked: ids.activities }),
+  async 'POST /api/activities/:id/waitlist'(her, ids) {
+    await her.delete(`/bookings/${ids.bookings}`);
+    await server.ctx.db.write((trx) =>
+      trx.updateTable('activities').set({ capacity: 0 }).where('id', '=', ids.activities).execute(),
+    );
+    return { version: 1 };
+  },
   async 'POST /staff/bookings/:id/take-back'(her, ids) {
     await her.delete(`/bookings/${ids.bookings}`);
     return {};
@@ -240,6 +266,7 @@ const GOOD = {
   'POST /staff/login': () => ({ email: 'admin@example.org', password: PASSWORD, kept: '' }),
   'POST /staff/activities': () =>
     server.activityForm({
+      opensDaysBefore: '7',
       membersOnly: 'on',
       bookingClosesAt: server.typed(DAY),
       applyTo: 'later',

@@ -28,6 +28,7 @@ const OPEN_TO_GUESTS = [
   'GET /api/activities',
   'GET /api/activities/:id',
   'GET /api/activities/:id/calendar',
+  'GET /api/activities/:id/dates',
   'GET /api/activity-days',
   'GET /api/courses/:id/calendar',
   'GET /api/pictures/:id/thumbnail',

@@ -33,6 +33,7 @@ export async function pageWithForm(path, typed, ask) {
   }
 
   if (/^\/(activities|courses|people|posts|tickets)$/.test(path)) return `${path}/new`;
+  if (kind === 'payments') return '/cash';
   if (path === '/logout') return '/account';
   if (!id || /^(on-call|account|settings|backups|old-records)$/.test(kind)) return `/${kind}`;
   if (/^(attendance|paid|take-back|rest-absent)$/.test(verb))

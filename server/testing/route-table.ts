@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { APPLICATION, TICKET } from './client';
+import { APPLICATION, DAY, TICKET } from './client';
 
 /** Makes one record of each kind that a route can name. */
 export async function oneOfEach(server) {
   const owner = await server.worker();
-  const activities = await server.staff.activity();
-  const courses = await server.staff.course();
+  const activities = await server.staff.activity({ fee: '2' });
+  const courses = await server.staff.course({ fee: '2' });
   await owner.post('/me/membership', APPLICATION);
   const ids = {
     activities,
@@ -34,6 +34,8 @@ export async function oneOfEach(server) {
     body: 'Sample',
   });
   ids.terms = '1';
+  ids.days = server.typed(3 * DAY).slice(0, 10);
+  ids.payments = randomUUID();
   ids.notices = (await owner.get('/me/notices')).body[0].id;
   ids.sessions = (await owner.get(`/courses/${courses}`)).body.sessions[1].id;
   // Only its bytes matter to a route, and making a real one for every record would be slow.
@@ -50,6 +52,11 @@ export async function oneOfEach(server) {
   );
   await server.ctx.db.write(async (trx) => {
     await trx.insertInto('pictures').values(picture).execute();
+    const fee = { kind: 'Membership', forId: 'term 1', title: 'Membership', cents: 500, waived: 0 };
+    await trx
+      .insertInto('payments')
+      .values({ ...fee, id: ids.payments, profileId: owner.id, takenAt: server.ctx.now() })
+      .execute();
     await trx.insertInto('attachments').values(attachments).execute();
   });
   return { owner, ids };

@@ -119,6 +119,6 @@ export async function expectKept(storage, ids) {
   const stored = new Set(rows.map(({ id }) => id));
   expect(ids.filter((id) => !stored.has(id))).toEqual([]);
   const miscounted = `select id from activities where "bookedCount" > capacity or "bookedCount" <>
-    (select count(*) from bookings where "activityId" = activities.id and status = 'Booked')`;
+    (select count(*) from bookings where "activityId" = activities.id and status = 'Booked' and "cannotCome" = 0)`;
   expect(await ask(storage, miscounted)).toEqual([]);
 }

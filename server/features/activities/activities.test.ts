@@ -31,6 +31,7 @@ test('staff type times in the charity’s zone, and the API gives UTC', async ()
     status: 'Open',
     version: 1,
     myBooking: null,
+    myWaitlistPos: null,
   });
   expect((await server.staff.get(`/activities/${id}`)).text).toContain('value="2027-06-20T07:30"');
 });

@@ -5,6 +5,7 @@ import { dateInZone, type Instant } from '@contract/dates';
 import { showMoney } from '../../backoffice/money';
 import { type Hub, today } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
+import { rowById } from '../../platform/db/row-by-id';
 import type { PaymentRow } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
 
@@ -44,6 +45,8 @@ export function listPayments(
     .orderBy('payments.id')
     .execute();
 }
+
+export const getPayment = rowById('payments');
 
 export function stands({ returnedAt }: PaymentRow): boolean {
   return returnedAt === null;

@@ -1,58 +1,82 @@
+import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
 
+import { type StaffAction, staffAction } from '../../backoffice/action';
 import { Form } from '../../backoffice/form';
+import type { FormValues } from '../../backoffice/form-state';
 import { showMoney } from '../../backoffice/money';
 import { Section, Tag } from '../../backoffice/parts';
+import type { Shown } from '../../backoffice/shown';
 import { showTime } from '../../backoffice/times';
-import type { Hub } from '../../platform/context';
-import { type Charge, listPayments, showPayment, stands } from '../cash/payments';
-import type { MembershipFile } from './history';
-import { waitingIn } from './state';
+import type { Context } from '../../platform/context';
+import type { Reader } from '../../platform/db/database';
+import { noLongerApplies } from '../../platform/errors';
+import { getProfileRow } from '../accounts/service';
+import {
+  type Charge,
+  listPayments,
+  type Payment,
+  type Settlement,
+  settle,
+  showPayment,
+  stands,
+} from '../cash/payments';
+import { readState, waitingIn } from './state';
+
+interface Fee {
+  charge: Charge;
+  payment: Payment | undefined;
+  isForApplication: boolean;
+  shown: Shown;
+}
 
 /** For the term that she has applied for or, if none waits, her latest. Undefined if she has neither. */
-export function membershipCharge(
-  { charity }: Hub,
-  { membership, state }: MembershipFile,
-): Charge | undefined {
-  const term = state.terms.length + (waitingIn(state) ? 1 : 0);
+async function readFee(
+  { charity }: Context,
+  db: Reader,
+  profileId: string,
+): Promise<Fee | undefined> {
+  const state = await readState(db, profileId);
+  const isForApplication = Boolean(waitingIn(state));
+  const term = state.terms.length + Number(isForApplication);
   if (term === 0) return undefined;
+  const [forId, cents] = [`term ${term}`, Math.round((charity.membershipFee ?? 0) * 100)];
+  const payment = (await listPayments(db, { profileId, forId })).findLast(stands);
+  const text = payment
+    ? `${showPayment(payment, charity.currency)}, recorded by ${payment.collector}`
+    : `${showMoney(cents, charity.currency)}, not paid`;
   return {
-    profileId: membership.profileId,
-    kind: 'Membership',
-    forId: `term ${term}`,
-    title: 'Membership',
-    cents: Math.round((charity.membershipFee ?? 0) * 100),
+    charge: { profileId, kind: 'Membership', forId, title: 'Membership', cents },
+    payment,
+    isForApplication,
+    shown: { fee: { label: 'Her fee', text: `Term ${term}: ${text}` } },
   };
 }
 
-export async function feeSection(hub: Hub, file: MembershipFile): Promise<ReactElement | null> {
-  const charge = membershipCharge(hub, file);
-  if (!charge) return null;
-  const { profileId, forId, cents } = charge;
-  const payment = (await listPayments(hub.db.read, { profileId, forId })).findLast(stands);
-  if (!payment && cents === 0) return null;
-  const { currency, timeZone } = hub.charity;
-  const action = `/staff/people/${profileId}/fee`;
+export async function feeSection(ctx: Context, profileId: string): Promise<ReactElement | null> {
+  const fee = await readFee(ctx, ctx.db.read, profileId);
+  if (!fee || (!fee.payment && fee.charge.cents === 0)) return null;
+  const [{ charge, payment, shown }, { currency, timeZone }] = [fee, ctx.charity];
+  const form = { action: `/staff/people/${profileId}/fee`, tone: 'outline', shown } as const;
+  const waive = (
+    <button className="outline" name="waive" value="on">
+      Waive it
+    </button>
+  );
   return (
-    <Section title={waitingIn(file.state) ? 'Fee for this application' : 'Fee for her latest term'}>
+    <Section title={fee.isForApplication ? 'Fee for this application' : 'Fee for her latest term'}>
       {payment ? (
-        <Form action={action} button="Undo" tone="outline">
-          <input type="hidden" name="paid" value="" />
+        <Form {...form} button="Undo">
           <p>
             <Tag tone="good">{`${payment.waived ? '' : 'Paid '}${showPayment(payment, currency)}`}</Tag>{' '}
-            {[payment.collector, showTime(payment.takenAt, timeZone)].filter(Boolean).join(', ')}
+            {`${payment.collector}, ${showTime(payment.takenAt, timeZone)}`}
           </p>
         </Form>
       ) : (
         <Form
-          action={action}
-          button={`She has paid ${showMoney(cents, currency)}`}
-          tone="outline"
-          otherButtons={
-            <button className="outline" name="waive" value="on">
-              Waive it
-            </button>
-          }
+          {...form}
+          button={`She has paid ${showMoney(charge.cents, currency)}`}
+          otherButtons={waive}
         >
           <input type="hidden" name="paid" value="on" />
           <p className="quiet">No payment is recorded. Her membership does not depend on it.</p>
@@ -60,4 +84,30 @@ export async function feeSection(hub: Hub, file: MembershipFile): Promise<ReactE
       )}
     </Section>
   );
+}
+
+function wantedIn({ paid, waive }: FormValues): Settlement | null {
+  return waive ? 'Waived' : paid ? 'Paid' : null;
+}
+
+const OUTCOMES = {
+  Paid: { name: 'attendance.pay', says: 'Her payment is on today’s cash sheet.' },
+  Waived: { name: 'attendance.waive', says: 'Her fee is waived.' },
+  undone: { name: 'attendance.unpay', says: 'That is undone.' },
+};
+
+export function feeForm(staff: FastifyInstance, ctx: Context, page: StaffAction['page']): void {
+  staffAction(staff, ctx, '/people/:id/fee', {
+    outcome: (values) => OUTCOMES[wantedIn(values) ?? 'undone'],
+    shown: async (db, id) => (await readFee(ctx, db, id))?.shown ?? {},
+    async run(trx, { id: profileId, values, staff: me }) {
+      await getProfileRow(trx, profileId);
+      const fee = await readFee(ctx, trx, profileId);
+      if (!fee) throw noLongerApplies('She has no application and no term to pay for.');
+      await settle(ctx, trx, fee.charge, wantedIn(values), me.id);
+      return { profileId };
+    },
+    next: (id) => `/staff/people/${id}`,
+    page,
+  });
 }

@@ -7,13 +7,12 @@ import { type StaffAction, staffAction } from '../../backoffice/action';
 import type { FormValues } from '../../backoffice/form-state';
 import type { Context } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
-import { noLongerApplies, parseInput } from '../../platform/errors';
+import { parseInput } from '../../platform/errors';
 import { optional } from '../../platform/optional-field';
 import { getProfileRow } from '../accounts/service';
-import { readSettlement, settle } from '../cash/payments';
 import { admitMember, approve, type Case, correctTerm, endMembership, reject } from './decisions';
 import { membershipFacts } from './facts';
-import { membershipCharge } from './fee';
+import { feeForm } from './fee';
 import { getMembershipFile } from './history';
 import { MAX_REASON } from './sections';
 import { nextApplicant } from './service';
@@ -36,12 +35,7 @@ export function membershipForms(
     path: string,
     outcome: StaffAction['outcome'],
     /** May give what the next page says, where it knows more than `outcome`. */
-    decide: (
-      trx: Trx,
-      about: Case & { staffId: string },
-      values: FormValues,
-      part?: string,
-    ) => Promise<string | void>,
+    decide: (trx: Trx, about: Case, values: FormValues, part?: string) => Promise<string | void>,
   ): void {
     staffAction(staff, ctx, `/people/:id/${path}`, {
       outcome,
@@ -103,20 +97,7 @@ export function membershipForms(
         }),
     );
   }
-  decision(
-    'fee',
-    ({ paid, waive }) =>
-      !paid
-        ? { name: 'attendance.unpay', says: 'Her payment is undone.' }
-        : waive
-          ? { name: 'attendance.waive', says: 'Her fee is waived.' }
-          : { name: 'attendance.pay', says: 'Her payment is on today’s cash sheet.' },
-    async (trx, { profileId, staffId }, { paid, waive }) => {
-      const charge = membershipCharge(ctx, await getMembershipFile(ctx, trx, profileId));
-      if (!charge) throw noLongerApplies('She has no application and no term to pay for.');
-      await settle(ctx, trx, charge, readSettlement(paid && waive ? 'waived' : paid), staffId);
-    },
-  );
+  feeForm(staff, ctx, page);
   decision('undo', { name: 'membership.undo', says: 'That decision is undone.' }, (trx, about) =>
     undo(ctx, trx, about),
   );

@@ -331,7 +331,7 @@ onSqlite('no table about a person is unknown to her data, a join and an erasure'
     server.ctx.db.read,
   );
   const records =
-    'applications bookings enrollments events importedRows membershipDecisions memberships notices staffLog terms tickets';
+    'applications bookings enrollments events importedRows membershipDecisions memberships notices payments staffLog terms tickets waitlist';
   const waysIn = 'accessTokens claimCodes jobs pushDevices refreshTokens resetTokens supportTokens';
   expect(rows.map(({ name }) => name)).toEqual(`${records} ${waysIn}`.split(' ').sort());
 });

@@ -136,7 +136,7 @@ export async function personPage(
         file={file}
         zone={zone}
         today={today(ctx)}
-        fee={await feeSection(ctx, file)}
+        fee={await feeSection(ctx, id)}
       />
     </>
   );

@@ -18,10 +18,10 @@ import { show } from '../../backoffice/render';
 import { inZone, knownDay, showDay, spanOfDays, toInputValue } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import { type CsvRow, toCsv } from '../../platform/csv';
-import { noLongerApplies, Refusal } from '../../platform/errors';
+import { Refusal } from '../../platform/errors';
 import { groupBy } from '../../platform/group-by';
 import { optional } from '../../platform/optional-field';
-import { undoPayment } from '../cash/payments';
+import { getPayment, undoPayment } from '../cash/payments';
 import { listEntries, type NamedEntry, sumOf, takingsOf } from '../cash/sheet';
 import { type Period, readPeriod } from './period';
 
@@ -224,12 +224,7 @@ export function cashPages(staff: FastifyInstance, ctx: Context): void {
   staffAction(staff, ctx, '/payments/:id/undo', {
     outcome: { name: 'attendance.unpay', says: 'That payment is undone.' },
     async run(trx, { id, staff: me }) {
-      const payment = await trx
-        .selectFrom('payments')
-        .selectAll()
-        .where('id', '=', id)
-        .executeTakeFirst();
-      if (!payment || payment.returnedAt) throw noLongerApplies('That payment is already undone.');
+      const payment = await getPayment(trx, id);
       await undoPayment(ctx, trx, payment, me.id);
       return { profileId: payment.profileId };
     },

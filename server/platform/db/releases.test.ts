@@ -102,11 +102,46 @@ test('a database from release 0.2.0 keeps every row', async () => {
   expect({ ...after, applications: waiting, ticketMessages: messages, counters }).toMatchObject({
     ...before,
     attachments: ticketPhotos,
+    activities: without(before.activities, ['bookedCount']),
+    bookings: without(before.bookings, ['paid', 'seatGiven']),
+    enrollments: without(before.enrollments, ['paid']),
     tickets: without(before.tickets, ['waitingSince', 'unansweredSince', 'cameBack', 'followUpOn']),
     profiles: without(before.profiles, ['searchName', 'importedAs']),
     memberships: without(before.memberships, ['status', 'startsAt', 'expiresAt', 'rejectReason']),
     applications: without(before.applications, ['emergencyName', 'emergencyPhone']),
   });
+});
+
+test('seats from release 0.2.0 follow the seat rule, and each Paid becomes a payment', async () => {
+  const folder = fromRelease('0.2.0');
+  const old = connect(folder);
+  old.exec(`update bookings set seatGiven = 1 where id in (
+      select min(id) from bookings where attendance = 'NoShow' union select min(id) from bookings where cannotCome = 1);
+    update activities set bookedCount = bookedCount - (select sum(seatGiven) from bookings where activityId = activities.id)
+      where id in (select activityId from bookings);
+    update enrollments set paid = 1 where id = (select min(enrollments.id) from enrollments join courses on courses.id = courseId where feeCents = 3000);
+    insert into staffLog (id, staffId, action, recordId, profileId, at)
+      select 'tick', (select min(id) from staff), 'attendance.pay', id, profileId, '2027-01-03T02:00:00.000Z' from enrollments where paid = 1`);
+  const paid = old.prepare('select count(*) from bookings where paid = 1').pluck().get();
+  old.close();
+
+  const { activities, bookings, payments, staff } = await everyRow(await upgraded(folder));
+  for (const { id, bookedCount, endAt } of activities) {
+    const hers = bookings.filter(
+      ({ activityId, status }) => activityId === id && status === 'Booked',
+    );
+    expect(hers.filter(({ cannotCome, attendance }) => attendance || !cannotCome)).toHaveLength(
+      bookedCount,
+    );
+    expect(hers.filter(({ endsAt }) => endsAt !== endAt)).toEqual([]);
+  }
+  expect(paid).toBeGreaterThan(10);
+  expect(payments.filter(({ kind, cents }) => kind === 'Activity' && cents === 200)).toHaveLength(
+    paid,
+  );
+  expect(payments.filter(({ kind }) => kind === 'Course')).toMatchObject([
+    { cents: 3000, takenBy: staff[0].id, takenAt: '2027-01-03T02:00:00.000Z' },
+  ]);
 });
 
 test('the queue of release 0.2.0 is as it was, and cases that were out of sight come back a few a day', async () => {

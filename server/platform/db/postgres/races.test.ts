@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { APPLICATION, PASSWORD, TICKET } from '../../../testing/client';
+import { APPLICATION, HOUR, MINUTE, PASSWORD, TICKET } from '../../../testing/client';
 import { startPair } from '../../../testing/command';
 import { removeFolders } from '../../../testing/machine';
 import { ask } from '../../../testing/storage';
@@ -58,6 +58,50 @@ const RACES = {
     await together('delete', `/bookings/${body.id}`, [a]);
     return [await seatsTaken(id), 1];
   },
+  async 'waiting together'([a, b, c]) {
+    const id = await pair.staff.activity({ capacity: '1' });
+    await c.post(`/activities/${id}/bookings`);
+    const answers = await together('post', `/activities/${id}/waitlist`, [a, b]);
+    return [answers.map(({ body }) => body.position).sort(), [1, 2]];
+  },
+  async 'a freed seat, and someone who does not wait'([a, b, c]) {
+    const path = `/activities/${await pair.staff.activity({ capacity: '1', startsIn: 2 * HOUR })}`;
+    const { id } = (await a.post(`${path}/bookings`)).body;
+    await b.post(`${path}/waitlist`);
+    const answers = await atOnce(({ guest }, index) =>
+      guest.post([`/bookings/${id}/cannot-come`, `${path}/bookings`][index], undefined, {
+        authorization: `Bearer ${[a, c][index].accessToken}`,
+      }),
+    );
+    return [
+      [statuses(answers), (await b.get(path)).body.myBooking?.fromWaitlist],
+      [[204, 409], true],
+    ];
+  },
+  async 'two seats freed together'([a, b, c, d]) {
+    const id = await pair.staff.activity({ capacity: '2' });
+    const held = [];
+    for (const her of [a, b]) held.push((await her.post(`/activities/${id}/bookings`)).body.id);
+    for (const her of [c, d]) await her.post(`/activities/${id}/waitlist`);
+    await atOnce((_, index) => pair.desks[index].postBare(`/bookings/${held[index]}/cancel`));
+    return [
+      [await seatsTaken(id), await count(`waitlist where "activityId" = '${id}'`)],
+      [2, 0],
+    ];
+  },
+  async 'two walk-ins for the last seat'(people) {
+    const id = await pair.staff.activity({ capacity: '1', startsIn: -MINUTE });
+    const answers = await atOnce((_, index) =>
+      pair.desks[index].postBare(`/activities/${id}/bookings`, {
+        profileId: people[index].id,
+        doorId: id,
+      }),
+    );
+    return [
+      [statuses(answers), await seatsTaken(id)],
+      [[303, 409], 1],
+    ];
+  },
   async 'enrolling together'([a, b]) {
     const id = await pair.staff.course({ capacity: '1' });
     const answers = await together('post', `/courses/${id}/enrollments`, [a, b]);
@@ -114,7 +158,7 @@ async function start() {
   return people;
 }
 
-test('nine races between two servers all end right', async () => {
+test('races between two servers all end right', async () => {
   const people = await start();
   for (const [name, race] of Object.entries(RACES)) {
     const [got, wanted] = await race(people);

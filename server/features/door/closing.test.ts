@@ -1,0 +1,88 @@
+import { DAY, HOUR } from '../../testing/client';
+import { wordsOf } from '../../testing/forms';
+import { serverForEachTest } from '../../testing/harness';
+
+const server = serverForEachTest();
+const PAGE = '/days/2027-06-15';
+
+const words = async (path) => wordsOf((await server.staff.get(path)).text);
+
+/** Two activities, a course's first session and a course of one session, all of them hers. And one the day after. */
+async function busyDay() {
+  const { staff } = server;
+  const her = await server.worker({ fullName: 'Sample Regular' });
+  const activities = [];
+  for (const [title, startsIn] of [
+    ['Dance', 3 * DAY],
+    ['Lunch', 3 * DAY + HOUR],
+    ['Next day', 4 * DAY],
+  ])
+    activities.push(await staff.activity({ title, startsIn }));
+  const once = {
+    sessionStartAt: server.typed(3 * DAY),
+    sessionEndAt: server.typed(3 * DAY + HOUR),
+    sessionVenue: 'Room',
+  };
+  const courses = [await staff.course(), await staff.course({ title: 'Workshop', ...once })];
+  for (const id of activities) await her.post(`/activities/${id}/bookings`);
+  for (const id of courses) await her.post(`/courses/${id}/enrollments`);
+  const cancelled = async () =>
+    (await her.get('/me/schedule')).body
+      .filter((item) => item.cancelledByOrganiser)
+      .map(({ title }) => title)
+      .sort();
+  return { her, activities, cancelled };
+}
+
+test('a day is closed at once, with one push and one line to tell for each person', async () => {
+  const { her, cancelled } = await busyDay();
+  await her.allowPush();
+  await server.staff.must(`${PAGE}/cancel`, { reason: 'Holiday' });
+  expect(await cancelled()).toEqual(['Dance', 'Lunch', 'Sample course', 'Workshop']);
+  const notices = await her.notices();
+  expect(notices.map(({ reason }) => reason)).toEqual(Array(4).fill('Holiday'));
+  await server.catchUp();
+  expect(server.push.sent.filter(({ to }) => to === her.token)).toHaveLength(1);
+
+  const page = await server.staff.get(PAGE);
+  expect(wordsOf(page.text)).toMatch(
+    /4 are cancelled\. The app is telling 1 person.*Not yet seen or told: 1 person/,
+  );
+  await server.staff.formIn(page, `/notices/${notices[0].id}/told`).send();
+  expect(await words(PAGE)).toContain('Everyone has seen it, or has been told');
+  expect(await words('')).not.toContain('People to tell');
+  await (await server.staff.form(PAGE, `/notices/${notices[0].id}/untold`)).send();
+  expect((await her.notices()).filter(({ told }) => told)).toEqual([]);
+});
+
+test('only what is ticked is cancelled, and a post that names nothing means all', async () => {
+  const { activities, cancelled } = await busyDay();
+  expect((await server.staff.post(`${PAGE}/cancel`, { ticked: [] })).status).toBe(409);
+  await server.staff.must(`${PAGE}/cancel`, { ticked: [activities[0], activities[2]] });
+  expect(await cancelled()).toEqual(['Dance']);
+  await server.staff.mustBare(`${PAGE}/cancel`, { reason: 'Holiday' });
+  expect(await cancelled()).toHaveLength(4);
+});
+
+test('nothing is cancelled if a colleague has added to the day, or someone has come', async () => {
+  const { her, activities, cancelled } = await busyDay();
+  const form = await server.staff.form(PAGE, `${PAGE}/cancel`);
+  await server.staff.activity({ title: 'Added' });
+  expect(await form.send()).toMatchObject({ status: 409, text: expect.stringContaining('Added') });
+  await server.travelTo('2027-06-15T03:00:00Z', her);
+  const { myBooking } = (await her.get(`/activities/${activities[1]}`)).body;
+  await server.staff.must(`/bookings/${myBooking.id}/attendance`, { status: 'Attended' });
+  expect((await server.staff.post(`${PAGE}/cancel`)).text).toContain(
+    'Lunch: Nothing was cancelled',
+  );
+  expect(await cancelled()).toEqual([]);
+});
+
+test('a message reaches each person once', async () => {
+  const { her, activities } = await busyDay();
+  const other = await server.worker();
+  await other.post(`/activities/${activities[1]}/bookings`);
+  await server.staff.must(`${PAGE}/message`, { body: 'Use the side door' });
+  for (const person of [her, other])
+    expect(await person.notices()).toMatchObject([{ kind: 'Message', text: 'Use the side door' }]);
+});
