@@ -10,7 +10,7 @@ import { LENGTHS } from '@contract/limits';
 
 import { version } from '../../package.json';
 import { log } from '../backoffice/log';
-import { keepPublicHalf, makeRecoveryKey } from '../features/backups/recovery-key';
+import { keepPublicHalf, keyName, makeRecoveryKey } from '../features/backups/recovery-key';
 import { importFile, type ImportOptions } from '../features/import/command';
 import { DATE_ORDERS } from '../features/import/dates';
 import { MAX_BYTES } from '../features/import/limits';
@@ -19,7 +19,7 @@ import { PASSWORD_RULE } from '../features/staff/password-pages';
 import { addStaff, removeStaff } from '../features/team/service';
 import { type Hub, systemClock, today } from '../platform/context';
 import { backUp, copyHub } from '../platform/db/backup';
-import type { OpenOptions } from '../platform/db/database';
+import type { Database, OpenOptions, Storage } from '../platform/db/database';
 import { describeStorage, openDatabase } from '../platform/db/open';
 import { blameDisk } from '../platform/db/sqlite/disk';
 import { RETIRED_FILE } from '../platform/db/sqlite/retired';
@@ -73,6 +73,13 @@ async function readPassword(): Promise<string> {
   return checked(newPassword, typed, `The password needs ${PASSWORD_RULE}`);
 }
 
+/** The change is made either way, and a server tries this again. */
+function noteForRestores(db: Database, storage: Storage): Promise<void> {
+  return copyRevocations(db, storage).catch(({ message }: Error) =>
+    console.error(`This could not be noted beside the backups, so check BACKUP_DIR. ${message}`),
+  );
+}
+
 const program = new Command('charity-membership').version(version);
 
 program.command('demo').description('serve a sample charity').action(serveDemo);
@@ -96,7 +103,7 @@ staff
     };
     const db = await openDatabase(storage, { create: true, report: console.log });
     await addStaff(db, account)
-      .then(() => copyRevocations(db, storage))
+      .then(() => noteForRestores(db, storage))
       .finally(db.close);
     console.log(`${account.email} can now sign in as ${role === 'admin' ? 'an' : 'a'} ${role}.`);
   });
@@ -109,7 +116,7 @@ staff
     const storage = readEnvironment(folderSettings);
     const db = await openDatabase(storage);
     await removeStaff(db, email)
-      .then(() => copyRevocations(db, storage))
+      .then(() => noteForRestores(db, storage))
       .finally(db.close);
     console.log(`${email} is removed.`);
   });
@@ -178,7 +185,7 @@ program
       });
       console.log(secret);
       console.error(
-        'Keep this key off the server. No backup from now on opens without it, and earlier ones still need theirs.',
+        `This is recovery key ${keyName(publicHalf)}. Keep it off the server. No backup from now on opens without it, and earlier ones still need theirs.`,
       );
     }),
   );

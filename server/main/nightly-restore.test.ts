@@ -1,11 +1,21 @@
-import { copyFileSync, existsSync, readdirSync, readFileSync, watch, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  watch,
+  writeFileSync,
+} from 'node:fs';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
+import { codeAt } from '../testing/authenticator';
 import { PASSWORD, PIN, TICKET } from '../testing/client';
 import { command, startCharity, startCommand } from '../testing/command';
 import { emptyFolder, removeFolders } from '../testing/machine';
 import { smallPhoto } from '../testing/photos';
+import { scanAll } from '../testing/qr-codes';
 import { ask, storageOf } from '../testing/storage';
 
 let server, admin, key, BACKUP_DIR;
@@ -150,6 +160,59 @@ test('a new machine serves the hub from one file and the printed key, and reopen
     consent: true,
   };
   expect((await server.guest.post('/auth/claim', claim)).status).toBe(200);
+});
+
+test('twice in a row, it erases old records again, and gives no way in to a mailbox or a lone password', async () => {
+  const [old, kept, double] = [await server.worker(), await server.worker(), await server.worker()];
+  await ask(
+    server.env,
+    `update profiles set "createdAt" = '2001', "lastSeenOn" = null where id = '${old.id}'`,
+  );
+  await ask(server.env, `delete from "refreshTokens" where "profileId" = '${old.id}'`);
+  await backUp();
+  const [[name], list] = [backups(), join(BACKUP_DIR, 'revocations.txt')];
+  const downloadedFirst = readFileSync(list);
+
+  await admin.mustBare(`/people/${kept.id}/join`, { recordId: double.id });
+  await admin.mustBare('/settings', { keepPeopleYears: '1' });
+  await admin.mustBare('/old-records/erase', { kind: 'people', due: old.id });
+  await admin.mustBare('/settings', { staffTwoStep: 'on' });
+  const [link] = await scanAll((await server.staff.get('/second-step')).text);
+  await server.staff.mustBare('/second-step', { code: codeAt(link, Date.now()) });
+  await server.stop();
+  copyFileSync(list, join(BACKUP_DIR, 'revocations (1).txt'));
+  writeFileSync(list, downloadedFirst);
+
+  const first = await restoreElsewhere([name, 'revocations.txt', 'revocations (1).txt']);
+  expect(first.output).toMatch(/joined again: 1.*erased again: 1.*second step had changed.*: 1/s);
+  BACKUP_DIR = emptyFolder();
+  server = await startCommand('serve', { ...server.env, ...first.storage, BACKUP_DIR });
+  await until(() => backups().length > 0);
+  await server.stop();
+  const { storage, output } = await restoreElsewhere([backups()[0], 'revocations.txt']);
+  expect(output).not.toContain('again:');
+
+  const emails = (await ask(storage, 'select email from profiles')).map(({ email }) => email);
+  expect(emails.sort()).toEqual([kept.email, null].sort());
+  server = await startCommand('serve', { ...server.env, ...storage });
+  expect((await server.browser().signIn('caseworker@example.org')).status).toBe(422);
+});
+
+test('a restore removes the plain copy that a killed one left', async () => {
+  await backUp();
+  const [storage, keyFile] = [await storageOf(emptyFolder()), join(emptyFolder(), 'key.txt')];
+  storage.DATA_DIR = join(storage.DATA_DIR, 'new');
+  mkdirSync(join(storage.DATA_DIR, 'restoring-left'), { recursive: true });
+  writeFileSync(keyFile, key);
+  await command(['restore', join(BACKUP_DIR, backups()[0]), '--key', keyFile], storage);
+  expect(readdirSync(storage.DATA_DIR).filter((name) => !name.startsWith('charity.'))).toEqual([]);
+});
+
+test('an admin is let back in while BACKUP_DIR cannot be written, and is told of that', async () => {
+  const env = { ...server.env, BACKUP_DIR: join(server.env.DATA_DIR, 'charity.json') };
+  expect(
+    await command(['staff', 'add', 'admin@example.org', '--role', 'admin'], env, PASSWORD),
+  ).toEqual({ code: 0, output: expect.stringContaining('check BACKUP_DIR') });
 });
 
 test('a wrong key or a cut-off file changes nothing and says why, and without the list it says what it could not know', async () => {

@@ -25,13 +25,18 @@ interface Shutting {
   shut(hub: Hub, trx: Trx, id: string, noMatch: string): Promise<unknown>;
 }
 
-const shutPassword: Shutting['shut'] = (_hub, trx, id, passwordHash) =>
-  trx
+function shutAccount(
+  trx: Trx,
+  id: string,
+  changes: { passwordHash: string; email?: null },
+): Promise<unknown> {
+  return trx
     .updateTable('profiles')
-    .set({ passwordHash, passwordChangeHash: null })
+    .set({ ...changes, passwordChangeHash: null })
     .where('id', '=', id)
     .where('passwordHash', 'is not', null)
     .execute();
+}
 
 const shutStaffPassword: Shutting['shut'] = async (_hub, trx, id, noMatch) =>
   (await getStaffRow(trx, id)).passwordHash &&
@@ -42,12 +47,13 @@ const SHUTTINGS: Record<RevocationKind, Shutting> = {
   password: {
     table: 'profiles',
     label: 'Workers whose password had changed, and who need a reset or a code',
-    shut: shutPassword,
+    shut: (_hub, trx, id, passwordHash) => shutAccount(trx, id, { passwordHash }),
   },
   joined: {
     table: 'profiles',
     label: 'Records that had been joined to another, and must be joined again',
-    shut: shutPassword,
+    // Its email too, since a reset would let in whoever reads the mailbox that she gave up.
+    shut: (_hub, trx, id, passwordHash) => shutAccount(trx, id, { passwordHash, email: null }),
   },
   pin: {
     table: 'profiles',
@@ -75,7 +81,7 @@ const SHUTTINGS: Record<RevocationKind, Shutting> = {
   },
   secondStep: {
     table: 'staff',
-    label: 'Staff whose second step had been removed, and who need a reset',
+    label: 'Staff whose second step had changed, and who need a reset',
     shut: (hub, trx, id, noMatch) =>
       removeSecondStep(trx, id).then(() => shutStaffPassword(hub, trx, id, noMatch)),
   },

@@ -1,8 +1,7 @@
 // What a restore must not bring back. Each is noted in the write that causes it, and copied to a
 // file beside the backups, which outlasts the database. It holds only kinds, hashed ids and times.
 
-import { existsSync, readFileSync } from 'node:fs';
-import { appendFile, mkdir } from 'node:fs/promises';
+import { appendFile, mkdir, readFile, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import { sql } from 'kysely';
@@ -65,11 +64,9 @@ export function noteRevocation(trx: Trx, kind: RevocationKind, ...ids: string[])
 
 const toLine = ({ at, kind, subject }: Revocation): string => `${at} ${kind} ${subject}`;
 
-/** Undefined if the folder has no such file. A line that a crash cut short is passed over. */
-export function readRevocations(folder: string): Revocation[] | undefined {
-  const file = join(folder, REVOCATIONS_FILE);
-  if (!existsSync(file)) return undefined;
-  const lines = readFileSync(file, 'utf8').matchAll(
+/** A line that a crash cut short is passed over. */
+export async function readRevocations(file: string): Promise<Revocation[]> {
+  const lines = (await readFile(file, 'utf8')).matchAll(
     /^(\S+Z) (\w+) ([\w-]{22}(?:\+[\w-]{22})?)\r?$/gm,
   );
   return [...lines].map(([, at = '', kind = '', subject = '']) => ({ at, kind, subject }));
@@ -87,7 +84,7 @@ export function copyRevocations(
   const folder = backupFolder(storage);
   const file = join(folder, REVOCATIONS_FILE);
   return oneAtATime(async () => {
-    const isNew = !existsSync(file);
+    const isNew = !(await stat(file).catch(() => undefined));
     const from = (!isNew && copiedUpTo.get(db)) || 0;
     const rows = await db.read
       .selectFrom('revocations')
@@ -95,9 +92,8 @@ export function copyRevocations(
       .where('sequence', '>', from)
       .orderBy('sequence')
       .execute();
-    const there = new Set(
-      from === 0 && rows.length > 0 ? readRevocations(folder)?.map(toLine) : [],
-    );
+    const mayOverlap = !isNew && from === 0 && rows.length > 0;
+    const there = new Set(mayOverlap ? (await readRevocations(file)).map(toLine) : []);
     const lines = rows.map(toLine).filter((line) => !there.has(line));
     if (lines.length > 0 || (isNew && evenIfNone)) {
       await mkdir(folder, { recursive: true, mode: PRIVATE_FOLDER });

@@ -1,10 +1,11 @@
 import { spawnSync } from 'node:child_process';
-import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import fc from 'fast-check';
 
-import { DAY, HOUR, MINUTE, TICKET } from '../../testing/client';
+import { DAY, HOUR, MINUTE, PIN, TICKET } from '../../testing/client';
 import { wordsOf } from '../../testing/forms';
 import { serverForEachTest, START } from '../../testing/harness';
 import { bytesOf, emptyFolder } from '../../testing/machine';
@@ -52,6 +53,54 @@ test('the overview asks for the key, which counts once she has kept it, and is n
   ).toBe(true);
 });
 
+test('the paper has the key in groups, under the name by which Backups knows it', async () => {
+  const page = await admin.get('/backups/key');
+  const [key] = /AGE-SECRET-KEY-\w+/.exec(page.text);
+  const [, onPaper] = /secret on-paper">([^<]+)/.exec(page.text);
+  const groups = onPaper.split(/\s+/);
+  expect([groups.join(''), groups.length, groups.at(-1)]).toEqual([key, 11, key.slice(-6)]);
+  await admin.formIn(page, '/backups/key').send({ ending: groups.at(-1) });
+  const [, name] = /<h1>Recovery key (\w+)/.exec(page.text);
+  expect(wordsOf((await admin.get('/backups')).text)).toContain(`are headed ${name}`);
+});
+
+test('a double click makes one key, and a second admin does not unknowingly replace it', async () => {
+  async function showKey() {
+    const page = await admin.get('/backups/key');
+    const ending = /AGE-SECRET-KEY-\w+/.exec(page.text)[0].slice(-6);
+    return async () => (await admin.formIn(page, '/backups/key').send({ ending })).status;
+  }
+  const [first, second] = [await showKey(), await showKey()];
+  expect([await first(), await first(), await second()]).toEqual([303, 303, 409]);
+});
+
+test('backups that have gone from their folder are missed', async () => {
+  await makeKey();
+  rmSync(folder(), { recursive: true });
+  expect((await admin.get('/backups')).text).toContain('no longer on this server');
+});
+
+test('a plain copy that a power cut left is removed, also when no backup is due here', async () => {
+  await makeKey();
+  const left = join(server.folder, 'unfinished-backup-left');
+  mkdirSync(left);
+  await server.catchUp();
+  expect(existsSync(left)).toBe(false);
+});
+
+test('she can set a PIN while the backups’ disk does not answer', async () => {
+  const [her, list] = [await server.worker(), join(folder(), 'revocations.txt')];
+  mkdirSync(folder(), { recursive: true });
+  // Reading a pipe waits until it is written to.
+  spawnSync('mkfifo', [list]);
+  expect((await her.put('/me/pin', { pin: PIN })).status).toBeLessThan(300);
+  const pipe = await open(list, 'w');
+  rmSync(list);
+  await pipe.close();
+  await server.catchUp();
+  expect(readFileSync(list, 'utf8')).toContain(' pin ');
+});
+
 const hasAge = spawnSync('age', ['--version']).status === 0 || process.env.CI;
 (hasAge ? test : test.skip)('the standard age tool opens it', async () => {
   await (await server.worker()).post('/me/tickets', TICKET);
@@ -89,6 +138,7 @@ test('a failing backup is shown, and once it is late is mailed daily, until it w
   };
   expect(await mailsAt(DAY)).toEqual([]);
   expect(await overview()).toContain('The backup failed');
+  expect((await admin.get('/backups')).text).toContain('EEXIST');
   const late = ['admin@example.org The hub’s backup is late'];
   expect([await mailsAt(31 * HOUR), await mailsAt(32 * HOUR), await mailsAt(56 * HOUR)]).toEqual([
     late,

@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, rmSync, statSync } from 'node:fs';
+import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Instant } from '@contract/dates';
@@ -13,24 +13,19 @@ const NAME = /^charity-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z\.age$/;
 export interface BackupFile {
   name: string;
   at: Instant;
-  bytes: number;
 }
 
 export function backupName(at: Instant): string {
   return `charity-${at.slice(0, 19).replaceAll(':', '')}Z.age`;
 }
 
-/** The newest first. Only a whole one has such a name. */
-export function listBackups(folder: string): BackupFile[] {
-  const names = existsSync(folder) ? readdirSync(folder).filter((name) => NAME.test(name)) : [];
-  return names
+/** The newest first, and none if the folder cannot be read. Only a whole one has such a name. */
+export async function listBackups(folder: string): Promise<BackupFile[]> {
+  return (await readdir(folder).catch(() => []))
+    .filter((name) => NAME.test(name))
     .sort()
     .reverse()
-    .map((name) => ({
-      name,
-      at: name.replace(NAME, '$1T$2:$3:$4.000Z'),
-      bytes: statSync(join(folder, name)).size,
-    }));
+    .map((name) => ({ name, at: name.replace(NAME, '$1T$2:$3:$4.000Z') }));
 }
 
 /** The latest, the first of each of the last days that have one, and the first of each of the weeks before those. */
@@ -44,8 +39,8 @@ export function toKeep(newestFirst: BackupFile[], zone: string): BackupFile[] {
   return [...newestFirst.slice(0, 1), ...daily, ...firstOfEach(older, 'kkkk-WW', KEPT.weeks)];
 }
 
-export function pruneBackups(folder: string, zone: string): void {
-  const files = listBackups(folder);
+export async function pruneBackups(folder: string, zone: string): Promise<void> {
+  const files = await listBackups(folder);
   const kept = toKeep(files, zone);
-  for (const file of files) if (!kept.includes(file)) rmSync(join(folder, file.name));
+  for (const file of files) if (!kept.includes(file)) await rm(join(folder, file.name));
 }

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
 import { addMs, DAY_MS, HOUR_MS, type Instant } from '@contract/dates';
@@ -38,12 +38,13 @@ async function seal(sealing: Sealing, signal: AbortSignal): Promise<void> {
   if (code !== 0) throw new Error(cause || 'The program that makes it was stopped.');
 }
 
-/** Also what a kill has left from before. */
-async function removeUnfinished(folders: string[]): Promise<void> {
-  for (const folder of folders) {
-    for (const name of (await readdir(folder)).filter((each) => each.startsWith(UNFINISHED)))
-      await rm(join(folder, name), { recursive: true, force: true });
-  }
+async function listUnfinished(folder: string): Promise<string[]> {
+  const names = (await readdir(folder)).filter((name) => name.startsWith(UNFINISHED));
+  return names.map((name) => join(folder, name));
+}
+
+async function remove(paths: string[]): Promise<void> {
+  for (const path of paths) await rm(path, { recursive: true, force: true });
 }
 
 export const backupJob: JobKind = {
@@ -55,20 +56,21 @@ export const backupJob: JobKind = {
       backupFolder(storage),
     ];
     if (!publicHalf) return;
+    await remove(await listUnfinished(storage.DATA_DIR));
     await mkdir(folder, { recursive: true, mode: PRIVATE_FOLDER });
     await copyRevocations(ctx.db, storage, { evenIfNone: true });
-    const folders = [storage.DATA_DIR, folder];
-    await removeUnfinished(folders);
+    await remove(await listUnfinished(folder));
+    // The plain copy is never among the backups, which may be copied elsewhere at any moment.
+    const workFolder = await mkdtemp(join(storage.DATA_DIR, UNFINISHED));
+    // Its own name, or a server that froze could wake and take another's half file for whole.
+    const file = join(folder, `${basename(workFolder)}.part`);
     try {
-      // The plain copy is never among the backups, which may be copied elsewhere at any moment.
-      const workFolder = await mkdtemp(join(storage.DATA_DIR, UNFINISHED));
-      const file = join(folder, `${UNFINISHED}part`);
       await seal({ storage, workFolder, publicHalf, file }, signal);
       await rename(file, join(folder, backupName(at)));
     } finally {
-      await removeUnfinished(folders);
+      await remove([workFolder, file]);
     }
-    pruneBackups(folder, ctx.charity.timeZone);
+    await pruneBackups(folder, ctx.charity.timeZone);
     await ctx.db.write((trx) => saveHubFacts(trx, { backupAt: at }));
   },
 };
@@ -132,7 +134,11 @@ export const startBackups: Sweep = async (ctx: Context) => {
     .set({ hour: BACKUP_HOUR })
     .startOf('hour');
   const isDue = backupAt < backupKeyAt || backupAt < lastNight.toJSDate().toISOString();
+  // Listed first, so that none is of a job that starts meanwhile.
+  const leftOver = await listUnfinished(ctx.storage.DATA_DIR);
   const job = await nextJob(ctx.db.read, backupJob);
+  // The server whose plain copy a power cut has left may not be the one that tries again.
+  if (!job) await remove(leftOver);
   if (isDue && !job)
     await ctx.db.write((trx) => addJob(trx, backupJob, now, { key: backupJob.name }));
   // Not before it has had its chance, as after a server was stopped for days.

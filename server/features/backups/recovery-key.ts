@@ -21,6 +21,11 @@ export async function makeRecoveryKey(): Promise<RecoveryKey> {
   return { secret, publicHalf: await age.identityToRecipient(secret) };
 }
 
+/** Tells one printed key from another, and gives nothing away. */
+export function keyName(publicHalf: string): string {
+  return publicHalf.slice(-4).toUpperCase();
+}
+
 export function keepPublicHalf(trx: Trx, backupKey: string, now: Instant): Promise<void> {
   return saveHubFacts(trx, { backupKey, backupKeyAt: now });
 }

@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs';
 
 import { type Sealing, writeSealed } from './sealed-file';
 
-// The program that `takeBackup` starts, so that the server goes on answering meanwhile.
+// The program that `backupJob` starts, so that the server goes on answering meanwhile.
 
 async function main(sealing: Sealing): Promise<void> {
   process.once('exit', () => rmSync(sealing.workFolder, { recursive: true, force: true }));

@@ -1,36 +1,27 @@
 import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { FastifyInstance } from 'fastify';
 import type { ReactElement } from 'react';
-import { z } from 'zod';
-
-import { plainCharacters, requiredText } from '@contract/fields';
 
 import { staffAction } from '../../backoffice/action';
-import { Input } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
 import { log } from '../../backoffice/log';
-import { Page, PrintButton } from '../../backoffice/page';
+import { Page } from '../../backoffice/page';
 import { Facts, Section } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import { showAge, showDay, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { readHubFacts } from '../../platform/db/hub-facts';
-import { found, invalid, noLongerApplies, parseInput } from '../../platform/errors';
+import { found, noLongerApplies } from '../../platform/errors';
 import { ADMIN } from '../../platform/http/route-options';
 import { nextJob } from '../../platform/jobs/jobs';
 import { backupFolder, copyRevocations, REVOCATIONS_FILE } from '../../platform/revocations';
-import { sha256 } from '../../platform/secrets';
 import { KEPT, listBackups } from './files';
+import { BACKUPS_PAGE as PAGE, KEY_PAGE, keyPages } from './key-page';
 import { askForBackup, BACKUP_HOUR, backupJob, isLate } from './nightly';
-import { keepPublicHalf, loadAge, makeRecoveryKey } from './recovery-key';
-
-const PAGE = '/staff/backups';
-const BACKUPS = { label: 'Backups', href: PAGE };
-
-/** They are the key's checksum, so they give none of it away. */
-const CHECKED_CHARACTERS = 6;
+import { keyName } from './recovery-key';
 
 /** For the overview, and the top of the page. */
 export async function backupNotice(ctx: Context): Promise<ReactElement> {
@@ -38,7 +29,7 @@ export async function backupNotice(ctx: Context): Promise<ReactElement> {
   if (!facts.backupKey) {
     return (
       <p className="notice waiting">
-        No backups are being made. <a href={`${PAGE}/key`}>Make the recovery key</a> to start them.
+        No backups are being made. <a href={KEY_PAGE}>Make the recovery key</a> to start them.
       </p>
     );
   }
@@ -55,9 +46,13 @@ export async function backupNotice(ctx: Context): Promise<ReactElement> {
 
 async function backupsPage(ctx: Context): Promise<ReactElement> {
   const [db, zone] = [ctx.db.read, ctx.charity.timeZone];
-  const [{ backupKeyAt, backupAt }, job] = [await readHubFacts(db), await nextJob(db, backupJob)];
-  const files = listBackups(backupFolder(ctx.storage));
-  const [latest] = files;
+  const [{ backupKey, backupKeyAt, backupAt }, job] = [
+    await readHubFacts(db),
+    await nextJob(db, backupJob),
+  ];
+  const folder = backupFolder(ctx.storage);
+  const files = await listBackups(folder);
+  const latest = files[0] && (await stat(join(folder, files[0].name)));
   return (
     <Page
       title="Backups"
@@ -72,7 +67,12 @@ async function backupsPage(ctx: Context): Promise<ReactElement> {
             : 'A backup is being made. Reload this page to see it.'}
         </p>
       )}
-      {backupKeyAt && (
+      {backupAt && !latest && !job && (
+        <p className="notice danger">
+          The backups are no longer on this server. Take one now, and tell whoever runs it.
+        </p>
+      )}
+      {backupKey && backupKeyAt && (
         <>
           <Section title="The latest">
             <Facts
@@ -80,7 +80,7 @@ async function backupsPage(ctx: Context): Promise<ReactElement> {
                 Made: backupAt
                   ? `${showTime(backupAt, zone)}, ${showAge(backupAt, ctx.now())} ago`
                   : 'None yet',
-                Size: latest && `${(latest.bytes / 1e6).toFixed(1)} MB`,
+                Size: latest && `${(latest.size / 1e6).toFixed(1)} MB`,
                 'Kept on this server': String(files.length),
               }}
             />
@@ -109,8 +109,9 @@ async function backupsPage(ctx: Context): Promise<ReactElement> {
           </Section>
           <Section title="The recovery key">
             <p>
-              It was made on {showDay(backupKeyAt, zone)}, and no backup opens without it. If it is
-              lost, or someone else has seen it, <a href={`${PAGE}/key`}>make a new one</a>. Earlier
+              Check that your printed copies are headed <strong>{keyName(backupKey)}</strong>. That
+              key was made on {showDay(backupKeyAt, zone)}, and no backup opens without it. If it is
+              lost, or someone else has seen it, <a href={KEY_PAGE}>make a new one</a>. Earlier
               backups still need the old one.
             </p>
           </Section>
@@ -120,61 +121,13 @@ async function backupsPage(ctx: Context): Promise<ReactElement> {
   );
 }
 
-/** Each showing has a new key, which counts only once she shows that she has kept it. */
-async function keyPage(ctx: Context): Promise<ReactElement> {
-  const { secret, publicHalf } = await makeRecoveryKey();
-  return (
-    <Page
-      title="Recovery key"
-      back={BACKUPS}
-      intro={`For the backups of ${ctx.charity.name}, from ${showDay(ctx.now(), ctx.charity.timeZone)}.`}
-      actions={<PrintButton />}
-    >
-      <section>
-        <p id="key" className="secret">
-          {secret}
-        </p>
-        <p>
-          Print this page twice, and keep the copies in two locked places. Whoever has this key and
-          a backup can read every case. The server does not keep it, so without it no backup can
-          ever be opened.
-        </p>
-        <p>
-          To restore, type the key into a file, and run:{' '}
-          <code>charity-membership restore BACKUP --key FILE</code>
-        </p>
-        <Form action={`${PAGE}/key`} button="Use this key">
-          <input type="hidden" name="publicHalf" value={publicHalf} />
-          <input
-            type="hidden"
-            name="endingHash"
-            value={sha256(secret.slice(-CHECKED_CHARACTERS))}
-          />
-          <Input
-            name="ending"
-            label={`Its last ${CHECKED_CHARACTERS} characters, from your printed copy`}
-            autoComplete="off"
-            required
-          />
-        </Form>
-      </section>
-    </Page>
-  );
-}
-
-const keyForm = z.object({
-  publicHalf: requiredText,
-  endingHash: requiredText,
-  ending: requiredText,
-});
-
 export function backupPages(staff: FastifyInstance, ctx: Context): void {
   staff.get('/backups', ADMIN, async (_request, reply) => show(reply, await backupsPage(ctx)));
-  staff.get('/backups/key', ADMIN, async (_request, reply) => show(reply, await keyPage(ctx)));
+  keyPages(staff, ctx);
 
   const folder = backupFolder(ctx.storage);
   const downloads = {
-    latest: async () => found(listBackups(folder)[0]).name,
+    latest: async () => found((await listBackups(folder))[0]).name,
     revocations: () =>
       copyRevocations(ctx.db, ctx.storage, { evenIfNone: true }).then(() => REVOCATIONS_FILE),
   };
@@ -195,30 +148,6 @@ export function backupPages(staff: FastifyInstance, ctx: Context): void {
         .send(createReadStream(join(folder, name)));
     });
   }
-
-  staffAction(staff, ctx, '/backups/key', {
-    access: 'admin',
-    outcome: { name: 'backup.key', says: 'Backups are now made for that key.' },
-    async prepare({ values }) {
-      const { publicHalf, endingHash, ending } = parseInput(keyForm, values);
-      if (sha256(plainCharacters(ending).replace(/\s/g, '').toUpperCase()) !== endingHash)
-        throw invalid({
-          ending: 'That was not how the key ended, so it is not used. Print this new one instead.',
-        });
-      try {
-        new (await loadAge()).Encrypter().addRecipient(publicHalf);
-      } catch {
-        throw invalid({ publicHalf: 'INVALID' });
-      }
-      return publicHalf;
-    },
-    async run(trx, _posted, publicHalf) {
-      await keepPublicHalf(trx, publicHalf, ctx.now());
-      await askForBackup(trx, ctx.now());
-    },
-    next: () => PAGE,
-    page: () => keyPage(ctx),
-  });
 
   staffAction(staff, ctx, '/backups/now', {
     access: 'admin',

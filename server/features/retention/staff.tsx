@@ -29,10 +29,10 @@ const LOOKED_AT_PER_STEP = 1000;
 type KindName = keyof typeof RECORD_KINDS;
 
 const VIEWS = {
-  '': 'Cases that are due',
-  people: 'People who are due',
-  heldCases: 'Cases on hold',
-  heldPeople: 'People on hold',
+  '': 'Cases',
+  people: 'People',
+  heldCases: 'Held cases',
+  heldPeople: 'Held people',
 };
 
 const ofKind = z.object({ kind: oneOf(['cases', 'people']) });
@@ -85,7 +85,7 @@ async function oldRecordsPage(ctx: Context, request: FastifyRequest): Promise<Re
         : (await listDue(ctx, kind, offset + limit)).slice(offset),
     ERASED_AT_ONCE,
   );
-  const count = rows.length === 1 ? 'this one' : `these ${rows.length}`;
+  const count = rows.length === 1 ? 'the one above' : `the ${rows.length} above`;
   return (
     <Page
       title="Old records"
@@ -93,29 +93,13 @@ async function oldRecordsPage(ctx: Context, request: FastifyRequest): Promise<Re
       intro="Nothing here is erased until you confirm it. Past totals stay."
     >
       <Views views={VIEWS} current={view} />
-      <section>
+      <section className="old-records">
         <p>
           {years
             ? kind.rule(years === 1 ? 'a year' : `${years} years`)
             : 'These are kept for good.'}{' '}
           <a href="/staff/settings#safety">{years ? 'Change this' : 'Set a time'}</a>.
         </p>
-        {!isHeld && rows.length > 0 && (
-          <Confirm
-            summary={`Erase ${count}`}
-            action={`${PAGE}/erase`}
-            button={`Yes, erase ${count} for good`}
-          >
-            <input type="hidden" name="kind" value={name} />
-            {rows.map(({ id }) => (
-              <input key={id} type="hidden" name="due" value={id} />
-            ))}
-            <p>
-              Put a hold on any that you must keep first, such as for a claim that is not over. This
-              cannot be undone.
-            </p>
-          </Confirm>
-        )}
         <List empty={isHeld ? 'None is on hold.' : 'None is due.'}>
           {rows
             .sort((a, b) => a.since.localeCompare(b.since))
@@ -137,6 +121,22 @@ async function oldRecordsPage(ctx: Context, request: FastifyRequest): Promise<Re
               </Row>
             ))}
         </List>
+        {!isHeld && rows.length > 0 && (
+          <Confirm
+            summary={`Erase ${count}`}
+            action={`${PAGE}/erase`}
+            button={`Yes, erase ${count} for good`}
+          >
+            <input type="hidden" name="kind" value={name} />
+            {rows.map(({ id }) => (
+              <input key={id} type="hidden" name="due" value={id} />
+            ))}
+            <p>
+              Put a hold on any that you must keep first, such as for a claim that is not over. This
+              cannot be undone.
+            </p>
+          </Confirm>
+        )}
         <Pager query={query} hasMore={hasMore} />
       </section>
     </Page>

@@ -43,16 +43,19 @@ function detailsOf({ categoryDetails = {} }: Changes, category: string): Details
   return Object.hasOwn(categoryDetails, category) ? categoryDetails[category] : undefined;
 }
 
-/** Undefined `details` are removed when the settings are stored. */
-function withDetails(settings: Changes, category: string, details: Details | undefined): Changes {
-  return {
-    ...settings,
-    categoryDetails: { ...settings.categoryDetails, [category]: details as Details },
-  };
-}
-
 const sameBut = (all: string[], name: string): string | undefined =>
   all.find((each) => each.toLowerCase() === name.toLowerCase());
+
+/** Undefined `details` are removed when the settings are stored. So are any in another case, which charity.json may not have. */
+function withDetails(settings: Changes, category: string, details: Details | undefined): Changes {
+  const others = Object.entries(settings.categoryDetails ?? {}).filter(
+    ([name]) => !sameBut([name], category),
+  );
+  return {
+    ...settings,
+    categoryDetails: { ...Object.fromEntries(others), [category]: details as Details },
+  };
+}
 
 export function categoryFacts(settings: Changes, category: string): Shown {
   const { picture = '', name = {} } = detailsOf(settings, category) ?? {};
@@ -72,7 +75,9 @@ export async function addCategory(
   const category = sameBut(await allCategories(trx, settings), typed) ?? typed;
   if (settings.categories.includes(category))
     throw invalid({ category: 'There is one of this name already.' });
-  return { categories: [...settings.categories, category] };
+  const describedAs = sameBut(Object.keys(settings.categoryDetails ?? {}), category) ?? category;
+  const categories = [...settings.categories, category];
+  return withDetails({ ...settings, categories }, category, detailsOf(settings, describedAs));
 }
 
 export async function editCategory(

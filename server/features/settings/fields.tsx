@@ -173,6 +173,8 @@ export type Controls = Record<string, Control>;
 
 export function drawAll(controls: Controls): ReactElement[] {
   return Object.entries(controls).map(([name, control]) => (
-    <div key={name}>{control.draw(name)}</div>
+    <div key={name} className="setting">
+      {control.draw(name)}
+    </div>
   ));
 }

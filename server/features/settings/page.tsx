@@ -102,7 +102,7 @@ export async function settingsPage(ctx: Context): Promise<ReactElement> {
         tabs={[
           {
             id: 'charity',
-            name: 'The charity',
+            name: 'Charity',
             content: (
               <>
                 {plain('charity', 'The charity')}
@@ -111,7 +111,7 @@ export async function settingsPage(ctx: Context): Promise<ReactElement> {
             ),
           },
           { id: 'help', name: 'Help', content: help },
-          { id: 'members', name: 'Membership', content: plain('members', 'Membership') },
+          { id: 'members', name: 'Members', content: plain('members', 'Membership') },
           {
             id: 'categories',
             name: 'Categories',

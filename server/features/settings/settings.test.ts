@@ -161,6 +161,12 @@ test('a renamed category carries its activities, picture and past figures, and o
   expect((await server.guest.get('/activities')).body).toMatchObject([{ category: 'Social' }]);
 });
 
+test('a category that is added in another case takes its old details, so that a restore can read the settings', async () => {
+  await restart({ categoryDetails: { Cooking: { picture: 'food' } } });
+  await admin.must('/settings/categories', { category: 'cooking' });
+  expect(server.ctx.charity.categoryDetails).toEqual({ cooking: { picture: 'food' } });
+});
+
 test('a logo is taken from the page, outlasts a restart, and can be removed', async () => {
   const upload = (bytes) => admin.upload('/settings/logo', {}, bytes, 'logo.jpg', 'logo');
   expect((await upload(Buffer.from('Not a picture'))).text).toContain(

@@ -81,7 +81,8 @@ async function secondStepPage(ctx: Context, session: StaffSession): Promise<Reac
           label="Code"
           hint={`The six digits in your authenticator app${secret ? '' : ', or a recovery code'}.`}
           autoComplete="one-time-code"
-          autoCapitalize="none"
+          inputMode="numeric"
+          autoFocus={!secret}
           required
         />
         <Checkbox
@@ -111,7 +112,7 @@ export async function askForSecondStep(
   return show(reply.code(401), await secondStepPage(ctx, { ...session, keptForm }));
 }
 
-function RecoveryCodes({ codes }: { codes: string[] }): ReactElement {
+function RecoveryCodes({ owner, codes }: { owner: string; codes: string[] }): ReactElement {
   return (
     <Page
       title="Your recovery codes"
@@ -119,6 +120,9 @@ function RecoveryCodes({ codes }: { codes: string[] }): ReactElement {
       actions={<PrintButton />}
       narrow
     >
+      <p>
+        <strong>{owner}</strong>
+      </p>
       <p id="recovery-codes" className="secret">
         {codes.map(inFours).join('\n')}
       </p>
@@ -170,7 +174,11 @@ export function secondStepPages(staff: FastifyInstance, ctx: Context): void {
   route('get', RECOVERY_CODES, async (session, reply) => {
     const secret = session.passedSecondStep && (await newAuthenticatorOf(ctx.db.read, session));
     if (!secret) return reply.redirect(SECOND_STEP, 303);
-    return show(reply, <RecoveryCodes codes={recoveryCodesOf(tokenOf(reply.request), secret)} />);
+    const codes = recoveryCodesOf(tokenOf(reply.request), secret);
+    return show(
+      reply,
+      <RecoveryCodes owner={`${ctx.charity.name}: ${session.email}`} codes={codes} />,
+    );
   });
 
   route('post', RECOVERY_CODES, async (session, reply) => {

@@ -72,10 +72,11 @@ test('a code works once, also with the password, as does each recovery code', as
     await browser.postBare('/login', { email: EMAIL, password: PASSWORD, code: typed });
     return isIn(browser);
   };
-  const tries = [code, next(), recovery[0].toUpperCase(), recovery[0], recovery[1]];
+  const tries = [code, next(), recovery[0].replaceAll(' ', ''), recovery[0], recovery[1]];
   const results = [];
   for (const typed of tries) results.push(await inOneGo(typed));
   expect(results).toEqual([false, true, true, false, true]);
+  expect(recovery[0]).toMatch(/^\d{4} \d{4} \d{4}$/);
   expect((await other.get('/account')).text).toContain('8 recovery codes left');
   expect((await server.bytes()).includes(recovery[2].replaceAll(' ', ''))).toBe(false);
 });

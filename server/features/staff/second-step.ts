@@ -21,6 +21,7 @@ export const BETWEEN_STEPS_MS = HOUR_MS;
 export const REMEMBERED_MS = 30 * DAY_MS;
 
 const RECOVERY_CODES = 10;
+const RECOVERY_DIGITS = 12;
 const GUESS_LIMITS = ['wrongSecondStep', 'wrongSecondStepInADay'] as const;
 
 /** Asked at every request, so that neither a promotion nor turning it on leaves a session outside it. */
@@ -70,11 +71,12 @@ export async function storeNewAuthenticator(
     .execute();
 }
 
-/** From the session's token, which is not stored, so that a reload shows the same ones. */
+/** From the session's token, which is not stored, so that a reload shows the same ones. Digits, for the same keypad as a code. */
 export function recoveryCodesOf(token: string, secret: string): string[] {
-  return Array.from({ length: RECOVERY_CODES }, (_, index) =>
-    Buffer.from(sha256(`recovery ${token} ${secret} ${index}`), 'base64url').toString('hex', 0, 6),
-  );
+  return Array.from({ length: RECOVERY_CODES }, (_, index) => {
+    const bytes = Buffer.from(sha256(`recovery ${token} ${secret} ${index}`), 'base64url');
+    return String(bytes.readBigUInt64BE()).padStart(RECOVERY_DIGITS, '0').slice(-RECOVERY_DIGITS);
+  });
 }
 
 async function takeCode(
@@ -127,12 +129,14 @@ async function setUp(
     .where('staffId', '=', staffId)
     .where('hash', '<>', sha256(token))
     .execute();
+  // Or after a restore, whoever has only her password could set up his own.
+  await noteRevocation(trx, 'secondStep', staffId);
   await log(trx, { staffId, action: 'staff.secondStep', at });
 }
 
 /** Her first code also sets up the authenticator that this session was shown. */
 export async function passSecondStep(ctx: Context, token: string, typed: string): Promise<void> {
-  const [code, hash] = [withoutPhoneSeparators(typed).toLowerCase(), sha256(token)];
+  const [code, hash] = [withoutPhoneSeparators(typed), sha256(token)];
   const hasPassed = await ctx.db.write(async (trx) => {
     const session = await trx
       .selectFrom('staffSessions')

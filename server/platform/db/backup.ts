@@ -30,6 +30,9 @@ import {
 import { connectMigrated, openSqlite } from './sqlite/open';
 import { retire } from './sqlite/retired';
 
+/** How the folders start in which a restore works. */
+export const RESTORING = 'restoring-';
+
 function copyPrivately(from: string, to: string): void {
   copyFileSync(from, to);
   chmodSync(to, PRIVATE_FILE);
@@ -116,7 +119,7 @@ export function refuseIfInUse({ DATA_DIR, DATABASE_URL }: Storage): void {
     );
 }
 
-/** Brings a backup back. The hub gets it only once `prepare` has changed the copy. */
+/** Brings a backup back, into storage that is not in use. The hub gets it only once `prepare` has changed the copy. */
 export async function restoreInto<Result>(
   { DATA_DIR: dataDir, DATABASE_URL }: Storage,
   backup: string,
@@ -128,9 +131,8 @@ export async function restoreInto<Result>(
   ) {
     throw new SetupError(`${backup} is not a whole backup. It needs charity.db and charity.json.`);
   }
-  refuseIfInUse({ DATA_DIR: dataDir, DATABASE_URL });
   mkdirSync(dataDir, { recursive: true, mode: PRIVATE_FOLDER });
-  const unfinished = mkdtempSync(join(dataDir, 'restoring-'));
+  const unfinished = mkdtempSync(join(dataDir, RESTORING));
   try {
     // A folder that was once served from may hold its last writes in the log.
     for (const ending of ['', '-wal'].filter((each) => existsSync(databaseFile(backup) + each))) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readdirSync } from 'node:fs';
 
 import { startPostgres } from '../../../../scripts/postgres.js';
 import { CHARITY, TICKET } from '../../../testing/client';
@@ -10,7 +11,7 @@ import {
   startPair,
 } from '../../../testing/command';
 import { everyoneIsAlerted, startInbox } from '../../../testing/inbox';
-import { freePort, removeFolders } from '../../../testing/machine';
+import { emptyFolder, freePort, removeFolders } from '../../../testing/machine';
 import { startPushService } from '../../../testing/push-service';
 import { ask, expectKept } from '../../../testing/storage';
 import { connectPool } from './connection';
@@ -56,6 +57,24 @@ test('each server shows at once what the other changed', async () => {
   expect(await listed()).toMatchObject([{ bookedCount: 1 }]);
   await pair.staff.must(`/activities/${id}/cancel`);
   expect(await listed()).toMatchObject([{ status: 'Cancelled' }]);
+});
+
+test('a change of settings reaches the other server, and a backup is made once in their shared folder', async () => {
+  const pair = await startPair({ BACKUP_DIR: emptyFolder() });
+  ({ servers } = pair);
+  await ask(pair.env, `update staff set role = 'admin'`);
+  await pair.staff.must('/settings/helplines', { name: 'Night line', number: '1800' });
+  const helplines = async () => (await servers[1].guest.get('/charity')).body.helplines ?? [];
+  while ((await helplines()).length === 0);
+  expect(await helplines()).toMatchObject([{ name: { en: 'Night line' }, number: '1800' }]);
+
+  await command(['backup-key'], pair.env);
+  await pair.staff.mustBare('/backups/now');
+  while ((await ask(pair.env, `select 1 from jobs where kind = 'backup'`)).length > 0);
+  expect(readdirSync(pair.env.BACKUP_DIR).sort()).toEqual([
+    expect.stringMatching(/^charity-.*\.age$/),
+    'revocations.txt',
+  ]);
 });
 
 test('one server killed again and again in a rush loses nothing, oversells nothing, and everyone is told', async () => {
