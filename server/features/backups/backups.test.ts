@@ -1,5 +1,14 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  linkSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 
@@ -72,6 +81,18 @@ test('a double click makes one key, and a second admin does not unknowingly repl
   }
   const [first, second] = [await showKey(), await showKey()];
   expect([await first(), await first(), await second()]).toEqual([303, 303, 409]);
+});
+
+test('a large one that is pruned goes whole, and another name for it is left as it was', async () => {
+  await makeKey();
+  const [first, second] = ['05', '06'].map((hour) =>
+    join(folder(), `charity-2027-06-12T${hour}0000Z.age`),
+  );
+  for (const file of [first, second]) writeFileSync(file, Buffer.alloc(20e6));
+  const copy = join(server.folder, 'copy');
+  linkSync(second, copy);
+  await at('2027-06-12T18:00:00Z');
+  expect([readdirSync(folder()).length, statSync(copy).size]).toEqual([3, 20e6]);
 });
 
 test('backups that have gone from their folder are missed', async () => {

@@ -1,12 +1,16 @@
-import { readdir, rm } from 'node:fs/promises';
+import { readdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Instant } from '@contract/dates';
 
 import { inZone } from '../../backoffice/times';
 import { groupBy } from '../../platform/group-by';
+import { removeGently } from './sparing-the-disk';
 
 export const KEPT = { days: 7, weeks: 4 };
+
+/** How the name starts of whatever is not a whole backup. */
+export const UNFINISHED = 'unfinished-backup-';
 
 const NAME = /^charity-(\d{4}-\d\d-\d\d)T(\d\d)(\d\d)(\d\d)Z\.age$/;
 
@@ -42,5 +46,9 @@ export function toKeep(newestFirst: BackupFile[], zone: string): BackupFile[] {
 export async function pruneBackups(folder: string, zone: string): Promise<void> {
   const files = await listBackups(folder);
   const kept = toKeep(files, zone);
-  for (const file of files) if (!kept.includes(file)) await rm(join(folder, file.name));
+  for (const { name } of files.filter((file) => !kept.includes(file))) {
+    const going = join(folder, `${UNFINISHED}old`);
+    await rename(join(folder, name), going);
+    await removeGently(going);
+  }
 }

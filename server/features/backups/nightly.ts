@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rename } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { text } from 'node:stream/consumers';
 
@@ -9,19 +9,19 @@ import { addMs, DAY_MS, HOUR_MS, type Instant } from '@contract/dates';
 import { type Context, localNow } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import { type HubFacts, readHubFacts, saveHubFacts } from '../../platform/db/hub-facts';
-import { PRIVATE_FOLDER } from '../../platform/db/sqlite/connection';
+import { databaseFile, PRIVATE_FOLDER } from '../../platform/db/sqlite/connection';
 import { addJob, type JobKind, nextJob, type Sweep } from '../../platform/jobs/jobs';
 import { givesUpOnLink } from '../../platform/mail';
 import { backupFolder, copyRevocations } from '../../platform/revocations';
-import { backupName, pruneBackups } from './files';
+import { backupName, pruneBackups, UNFINISHED } from './files';
 import type { Sealing } from './sealed-file';
+import { flushWhile, removeGently } from './sparing-the-disk';
 
 /** Before the scrub, which would have to give way to it. */
 export const BACKUP_HOUR = 2;
 
 const LATE_AFTER_MS = 30 * HOUR_MS;
 const SEALER = join(__dirname, 'backup-sealer.js');
-const UNFINISHED = 'unfinished-backup-';
 
 async function seal(sealing: Sealing, signal: AbortSignal): Promise<void> {
   const child = fork(SEALER, {
@@ -44,7 +44,7 @@ async function listUnfinished(folder: string): Promise<string[]> {
 }
 
 async function remove(paths: string[]): Promise<void> {
-  for (const path of paths) await rm(path, { recursive: true, force: true });
+  for (const path of paths) await removeGently(path);
 }
 
 export const backupJob: JobKind = {
@@ -65,7 +65,8 @@ export const backupJob: JobKind = {
     // Its own name, or a server that froze could wake and take another's half file for whole.
     const file = join(folder, `${basename(workFolder)}.part`);
     try {
-      await seal({ storage, workFolder, publicHalf, file }, signal);
+      const sealing = seal({ storage, workFolder, publicHalf, file }, signal);
+      await flushWhile(sealing, [databaseFile(workFolder), file]);
       await rename(file, join(folder, backupName(at)));
     } finally {
       await remove([workFolder, file]);

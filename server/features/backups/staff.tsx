@@ -1,5 +1,4 @@
-import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { open, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { FastifyInstance } from 'fastify';
@@ -142,10 +141,14 @@ export function backupPages(staff: FastifyInstance, ctx: Context): void {
           at: ctx.now(),
         }),
       );
+      const file = await open(join(folder, name));
+      // With its length, a browser knows a download that was cut short.
+      const { size } = await file.stat();
       return reply
+        .header('content-length', size)
         .type('application/octet-stream')
         .header('content-disposition', `attachment; filename="${name}"`)
-        .send(createReadStream(join(folder, name)));
+        .send(file.createReadStream({ end: Math.max(size - 1, 0) }));
     });
   }
 

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 
@@ -76,7 +77,7 @@ async function oldRecordsPage(ctx: Context, request: FastifyRequest): Promise<Re
       isHeld
         ? kind
             .select(ctx.db.read)
-            .where('isHeld', '=', 1)
+            .where('isHeld', '=', sql.lit(1))
             .orderBy('since')
             .orderBy('id')
             .limit(limit)
@@ -177,6 +178,7 @@ export function retentionPages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/old-records/erase', {
     ...onThePage,
+    isLarge: true,
     outcome: { name: 'records.erase', says: '' },
     async run(trx, { values }) {
       const kind = RECORD_KINDS[parseInput(ofKind, values).kind];

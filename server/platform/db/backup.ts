@@ -62,6 +62,8 @@ function snapshotSqlite(dataDir: string, folder: string): void {
   const sqlite = connect(dataDir);
   try {
     sqlite.prepare('vacuum into ?').run(databaseFile(folder));
+    // The log has grown meanwhile, and the server would stop answering to copy it in.
+    sqlite.pragma('wal_checkpoint(PASSIVE)');
     fsyncSync(descriptor);
   } finally {
     sqlite.close();

@@ -37,4 +37,6 @@ alter table "profiles" add column "lastSeenOn" text;
 alter table "profiles" add column "isHeld" integer not null default 0;
 alter table "tickets" add column "isHeld" integer not null default 0;
 alter table "tickets" add column "helpedBeforeOn" text;
+create index "profilesHeld" on "profiles" ("isHeld") where "isHeld" = 1;
+create index "ticketsHeld" on "tickets" ("isHeld") where "isHeld" = 1;
 `;
