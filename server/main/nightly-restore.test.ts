@@ -235,6 +235,10 @@ test('a wrong key or a cut-off file changes nothing and says why, and without th
       false,
     ]);
   }
+  expect(
+    (await command(['restore', BACKUP_DIR, '--key', 'key.txt'], { DATA_DIR: emptyFolder() }))
+      .output,
+  ).toContain('name one file');
   const { code, output } = await restoreElsewhere([name], Buffer.from(`\ufeff${right}`, 'utf16le'));
   expect([code, output]).toEqual([
     0,

@@ -115,9 +115,11 @@ export async function restore(storage: Storage, backup: string, keyFile?: string
   // A restore that was killed has left a plain copy, with those who were erased since.
   for (const path of await pathsIn(storage.DATA_DIR, (name) => name.startsWith(RESTORING)))
     rmSync(path, { recursive: true });
+  const isFile = statSync(backup, { throwIfNoEntry: Boolean(keyFile) })?.isFile();
+  if (keyFile && !isFile)
+    throw new SetupError(`${backup} is a folder. With --key, name one file that ends in .age.`);
   const noteFolders = [...new Set([dirname(backup), backupFolder(storage)])];
-  if (!statSync(backup, { throwIfNoEntry: Boolean(keyFile) })?.isFile())
-    return restoreFolder(storage, backup, noteFolders);
+  if (!isFile) return restoreFolder(storage, backup, noteFolders);
   if (!keyFile)
     throw new SetupError(
       `${backup} needs the recovery key. Put that in a file, and add --key FILE.`,
