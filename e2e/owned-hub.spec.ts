@@ -43,6 +43,7 @@ test('an admin adds and corrects a helpline, and a worker sees it with no restar
 
   await phone.page.clock.setSystemTime(Date.now() + CHARITY_FRESH_MS);
   await phone.open('/support');
+  await phone.tap('More numbers');
   await expect(phone.page.getByText('1800 222').filter({ visible: true })).toBeVisible();
 });
 

@@ -29,6 +29,10 @@
   line-height: 1.5;
 }
 
+.setting-list > details.confirm > summary::after {
+  margin-top: 0.25rem;
+}
+
 .setting-list > details.confirm:last-child {
   border-bottom: 0;
 }

@@ -149,6 +149,9 @@ export function secondStepPages(staff: FastifyInstance, ctx: Context): void {
   );
 
   route('post', SECOND_STEP, async (session, reply) => {
+    // An admin may have turned it off while her page was open.
+    if (!session.passedSecondStep && !isSecondStepDue(ctx, session))
+      return goBack(ctx, reply, session.keptForm);
     const [{ request }, { remember }] = [reply, readForm(reply.request.body)];
     try {
       await passSecondStep(

@@ -81,6 +81,14 @@ test('a code works once, also with the password, as does each recovery code', as
   expect((await server.bytes()).includes(recovery[2].replaceAll(' ', ''))).toBe(false);
 });
 
+test('turned off while she is asked for a code, it lets her on and remembers no browser', async () => {
+  turnOn();
+  const form = await (await signedIn()).form('/second-step');
+  server.ctx.charity.staffTwoStep = false;
+  expect((await form.send({ code: '0', remember: 'on' })).location).toBe('/staff');
+  expect(await server.rows('rememberedBrowsers')).toEqual([]);
+});
+
 test('whoever has only her password is never shown the key that she takes', async () => {
   turnOn();
   const [thief, hers] = [await signedIn(), await signedIn()];
