@@ -11,6 +11,7 @@ type Table =
   | 'courseSessions'
   | 'enrollments'
   | 'tickets'
+  | 'payments'
   | 'posts'
   | 'staff';
 
