@@ -158,7 +158,7 @@ test('a Here without signal stands, though a colleague has marked her absent and
   await other.button('Yes, mark them absent').tap();
   await expect(other.tally).toHaveText('0 of 1 here · 1 absent');
   await other.page.getByRole('link', { name: 'Walk-in' }).click();
-  await other.page.getByLabel('Full name').fill('Sample Walker');
+  await other.page.getByLabel('Name', { exact: true }).fill('Sample Walker');
   await other.page.getByLabel('Phone', { exact: true }).fill('+6580000001');
   await other.button('Add her, and let her in').tap();
   await other.button('Add her, and let her in, over capacity').tap();
@@ -179,7 +179,7 @@ test('a tap whose answer is lost is undone by the next', async ({ browser, serve
   await her.here(0).tap();
   await expect(her.page.getByText('Not sent', { exact: true })).toBeVisible();
   expect(await marked()).toBe(1);
-  await her.button(`Waived: ${nameOf(1)}`).tap();
+  await her.button(`Waived: ${nameOf(0)}`).tap();
   await her.here(0).tap();
   await her.page.unrouteAll({ behavior: 'wait' });
   await expect(her.page.locator('.unsent')).toHaveCount(0);

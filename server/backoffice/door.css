@@ -24,7 +24,7 @@
 }
 
 .door-bar > .tally {
-  flex: 1 1 60%;
+  flex: 1 1 auto;
   font-weight: 700;
 }
 
@@ -151,9 +151,17 @@
   color: #1c5b2e;
 }
 
-/* Its room is kept, so that no other button moves under a thumb. */
-.lines form:has([data-mark='Attended'][aria-pressed='true']) .minor:not(.waive) {
-  visibility: hidden;
+/* Absent and Waived take turns in one place, so that a line stays short and Here never moves. */
+.lines form:has([data-mark='Attended'][aria-pressed='true']) .minor:not(.waive),
+.lines
+  form:has([data-mark='Attended'][aria-pressed='false'])
+  [data-mark]
+  ~ .waive[aria-pressed='false'] {
+  display: none;
+}
+
+.lines .minor {
+  width: 3.5rem;
 }
 
 .lines small:has(~ .note) {
@@ -183,4 +191,10 @@
   content: '';
   position: absolute;
   inset: 0;
+}
+
+a.aside {
+  display: inline-block;
+  padding-block: 0.6rem;
+  font-size: 0.875rem;
 }

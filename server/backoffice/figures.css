@@ -131,3 +131,7 @@
     min-width: 4.5rem;
   }
 }
+
+.cash :is(th, td) + :is(th, td) {
+  padding-left: 0.6rem;
+}

@@ -30,6 +30,9 @@ if (!document.body.dataset.staff) forgetKeptLists();
 startPage();
 keepUnsentForms(startPage);
 
+// With no connection, no sign-in page arrives to do this.
+document.querySelector('form[action="/staff/logout"]')?.addEventListener('submit', forgetKeptLists);
+
 // A player's error does not bubble.
 addEventListener(
   'error',

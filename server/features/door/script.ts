@@ -251,8 +251,8 @@ async function leaveAfterTaps(beside: HTMLElement, leave: () => void): Promise<v
   const isRefused = taps.some(({ lineId }) => refusals.has(lineId));
   const isBlocked = taps.length > 0 && (unanswered().length > 0 || isRefused);
   const why =
-    isBlocked && beside instanceof HTMLFormElement
-      ? 'Nobody was marked or let in, because a tap did not go through. Check the list, and try again.'
+    isBlocked && beside.closest('[data-part=rest]')
+      ? 'Nobody was marked absent, because a tap did not go through. Check the list, and try again.'
       : fault === 'offline'
         ? NEEDS_SIGNAL
         : undefined;
