@@ -16,7 +16,7 @@ import {
 } from '../listings/attendance';
 import { BOOKED, newsOf, seatNews } from '../listings/news';
 import { tell } from '../notices/tell';
-import { type BookingFacts, holdsSeat, IS_EXPECTED, STATE_COLUMNS, stateOf } from './booking-state';
+import { type BookingFacts, holdsSeat, STATE_COLUMNS, stateOf } from './booking-state';
 import {
   cancelBooking,
   changeBooking,
@@ -93,17 +93,6 @@ export async function markBooking(
     await forgetOrganiserCancellation(trx, booking);
   }
   await changeBooking(trx, booking, { status: 'Booked', attendance }, now);
-}
-
-/** Gives how many. Whoever said that she cannot come is passed over. */
-export async function markRestAbsent(trx: Trx, activityId: string): Promise<number> {
-  const { numUpdatedRows } = await trx
-    .updateTable('bookings')
-    .set({ attendance: 'NoShow' })
-    .where('activityId', '=', activityId)
-    .where(IS_EXPECTED)
-    .executeTakeFirstOrThrow();
-  return Number(numUpdatedRows);
 }
 
 /** For a new day, of which they have said nothing. Each gets her seat back while one is free. */

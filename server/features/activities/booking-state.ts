@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Booking } from '@contract/activities';
 import type { Attendance } from '@contract/attendance';
 
-import type { BookingRow } from '../../platform/db/tables';
+import type { BookingCounts, BookingRow } from '../../platform/db/tables';
 
 export const STATE_COLUMNS = ['bookings.status', 'attendance', 'cannotCome'] as const;
 export type BookingFacts = Pick<BookingRow, 'status' | 'attendance' | 'cannotCome'>;
@@ -20,6 +20,19 @@ export function stateOf({ status, attendance, cannotCome }: BookingFacts): Booki
 export function holdsSeat(booking: BookingFacts): boolean {
   return !['Cancelled', 'CannotCome'].includes(stateOf(booking));
 }
+
+/** What one booking adds to its activity's counts. */
+export function countsOf(booking: BookingFacts): BookingCounts {
+  const state = stateOf(booking);
+  return {
+    bookedCount: Number(holdsSeat(booking)),
+    listedCount: Number(state !== 'Cancelled'),
+    hereCount: Number(state === 'Attended'),
+    absentCount: Number(state === 'NoShow'),
+  };
+}
+
+export const NO_COUNTS = countsOf({ status: 'Cancelled', attendance: null, cannotCome: 0 });
 
 /** The state `Booked`, for statements that cover a whole list. */
 export const IS_EXPECTED = sql<boolean>`"bookings"."status" = 'Booked' and "attendance" is null and "cannotCome" = 0`;

@@ -11,6 +11,7 @@ import { type Editing, newsOf, type Reason, seatHolders, tellOfChange } from '..
 import { FIRST_VERSION, nextVersion } from '../listings/versions';
 import { tellAll } from '../notices/tell';
 import { requirePicture } from '../pictures/service';
+import { NO_COUNTS } from './booking-state';
 import { fillSeats } from './seats';
 import { type ActivityFields, activitySubject, getActivity, getLiveActivity } from './service';
 import { countTurnout } from './turnout';
@@ -29,7 +30,7 @@ export async function publishActivity(
   const id = randomUUID();
   await trx
     .insertInto('activities')
-    .values({ ...withLength(fields), ...FIRST_VERSION, id, seriesId, bookedCount: 0, cancelled: 0 })
+    .values({ ...withLength(fields), ...FIRST_VERSION, id, seriesId, ...NO_COUNTS, cancelled: 0 })
     .execute();
   return id;
 }

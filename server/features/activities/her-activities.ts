@@ -8,7 +8,7 @@ import type { Reader, Trx } from '../../platform/db/database';
 import type { ActivityRow, BookingRow, Tables } from '../../platform/db/tables';
 import { BOOKED } from '../listings/news';
 import { type BookingFacts, holdsSeat, STATE_COLUMNS, stateOf, toBooking } from './booking-state';
-import { cancelBooking, liveBooking, type Seat } from './seats';
+import { cancelBooking, changeBooking, liveBooking, type Seat } from './seats';
 import { getActivity, toActivity } from './service';
 import { moveWaits, positionOf } from './waitlist';
 
@@ -157,7 +157,7 @@ export async function moveBookings(
     const [own] = await liveBooking(trx, { activityId: old.activityId, profileId: to });
     if (!own) continue;
     const dropped = stateOf(old) === 'Attended' || !holdsSeat(own) ? own : old;
-    if (holdsSeat(dropped)) await cancelBooking(trx, dropped, 'her', now);
+    await changeBooking(trx, dropped, { status: 'Cancelled' }, now);
     // She cancelled nothing, and her page must not say that she did.
     await trx.deleteFrom('bookings').where('id', '=', dropped.id).execute();
   }

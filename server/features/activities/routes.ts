@@ -13,7 +13,7 @@ import { joiningInput } from '@contract/listings';
 
 import type { Context } from '../../platform/context';
 import { instant } from '../../platform/http/instant-field';
-import { keptAnswers } from '../../platform/http/kept-answers';
+import { keptLists } from '../../platform/http/kept-lists';
 import { GUESTS_TOO, PUBLIC } from '../../platform/http/route-options';
 import { type Api, BY_ID } from '../../platform/http/typed-routes';
 import { optional } from '../../platform/optional-field';
@@ -34,7 +34,7 @@ const activityQuery = pageQuery.extend({
 });
 
 export function activityRoutes(api: Api, ctx: Context): void {
-  const answerPage = keptAnswers<Activity[]>();
+  const answerPage = keptLists<Activity>();
 
   api.get(
     '/activities',

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { DAY, HOUR, MINUTE } from '../../testing/client';
 import { serverForEachTest } from '../../testing/harness';
+import { countTurnout } from './turnout';
 
 const server = serverForEachTest();
 const PEOPLE = 6;
@@ -180,6 +181,14 @@ test('seats and the waitlist match a model through opening, can’t come, lost a
           model.line.indexOf(who) + 1 || null,
         ]),
       );
+      const marked = (mark) =>
+        [...model.bookings.values()].filter((booking) => booking.mark === mark).length;
+      expect(await countTurnout(server.ctx.db.read, views[0].id)).toEqual({
+        booked: model.bookings.size,
+        here: marked('Attended'),
+        absent: marked('NoShow'),
+        waiting: model.line.length,
+      });
       if (model.taken() > model.capacity) seen.overCapacity++;
     }
     seen.promotions += model.promotions;

@@ -7,13 +7,13 @@ import { termsOf } from '@contract/listings';
 import { compiled, compiledWrite } from '../../platform/db/compiled';
 import type { Trx } from '../../platform/db/database';
 import { rowById } from '../../platform/db/row-by-id';
-import type { BookingRow } from '../../platform/db/tables';
+import type { BookingCounts, BookingRow } from '../../platform/db/tables';
 import { BOOKED, seatNews } from '../listings/news';
 import { tell } from '../notices/tell';
-import { holdsSeat } from './booking-state';
+import { countsOf, IS_EXPECTED, NO_COUNTS } from './booking-state';
 import { activitySubject, getActivity } from './service';
 
-// Every change to a booking goes through here, so that the count of seats and the waitlist follow it.
+// Every change to a booking goes through here, so that its activity's counts and the waitlist follow it.
 // Writes run one at a time, so a seat that a write has read as free stays free until it ends.
 
 export interface Seat {
@@ -36,10 +36,18 @@ export function hasFreeSeat({ status }: Activity): boolean {
   return status === 'Open';
 }
 
-const countSeats = compiledWrite<{ activityId: string; change: number }>((db, slot) =>
+const COUNTS = Object.keys(NO_COUNTS) as (keyof BookingCounts)[];
+
+function eachCount<Value>(
+  valueOf: (name: keyof BookingCounts) => Value,
+): Record<keyof BookingCounts, Value> {
+  return Object.fromEntries(COUNTS.map((name) => [name, valueOf(name)])) as never;
+}
+
+const addToCounts = compiledWrite<BookingCounts & { activityId: string }>((db, slot) =>
   db
     .updateTable('activities')
-    .set((eb) => ({ bookedCount: eb('bookedCount', '+', slot('change')) }))
+    .set((eb) => eachCount((name) => eb(name, '+', slot(name))))
     .where('id', '=', slot('activityId')),
 );
 
@@ -101,7 +109,7 @@ export async function addBooking(
   await forgetOrganiserCancellation(trx, booking);
   await stopWaiting(trx, booking);
   await insertBooking(trx, booking);
-  await countSeats(trx, { activityId: activity.id, change: 1 });
+  await addToCounts(trx, { activityId: activity.id, ...countsOf(booking) });
   return booking;
 }
 
@@ -112,10 +120,24 @@ export async function changeBooking(
   now: Instant,
 ): Promise<void> {
   await trx.updateTable('bookings').set(changes).where('id', '=', booking.id).execute();
-  const change = Number(holdsSeat({ ...booking, ...changes })) - Number(holdsSeat(booking));
-  if (change === 0) return;
-  await countSeats(trx, { activityId: booking.activityId, change });
-  await (change > 0 ? stopWaiting(trx, booking) : fillSeats(trx, booking.activityId, now));
+  const [before, after] = [countsOf(booking), countsOf({ ...booking, ...changes })];
+  const change = eachCount((name) => after[name] - before[name]);
+  await addToCounts(trx, { activityId: booking.activityId, ...change });
+  if (change.bookedCount > 0) await stopWaiting(trx, booking);
+  if (change.bookedCount < 0) await fillSeats(trx, booking.activityId, now);
+}
+
+/** Gives how many. Whoever said that she cannot come is passed over. */
+export async function markRestAbsent(trx: Trx, activityId: string): Promise<number> {
+  const { numUpdatedRows } = await trx
+    .updateTable('bookings')
+    .set({ attendance: 'NoShow' })
+    .where('activityId', '=', activityId)
+    .where(IS_EXPECTED)
+    .executeTakeFirstOrThrow();
+  const absentCount = Number(numUpdatedRows);
+  await addToCounts(trx, { activityId, ...NO_COUNTS, absentCount });
+  return absentCount;
 }
 
 /** Someone who had said that she cannot come gets her own booking back. Gives its id. */

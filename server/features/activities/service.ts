@@ -11,9 +11,9 @@ import { compiled, type Query, type Slots } from '../../platform/db/compiled';
 import type { Reader } from '../../platform/db/database';
 import { contains } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
-import type { ActivityRow, Tables, Versions } from '../../platform/db/tables';
+import type { ActivityRow, BookingCounts, Tables, Versions } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
-import type { Source } from '../../platform/http/kept-answers';
+import type { Source } from '../../platform/http/kept-lists';
 import type { PageQuery, Slice } from '../../platform/paging';
 import { type Cursor, cursorAfter } from '../listings/cursor';
 import type { Subject } from '../listings/news';
@@ -21,7 +21,7 @@ import { presentationOf } from '../listings/words';
 
 export type ActivityFields = Omit<
   ActivityRow,
-  'id' | 'seriesId' | 'bookedCount' | 'cancelled' | 'minutes' | keyof Versions
+  'id' | 'seriesId' | 'cancelled' | 'minutes' | keyof BookingCounts | keyof Versions
 >;
 
 export interface ActivityFilter extends PageQuery {
@@ -37,7 +37,8 @@ const OTHER_DATES_LISTED = 26;
 export const END_OF_TIME = '9999-12-31T23:59:59.999Z';
 
 export function fieldsOf(row: ActivityRow): ActivityFields {
-  const { id, seriesId, bookedCount, cancelled, minutes, version, termsVersion, ...fields } = row;
+  const { bookedCount, listedCount, hereCount, absentCount, ...stored } = row;
+  const { id, seriesId, cancelled, minutes, version, termsVersion, ...fields } = stored;
   return fields;
 }
 
@@ -69,21 +70,31 @@ export function activitySubject({ id, title, translations, endAt }: Activity): S
   return { ref: { activityId: id }, title, translations, endAt };
 }
 
-type ListValues = Cursor & { to: Instant; endsAfter: Instant; limit: number; category: string };
-
-/** Changes with anything that the list shows of an activity. */
-const ROW_STATE = sql<string>`"id" || ':' || "version" || ':' || "bookedCount"`.as('state');
+type ListValues = Cursor & {
+  to: Instant;
+  endsAfter: Instant;
+  limit: number;
+  category: string;
+  language: string;
+};
 
 function listQueries(inCategory: boolean): {
-  rows: Query<ListValues, ActivityRow & { state: string }>;
-  state: Query<ListValues, { state: string | null }>;
+  rows: Query<ListValues, ActivityRow & { stamp: string }>;
+  stamps: Query<ListValues, { stamps: string | null }>;
 } {
   const page = (
     db: Reader,
     slot: Slots<ListValues>,
-  ): SelectQueryBuilder<Tables, 'activities', object> =>
+  ): SelectQueryBuilder<Tables, 'activities', { stamp: string }> =>
     db
       .selectFrom('activities')
+      // It changes with anything that the list shows of an activity.
+      .select(
+        sql<string>`concat("id", ':', "version", ':', "bookedCount",
+          case when "translations" is null then '' else cast(${slot('language')} as text) end)`.as(
+          'stamp',
+        ),
+      )
       .$if(inCategory, (query) => query.where('category', '=', slot('category')))
       .where((eb) => eb(eb.refTuple('startAt', 'id'), '>', eb.tuple(slot('startAt'), slot('id'))))
       .where('startAt', '<=', slot('to'))
@@ -92,11 +103,11 @@ function listQueries(inCategory: boolean): {
       .orderBy('id')
       .limit(slot('limit'));
   return {
-    rows: compiled((db, slot) => page(db, slot).selectAll().select(ROW_STATE)),
-    state: compiled((db, slot) =>
+    rows: compiled((db, slot) => page(db, slot).selectAll()),
+    stamps: compiled((db, slot) =>
       db
-        .selectFrom(page(db, slot).select(ROW_STATE).as('page'))
-        .select(sql<string | null>`string_agg("state", ' ')`.as('state')),
+        .selectFrom(page(db, slot).as('page'))
+        .select(sql<string | null>`string_agg("stamp", ' ')`.as('stamps')),
     ),
   };
 }
@@ -112,23 +123,23 @@ export async function earliestStartUnderWay(db: Reader, now: Instant): Promise<I
   return addMs(now, -(longest?.minutes ?? 0) * MINUTE_MS);
 }
 
-/** One page of the list. All that can change on it shows in `state`, which costs a tenth as much to read. */
-export async function findPage(ctx: Context, filter: ActivityFilter): Promise<Source<Activity[]>> {
+/** One page of the list. All that can change on it shows in its stamps, which cost a tenth as much to read. */
+export async function findPage(ctx: Context, filter: ActivityFilter): Promise<Source<Activity>> {
   const db = ctx.db.read;
   const { endsAfter = filter.from ? '' : ctx.now() } = filter;
   const { to = END_OF_TIME, category = '', limit, language } = filter;
   const from = filter.from ?? (await earliestStartUnderWay(db, endsAfter));
   const last = await cursorAfter(db, 'activities', filter.after);
   const { startAt, id } = last.startAt < from ? { startAt: from, id: '' } : last;
-  const values = { startAt, id, to, endsAfter, category, limit };
+  const values = { startAt, id, to, endsAfter, category, limit, language: language ?? '' };
   const list = category ? LISTS.inCategory : LISTS.all;
   return {
-    state: (await list.state(db, values))[0]?.state ?? '',
-    async read() {
-      const rows = await list.rows(db, values);
-      const state = rows.map((row) => row.state).join(' ');
-      return { state, content: onlyIn(rows.map(toActivity), language) };
-    },
+    stamps: (await list.stamps(db, values))[0]?.stamps ?? '',
+    read: async () =>
+      (await list.rows(db, values)).map((row) => ({
+        stamp: row.stamp,
+        item: () => onlyIn([toActivity(row)], language)[0] as Activity,
+      })),
   };
 }
 

@@ -1,6 +1,8 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-import type { Instant, PlainDate } from '@contract/dates';
+import { addMs, DAY_MS, type Instant, type PlainDate } from '@contract/dates';
 import type { TimeSpan } from '@contract/schedule';
 
 import { spanOfDays } from '../../backoffice/times';
@@ -43,8 +45,11 @@ function selectEntries(
   return db.selectFrom(side('taken', 1).unionAll(side('returned', -1)).as('entry'));
 }
 
+const DAYS_PER_STEP = 14;
+
 /** For a payment from before collectors were recorded. */
-const COLLECTOR = sql<string>`coalesce("staff"."name", "staff"."email", 'Not recorded')`.as(
+const NOBODY = 'Not recorded';
+const COLLECTOR = sql<string>`coalesce("staff"."name", "staff"."email", ${sql.lit(NOBODY)})`.as(
   'collector',
 );
 
@@ -86,21 +91,26 @@ export function takingsOf(
   count = 1,
 ): Takings {
   const net = isUndo ? -count : count;
-  return { cents, paid: waived ? 0 : net, waived: waived ? net : 0 };
+  return { cents: cents * count, paid: waived ? 0 : net, waived: waived ? net : 0 };
 }
 
-/** For each kind of fee and each collector, without reading every payment into memory. */
-export async function listSubtotals(db: Reader, span: TimeSpan): Promise<Subtotal[]> {
-  const groups = await selectEntries(db, span)
-    .leftJoin('staff', 'staff.id', 'entry.staffId')
-    .select(['kind', 'staffId', 'waived', 'isUndo', COLLECTOR])
-    .select([
-      sql<number>`cast(sum("cents") as bigint)`.as('cents'),
-      sql<number>`count(*)`.as('count'),
-    ])
-    .groupBy(['kind', 'staffId', 'waived', 'isUndo', 'staff.name', 'staff.email'])
-    .execute();
-  return groups.map((group) => ({ ...group, ...takingsOf(group, group.count) }));
+/** For each kind of fee and each collector, in steps, so that other requests get in between. */
+export async function listSubtotals(db: Reader, { startAt, endAt }: TimeSpan): Promise<Subtotal[]> {
+  const staff = await db.selectFrom('staff').select(['id', COLLECTOR]).execute();
+  const subtotals: Subtotal[] = [];
+  for (let from = startAt; from < endAt; await setImmediate()) {
+    const next = addMs(from, DAYS_PER_STEP * DAY_MS);
+    const groups = await selectEntries(db, { startAt: from, endAt: next < endAt ? next : endAt })
+      .select(['kind', 'staffId', 'waived', 'isUndo', 'cents', sql<number>`count(*)`.as('count')])
+      .groupBy(['kind', 'staffId', 'waived', 'isUndo', 'cents'])
+      .execute();
+    for (const { kind, staffId, count, ...entry } of groups) {
+      const collector = staff.find(({ id }) => id === staffId)?.collector ?? NOBODY;
+      subtotals.push({ kind, staffId, collector, ...takingsOf(entry, count) });
+    }
+    from = next;
+  }
+  return subtotals;
 }
 
 /** What one collector should have in hand, in cents. */

@@ -3,12 +3,13 @@ import { sql } from 'kysely';
 import type { Reader } from '../../platform/db/database';
 import type { Flag, PaymentRow } from '../../platform/db/tables';
 import { type BookingFacts, type BookingState, stateOf } from '../activities/booking-state';
-import { countErased, countTurnout, NO_TURNOUT, type Turnout } from '../activities/turnout';
+import { countTurnout, type Turnout } from '../activities/turnout';
 import { listWaiting } from '../activities/waitlist';
 import { paymentsFor } from '../cash/payments';
 import { IS_ON_SESSION } from '../courses/enrollments';
 import { BOOKED } from '../listings/news';
 import type { Door } from './doors';
+import type { Unlisted } from './tally';
 
 const WAITING_SHOWN = 30;
 
@@ -36,7 +37,7 @@ export interface DoorList {
   /** By name. */
   lines: Line[];
   /** People who are counted, and have no line. */
-  erased: Turnout;
+  erased: Unlisted;
   /** The front of an activity's waitlist, and how many are on it. */
   waiting: Person[];
   waitingCount: number;
@@ -73,8 +74,16 @@ function readRows(db: Reader, { kind, id, listingId }: Door): Promise<Row[]> {
     .execute();
 }
 
-async function erasedAt(db: Reader, { id }: Door): Promise<Turnout> {
-  return (await countErased(db, [id])).get(id) ?? NO_TURNOUT;
+async function erasedAt(db: Reader, { id }: Door): Promise<Unlisted> {
+  const places = await db
+    .selectFrom('erasedPlaces')
+    .selectAll()
+    .where('meetingId', '=', id)
+    .execute();
+  const [unmarked, here, absent] = ['Booked', 'Attended', 'NoShow'].map(
+    (wanted) => places.find(({ outcome }) => outcome === wanted)?.count ?? 0,
+  ) as [number, number, number];
+  return { booked: unmarked + here + absent, here, absent };
 }
 
 export async function readDoorList(db: Reader, door: Door): Promise<DoorList> {

@@ -14,8 +14,8 @@ import type { BookingRow, EnrollmentRow } from '../../platform/db/tables';
 import { noLongerApplies, parseInput, Refusal } from '../../platform/errors';
 import { gzipAnswers } from '../../platform/http/compression';
 import { type ById, VOLUNTEER } from '../../platform/http/route-options';
-import { markBooking, markRestAbsent } from '../activities/attendance';
-import { cancelBooking, getBooking, liveBooking } from '../activities/seats';
+import { markBooking } from '../activities/attendance';
+import { cancelBooking, getBooking, liveBooking, markRestAbsent } from '../activities/seats';
 import {
   type Charge,
   listPayments,

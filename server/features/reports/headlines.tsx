@@ -5,7 +5,7 @@ import { addDays, type PlainDate } from '@contract/dates';
 import { Figures, showCount } from '../../backoffice/parts';
 import { spanOfDays } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
-import { countTurnouts, type Turnout } from '../activities/turnout';
+import { selectTurnouts, type Turnout } from '../activities/turnout';
 import { WEEK_DAYS } from '../listings/weekly';
 import { countIn } from '../people/views';
 
@@ -15,18 +15,12 @@ export async function headlines(ctx: Context): Promise<ReactElement> {
   const [weekAgo, inAWeek] = [addDays(day, 1 - WEEK_DAYS), addDays(day, WEEK_DAYS - 1)];
   async function total(figure: keyof Turnout, from: PlainDate, to: PlainDate): Promise<number> {
     const { startAt, endAt } = spanOfDays(from, to, zone);
-    const held = await db
-      .selectFrom('activities')
-      .select('id')
+    const held = await selectTurnouts(db)
       .where('startAt', '>=', startAt)
       .where('startAt', '<', endAt)
       .where('cancelled', '=', 0)
       .execute();
-    const turnouts = await countTurnouts(
-      db,
-      held.map(({ id }) => id),
-    );
-    return [...turnouts.values()].reduce((sum, turnout) => sum + turnout[figure], 0);
+    return held.reduce((sum, turnout) => sum + turnout[figure], 0);
   }
   const [attended, booked] = [
     await total('here', weekAgo, day),

@@ -11,8 +11,9 @@ import { OUTCOMES } from '../support/case-details';
 import { PROBLEM_FACTS } from '../support/problems';
 import { countMembers } from './members';
 import type { Period } from './period';
+import { countServed } from './served';
 import { countTickets, median, type TicketTotals } from './tickets';
-import { type ActivityTurnout, countActivities, countCourses, countNationalities } from './turnout';
+import { type ActivityTurnout, countActivities, countCourses } from './turnout';
 
 // The page and the CSV are both made from this, so they cannot differ.
 
@@ -195,10 +196,10 @@ export async function makeReport(
   period: Period,
   { withTickets }: { withTickets: boolean },
 ): Promise<ReportSection[]> {
-  const served = new Set<string>();
+  const served = await countServed(ctx.db.read, period);
   const members = await countMembers(ctx, period);
-  const activities = await countActivities(ctx, period, served);
-  const courses = await countCourses(ctx, period, served);
+  const activities = await countActivities(ctx, period);
+  const courses = await countCourses(ctx, period);
   return [
     {
       title: 'Members',
@@ -219,11 +220,11 @@ export async function makeReport(
       figures: [
         figure(
           'People served',
-          served.size,
+          served.reduce((sum, [, count]) => sum + count, 0),
           'Marked as here at an activity or a session, each person once. Erased people are left out.',
         ),
       ],
-      breakdowns: [{ by: 'Nationality', rows: await countNationalities(ctx.db.read, served) }],
+      breakdowns: [{ by: 'Nationality', rows: served }],
     },
     activitySection(activities),
     {

@@ -99,6 +99,14 @@ export async function appendMessage(
 ): Promise<TicketMessage> {
   const { ticketId, author, attachmentId: id, attachmentKind: kind } = message;
   if (id && kind) await markSent(trx, { id, ticketId, kind }, author);
+  if (author === 'Staff') {
+    await trx
+      .updateTable('tickets')
+      .set({ repliedAt: message.sentAt })
+      .where('id', '=', ticketId)
+      .where('repliedAt', 'is', null)
+      .execute();
+  }
   const sequence = await nextSequence(trx, 'ticketMessages', ticketId);
   const row = await trx
     .insertInto('ticketMessages')

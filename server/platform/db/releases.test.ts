@@ -126,13 +126,15 @@ test('seats from release 0.2.0 follow the seat rule, and each Paid becomes a pay
   old.close();
 
   const { activities, bookings, payments, staff } = await everyRow(await upgraded(folder));
-  for (const { id, bookedCount, endAt } of activities) {
+  for (const { id, bookedCount, listedCount, hereCount, endAt } of activities) {
     const hers = bookings.filter(
       ({ activityId, status }) => activityId === id && status === 'Booked',
     );
     expect(hers.filter(({ cannotCome, attendance }) => attendance || !cannotCome)).toHaveLength(
       bookedCount,
     );
+    expect(hers).toHaveLength(listedCount);
+    expect(hers.filter(({ attendance }) => attendance === 'Attended')).toHaveLength(hereCount);
     expect(hers.filter(({ endsAt }) => endsAt !== endAt)).toEqual([]);
   }
   expect(paid).toBeGreaterThan(10);

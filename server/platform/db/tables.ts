@@ -177,13 +177,21 @@ interface ListingRow extends Versions {
   drawing: CategoryPicture | null;
 }
 
-export interface ActivityRow extends ListingRow {
+/** `activities/seats.ts` keeps these in step with the bookings. An erasure leaves them alone. */
+export interface BookingCounts {
+  /** The seats taken. Only the door takes it past `capacity`. */
+  bookedCount: number;
+  /** Every booking that is not cancelled, whether she came or not. */
+  listedCount: number;
+  hereCount: number;
+  absentCount: number;
+}
+
+export interface ActivityRow extends ListingRow, BookingCounts {
   /** Shared by those that were published together, as one weekly series. */
   seriesId: string | null;
   category: string;
   venue: string;
-  /** The seats taken. Only the door takes it past `capacity`. */
-  bookedCount: number;
   bookingOpensAt: Instant | null;
   bookingClosesAt: Instant;
   /** Its length, rounded up. The longest tells how far back one that is under way may have started. */
@@ -302,6 +310,8 @@ export interface TicketRow extends NewTicket {
   isHeld?: Flag;
   /** As in `erasedTickets`, for an earlier case of hers that was erased. */
   helpedBeforeOn?: PlainDate | null;
+  /** When staff first wrote to her. */
+  repliedAt?: Instant | null;
   resolvedAt: Instant | null;
   createdAt: Instant;
   updatedAt: Instant;

@@ -86,8 +86,35 @@ ${paymentsFrom('bookings', 'activities', 'activityId', 'Activity')}
 ${paymentsFrom('enrollments', 'courses', 'courseId', 'Course')}
 create index "paymentsByProfile" on "payments" ("profileId", "forId");
 create index "paymentsFor" on "payments" ("forId");
-create index "paymentsTaken" on "payments" ("takenAt", "id");
-create index "paymentsReturned" on "payments" ("returnedAt", "id") where "returnedAt" is not null;
+create index "paymentsTaken" on "payments" ("takenAt", "kind", "takenBy", "waived", "cents");
+create index "paymentsReturned" on "payments" ("returnedAt") where "returnedAt" is not null;
 `;
 
-export const aFairSunday = SEATS + CASH;
+function countOf(states: string, erased: string): string {
+  return `(select count(*) from "bookings" where "activityId" = "activities"."id" and ${states})
+    + (select coalesce(sum("count"), 0) from "erasedPlaces" where "meetingId" = "activities"."id" and "outcome" in (${erased}))`;
+}
+
+/** So that a report of ten years reads no booking and no message, and only indexes of the rest. */
+const FIGURES = `
+alter table "activities" add column "listedCount" integer not null default 0;
+alter table "activities" add column "hereCount" integer not null default 0;
+alter table "activities" add column "absentCount" integer not null default 0;
+update "activities" set
+  "listedCount" = ${countOf(`"status" = 'Booked'`, `'Booked', 'Attended', 'NoShow'`)},
+  "hereCount" = ${countOf(`"attendance" = 'Attended'`, `'Attended'`)},
+  "absentCount" = ${countOf(`"attendance" = 'NoShow'`, `'NoShow'`)};
+drop index "bookingsMarked";
+
+alter table "tickets" add column "repliedAt" text;
+update "tickets" set "repliedAt" = (
+  select "sentAt" from "ticketMessages" where "ticketId" = "tickets"."id" and "author" = 'Staff'
+  order by "sequence" limit 1
+);
+drop index "ticketsByCreation";
+create index "ticketsByCreation" on "tickets" ("createdAt", "id", "profileId", "category", "outcome", "openedBy",
+  "problems", "caseProblems", "claimedCents", "recoveredCents", "helpedBeforeOn", "repliedAt");
+create index "profilesWithNationality" on "profiles" ("id", "nationality");
+`;
+
+export const aFairSunday = SEATS + CASH + FIGURES;

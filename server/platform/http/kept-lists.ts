@@ -1,0 +1,92 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { gzipSync } from 'node:zlib';
+
+import type { FastifyReply } from 'fastify';
+
+import { takesGzip } from './compression';
+
+const MOST_BYTES = { items: 12 * 1024 * 1024, gzipped: 2 * 1024 * 1024 };
+
+/** A stamp names one item as it is at one time: two with the same stamp have the same content. */
+export interface Source<Item> {
+  /** In order, with spaces between. */
+  stamps: string;
+  /** The whole list again, which may be newer. */
+  read(): Promise<{ stamp: string; item(): Item }[]>;
+}
+
+/** Emptied when it is full, since what is still wanted comes back at once. */
+class Store<Value extends { length: number }> extends Map<string, Value> {
+  private bytes = 0;
+
+  constructor(private readonly mostBytes: number) {
+    super();
+  }
+
+  keep(key: string, value: Value): Value {
+    this.bytes += key.length + value.length;
+    if (this.bytes > this.mostBytes) {
+      this.clear();
+      this.bytes = 0;
+    }
+    this.set(key, value);
+    return value;
+  }
+}
+
+interface Answer {
+  stamps: string;
+  bytes: Buffer;
+}
+
+const [OPEN, CLOSE] = [Buffer.from('['), Buffer.from(']')];
+
+/** Each part starts with a comma. */
+function asArray([first, ...rest]: Buffer[]): Buffer {
+  return Buffer.concat(first ? [OPEN, first.subarray(1), ...rest, CLOSE] : [OPEN, CLOSE]);
+}
+
+/**
+ * For a list whose answer depends only on its address. It keeps each item's JSON under its stamp. The
+ * stamps are read after each request has arrived, so no answer is out of date, whichever server wrote.
+ */
+export function keptLists<Item>(): (
+  reply: FastifyReply,
+  find: () => Promise<Source<Item>>,
+) => Promise<Item[]> {
+  const [items, gzipped] = [
+    new Store<Buffer>(MOST_BYTES.items),
+    new Store<Buffer>(MOST_BYTES.gzipped),
+  ];
+  const notYetRead = new Map<string, Promise<Answer>>();
+
+  /** Requests for one address that arrive in one turn share one read. */
+  async function readSoon(reply: FastifyReply, find: () => Promise<Source<Item>>): Promise<Answer> {
+    await nextTurn();
+    notYetRead.delete(reply.request.url);
+    const { stamps, read } = await find();
+    const known = (stamps ? stamps.split(' ') : []).map((stamp) => items.get(stamp));
+    if (known.every((part) => part !== undefined)) return { stamps, bytes: asArray(known) };
+
+    const fresh = await read();
+    const parts = fresh.map(
+      ({ stamp, item }) =>
+        items.get(stamp) ??
+        items.keep(stamp, Buffer.from(`,${(reply.serialize([item()]) as string).slice(1, -1)}`)),
+    );
+    return { stamps: fresh.map(({ stamp }) => stamp).join(' '), bytes: asArray(parts) };
+  }
+
+  return async (reply, find) => {
+    const { url } = reply.request;
+    const reading = notYetRead.get(url) ?? readSoon(reply, find);
+    notYetRead.set(url, reading);
+    const { stamps, bytes } = await reading;
+    reply
+      .header('content-type', 'application/json; charset=utf-8')
+      .header('vary', 'accept-encoding');
+    if (!takesGzip(reply.request)) return bytes as never;
+    reply.header('content-encoding', 'gzip');
+    return (gzipped.get(stamps) ?? gzipped.keep(stamps, gzipSync(bytes))) as never;
+  };
+}
