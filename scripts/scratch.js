@@ -7,7 +7,7 @@ const MEMORY = '/dev/shm';
 const ROOM_BYTES = 6 * 2 ** 30;
 
 function hasRoomInMemory() {
-  if (!existsSync(MEMORY)) return false;
+  if (process.env.SCRATCH_ON_DISK || !existsSync(MEMORY)) return false;
   const { bavail, bsize } = statfsSync(MEMORY);
   return bavail * bsize >= ROOM_BYTES;
 }
