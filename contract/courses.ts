@@ -101,3 +101,8 @@ export function weeklySession<Session extends Pick<CourseSession, 'cancelled'>>(
     ? first
     : undefined;
 }
+
+/** The ids of the sessions that she came to, whether or not she still has a seat. */
+export function sessionsAttended({ myEnrollment, attendedBefore }: CourseDetail): string[] {
+  return attendedBefore ?? myEnrollment?.attended ?? [];
+}

@@ -49,10 +49,14 @@ export function isUpcoming(item: TimeSpan, now: Instant): boolean {
   return item.endAt > now;
 }
 
-/** Whether she has a seat at this activity or course. */
-export function hasSeat(schedule: ScheduleItem[] | undefined, id: string): boolean {
+/** Whether she is booked or enrolled. A session from before she left a course does not count. */
+export function hasSeat(
+  schedule: (ScheduleItem & { isFormer?: boolean })[] | undefined,
+  id: string,
+): boolean {
   return (schedule ?? []).some(
-    (item) => (item.activityId ?? item.courseId) === id && !item.cancelledByOrganiser,
+    (item) =>
+      (item.activityId ?? item.courseId) === id && !item.cancelledByOrganiser && !item.isFormer,
   );
 }
 

@@ -5,7 +5,7 @@ import { type DateRange, MOST_DAYS_OF_ONE_ACTIVITY } from '@/constants/app';
 import { localDate } from '@/device/calendar';
 import { useNow } from '@/device/clock';
 import type { PagedRemote, Remote } from '@/types/remote';
-import type { Activity, Booking } from '@contract/activities';
+import type { Activity, ActivityDetail, Booking, OtherDate } from '@contract/activities';
 import type { Instant, PlainDate } from '@contract/dates';
 import { PAGE_SIZE } from '@contract/limits';
 import { isUpcoming, type Places } from '@contract/schedule';
@@ -13,10 +13,10 @@ import { isUpcoming, type Places } from '@contract/schedule';
 import { api, publicApi } from './client';
 import { daysOf, periodOf } from './date-ranges';
 import { sharedKey } from './keys';
-import { inOrder, useListing, useListings, usePlaceWrite } from './listings';
+import { inOrder, listingPath, useListing, useListings, usePlaceWrite } from './listings';
 import type { Write } from './queries';
 import { queryClient } from './query-client';
-import { replacePlace } from './schedule';
+import { replacePlace, useSchedule } from './schedule';
 
 export interface ActivityFilter {
   /** A range, or one day. */
@@ -91,12 +91,55 @@ export function useActivity(id: string): Remote<Activity> {
   return useListing('activity', id);
 }
 
-/** Takes the version that she agreed to. */
-export function useBook(activity: Activity): Write<number> {
+/** Soonest first. Those of the saved list stand in while the server cannot say. */
+export function useOtherDates(activity: Activity | undefined): OtherDate[] {
+  const now = useNow();
+  const id = activity?.id ?? '';
+  const { data } = useQuery({
+    queryKey: sharedKey('otherDates', id),
+    queryFn: async () =>
+      (await publicApi.get<OtherDate[]>(`${listingPath('activity', id)}/dates`)).data,
+    enabled: activity !== undefined,
+    subscribed: useIsFocused(),
+  });
+  const dates = data ?? savedActivities()?.filter(({ title }) => title === activity?.title) ?? [];
+  return dates.filter(
+    (date) => date.id !== id && date.startAt > now && date.status !== 'Cancelled',
+  );
+}
+
+/** Asks for a seat, or else a place on the waitlist. Takes the version that she agreed to. */
+export function useBook(activity: Activity, isForWaitlist: boolean): Write<number> {
   const { id } = activity;
+  const myBooking = bookingIn(useSchedule().places, id) ?? null;
   return usePlaceWrite('activity', id, async (version: number) => {
-    const { data: myBooking } = await api.post<Booking>(`/activities/${id}/bookings`, { version });
-    replacePlace(id, { activities: [{ ...activity, myBooking }] });
+    if (isForWaitlist) {
+      const { data } = await api.post<{ position: number }>(`/activities/${id}/waitlist`, {
+        version,
+      });
+      keepPlace(activity, myBooking, data.position);
+    } else {
+      const { data } = await api.post<Booking>(`/activities/${id}/bookings`, { version });
+      keepPlace(activity, data);
+    }
+  });
+}
+
+function keepPlace(
+  activity: Activity,
+  myBooking: Booking | null,
+  myWaitlistPos: number | null = null,
+): void {
+  const hasPlace = myBooking !== null || myWaitlistPos !== null;
+  replacePlace(activity.id, {
+    activities: hasPlace ? [{ ...activity, myBooking, myWaitlistPos }] : [],
+  });
+}
+
+export function useLeaveWaitlist(activityId: string): Write<ActivityDetail> {
+  return usePlaceWrite('activity', activityId, async (place: ActivityDetail) => {
+    await api.delete(`/activities/${activityId}/waitlist`);
+    keepPlace(place, place.myBooking);
   });
 }
 
@@ -109,15 +152,19 @@ export function useCancelBooking(activityId: string): Write<Booking> {
 
 /** Says that she cannot come or, given a booking that says so, takes it back. */
 export function useCannotCome(activity: Activity): Write<Booking> {
-  return usePlaceWrite('activity', activity.id, async (booking: Booking) => {
+  const send = async (booking: Booking): Promise<void> => {
     const cannotCome = !booking.cannotCome;
     await api[cannotCome ? 'post' : 'delete'](`/bookings/${booking.id}/cannot-come`);
-    replacePlace(activity.id, {
-      activities: [{ ...activity, myBooking: { ...booking, cannotCome, seatGiven: false } }],
-    });
-  });
+    keepPlace(activity, { ...booking, cannotCome });
+  };
+  // What she is offered next depends on whether her seat went to someone who waited.
+  return usePlaceWrite('activity', activity.id, send, { waitsForSeats: true });
 }
 
-export function bookingIn({ activities }: Places, activityId: string): Booking | undefined {
-  return activities.find(({ id }) => id === activityId)?.myBooking ?? undefined;
+export function activityIn({ activities }: Places, activityId: string): ActivityDetail | undefined {
+  return activities.find(({ id }) => id === activityId);
+}
+
+export function bookingIn(places: Places, activityId: string): Booking | undefined {
+  return activityIn(places, activityId)?.myBooking ?? undefined;
 }

@@ -3,6 +3,7 @@ import { type AxiosResponse, create, type InternalAxiosRequestConfig, isCancel }
 
 import { API_URL } from '@/constants/app';
 import { REQUEST_TIMEOUT_MS } from '@/constants/timing';
+import { learnServerTime } from '@/device/clock';
 import { endLeftSessions } from '@/session/left-sessions';
 import type { Session } from '@/session/reducer';
 import {
@@ -25,6 +26,8 @@ declare module 'axios' {
     /** The sign-in that made the request, and the token that it carried. */
     sender?: { session: Session; accessToken?: string };
     isRetry?: boolean;
+    /** By the phone's clock. */
+    sentAt?: number;
     /** Carries the unlock, if there is one, and locks Support if the server wants a PIN. */
     isSupport?: boolean;
   }
@@ -52,7 +55,21 @@ export const IN_SUPPORT = { isSupport: true } as const;
 
 /** For routes that are the same for everyone. It sends no token. */
 export const publicApi = create(DEFAULTS);
-publicApi.interceptors.response.use(accept, (error) => Promise.reject(failure(error)));
+publicApi.interceptors.request.use(
+  (config) => Object.assign(config, { sentAt: Date.now() }),
+  null,
+  {
+    synchronous: true,
+  },
+);
+publicApi.interceptors.response.use(
+  (response) => {
+    accept(response);
+    learnServerTime(String(response.headers.date), response.config.sentAt ?? 0);
+    return response;
+  },
+  (error) => Promise.reject(failure(error)),
+);
 
 /** For whoever is signed in, or a guest. */
 export const api = create(DEFAULTS);

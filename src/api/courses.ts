@@ -1,7 +1,12 @@
 import { useNow } from '@/device/clock';
 import { useOnline } from '@/device/status';
 import type { PagedRemote, Remote } from '@/types/remote';
-import { type Enrollment, isCourseOver, type ListedCourse } from '@contract/courses';
+import {
+  type CourseDetail,
+  type Enrollment,
+  isCourseOver,
+  type ListedCourse,
+} from '@contract/courses';
 import type { Places } from '@contract/schedule';
 
 import { api } from './client';
@@ -27,8 +32,12 @@ export function useCourse(id: string): Remote<ListedCourse> {
   return useListing('course', id);
 }
 
-export function enrollmentIn({ courses }: Places, courseId: string): Enrollment | undefined {
-  return courses.find(({ id }) => id === courseId)?.myEnrollment ?? undefined;
+export function courseIn({ courses }: Places, courseId: string): CourseDetail | undefined {
+  return courses.find(({ id }) => id === courseId);
+}
+
+export function enrollmentIn(places: Places, courseId: string): Enrollment | undefined {
+  return courseIn(places, courseId)?.myEnrollment ?? undefined;
 }
 
 /** Takes the version that she agreed to. */

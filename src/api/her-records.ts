@@ -14,13 +14,13 @@ export function recordsOf({
   function standingOf(listingId: string): Standing | undefined {
     const activity = activities.find(({ id }) => id === listingId);
     if (activity) {
-      const { status, myBooking } = activity;
+      const { status, myBooking, myWaitlistPos } = activity;
       return {
         ...activity,
         sessions: [activity],
         cancelled: status === 'Cancelled',
-        hasPlace: myBooking !== null,
-        hasSeat: myBooking !== null && !myBooking.seatGiven,
+        hasPlace: myBooking !== null || myWaitlistPos !== null,
+        hasSeat: myBooking !== null && !myBooking.cannotCome,
       };
     }
     const course = courses.find(({ id }) => id === listingId);

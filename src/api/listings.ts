@@ -92,6 +92,7 @@ export function usePlaceWrite<Input>(
   kind: ListingKind,
   id: string,
   send: (input: Input) => Promise<void>,
+  { waitsForSeats = false }: { waitsForSeats?: boolean } = {},
 ): Write<Input> {
   return useMutation({
     mutationFn: send,
@@ -99,7 +100,7 @@ export function usePlaceWrite<Input>(
       const keys = [ownKey(kind, id), ownKey('schedule')];
       if (error?.code === 'MEMBERS_ONLY') keys.push(ownKey('membership'));
       const fetching = refetch(...keys);
-      if (error && error.code !== 'NO_CONNECTION') await fetching;
+      if (error ? error.code !== 'NO_CONNECTION' : waitsForSeats) await fetching;
     },
   });
 }
@@ -121,6 +122,7 @@ const TRANSLATED_QUERIES: unknown[] = [
   'filteredActivities',
   'courses',
   'schedule',
+  'past',
   'posts',
 ] satisfies QueryName[];
 

@@ -3,8 +3,8 @@ import { useSyncExternalStore } from 'react';
 
 import type { QueryName } from '@/constants/storage';
 import { trackChanges } from '@/session/changes';
-import type { Activity } from '@contract/activities';
-import type { ListedCourse } from '@contract/courses';
+import type { Activity, ActivityDetail } from '@contract/activities';
+import type { CourseDetail, ListedCourse } from '@contract/courses';
 import type { Places } from '@contract/schedule';
 
 import { queryClient } from './query-client';
@@ -24,6 +24,11 @@ const inPages = (data: InfiniteData<Listing[]>, change: Change): unknown => ({
   pages: data.pages.map(change),
 });
 const alone = (data: Listing, change: Change): unknown => change([data])[0] ?? null;
+const inPlaces = (data: Places, change: Change): unknown => ({
+  ...data,
+  activities: change(data.activities),
+  courses: change(data.courses),
+});
 
 const HOLDERS: Partial<Record<QueryName, Holder>> = {
   activities: inPages,
@@ -31,10 +36,10 @@ const HOLDERS: Partial<Record<QueryName, Holder>> = {
   courses: inPages,
   activity: alone,
   course: alone,
-  schedule: (data: Places, change) => ({
+  schedule: inPlaces,
+  past: (data: InfiniteData<Places>, change) => ({
     ...data,
-    activities: change(data.activities),
-    courses: change(data.courses),
+    pages: data.pages.map((page) => inPlaces(page, change)),
   }),
 };
 
@@ -76,12 +81,18 @@ function updateEveryCopy(): void {
   changed.announce();
 }
 
-function forEveryone(
-  copy: Listing & { myBooking?: unknown; myEnrollment?: unknown; removedAt?: unknown },
-): Listing {
-  const { myBooking, myEnrollment, removedAt, ...listing } = copy;
+type HerPart = Omit<ActivityDetail, keyof Activity> & Omit<CourseDetail, keyof ListedCourse>;
+
+function forEveryone(copy: Listing & Partial<HerPart>): Listing {
+  const { myBooking, myWaitlistPos, myEnrollment, removedAt, attendedBefore, ...listing } = copy;
   // An answer leaves these out when there are none, and that must replace one that staff removed.
-  return { pictureId: undefined, translations: undefined, ...listing };
+  const none = {
+    pictureId: undefined,
+    drawing: undefined,
+    translations: undefined,
+    bookingOpensAt: undefined,
+  };
+  return { ...none, ...listing };
 }
 
 function note(id: string, copy: Listing | null, turn: number): void {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { QueryName } from '@/constants/storage';
 import { profileRecord } from '@contract/accounts';
-import { activityRecord } from '@contract/activities';
+import { activityDetailRecord, activityRecord } from '@contract/activities';
 import { charityRecord } from '@contract/charity';
 import { courseDetailRecord, listedCourseRecord, sessionRecord } from '@contract/courses';
 import { membershipCardRecord } from '@contract/membership';
@@ -40,8 +40,20 @@ export const SAVED: Record<string, z.ZodType> = {
   courses: pagesOf(savedCourse),
   course: savedCourse,
   schedule: placesRecord.extend({
+    // Release 0.2.0 had no waitlist for activities.
+    activities: activityDetailRecord
+      .extend({ myWaitlistPos: z.number().nullable().default(null) })
+      .array(),
     courses: savedEnrollment.array(),
     bare: scheduleItemRecord.array().optional(),
+  }),
+  // Only the first page, which has all her courses, so that what is saved does not grow with the years.
+  past: z.object({
+    pages: placesRecord.array().transform((pages) => pages.slice(0, 1)),
+    pageParams: z
+      .unknown()
+      .array()
+      .transform(() => [null]),
   }),
   notices: pagesOf(noticeRecord.extend({ kind: z.string() })),
   profile: profileRecord.extend({ hasPin: z.boolean().default(false) }),

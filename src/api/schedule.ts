@@ -1,76 +1,35 @@
 import { useMemo } from 'react';
 
+import { RECENT_PLACES_MS } from '@/constants/timing';
+import { useNow } from '@/device/clock';
 import { useLanguage } from '@/i18n/translate';
 import type { Remote } from '@/types/remote';
 import type { Plan } from '@/types/updates';
-import { type CourseDetail, holdsSeat } from '@contract/courses';
-import type { Language } from '@contract/languages';
-import { isUpcoming, type Places, type ScheduleItem } from '@contract/schedule';
-import { translated } from '@contract/translations';
+import { addMs } from '@contract/dates';
+import type { Places } from '@contract/schedule';
 
 import { api } from './client';
 import { ownKey } from './keys';
 import { learn, nextTurn } from './newest';
+import { type KnownPlaces, scheduleOf } from './plans';
 import { updateCached, useOwnQuery } from './queries';
-
-export interface KnownPlaces extends Places {
-  /** A schedule that release 0.1.0 saved, without the records, until the server first answers. */
-  bare?: ScheduleItem[];
-}
 
 const NO_PLACES: KnownPlaces = { activities: [], courses: [], asOfNotice: '0' };
 
-async function fetchPlaces(language: Language): Promise<KnownPlaces> {
+export async function fetchPlaces(path: string, params: object): Promise<Places> {
   const turn = nextTurn();
-  const { data } = await api.get<Places>('/me/places', { params: { language } });
+  const { data } = await api.get<Places>(path, { params });
   learn([...data.activities, ...data.courses], turn);
   return data;
 }
 
-function sessionsOf(course: CourseDetail): Plan[] {
-  const { title, sessions, myEnrollment, removedAt, cancelled } = course;
-  if (!holdsSeat(myEnrollment) && !removedAt) return [];
-  return sessions
-    .filter((session) => !removedAt || isUpcoming(session, removedAt))
-    .map((session) => ({
-      ...session,
-      kind: 'CourseSession',
-      title,
-      cancelledByOrganiser: session.cancelled || removedAt !== undefined,
-      isPlaceOnly: removedAt !== undefined && !cancelled,
-      attended: myEnrollment?.attended?.includes(session.id),
-      pictured: course,
-    }));
-}
-
-function scheduleOf({ activities, courses, bare = [] }: KnownPlaces, language: Language): Plan[] {
-  const booked = activities.map((activity): Plan => {
-    const { id, title, startAt, endAt, venue, status, myBooking } = translated(activity, language);
-    return {
-      kind: 'Activity',
-      activityId: id,
-      title,
-      startAt,
-      endAt,
-      venue,
-      cancelledByOrganiser: status === 'Cancelled' || !myBooking,
-      isPlaceOnly: status !== 'Cancelled' && !myBooking,
-      attended: myBooking?.status === 'Attended',
-      cannotCome: myBooking?.cannotCome,
-      pictured: activity,
-    };
-  });
-  return [
-    ...booked,
-    ...courses.flatMap((course) => sessionsOf(translated(course, language))),
-    ...bare,
-  ].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt));
-}
-
-/** The one source of what she has booked, joined or waits for, on every screen. */
+/** The one source of what she has booked, joined or waits for, on every screen. What is long over is in `usePast`. */
 export function useSchedule(): Remote<Plan[]> & { places: KnownPlaces } {
   const language = useLanguage();
-  const { data, ...remote } = useOwnQuery('schedule', () => fetchPlaces(language));
+  const from = addMs(useNow(), -RECENT_PLACES_MS);
+  const { data, ...remote } = useOwnQuery('schedule', () =>
+    fetchPlaces('/me/places', { language, from }),
+  );
   return {
     ...remote,
     data: useMemo(() => data && scheduleOf(data, language), [data, language]),

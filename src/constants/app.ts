@@ -18,6 +18,8 @@ export const HOME_SCHEDULE_ITEMS = 3;
 export const HOME_UPDATES = 2;
 export const HOME_POSTS = 3;
 export const HOME_SUGGESTIONS = 3;
+/** The rest are one tap away. */
+export const OTHER_DATES_SHOWN = 3;
 
 /** How far back the phone looks through unread notices for news that still holds. */
 export const MAX_UNREAD_NOTICES = 400;

@@ -104,6 +104,7 @@ export const ANY_CATEGORY_ICONS: Look['icons'] = [icons.Flower2, icons.Sparkles,
 /** A disc's width, and its icon's. */
 export const ART = {
   thumbnail: { size: 76, disc: 48, icon: 28 },
+  row: { size: 52, disc: 36, icon: 22 },
   small: { size: 32, icon: 18 },
   cover: { height: 136, disc: 92, icon: 52, sideDisc: 48, sideIcon: 24, sideOffset: 20 },
   /** A photo has these proportions, and the art under it takes them too. */

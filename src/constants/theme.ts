@@ -69,6 +69,8 @@ export const SIZE = {
   dateLeaf: 56,
   /** Text beside an icon or a leaf moves under it when it would get less than this. */
   textColumn: 150,
+  /** The same for a compact row's title, and the fee at its end. */
+  rowColumn: 100,
   tabPill: 52,
   textArea: 140,
   /** With its label, this fits above the keyboard of a small phone. Longer text scrolls inside. */

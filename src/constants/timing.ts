@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@contract/dates';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@contract/dates';
 
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const RECONNECT_MS = 3_000;
@@ -17,8 +17,16 @@ export const CHARITY_FRESH_MS = 10 * MINUTE_MS;
 export const SUGGESTIONS_FRESH_MS = 10 * MINUTE_MS;
 /** Posts come whole, with every guide, so they too are not fetched at each return to a tab. */
 export const POSTS_FRESH_MS = 10 * MINUTE_MS;
+/** Her past seldom changes, and what is recent of it comes with her places. */
+export const PAST_FRESH_MS = 10 * MINUTE_MS;
+/** Her places reach this far back, since news can be about a day that is over. */
+export const RECENT_PLACES_MS = 14 * DAY_MS;
+/** A server's time that is further than this from the phone's is likelier an old answer than a wrong clock. */
+export const MOST_CLOCK_ERROR_MS = 3 * HOUR_MS;
+/** An answer's Date header is cut to whole seconds. */
+export const DATE_HEADER_STEP_MS = 1_000;
 export const SAVED_DATA_MS = 30 * DAY_MS;
-/** How often screens look at the clock. They are drawn again only when the minute has changed. */
+/** How often screens look at the clock, in case it has jumped. They are drawn again only when the minute changes. */
 export const CLOCK_CHECK_MS = 5_000;
 /** How often a screen that shows news asks whether there is more. */
 export const NEWS_POLL_MS = 15_000;

@@ -26,6 +26,7 @@ export const linking: LinkingOptions<RootRoutes> = {
       },
       Activity: 'activities/:id',
       Course: 'courses/:id',
+      Certificate: 'certificates/:id',
       Post: 'posts/:id',
       Guide: 'support/guides/:id',
       Membership: 'membership',

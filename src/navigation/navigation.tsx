@@ -25,6 +25,7 @@ import { followPushes } from './updates';
 
 const Stack = createStackNavigator<RootRoutes>();
 
+const CertificateScreen = onDemand('CertificateScreen');
 const ChangePasswordScreen = onDemand('ChangePasswordScreen');
 const ClaimScreen = onDemand('ClaimScreen');
 const CreateAccountScreen = onDemand('CreateAccountScreen');
@@ -89,6 +90,12 @@ export function Navigation(): ReactElement {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Activity" component={ActivityScreen} getId={byRecord} />
         <Stack.Screen name="Course" component={CourseScreen} getId={byRecord} />
+        <Stack.Screen
+          name="Certificate"
+          component={CertificateScreen}
+          getId={byRecord}
+          layout={signedIn('certificate')}
+        />
         <Stack.Screen name="Post" component={PostScreen} getId={byRecord} />
         <Stack.Screen
           name="Guide"

@@ -8,6 +8,7 @@ export { OwnProfileScreen } from '@/screens/accounts/own-profile';
 export { ResetPasswordScreen } from '@/screens/accounts/reset-password';
 export { SignInScreen } from '@/screens/accounts/sign-in';
 export { SignInsScreen } from '@/screens/accounts/sign-ins';
+export { CertificateScreen } from '@/screens/courses/certificate';
 export { EmergencyContactScreen } from '@/screens/membership/emergency-contact';
 export { MembershipScreen } from '@/screens/membership/membership';
 export { UpdatesScreen } from '@/screens/notices/updates';

@@ -21,6 +21,8 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Activity: { id: string };
   Course: { id: string };
+  /** `id` is the course's. */
+  Certificate: { id: string };
   Post: { id: string };
   Guide: { id: string };
   Membership: undefined;

@@ -13,10 +13,16 @@ export interface ChipLook {
   tone: Tone;
 }
 
-export function Chip({ label, icon, tone }: ChipLook & { label: string }): ReactElement {
+interface Props extends ChipLook {
+  label: string;
+  /** No taller than a line of text, for a compact row. */
+  isSlim?: boolean;
+}
+
+export function Chip({ label, icon, tone, isSlim }: Props): ReactElement {
   const { ink, fill } = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.chip, { backgroundColor: fill }]}>
+    <Row gap="xs" style={[styles.chip, isSlim && styles.slim, { backgroundColor: fill }]}>
       <Glyph icon={icon} color={ink} size={SIZE.iconSmall} />
       <Text type="label" color={ink}>
         {label}
@@ -33,4 +39,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.sm,
   },
+  slim: { paddingHorizontal: SPACE.xs, paddingVertical: 0 },
 });

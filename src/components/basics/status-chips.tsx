@@ -15,11 +15,11 @@ import {
   TriangleAlert,
   Users,
 } from '@/constants/icons';
+import { useFormat } from '@/i18n/format';
 import { type TextKey, useT } from '@/i18n/translate';
-import { type Activity, isBookingClosed } from '@contract/activities';
+import { isBeforeOpening, isBookingClosed, type OtherDate } from '@contract/activities';
 import { type Course, courseStatus } from '@contract/courses';
 import type { Instant } from '@contract/dates';
-import { isCancelled } from '@contract/listings';
 import type { MembershipStatus } from '@contract/membership';
 import { isUpcoming } from '@contract/schedule';
 import type { TicketSummary } from '@contract/support';
@@ -62,8 +62,8 @@ export function TicketChips({ ticket }: { ticket: TicketSummary }): ReactElement
   );
 }
 
-export function MembersOnlyChip(): ReactElement {
-  return <Chip icon={Star} tone="accent" label={useT()('membersOnly')} />;
+export function MembersOnlyChip({ isSlim }: { isSlim?: boolean }): ReactElement {
+  return <Chip icon={Star} tone="accent" label={useT()('membersOnly')} isSlim={isSlim} />;
 }
 
 export function CancelledChip(): ReactElement {
@@ -74,7 +74,7 @@ export function ChangedChip(): ReactElement {
   return <Chip icon={CalendarClock} tone="waiting" label={useT()('noticeChanged')} />;
 }
 
-type Obstacle = ChipLook & { text: TextKey };
+type Obstacle = ChipLook & { text: TextKey; time?: Instant };
 
 const CANCELLED: Obstacle = { icon: Ban, tone: 'danger', text: 'cancelledByOrganiser' };
 const FULL: Obstacle = { icon: Users, tone: 'waiting', text: 'full' };
@@ -86,25 +86,47 @@ export interface Availability {
   seatsLeft: number;
 }
 
-export function availabilityOf(listing: Activity | Course, now: Instant): Availability {
+export function availabilityOf(listing: OtherDate | Course, now: Instant): Availability {
   const isActivity = 'bookedCount' in listing;
-  const seatsLeft = listing.capacity - (isActivity ? listing.bookedCount : listing.enrolledCount);
+  // At the door, staff may let in more than there are seats.
+  const seatsLeft = Math.max(
+    0,
+    listing.capacity - (isActivity ? listing.bookedCount : listing.enrolledCount),
+  );
   const obstacle = (): Obstacle | undefined => {
-    if (isCancelled(listing)) return CANCELLED;
+    if (isActivity ? listing.status === 'Cancelled' : listing.cancelled) return CANCELLED;
     if (isActivity && listing.startAt <= now && isUpcoming(listing, now)) return UNDER_WAY;
     if (isActivity ? isBookingClosed(listing, now) : courseStatus(listing, now) === 'Closed') {
       return { icon: Lock, tone: 'plain', text: isActivity ? 'bookingClosed' : 'enrollmentClosed' };
     }
+    if (isActivity && isBeforeOpening(listing, now))
+      return {
+        icon: CalendarClock,
+        tone: 'accent',
+        text: 'bookingOpens',
+        time: listing.bookingOpensAt,
+      };
     return seatsLeft > 0 ? undefined : FULL;
   };
   return { obstacle: obstacle(), seatsLeft };
 }
 
-export function AvailabilityChip({ obstacle, seatsLeft }: Availability): ReactElement {
+export function AvailabilityChip({
+  obstacle,
+  seatsLeft,
+  isSlim,
+}: Availability & { isSlim?: boolean }): ReactElement {
   const t = useT();
+  const format = useFormat();
+  const time = obstacle?.time ? format.dayAndTime(obstacle.time) : '';
   return obstacle ? (
-    <Chip icon={obstacle.icon} tone={obstacle.tone} label={t(obstacle.text)} />
+    <Chip
+      icon={obstacle.icon}
+      tone={obstacle.tone}
+      label={t(obstacle.text, { time })}
+      isSlim={isSlim}
+    />
   ) : (
-    <Chip icon={Users} tone="plain" label={t('seatsLeft', { count: seatsLeft })} />
+    <Chip icon={Users} tone="plain" label={t('seatsLeft', { count: seatsLeft })} isSlim={isSlim} />
   );
 }

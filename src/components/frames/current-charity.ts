@@ -36,7 +36,8 @@ export function useCategories(): (category: string) => { name: string; look: Loo
   };
 }
 
-export function useLook({ id, category }: Pictured): Look {
+export function useLook({ id, category, drawing }: Pictured): Look {
   const categoryOf = useCategories();
+  if (drawing) return LOOKS[drawing];
   return category === undefined ? varied(LOOKS.learning.icons, id) : categoryOf(category).look;
 }

@@ -30,11 +30,13 @@ interface Props<Item> extends FrameProps {
   /** Follows the last row. */
   after?: ReactNode;
   keyOf(item: Item): string;
+  /** Whether a row follows the one before with no gap. */
+  joinsAbove?(index: number): boolean;
   renderItem(item: Item, index: number): ReactElement;
 }
 
 export function ListScreen<Item>(props: Props<Item>): ReactElement {
-  const { title, list, controls, empty, after, keyOf, renderItem, ...frame } = props;
+  const { title, list, controls, empty, after, keyOf, joinsAbove, renderItem, ...frame } = props;
   const t = useT();
   const scrolling = useScrolling(frame.hasBack, list.refetch);
   const loadMore = useOnline() && list.loadMore ? () => void list.loadMore?.() : undefined;
@@ -57,7 +59,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
         keyExtractor={keyOf}
         // Padding, not a gap, which the list would leave out when it measures rows.
         renderItem={({ item, index }) => (
-          <View style={{ paddingTop: SPACE.sm, gap: SPACE.sm }}>
+          <View style={{ paddingTop: joinsAbove?.(index) ? 0 : SPACE.sm, gap: SPACE.sm }}>
             <HasBeenInView value={index <= lastSeen}>{renderItem(item, index)}</HasBeenInView>
           </View>
         )}

@@ -47,10 +47,19 @@ function Disc({
   );
 }
 
+export type ArtSize = 'cover' | 'thumbnail' | 'row';
+
 /** Fills its parent. Drawn as vectors, so it costs no data and needs no signal. */
-export function CategoryArt({ look, isCover }: { look: Look; isCover?: boolean }): ReactElement {
+export function CategoryArt({
+  look,
+  size = 'thumbnail',
+}: {
+  look: Look;
+  size?: ArtSize;
+}): ReactElement {
   const [main, left, right] = look.icons;
-  const { disc, icon } = isCover ? ART.cover : ART.thumbnail;
+  const { disc, icon } = ART[size];
+  const isCover = size === 'cover';
   const { sideDisc, sideIcon, sideOffset } = ART.cover;
   const color = look.tint.ink;
   return (

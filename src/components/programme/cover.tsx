@@ -10,7 +10,7 @@ import type { Pictured } from '@/types/updates';
 import { photoPath, type PhotoSize } from '@contract/pictures';
 
 import { useLook } from '../frames/current-charity';
-import { CategoryArt } from './category-art';
+import { type ArtSize, CategoryArt } from './category-art';
 
 /** False in a list's row that has not yet been on screen, whose photo she may never look at. */
 export const HasBeenInView = createContext(true);
@@ -41,12 +41,14 @@ interface Props {
 }
 
 /** The art is always there, under the photo, so it shows until that has come and if it never does. */
-function Picture({ listing, size, faded, style }: Props & { size: PhotoSize }): ReactElement {
+function Picture({ listing, size, faded, style }: Props & { size: ArtSize }): ReactElement {
   const { pictureId } = listing;
   return (
     <View aria-hidden style={[styles.frame, faded && styles.faded, style]}>
-      <CategoryArt look={useLook(listing)} isCover={size === 'cover'} />
-      {pictureId !== undefined && <Photo key={pictureId} pictureId={pictureId} size={size} />}
+      <CategoryArt look={useLook(listing)} size={size} />
+      {pictureId !== undefined && (
+        <Photo key={pictureId} pictureId={pictureId} size={size === 'cover' ? size : 'thumbnail'} />
+      )}
     </View>
   );
 }
@@ -61,8 +63,11 @@ export function Cover({ style, ...props }: Props): ReactElement {
   );
 }
 
-export function Thumbnail(props: Props): ReactElement {
-  return <Picture {...props} size="thumbnail" style={styles.thumbnail} />;
+export function Thumbnail({
+  size = 'thumbnail',
+  ...props
+}: Props & { size?: 'thumbnail' | 'row' }): ReactElement {
+  return <Picture {...props} size={size} style={styles[size]} />;
 }
 
 const styles = StyleSheet.create({
@@ -70,5 +75,6 @@ const styles = StyleSheet.create({
   faded: { opacity: OPACITY.faded },
   cover: { height: ART.cover.height },
   photo: shapeOf(ART.photoRatio),
+  row: { width: ART.row.size, height: ART.row.size, borderRadius: RADIUS.sm },
   thumbnail: { width: ART.thumbnail.size, height: ART.thumbnail.size, borderRadius: RADIUS.sm },
 });

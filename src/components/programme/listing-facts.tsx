@@ -59,12 +59,12 @@ export function ListingFacts({ listing }: { listing: Activity | Course }): React
   );
 }
 
-/** A card's last line: the fee, and the seats left or why none can be taken. */
+/** A course card's last line: the fee, and the seats left or why none can be taken. */
 export function CardFacts({
   listing,
   hidesSeats,
 }: {
-  listing: Activity | Course;
+  listing: Course;
   hidesSeats?: boolean;
 }): ReactElement {
   const t = useT();

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useChangeLanguage, useProfile } from '@/api/accounts';
 import { useCharity } from '@/api/charity';
 import { useMembership } from '@/api/membership';
-import { useSchedule } from '@/api/schedule';
+import { usePast } from '@/api/past';
 import { DetailFacts } from '@/components/account/detail-facts';
 import { LanguagePicker } from '@/components/account/language-picker';
 import { hasNoWayBack, PhoneReminder } from '@/components/account/phone-reminder';
@@ -52,7 +52,7 @@ function Details({ profile }: { profile: Profile }): ReactElement {
           onPress={() => navigation.navigate('EditProfile')}
         />
       </Card>
-      <CompletedCourses courses={useSchedule().places.courses} />
+      <CompletedCourses courses={usePast().places.courses} />
       <FieldFrame label={t('language')}>
         <LanguagePicker disabled={!isOnline} onChange={changeLanguage.mutate} />
       </FieldFrame>

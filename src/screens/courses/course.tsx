@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { enrollmentIn, useCourse } from '@/api/courses';
-import { useSchedule } from '@/api/schedule';
+import { courseIn, useCourse } from '@/api/courses';
+import { usePlacesAround } from '@/api/past';
+import { Button } from '@/components/basics/button';
 import { Fact, LeadFact } from '@/components/basics/fact';
 import { Loaded } from '@/components/basics/loaded';
 import { Heading } from '@/components/basics/text';
 import { CourseProgress } from '@/components/programme/course-progress';
 import { VenueFact } from '@/components/programme/listing-facts';
 import { SessionTimeline } from '@/components/programme/session-timeline';
-import { CalendarDays, Check, Clock } from '@/constants/icons';
+import { Award, CalendarDays, Check, Clock } from '@/constants/icons';
 import { useNow } from '@/device/clock';
 import { useFormat } from '@/i18n/format';
 import { useT } from '@/i18n/translate';
 import type { ScreenProps } from '@/navigation/routes';
-import type { ListedCourse } from '@contract/courses';
+import { type ListedCourse, sessionsAttended } from '@contract/courses';
 import { termsOf } from '@contract/listings';
 import { hasSeat, isUpcoming } from '@contract/schedule';
 
@@ -59,21 +60,32 @@ function WhenAndWhere({
   );
 }
 
-export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
+export function CourseScreen({ route, navigation }: ScreenProps<'Course'>): ReactElement {
   const t = useT();
   const { id } = route.params;
   const remote = useCourse(id);
-  const { data: schedule = [], places } = useSchedule();
-  const enrollment = enrollmentIn(places, id);
+  const { data: schedule = [], places } = usePlacesAround(remote.data);
+  const hers = courseIn(places, id);
+  const [enrollment, attended] = [hers?.myEnrollment ?? undefined, hers && sessionsAttended(hers)];
   const isEnrolled = hasSeat(schedule, id);
   const hasPlace = isEnrolled || enrollment !== undefined;
+  const certificate = enrollment?.status === 'Completed' && (
+    <Button
+      icon={Award}
+      label={t('certificate')}
+      onPress={() => navigation.navigate('Certificate', { id })}
+    />
+  );
   return (
     <ListingScreen
       kind="course"
       remote={remote}
-      footer={remote.data && !hasPlace && <Enroll course={remote.data} schedule={schedule} />}
+      footer={
+        hasPlace ? certificate : remote.data && <Enroll course={remote.data} schedule={schedule} />
+      }
+      afterwards={certificate}
       whenAndWhere={(course) => (
-        <WhenAndWhere course={course} isEnrolled={isEnrolled} attended={enrollment?.attended} />
+        <WhenAndWhere course={course} isEnrolled={isEnrolled} attended={attended} />
       )}
       rest={(course) => (
         <>
@@ -82,7 +94,7 @@ export function CourseScreen({ route }: ScreenProps<'Course'>): ReactElement {
           </Fact>
           <Heading>{t('sessions')}</Heading>
           {course.sessions ? (
-            <SessionTimeline sessions={course.sessions} attended={enrollment?.attended} />
+            <SessionTimeline sessions={course.sessions} attended={attended} />
           ) : (
             <Loaded remote={{ ...remote, data: undefined }} />
           )}

@@ -22,7 +22,6 @@ import { Shortcut } from '@/components/basics/shortcut';
 import { Heading, Text } from '@/components/basics/text';
 import { HomeHeader } from '@/components/frames/home-header';
 import { Screen } from '@/components/frames/screen';
-import { CourseCard } from '@/components/programme/course-card';
 import { NextDayOut, ScheduleCard, scheduleKey } from '@/components/programme/schedule-card';
 import { HOME_SCHEDULE_ITEMS, HOME_UPDATES } from '@/constants/app';
 import {
@@ -41,13 +40,13 @@ import { useT } from '@/i18n/translate';
 import { openUpdate } from '@/navigation/updates';
 import { useSession } from '@/session/store';
 import type { Plan } from '@/types/updates';
-import { type CourseDetail, isCourseOver } from '@contract/courses';
 import { canApply, hasTerm, renewalOpensOn } from '@contract/membership';
 import type { Update } from '@contract/notices';
 import { isUpcoming } from '@contract/schedule';
 
 import { CharityNews } from './charity-news';
 import { Suggestions } from './suggestions';
+import { Waitlists } from './waitlists';
 
 function Shortcuts(): ReactElement {
   const t = useT();
@@ -88,27 +87,6 @@ function ComingUp({ schedule, news, isUnderNews }: ComingUpProps): ReactElement 
         );
       })}
     </Column>
-  );
-}
-
-function Waitlists({ courses }: { courses: CourseDetail[] }): ReactElement | null {
-  const now = useNow();
-  const t = useT();
-  const waiting = courses.filter(
-    (course) => course.myEnrollment?.waitlistPos && !course.cancelled && !isCourseOver(course, now),
-  );
-  if (waiting.length === 0) return null;
-  return (
-    <>
-      <Heading>{t('waitingFor')}</Heading>
-      {waiting.map((course) => (
-        <CourseCard
-          key={course.id}
-          course={course}
-          waitlistPos={course.myEnrollment?.waitlistPos}
-        />
-      ))}
-    </>
   );
 }
 
@@ -224,10 +202,10 @@ export function HomeScreen(): ReactElement {
           navigation.navigate('Tabs', { screen: 'HomeTab', params: { screen: 'Schedule' } })
         }
       />
+      <Waitlists places={schedule.places} />
       {membership.data?.status === 'None' && <InvitationToJoin />}
       <Shortcuts />
       <CharityNews posts={otherPosts} />
-      <Waitlists courses={schedule.places.courses} />
       <Suggestions schedule={schedule.data} isMember={isMember} />
       {membership.data && <Renewal membership={membership.data} />}
     </Screen>

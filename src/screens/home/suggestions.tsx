@@ -4,7 +4,7 @@ import { ALL_ACTIVITIES, useActivities } from '@/api/activities';
 import { Column } from '@/components/basics/layout';
 import { availabilityOf } from '@/components/basics/status-chips';
 import { Heading } from '@/components/basics/text';
-import { ActivityCard } from '@/components/programme/activity-card';
+import { ActivityRow } from '@/components/programme/activity-row';
 import { HOME_SUGGESTIONS } from '@/constants/app';
 import { SUGGESTIONS_FRESH_MS } from '@/constants/timing';
 import { useNow } from '@/device/clock';
@@ -37,7 +37,7 @@ export function Suggestions({ schedule, isMember }: Props): ReactElement | null 
     <Column gap="sm">
       <Heading>{t('seatsToTake')}</Heading>
       {chosen.map((activity) => (
-        <ActivityCard key={activity.id} activity={activity} leadsWithDay />
+        <ActivityRow key={activity.id} activity={activity} />
       ))}
     </Column>
   );

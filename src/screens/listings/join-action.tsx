@@ -23,6 +23,8 @@ interface Props {
   button: Pick<ButtonProps, 'label' | 'disabled'>;
   title: string;
   confirmLabel: string;
+  /** As the dialog opens. */
+  onAsk?(): void;
   /** The dialog's text. */
   children: ReactNode;
 }
@@ -41,6 +43,9 @@ function currentError(
       return isOnline ? null : error;
     case 'FULL':
       return listing.status === 'Full' || !isOnline ? error : null;
+    // A waitlist is refused when a seat is free.
+    case 'NOT_ALLOWED':
+      return listing.status === 'Open' && isOnline ? null : error;
     case 'CLOSED':
       return listing.version === versionSent ? error : null;
     default:
@@ -48,12 +53,13 @@ function currentError(
   }
 }
 
-/** Book or Enroll: past sign-in and membership, and only on the terms that she has been shown. */
+/** Book, Join the waitlist or Enroll: past sign-in and membership, and only on the terms that she has been shown. */
 export function JoinAction({
   kind,
   listing,
   write,
   button,
+  onAsk,
   children,
   ...dialog
 }: Props): ReactElement {
@@ -84,6 +90,7 @@ export function JoinAction({
     else {
       write.reset();
       setTermsSeen(terms);
+      onAsk?.();
       ask();
     }
   };

@@ -17,7 +17,7 @@ interface Props<Place> {
   children: ReactNode;
 }
 
-/** Cancel booking, Withdraw, or I can't come. */
+/** Any way of giving up a seat, or a place on a waitlist. */
 export function LeaveAction<Place>({
   place,
   write,

@@ -1,22 +1,20 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { useProfile } from '@/api/accounts';
-import { bookingIn } from '@/api/activities';
+import { activityIn, bookingIn } from '@/api/activities';
 import { enrollmentIn } from '@/api/courses';
 import { type ListingKind, listingPath } from '@/api/listings';
 import type { Listing } from '@/api/newest';
 import { useRecords } from '@/api/news';
+import { usePlacesAround } from '@/api/past';
 import { mayOfferPush, turnPushOff, turnPushOn, usePush } from '@/api/push';
-import { useSchedule } from '@/api/schedule';
 import { PushOffer } from '@/components/account/push-offer';
 import { UpdateCallout } from '@/components/account/update-row';
-import { Callout } from '@/components/basics/callout';
 import { Card } from '@/components/basics/card';
 import { Chip } from '@/components/basics/chip';
 import { Column, Row } from '@/components/basics/layout';
 import { LinkedText } from '@/components/basics/linked-text';
 import { AvailabilityChip, availabilityOf } from '@/components/basics/status-chips';
-import { Text } from '@/components/basics/text';
 import { useCategories } from '@/components/frames/current-charity';
 import { Revealed } from '@/components/frames/reveal';
 import { ScreenTitle } from '@/components/frames/screen';
@@ -25,7 +23,7 @@ import { CalendarButton } from '@/components/programme/calendar-button';
 import { Cover } from '@/components/programme/cover';
 import { ListingFacts } from '@/components/programme/listing-facts';
 import { SeatStub } from '@/components/programme/seat-stub';
-import { Hourglass } from '@/constants/icons';
+import { WaitlistCallout } from '@/components/programme/waitlist-callout';
 import { useLanguage, useT } from '@/i18n/translate';
 import { currentNews } from '@contract/current-news';
 import { isCancelled, isOver } from '@contract/listings';
@@ -54,7 +52,7 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
   const push = usePush();
   const categoryOf = useCategories();
   const holder = useProfile().data?.fullName;
-  const { data: schedule, places } = useSchedule();
+  const { data: schedule, places } = usePlacesAround(listing);
   const { id } = listing;
   const { title, description } = translated(listing, useLanguage());
 
@@ -70,8 +68,8 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
 
   const isOn = !isCancelled(listing) && !isOver(listing, now);
   const [booking, enrollment] = [bookingIn(places, id), enrollmentIn(places, id)];
-  const hasTicket = isOn && hasSeat(schedule, id) && !booking?.cannotCome && !booking?.seatGiven;
-  const position = isOn && enrollment?.waitlistPos;
+  const hasTicket = isOn && hasSeat(schedule, id) && !booking?.cannotCome;
+  const position = isOn && (enrollment?.waitlistPos ?? activityIn(places, id)?.myWaitlistPos);
   const wasTakenOff =
     isOn && schedule?.some((item) => (item.activityId ?? item.courseId) === id && item.isPlaceOnly);
   // A place that she had on arrival needs no pointing out.
@@ -131,9 +129,7 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
       )}
       {position ? (
         <Revealed on={!hadPlace}>
-          <Callout tone="waiting" icon={Hourglass} text={t('waitlisted', { position })} spoken>
-            <Text>{t(now < listing.startAt ? 'waitlistNote' : 'beganWithoutYou')}</Text>
-          </Callout>
+          <WaitlistCallout listing={listing} position={position} />
         </Revealed>
       ) : null}
       {lasting.map((notice) => (

@@ -22,6 +22,8 @@ interface Props<Item extends Listing> {
   remote: Remote<Item>;
   /** Book or Enroll. */
   footer: ReactNode;
+  /** What she can still do once it is over. */
+  afterwards: ReactNode;
   /** Its day and place. They go on her ticket once she has one. */
   whenAndWhere(listing: Item): ReactNode;
   /** What follows the description. */
@@ -33,6 +35,7 @@ export function ListingScreen<Item extends Listing>({
   kind,
   remote,
   footer,
+  afterwards,
   whenAndWhere,
   rest,
 }: Props<Item>): ReactElement {
@@ -57,7 +60,10 @@ export function ListingScreen<Item extends Listing>({
       onRefresh={remote.refetch}
       footer={
         isPast ? (
-          <Callout tone="plain" icon={Clock} text={t('isOver')} />
+          <>
+            <Callout tone="plain" icon={Clock} text={t('isOver')} />
+            {afterwards}
+          </>
         ) : (
           known && !isCancelled(known) && footer
         )

@@ -5,6 +5,7 @@ import { useCharity } from '@/api/charity';
 import { submitWith } from '@/api/forms';
 import { type KnownMembership, useApply, useCharityToday, useMembership } from '@/api/membership';
 import { MembershipCard } from '@/components/account/membership-card';
+import { MembershipFee } from '@/components/account/membership-fee';
 import { PhoneReminder } from '@/components/account/phone-reminder';
 import { WriteButton } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
@@ -90,6 +91,7 @@ function Standing({ membership }: { membership: KnownMembership }): ReactElement
         />
       )}
       {rejectReason && <Reason status={status} reason={rejectReason} />}
+      {(status === 'Pending' || renewalPending || canApply(membership, today)) && <MembershipFee />}
       <Benefits />
       {renewFrom && today < renewFrom && (
         <Text color={COLORS.quiet}>{t('renewFrom', { date: format.date(renewFrom) })}</Text>
@@ -128,6 +130,7 @@ export function MembershipScreen(): ReactElement {
       >
         <PhoneReminder profile={profile.data} />
         {membership.status === 'None' && <Benefits />}
+        <MembershipFee />
         <ApplicationFields control={form.control} />
       </FormScreen>
     );

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { isChangedIn } from '@/api/her-records';
 import { useUnreadNews } from '@/api/news';
-import { useSchedule } from '@/api/schedule';
+import { usePast } from '@/api/past';
 import { EmptyState } from '@/components/basics/empty-state';
 import { Choices } from '@/components/forms/choices';
 import { ListScreen } from '@/components/frames/list-screen';
@@ -10,6 +10,7 @@ import { DayHeading } from '@/components/programme/day-heading';
 import { NothingBooked, ScheduleCard, scheduleKey } from '@/components/programme/schedule-card';
 import { Clock } from '@/constants/icons';
 import { useNow } from '@/device/clock';
+import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 import { isUpcoming } from '@contract/schedule';
 
@@ -17,13 +18,19 @@ const VIEWS = ['upcoming', 'past'] as const;
 
 export function ScheduleScreen(): ReactElement {
   const t = useT();
-  const schedule = useSchedule();
   const news = useUnreadNews();
   const [view, setView] = useState<(typeof VIEWS)[number]>('upcoming');
-
+  const isPast = view === 'past';
+  const schedule = usePast(isPast);
   const now = useNow();
-  const items = schedule.data?.filter((item) => isUpcoming(item, now) === (view === 'upcoming'));
-  if (view === 'past') items?.reverse();
+  // Old courses come with the first page, and wait for the activities between, so that no row jumps.
+  const backTo = (useOnline() && schedule.loadedBackTo) || '';
+  const known = schedule.data?.filter(
+    (item) => isUpcoming(item, now) !== isPast && item.endAt >= backTo,
+  );
+  if (isPast) known?.reverse();
+  // Her recent days alone cannot say that there is nothing in her past.
+  const items = isPast && !schedule.isKnown && known?.length === 0 ? undefined : known;
   return (
     <ListScreen
       hasBack
@@ -38,9 +45,7 @@ export function ScheduleScreen(): ReactElement {
           onChange={(chosen) => setView(chosen)}
         />
       }
-      empty={
-        view === 'past' ? <EmptyState icon={Clock} text={t('nothingPast')} /> : <NothingBooked />
-      }
+      empty={isPast ? <EmptyState icon={Clock} text={t('nothingPast')} /> : <NothingBooked />}
       keyOf={scheduleKey}
       renderItem={(item, index) => (
         <>
