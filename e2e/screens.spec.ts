@@ -103,6 +103,7 @@ for (const language of LANGUAGES) {
       const phone = phoneOn(page, demo.url);
       const titleOf = ({ title, titles }) => titles?.[TRANSLATED.indexOf(language)] ?? title;
       const [dance, picnic] = [SAMPLE_ACTIVITIES.dance, SAMPLE_ACTIVITIES.outing].map(titleOf);
+      const baking = titleOf(SAMPLE_ACTIVITIES.baking);
       await context.grantPermissions(['notifications']);
       const check = inspector(page, { withAxe: language === 'en' && scale === 1 });
       const browser = await context.newCDPSession(page);
@@ -281,6 +282,23 @@ for (const language of LANGUAGES) {
       await visit('last-day', phone.card(titleOf(SAMPLE_ACTIVITIES.scams)).click(), t.cannotCome);
       await visit('cannot-come', phone.tap(t.cannotCome), t.cannotComeBody);
       await visit('said-so', phone.tap(t.cannotComeConfirm), t.canCome);
+      await visit('waiting-on-home', phone.open('/home'), t.waitingFor);
+      await visit('waiting', phone.card(baking).click(), t.leaveWaitlist);
+      await visit('leave-waitlist', phone.tap(t.leaveWaitlist), t.leaveWaitlistConfirm);
+      await visit('full', phone.tap(t.leaveWaitlistConfirm), t.joinWaitlist);
+      await visit('join-waitlist', phone.tap(t.joinWaitlist), t.joinWaitlistBody);
+      await phone.tap(t.joinWaitlistConfirm);
+      await phone.sees(t.leaveWaitlist);
+      await (await staff.form(new URL(page.url()).pathname)).send({ capacity: '50' });
+      await visit('promoted', page.reload(), t.giveBack);
+      await visit('give-back', phone.tap(t.giveBack), t.giveBackConfirm);
+      const { body: listed } = await demo.guest.get('/activities?limit=200');
+      const unopened = listed.findLast(({ bookingOpensAt }) => bookingOpensAt);
+      await visit('not-open', phone.open(`/activities/${unopened.id}`), t.otherDates);
+      await visit('other-dates', phone.button(t.showMore).scrollIntoViewIfNeeded(), t.otherDates);
+      await phone.open('/schedule');
+      await phone.choose(t.past);
+      await visit('book-again', phone.card(dance).first().click(), t.bookAgain);
       await visit('updates', phone.open('/updates'), t.markAllRead);
       await visit('changed-activity', phone.card(dance).first().click(), t.youAreBooked);
       await phone.open('/courses');
@@ -292,7 +310,8 @@ for (const language of LANGUAGES) {
       await visit('membership', phone.open('/membership'), 'M00001');
       await visit('profile', phone.open('/profile'), t.deleteAccount);
       await visit('completed', phone.card(t.completed).click(), t.attended);
-      await phone.tap(t.back);
+      await visit('certificate', phone.tap(t.certificate), t.certificateTitle);
+      await phone.open('/profile');
       await visit('sign-out', phone.tap(t.signOut), t.signOutBody);
       await visit('sign-ins', phone.open('/profile/sign-ins'), t.thisPhone);
       await visit('sign-out-others', phone.tap(t.signOutOthers), t.signOutOthersBody);
@@ -513,6 +532,13 @@ test('the staff’s pages for the door and the figures', async ({ page, demo }) 
   await visit('completed', 'Courses', 'Finished', SAMPLE_COURSES.money.title, 'Attendance');
   await visit('certificates', 'Print certificates');
   await visit('reports', 'Reports');
+  for (const [name, path] of Object.entries({
+    cash: 'cash',
+    day: `days/${demo.typed(0).slice(0, 10)}`,
+  })) {
+    expect((await page.goto(`${demo.url}/staff/${path}`)).status()).toBe(200);
+    await visit(name);
+  }
 });
 
 test('the staff’s pages for posts and slips', async ({ page, demo }) => {

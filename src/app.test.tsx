@@ -88,6 +88,7 @@ test('every screen renders, with no text outside a Text', async () => {
   await visit(inTabs('Profile'), 'Emergency contact');
   await visit(['Activity', { id: booked }], 'You are booked');
   await visit(['Course', { id: course }], 'Room 2');
+  await visit(['Certificate', { id: course }], 'You have no certificate for this course.');
   await visit(['Updates'], 'Your membership is approved');
   await visit(['Post', { id: news }], 'Text of News');
   await visit(['Guide', { id: guide }], 'Text of Guide');
