@@ -37,7 +37,8 @@ export function overlaps(first: TimeSpan, second: TimeSpan): boolean {
   return first.startAt < second.endAt && second.startAt < first.endAt;
 }
 
-function isOn({ cancelledByOrganiser, cannotCome }: ScheduleItem): boolean {
+/** Neither cancelled nor given up. */
+export function isOn({ cancelledByOrganiser, cannotCome }: ScheduleItem): boolean {
   return !cancelledByOrganiser && !cannotCome;
 }
 

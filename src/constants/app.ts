@@ -39,6 +39,9 @@ export const NATIONALITIES = {
 /** A card counts as in view from its first pixel. */
 export const VIEWABILITY = { itemVisiblePercentThreshold: 0 } as const;
 
+/** How many screens of a list are kept drawn. Rows are short, and her phone has little memory. */
+export const LIST_SCREENS_DRAWN = 11;
+
 export const DATE_RANGES = [
   'anyDate',
   'today',

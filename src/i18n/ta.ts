@@ -239,7 +239,7 @@ export const ta: Texts = {
   leaveWaitlistConfirm: 'ஆம், விலகு',
   noSeatInTime: 'உரிய நேரத்தில் இடம் காலியாகவில்லை',
   seatIsFree: 'இப்போது இடம் உள்ளது. பதிவு செய்யலாம்.',
-  giveBack: 'என் இடத்தைத் திருப்பித் தா',
+  giveBack: 'இடத்தைத் திருப்பித் தா',
   giveBackTitle: 'உங்கள் இடத்தைத் திருப்பித் தரவா?',
   giveBackConfirm: 'ஆம், திருப்பித் தா',
   bookingOpens: 'பதிவு தொடங்கும்: %{time}',

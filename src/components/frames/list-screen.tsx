@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { FlatList, View, type ViewToken } from 'react-native';
 
-import { VIEWABILITY } from '@/constants/app';
+import { LIST_SCREENS_DRAWN, VIEWABILITY } from '@/constants/app';
 import { SPACE } from '@/constants/theme';
 import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
@@ -54,6 +54,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
         {...scrolling}
         ref={rows}
         data={list.data}
+        windowSize={LIST_SCREENS_DRAWN}
         viewabilityConfig={VIEWABILITY}
         onViewableItemsChanged={noteSeen}
         keyExtractor={keyOf}

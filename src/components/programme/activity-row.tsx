@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { SCRIPTS } from '@/constants/languages';
 import { COLORS, SIZE, SPACE } from '@/constants/theme';
 import { localDate } from '@/device/calendar';
 import { useNow } from '@/device/clock';
@@ -33,6 +34,7 @@ export function ActivityRow({ activity, joinsAbove, joinsBelow, ...hers }: Props
   const t = useT();
   const format = useFormat();
   const navigation = useNavigation();
+  const { title } = translated(activity, useLanguage());
   const availability = availabilityOf(activity, now);
   const { obstacle, seatsLeft } = availability;
   const isFaded = activity.status === 'Cancelled';
@@ -48,15 +50,16 @@ export function ActivityRow({ activity, joinsAbove, joinsBelow, ...hers }: Props
       <Column gap="xxs" style={styles.picture}>
         <Thumbnail listing={activity} size="row" faded={isFaded} />
         {(daysAhead === 0 || daysAhead === 1) && !joinsAbove && (
-          <Text type="tab" color={timeColor}>
+          <Text type="stamp" color={timeColor}>
             {format.distance(activity.startAt)}
           </Text>
         )}
       </Column>
       <Column style={styles.body}>
-        <Row wrap style={styles.line}>
-          <Text type="strong" style={styles.lead}>
-            {translated(activity, useLanguage()).title}
+        <Row wrap style={styles.top}>
+          {/* One Tamil word can be wider than the room beside the fee, which then moves under it. */}
+          <Text type="strong" style={!SCRIPTS.tamil.test(title) && styles.lead}>
+            {title}
           </Text>
           <Text type="label">{format.price(activity.fee, use(CurrentCharity)?.currency)}</Text>
         </Row>
@@ -101,6 +104,7 @@ const styles = StyleSheet.create({
   picture: { alignItems: 'center' },
   body: { flexGrow: 1, flexBasis: scalable(SIZE.textColumn), gap: 0 },
   line: { alignItems: 'baseline', rowGap: SPACE.xxs },
+  top: { alignItems: 'baseline', justifyContent: 'space-between', rowGap: 0 },
   lead: { flexGrow: 1, flexBasis: scalable(SIZE.rowColumn) },
   facts: { justifyContent: 'space-between', rowGap: SPACE.xxs },
 });

@@ -5,8 +5,9 @@ import { DEFAULT_LANGUAGE } from '@/constants/languages';
 import { Award } from '@/constants/icons';
 import { COLORS, RADIUS, SIZE, SPACE, type TypeStyle } from '@/constants/theme';
 import { localDate } from '@/device/calendar';
-import { useFormat } from '@/i18n/format';
-import { translator, useLanguage, useT } from '@/i18n/translate';
+import { useNow } from '@/device/clock';
+import { formatter } from '@/i18n/format';
+import { translator, useLanguage } from '@/i18n/translate';
 import type { FullCourse } from '@contract/courses';
 import type { Language } from '@contract/languages';
 import { termsOf } from '@contract/listings';
@@ -48,9 +49,13 @@ export function Certificate({
   course: FullCourse;
   holder: string;
 }): ReactElement {
-  const t = useT();
-  const format = useFormat();
-  const days = termsOf(course).meetings.map(({ startAt }) => format.date(localDate(startAt)));
+  const now = useNow();
+  const days = termsOf(course).meetings.map(({ startAt }) => localDate(startAt));
+  const heldIn = (language: Language): string => {
+    const span = days.filter((_day, index) => index === 0 || index === days.length - 1);
+    const sessions = translator(language)('sessionsCount', { count: days.length });
+    return `${sessions}\n${span.map(formatter(language, now).date).join(' – ')}`;
+  };
   return (
     <BrandPanel>
       <Column gap="lg" style={styles.sheet}>
@@ -63,9 +68,7 @@ export function Certificate({
         </Text>
         <Bilingual type="body" textIn={(language) => translator(language)('hasCompleted')} />
         <Bilingual type="heading" textIn={(language) => translated(course, language).title} />
-        <Text type="small" color={COLORS.quiet} centered>
-          {`${t('sessionsCount', { count: days.length })}\n${[...new Set([days[0], days.at(-1)])].join(' – ')}`}
-        </Text>
+        <Bilingual type="small" textIn={heldIn} />
       </Column>
     </BrandPanel>
   );

@@ -10,7 +10,7 @@ import { useT } from '@/i18n/translate';
 import type { OtherDate } from '@contract/activities';
 
 import { Button } from '../basics/button';
-import { Column } from '../basics/layout';
+import { Column, Row } from '../basics/layout';
 import { LinkRow } from '../basics/link-row';
 import { AvailabilityChip, availabilityOf } from '../basics/status-chips';
 import { Heading, Text } from '../basics/text';
@@ -40,14 +40,16 @@ export function OtherDates({ dates, placeAt }: Props): ReactElement | null {
           label={format.day(date.startAt)}
           onPress={() => navigation.navigate('Activity', { id: date.id })}
         >
-          {hasPlaceChip(placeAt(date.id)) ? (
-            <PlaceChip {...placeAt(date.id)} />
-          ) : (
-            <AvailabilityChip {...availabilityOf(date, now)} isSlim />
-          )}
-          <Text type="small" color={COLORS.quiet} style={{ width: '100%' }}>
+          <Text type="small" color={COLORS.quiet}>
             {format.hours(date)}
           </Text>
+          <Row style={{ width: '100%' }}>
+            {hasPlaceChip(placeAt(date.id)) ? (
+              <PlaceChip {...placeAt(date.id)} />
+            ) : (
+              <AvailabilityChip {...availabilityOf(date, now)} isSlim />
+            )}
+          </Row>
         </LinkRow>
       ))}
       {shown.length < dates.length && (

@@ -93,10 +93,9 @@ export function NextDayOut({
           />
         </Row>
         <Text type="heading">{item.title}</Text>
-        {(isChanged || item.cannotCome) && (
-          <Row wrap>
-            {isChanged && <ChangedChip />}
-            <AttendanceMark {...item} />
+        {isChanged && (
+          <Row>
+            <ChangedChip />
           </Row>
         )}
         <BriefFact icon={Clock}>{format.hours(item)}</BriefFact>

@@ -42,7 +42,7 @@ import { useSession } from '@/session/store';
 import type { Plan } from '@/types/updates';
 import { canApply, hasTerm, renewalOpensOn } from '@contract/membership';
 import type { Update } from '@contract/notices';
-import { isUpcoming } from '@contract/schedule';
+import { isOn, isUpcoming } from '@contract/schedule';
 
 import { CharityNews } from './charity-news';
 import { Suggestions } from './suggestions';
@@ -68,19 +68,19 @@ interface ComingUpProps {
   isUnderNews: boolean;
 }
 
-/** A cancelled one is shown only in a place that no real booking needs. */
+/** One that is cancelled, or that she cannot come to, is shown only in a place that no real booking needs. */
 function ComingUp({ schedule, news, isUnderNews }: ComingUpProps): ReactElement {
   const now = useNow();
   const chosen = schedule
     .filter((item) => isUpcoming(item, now))
-    .sort((a, b) => Number(a.cancelledByOrganiser) - Number(b.cancelledByOrganiser))
+    .sort((a, b) => Number(isOn(b)) - Number(isOn(a)))
     .slice(0, HOME_SCHEDULE_ITEMS);
   if (chosen.length === 0) return <InvitationToBook />;
   return (
     <Column gap="sm">
       {chosen.map((item, index) => {
         const shown = { item, isChanged: isChangedIn(news, item) };
-        return index === 0 && !item.cancelledByOrganiser ? (
+        return index === 0 && isOn(item) ? (
           <NextDayOut key={scheduleKey(item)} {...shown} hasCover={!isUnderNews} />
         ) : (
           <ScheduleCard key={scheduleKey(item)} {...shown} showsDay />
@@ -156,9 +156,7 @@ export function HomeScreen(): ReactElement {
   const replied = tickets.data?.filter(({ unreadForUser }) => unreadForUser > 0) ?? [];
   const otherPosts = posts.data?.filter(({ id }) => !leading.some(({ postId }) => postId === id));
   const isUnderNews = leading.length + replied.length > 0;
-  const hasPlans = schedule.data?.some(
-    (item) => !item.cancelledByOrganiser && isUpcoming(item, now),
-  );
+  const hasPlans = schedule.data?.some((item) => isOn(item) && isUpcoming(item, now));
   return (
     <Screen
       onRefresh={() =>

@@ -66,6 +66,7 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
     records,
   );
 
+  const { obstacle, seatsLeft } = availabilityOf(listing, now);
   const isOn = !isCancelled(listing) && !isOver(listing, now);
   const [booking, enrollment] = [bookingIn(places, id), enrollmentIn(places, id)];
   const hasTicket = isOn && hasSeat(schedule, id) && !booking?.cannotCome;
@@ -90,7 +91,11 @@ export function ListingBody({ kind, listing, whenAndWhere }: Props): ReactElemen
         <ScreenTitle>{title}</ScreenTitle>
         <Row wrap gap="xs">
           {!(kind === 'course' && hasSeat(schedule, id) && listing.startAt <= now) && (
-            <AvailabilityChip {...availabilityOf(listing, now)} />
+            // When booking opens is said beside its button.
+            <AvailabilityChip
+              seatsLeft={seatsLeft}
+              obstacle={obstacle?.time ? undefined : obstacle}
+            />
           )}
           <AttendanceMark attended={booking?.status === 'Attended'} />
           {enrollment?.status === 'Completed' && <CompletedChip />}
