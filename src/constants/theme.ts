@@ -53,7 +53,7 @@ export const WEB_BASE_FONT_SIZE = 16;
 /** Left to choose, a browser may take a Grantha font for Tamil, and draw boxes. */
 export const WEB_FONT_FAMILY = 'System, "Noto Sans Tamil"';
 
-export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xxl: 32 } as const;
+export const SPACE = { xxs: 2, xs: 4, rowEdge: 6, sm: 8, md: 12, lg: 16, xxl: 32 } as const;
 
 export const RADIUS = { sm: 10, md: 14, lg: 20, round: 999 } as const;
 

@@ -24,7 +24,7 @@ export function Chip({ label, icon, tone, isSlim }: Props): ReactElement {
   return (
     <Row gap="xs" style={[styles.chip, isSlim && styles.slim, { backgroundColor: fill }]}>
       <Glyph icon={icon} color={ink} size={SIZE.iconSmall} />
-      <Text type="label" color={ink}>
+      <Text type={isSlim ? 'tab' : 'label'} color={ink}>
         {label}
       </Text>
     </Row>
