@@ -18,6 +18,8 @@ export const HOME_SCHEDULE_ITEMS = 3;
 export const HOME_UPDATES = 2;
 export const HOME_POSTS = 3;
 export const HOME_SUGGESTIONS = 3;
+/** The rest are one tap away. */
+export const OTHER_DATES_SHOWN = 3;
 
 /** How far back the phone looks through unread notices for news that still holds. */
 export const MAX_UNREAD_NOTICES = 400;
@@ -36,6 +38,9 @@ export const NATIONALITIES = {
 
 /** A card counts as in view from its first pixel. */
 export const VIEWABILITY = { itemVisiblePercentThreshold: 0 } as const;
+
+/** How many screens of a list are kept drawn. Rows are short, and her phone has little memory. */
+export const LIST_SCREENS_DRAWN = 11;
 
 export const DATE_RANGES = [
   'anyDate',

@@ -22,7 +22,6 @@ import { Shortcut } from '@/components/basics/shortcut';
 import { Heading, Text } from '@/components/basics/text';
 import { HomeHeader } from '@/components/frames/home-header';
 import { Screen } from '@/components/frames/screen';
-import { CourseCard } from '@/components/programme/course-card';
 import { NextDayOut, ScheduleCard, scheduleKey } from '@/components/programme/schedule-card';
 import { HOME_SCHEDULE_ITEMS, HOME_UPDATES } from '@/constants/app';
 import {
@@ -41,13 +40,13 @@ import { useT } from '@/i18n/translate';
 import { openUpdate } from '@/navigation/updates';
 import { useSession } from '@/session/store';
 import type { Plan } from '@/types/updates';
-import { type CourseDetail, isCourseOver } from '@contract/courses';
 import { canApply, hasTerm, renewalOpensOn } from '@contract/membership';
 import type { Update } from '@contract/notices';
-import { isUpcoming } from '@contract/schedule';
+import { isOn, isUpcoming } from '@contract/schedule';
 
 import { CharityNews } from './charity-news';
 import { Suggestions } from './suggestions';
+import { Waitlists } from './waitlists';
 
 function Shortcuts(): ReactElement {
   const t = useT();
@@ -69,46 +68,25 @@ interface ComingUpProps {
   isUnderNews: boolean;
 }
 
-/** A cancelled one is shown only in a place that no real booking needs. */
+/** One that is cancelled, or that she cannot come to, is shown only in a place that no real booking needs. */
 function ComingUp({ schedule, news, isUnderNews }: ComingUpProps): ReactElement {
   const now = useNow();
   const chosen = schedule
     .filter((item) => isUpcoming(item, now))
-    .sort((a, b) => Number(a.cancelledByOrganiser) - Number(b.cancelledByOrganiser))
+    .sort((a, b) => Number(isOn(b)) - Number(isOn(a)))
     .slice(0, HOME_SCHEDULE_ITEMS);
   if (chosen.length === 0) return <InvitationToBook />;
   return (
     <Column gap="sm">
       {chosen.map((item, index) => {
         const shown = { item, isChanged: isChangedIn(news, item) };
-        return index === 0 && !item.cancelledByOrganiser ? (
+        return index === 0 && isOn(item) ? (
           <NextDayOut key={scheduleKey(item)} {...shown} hasCover={!isUnderNews} />
         ) : (
           <ScheduleCard key={scheduleKey(item)} {...shown} showsDay />
         );
       })}
     </Column>
-  );
-}
-
-function Waitlists({ courses }: { courses: CourseDetail[] }): ReactElement | null {
-  const now = useNow();
-  const t = useT();
-  const waiting = courses.filter(
-    (course) => course.myEnrollment?.waitlistPos && !course.cancelled && !isCourseOver(course, now),
-  );
-  if (waiting.length === 0) return null;
-  return (
-    <>
-      <Heading>{t('waitingFor')}</Heading>
-      {waiting.map((course) => (
-        <CourseCard
-          key={course.id}
-          course={course}
-          waitlistPos={course.myEnrollment?.waitlistPos}
-        />
-      ))}
-    </>
   );
 }
 
@@ -178,9 +156,7 @@ export function HomeScreen(): ReactElement {
   const replied = tickets.data?.filter(({ unreadForUser }) => unreadForUser > 0) ?? [];
   const otherPosts = posts.data?.filter(({ id }) => !leading.some(({ postId }) => postId === id));
   const isUnderNews = leading.length + replied.length > 0;
-  const hasPlans = schedule.data?.some(
-    (item) => !item.cancelledByOrganiser && isUpcoming(item, now),
-  );
+  const hasPlans = schedule.data?.some((item) => isOn(item) && isUpcoming(item, now));
   return (
     <Screen
       onRefresh={() =>
@@ -224,10 +200,10 @@ export function HomeScreen(): ReactElement {
           navigation.navigate('Tabs', { screen: 'HomeTab', params: { screen: 'Schedule' } })
         }
       />
+      <Waitlists places={schedule.places} />
       {membership.data?.status === 'None' && <InvitationToJoin />}
       <Shortcuts />
       <CharityNews posts={otherPosts} />
-      <Waitlists courses={schedule.places.courses} />
       <Suggestions schedule={schedule.data} isMember={isMember} />
       {membership.data && <Renewal membership={membership.data} />}
     </Screen>
