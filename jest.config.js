@@ -54,7 +54,7 @@ module.exports = {
     {
       ...node,
       displayName: 'node',
-      testMatch: ['<rootDir>/{contract,server,src}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{contract,scripts,server,src}/**/*.test.ts'],
       testPathIgnorePatterns: ['/postgres/'],
     },
     {

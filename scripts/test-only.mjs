@@ -6,7 +6,7 @@ import { filesIn, run } from './steps.mjs';
 import { timed } from './timing.mjs';
 
 const words = process.argv.slice(2);
-const chosen = ['contract', 'server', 'src', 'e2e']
+const chosen = ['contract', 'scripts', 'server', 'src', 'e2e']
   .flatMap(filesIn)
   .map((file) => file.replaceAll(sep, '/'))
   .filter((file) => words.some((word) => file.includes(word)));
