@@ -9,7 +9,7 @@ import type { Fallback } from '../platform/http/web-app';
 
 // What she sees where the web app cannot start. It must suit any browser, and cannot know her language.
 
-const TEXTS: Record<Language, { emergency: string; why: string }> = {
+export const FALLBACK_TEXTS: Record<Language, { emergency: string; why: string }> = {
   en: {
     emergency: 'Emergency',
     why: 'The app cannot open here. Check your connection, or use a newer Chrome or Safari, with JavaScript on.',
@@ -66,14 +66,16 @@ function Line({ name, kind, number, className }: Helpline & { className?: string
 }
 
 function Numbers(charity: Pick<Charity, 'emergencyNumber' | 'helplines'>): ReactElement {
-  const emergency = Object.fromEntries(LANGUAGES.map((each) => [each, TEXTS[each].emergency]));
+  const emergency = Object.fromEntries(
+    LANGUAGES.map((each) => [each, FALLBACK_TEXTS[each].emergency]),
+  );
   return (
     <div id={FALLBACK_ID} role="main">
       {/* First, so that a slow connection never shows the rest before it is hidden. */}
       <script dangerouslySetInnerHTML={{ __html: SCRIPT }} />
       <style dangerouslySetInnerHTML={{ __html: STYLE }} />
       <h1>Community Hub</h1>
-      <p>{TEXTS.en.why}</p>
+      <p>{FALLBACK_TEXTS.en.why}</p>
       <Line
         className="emergency"
         name={emergency as Helpline['name']}
@@ -85,7 +87,7 @@ function Numbers(charity: Pick<Charity, 'emergencyNumber' | 'helplines'>): React
       ))}
       {LANGUAGES.filter((language) => language !== 'en').map((language) => (
         <p key={language} lang={language}>
-          {TEXTS[language].why}
+          {FALLBACK_TEXTS[language].why}
         </p>
       ))}
     </div>
