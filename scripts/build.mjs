@@ -6,6 +6,7 @@ import { build } from 'esbuild';
 import childPrograms from './child-programs.js';
 import { buildServiceWorker } from './service-worker.mjs';
 import { buildStaffFiles } from './staff-files.mjs';
+import { buildStaffHelp } from './staff-help.mjs';
 import { filesIn, run, whenChanged } from './steps.mjs';
 
 const SHARED_INPUTS = ['contract', 'scripts', 'package.json', 'package-lock.json', 'tsconfig.json'];
@@ -60,4 +61,14 @@ await whenChanged(
     message: 'Building the server.',
   },
   buildCommand,
+);
+
+await whenChanged(
+  {
+    stamp: 'dist/help/.built',
+    inputs: ['docs', 'scripts', 'package-lock.json'],
+    output: 'dist/help/start.html',
+    message: 'Building the staff’s manual.',
+  },
+  () => buildStaffHelp('dist/help'),
 );

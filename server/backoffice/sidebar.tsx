@@ -9,10 +9,22 @@ export function Count({ of }: { of: number | undefined }): ReactElement | null {
   return of ? <span className="count">{of > MOST_COUNTED ? `${MOST_COUNTED}+` : of}</span> : null;
 }
 
+const HELP_ICON =
+  'M12 21a9 9 0 1 0 0-18 9 9 0 0 0 0 18zM9.5 9.5a2.5 2.5 0 1 1 3.6 2.2c-.7.4-1.1.9-1.1 1.8M12 16.5v.1';
+
+function Icon({ path }: { path: string }): ReactElement {
+  return (
+    <svg viewBox="0 0 24 24" aria-hidden>
+      <path d={path} />
+    </svg>
+  );
+}
+
 /** On a phone its sections are one row, and the account goes to the foot of the page. */
 export function Sidebar({ frame }: { frame: Frame }): ReactElement {
   const { url, staff } = use(Viewer);
-  const current = frame.menu.find(({ pages }) => pages.test(url));
+  const isHelp = url.startsWith('/staff/help');
+  const current = frame.menu.find(({ pages }) => !isHelp && pages.test(url));
   return (
     <header className="sidebar">
       <p className="brand">
@@ -27,12 +39,19 @@ export function Sidebar({ frame }: { frame: Frame }): ReactElement {
       <nav aria-label="Sections">
         {frame.menu.map((section) => (
           <a key={section.href} href={section.href} aria-current={section === current && 'page'}>
-            <svg viewBox="0 0 24 24" aria-hidden>
-              <path d={section.icon} />
-            </svg>
+            <Icon path={section.icon} />
             {section.name} <Count of={section.waiting} />
           </a>
         ))}
+        {/* In a tab of its own, so that a form or a door list stays as it is. */}
+        <a
+          href={frame.helpFor(url)}
+          aria-current={isHelp && 'page'}
+          target={isHelp ? undefined : '_blank'}
+        >
+          <Icon path={HELP_ICON} />
+          Help
+        </a>
       </nav>
     </header>
   );

@@ -4,6 +4,7 @@
 @import './cases.css';
 @import './door.css';
 @import './figures.css';
+@import './help.css';
 @import './posts.css';
 @import './settings.css';
 @import './slips.css';

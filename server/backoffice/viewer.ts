@@ -57,6 +57,8 @@ export interface Frame {
   charity: string;
   logo: string | undefined;
   menu: MenuItem[];
+  /** The address of the manual's page about the page at `url`. */
+  helpFor(url: string): string;
 }
 
 declare module 'fastify' {

@@ -53,7 +53,7 @@ export function buildApp(options: AppOptions): { app: FastifyInstance; jobs: Run
   app.addHook('onReady', () => takeSettingsFile(ctx));
 
   void app.register((api) => apiRoutes(api, ctx), { prefix: '/api' });
-  void app.register((staff) => staffPages(staff, ctx, options.staffOrigins), { prefix: '/staff' });
+  void app.register((staff) => staffPages(staff, ctx, options), { prefix: '/staff' });
   void app.register((web) =>
     webApp(web, options.webFolder, helplinesFallback(ctx), (path, query) =>
       linkPreview(ctx, path, query),

@@ -10,6 +10,7 @@ import type { Context } from '../platform/context';
 import { compiled, type Query } from '../platform/db/compiled';
 import type { Reader } from '../platform/db/database';
 import type { StaffRole, Tables } from '../platform/db/tables';
+import { helpFor } from './help';
 
 interface MenuSection extends Pick<MenuItem, 'name' | 'href' | 'icon'> {
   /** Left out, its own address and those under it. */
@@ -115,5 +116,10 @@ export async function frameFor(ctx: Context, staff: StaffMember | null): Promise
       waiting: (await count?.(ctx.db.read, { now: ctx.now() }))?.[0]?.count,
     });
   }
-  return { charity: ctx.charity.name, logo: ctx.logo && `/api${logoPath(ctx.logo.id)}`, menu };
+  return {
+    charity: ctx.charity.name,
+    logo: ctx.logo && `/api${logoPath(ctx.logo.id)}`,
+    menu,
+    helpFor: (url) => helpFor(staff, url),
+  };
 }

@@ -1,3 +1,5 @@
+import { join } from 'node:path';
+
 import cookie from '@fastify/cookie';
 import type { FastifyInstance } from 'fastify';
 
@@ -36,12 +38,13 @@ import type { Context } from '../platform/context';
 import { refuseUnknown } from '../platform/errors';
 import { secureHeaders } from '../platform/http/secure-headers';
 import { frameFor } from './frame';
+import { helpPages } from './help';
 import { overviewPage } from './overview';
 
 export async function staffPages(
   staff: FastifyInstance,
   ctx: Context,
-  origins: string[],
+  { staffOrigins, webFolder }: { staffOrigins: string[]; webFolder: string },
 ): Promise<void> {
   await acceptForms(staff);
   await staff.register(cookie);
@@ -54,7 +57,7 @@ export async function staffPages(
     mediaSrc: ["'self'", 'blob:'],
   });
   staff.setNotFoundHandler(refuseUnknown);
-  guardStaffPages(staff, ctx, origins);
+  guardStaffPages(staff, ctx, staffOrigins);
   staff.addHook('preValidation', async (request) => {
     request.frame = await frameFor(ctx, request.staff);
   });
@@ -89,4 +92,5 @@ export async function staffPages(
   settingsPages(staff, ctx);
   backupPages(staff, ctx);
   retentionPages(staff, ctx);
+  helpPages(staff, join(webFolder, '..', 'help'));
 }

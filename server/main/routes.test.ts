@@ -51,6 +51,9 @@ const OPEN_TO_GUESTS = [
 
 /** The lowest role for each staff route. It is written out here, and not read from the routes. */
 function lowestRoleFor(url) {
+  if (/^\/staff\/help\/(start|door)/.test(url)) return 'volunteer';
+  if (/^\/staff\/help\/(casework|on-call|her-data)/.test(url)) return 'caseworker';
+  if (/^\/staff\/help\/director/.test(url)) return 'admin';
   if (/^\/staff\/(team|log|settings|backups|old-records)\b/.test(url)) return 'admin';
   if (/tickets|on-call|saved-replies|people\/:id\/(erase|clear-pin|code|join|data)/.test(url))
     return 'caseworker';
