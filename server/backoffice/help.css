@@ -36,7 +36,6 @@
 .help td {
   padding-left: 0;
   vertical-align: top;
-  overflow-wrap: break-word;
 }
 
 .help > nav {
