@@ -68,11 +68,7 @@ const stopped = once(demo, 'exit');
 let browser;
 try {
   await whenRunning(demo);
-  browser = await chromium.launch({
-    executablePath: browsers.findChromium(),
-    // So that date fields have the day first.
-    env: { ...process.env, LANGUAGE: 'en_GB' },
-  });
+  browser = await chromium.launch({ executablePath: browsers.findChromium() });
   await makePictures(names, browser, `http://127.0.0.1:${port}`);
 } finally {
   await browser?.close();
