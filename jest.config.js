@@ -20,7 +20,7 @@ const node = {
   transform: { '\\.(js|tsx?)$': '<rootDir>/scripts/jest-esbuild.js' },
   // These are published only as ES modules.
   transformIgnorePatterns: [
-    '/node_modules/(?!(p-limit|yocto-queue|expo-server-sdk|web-push|https-proxy-agent|agent-base|proxy-agent-negotiate|file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|age-encryption|@noble|@scure)/)',
+    '/node_modules/(?!(content-disposition|p-limit|yocto-queue|expo-server-sdk|web-push|https-proxy-agent|agent-base|proxy-agent-negotiate|file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|age-encryption|@noble|@scure)/)',
   ],
 };
 
