@@ -1,4 +1,4 @@
-import { type SelectQueryBuilder, sql } from 'kysely';
+import { type AliasedRawBuilder, type RawBuilder, sql } from 'kysely';
 
 import type { Activity, OtherDate } from '@contract/activities';
 import { addMs, type Instant, MINUTE_MS } from '@contract/dates';
@@ -7,11 +7,11 @@ import { onlyIn } from '@contract/translations';
 
 import { inZone } from '../../backoffice/times';
 import { type Context, localNow } from '../../platform/context';
-import { compiled, type Query, type Slots } from '../../platform/db/compiled';
+import { compiled, type Query } from '../../platform/db/compiled';
 import type { Reader } from '../../platform/db/database';
-import { contains } from '../../platform/db/lists';
+import { contains, isInJson } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
-import type { ActivityRow, BookingCounts, Tables, Versions } from '../../platform/db/tables';
+import type { ActivityRow, BookingCounts, Versions } from '../../platform/db/tables';
 import { Refusal } from '../../platform/errors';
 import type { Source } from '../../platform/http/kept-lists';
 import type { PageQuery, Slice } from '../../platform/paging';
@@ -78,23 +78,17 @@ type ListValues = Cursor & {
   language: string;
 };
 
-function listQueries(inCategory: boolean): {
-  rows: Query<ListValues, ActivityRow & { stamp: string }>;
-  stamps: Query<ListValues, { stamps: string | null }>;
-} {
-  const page = (
-    db: Reader,
-    slot: Slots<ListValues>,
-  ): SelectQueryBuilder<Tables, 'activities', { stamp: string }> =>
-    db
+/** Changes with anything that a list in this language shows of an activity. */
+function stampIn(language: RawBuilder<string>): AliasedRawBuilder<string, 'stamp'> {
+  return sql<string>`concat("id", ':', "version", ':', "bookedCount",
+    case when "translations" is null then '' else cast(${language} as text) end)`.as('stamp');
+}
+
+function stampsOfPage(inCategory: boolean): Query<ListValues, { stamps: string | null }> {
+  return compiled((db, slot) => {
+    const page = db
       .selectFrom('activities')
-      // It changes with anything that the list shows of an activity.
-      .select(
-        sql<string>`concat("id", ':', "version", ':', "bookedCount",
-          case when "translations" is null then '' else cast(${slot('language')} as text) end)`.as(
-          'stamp',
-        ),
-      )
+      .select(stampIn(slot('language')))
       .$if(inCategory, (query) => query.where('category', '=', slot('category')))
       .where((eb) => eb(eb.refTuple('startAt', 'id'), '>', eb.tuple(slot('startAt'), slot('id'))))
       .where('startAt', '<=', slot('to'))
@@ -102,16 +96,43 @@ function listQueries(inCategory: boolean): {
       .orderBy('startAt')
       .orderBy('id')
       .limit(slot('limit'));
-  return {
-    rows: compiled((db, slot) => page(db, slot).selectAll()),
-    stamps: compiled((db, slot) =>
-      db
-        .selectFrom(page(db, slot).as('page'))
-        .select(sql<string | null>`string_agg("stamp", ' ')`.as('stamps')),
-    ),
-  };
+    return db
+      .selectFrom(page.as('page'))
+      .select(sql<string | null>`string_agg("stamp", ' ')`.as('stamps'));
+  });
 }
-const LISTS = { all: listQueries(false), inCategory: listQueries(true) };
+const PAGES = { all: stampsOfPage(false), inCategory: stampsOfPage(true) };
+
+const stampedRows = compiled<{ ids: string; language: string }, ActivityRow & { stamp: string }>(
+  (db, slot) =>
+    db
+      .selectFrom('activities')
+      .selectAll()
+      .select(stampIn(slot('language')))
+      .where(isInJson('id', slot('ids'))),
+);
+
+/** A newer count of seats leaves an activity where it is in a list, and a newer version may not. */
+async function readStamped(
+  db: Reader,
+  stamps: string[],
+  language?: Language,
+): ReturnType<Source<Activity>['read']> {
+  const wanted = stamps.map((stamp) => stamp.split(':'));
+  const ids = JSON.stringify(wanted.map(([id]) => id));
+  const byId = new Map(
+    (await stampedRows(db, { ids, language: language ?? '' })).map((row) => [row.id, row]),
+  );
+  const rows = wanted.flatMap(([id = '', version]) => {
+    const row = byId.get(id);
+    return row?.version === Number(version) ? [row] : [];
+  });
+  if (rows.length < stamps.length) return undefined;
+  return rows.map((row) => ({
+    stamp: row.stamp,
+    item: onlyIn([toActivity(row)], language)[0] as Activity,
+  }));
+}
 
 const longestActivity = compiled<object, { minutes: number | null }>((db) =>
   db.selectFrom('activities').select((eb) => eb.fn.max('minutes').as('minutes')),
@@ -123,7 +144,7 @@ export async function earliestStartUnderWay(db: Reader, now: Instant): Promise<I
   return addMs(now, -(longest?.minutes ?? 0) * MINUTE_MS);
 }
 
-/** One page of the list. All that can change on it shows in its stamps, which cost a tenth as much to read. */
+/** One page of the list. All that can change on it shows in its stamps. */
 export async function findPage(ctx: Context, filter: ActivityFilter): Promise<Source<Activity>> {
   const db = ctx.db.read;
   const { endsAfter = filter.from ? '' : ctx.now() } = filter;
@@ -132,15 +153,8 @@ export async function findPage(ctx: Context, filter: ActivityFilter): Promise<So
   const last = await cursorAfter(db, 'activities', filter.after);
   const { startAt, id } = last.startAt < from ? { startAt: from, id: '' } : last;
   const values = { startAt, id, to, endsAfter, category, limit, language: language ?? '' };
-  const list = category ? LISTS.inCategory : LISTS.all;
-  return {
-    stamps: (await list.stamps(db, values))[0]?.stamps ?? '',
-    read: async () =>
-      (await list.rows(db, values)).map((row) => ({
-        stamp: row.stamp,
-        item: () => onlyIn([toActivity(row)], language)[0] as Activity,
-      })),
-  };
+  const [page] = await PAGES[category ? 'inCategory' : 'all'](db, values);
+  return { stamps: page?.stamps ?? '', read: (stamps) => readStamped(db, stamps, language) };
 }
 
 const firstStartFrom = compiled<{ from: Instant; now: Instant }, { startAt: Instant }>((db, slot) =>

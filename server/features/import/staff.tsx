@@ -14,6 +14,7 @@ import { sendBack, show } from '../../backoffice/render';
 import type { Context } from '../../platform/context';
 import { type CsvRow, toCsv } from '../../platform/csv';
 import { invalid } from '../../platform/errors';
+import { giveBackMemorySoon } from '../../platform/give-back-memory';
 import { inSteps, mapInSteps } from '../../platform/in-steps';
 import { type Column, COLUMNS, type Columns, guessColumns } from './columns';
 import { DATE_ORDERS } from './dates';
@@ -142,6 +143,10 @@ function refusedCells(row: Row, columns: Columns): CsvRow {
 }
 
 export function importPages(staff: FastifyInstance, ctx: Context): void {
+  staff.addHook('onResponse', async ({ method, routeOptions }) => {
+    if (method === 'POST' && routeOptions.url?.startsWith(IMPORT)) giveBackMemorySoon();
+  });
+
   staff.get('/import', async (request, reply) => show(reply, await importPage(ctx, request)));
 
   staffAction(staff, ctx, '/import', {

@@ -11,8 +11,8 @@ const MOST_BYTES = { items: 12 * 1024 * 1024, gzipped: 2 * 1024 * 1024 };
 export interface Source<Item> {
   /** In order, with spaces between. */
   stamps: string;
-  /** The whole list again, which may be newer. */
-  read(): Promise<{ stamp: string; item(): Item }[]>;
+  /** The items with these stamps, each with the stamp that it has by now. Undefined if the list itself may have changed. */
+  read(stamps: string[]): Promise<{ stamp: string; item: Item }[] | undefined>;
 }
 
 /** Emptied when it is full, since what is still wanted comes back at once. */
@@ -60,21 +60,28 @@ export function keptLists<Item>(): (
   ];
   const notYetRead = new Map<string, Promise<Answer>>();
 
+  async function assemble(reply: FastifyReply, find: () => Promise<Source<Item>>): Promise<Answer> {
+    const source = await find();
+    const stamps = source.stamps ? source.stamps.split(' ') : [];
+    const parts = stamps.map((stamp) => items.get(stamp));
+    const unknown = stamps.filter((_, index) => !parts[index]);
+    if (unknown.length === 0) return { stamps: source.stamps, bytes: asArray(parts as Buffer[]) };
+
+    const fresh = await source.read(unknown);
+    if (!fresh) return assemble(reply, find);
+    for (const { stamp, item } of fresh) {
+      const [index, json] = [parts.indexOf(undefined), reply.serialize([item]) as string];
+      parts[index] = items.keep(stamp, Buffer.from(`,${json.slice(1, -1)}`));
+      stamps[index] = stamp;
+    }
+    return { stamps: stamps.join(' '), bytes: asArray(parts as Buffer[]) };
+  }
+
   /** Requests for one address that arrive in one turn share one read. */
   async function readSoon(reply: FastifyReply, find: () => Promise<Source<Item>>): Promise<Answer> {
     await nextTurn();
     notYetRead.delete(reply.request.url);
-    const { stamps, read } = await find();
-    const known = (stamps ? stamps.split(' ') : []).map((stamp) => items.get(stamp));
-    if (known.every((part) => part !== undefined)) return { stamps, bytes: asArray(known) };
-
-    const fresh = await read();
-    const parts = fresh.map(
-      ({ stamp, item }) =>
-        items.get(stamp) ??
-        items.keep(stamp, Buffer.from(`,${(reply.serialize([item()]) as string).slice(1, -1)}`)),
-    );
-    return { stamps: fresh.map(({ stamp }) => stamp).join(' '), bytes: asArray(parts) };
+    return assemble(reply, find);
   }
 
   return async (reply, find) => {
