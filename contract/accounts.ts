@@ -86,7 +86,7 @@ export const signInInput = credentialsInput
   .refine((given) => given.email ?? given.phone, { path: ['email'], ...problem('REQUIRED') });
 export type SignIn = z.infer<typeof signInInput>;
 
-export const DEVICES = ['Android', 'iPhone', 'Computer'] as const;
+const DEVICES = ['Android', 'iPhone', 'Computer'] as const;
 
 /** A phone or browser where she is signed in. What is not known of it is left out. */
 export const signInRecord = z.object({

@@ -28,7 +28,7 @@ export type Question = keyof typeof QUESTIONS;
 export type Answer = (typeof QUESTIONS)[Question][number];
 
 /** What a caseworker can tell her. */
-export const STATEMENTS = [
+const STATEMENTS = [
   'WeHaveRead',
   'SpeakerWillAnswer',
   'KeepPhone',

@@ -7,7 +7,7 @@ import { invalid } from '../../platform/errors';
 import { tryNewPassword } from '../../platform/passwords';
 
 /** Each costs a hash at every sign-in with that number. */
-export const MOST_ON_A_PHONE = 20;
+const MOST_ON_A_PHONE = 20;
 
 /** Those with no other way in come first, and the oldest, so that no newcomer pushes one out. */
 export function accountsWithPhone(db: Reader, phone: string): Promise<ProfileRow[]> {

@@ -38,7 +38,7 @@ export async function findByExactMemberNo(db: Reader, term: string): Promise<str
 }
 
 /** As it is written, or with other leading zeros. Bare digits also find one that starts with M. */
-export async function findByMemberNo(db: Reader, term: string): Promise<string[]> {
+async function findByMemberNo(db: Reader, term: string): Promise<string[]> {
   const exact = await findByExactMemberNo(db, term);
   const [, prefix, digits] = /^(m?)0*(\d+)$/i.exec(withoutPhoneSeparators(term)) ?? [];
   if (exact.length > 0 || !digits) return exact;

@@ -3,7 +3,7 @@ import type { PhotoSize } from '@contract/pictures';
 
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
-import { found, invalid, Refusal } from '../../platform/errors';
+import { found, invalid } from '../../platform/errors';
 import type { Frame } from '../../platform/image-encoding';
 import { fillFrames } from '../../platform/images';
 import type { Sweep } from '../../platform/jobs/jobs';

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { anyText } from '@contract/fields';
 import { PAST_PAGE_SIZE } from '@contract/limits';
 import { placesRecord, scheduleItemRecord } from '@contract/schedule';

@@ -12,7 +12,7 @@ import { alertingByPerson } from './alerting';
 /** For a phone that is off, and for a test that cannot be sent. */
 const WORTH_SENDING_MS = HOUR_MS;
 
-export const TEST_ALERT: AlertPushContent = {
+const TEST_ALERT: AlertPushContent = {
   title: 'Test alert',
   body: 'Alerts reach this phone.',
   data: { path: '/staff/on-call' },
