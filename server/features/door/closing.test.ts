@@ -86,3 +86,15 @@ test('a message reaches each person once', async () => {
   for (const person of [her, other])
     expect(await person.notices()).toMatchObject([{ kind: 'Message', text: 'Use the side door' }]);
 });
+
+test('each line to tell names what it is about, on the page and for WhatsApp', async () => {
+  await busyDay();
+  const course = (await server.rows('courses')).find(({ title }) => title === 'Sample course');
+  const { id } = (await server.rows('enrollments')).find(({ courseId }) => courseId === course.id);
+  await server.staff.mustBare(`/enrollments/${id}/remove`);
+  await server.staff.must(`${PAGE}/cancel`);
+  const { text } = await server.staff.get(PAGE);
+  const forWhatsApp = decodeURIComponent(/wa\.me\/\d+\?text=([^"]+)/.exec(text)[1]);
+  for (const title of ['Dance', 'Lunch', 'Workshop', 'Sample course'])
+    for (const said of [wordsOf(text), forWhatsApp]) expect(said).toContain(`organiser: ${title}`);
+});

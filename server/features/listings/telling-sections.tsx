@@ -46,9 +46,9 @@ function UnseenRow({
   const toSay = isTold ? news : news.filter(isUntold);
   const newestId = Math.max(...news.map(({ id }) => Number(id)));
   const inEnglish = wordTogether(toSay, voiceOf('en', charity), FEW_MEETINGS).map(
-    ({ headline, lines }) => (
-      <span key={headline + lines[0]} className="news prose">
-        <strong>{headline}</strong>
+    ({ headline, subject, lines }, index) => (
+      <span key={index} className="news prose">
+        <strong>{`${headline}: ${subject}`}</strong>
         {lines.map((line) => `\n${line}`)}
       </span>
     ),
