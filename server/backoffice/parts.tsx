@@ -108,10 +108,23 @@ export function Phone({ number }: { number: string | null }): ReactNode {
 }
 
 /** How full something is, in words and as a bar. */
-export function Fullness({ taken, of }: { taken: number; of: number }): ReactElement {
+export function seatCount(count: number): string {
+  return count === 1 ? '1 seat' : `${count} seats`;
+}
+
+/** `namesSeats` is for a list, where no label says what is counted. */
+export function Fullness({
+  taken,
+  of,
+  namesSeats,
+}: {
+  taken: number;
+  of: number;
+  namesSeats?: boolean;
+}): ReactElement {
   return (
     <span className="fullness">
-      {`${taken} of ${of}${taken > of ? `, ${taken - of} over` : ''}`}
+      {`${taken} of ${namesSeats ? seatCount(of) : of}${taken > of ? `, ${taken - of} over` : ''}`}
       <progress value={taken} max={of} aria-hidden />
     </span>
   );

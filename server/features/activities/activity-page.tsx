@@ -16,6 +16,7 @@ import { Tabs } from '../../backoffice/tabs';
 import { showDay, showHours, showSpan, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
+import { heldCashNotice } from '../cash/held';
 import { showFee } from '../listings/form';
 import { Summary } from '../listings/summary';
 import { ReasonFields, WhoWillBeTold } from '../listings/telling-forms';
@@ -62,7 +63,7 @@ export function ActivityRowLink(props: {
       detail={`${showHours(activity, zone)} · ${activity.venue}`}
     >
       <ActivityTags activity={activity} now={now} />
-      <Fullness taken={activity.bookedCount} of={activity.capacity} />
+      <Fullness taken={activity.bookedCount} of={activity.capacity} namesSeats />
     </Row>
   );
 }
@@ -173,6 +174,16 @@ export async function activityPage(
   const told = later.length > 0 ? (reaches.bookers.later > 0 ? 'booked' : 0) : toTell;
   const telling = await tellingTabs(ctx, { activityId: id }, booked, request);
   const shown = activityFacts(activity, charity);
+  const cash = await heldCashNotice(ctx, [id], 'this activity');
+  // The later weeks that may be cancelled with it, or were.
+  const alike = series.filter(
+    ({ startAt, cancelled }) => startAt > row.startAt && cancelled === row.cancelled,
+  );
+  const laterCash = await heldCashNotice(
+    ctx,
+    alike.map((week) => week.id),
+    'its later days',
+  );
 
   const actions = (
     <>
@@ -200,6 +211,8 @@ export async function activityPage(
           button="Yes, cancel the activity"
           shown={shown}
         >
+          {cash}
+          {laterCash}
           <ReasonFields toTell={later.length > 0 || !toTell ? told : toTell + waiting} />
           <ReachField {...reaches} />
         </Confirm>
@@ -261,6 +274,12 @@ export async function activityPage(
       intro={<ActivityTags activity={activity} now={now} />}
       actions={actions}
     >
+      {row.cancelled === 1 && (
+        <>
+          {cash}
+          {laterCash}
+        </>
+      )}
       <Summary
         pictureId={activity.pictureId}
         facts={{

@@ -126,3 +126,63 @@ test('a renewal has a fee of its own, and a bad range names its fault', async ()
     text: expect.stringContaining('before the first day'),
   });
 });
+
+test('cancelling says how much cash is held, until it is given back', async () => {
+  const {
+    path,
+    people: [a, b, c],
+  } = await lunch('ABC');
+  for (const her of [a, b]) await her.pay();
+  await c.pay('waived');
+  const course = `/courses/${await server.staff.course({ fee: '30', startsIn: HOUR })}`;
+  const enrollmentId = (await a.post(`${course}/enrollments`)).body.id;
+  const [session] = (await a.get(course)).body.sessions;
+  await server.staff.mustBare(`/sessions/${session.id}/paid`, { enrollmentId, paid: 'on' });
+  const day = '/days/2027-06-12';
+  const held = () =>
+    Promise.all(
+      [path, day, course].map(
+        async (page) => /SGD (\S+) in cash is held/.exec(await words(page))?.[1],
+      ),
+    );
+  // The course goes on without that day's session, so its fee is not the day's to give back.
+  expect(await held()).toEqual(['5.00', '5.00', '30.00']);
+  await server.staff.must(`${day}/cancel`);
+  expect(await held()).toEqual(['5.00', '5.00', '30.00']);
+  expect((await server.staff.get(path)).text).toContain('/staff/cash?day=2027-06-12');
+  await server.staff.must(`${course}/cancel`);
+  expect(await words(course)).toContain('SGD 30.00 in cash is held');
+  for (const { id } of await server.rows('payments'))
+    await server.staff.mustBare(`/payments/${id}/undo`);
+  expect(await held()).toEqual([undefined, undefined, undefined]);
+});
+
+async function paidApplicant() {
+  const her = await server.worker();
+  await her.post('/me/membership', APPLICATION);
+  await server.staff.must(`/people/${her.id}/fee`);
+  return `/people/${her.id}`;
+}
+
+test('her payment stays on her page after a rejection', async () => {
+  const page = await paidApplicant();
+  await server.staff.must(`${page}/reject`, { rejectReason: 'No' });
+  expect(await words(page)).toContain('Her membership payments SGD 10.00');
+});
+
+test.each([
+  ['waits', 'Fee for this application Paid'],
+  ['is approved', 'Fee for her latest term Paid'],
+])(
+  'a join with a lapsed record leaves her payment with an application that %s',
+  async (state, fee) => {
+    const page = await paidApplicant();
+    if (state !== 'waits') await server.staff.must(`${page}/approve`);
+    await server.staff.import(
+      'Name,Phone,Member no,Expiry\nSample Old,+6590000009,0900,2025-01-31',
+    );
+    const old = (await server.rows('profiles')).find(({ fullName }) => fullName === 'Sample Old');
+    await server.staff.must(`${page}/join`, { recordId: old.id });
+    expect(await words(page)).toContain(fee);
+  },
+);

@@ -16,6 +16,7 @@ import { Tabs } from '../../backoffice/tabs';
 import { showSpan, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { ContactRow } from '../accounts/contact-row';
+import { heldCashNotice } from '../cash/held';
 import { showFee } from '../listings/form';
 import { Summary } from '../listings/summary';
 import { ReasonFields } from '../listings/telling-forms';
@@ -194,6 +195,7 @@ export async function coursePage(
   const attendance = await attendanceSection(ctx, course, request.returned);
   const isOver = isCourseOver(course, ctx.now());
   const shown = courseFacts(course, charity);
+  const cash = await heldCashNotice(ctx, [id], 'this course');
 
   const actions = (
     <>
@@ -216,6 +218,7 @@ export async function coursePage(
           button="Yes, cancel the course"
           shown={shown}
         >
+          {cash}
           <ReasonFields toTell={course.enrolledCount + waitingCount} />
         </Confirm>
       )}
@@ -255,6 +258,7 @@ export async function coursePage(
       intro={<CourseTags course={course} />}
       actions={actions}
     >
+      {course.cancelled && cash}
       <Summary
         pictureId={course.pictureId}
         facts={{

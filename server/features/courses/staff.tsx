@@ -71,7 +71,7 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
                 detail={`From ${showTime(course.startAt, zone)} · ${course.sessionsCount} ${course.sessionsCount === 1 ? 'session' : 'sessions'}`}
               >
                 <CourseTags course={course} />
-                <Fullness taken={course.enrolledCount} of={course.capacity} />
+                <Fullness taken={course.enrolledCount} of={course.capacity} namesSeats />
               </Row>
             ))}
           </List>

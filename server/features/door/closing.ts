@@ -22,6 +22,16 @@ export function isStillOn(ctx: Context, { cancelled, endAt }: Door): boolean {
   return !cancelled && endAt > ctx.now();
 }
 
+/** The activities and courses that go with these, or went. A course outlasts one of its several sessions. */
+export async function listingsEndingWith(db: Reader, doors: Door[]): Promise<string[]> {
+  const ids: string[] = [];
+  for (const { kind, listingId, cancelled } of doors) {
+    const course = kind === 'sessions' && (await getCourseRow(db, listingId));
+    if (!course || (cancelled ? course.cancelled : course.sessionsCount === 1)) ids.push(listingId);
+  }
+  return ids;
+}
+
 async function cancelOne(ctx: Context, trx: Trx, door: Door, reason: Reason): Promise<void> {
   if (door.kind === 'activities') return cancelActivity(trx, door.id, reason, ctx.now());
   const { sessionsCount } = await getCourseRow(trx, door.listingId);

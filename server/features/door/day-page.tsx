@@ -9,7 +9,7 @@ import { Checkboxes } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
 import { allValues, type FormValues, HIDDEN } from '../../backoffice/form-state';
 import { Page } from '../../backoffice/page';
-import { List, Row, Section, Tag } from '../../backoffice/parts';
+import { List, Row, seatCount, Section, Tag } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import type { Shown } from '../../backoffice/shown';
 import { Tabs } from '../../backoffice/tabs';
@@ -18,10 +18,11 @@ import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { found, noLongerApplies, parseInput } from '../../platform/errors';
 import type { ById } from '../../platform/http/route-options';
+import { heldCashNotice } from '../cash/held';
 import { readCurrentNews } from '../listings/current';
 import { MessageField, readReason, ReasonFields, telling } from '../listings/telling-forms';
 import { peopleToTell } from '../listings/telling-sections';
-import { cancelAll, isStillOn, listDay, messageAll } from './closing';
+import { cancelAll, isStillOn, listDay, listingsEndingWith, messageAll } from './closing';
 import { type Door, listingPage } from './doors';
 
 function readDay(typed: string): PlainDate {
@@ -62,12 +63,17 @@ async function dayPage(
   const listingIds = [...new Set(doors.map(({ listingId }) => listingId))];
   const news = await readCurrentNews(db, ctx.now(), listingIds);
   const toTell = await peopleToTell(ctx, news, request);
+  const off = doors.filter(({ cancelled }) => cancelled);
+  const cash = {
+    on: await heldCashNotice(ctx, await listingsEndingWith(db, on), 'these'),
+    off: await heldCashNotice(ctx, await listingsEndingWith(db, off), 'what is cancelled'),
+  };
 
   const form = { shown: dayFacts(ctx, doors), initial: { ticked: on.map(({ id }) => id) } };
   const options = Object.fromEntries(
     on.map((door) => [
       door.id,
-      `${showHours(door, zone)} ${door.title} (${door.seatsTaken} ${door.kind === 'sessions' ? 'enrolled' : 'booked'})`,
+      `${showHours(door, zone)} ${door.title} (${door.seatsTaken} of ${seatCount(door.capacity)})`,
     ]),
   );
   const ticks = (
@@ -82,6 +88,7 @@ async function dayPage(
         {...form}
       >
         {ticks}
+        {cash.on}
         <ReasonFields toTell="booked" />
       </Form>
     </Section>
@@ -112,6 +119,7 @@ async function dayPage(
   );
   return (
     <Page title={showDay(day, 'utc')} back={{ label: 'Activities', href: '/staff/activities' }}>
+      {cash.off}
       <Tabs
         tabs={[
           { id: 'cancel', name: 'Cancel', content: cancel },

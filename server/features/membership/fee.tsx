@@ -5,13 +5,14 @@ import { type StaffAction, staffAction } from '../../backoffice/action';
 import { Form } from '../../backoffice/form';
 import type { FormValues } from '../../backoffice/form-state';
 import { showMoney } from '../../backoffice/money';
-import { Section, Tag } from '../../backoffice/parts';
+import { List, Row, Section, Tag } from '../../backoffice/parts';
 import type { Shown } from '../../backoffice/shown';
-import { showTime } from '../../backoffice/times';
+import { showDay, showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import { noLongerApplies } from '../../platform/errors';
 import { getProfileRow } from '../accounts/service';
+import { sheetOf } from '../cash/held';
 import {
   type Charge,
   listPayments,
@@ -21,6 +22,7 @@ import {
   showPayment,
   stands,
 } from '../cash/payments';
+import { termKey } from './paid-terms';
 import { readState, waitingIn } from './state';
 
 interface Fee {
@@ -40,7 +42,7 @@ async function readFee(
   const isForApplication = Boolean(waitingIn(state));
   const term = state.terms.length + Number(isForApplication);
   if (term === 0) return undefined;
-  const [forId, cents] = [`term ${term}`, Math.round((charity.membershipFee ?? 0) * 100)];
+  const [forId, cents] = [termKey(term), Math.round((charity.membershipFee ?? 0) * 100)];
   const payment = (await listPayments(db, { profileId, forId })).findLast(stands);
   const text = payment
     ? `${showPayment(payment, charity.currency)}, recorded by ${payment.collector}`
@@ -53,8 +55,7 @@ async function readFee(
   };
 }
 
-export async function feeSection(ctx: Context, profileId: string): Promise<ReactElement | null> {
-  const fee = await readFee(ctx, ctx.db.read, profileId);
+function feeDue(ctx: Context, profileId: string, fee: Fee | undefined): ReactElement | null {
   if (!fee || (!fee.payment && fee.charge.cents === 0)) return null;
   const [{ charge, payment, shown }, { currency, timeZone }] = [fee, ctx.charity];
   const form = { action: `/staff/people/${profileId}/fee`, tone: 'outline', shown } as const;
@@ -83,6 +84,41 @@ export async function feeSection(ctx: Context, profileId: string): Promise<React
         </Form>
       )}
     </Section>
+  );
+}
+
+/** Every payment of hers shows, whatever has become of the application or term that it was for. */
+export async function feeSection(ctx: Context, profileId: string): Promise<ReactElement> {
+  const [db, { currency, timeZone }] = [ctx.db.read, ctx.charity];
+  const fee = await readFee(ctx, db, profileId);
+  const others = (await listPayments(db, { profileId }))
+    .filter(({ id, kind }) => kind === 'Membership' && id !== fee?.payment?.id)
+    .reverse();
+  return (
+    <>
+      {feeDue(ctx, profileId, fee)}
+      {others.length > 0 && (
+        <Section title={fee?.payment ? 'Her other membership payments' : 'Her membership payments'}>
+          <List empty="">
+            {others.map((payment) => (
+              <Row
+                key={payment.id}
+                href={sheetOf(payment.takenAt, timeZone)}
+                title={showPayment(payment, currency)}
+                detail={[payment.collector, showTime(payment.takenAt, timeZone)]
+                  .filter(Boolean)
+                  .join(', ')}
+              >
+                {payment.returnedAt && (
+                  <Tag tone="plain">{`Undone ${showDay(payment.returnedAt, timeZone)}`}</Tag>
+                )}
+              </Row>
+            ))}
+          </List>
+          <p className="quiet">Each opens its day’s cash sheet, where you can undo it.</p>
+        </Section>
+      )}
+    </>
   );
 }
 

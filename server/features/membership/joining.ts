@@ -2,6 +2,7 @@ import { type Hub, today } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
 import type { Case } from './decisions';
 import { moveHistory, saveDecisions } from './history';
+import { followTerms } from './paid-terms';
 import { NO_MEMBERSHIP, readState, saveStates, waitingIn, settledWith } from './state';
 import { united } from './terms';
 
@@ -30,6 +31,10 @@ export async function moveMembership(
   const terms = united(before.terms, other.terms);
   const bringsTerms = (applicant === before ? other : before).terms.length > 0;
   const after = bringsTerms ? settledWith(both, terms, today(ctx)) : { ...both, terms };
+  const isSettled = Boolean(waitingIn(both)) && !waitingIn(after);
+  const numbered = { terms: after.terms, application: after.terms.length + (isSettled ? 0 : 1) };
+  await followTerms(trx, profileId, before.terms, numbered);
+  await followTerms(trx, from, other.terms, numbered);
   const change = { profileId, before, after };
   if (await moveHistory(trx, from, profileId))
     await saveDecisions(trx, [{ ...change, kind: 'Joined' }], { staffId, now: ctx.now() });
