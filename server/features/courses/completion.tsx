@@ -24,7 +24,9 @@ const LONG_NAME = 40;
 async function certificatesPage(ctx: Context, id: string): Promise<ReactElement> {
   const course = await getLiveCourse(ctx.db.read, id, ctx.now());
   const graduates = await listGraduates(ctx.db.read, id);
-  const days = termsOf(course).meetings.map(({ startAt }) =>
+  // Staff may confirm her before the end, and a certificate names nothing that is still to come.
+  const begun = termsOf(course).meetings.filter(({ startAt }) => startAt <= ctx.now());
+  const days = begun.map(({ startAt }) =>
     inZone(startAt, ctx.charity.timeZone).toFormat('d LLLL yyyy'),
   );
   const held =

@@ -172,7 +172,8 @@ test('Today, the door list and the report give one count', async () => {
   for (const her of [here, erased]) await mark(her, 'Attended');
   for (const her of [absent, erased])
     await server.staff.must(`/people/${her.id}/erase`, { confirmEmail: her.email });
-  expect(await words('/today')).toContain('2 here, 4 booked');
+  expect(await words('/today')).toContain('1 can’t come 2 here, 4 booked');
+  expect(await words('/activities')).toMatch(/3 of \d+ seats/);
   expect(await words(`${path}/door`)).toContain('2 of 4 here · 1 absent · 1 can’t come');
   expect(await words('/reports')).toMatch(/Bookings 4 .*Attendances 2 .*No-shows 1 /);
 });
@@ -606,6 +607,7 @@ describe('a course', () => {
     } = await course(2);
     await later(DAY);
     await server.staff.mustBare(`/enrollments/${her.enrollmentId}/complete`);
+    expect(await words(`${path}/certificates`)).toContain('Sample course 12 June 2027 Signed');
     expect(why(await server.staff.post(`${path}/cancel`))).toEqual([
       409,
       expect.stringContaining('would lose her certificate'),

@@ -45,6 +45,9 @@ function Doors({ doors, zone }: { doors: (Door & Turnout)[]; zone: string }): Re
           {!door.cancelled && door.waiting > 0 && (
             <Tag tone="waiting">{`${door.waiting} waiting`}</Tag>
           )}
+          {!door.cancelled && door.kind === 'activities' && door.booked > door.seatsTaken && (
+            <Tag tone="plain">{`${door.booked - door.seatsTaken} can’t come`}</Tag>
+          )}
           {door.cancelled ? (
             <Tag tone="danger">Cancelled</Tag>
           ) : (
