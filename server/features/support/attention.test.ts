@@ -80,3 +80,8 @@ test('writing again keeps her place in the queue, and the time at which her aler
     alertingSince: NOW,
   });
 });
+
+test('a hand-over ends when a caseworker resolves the case, but not on a tap that may not be hers', () => {
+  expect(needsAttention(after('wrote opened toBea resolved'), NOW)).toBe(false);
+  expect(needsAttention(after('wrote opened toBea sheResolved'), NOW)).toBe(true);
+});

@@ -124,7 +124,7 @@ function changesFor(state: CaseState, event: CaseEvent, clock: Clock): Partial<C
     case 'Started':
       return { ...unparked, status: 'InProgress', resolvedAt: null };
     case 'Resolved':
-      return { ...UNPARKED, ...resolved, ...answeredBy(event.by) };
+      return { ...UNPARKED, ...resolved, ...answeredBy(event.by), mustBeOpened: 0 };
     case 'HandedOver':
       if (event.to === state.ownerId) return {};
       return { ownerId: event.to, mustBeOpened: event.to === event.by ? 0 : 1 };

@@ -65,7 +65,8 @@ async function play(server, steps) {
         (await send('take')) && Object.assign(it, { alerts: false, owedTo: undefined }),
       park: async () => (await send('dealt-with')) && Object.assign(it, ANSWERED),
       resolve: async () =>
-        (await send('status', { status: 'Resolved' })) && Object.assign(it, ANSWERED),
+        (await send('status', { status: 'Resolved' })) &&
+        Object.assign(it, ANSWERED, { owedTo: undefined }),
       async handOver() {
         const isHersAlready = (await rowOf(it)).ownerId === other.id;
         if ((await send('hand-over', { recordId: other.id })) && !isHersAlready)
