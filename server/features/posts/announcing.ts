@@ -14,8 +14,9 @@ import type { Reader, Trx } from '../../platform/db/database';
 import type { PostRow, Tables } from '../../platform/db/tables';
 import { addJob, type JobKind } from '../../platform/jobs/jobs';
 import { presentationOf } from '../listings/words';
+import { IS_LATEST } from '../membership/service';
 import { fileNotices } from '../notices/outbox';
-import { tellAll } from '../notices/tell';
+import { type Audience, tellAll } from '../notices/tell';
 import { getPostRow, isMember } from './service';
 
 const TOLD_PER_WRITE = 200;
@@ -35,18 +36,41 @@ export interface Reach {
   byPush: number;
 }
 
-export async function reachOf(hub: Hub, post: Pick<PostRow, 'membersOnly'>): Promise<Reach> {
-  const audience = audienceOf(hub, hub.db.read, post);
-  const withPushes = audience
-    .where('newsPushes', '=', 1)
-    .where('id', 'in', (eb) => eb.selectFrom('pushDevices').select('profileId'));
-  const count = async (people: typeof audience): Promise<number> => {
+export type Reaches = Record<'everyone' | 'members', Reach>;
+
+/** Leaving out the few who are not reached takes half the time of looking up each of the many who are. */
+export async function countReaches(hub: Hub): Promise<Reaches> {
+  const db = hub.db.read;
+  const profiles = db.selectFrom('profiles').select('id');
+  const withoutApp = profiles.where('passwordHash', 'is', null);
+  const unpushed = profiles.where((eb) => eb('passwordHash', 'is', null).or('newsPushes', '=', 0));
+  const devices = db.selectFrom('pushDevices').select('profileId');
+  const members = db
+    .selectFrom('terms')
+    .select('profileId')
+    .where(IS_LATEST)
+    .where('expiresAt', '>=', today(hub));
+  const count = async (people: Audience): Promise<number> => {
     await setImmediate();
-    return (
-      await people.select((eb) => eb.fn.countAll<number>().as('count')).executeTakeFirstOrThrow()
-    ).count;
+    const counted = db
+      .selectFrom(people.as('people'))
+      .select((eb) => eb.fn.countAll<number>().as('count'));
+    return (await counted.executeTakeFirstOrThrow()).count;
   };
-  return { people: await count(audience), byPush: await count(withPushes) };
+  return {
+    everyone: {
+      people: await count(audienceOf(hub, db, { membersOnly: 0 }).select('id as profileId')),
+      byPush: await count(devices.distinct().where('profileId', 'not in', unpushed)),
+    },
+    members: {
+      people: await count(members.where('profileId', 'not in', withoutApp)),
+      byPush: await count(
+        members
+          .where((eb) => eb.exists(devices.where('profileId', '=', eb.ref('terms.profileId'))))
+          .where('profileId', 'not in', unpushed),
+      ),
+    },
+  };
 }
 
 const keyOf = ({ id }: PostRow): string => `News ${id}`;

@@ -26,7 +26,7 @@ import {
 import { DAYTIME } from '../notices/daytime';
 import { CoverField, photoFact, readPhoto } from '../pictures/photo-field';
 import { requirePicture } from '../pictures/service';
-import { type Reach, reachOf } from './announcing';
+import { countReaches, type Reach, type Reaches } from './announcing';
 import { PhonePreview, typedWords } from './phone-preview';
 
 const USUAL_DAYS = 14;
@@ -150,12 +150,14 @@ function TypedPreview({ kind }: Pick<Post, 'kind'>): ReactElement {
   );
 }
 
-export async function postForm(hub: Hub, kind: Post['kind'], post?: Post): Promise<ReactElement> {
+export async function postForm(
+  hub: Hub,
+  kind: Post['kind'],
+  post?: Post,
+  counted?: Reaches,
+): Promise<ReactElement> {
   const [action, isNews] = [post ? `/staff/posts/${post.id}` : '/staff/posts', kind === 'News'];
-  const [everyone, members] = [
-    await reachOf(hub, { membersOnly: 0 }),
-    await reachOf(hub, { membersOnly: 1 }),
-  ];
+  const { everyone, members } = counted ?? (await countReaches(hub));
   const listings = isNews && (await listingChoices(hub, listingIdOf(post)));
   return (
     <Form

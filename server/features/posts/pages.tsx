@@ -16,7 +16,7 @@ import { Tabs } from '../../backoffice/tabs';
 import { showDate, showDay } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import type { PostRow } from '../../platform/db/tables';
-import { reachOf } from './announcing';
+import { countReaches } from './announcing';
 import { postForm } from './form';
 import { languagesOf, PhonePreview } from './phone-preview';
 import { getPostRow, isShown, toPost } from './service';
@@ -135,8 +135,9 @@ export async function postPage(ctx: Context, id: string): Promise<ReactElement> 
       </Confirm>
     </>
   );
-  const reach = await reachOf(ctx, row);
-  const edit = <Section title="Edit">{await postForm(ctx, post.kind, post)}</Section>;
+  const reaches = await countReaches(ctx);
+  const reach = post.membersOnly ? reaches.members : reaches.everyone;
+  const edit = <Section title="Edit">{await postForm(ctx, post.kind, post, reaches)}</Section>;
   return (
     <Page
       title={post.title}

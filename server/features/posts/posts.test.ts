@@ -116,6 +116,17 @@ test('a cancellation overtakes the pushes of news that wait, and each is still s
   expect([news.length, new Set(news.map(([to]) => to)).size]).toEqual([451, 451]);
 });
 
+test('the form counts those with the app, and those with pushes, of everyone and of members', async () => {
+  const [pushed, quiet, noPhone] = [await withPushes(), await withPushes(), await server.worker()];
+  for (const her of [pushed, quiet, noPhone]) await server.staff.admit(her);
+  await quiet.patch('/me/profile', { newsPushes: false });
+  await withPushes();
+  await server.staff.import('Name,Phone,Member no,Expiry\nSample Aye,+6590000009,0900,2028-01-31');
+  expect(wordsOf((await server.staff.get('/posts/new')).text)).toContain(
+    '4 with the app, 2 of them by push. For members only, 3 with the app, 1 of them by push',
+  );
+});
+
 test('she can turn off pushes for news alone', async () => {
   const her = await withPushes();
   expect((await her.patch('/me/profile', { newsPushes: false })).body.newsPushes).toBe(false);
