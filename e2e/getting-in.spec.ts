@@ -94,6 +94,7 @@ test('a printed slip’s QR leads to her card in her language, and its code leav
     `Name,Phone,Language,Member no,Expiry\nSample Aye,${NUMBER},Burmese,0417,2040-01-01`,
   );
   await office.page.goto(`${server.url}/staff/people/slips`);
+  await office.page.getByLabel('Sample Aye').check();
   await office.press('Make slips for those ticked');
   await office.page.emulateMedia({ media: 'print' });
   const link = await scan(await office.page.locator('.slip').screenshot());

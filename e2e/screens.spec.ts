@@ -555,10 +555,19 @@ test('the staff’s pages for posts and slips', async ({ page, demo }) => {
   await expect(page.locator('.phone')).toContainText('We open again');
   await visit('post-preview');
   await page.goto(`${demo.url}/staff/people/slips`);
-  await visit('slips');
+  await visit('slips', 'Tick all');
   await press('Make slips');
   await expect(page.locator('.slip').first()).toBeVisible();
   await visit('printed-slips');
   const sheets = (await page.pdf({ format: 'A4' })).toString('latin1').match(/\/Type \/Page\b/g);
   expect(sheets).toHaveLength(Math.ceil((await page.locator('.slip').count()) / 8));
+});
+
+test('the staff bar shows its current section whole on a small phone', async ({ page, demo }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signInAsStaff(page, demo.url, 'sample123', 'admin');
+  for (const path of ['today', 'reports', 'settings']) {
+    await page.goto(`${demo.url}/staff/${path}`);
+    await expect(page.locator('.sidebar [aria-current=page]')).toBeInViewport({ ratio: 0.98 });
+  }
 });

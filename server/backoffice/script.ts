@@ -14,7 +14,17 @@ function takeTokenFromLink(input: HTMLInputElement): void {
     input.closest('.field')?.setAttribute('hidden', '');
 }
 
+/** On a phone the sections are a row that scrolls. `scrollIntoView` would move the page as well. */
+function revealCurrentSection(): void {
+  const current = document.querySelector('.sidebar [aria-current=page]');
+  const row = current?.parentElement;
+  if (!current || !row) return;
+  const { left, width } = current.getBoundingClientRect();
+  row.scrollLeft += left - row.getBoundingClientRect().left - (row.clientWidth - width) / 2;
+}
+
 function startPage(): void {
+  revealCurrentSection();
   for (const button of document.querySelectorAll<HTMLElement>('[data-print]')) {
     button.hidden = false;
     button.addEventListener('click', () => print());

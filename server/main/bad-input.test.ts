@@ -428,10 +428,13 @@ async function call({ method, path }, her, fields) {
   );
 }
 
-/** Runs `tryRoute` on every route but sign-out, each time on new records. */
+// Signing out would end the walk, and the manual's pages are files that read no input.
+const NOT_WALKED = /^POST \/staff\/logout$| \/staff\/help\/[^:*]+$/;
+
+/** Runs `tryRoute` on every other route, each time on new records. */
 async function walk(prefix, tryRoute) {
   const names = routeTable(server, (await oneOfEach(server)).ids, prefix).map(({ name }) => name);
-  for (const name of names.filter((each) => each !== 'POST /staff/logout')) {
+  for (const name of names.filter((each) => !NOT_WALKED.test(each))) {
     async function prepare() {
       const { owner, ids } = await oneOfEach(server);
       const route = routeTable(server, ids).find((each) => each.name === name);

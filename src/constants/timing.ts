@@ -12,7 +12,8 @@ export const SCROLL_TICK_MS = 16;
 export const LOCK_AFTER_IDLE_MS = 5 * MINUTE_MS;
 /** The longest that a slow phone takes between a permission's question, the camera and the app. */
 export const HANDOVER_MS = 3000;
-export const CHARITY_FRESH_MS = 10 * MINUTE_MS;
+/** Short, so that a corrected helpline reaches her soon. */
+export const CHARITY_FRESH_MS = MINUTE_MS;
 /** Home's offers are no reason to pay for the whole list each time that she comes back to it. */
 export const SUGGESTIONS_FRESH_MS = 10 * MINUTE_MS;
 /** Posts come whole, with every guide, so they too are not fetched at each return to a tab. */

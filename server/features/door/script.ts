@@ -143,7 +143,10 @@ function adopt(fresh: HTMLElement): void {
   const label = document.activeElement?.ariaLabel;
   const lines = linesIn(part('.lines', fresh));
   const ids = new Set(lines.map(({ id }) => id));
-  for (const line of linesIn(list)) if (!ids.has(line.id)) line.remove();
+  const gone = linesIn(list).filter(({ id }) => !ids.has(id));
+  for (const line of gone) line.remove();
+  // It may say that she is on the list. At any other tap, removing it would move the lines under a thumb.
+  if (gone.length > 0) document.querySelector('.notice.good[role=status]')?.remove();
   lines.forEach((line, index) => {
     const [old, source] = [document.getElementById(line.id), line.outerHTML];
     if (old && sources.get(line.id) === source) return;

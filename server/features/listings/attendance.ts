@@ -37,10 +37,11 @@ export interface Admission {
 /** At the door it is a question, which staff answer by sending the form again. */
 export function refuseIfFull(taken: number, capacity: number, admission: Admission): void {
   if (taken < capacity || (admission.isAtDoor && admission.isOverCapacity)) return;
-  const full =
-    taken > capacity
-      ? `${taken} people have the ${capacity} seats.`
-      : `All ${capacity} seats are taken.`;
+  const [seats, allTaken] =
+    capacity === 1
+      ? ['only seat', 'The only seat is taken.']
+      : [`${capacity} seats`, `All ${capacity} seats are taken.`];
+  const full = taken > capacity ? `${taken} people have the ${seats}.` : allTaken;
   const next = admission.isAtDoor
     ? 'She is not on the list yet. You can still let her in, if there is room.'
     : 'A coordinator can raise the capacity, and at the door you can let her in as a walk-in.';

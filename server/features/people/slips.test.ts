@@ -14,7 +14,8 @@ Sample Bea <b>,+6590000002,Indonesian,2,2027-12-31
 Sample Lapsed,+6590000003,English,3,2026-12-31`);
 });
 
-const slipsForm = (view = '') => coordinator.form(`/people/slips?view=${view}`, '/people/slips');
+const slipsForm = (view = '') =>
+  coordinator.form(`/people/slips?view=${view}&tick=all`, '/people/slips');
 const codesIn = async ({ text }) => (await scanAll(text)).map((link) => /code=(\d+)/.exec(link)[1]);
 const claim = (code) =>
   server.guest.post('/auth/claim', { code, password: PASSWORD, consent: true });
@@ -45,6 +46,10 @@ test('members with no app get slips in their languages, in one logged action tha
   expect((await claim(codes[0])).status).toBe(422);
   server.tick(1);
   expect((await claim(codes[1])).status).toBe(422);
+});
+
+test('nobody is ticked until staff ask for it', async () => {
+  expect((await (await coordinator.form('/people/slips')).send()).status).toBe(422);
 });
 
 test('someone who has got the app meanwhile gets no slip, since it would open her account', async () => {

@@ -10,7 +10,7 @@ import { SLIP_CODE_DIGITS } from '@contract/limits';
 import { staffAction } from '../../backoffice/action';
 import { Checkboxes, Input } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
-import { allValues, firstValue, HIDDEN } from '../../backoffice/form-state';
+import { allValues, firstValue, type FormValues, HIDDEN } from '../../backoffice/form-state';
 import {
   FilterForm,
   Pager,
@@ -87,8 +87,13 @@ async function slipsPage(ctx: Context, request: FastifyRequest): Promise<ReactEl
     SLIPS_AT_ONCE,
   );
   const people = rows.filter(({ usesApp }) => !usesApp);
-  // A new slip ends one that she may be holding, so that is never ticked for her.
-  const isTicked = !term && view !== 'out';
+  const isTicked = firstValue(request.query as FormValues, 'tick') === 'all';
+  const toggled = new URLSearchParams({
+    view,
+    q: term ?? '',
+    page: String(query.page),
+    tick: isTicked ? '' : 'all',
+  });
   return (
     <Page
       title="Slips"
@@ -106,6 +111,11 @@ async function slipsPage(ctx: Context, request: FastifyRequest): Promise<ReactEl
           <Form
             action={PAGE}
             button="Make slips for those ticked"
+            otherButtons={
+              <a className="button outline" href={`${PAGE}?${toggled}`}>
+                {isTicked ? 'Untick all' : `Tick all ${people.length}`}
+              </a>
+            }
             initial={{ person: isTicked ? people.map(({ id }) => id) : [] }}
             below={
               <Checkboxes

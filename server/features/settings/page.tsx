@@ -110,7 +110,7 @@ export async function settingsPage(ctx: Context): Promise<ReactElement> {
               </>
             ),
           },
-          { id: 'help', name: 'Help', content: help },
+          { id: 'help', name: 'Helplines', content: help },
           { id: 'members', name: 'Members', content: plain('members', 'Membership') },
           {
             id: 'categories',
