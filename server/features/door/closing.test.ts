@@ -98,3 +98,33 @@ test('each line to tell names what it is about, on the page and for WhatsApp', a
   for (const title of ['Dance', 'Lunch', 'Workshop', 'Sample course'])
     for (const said of [wordsOf(text), forWhatsApp]) expect(said).toContain(`organiser: ${title}`);
 });
+
+test('closing one week reaches whoever waits, keeps its cash through a join and an erasure, and gives nobody its seat', async () => {
+  const { staff } = server;
+  const id = await staff.activity({
+    title: 'Dance',
+    startsIn: 3 * DAY,
+    capacity: '1',
+    fee: '2',
+    repeatUntil: '2027-06-22',
+  });
+  const [closed, next] = (await server.rows('activities'))
+    .sort((a, b) => a.startAt.localeCompare(b.startAt))
+    .map((week) => `/activities/${week.id}`);
+  const [holder, waiting] = [await server.worker(), await server.worker()];
+  const onPaper = await staff.addPerson();
+  await staff.must(`/activities/${id}/bookings`, { profileId: onPaper });
+  await staff.mustBare(`/bookings/${(await server.rows('bookings'))[0].id}/paid`, { paid: 'on' });
+  await holder.post(`${next}/bookings`);
+  for (const path of [closed, next]) await waiting.post(`${path}/waitlist`);
+
+  await staff.must(`${PAGE}/cancel`, { reason: 'Holiday' });
+  expect(await waiting.notices()).toMatchObject([{ kind: 'ActivityCancelled' }]);
+  expect(await words(PAGE)).toContain('Not yet seen or told: 2 people');
+  await staff.must(`/people/${holder.id}/join`, { recordId: onPaper });
+  await staff.must(`/people/${holder.id}/erase`, { confirmEmail: holder.email });
+  expect(await words(PAGE)).toMatch(/SGD 2.00 in cash is held.*Not yet seen or told: 1 person/);
+  await staff.must(next, { capacity: '5', applyTo: 'later' });
+  expect((await waiting.get(closed)).body).toMatchObject({ status: 'Cancelled', myBooking: null });
+  expect((await waiting.get(next)).body.myBooking).toMatchObject({ fromWaitlist: true });
+});
