@@ -364,3 +364,20 @@ test('the word that a walk-in is on the list goes when she is removed', async ({
   await expect(her.tally).toHaveText('0 of 1 here');
   await expect(her.page.getByText('She is on the list')).toHaveCount(0);
 });
+
+test('on paper a list shows who is waived or absent, and has no Walk-in', async ({
+  browser,
+  server,
+}) => {
+  await crowd(server, 2);
+  const her = await volunteerAt(browser, server, 'one');
+  await her.here(0).tap();
+  const marks = [`Waived: ${nameOf(0)}`, `Absent: ${nameOf(1)}`].map(her.button);
+  for (const mark of marks) await mark.tap();
+  await her.page.emulateMedia({ media: 'print' });
+  for (const mark of marks) {
+    await expect(mark).toBeVisible();
+    await expect(mark).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+  }
+  await expect(her.page.getByRole('link', { name: 'Walk-in' })).toBeHidden();
+});

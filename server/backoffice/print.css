@@ -76,8 +76,8 @@
   body.framed
     :is(.sidebar, .account, .back, .actions, .views, .filter, .buttons, .confirm, .notice),
   main:has(.certificate) > .heading,
-  .door-bar :is(input, a),
-  .lines .minor {
+  .door .door-bar :is(input, a, a.button),
+  .lines .minor:not([aria-pressed='true']) {
     display: none;
   }
 
@@ -121,7 +121,7 @@
     font-size: 8pt;
   }
 
-  .door .lines button:not(.minor) {
+  .door .lines form button {
     width: 13mm;
     min-width: 0;
     height: 7mm;
@@ -133,8 +133,9 @@
     opacity: 1;
   }
 
-  .door .lines button[aria-pressed='true']:not(.minor) {
-    border-width: 2px;
+  .door .lines form button[aria-pressed='true'] {
+    border: 2px solid #777;
+    background: none;
     color: #000;
     font-weight: 700;
   }

@@ -19,8 +19,9 @@ function revealCurrentSection(): void {
   const current = document.querySelector('.sidebar [aria-current=page]');
   const row = current?.parentElement;
   if (!current || !row) return;
-  const { left, width } = current.getBoundingClientRect();
-  row.scrollLeft += left - row.getBoundingClientRect().left - (row.clientWidth - width) / 2;
+  const { right, width } = current.getBoundingClientRect();
+  // With half of the next one in view, to show that there are more.
+  row.scrollLeft += Math.max(0, right + width / 2 - row.getBoundingClientRect().right);
 }
 
 function startPage(): void {

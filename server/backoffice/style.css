@@ -186,13 +186,14 @@ body > main {
 
 .fullness {
   display: inline-block;
-  width: 5.5rem;
+  min-width: 7rem;
   font-size: 0.875rem;
   font-variant-numeric: tabular-nums;
 }
 
 .fullness > progress {
   display: block;
+  width: 7rem;
   height: 0.375rem;
   margin: 0.15rem 0 0;
 }
