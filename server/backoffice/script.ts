@@ -14,7 +14,18 @@ function takeTokenFromLink(input: HTMLInputElement): void {
     input.closest('.field')?.setAttribute('hidden', '');
 }
 
+/** On a phone the sections are a row that scrolls. `scrollIntoView` would move the page as well. */
+function revealCurrentSection(): void {
+  const current = document.querySelector('.sidebar [aria-current=page]');
+  const row = current?.parentElement;
+  if (!current || !row) return;
+  const { right, width } = current.getBoundingClientRect();
+  // With half of the next one in view, to show that there are more.
+  row.scrollLeft += Math.max(0, right + width / 2 - row.getBoundingClientRect().right);
+}
+
 function startPage(): void {
+  revealCurrentSection();
   for (const button of document.querySelectorAll<HTMLElement>('[data-print]')) {
     button.hidden = false;
     button.addEventListener('click', () => print());
