@@ -6,7 +6,7 @@ import { wordsOf } from '../../testing/forms';
 import { command } from '../../testing/command';
 import { startServer } from '../../testing/harness';
 import { dataFolder, removeFolders } from '../../testing/machine';
-import { ask, everyRow, storageOf } from '../../testing/storage';
+import { ask, everyRow, onSqlite, storageOf } from '../../testing/storage';
 import { MIGRATIONS } from './migrations/index';
 import { openDatabase } from './open';
 import { copyToPostgres } from './postgres/transfer';
@@ -31,9 +31,10 @@ async function asReleased(folder) {
 }
 
 async function upgraded(folder) {
+  const released = await ask({ DATA_DIR: folder }, 'select * from migrations');
   const storage = await asReleased(folder);
   const applied = async () => (await ask(storage, 'select * from migrations')).length;
-  expect(await applied()).toBeLessThan(MIGRATIONS.length);
+  expect(await applied()).toBe(released.length);
   await (await openDatabase(storage)).close();
   expect(await applied()).toBe(MIGRATIONS.length);
   return storage;
@@ -214,6 +215,61 @@ test('members from release 0.2.0 keep their cards, and past reports their figure
   } finally {
     await server.stop();
   }
+});
+
+test('a database from release 0.3.0 opens whole', async () => {
+  const folder = fromRelease('0.3.0');
+  const { migrations, ...before } = await everyRow({ DATA_DIR: folder });
+  expect(migrations.at(-1).name).toBe(
+    MIGRATIONS.findLast(({ release }) => release === '0.3.0').name,
+  );
+  for (const table of ['terms', 'payments', 'waitlist', 'posts', 'caseTexts', 'attachments'])
+    expect([table, before[table].length > 0]).toEqual([table, true]);
+  // A later migration may add tables and columns. One that moves a value must say here where to.
+  expect(await everyRow(await upgraded(folder))).toMatchObject(before);
+
+  const her = before.profiles.find(({ email }) => email === 'member@example.org');
+  const hers = (rows) => rows.filter(({ profileId }) => profileId === her.id);
+  const madeAt = before.staffLog.map(({ at }) => at).sort();
+  const server = await startServer({ folder, at: madeAt.at(-1) });
+  try {
+    const { body } = await server.guest.post('/auth/login', {
+      email: her.email,
+      password: 'sample123',
+    });
+    const read = async (path) =>
+      (await server.guest.get(path, undefined, { authorization: `Bearer ${body.accessToken}` }))
+        .body;
+    expect(await read('/me/membership')).toMatchObject({
+      status: 'Active',
+      memberNo: hers(before.memberships)[0].memberNo,
+    });
+    expect((await read('/me/places')).activities).toContainEqual(
+      expect.objectContaining({ id: hers(before.waitlist)[0].activityId, myWaitlistPos: 2 }),
+    );
+    const tickets = await read('/me/tickets');
+    expect(tickets).toHaveLength(hers(before.tickets).length);
+    const { id } = tickets.find(({ subject }) => subject === 'My salary is late');
+    expect(await read(`/tickets/${id}/messages`)).toContainEqual(
+      expect.objectContaining({ author: 'Staff', body: expect.stringContaining('We can help') }),
+    );
+    expect(wordsOf((await server.staff.get(`/people/${her.id}`)).text)).toContain(her.fullName);
+  } finally {
+    await server.stop();
+  }
+});
+
+onSqlite('a database from each release ends with the tables of a new one', async () => {
+  async function tablesIn(DATA_DIR) {
+    await (await openDatabase({ DATA_DIR }, { create: true })).close();
+    return ask({ DATA_DIR }, 'select name, sql from sqlite_schema order by name');
+  }
+  const fresh = await tablesIn(dataFolder());
+  for (const release of ['0.1.0', '0.2.0', '0.3.0'])
+    expect({ release, tables: await tablesIn(fromRelease(release)) }).toEqual({
+      release,
+      tables: fresh,
+    });
 });
 
 test('a step that works its values out in code runs on either engine', async () => {
