@@ -6,6 +6,7 @@ import { serverForPhone, signIn, start, storedText, tap, user } from '@/testing/
 
 import { navigator } from '../navigation/moves';
 import firstRelease from '../testing/saved-by-0.1.0.json';
+import secondRelease from '../testing/saved-by-0.2.0.json';
 
 const server = serverForPhone();
 
@@ -58,12 +59,12 @@ test('tokens that outlived an uninstall are thrown away', async () => {
   expect(keychain.size).toBe(0);
 });
 
-test('what release 0.1.0 saved opens whole, offline', async () => {
-  const { tokens, ...stored } = firstRelease;
+/** Opens the app with no signal on what an earlier release saved, at a time soon after. */
+async function openSaved({ tokens, ...stored }, now, check) {
   keychain.set('tokens', tokens);
   await AsyncStorage.multiSet(Object.entries(stored));
   jest.useFakeTimers({
-    now: new Date('2027-01-06'),
+    now: new Date(now),
     advanceTimers: true,
     doNotFake: [
       'setTimeout',
@@ -82,6 +83,14 @@ test('what release 0.1.0 saved opens whole, offline', async () => {
   server.beReachable(false);
   try {
     start();
+    await check();
+  } finally {
+    jest.useRealTimers();
+  }
+}
+
+test('what release 0.1.0 saved opens whole, offline', () =>
+  openSaved(firstRelease, '2027-01-06', async () => {
     await screen.findByText('Hello, Sample Member');
     await screen.findByText('Waitlisted: position 1');
     await tap(/Morning dance class/);
@@ -96,7 +105,22 @@ test('what release 0.1.0 saved opens whole, offline', async () => {
     await user.paste(screen.getByLabelText('Subject'), 'Edited since');
     await tap('Back');
     expect(await screen.findAllByText('Not sent yet')).toHaveLength(1);
-  } finally {
-    jest.useRealTimers();
-  }
-});
+  }));
+
+test('what release 0.2.0 saved opens whole, offline', () =>
+  openSaved(secondRelease, '2027-01-07', async () => {
+    await screen.findByText('Hello, Sample Member');
+    await screen.findByText(/The trainer is away/);
+    await tap(/Welcome lunch for newcomers/);
+    await screen.findByText('You are booked');
+    await screen.findByText(/New here\?/);
+    await act(async () => navigator.navigate('Membership'));
+    await screen.findByText('M00001');
+    await act(async () => navigator.navigate('Tabs', { screen: 'Courses' }));
+    await screen.findByText('Computer basics');
+    await act(async () => navigator.navigate('Tabs', { screen: 'Support' }));
+    await screen.findByText('My salary is late');
+    await tap('Finish');
+    expect(await screen.findByLabelText('Description')).toHaveDisplayValue('Words that 0.2.0 kept');
+    expect(screen.getByLabelText('Subject')).toHaveDisplayValue('My day off');
+  }));
