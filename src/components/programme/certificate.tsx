@@ -50,7 +50,9 @@ export function Certificate({
   holder: string;
 }): ReactElement {
   const now = useNow();
-  const days = termsOf(course).meetings.map(({ startAt }) => localDate(startAt));
+  const days = termsOf(course)
+    .meetings.filter(({ startAt }) => startAt <= now)
+    .map(({ startAt }) => localDate(startAt));
   const heldIn = (language: Language): string => {
     const span = days.filter((_day, index) => index === 0 || index === days.length - 1);
     const sessions = translator(language)('sessionsCount', { count: days.length });
