@@ -25,7 +25,7 @@ test('from a messy spreadsheet to her old number on her card, though the first a
       'Sample Bad;6.59E+09;;;',
     ].join('\r\n'),
   );
-  await office.follow('Import your members');
+  await office.follow('Import or add your members');
   await office.page
     .getByLabel('Spreadsheet')
     .setInputFiles({ name: 'members.csv', mimeType: 'text/csv', buffer });

@@ -36,6 +36,7 @@ test('Edit my details does not undo what another phone changed', async ({ phone,
   await phone.fill({ Nationality: 'Indian' });
   await her.patch('/me/profile', { phone: '+6500009999' });
   await phone.tap('Save');
+  await phone.sees('+6500009999');
   await phone.sees('Indian');
   expect((await her.get('/me/profile')).body).toMatchObject({
     nationality: 'Indian',

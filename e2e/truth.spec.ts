@@ -61,7 +61,14 @@ for (const seed of [20270612, 20270613]) {
     const known = {};
     async function refresh(screen) {
       await phone.regainSignal();
+      // On a busy machine the network can be idle before the app has asked for anything.
+      const answers = ['/me/places', ...(screen === '/home' ? [] : [screen])].map((path) =>
+        page
+          .waitForResponse((answer) => new URL(answer.url()).pathname === `/api${path}`)
+          .then((answer) => answer.finished()),
+      );
       await page.goto(server.url + screen, { waitUntil: 'networkidle' });
+      await Promise.all(answers);
       const { activities, courses } = await hers('/me/places');
       known.booking = activities[0] && (activities[0].myBooking ? 'booked' : 'removed');
       known.place = courses[0] && (courses[0].myEnrollment?.status ?? 'removed');

@@ -25,15 +25,13 @@ async function passes(lane) {
   return true;
 }
 
-async function sideBySide(start) {
-  const results = await timed('Those, side by side', () => Promise.all(start()));
-  if (results.includes(false)) process.exit(1);
-}
-
 await timed('System packages', installPrograms);
-await sideBySide(() => LANES.map(passes));
-// Each has a worker for every core, and uses the time that the other's tests spend waiting.
-await sideBySide(() => [
-  timed('  Jest', () => runAside(`${jestCommand()} --maxWorkers 100%`, { isLive: true })),
-  passes({ Playwright: 'npx playwright test' }),
-]);
+const results = await timed('Those, side by side', () => Promise.all(LANES.map(passes)));
+if (results.includes(false)) process.exit(1);
+
+// One after the other, since each keeps every core busy, and together they starve the browsers.
+for (const [name, command] of [
+  ['Jest', jestCommand()],
+  ['Playwright', 'npx playwright test'],
+])
+  if (!(await timed(name, () => runAside(command, { isLive: true })))) process.exit(1);

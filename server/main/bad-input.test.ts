@@ -13,6 +13,9 @@ const server = serverForEachTest();
 
 beforeEach(async () => void (server.staff = await server.staffAs('admin')));
 
+/** Thousands of requests, on a machine that the browser tests keep busy. */
+const WALK_MS = 900_000;
+
 const ODD_TEXTS = [
   '',
   ' ',
@@ -480,23 +483,27 @@ test.each([
       }
     });
   },
-  300_000,
+  WALK_MS,
 );
 
-test('no id, and no body that is not an object, gives a 500', async () => {
-  await walk('/', async (name, prepare) => {
-    const { route, good, send } = await prepare();
-    for (const id of route.url.includes(':id') ? ODD_IDS : []) {
-      const { status } = await send(good, route.url.replace(':id', id));
-      expect(`${name} ${id} ${status}`).toMatch(/ 40[04]$/);
-    }
-    for (const body of /^(POST|PUT|PATCH|DELETE) \/api/.test(name)
-      ? ['', '{', 'null', '[]', '"text"', '{"__proto__":{}}']
-      : []) {
-      expect([name, body, (await send(body)).status < 500]).toEqual([name, body, true]);
-    }
-  });
-});
+test(
+  'no id, and no body that is not an object, gives a 500',
+  async () => {
+    await walk('/', async (name, prepare) => {
+      const { route, good, send } = await prepare();
+      for (const id of route.url.includes(':id') ? ODD_IDS : []) {
+        const { status } = await send(good, route.url.replace(':id', id));
+        expect(`${name} ${id} ${status}`).toMatch(/ 40[04]$/);
+      }
+      for (const body of /^(POST|PUT|PATCH|DELETE) \/api/.test(name)
+        ? ['', '{', 'null', '[]', '"text"', '{"__proto__":{}}']
+        : []) {
+        expect([name, body, (await send(body)).status < 500]).toEqual([name, body, true]);
+      }
+    });
+  },
+  WALK_MS,
+);
 
 test.each([
   '/%',

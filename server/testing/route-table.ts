@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { APPLICATION, DAY, TICKET } from './client';
 
-/** Makes one record of each kind that a route can name. */
+/** Makes one record of each kind that a route can name. It draws no page, since a walk calls it a thousand times. */
 export async function oneOfEach(server) {
   const owner = await server.worker();
-  const activities = await server.staff.activity({ fee: '2' });
-  const courses = await server.staff.course({ fee: '2' });
+  const activities = await server.staff.mustBare('/activities', server.activityForm({ fee: '2' }));
+  const courses = await server.staff.mustBare('/courses', server.courseForm({ fee: '2' }));
   await owner.post('/me/membership', APPLICATION);
   const ids = {
     activities,
@@ -27,7 +27,7 @@ export async function oneOfEach(server) {
     tickets: (await owner.post('/me/tickets', { ...TICKET, problems: ['PapersKept'] })).body.id,
   };
   ids.messages = (await owner.post(`/tickets/${ids.tickets}/messages`, { body: 'Hello' })).body.id;
-  await server.staff.must(`/activities/${activities}/message`, { body: 'Hello' });
+  await server.staff.mustBare(`/activities/${activities}/message`, { body: 'Hello' });
   ids.posts = await server.staff.mustBare('/posts', {
     kind: 'Guide',
     title: 'Sample',
