@@ -5,6 +5,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { Context } from './context';
 import type { Reader, Trx } from './db/database';
+import { Unavailable } from './db/unavailable';
 import type { Logo } from './images';
 import type { Sweep } from './jobs/jobs';
 import type { CharitySettings } from './settings';
@@ -14,6 +15,14 @@ export type StoredSettings = CharitySettings & { logoId?: string };
 const LOOK_EVERY_MS = 2000;
 
 const versionsInUse = new WeakMap<Context, number>();
+
+interface SettingsFile {
+  file: StoredSettings;
+  logo: Logo | undefined;
+}
+
+/** A changed file waits here while nothing can be written, so that the server can still start. */
+const filesToStore = new WeakMap<Context, SettingsFile>();
 
 /** As it is stored, without keys that are undefined. */
 const asStored = <Value>(value: Value): Value => JSON.parse(JSON.stringify(value)) as Value;
@@ -60,6 +69,8 @@ export async function saveSettings(
 
 export const followSettings: Sweep = Object.assign(
   async (ctx: Context) => {
+    const changed = filesToStore.get(ctx);
+    if (changed) await storeFile(ctx, changed);
     const inUse = (): number => versionsInUse.get(ctx) ?? 0;
     const row = await ctx.db.read
       .selectFrom('settings')
@@ -76,11 +87,8 @@ export const followSettings: Sweep = Object.assign(
   { everyMs: LOOK_EVERY_MS },
 );
 
-/** For a context that holds the file's settings. It then holds those in force. */
-export async function takeSettingsFile(ctx: Context): Promise<void> {
-  const file: StoredSettings = { ...ctx.charity, logoId: ctx.logo?.id };
-  // Only if need be, so that a server can start while nothing can be written.
-  if (Object.keys(await changesIn(ctx.db.read, file)).length > 0) {
+async function storeFile(ctx: Context, { file, logo }: SettingsFile): Promise<void> {
+  try {
     await ctx.db.write(async (trx) => {
       await trx
         .insertInto('settings')
@@ -88,12 +96,22 @@ export async function takeSettingsFile(ctx: Context): Promise<void> {
         .onConflict((conflict) => conflict.doNothing())
         .execute();
       const changes = await changesIn(trx, file);
-      await saveSettings(trx, changes, 'logoId' in changes ? (ctx.logo ?? null) : undefined);
+      await saveSettings(trx, changes, 'logoId' in changes ? (logo ?? null) : undefined);
       await trx
         .updateTable('settings')
         .set({ fileValues: JSON.stringify(file) })
         .execute();
     });
+    filesToStore.delete(ctx);
+  } catch (error) {
+    if (!(error instanceof Unavailable)) throw error;
   }
+}
+
+/** For a context that holds the file's settings. It then holds those in force. */
+export async function takeSettingsFile(ctx: Context): Promise<void> {
+  const file: StoredSettings = { ...ctx.charity, logoId: ctx.logo?.id };
+  if (Object.keys(await changesIn(ctx.db.read, file)).length > 0)
+    filesToStore.set(ctx, { file, logo: ctx.logo });
   await followSettings(ctx);
 }

@@ -34,7 +34,7 @@ export function bytesOf(folder) {
 // that the system hands out, and no other test can take one meanwhile.
 const PORTS_IN_BLOCK = 100;
 const WORKER = Number(process.env.JEST_WORKER_ID ?? process.env.TEST_PARALLEL_INDEX ?? 0);
-// Jest and Playwright run at once, and both number their workers from the start.
+// Jest and Playwright may run at once, and both number their workers from the start.
 const FIRST_BLOCK = process.env.TEST_PARALLEL_INDEX ? 21_000 : 11_000;
 const FIRST_PORT = FIRST_BLOCK + ((process.ppid + WORKER) % 100) * PORTS_IN_BLOCK;
 let portsGiven = 0;
