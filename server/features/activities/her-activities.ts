@@ -3,7 +3,7 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 import type { ActivityDetail } from '@contract/activities';
 import type { Instant } from '@contract/dates';
 
-import { compiled, type Slots } from '../../platform/db/compiled';
+import { asLimit, compiled, type Slots } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { ActivityRow, BookingRow, Tables } from '../../platform/db/tables';
 import { BOOKED } from '../listings/news';
@@ -105,7 +105,7 @@ const bookedBefore = compiled<PastCursor & { profileId: string; limit: number },
       .where(sql`("endsAt", "activityId")`, '<', sql`(${slot('endAt')}, ${slot('id')})`)
       .orderBy('endsAt', 'desc')
       .orderBy('activityId', 'desc')
-      .limit(slot('limit')),
+      .limit(asLimit(slot('limit'))),
 );
 
 /** Latest first. */

@@ -7,7 +7,7 @@ import { onlyIn } from '@contract/translations';
 
 import { inZone } from '../../backoffice/times';
 import { type Context, localNow } from '../../platform/context';
-import { compiled, type Query } from '../../platform/db/compiled';
+import { asLimit, compiled, type Query } from '../../platform/db/compiled';
 import type { Reader } from '../../platform/db/database';
 import { contains, isInJson } from '../../platform/db/lists';
 import { rowById } from '../../platform/db/row-by-id';
@@ -95,7 +95,7 @@ function stampsOfPage(inCategory: boolean): Query<ListValues, { stamps: string |
       .where('endAt', '>', slot('endsAfter'))
       .orderBy('startAt')
       .orderBy('id')
-      .limit(slot('limit'));
+      .limit(asLimit(slot('limit')));
     return db
       .selectFrom(page.as('page'))
       .select(sql<string | null>`string_agg("stamp", ' ')`.as('stamps'));

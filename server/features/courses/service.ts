@@ -5,7 +5,7 @@ import type { Instant } from '@contract/dates';
 import { termsOf } from '@contract/listings';
 
 import type { Context } from '../../platform/context';
-import { compiled } from '../../platform/db/compiled';
+import { asLimit, compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { CourseRow, Versions } from '../../platform/db/tables';
 import { noLongerApplies } from '../../platform/errors';
@@ -68,7 +68,7 @@ const coursesNotOver = compiled<Cursor & { now: Instant; limit: number }, Course
     .where('endAt', '>', slot('now'))
     .orderBy('startAt')
     .orderBy('id')
-    .limit(slot('limit')),
+    .limit(asLimit(slot('limit'))),
 );
 
 export async function listCourses(ctx: Context, { after, limit }: PageQuery): Promise<Course[]> {

@@ -4,7 +4,7 @@ import { NOTICE_KINDS, showsWithoutPin } from '@contract/notice-kinds';
 import type { Notice, NoticeDetails } from '@contract/notices';
 
 import type { Context } from '../../platform/context';
-import { compiled, compiledWrite } from '../../platform/db/compiled';
+import { asLimit, compiled, compiledWrite } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
 import { isInJson } from '../../platform/db/lists';
 import type { EventRow, NoticeRow } from '../../platform/db/tables';
@@ -76,7 +76,7 @@ const noticesBefore = compiled<
     .where(isInJson('kind', slot('kinds')))
     .where((eb) => eb.or([eb('postId', 'is', null), isInJson('postId', slot('postIds'))]))
     .orderBy('notices.id', 'desc')
-    .limit(slot('limit')),
+    .limit(asLimit(slot('limit'))),
 );
 
 /** `postIds` are the posts that she may read today. News of any other is left out. */

@@ -33,3 +33,8 @@ export function compiled<Values, Row = unknown>(
 ): Query<Values, Row> {
   return compiledWrite(build) as Query<Values, Row>;
 }
+
+/** With a bare value as its limit, SQLite plans a statement again each time that it runs. */
+export function asLimit(limit: RawBuilder<number>): RawBuilder<number> {
+  return sql`cast(${limit} as bigint)`;
+}
