@@ -24,6 +24,11 @@ export function toInputValue(instant: Instant, zone: string): string {
   return inZone(instant, zone).toFormat(INPUT_FORMAT);
 }
 
+/** As a spreadsheet reads a time. */
+export function toCellValue(instant: Instant, zone: string): string {
+  return inZone(instant, zone).toFormat('yyyy-MM-dd HH:mm');
+}
+
 export function showTime(instant: Instant, zone: string): string {
   return inZone(instant, zone).toFormat(`${DAY_FORMAT}, HH:mm`);
 }

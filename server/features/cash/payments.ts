@@ -52,6 +52,13 @@ export function stands({ returnedAt }: PaymentRow): boolean {
   return returnedAt === null;
 }
 
+export async function standingPayment(
+  db: Reader,
+  { profileId, forId }: Pick<Charge, 'profileId' | 'forId'>,
+): Promise<Payment | undefined> {
+  return (await listPayments(db, { profileId, forId })).findLast(stands);
+}
+
 /** The payment that stands for each person, by her id. */
 export async function paymentsFor(db: Reader, forId: string): Promise<Map<string | null, Payment>> {
   const payments = (await listPayments(db, { forId })).filter(stands);

@@ -18,11 +18,10 @@ import { markBooking } from '../activities/attendance';
 import { cancelBooking, getBooking, liveBooking, markRestAbsent } from '../activities/seats';
 import {
   type Charge,
-  listPayments,
   readSettlement,
   settle,
   settlementOf,
-  stands,
+  standingPayment,
 } from '../cash/payments';
 import { markRestOfClassAbsent, markSession } from '../courses/attendance';
 import { everyEnrollment, getEnrollment } from '../courses/enrollments';
@@ -82,8 +81,9 @@ async function pay(
   trx: Trx,
   { door, profileId, values, staff }: Tapped,
 ): Promise<void> {
-  const payments = await listPayments(trx, { profileId, forId: door.listingId });
-  const [stored, wanted] = [settlementOf(payments.findLast(stands)), readSettlement(values.paid)];
+  const charge = chargeAt(door, profileId);
+  const stored = settlementOf(await standingPayment(trx, charge));
+  const wanted = readSettlement(values.paid);
   const change = {
     button: [door.listingId, profileId, 'paid'],
     stored: stored ? PAID_VALUES[stored] : '',
@@ -92,7 +92,7 @@ async function pay(
     overrules: stored ? `A colleague has marked her fee as ${stored.toLowerCase()}.` : undefined,
   };
   if (await takeTap(trx, values, change, ctx.now()))
-    await settle(ctx, trx, chargeAt(door, profileId), wanted, staff.id);
+    await settle(ctx, trx, charge, wanted, staff.id);
 }
 
 async function doorPage(

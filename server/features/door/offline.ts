@@ -9,10 +9,8 @@ export function keepForOffline(path: string, page: Document): void {
   const copy = page.documentElement.cloneNode(true) as HTMLElement;
   copy.querySelector('body')?.setAttribute('data-kept', '');
   for (const notice of copy.querySelectorAll('main > .notice')) notice.remove();
-  const keep = (): void =>
-    sessionStorage.setItem(KEPT_LIST + path, `<!doctype html>${copy.outerHTML}`);
   try {
-    keep();
+    sessionStorage.setItem(KEPT_LIST + path, `<!doctype html>${copy.outerHTML}`);
   } catch {
     // The tab's storage is full, and its room is needed for taps that are not sent.
     forgetKeptLists();

@@ -20,7 +20,7 @@ import {
   type Settlement,
   settle,
   showPayment,
-  stands,
+  standingPayment,
 } from '../cash/payments';
 import { termKey } from './paid-terms';
 import { readState, waitingIn } from './state';
@@ -43,7 +43,7 @@ async function readFee(
   const term = state.terms.length + Number(isForApplication);
   if (term === 0) return undefined;
   const [forId, cents] = [termKey(term), Math.round((charity.membershipFee ?? 0) * 100)];
-  const payment = (await listPayments(db, { profileId, forId })).findLast(stands);
+  const payment = await standingPayment(db, { profileId, forId });
   const text = payment
     ? `${showPayment(payment, charity.currency)}, recorded by ${payment.collector}`
     : `${showMoney(cents, charity.currency)}, not paid`;

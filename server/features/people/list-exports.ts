@@ -1,4 +1,4 @@
-import { toInputValue } from '../../backoffice/times';
+import { toCellValue } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
 import { type CsvRow, toCsv } from '../../platform/csv';
 import { inSteps } from '../../platform/in-steps';
@@ -18,10 +18,6 @@ const ROWS_PER_STEP = 500;
 
 type Listed = PersonRecord & { place: string; marks?: string[] };
 
-function typed(instant: string, { charity }: Context): string {
-  return toInputValue(instant, charity.timeZone).replace('T', ' ');
-}
-
 async function listCsv(
   ctx: Context,
   listingId: string,
@@ -37,7 +33,7 @@ async function listCsv(
       settlementOf(payment),
       payment && payment.cents / 100,
       payment?.collector,
-      payment && typed(payment.takenAt, ctx),
+      payment && toCellValue(payment.takenAt, ctx.charity.timeZone),
       ...(person.marks ?? []),
     ];
   });
@@ -92,6 +88,6 @@ export async function courseCsv(ctx: Context, id: string): Promise<AsyncIterable
       ...person,
       marks: sessions.map((session) => marks.get(`${session.id} ${person.enrollmentId}`) ?? ''),
     })),
-    sessions.map(({ startAt }) => typed(startAt, ctx)),
+    sessions.map(({ startAt }) => toCellValue(startAt, ctx.charity.timeZone)),
   );
 }

@@ -15,7 +15,7 @@ import { showMoney } from '../../backoffice/money';
 import { Page, PrintButton } from '../../backoffice/page';
 import { Section, Tag, WideTable } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
-import { inZone, knownDay, showDay, spanOfDays, toInputValue } from '../../backoffice/times';
+import { inZone, knownDay, showDay, spanOfDays, toCellValue } from '../../backoffice/times';
 import { type Context, today } from '../../platform/context';
 import { type CsvRow, toCsv } from '../../platform/csv';
 import { Refusal } from '../../platform/errors';
@@ -184,7 +184,7 @@ async function* csvPages(ctx: Context, { from, to }: Period): AsyncGenerator<Csv
     const last = addDays(first, DAYS_PER_STEP - 1);
     const entries = await listEntries(ctx.db.read, spanOfDays(first, last < to ? last : to, zone));
     yield entries.map((entry) => [
-      toInputValue(entry.at, zone).replace('T', ' '),
+      toCellValue(entry.at, zone),
       entry.kind,
       entry.title,
       entry.fullName,
