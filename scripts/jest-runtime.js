@@ -6,7 +6,7 @@ const { default: Runtime } = require('jest-runtime');
 
 /** Not libphonenumber-js, which refuses an object that was made in the sandbox. */
 const LOADED_ONCE =
-  /^(@fastify|better-sqlite3|fastify|kysely|luxon|mailparser|nodemailer|pg|sharp|smtp-server|zod)(\/|$)/;
+  /^(@fastify|better-sqlite3|fast-json-stringify|fastify|kysely|luxon|mailparser|nodemailer|pg|sharp|smtp-server|zod)(\/|$)/;
 
 module.exports = class extends Runtime {
   constructor(config, environment, ...rest) {

@@ -1,5 +1,3 @@
-import { fileTypeFromBuffer } from 'file-type';
-
 import type { ErrorCode } from '@contract/errors';
 import { type AttachmentKind, VOICE_NOTE } from '@contract/limits';
 
@@ -29,6 +27,7 @@ const SOUND_TYPES: Record<string, string> = {
 };
 
 async function checkVoice(bytes: Buffer): Promise<TypedBytes> {
+  const { fileTypeFromBuffer } = await import('file-type');
   // It throws for a file that ends inside its header.
   const found = await fileTypeFromBuffer(bytes).catch(() => undefined);
   const type = SOUND_TYPES[found?.ext ?? ''];

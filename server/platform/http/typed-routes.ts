@@ -1,3 +1,4 @@
+import makeSerialiser, { type Schema } from 'fast-json-stringify';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -42,14 +43,11 @@ export function withZodSchemas(scope: FastifyInstance): Api {
     value: parseInput(schema, input),
   }));
   // Fastify's own serialiser is quicker than zod, and sends only the fields that a record names.
-  scope.addHook('onRoute', (route) => {
-    const records = Object.entries((route.schema?.response ?? {}) as Record<string, z.ZodType>);
-    if (records.length === 0) return;
-    const response = records.map(([status, record]) => [
-      status,
-      z.toJSONSchema(record, { target: 'openapi-3.0' }),
-    ]);
-    route.schema = { ...route.schema, response: Object.fromEntries(response) };
+  scope.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let serialise: ((answer: unknown) => string) | undefined;
+    // At first use, since making them all would double the time that a start takes.
+    return (answer) =>
+      (serialise ??= makeSerialiser(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema))(answer);
   });
   return scope.withTypeProvider<ZodTypes>();
 }
