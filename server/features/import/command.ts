@@ -59,10 +59,13 @@ export async function importFile(
   const summary = summarise(counts);
   if (!dryRun && counts.added + counts.updated > 0) {
     const numbers = await numbersIn(table, columns);
-    await ctx.db.write(async (trx) => {
-      await saveImport(ctx, trx, plan, { ...selection, numbers, staffId: null });
-      await log(trx, { staffId: null, action: 'people.import', at: ctx.now(), summary });
-    });
+    await ctx.db.write(
+      async (trx) => {
+        await saveImport(ctx, trx, plan, { ...selection, numbers, staffId: null });
+        await log(trx, { staffId: null, action: 'people.import', at: ctx.now(), summary });
+      },
+      { isLarge: true },
+    );
   }
   const shown = plan.rows.filter(({ doubt, filling }) => (dryRun ?? doubt) && !isEmpty(filling));
   const differing = plan.rows.filter(({ replacing }) => replacing);

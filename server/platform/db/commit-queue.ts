@@ -13,17 +13,14 @@ export interface Engine {
   transact(work: (transaction: Transaction) => Promise<void>): Promise<void>;
   /** So that one server does not keep the lock from the others. */
   mostPerCommit: number;
-  /** Statements to run before a large write. */
-  beforeLarge?: string[];
-  /** Wraps a transaction that has a large write in it. */
-  aroundLarge?(transact: () => Promise<void>): Promise<void>;
+  /** For a write that may change tens of thousands of rows. */
+  transactLarge: Engine['transact'];
 }
 
 interface Write {
   /** Does the work, and returns what to call once it is committed. */
   run(trx: Trx): Promise<() => void>;
   reject(error: unknown): void;
-  isLarge?: boolean;
 }
 
 export interface CommitQueue extends Pick<Database, 'write'> {
@@ -38,25 +35,21 @@ export function commitQueue(engine: Engine): CommitQueue {
 
   async function commit(batch: Write[]): Promise<void> {
     const answers: (() => void)[] = [];
-    const transact = (): Promise<void> =>
-      engine.transact(async ({ trx, execute }) => {
-        for (const write of batch) {
-          await (answers.length === 0
-            ? execute('savepoint one')
-            : execute('release one', 'savepoint one'));
-          if (write.isLarge && engine.beforeLarge) await execute(...engine.beforeLarge);
-          try {
-            answers.push(await write.run(trx));
-          } catch (error) {
-            // The database has given up the whole batch.
-            if (error instanceof Unavailable) throw error;
-            await execute('rollback to one');
-            answers.push(() => write.reject(error));
-          }
+    await engine.transact(async ({ trx, execute }) => {
+      for (const write of batch) {
+        await (answers.length === 0
+          ? execute('savepoint one')
+          : execute('release one', 'savepoint one'));
+        try {
+          answers.push(await write.run(trx));
+        } catch (error) {
+          // The database has given up the whole batch.
+          if (error instanceof Unavailable) throw error;
+          await execute('rollback to one');
+          answers.push(() => write.reject(error));
         }
-      });
-    const isLarge = batch.some((write) => write.isLarge);
-    await (isLarge && engine.aroundLarge ? engine.aroundLarge(transact) : transact());
+      }
+    });
     for (const answer of answers) answer();
   }
 
@@ -74,16 +67,28 @@ export function commitQueue(engine: Engine): CommitQueue {
     });
   }
 
+  /** In a commit of its own, since under a savepoint SQLite copies each page again for each statement. */
+  async function writeLarge<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result> {
+    let result!: Result;
+    await oneAtATime(() =>
+      engine.transactLarge(async ({ trx }) => void (result = await work(trx))),
+    );
+    return result;
+  }
+
+  function writeSmall<Result>(work: (trx: Trx) => Promise<Result>): Promise<Result> {
+    return new Promise((resolve, reject) => {
+      const run: Write['run'] = async (trx) => {
+        const result = await work(trx);
+        return () => resolve(result);
+      };
+      waiting.push({ run, reject });
+      schedule();
+    });
+  }
+
   return {
     between: oneAtATime,
-    write: (work, { isLarge } = {}) =>
-      new Promise((resolve, reject) => {
-        const run: Write['run'] = async (trx) => {
-          const result = await work(trx);
-          return () => resolve(result);
-        };
-        waiting.push({ run, reject, isLarge });
-        schedule();
-      }),
+    write: (work, options) => (options?.isLarge ? writeLarge(work) : writeSmall(work)),
   };
 }

@@ -9,15 +9,26 @@ afterEach(removeFolders);
 
 const newDatabase = async () => openDatabase(await storageOf(dataFolder()), { create: true });
 
-test('a write that fails is undone, and those committed with it are kept', async () => {
-  const db = await newDatabase();
-  const count = (trx) => increment(trx, 'memberNo');
-  const failing = (trx) => count(trx).then(() => Promise.reject(new Error('refused')));
-  const results = await Promise.allSettled([db.write(count), db.write(failing), db.write(count)]);
-  expect(results.map((result) => result.value ?? result.reason.message)).toEqual([1, 'refused', 2]);
-  expect(await db.write(count)).toBe(3);
-  await db.close();
-});
+test.each([false, true])(
+  'a write that fails is undone, and those beside it are kept (large: %s)',
+  async (isLarge) => {
+    const db = await newDatabase();
+    const count = (trx) => increment(trx, 'memberNo');
+    const failing = (trx) => count(trx).then(() => Promise.reject(new Error('refused')));
+    const results = await Promise.allSettled([
+      db.write(count),
+      db.write(failing, { isLarge }),
+      db.write(count),
+    ]);
+    expect(results.map((result) => result.value ?? result.reason.message)).toEqual([
+      1,
+      'refused',
+      2,
+    ]);
+    expect(await db.write(count)).toBe(3);
+    await db.close();
+  },
+);
 
 test('when a commit fails, none of its writes is acknowledged or kept', async () => {
   const db = await newDatabase();

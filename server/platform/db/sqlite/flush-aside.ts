@@ -22,11 +22,16 @@ export async function flushAside(
   transact: () => Promise<void>,
 ): Promise<void> {
   const pages = sqlite.pragma('wal_autocheckpoint', { simple: true });
-  sqlite.exec('pragma synchronous = NORMAL; pragma wal_autocheckpoint = 0');
+  // Each statement keeps a copy of the pages that it changes, which is quicker in memory.
+  sqlite.exec(
+    'pragma synchronous = NORMAL; pragma wal_autocheckpoint = 0; pragma temp_store = memory',
+  );
   try {
     await transact();
   } finally {
-    sqlite.exec(`pragma synchronous = FULL; pragma wal_autocheckpoint = ${pages}`);
+    sqlite.exec(
+      `pragma synchronous = FULL; pragma wal_autocheckpoint = ${pages}; pragma temp_store = file`,
+    );
   }
   const log = await open(`${sqlite.name}-wal`, 'r+');
   await log.sync().finally(() => log.close());

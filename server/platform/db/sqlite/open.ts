@@ -93,7 +93,7 @@ export function openSqlite(
   const { write, between } = commitQueue({
     mostPerCommit: Infinity,
     transact,
-    aroundLarge: (large) => flushAside(sqlite, large),
+    transactLarge: (work) => flushAside(sqlite, () => transact(work)),
   });
   const { check, failed } = writeCheck({
     ...patience,
