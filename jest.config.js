@@ -13,7 +13,7 @@ const shared = {
 
 const node = {
   ...shared,
-  setupFiles: ['<rootDir>/server/testing/as-built.ts'],
+  setupFiles: ['<rootDir>/server/testing/as-built.ts', '<rootDir>/server/testing/quick-hashes.ts'],
   // Node can require an ES module that says so, and Jest does not know this condition.
   testEnvironmentOptions: { customExportConditions: ['node', 'node-addons', 'module-sync'] },
   runtime: '<rootDir>/scripts/jest-runtime.js',

@@ -7,6 +7,7 @@ import type { Logo } from './images';
 import type { Mailer } from './mail';
 import type { Carriers } from './push/carrier';
 import type { CharitySettings } from './settings';
+import { zoneNamed } from './zones';
 
 export type Log = Record<'info' | 'error', (message: string) => void>;
 
@@ -38,5 +39,5 @@ export function today(ctx: Hub): PlainDate {
 
 /** The time on the charity's clocks. */
 export function localNow(ctx: Hub): DateTime {
-  return DateTime.fromISO(ctx.now(), { zone: ctx.charity.timeZone });
+  return DateTime.fromISO(ctx.now(), { zone: zoneNamed(ctx.charity.timeZone) });
 }

@@ -1,12 +1,11 @@
-import { setImmediate } from 'node:timers/promises';
-
-import { type Expression, type ExpressionBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
 
 import { plainCharacters, text, withoutPhoneSeparators } from '@contract/fields';
 import { LENGTHS } from '@contract/limits';
 
 import type { Reader } from '../../platform/db/database';
+import { stretchesOf } from '../../platform/db/in-key-order';
 import { contains } from '../../platform/db/lists';
 import type { Tables } from '../../platform/db/tables';
 import { optional } from '../../platform/optional-field';
@@ -18,8 +17,6 @@ import { selectRecords } from './records';
 const PEOPLE_PER_STEP = 2000;
 
 export const searchFilter = z.object({ q: optional(text({ min: 0, max: LENGTHS.email.max })) });
-
-type Condition = (eb: ExpressionBuilder<Tables, 'profiles'>) => Expression<SqlBool>;
 
 function matches(eb: ExpressionBuilder<Tables, 'profiles'>, term: string): Expression<SqlBool> {
   const [ways, words] = [[contains('email', folded(term))], wordsOf(term)];
@@ -48,34 +45,26 @@ async function findByMemberNo(db: Reader, term: string): Promise<string[]> {
   return rows.map(({ id }) => id);
 }
 
-/** Reads the name index in steps, and lets other requests in between them. */
-async function scan(db: Reader, isWanted: Condition, wanted: number): Promise<string[]> {
+async function scan(db: Reader, term: string, wanted: number): Promise<string[]> {
   const ids: string[] = [];
-  const inOrder = db
-    .selectFrom('profiles')
-    .select(['searchName', 'id'])
-    .orderBy('searchName')
-    .orderBy('id');
-  const place = sql`("searchName", "id")`;
-  let from = { searchName: '', id: '' };
-  for (;;) {
-    const rest = inOrder.where(place, '>=', sql`(${from.searchName}, ${from.id})`);
-    const next = await rest.limit(1).offset(PEOPLE_PER_STEP).executeTakeFirst();
-    const step = next ? rest.where(place, '<', sql`(${next.searchName}, ${next.id})`) : rest;
-    const rows = await step.where(isWanted).limit(wanted).execute();
-    ids.push(...rows.map(({ id }) => id));
-    if (!next || ids.length >= wanted) return ids.slice(0, wanted);
-    from = next;
-    await setImmediate();
+  for await (const stretch of stretchesOf(db, 'profiles', ['searchName', 'id'], PEOPLE_PER_STEP)) {
+    const rows = await db
+      .selectFrom('profiles')
+      .select('id')
+      .where(stretch)
+      .where((eb) => matches(eb, term))
+      .orderBy('searchName')
+      .orderBy('id')
+      .limit(wanted)
+      .execute();
+    if (ids.push(...rows.map(({ id }) => id)) >= wanted) break;
   }
+  return ids;
 }
 
 /** Finds people by any part of their name, email or phone, or by member number. */
 export async function findPeople(db: Reader, term: string, wanted: number): Promise<string[]> {
-  const ids = [
-    ...(await findByMemberNo(db, term)),
-    ...(await scan(db, (eb) => matches(eb, term), wanted)),
-  ];
+  const ids = [...(await findByMemberNo(db, term)), ...(await scan(db, term, wanted))];
   return [...new Set(ids)].slice(0, wanted);
 }
 

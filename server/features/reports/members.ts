@@ -1,13 +1,12 @@
 import { addDays } from '@contract/dates';
 
 import { type Context, today } from '../../platform/context';
-import { inKeyOrder } from '../../platform/db/in-key-order';
-import { IS_LATEST } from '../membership/service';
-import { readTerms } from '../membership/state';
+import { stretchesOf } from '../../platform/db/in-key-order';
+import { groupBy } from '../../platform/group-by';
 import { type Days, hasDays } from '../membership/terms';
 import type { Period } from './period';
 
-const MEMBERS_PER_STEP = 1000;
+const TERMS_PER_STEP = 2000;
 
 export interface MemberFigures {
   active: number;
@@ -23,11 +22,15 @@ export async function countMembers(ctx: Context, { from, to }: Period): Promise<
   const startOf = ({ startsAt }: Days): string => startsAt ?? '';
   const startsInRange = (term: Days): boolean => startOf(term) >= from && startOf(term) <= to;
 
-  const latest = db.selectFrom('terms').select(['expiresAt', 'profileId']).where(IS_LATEST);
-  const fromEve = { expiresAt: eve, profileId: '' };
-  for await (const members of inKeyOrder(latest, fromEve, MEMBERS_PER_STEP)) {
-    const ids = members.map(({ profileId }) => profileId);
-    for (const all of (await readTerms(db, ids)).values()) {
+  for await (const stretch of stretchesOf(db, 'terms', ['profileId'], TERMS_PER_STEP)) {
+    const rows = await db
+      .selectFrom('terms')
+      .select(['profileId', 'startsAt', 'expiresAt'])
+      .where(stretch)
+      .orderBy('profileId')
+      .orderBy('sequence')
+      .execute();
+    for (const all of groupBy(rows, ({ profileId }) => profileId).values()) {
       const terms = all.filter(hasDays);
       const isMemberAtEnd = terms.some((term) => startOf(term) <= until && term.expiresAt >= until);
       const hasEnded = terms.some(({ expiresAt }) => expiresAt >= eve && expiresAt < until);

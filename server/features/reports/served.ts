@@ -1,50 +1,67 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { type Expression, sql, type SqlBool } from 'kysely';
 
 import type { Reader } from '../../platform/db/database';
+import { stretchesOf } from '../../platform/db/in-key-order';
+import { isIn } from '../../platform/db/lists';
 import { folded } from '../../platform/folding';
 import { groupBy } from '../../platform/group-by';
 import type { Period } from './period';
 
-const PEOPLE_PER_STEP = 1000;
+const PEOPLE_PER_STEP = 2000;
 
-/** It stops at her first mark, so a long range costs no more than a short one. */
-function cameIn({ startAt, endAt }: Period): Expression<SqlBool> {
-  const isInPeriod = sql`"startAt" >= ${startAt} and "startAt" < ${endAt} and "cancelled" = 0`;
-  return sql`(exists (
-    select 1 from "bookings"
-    where "profileId" = "profiles"."id" and "endsAt" > ${startAt} and "attendance" = 'Attended'
-      and exists (select 1 from "activities" where "id" = "activityId" and ${isInPeriod})
-  ) or exists (
-    select 1 from "enrollments" join "sessionMarks" on "enrollmentId" = "enrollments"."id"
-    where "profileId" = "profiles"."id" and "attendance" = 'Attended'
-      and exists (select 1 from "courseSessions" where "id" = "sessionId" and ${isInPeriod})
-  ))`;
+function heldIn({ startAt, endAt }: Period): Expression<SqlBool> {
+  return sql`("startAt" >= ${startAt} and "startAt" < ${endAt} and "cancelled" = 0)`;
+}
+
+/**
+ * Whether a booking is for an activity of the period, told from its index alone. That has its end,
+ * so the few other activities that end among these are left out by name.
+ */
+async function isBookedIn(db: Reader, period: Period): Promise<Expression<SqlBool>> {
+  const marked = db.selectFrom('activities').where('hereCount', '>', 0);
+  const { lastEnd } = await marked
+    .select(sql<string>`coalesce(max("endAt"), '')`.as('lastEnd'))
+    .where(heldIn(period))
+    .executeTakeFirstOrThrow();
+  const endsAmong = (end: string): Expression<SqlBool> =>
+    sql`${sql.ref(end)} > ${period.startAt} and ${sql.ref(end)} <= ${lastEnd}`;
+  const others = await marked
+    .select('id')
+    .where(endsAmong('endAt'))
+    .where((eb) => eb.not(heldIn(period)))
+    .execute();
+  const isOther = isIn(
+    'activityId',
+    others.map(({ id }) => id),
+  );
+  return sql`${endsAmong('endsAt')} and not ${isOther}`;
 }
 
 async function countBySpelling(db: Reader, period: Period): Promise<Map<string, number>> {
+  // It stops at her first mark, so a long range costs no more than a short one.
+  const came = sql<SqlBool>`(exists (
+    select 1 from "bookings"
+    where "profileId" = "profiles"."id" and "attendance" = 'Attended' and ${await isBookedIn(db, period)}
+  ) or exists (
+    select 1 from "enrollments" join "sessionMarks" on "enrollmentId" = "enrollments"."id"
+    where "profileId" = "profiles"."id" and "attendance" = 'Attended'
+      and exists (select 1 from "courseSessions" where "id" = "sessionId" and ${heldIn(period)})
+  ))`;
   const spellings = new Map<string, number>();
-  for (let from = ''; ; await setImmediate()) {
-    const rest = db.selectFrom('profiles').where('id', '>=', from);
-    const next = await rest
-      .select('id')
-      .orderBy('id')
-      .limit(1)
-      .offset(PEOPLE_PER_STEP)
-      .executeTakeFirst();
-    const counts = await (next ? rest.where('id', '<', next.id) : rest)
+  for await (const stretch of stretchesOf(db, 'profiles', ['id'], PEOPLE_PER_STEP)) {
+    const counts = await db
+      .selectFrom('profiles')
       .select(['nationality', sql<number>`count(*)`.as('count')])
-      .where(cameIn(period))
+      .where(stretch)
+      .where(came)
       .groupBy('nationality')
       .execute();
     for (const { nationality, count } of counts) {
       const name = nationality ?? 'Not recorded';
       spellings.set(name, (spellings.get(name) ?? 0) + count);
     }
-    if (!next) return spellings;
-    from = next.id;
   }
+  return spellings;
 }
 
 /** Those who came, by nationality, most first. Spellings that differ only in case or accents are one, under the commonest. */
