@@ -81,39 +81,52 @@ export function TicketsSection({ profile, tickets, holder, zone, now }: Props): 
 
 export function DataSection({ profile, tickets }: Props): ReactElement {
   const open = tickets.filter(({ dueAt }) => dueAt !== null);
+  const data = `/staff/people/${profile.id}/data`;
   return (
-    <Section title="Her data">
-      <p>
-        If she asks what is held about her,{' '}
-        <a href={`/staff/people/${profile.id}/data`}>download all of it</a>. The file has her
-        tickets and private notes, so read it first, and give it only to her.
-      </p>
-      <Confirm
-        summary="Erase this person"
-        shown={erasureFacts(tickets)}
-        action={`/staff/people/${profile.id}/erase`}
-        button="Erase everything about her"
-      >
-        <p className="notice waiting">
-          Confirm the request with her first. Anyone could have typed it on the website, her
-          employer included.
-        </p>
-        {open.length > 0 && (
-          <p className="notice danger">
-            Tickets still open: {open.length}. Read them before you erase.
-          </p>
-        )}
+    <>
+      <Section title="A copy of her data">
         <p>
-          This removes her account, membership, bookings, enrollments and tickets, and cannot be
-          undone. Earlier backups still hold her.
+          If she asks what is held about her, give her this copy. It has her tickets as her app
+          shows them, and no PIN protects it, so give it only to her.
         </p>
-        <Input
-          name="confirmEmail"
-          label={`Type her ${profile.email ? 'email' : 'name'} to confirm`}
-          autoComplete="off"
-          required
-        />
-      </Confirm>
-    </Section>
+        <p>
+          <a className="button outline" href={`${data}?view=hers`}>
+            Download her copy
+          </a>
+        </p>
+        <p className="quiet">
+          For a legal request, <a href={data}>download the whole record</a>. It adds private notes,
+          the log, and cases that are not in her app, any of which may name other people.
+        </p>
+      </Section>
+      <Section title="If she asks to be erased">
+        <Confirm
+          summary="Erase this person"
+          shown={erasureFacts(tickets)}
+          action={`/staff/people/${profile.id}/erase`}
+          button="Erase everything about her"
+        >
+          <p className="notice waiting">
+            Confirm the request with her first. Anyone could have typed it on the website, her
+            employer included.
+          </p>
+          {open.length > 0 && (
+            <p className="notice danger">
+              Tickets still open: {open.length}. Read them before you erase.
+            </p>
+          )}
+          <p>
+            This removes her account, membership, bookings, enrollments and tickets, and cannot be
+            undone. Earlier backups still hold her.
+          </p>
+          <Input
+            name="confirmEmail"
+            label={`Type her ${profile.email ? 'email' : 'name'} to confirm`}
+            autoComplete="off"
+            required
+          />
+        </Confirm>
+      </Section>
+    </>
   );
 }

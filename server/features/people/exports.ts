@@ -65,16 +65,18 @@ export function exportPages(staff: FastifyInstance, ctx: Context): void {
     });
   });
 
-  staff.get<ById>('/people/:id/data', CASEWORKER, async ({ params: { id } }, reply) => {
+  staff.get<ById>('/people/:id/data', CASEWORKER, async (request, reply) => {
+    const { id } = request.params;
+    const copy = readListQuery(request).view === 'hers' ? 'hers' : 'whole';
     // Once the download has begun, it is too late to say that there is nobody.
     await getProfileRow(ctx.db.read, id);
     return sendDownload(ctx, reply, {
-      action: 'person.export',
+      action: copy === 'hers' ? 'person.copy' : 'person.export',
       recordId: id,
       profileId: id,
-      name: 'personal-data',
+      name: copy === 'hers' ? 'personal-data' : 'whole-record',
       type: 'html',
-      content: herData(ctx, id),
+      content: herData(ctx, id, copy),
     });
   });
 }

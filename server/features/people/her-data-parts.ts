@@ -26,6 +26,7 @@ import { CONTACT_WISHES } from '../support/reaching-her';
 import { listTickets } from '../support/service';
 import { inWords } from '../support/thread';
 import { STATUSES } from '../support/ticket-list';
+import { firstName } from '../support/tickets';
 import { FIELDS, PERSON_FIELDS, showField } from './fields';
 import { listBookingsOf, listEnrollmentsOf, listWaitsOf, type Place } from './places';
 import { getRecord } from './records';
@@ -39,7 +40,10 @@ const WRITERS = { User: 'Her', Staff: 'Staff', note: 'Staff, as a private note' 
 export type Entry = Record<string, string | boolean | TypedBytes | null | undefined>;
 export type Part = [title: string, entries: Entry[] | AsyncIterable<Entry>];
 
-type Gatherer = (ctx: Context, profileId: string, time: ShowTime) => Promise<Part[]>;
+/** `hers` is safe to hand to her: of a case, it has only what her app shows. */
+export type Copy = 'hers' | 'whole';
+
+type Gatherer = (ctx: Context, profileId: string, time: ShowTime, copy: Copy) => Promise<Part[]>;
 type ShowTime = (instant: Instant | null) => string | null;
 
 const details: Gatherer = async (ctx, profileId, time) => {
@@ -139,13 +143,15 @@ async function* ticketEntries(
   facts: Entry,
   { ticket, thread }: CaseFile,
   time: ShowTime,
+  copy: Copy,
 ): AsyncGenerator<Entry> {
   yield facts;
   for (const entry of thread) {
     const { kind, staffName, at, attachmentId: id, attachmentKind } = entry;
+    if (kind === 'note' && copy === 'hers') continue;
     yield {
       From: WRITERS[kind],
-      Name: staffName,
+      Name: copy === 'hers' ? firstName(staffName) : staffName,
       When: time(at),
       Text: inWords(entry, ticket),
       Attached:
@@ -156,30 +162,41 @@ async function* ticketEntries(
   }
 }
 
-async function* tickets(ctx: Context, profileId: string, time: ShowTime): AsyncGenerator<Part> {
+async function* tickets(
+  ctx: Context,
+  profileId: string,
+  time: ShowTime,
+  copy: Copy,
+): AsyncGenerator<Part> {
   const db = ctx.db.read;
-  for (const { id: ticketId } of await listTickets(db, profileId, ctx.now())) {
+  for (const { id: ticketId, hidden } of await listTickets(db, profileId, ctx.now())) {
+    if (hidden && copy === 'hers') continue;
     const file = await getCaseFile(db, ticketId, ctx.now());
     const { ticket } = file;
-    const facts = {
-      Number: String(ticket.number),
+    const ofCaseworkers = copy === 'whole' && {
       ...Object.fromEntries(
         Object.values(detailFacts(ticket, ctx.charity.currency)).map(({ label, text }) => [
           label,
           text,
         ]),
       ),
+      'Shown in her app': !ticket.hidden,
+      'Parked until': showDate(ticket.parkedUntil),
+    };
+    const facts = {
+      Number: String(ticket.number),
+      Urgency: ticket.urgency,
+      Category: ticket.category,
       'Contact her by': CONTACT_WISHES[ticket.contactMethod],
       'Safe times': ticket.safeTimes?.join(', '),
       'Her number then': ticket.phoneThen,
       Status: STATUSES[ticket.status].name,
-      'Shown in her app': !ticket.hidden,
       Opened: time(ticket.createdAt),
       'Last changed': time(ticket.updatedAt),
-      'Parked until': showDate(ticket.parkedUntil),
       Resolved: time(ticket.resolvedAt),
+      ...ofCaseworkers,
     };
-    yield [`Ticket: ${ticket.subject}`, ticketEntries(db, facts, file, time)];
+    yield [`Ticket: ${ticket.subject}`, ticketEntries(db, facts, file, time, copy)];
   }
 }
 
@@ -203,13 +220,6 @@ const traces: Gatherer = async (ctx, profileId, time) => {
     .where('refreshTokens.profileId', '=', profileId)
     .groupBy(['refreshTokens.sessionId', 'carrier', 'device', 'signedInAt'])
     .execute();
-  const log = await db
-    .selectFrom('staffLog')
-    .leftJoin('staff', 'staff.id', 'staffId')
-    .select(['at', 'action', 'name'])
-    .where('profileId', '=', profileId)
-    .orderBy('at')
-    .execute();
   return [
     [
       'Notices',
@@ -228,6 +238,20 @@ const traces: Gatherer = async (ctx, profileId, time) => {
         'Pushes go through': carrier,
       })),
     ],
+  ];
+};
+
+/** It would tell of notes, and of cases that she has not been shown. */
+const staffLog: Gatherer = async (ctx, profileId, time, copy) => {
+  if (copy === 'hers') return [];
+  const log = await ctx.db.read
+    .selectFrom('staffLog')
+    .leftJoin('staff', 'staff.id', 'staffId')
+    .select(['at', 'action', 'name'])
+    .where('profileId', '=', profileId)
+    .orderBy('at')
+    .execute();
+  return [
     [
       'What staff did with her records',
       log.map(({ at, action, name }) => ({ When: time(at), What: wordAction(action), Who: name })),
@@ -235,8 +259,12 @@ const traces: Gatherer = async (ctx, profileId, time) => {
   ];
 };
 
-export async function* gatherParts(ctx: Context, profileId: string): AsyncGenerator<Part> {
+export async function* gatherParts(
+  ctx: Context,
+  profileId: string,
+  copy: Copy,
+): AsyncGenerator<Part> {
   const time: ShowTime = (instant) => instant && showTime(instant, ctx.charity.timeZone);
-  for (const gather of [details, programme, tickets, traces])
-    yield* await gather(ctx, profileId, time);
+  for (const gather of [details, programme, tickets, traces, staffLog])
+    yield* await gather(ctx, profileId, time, copy);
 }

@@ -33,7 +33,7 @@ test('her data is made as it is sent, a photo at a time, and is whole', async ()
   expect([text.match(/<img/g).length, text.endsWith('</html>')]).toEqual([3, true]);
 
   const photos = [];
-  for await (const piece of herData(server.ctx, her.id)) {
+  for await (const piece of herData(server.ctx, her.id, 'hers')) {
     if (!piece.includes('<img')) continue;
     photos.push(/base64,([^"]*)/.exec(piece)[1].slice(0, 4));
     await server.ctx.db.write((trx) =>
@@ -44,6 +44,24 @@ test('her data is made as it is sent, a photo at a time, and is whole', async ()
     );
   }
   expect(photos).toEqual(['/9j/', btoa('new'), btoa('new')]);
+});
+
+test('her copy has her tickets, and nothing that caseworkers keep from her app', async () => {
+  const her = await server.worker();
+  const ticket = `/tickets/${(await her.post('/me/tickets', TICKET)).body.id}`;
+  await server.staff.must(`${ticket}/reply`, { body: 'We will help', note: 'Her story varies' });
+  await server.staff.must(`${ticket}/triage`, { title: 'Our own title', referredTo: 'A lawyer' });
+  await server.staff.must(`/people/${her.id}/tickets`, {
+    ...TICKET,
+    description: 'Her neighbour rang us.',
+  });
+  const words = [TICKET.description, 'We will help'];
+  const ours = ['story varies', 'own title', 'lawyer', 'neighbour', 'private note', 'caseworker'];
+  async function found(query) {
+    const { text } = await server.staff.get(`/people/${her.id}/data${query}`);
+    return [...words, ...ours].filter((each) => text.includes(each));
+  }
+  expect([await found('?view=hers'), await found('')]).toEqual([words, [...words, ...ours]]);
 });
 
 test('the data of nobody is not found, and is not logged', async () => {

@@ -5,11 +5,12 @@ import { renderToStaticMarkup } from 'react-dom/server';
 
 import { showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
-import { type Entry, gatherParts } from './her-data-parts';
+import { type Copy, type Entry, gatherParts } from './her-data-parts';
 
 const STYLE = `body{max-width:48rem;margin:2rem auto;padding:0 1rem;font:1rem/1.7 system-ui}
-dl{display:grid;grid-template-columns:11rem 1fr;padding-top:1rem;border-top:1px solid #ccc}
-dt{color:#555}dd{margin:0;white-space:pre-wrap;overflow-wrap:anywhere}img{max-width:100%}`;
+h1,h2{line-height:1.3}
+dl{display:grid;grid-template-columns:min(11rem,35%) minmax(0,1fr);gap:.25rem .75rem;padding-top:1rem;border-top:1px solid #ccc}
+dt{color:#555}dd{margin:0;white-space:pre-wrap;overflow-wrap:anywhere}img,audio{max-width:100%}`;
 const HEAD = `<meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Personal data</title><style>${STYLE}</style>`;
 
@@ -40,19 +41,24 @@ function Facts({ entry }: { entry: Entry }): ReactElement {
 }
 
 /**
- * All that is held about her, as one page that needs nothing else to open or print. It is made an
+ * What is held about her, as one page that needs nothing else to open or print. It is made an
  * entry at a time, as it is sent, so that her attachments are never in memory together.
  */
-export async function* herData(ctx: Context, profileId: string): AsyncGenerator<string> {
+export async function* herData(
+  ctx: Context,
+  profileId: string,
+  copy: Copy,
+): AsyncGenerator<string> {
   const { name: charity, timeZone: zone } = ctx.charity;
   yield `<!doctype html><html lang="en"><head>${HEAD}</head><body>`;
   yield renderToStaticMarkup(
     <>
       <h1>{`What ${charity} holds about you`}</h1>
       <p>{`As of ${showTime(ctx.now(), zone)}. Times are in ${zone}. Passwords and PINs are kept in a form that cannot be read.`}</p>
+      {copy === 'hers' && <p>This copy leaves out any working notes and logs that staff keep.</p>}
     </>,
   );
-  for await (const [title, entries] of gatherParts(ctx, profileId)) {
+  for await (const [title, entries] of gatherParts(ctx, profileId, copy)) {
     yield `<section>${renderToStaticMarkup(<h2>{title}</h2>)}`;
     if (Array.isArray(entries) && entries.length === 0) yield '<p>None.</p>';
     for await (const entry of entries) {

@@ -76,12 +76,16 @@ export const listMessages = compiled<{ ticketId: string }, AuthoredMessage>((db,
 );
 
 /** She gets a first name alone, and none for an account that has only an email. */
+export function firstName(staffName: string | null | undefined): string | undefined {
+  return staffName?.split(/\s/)[0];
+}
+
 export function toMessage(row: MessageRow & { staffName?: string | null }): TicketMessage {
   const { attachmentId, attachmentKind } = row;
   return {
     ...row,
     ...(attachmentKind && { [`${attachmentKind}Id`]: attachmentId }),
-    authorName: row.staffName?.split(/\s/)[0],
+    authorName: firstName(row.staffName),
     seconds: row.seconds ?? undefined,
     phrase: row.phrase ?? undefined,
     questionId: row.questionId ?? undefined,
