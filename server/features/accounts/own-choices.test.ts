@@ -1,6 +1,6 @@
 import { readResetToken, resetTokenFor } from '@contract/reset-token';
 
-import { DAY, PASSWORD, registration } from '../../testing/client';
+import { DAY, PASSWORD, registration, TICKET } from '../../testing/client';
 import { refusal, serverForEachTest } from '../../testing/harness';
 
 const server = serverForEachTest();
@@ -25,13 +25,17 @@ const use = ({ token }, fields = {}) =>
 const stored = async () => (await server.rows('profiles'))[0];
 
 test('what she typed becomes hers when she uses its link, and not before', async () => {
-  await hold();
+  const id = await hold();
   const mail = await mailAfter('/auth/register', { language: 'my' });
   expect(mail.subject).toMatch(/အကောင့်/);
   expect(await stored()).toMatchObject({ ...HELD, language: 'en' });
   expect((await use(mail)).status).toBe(204);
   expect(await stored()).toMatchObject({ ...TYPED, language: 'my' });
   expect((await server.staff.get(`/people?q=${TYPED.fullName}`)).text).toContain(TYPED.phone);
+  const opened = await server.staff.must(`/people/${id}/tickets`, TICKET);
+  expect((await server.staff.get(`/tickets/${opened}`)).text).toContain(
+    'This number was put in the app',
+  );
 });
 
 test('what a stranger typed reaches no other link, and dies with her first password', async () => {

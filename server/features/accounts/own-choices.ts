@@ -1,9 +1,7 @@
-import type { LanguageInUse, TypedDetails } from '@contract/accounts';
+import type { LanguageInUse } from '@contract/accounts';
 import type { Language } from '@contract/languages';
 
-import type { Trx } from '../../platform/db/database';
 import type { ProfileRow } from '../../platform/db/tables';
-import { searchable } from './search-name';
 
 /** What staff's records hold when nobody has said which language she reads. */
 const UNSAID: Language = 'en';
@@ -15,17 +13,4 @@ export function languageFor(
 ): Language {
   const isGap = record.passwordHash === null && record.language === UNSAID;
   return language && (!languageIsDefault || isGap) ? language : record.language;
-}
-
-export async function saveOwnDetails(
-  trx: Trx,
-  id: string,
-  details: Partial<TypedDetails & Pick<ProfileRow, 'language'>>,
-): Promise<void> {
-  const searchName = details.fullName && searchable(details.fullName);
-  await trx
-    .updateTable('profiles')
-    .set({ ...details, searchName })
-    .where('id', '=', id)
-    .execute();
 }

@@ -11,8 +11,7 @@ import { hashPassword, passwordMatches, recheckPassword } from '../../platform/p
 import { clearAttempts } from '../../platform/rate-limits';
 import { noteRevocation } from '../../platform/revocations';
 import { sha256 } from '../../platform/secrets';
-import { saveOwnDetails } from './own-choices';
-import { dropResetLinks, getProfileRow, hasAccount } from './service';
+import { dropResetLinks, getProfileRow, hasAccount, saveOwnDetails } from './service';
 import { endOtherSessions, endSessions, type Session } from './sessions';
 import { refuseSharedPassword } from './shared-phones';
 
@@ -79,7 +78,7 @@ export async function resetPassword(
     const owner = await ownerOf(trx, reset.token, ctx.now());
     if (!hasAccount(owner) && !reset.notMyDetails) {
       const { language = owner.language, typed } = readResetToken(reset.token);
-      await saveOwnDetails(trx, owner.id, { ...typed, language });
+      await saveOwnDetails(trx, owner.id, { ...typed, language }, ctx.now());
     }
     await regainAccount(trx, owner, { passwordHash, consent: reset.consent }, ctx.now());
     // Or whoever is guessing could lock her out again before she has signed in.

@@ -66,6 +66,21 @@ export async function notePhoneChange(
     .execute();
 }
 
+/** For whatever is typed in the app. A new number is noted, since it may not be she who typed it. */
+export async function saveOwnDetails(
+  trx: Trx,
+  id: string,
+  details: Partial<ProfileRow>,
+  now: Instant,
+): Promise<void> {
+  const changes = { ...details, searchName: details.fullName && searchable(details.fullName) };
+  const { phone } = await getProfileRow(trx, id);
+  if (phone && details.phone && details.phone !== phone)
+    await notePhoneChange(trx, [id], 'app', now);
+  if (Object.values(changes).some((value) => value !== undefined))
+    await trx.updateTable('profiles').set(changes).where('id', '=', id).execute();
+}
+
 export async function refuseTakenEmail(
   db: Reader,
   email: string,
@@ -106,15 +121,9 @@ export async function changeProfile(
       await refuseTakenEmail(trx, newEmail, id);
       if (before.email) await shutOutOldMailbox(trx, [id]);
     }
-    const searchName = details.fullName && searchable(details.fullName);
-    const changes: Partial<ProfileRow> = { ...details, email: newEmail, searchName };
+    const changes: Partial<ProfileRow> = { ...details, email: newEmail };
     if (newsPushes !== undefined) changes.newsPushes = newsPushes ? 1 : 0;
-    const { phone } = await getProfileRow(trx, id);
-    if (phone && details.phone && details.phone !== phone)
-      await notePhoneChange(trx, [id], 'app', ctx.now());
-    if (Object.values(changes).some((value) => value !== undefined)) {
-      await trx.updateTable('profiles').set(changes).where('id', '=', id).execute();
-    }
+    await saveOwnDetails(trx, id, changes, ctx.now());
     return getProfile(trx, id);
   });
 }
