@@ -93,6 +93,26 @@ test('any contact keeps her, also one that comes while the list is open', async 
   expect(await report()).toBe(before);
 });
 
+test('a long list is erased a few to a write, each logged, and a double click counts it once', async () => {
+  const rows = Array.from({ length: 25 }, (_, index) => `Sample Old,${index + 1}`);
+  await server.staff.import(['Name,Member no', ...rows].join('\n'));
+  await after(2 * YEAR);
+  await admin.mustBare('/settings', { keepPeopleYears: '1' });
+  const erasure = await admin.form('/old-records?view=people', '/old-records/erase');
+  await admin.mustBare('/old-records/hold', {
+    kind: 'people',
+    recordId: erasure.fields.due.at(-1),
+  });
+  const [answer] = await Promise.all([erasure.send(), erasure.send()]);
+  expect((await admin.follow(answer)).text).toContain('Erased: 24. Kept, as no longer due: 1.');
+  const logged = (await server.rows('staffLog')).filter(({ action }) => action === 'records.erase');
+  expect(logged.map(({ summary }) => summary).sort()).toEqual([
+    'People: 10',
+    'People: 10',
+    'People: 4',
+  ]);
+});
+
 test('one case is erased without the person, leaves no trace, and changes no figure for any range', async () => {
   const people = await Promise.all([1, 2, 3, 4, 5].map(() => server.worker()));
   const [her] = people;
