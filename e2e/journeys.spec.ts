@@ -273,7 +273,7 @@ test('Renew has what she last sent, also when her details arrive after she has b
 test('a caseworker finds a person and erases her', async ({ server, office }) => {
   const her = await server.worker();
   await office.follow('People');
-  await office.fill({ 'Name, email, phone or number': 'worker' });
+  await office.fill({ 'Name, phone or number': 'worker' });
   await office.press('Search');
   await office.follow('Sample Worker');
   await office.follow('Her data');

@@ -1,9 +1,17 @@
 import { type Hub, today } from '../../platform/context';
 import type { Trx } from '../../platform/db/database';
+import { tell } from '../notices/tell';
 import type { Case } from './decisions';
 import { moveHistory, saveDecisions } from './history';
 import { followTerms } from './paid-terms';
-import { NO_MEMBERSHIP, readState, saveStates, waitingIn, settledWith } from './state';
+import {
+  type MembershipState,
+  NO_MEMBERSHIP,
+  readState,
+  saveStates,
+  waitingIn,
+  settledWith,
+} from './state';
 import { united } from './terms';
 
 /** For two records of one person. She keeps the terms of both, and one application. */
@@ -39,4 +47,8 @@ export async function moveMembership(
   if (await moveHistory(trx, from, profileId))
     await saveDecisions(trx, [{ ...change, kind: 'Joined' }], { staffId, now: ctx.now() });
   else await saveStates(trx, [change]);
+  const card = (state: MembershipState): string =>
+    `${state.memberNo} ${state.terms.at(-1)?.expiresAt}`;
+  if (after.terms.length > 0 && card(after) !== card(before))
+    await tell(trx, profileId, { kind: 'MembershipChanged' }, ctx.now());
 }

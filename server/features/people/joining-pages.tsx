@@ -32,11 +32,17 @@ const joinForm = z.object({ recordId: requiredText });
 
 function wordJoin(her: PersonRecord, other: PersonRecord): string {
   const { kept, removed, memberNo } = planJoin(her, other);
+  const lost = [
+    ...[kept, removed].map((each) => each.memberNo !== memberNo && each.memberNo),
+    kept.phone && removed.phone !== kept.phone && removed.phone,
+    (kept.usesApp || kept.email) && removed.email,
+  ].filter(Boolean);
   return [
     'Check with her that both are hers.',
     `She stays as ${kept.fullName}${memberNo ? `, number ${memberNo}` : ''}, with the terms, bookings and tickets of both.`,
     removed.usesApp &&
       `She signs in as ${kept.email ?? kept.phone}, with that account’s password. The account of ${removed.email ?? removed.phone} ends.`,
+    lost.length > 0 && `Not kept: ${lost.join(', ')}.`,
     'This cannot be undone.',
   ]
     .filter(Boolean)
@@ -118,7 +124,7 @@ async function joinPage(ctx: Context, id: string, request: FastifyRequest): Prom
       back={{ label: 'Her page', href: `/staff/people/${id}` }}
     >
       <FilterForm action={`/staff/people/${id}/join`} button="Search" form={form}>
-        <Input name="q" label="Name, email, phone or number" />
+        <Input name="q" label="Name, phone or number" />
       </FilterForm>
       <section>
         <Candidates her={her} records={records} mayJoin day={today(ctx)} />

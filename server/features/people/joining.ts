@@ -21,7 +21,10 @@ export interface JoinOutcome {
   memberNo: string | null;
 }
 
-/** `hers` is the one whose page it is. An account always stays, and takes the number of the charity's older record. */
+/**
+ * The record with an account stays, and takes the other's number, which is on her old card.
+ * If both have an account, or neither, `hers` stays, whose page it is.
+ */
 export function planJoin(hers: PersonRecord, other: PersonRecord): JoinOutcome {
   const [kept, removed] = other.usesApp && !hers.usesApp ? [other, hers] : [hers, other];
   const [first, second] = kept.usesApp && !removed.usesApp ? [removed, kept] : [kept, removed];

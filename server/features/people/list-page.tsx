@@ -14,7 +14,7 @@ import {
   Views,
 } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { List, showCount } from '../../backoffice/parts';
+import { List } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import { type Context, today } from '../../platform/context';
 import { Applicants } from '../membership/applicants';
@@ -50,9 +50,12 @@ async function people(
         )
       : listIn(db, viewNamed(query.view), day, slice),
   );
+  const empty = query.view
+    ? 'Nobody is in this list.'
+    : 'Nobody is on record yet. Add a person, or import a spreadsheet.';
   return (
     <section>
-      <List empty={term ? 'Nobody matches. Try a part of her name or number.' : 'Nobody is here.'}>
+      <List empty={term ? 'Nobody matches. Try a part of her name or number.' : empty}>
         {rows.map((person) => (
           <PersonRow key={person.id} person={person} today={day} />
         ))}
@@ -62,14 +65,18 @@ async function people(
   );
 }
 
-async function viewsWithCounts(ctx: Context): Promise<Record<string, string>> {
-  const views: Record<string, string> = {};
-  for (const [view, { name }] of Object.entries(PEOPLE_VIEWS)) {
-    views[view] = `${name} (${showCount(await countIn(ctx.db.read, viewNamed(view), today(ctx)))})`;
+const VIEWS = Object.fromEntries(
+  Object.entries(PEOPLE_VIEWS).map(([view, { name }]) => [view, name]),
+);
+
+async function countViews(ctx: Context): Promise<Record<string, number>> {
+  const counts: Record<string, number> = {};
+  for (const view of Object.keys(VIEWS)) {
+    counts[view] = await countIn(ctx.db.read, viewNamed(view), today(ctx));
     // Each count reads a whole index.
     await setImmediate();
   }
-  return views;
+  return counts;
 }
 
 export function peopleList(staff: FastifyInstance, ctx: Context): void {
@@ -99,9 +106,9 @@ export function peopleList(staff: FastifyInstance, ctx: Context): void {
       reply.code(filter ? 200 : 422),
       <Page title="People" actions={actions}>
         <FilterForm action="/staff/people" button="Search" form={form}>
-          <Input name="q" label="Name, email, phone or number" />
+          <Input name="q" label="Name, phone or number" />
         </FilterForm>
-        <Views views={await viewsWithCounts(ctx)} current={filter?.q ? 'search' : view} />
+        <Views views={VIEWS} counts={await countViews(ctx)} current={filter?.q ? 'search' : view} />
         {filter &&
           (await (view === 'applicants' && !filter.q
             ? applicants(ctx, query)
