@@ -1,4 +1,4 @@
-/* The list of cases, and a case’s page. */
+/* The list of cases, a case’s page, and her own page. */
 
 .message {
   max-width: min(44rem, 92%);
@@ -81,11 +81,11 @@ details.as-shown > summary:not([role]) {
 .message:last-of-type {
   margin-bottom: 1.25rem;
 }
-.quiet.subject,
-details.earlier {
+.quiet.subject {
   margin-bottom: 0.75rem;
 }
-details.earlier {
+details.more.earlier {
+  margin-block: -0.75rem 0.75rem;
   border-top: 0;
 }
 
@@ -97,8 +97,22 @@ section.reaching > .facts {
   grid-template-columns: repeat(auto-fill, minmax(min(7.25rem, 45%), 1fr));
   gap: 0.35rem 0.75rem;
 }
+.reaching dd > small {
+  white-space: nowrap;
+}
 .reaching .facts > :has(.notice) {
   grid-column: 1 / -1;
+}
+
+@media (width >= 44rem) {
+  section.reaching > .facts {
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 1.5rem;
+  }
+  .reaching .facts > :has(.notice) {
+    flex-basis: 100%;
+  }
 }
 
 /* So that a small phone has her words in its first screen. */
@@ -237,5 +251,16 @@ table.cases {
 
 .problems fieldset {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(8rem, 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(max(8rem, 24%), 1fr));
+}
+
+.her-facts > .facts {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 2rem;
+}
+
+/* A question about someone who was found goes under her tags, and not beside them. */
+.rows .side > details.confirm[open] {
+  flex-basis: 100%;
 }

@@ -2,7 +2,7 @@ import type { Instant } from '@contract/dates';
 import type { Phrase } from '@contract/phrases';
 
 import { log } from '../../backoffice/log';
-import { nameOf } from '../../backoffice/viewer';
+import { getStaffRow, nameOf } from '../../backoffice/viewer';
 import type { Context } from '../../platform/context';
 import type { Reader } from '../../platform/db/database';
 import type { TypedBytes } from '../../platform/http/ranges';
@@ -41,8 +41,15 @@ export interface CaseFile {
 export async function getCaseFile(db: Reader, id: string, now: Instant): Promise<CaseFile> {
   const row = await getTicketRow(db, id);
   const [ticket, sent] = [toTicket(row, now), await listMessages(db, { ticketId: id })];
+  const opener = row.openedBy ? await getStaffRow(db, row.openedBy) : undefined;
   const messages: CaseEntry[] = [
-    { key: 'm0', kind: row.openedBy ? 'Staff' : 'User', body: row.description, at: row.createdAt },
+    {
+      key: 'm0',
+      kind: opener ? 'Staff' : 'User',
+      staffName: opener?.name,
+      body: row.description,
+      at: row.createdAt,
+    },
     ...sent.map((message) => ({
       ...message,
       question: questionOf(message, sent),

@@ -118,7 +118,7 @@ export async function casesPage(ctx: Context, request: FastifyRequest): Promise<
           name="q"
           type="search"
           label="Find a case"
-          placeholder="Number, name or words"
+          placeholder="Name or words"
           autoComplete="off"
         />
       </FilterForm>

@@ -205,7 +205,7 @@ export function onCallPages(staff: FastifyInstance, ctx: Context): void {
       page: (_id, request) => onCallPage(ctx, request),
     });
 
-  action('', 'onCall.start', 'You are on call.', (trx, { staff: me, values }) =>
+  action('', 'onCall.start', '', (trx, { staff: me, values }) =>
     setOnCall(trx, me.id, readUntil(ctx, values)),
   );
   action('/end', 'onCall.end', 'You are off call.', (trx, { staff: me }) =>

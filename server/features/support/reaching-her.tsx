@@ -38,6 +38,8 @@ interface Props {
 function howToReach({ ticket, standing }: CaseFile, zone: string): string {
   const { mayCall, saidOfCallsAt } = standing;
   if (!ticket.profileId && ticket.contactMethod === 'App') return 'She has not said';
+  // Her app cannot be the way while the case is not in it.
+  if (ticket.hidden && ticket.contactMethod === 'App') return 'She has not asked for a call';
   if (!saidOfCallsAt) return CONTACT_WISHES[ticket.contactMethod];
   return `${mayCall ? 'You may call' : 'Do not call'}, she said on ${showTime(saidOfCallsAt, zone)}`;
 }

@@ -179,7 +179,13 @@ export function ticketPages(staff: FastifyInstance, ctx: Context): void {
 
   ticketAction(
     'dealt-with',
-    { outcome: { name: 'ticket.deal', says: 'It is dealt with for now.' }, shown: wholeCase },
+    {
+      outcome: {
+        name: 'ticket.deal',
+        says: 'It needs no attention for now. Nothing was sent to her.',
+      },
+      shown: wholeCase,
+    },
     record('Parked'),
   );
 

@@ -35,6 +35,9 @@ export function inWords(entry: CaseEntry, ticket: Ticket): string {
     .join('\n');
 }
 
+const counted = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
+
 function Attachment({
   entry,
   ticketId,
@@ -52,7 +55,7 @@ function Attachment({
       </a>
     );
   }
-  const name = seconds ? `Voice note, ${seconds} seconds` : 'Voice note';
+  const name = seconds ? `Voice note, ${counted(seconds, 'second')}` : 'Voice note';
   return (
     <>
       <p>{name}</p>
@@ -99,6 +102,13 @@ function Entry({ entry, ticket, her, zone, isFresh }: EntryProps): ReactElement 
 /** So that the page opens on what she last said. */
 const FEWEST_FOLDED = 3;
 
+/** A colleague's note for the morning must not go unnoticed in there. */
+function nameFolded(folded: CaseEntry[]): string {
+  const notes = folded.filter(({ kind }) => kind === 'note').length;
+  const messages = counted(folded.length - notes, 'earlier message');
+  return notes > 0 ? `${messages}, ${counted(notes, 'private note')}` : messages;
+}
+
 interface ThreadProps extends Pick<EntryProps, 'her' | 'zone'> {
   file: CaseFile;
   /** New to the team, or to the caseworker whose form has come back. */
@@ -116,7 +126,7 @@ export function Thread({ file: { thread, ticket }, fresh, her, zone }: ThreadPro
     <>
       {folded.length > 0 && (
         <details className="more earlier">
-          <summary>{`${folded.length} earlier messages and notes`}</summary>
+          <summary>{nameFolded(folded)}</summary>
           {folded.map(draw)}
         </details>
       )}

@@ -23,6 +23,7 @@ import { clockOf } from './case-events';
 import { type CaseFile, openCaseFile } from './case-file';
 import {
   alertFacts,
+  canBeRepliedTo,
   caseFacts,
   CaseForm,
   ownerFact,
@@ -91,8 +92,8 @@ function Readers({
     <Section title={`Who reads ${LANGUAGE_NAMES[language]}`}>
       {readers.length === 0 && (
         <p className="quiet">
-          No caseworker has listed it under <a href="/staff/account">Your account</a>. Use the
-          phrases.
+          No caseworker has listed it under <a href="/staff/account">Your account</a>.
+          {canBeRepliedTo(ticket) && ' Use the phrases.'}
         </p>
       )}
       {readers.map((reader) =>
