@@ -25,11 +25,14 @@
 }
 
 .setting-list > details.confirm > summary:not([role]) {
+  display: flex;
+  justify-content: space-between;
   width: auto;
   line-height: 1.5;
 }
 
 .setting-list > details.confirm > summary::after {
+  flex: none;
   margin-top: 0.25rem;
 }
 

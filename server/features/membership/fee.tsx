@@ -23,6 +23,7 @@ import {
   standingPayment,
 } from '../cash/payments';
 import { termKey } from './paid-terms';
+import type { FeeSections } from './sections';
 import { readState, waitingIn } from './state';
 
 interface Fee {
@@ -88,38 +89,36 @@ function feeDue(ctx: Context, profileId: string, fee: Fee | undefined): ReactEle
 }
 
 /** Every payment of hers shows, whatever has become of the application or term that it was for. */
-export async function feeSection(ctx: Context, profileId: string): Promise<ReactElement> {
+export async function feeSections(ctx: Context, profileId: string): Promise<FeeSections> {
   const [db, { currency, timeZone }] = [ctx.db.read, ctx.charity];
   const fee = await readFee(ctx, db, profileId);
   const others = (await listPayments(db, { profileId }))
     .filter(({ id, kind }) => kind === 'Membership' && id !== fee?.payment?.id)
     .reverse();
-  return (
-    <>
-      {feeDue(ctx, profileId, fee)}
-      {others.length > 0 && (
-        <Section title={fee?.payment ? 'Her other membership payments' : 'Her membership payments'}>
-          <List empty="">
-            {others.map((payment) => (
-              <Row
-                key={payment.id}
-                href={sheetOf(payment.takenAt, timeZone)}
-                title={showPayment(payment, currency)}
-                detail={[payment.collector, showTime(payment.takenAt, timeZone)]
-                  .filter(Boolean)
-                  .join(', ')}
-              >
-                {payment.returnedAt && (
-                  <Tag tone="plain">{`Undone ${showDay(payment.returnedAt, timeZone)}`}</Tag>
-                )}
-              </Row>
-            ))}
-          </List>
-          <p className="quiet">Each opens its day’s cash sheet, where you can undo it.</p>
-        </Section>
-      )}
-    </>
-  );
+  return {
+    fee: feeDue(ctx, profileId, fee),
+    payments: others.length > 0 && (
+      <Section title={fee?.payment ? 'Her other membership payments' : 'Her membership payments'}>
+        <List empty="">
+          {others.map((payment) => (
+            <Row
+              key={payment.id}
+              href={sheetOf(payment.takenAt, timeZone)}
+              title={showPayment(payment, currency)}
+              detail={[payment.collector, showTime(payment.takenAt, timeZone)]
+                .filter(Boolean)
+                .join(', ')}
+            >
+              {payment.returnedAt && (
+                <Tag tone="plain">{`Undone ${showDay(payment.returnedAt, timeZone)}`}</Tag>
+              )}
+            </Row>
+          ))}
+        </List>
+        <p className="quiet">Each opens its day’s cash sheet, where you can undo it.</p>
+      </Section>
+    ),
+  };
 }
 
 function wantedIn({ paid, waive }: FormValues): Settlement | null {

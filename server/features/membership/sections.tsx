@@ -156,7 +156,7 @@ function Standing({ file: { membership, state }, today, person, shown }: PartPro
         </Confirm>
       )}
       <Confirm
-        summary={memberNo ? 'Correct her member number' : 'Enter a member number that she has'}
+        summary={memberNo ? 'Correct her member number' : 'Enter her member number'}
         action={`${person}/member-no`}
         button="Save her number"
         tone="outline"
@@ -180,18 +180,27 @@ function Standing({ file: { membership, state }, today, person, shown }: PartPro
   );
 }
 
-export function MembershipSections({ fee, ...props }: Props & { fee: ReactNode }): ReactElement {
+export interface FeeSections {
+  fee: ReactNode;
+  payments: ReactNode;
+}
+
+export function MembershipSections({ fee, payments, ...props }: Props & FeeSections): ReactElement {
   const { file, zone } = props;
   const parts = {
     ...props,
     person: `/staff/people/${file.membership.profileId}`,
     shown: membershipFacts(file, zone),
   };
+  // An applicant's fee comes first, since Approve and next leaves her page.
+  const isApplying = Boolean(waitingIn(file.state));
   return (
     <>
+      {isApplying && fee}
       <Waiting {...parts} />
       <Standing {...parts} />
-      {fee}
+      {!isApplying && fee}
+      {payments}
       <Terms {...parts} />
       <History {...parts} />
     </>

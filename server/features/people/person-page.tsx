@@ -10,7 +10,7 @@ import { showDay, showTime } from '../../backoffice/times';
 import { hasRole } from '../../backoffice/viewer';
 import { type Context, today } from '../../platform/context';
 import { getProfileRow } from '../accounts/service';
-import { feeSection } from '../membership/fee';
+import { feeSections } from '../membership/fee';
 import { getMembershipFile } from '../membership/history';
 import { MembershipSections } from '../membership/sections';
 import { findHolderToCheck } from '../support/account-holder';
@@ -136,7 +136,7 @@ export async function personPage(
         file={file}
         zone={zone}
         today={today(ctx)}
-        fee={await feeSection(ctx, id)}
+        {...await feeSections(ctx, id)}
       />
     </>
   );
@@ -162,7 +162,7 @@ export async function personPage(
       intro={<PersonTags person={her} today={today(ctx)} />}
       actions={actions}
     >
-      <div className="summary">
+      <div className="her-facts">
         <Facts
           facts={{
             Phone: <Phone number={her.phone} />,

@@ -106,7 +106,7 @@ async function slipsPage(ctx: Context, request: FastifyRequest): Promise<ReactEl
       <Views views={VIEWS} current={term ? undefined : view} />
       <section className="slip-choices">
         {people.length === 0 ? (
-          <p className="quiet">Nobody here is without the app.</p>
+          <p className="quiet">Nobody here needs a slip.</p>
         ) : (
           <Form
             action={PAGE}

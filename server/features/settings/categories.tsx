@@ -166,7 +166,12 @@ export async function categorySections(db: Reader, settings: Changes): Promise<R
               }
             >
               <input type="hidden" name="category" value={category} />
-              <Select name="picture" label="Picture" options={['', ...CATEGORY_PICTURES]} />
+              <Select
+                name="picture"
+                label="Picture"
+                options={['', ...CATEGORY_PICTURES]}
+                hint="Left empty, it is the picture of the same name, or else a flower."
+              />
               <div className="details-grid">
                 {TRANSLATED.map((each) => (
                   <Input

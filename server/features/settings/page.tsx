@@ -93,11 +93,7 @@ export async function settingsPage(ctx: Context): Promise<ReactElement> {
     </>
   );
   return (
-    <Page
-      title="Settings"
-      intro={`Times are those of ${charity.timeZone}, which only whoever runs the server can change.`}
-      actions={actions}
-    >
+    <Page title="Settings" actions={actions}>
       <Tabs
         tabs={[
           {
@@ -107,6 +103,7 @@ export async function settingsPage(ctx: Context): Promise<ReactElement> {
               <>
                 {plain('charity', 'The charity')}
                 <Logo ctx={ctx} />
+                <p className="quiet">{`The time zone is ${charity.timeZone}. Only whoever runs the server can change it.`}</p>
               </>
             ),
           },

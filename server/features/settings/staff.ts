@@ -19,7 +19,7 @@ import { LOGO_MB, savedRepliesPage, settingsPage } from './page';
 import { controlsIn } from './plain-settings';
 import { factsOf, readControls } from './reading';
 
-const SAVED = { name: 'settings.edit', says: 'Saved. It reaches her app when that next looks.' };
+const SAVED = { name: 'settings.edit', says: 'Saved.' };
 
 type Changes = Partial<CharitySettings>;
 
@@ -90,7 +90,7 @@ export function settingsPages(staff: FastifyInstance, ctx: Context): void {
   for (const list of [HELPLINES, SAVED_REPLIES]) {
     const ofReplies: Partial<StaffAction> = {
       access: 'caseworker',
-      outcome: { ...SAVED, says: 'Saved.' },
+      outcome: SAVED,
       next: () => thenTo('/staff/saved-replies'),
       page: () => savedRepliesPage(ctx),
     };

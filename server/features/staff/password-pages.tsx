@@ -81,7 +81,12 @@ async function accountPage(ctx: Context, { staff }: FastifyRequest): Promise<Rea
     <Page title="Your account">
       <Section title="Details">
         <Facts
-          facts={{ Name: nameOf(me), Email: me.email, Role: me.role, 'Second step': secondStep }}
+          facts={{
+            Name: nameOf(me),
+            Email: me.email,
+            Role: me.role.replace(/^./, (first) => first.toUpperCase()),
+            'Second step': secondStep,
+          }}
         />
         <LanguagesForm me={me} />
       </Section>

@@ -98,7 +98,7 @@ export function logPage(staff: FastifyInstance, ctx: Context): void {
           {filter?.person ? (
             <input type="hidden" name="person" value={filter.person} />
           ) : (
-            <Input name="q" label="Person" placeholder="Name or number" />
+            <Input name="q" label="Person" placeholder="Her name" />
           )}
           <Select name="colleague" label="Colleague" options={{ '': 'Everyone', ...names }} />
           <Input name="from" label="From" type="date" />

@@ -58,7 +58,7 @@ export async function findLoggedRecords(
       .execute(),
     db
       .selectFrom('tickets')
-      .select(['id', sql.lit('The ticket').as('name'), pageOf('tickets', 'id')])
+      .select(['id', sql<string>`'Case ' || "number"`.as('name'), pageOf('tickets', 'id')])
       .where(isIn('id', ids))
       .execute(),
     db

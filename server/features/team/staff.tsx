@@ -154,8 +154,8 @@ async function colleaguePage(ctx: Context, id: string): Promise<ReactElement> {
           shown={shown}
         >
           <p>
-            This is for a lost or a new phone. Check that it is she who asks, since whoever has her
-            password can then set up their own. It signs her out everywhere.
+            This is for a lost or a new phone. Check that it is really they who ask, since whoever
+            has their password can then set up a new one. It signs them out everywhere.
           </p>
         </Confirm>
       )}
@@ -167,8 +167,8 @@ async function colleaguePage(ctx: Context, id: string): Promise<ReactElement> {
           shown={shown}
         >
           <p>
-            Its sessions and alerts end at once, and its open cases need attention, unassigned. The
-            log keeps what it did.
+            They are signed out at once, their alerts stop, and their open cases become unassigned.
+            The log keeps what they did.
           </p>
         </Confirm>
       )}
@@ -245,7 +245,7 @@ export function teamPages(staff: FastifyInstance, ctx: Context): void {
     ...onColleague,
     outcome: {
       name: 'team.removeSecondStep',
-      says: 'It is removed. She sets up another at her next sign-in.',
+      says: 'It is removed. They set up another at their next sign-in.',
     },
     run: (trx, { id }) => removeSecondStep(trx, id),
   });
