@@ -241,3 +241,13 @@ test('a note changes nothing that she can see, and opening a ticket is logged', 
     expect.objectContaining({ action: 'ticket.open', recordId: before.id, profileId: her.id }),
   );
 });
+
+test('a note that is folded away above her last message is still told of', async () => {
+  const her = await server.worker();
+  const ticket = `/tickets/${(await her.post('/me/tickets', TICKET)).body.id}`;
+  await server.staff.must(`${ticket}/reply`, { body: 'Hello', note: 'For the morning' });
+  await server.staff.get(ticket);
+  server.tick(1000);
+  await her.post(`${ticket}/messages`, { body: 'Thank you' });
+  expect((await server.staff.get(ticket)).text).toContain('2 earlier messages, 1 private note');
+});
