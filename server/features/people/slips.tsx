@@ -29,6 +29,7 @@ import { newToken } from '../../platform/secrets';
 import { CODE_LASTS_MS, codeFrom, SLIP_LASTS_MS, storeCodes } from '../accounts/codes';
 import { listRecords, type PersonRecord, selectRecords } from './records';
 import { findPeople, searchFilter } from './search';
+import { isInView } from './views';
 import { slipSheets } from './slip-sheets';
 
 const PAGE = '/staff/people/slips';
@@ -52,7 +53,7 @@ function listWithoutApp(
   return selectRecords(ctx.db.read)
     .where('passwordHash', 'is', null)
     .where((eb) => (view === 'out' ? hasSlip : eb.not(hasSlip)))
-    .$if(view === '', (query) => query.where('terms.expiresAt', '>=', today(ctx)))
+    .$if(view === '', (query) => query.where(isInView('members', today(ctx))))
     .orderBy('searchName')
     .orderBy('profiles.id')
     .limit(limit)

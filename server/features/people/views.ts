@@ -8,7 +8,7 @@ import { inKeyOrder } from '../../platform/db/in-key-order';
 import type { Tables } from '../../platform/db/tables';
 import type { Slice } from '../../platform/paging';
 import { IS_LATEST, IS_WAITING } from '../membership/service';
-import { type PersonRecord, type Records, selectRecords } from './records';
+import { type PersonRecord, selectRecords } from './records';
 
 interface View {
   name: string;
@@ -61,13 +61,13 @@ export async function countIn(db: Reader, view: PeopleView, today: PlainDate): P
   return count;
 }
 
-/** The test is a subquery, so that the name index can lead and nothing is sorted. */
-function selectIn(db: Reader, view: PeopleView, today: PlainDate): Records {
+/** For a query of profiles. It is a subquery, so that the name index can lead and nothing is sorted. */
+export function isInView(view: PeopleView, today: PlainDate): Expression<SqlBool> {
   const { table, holds }: View = PEOPLE_VIEWS[view];
-  const holdsForHer = sql<boolean>`exists (
+  if (table === 'profiles') return holds(today);
+  return sql`exists (
     select 1 from ${sql.table(table)} as "hers" where "hers"."profileId" = "profiles"."id" and ${holds(today)} limit 1 offset 0
   )`;
-  return selectRecords(db).where(table === 'profiles' ? holds(today) : holdsForHer);
 }
 
 export function listIn(
@@ -82,7 +82,7 @@ export function listIn(
         .where(holds(today))
         .orderBy('expiresAt', order)
         .orderBy('terms.profileId', order)
-    : selectIn(db, view, today).orderBy('searchName').orderBy('profiles.id');
+    : selectRecords(db).where(isInView(view, today)).orderBy('searchName').orderBy('profiles.id');
   return ordered.limit(limit).offset(offset).execute();
 }
 
@@ -95,7 +95,7 @@ export function everyoneIn(
   today: PlainDate,
 ): AsyncGenerator<PersonRecord[]> {
   return inKeyOrder(
-    selectIn(db, view, today),
+    selectRecords(db).where(isInView(view, today)),
     { searchName: '', 'profiles.id': '' },
     EXPORTED_PER_STEP,
   );

@@ -130,17 +130,30 @@ export async function listCases(
 
 /** Each person's most pressing, so that one person's many push nobody else off the page. */
 export async function listOneEach(hub: Hub, limit: number): Promise<CaseLine[]> {
-  const waiting = await inOrder(hub.db.read, '', { staffId: '', now: hub.now() }).execute();
-  const people = [...groupBy(waiting, ({ id, profileId }) => profileId ?? id).values()].slice(
-    0,
-    limit,
-  );
-  const lines = await readLines(
-    hub,
-    people.map(([{ id }]) => id),
-  );
+  const [db, asking] = [hub.db.read, { staffId: '', now: hub.now() }];
+  let firsts: string[] = [];
+  // Reads further only if a few people have all of the first cases.
+  for (let depth = limit * 4; firsts.length < limit; depth *= 8) {
+    const front = await inOrder(db, '', asking).limit(depth).execute();
+    const people = groupBy(front, ({ id, profileId }) => profileId ?? id).values();
+    firsts = [...people].slice(0, limit).map(([{ id }]) => id);
+    if (front.length < depth) break;
+  }
+  const lines = await readLines(hub, firsts);
+  const theirs = await db
+    .selectFrom('tickets')
+    .select(['id', 'profileId'])
+    .where(
+      isIn(
+        'profileId',
+        lines.flatMap(({ profileId }) => profileId ?? []),
+      ),
+    )
+    .where(inView('', asking))
+    .execute();
   return lines.map((line) => ({
     ...line,
-    others: (people.find(([{ id }]) => id === line.id)?.length ?? 1) - 1,
+    others: theirs.filter(({ id, profileId }) => profileId === line.profileId && id !== line.id)
+      .length,
   }));
 }

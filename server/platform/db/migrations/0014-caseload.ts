@@ -78,7 +78,7 @@ alter table "tickets" drop column "unansweredSince";
 alter table "tickets" drop column "cameBack";
 
 create unique index "ticketsByNumber" on "tickets" ("number");
-create index "ticketsDue" on "tickets" ("dueAt", "urgency", "ownerId", "profileId", "id") where "dueAt" is not null;
+create index "ticketsDue" on "tickets" ("dueAt", "urgency", "ownerId", "number", "profileId", "id") where "dueAt" is not null;
 
 create table "caseTexts" (
   "number" integer primary key not null,
