@@ -1,16 +1,16 @@
 // Shows a caseworker's alerts, and a door list that is reloaded with no connection. It stores no page.
 
+import { BACK_OFFICE_CACHE, KEPT_LIST } from '../contract/back-office-storage';
 import type { AlertPushContent } from '../contract/notices';
 
 declare const self: ServiceWorkerGlobalScope;
 
-const CACHE = 'back-office';
 const DOOR_FILES = ['/back-office.css', '/back-office.js', '/door.js'];
 const ANSWER_MS = 8000;
 
 /** The list's own script has kept a copy in its tab. */
 const KEPT_PAGE = `<!doctype html><meta charset="utf-8"><script>
-document.write(sessionStorage.getItem('keptList ' + location.pathname) ||
+document.write(sessionStorage.getItem('${KEPT_LIST}' + location.pathname) ||
   '<meta name="viewport" content="width=device-width"><title>No connection</title><p>No connection. <a href="">Try again</a>')
 </script>`;
 
@@ -25,7 +25,7 @@ async function orElse(
 }
 
 async function doorFile(request: Request): Promise<Response> {
-  const cache = await caches.open(CACHE);
+  const cache = await caches.open(BACK_OFFICE_CACHE);
   const response = await orElse(request, () => cache.match(request, { ignoreVary: true }));
   if (response.ok) await cache.put(request, response.clone()).catch(() => undefined);
   return response;
@@ -34,7 +34,7 @@ async function doorFile(request: Request): Promise<Response> {
 self.addEventListener('install', (event) =>
   event.waitUntil(
     caches
-      .open(CACHE)
+      .open(BACK_OFFICE_CACHE)
       .then((cache) => cache.addAll(DOOR_FILES))
       .then(() => self.skipWaiting()),
   ),

@@ -1,3 +1,4 @@
+import { BACK_OFFICE_CACHE } from '../contract/back-office-storage';
 import { openTapped, showPush } from './push';
 
 // Keeps the web app's own files, so that it opens with no connection. It stores only files that
@@ -35,7 +36,7 @@ async function install(): Promise<void> {
 }
 
 async function activate(): Promise<void> {
-  const inUse = [RELEASE.name, 'back-office'];
+  const inUse = [RELEASE.name, BACK_OFFICE_CACHE];
   for (const name of await caches.keys()) if (!inUse.includes(name)) await caches.delete(name);
   await self.clients.claim();
 }

@@ -1,6 +1,6 @@
 // A door list is kept in its tab alone, and only while someone is signed in.
 
-export const KEPT_LIST = 'keptList ';
+import { KEPT_LIST } from '@contract/back-office-storage';
 
 export function forgetKeptLists(): void {
   for (const key of Object.keys(sessionStorage))

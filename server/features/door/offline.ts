@@ -1,6 +1,8 @@
 // Runs in the browser. With no connection, the back office's worker shows the copy that is kept here.
 
-import { forgetKeptLists, KEPT_LIST } from '../../backoffice/browser/kept-lists';
+import { KEPT_LIST } from '@contract/back-office-storage';
+
+import { forgetKeptLists } from '../../backoffice/browser/kept-lists';
 import { registerWorker } from '../../backoffice/browser/worker';
 
 if ('serviceWorker' in navigator) registerWorker().catch(() => undefined);
