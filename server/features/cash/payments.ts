@@ -52,11 +52,14 @@ export function stands({ returnedAt }: PaymentRow): boolean {
   return returnedAt === null;
 }
 
-export async function standingPayment(
-  db: Reader,
-  { profileId, forId }: Pick<Charge, 'profileId' | 'forId'>,
-): Promise<Payment | undefined> {
-  return (await listPayments(db, { profileId, forId })).findLast(stands);
+type ChargeKey = Pick<Charge, 'profileId' | 'forId'>;
+
+export function paymentsOf(db: Reader, { profileId, forId }: ChargeKey): Promise<Payment[]> {
+  return listPayments(db, { profileId, forId });
+}
+
+export async function standingPayment(db: Reader, charge: ChargeKey): Promise<Payment | undefined> {
+  return (await paymentsOf(db, charge)).findLast(stands);
 }
 
 /** The payment that stands for each person, by her id. */
@@ -90,15 +93,16 @@ export async function undoPayment(
   else await setReturned(trx, payment.id, staffId, hub.now());
 }
 
-/** Null undoes it. Asking for what already holds changes nothing. */
+/** Null undoes it. Asking for what already holds changes nothing. `known` is `paymentsOf`, if this write has read that. */
 export async function settle(
   hub: Hub,
   trx: Trx,
   charge: Charge,
   wanted: Settlement | null,
   staffId: string,
+  known?: Payment[],
 ): Promise<void> {
-  const payments = await listPayments(trx, { profileId: charge.profileId, forId: charge.forId });
+  const payments = known ?? (await paymentsOf(trx, charge));
   if (settlementOf(payments.findLast(stands)) === wanted) return;
   for (const payment of payments) await undoPayment(hub, trx, payment, staffId);
   if (!wanted) return;

@@ -18,10 +18,11 @@ import { markBooking } from '../activities/attendance';
 import { cancelBooking, getBooking, liveBooking, markRestAbsent } from '../activities/seats';
 import {
   type Charge,
+  paymentsOf,
   readSettlement,
   settle,
   settlementOf,
-  standingPayment,
+  stands,
 } from '../cash/payments';
 import { markRestOfClassAbsent, markSession } from '../courses/attendance';
 import { everyEnrollment, getEnrollment } from '../courses/enrollments';
@@ -82,7 +83,8 @@ async function pay(
   { door, profileId, values, staff }: Tapped,
 ): Promise<void> {
   const charge = chargeAt(door, profileId);
-  const stored = settlementOf(await standingPayment(trx, charge));
+  const payments = await paymentsOf(trx, charge);
+  const stored = settlementOf(payments.findLast(stands));
   const wanted = readSettlement(values.paid);
   const change = {
     button: [door.listingId, profileId, 'paid'],
@@ -92,7 +94,7 @@ async function pay(
     overrules: stored ? `A colleague has marked her fee as ${stored.toLowerCase()}.` : undefined,
   };
   if (await takeTap(trx, values, change, ctx.now()))
-    await settle(ctx, trx, charge, wanted, staff.id);
+    await settle(ctx, trx, charge, wanted, staff.id, payments);
 }
 
 async function doorPage(
