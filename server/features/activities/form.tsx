@@ -182,7 +182,13 @@ export function ActivityForm({
           hint={`Times are in ${charity.timeZone}.`}
           required
         />
-        <Input name="endAt" label="Ends" type="datetime-local" required />
+        <Input
+          name="endAt"
+          label="Ends"
+          type="datetime-local"
+          hint={activity && 'Unless you change it, it follows the start to another day.'}
+          required
+        />
       </div>
       {!activity && <WeeklyFields zone={charity.timeZone} hint="Leave empty for a single day." />}
       <SeatFields currency={charity.currency} />

@@ -42,15 +42,11 @@ function movedAlong(time: Instant, from: Instant, to: Instant, zone: string): In
   return addMs(shiftTime(time, days, zone), rest);
 }
 
-/**
- * An end that was left alone follows a start that moved to another day. Not for a camp of several
- * days, where an earlier start may be meant to lengthen it.
- */
+/** An end that was left alone follows a start that moved to another day. */
 function endFollowing({ startAt, endAt }: TimeSpan, stored: TimeSpan[], zone: string): Instant {
-  const was = stored.find((span) => span.endAt === endAt && addMs(span.startAt, DAY_MS) > endAt);
-  if (!was || (startAt >= was.startAt && startAt < endAt)) return endAt;
-  const isSameDay = daysApart(was.startAt, startAt, zone) === 0;
-  return isSameDay ? endAt : movedAlong(endAt, was.startAt, startAt, zone);
+  const was = stored.find((span) => span.endAt === endAt);
+  const isNewDay = was && daysApart(was.startAt, startAt, zone) !== 0;
+  return isNewDay ? movedAlong(endAt, was.startAt, startAt, zone) : endAt;
 }
 
 /** `stored` has the times that this activity or session has now, unless it is new. */
