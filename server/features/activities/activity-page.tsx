@@ -162,7 +162,7 @@ export async function activityPage(
   const series = await listSeries(db, row);
   const later = laterIn(series, row, now);
   const { booked, waiting } = await countTurnout(db, id);
-  const toTell = isUpcoming(row, now) ? booked : 0;
+  const toTell = isUpcoming(row, now) ? booked + waiting : 0;
   const reaches: Reaches = {
     later: later.length,
     bookers: {
@@ -213,7 +213,7 @@ export async function activityPage(
         >
           {cash}
           {laterCash}
-          <ReasonFields toTell={later.length > 0 || !toTell ? told : toTell + waiting} />
+          <ReasonFields toTell={told} />
           <ReachField {...reaches} />
         </Confirm>
       )}

@@ -7,7 +7,7 @@ import { termsOf, toMeeting } from '@contract/listings';
 import type { Reader, Trx } from '../../platform/db/database';
 import type { ActivityRow, Versions } from '../../platform/db/tables';
 import { refuseToCancelIfAttended } from '../listings/marks';
-import { type Editing, newsOf, type Reason, seatHolders, tellOfChange } from '../listings/news';
+import { type Editing, newsOf, placeHolders, type Reason, tellOfChange } from '../listings/news';
 import { FIRST_VERSION, nextVersion } from '../listings/versions';
 import { tellAll } from '../notices/tell';
 import { requirePicture } from '../pictures/service';
@@ -76,8 +76,7 @@ export async function cancelActivity(
     .execute();
   const subject = activitySubject(activity);
   const news = newsOf(subject, 'ActivityCancelled', { ...reason, meetings: [toMeeting(activity)] });
-  const waiting = trx.selectFrom('waitlist').select('profileId').where('activityId', '=', id);
-  await tellAll(trx, seatHolders(trx, subject.ref).union(waiting), news, now);
+  await tellAll(trx, placeHolders(trx, subject.ref), news, now);
 }
 
 /** Someone whose booking staff cancelled counts too: her schedule must go on saying so. */

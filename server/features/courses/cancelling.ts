@@ -5,7 +5,7 @@ import type { Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 import { noLongerApplies } from '../../platform/errors';
 import { refuseToCancelIfAttended } from '../listings/marks';
-import { LIVE, newsOf, type Reason, tellOfChange } from '../listings/news';
+import { newsOf, placeHolders, type Reason, tellOfChange } from '../listings/news';
 import { movedClosing } from '../listings/times';
 import { nextVersion } from '../listings/versions';
 import { tellAll } from '../notices/tell';
@@ -43,14 +43,9 @@ export async function cancelCourse(
     .set({ cancelled: 1 })
     .where(isIn('id', notOver))
     .execute();
-  const withWaitlist = trx
-    .selectFrom('enrollments')
-    .select('profileId')
-    .where('courseId', '=', id)
-    .where(LIVE);
   await tellAll(
     trx,
-    withWaitlist,
+    placeHolders(trx, { courseId: id }),
     newsOf(await courseSubject(trx, id), 'CourseCancelled', reason),
     now,
   );

@@ -247,7 +247,11 @@ export async function coursePage(
   );
   const edit = !course.cancelled && (
     <Section title="Edit">
-      <CourseForm charity={charity} course={course} toTell={isOver ? 0 : course.enrolledCount} />
+      <CourseForm
+        charity={charity}
+        course={course}
+        toTell={isOver ? 0 : course.enrolledCount + waitingCount}
+      />
     </Section>
   );
 

@@ -16,6 +16,9 @@ import { NOTICE_COLUMNS, toNotice } from '../notices/service';
 import { BOOKED, LIVE } from './news';
 import { presentationOf } from './words';
 
+/** `isSeatless`: she waits for a seat there, or has given hers up. */
+export type HerNews = Pressing & { isSeatless: boolean };
+
 type Listing = Omit<Standing, 'hasPlace' | 'hasSeat'>;
 
 async function readListings(db: Reader, ids: string[]): Promise<Map<string, Listing>> {
@@ -93,7 +96,7 @@ export async function readCurrentNews(
   now: Instant,
   listingIds: string[],
   profileIds?: string[],
-): Promise<Map<string, Pressing[]>> {
+): Promise<Map<string, HerNews[]>> {
   const rows = await db
     .selectFrom('events')
     .innerJoin('notices', 'notices.eventId', 'events.id')
@@ -103,7 +106,7 @@ export async function readCurrentNews(
     .where(profileIds ? isIn('profileId', profileIds) : sql.lit(true))
     .orderBy('notices.id', 'desc')
     .execute();
-  const current = new Map<string, Pressing[]>();
+  const current = new Map<string, HerNews[]>();
   if (rows.length === 0) return current;
 
   const ids = [...new Set(rows.flatMap((row) => listingOf(row) ?? []))];
@@ -114,7 +117,9 @@ export async function readCurrentNews(
       return listing && { ...listing, hasPlace: hasSeat !== undefined, hasSeat: hasSeat === true };
     };
     const records = { now, standingOf };
-    const news = mostPressingFirst(currentNews(hers.map(toNotice), records), records);
+    const news = mostPressingFirst(currentNews(hers.map(toNotice), records), records).map(
+      (each) => ({ ...each, isSeatless: places.get(`${profileId} ${listingOf(each)}`) === false }),
+    );
     if (news.length > 0) current.set(profileId, news);
   }
   return current;

@@ -46,6 +46,19 @@ export function seatHolders(db: Reader, { activityId, courseId }: ListingRef): A
         .where('status', '=', BOOKED);
 }
 
+/** Those with a seat, and those who wait for one. */
+export function placeHolders(db: Reader, ref: ListingRef): Audience {
+  return ref.activityId === undefined
+    ? db
+        .selectFrom('enrollments')
+        .select('profileId')
+        .where('courseId', '=', ref.courseId)
+        .where(LIVE)
+    : seatHolders(db, ref).union(
+        db.selectFrom('waitlist').select('profileId').where('activityId', '=', ref.activityId),
+      );
+}
+
 export function newsOf(subject: Subject, kind: NoticeKind, details?: NoticeDetails): News {
   const { ref, title, endAt } = subject;
   const titles = Object.entries(subject.translations ?? {}).flatMap(([language, words]) =>
@@ -93,7 +106,9 @@ export async function tellOfChange(
   const say = async (details: NoticeDetails, endAt: Instant): Promise<void> => {
     const kind = subject.ref.activityId ? 'ActivityChanged' : 'CourseChanged';
     const news = newsOf({ ...subject, endAt }, kind, details);
-    await tellAll(trx, seatHolders(trx, subject.ref), news, now);
+    // Whoever waits may be given a seat on the new terms. A session that is off asks nothing of her.
+    const audience = details.meetings?.length ? placeHolders : seatHolders;
+    await tellAll(trx, audience(trx, subject.ref), news, now);
   };
   const fees = next && before.fee !== after.fee && { fee: after.fee, feeBefore: before.fee };
   const ends = [...gone, ...added].map(({ endAt }) => endAt);

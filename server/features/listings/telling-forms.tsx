@@ -62,7 +62,8 @@ type ToTell = number | 'booked';
 function WillBeTold({ toTell }: { toTell: ToTell }): ReactElement {
   return (
     <strong>
-      {toTell === 'booked' ? 'those who have booked' : headcount(toTell)} will be told
+      {toTell === 'booked' ? 'those who have booked or are waiting' : headcount(toTell)} will be
+      told
     </strong>
   );
 }

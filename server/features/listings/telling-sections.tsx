@@ -14,6 +14,7 @@ import type { CharitySettings } from '../../platform/settings';
 import type { Contact } from '../accounts/contact';
 import { ContactRow } from '../accounts/contact-row';
 import { asText, voiceOf } from '../notices/push-text';
+import type { HerNews } from './current';
 import type { ListingRef } from './news';
 import { headcount, MessageForm } from './telling-forms';
 import {
@@ -38,7 +39,7 @@ function UnseenRow({
   charity,
 }: {
   person: Contact;
-  news: Update[];
+  news: HerNews[];
   charity: CharitySettings;
 }): ReactElement {
   const { phone, language, profileId } = person;
@@ -54,8 +55,16 @@ function UnseenRow({
     ),
   );
   const inHerLanguage = wordTogether(toSay, voiceOf(language, charity)).map(asText).join('\n\n');
+  // Or a caller would say "see you there".
+  const seatless = toSay.filter(({ isSeatless }) => isSeatless).length;
+  const note =
+    seatless === toSay.length
+      ? 'Has no seat'
+      : seatless > 0
+        ? 'Has no seat at some of these'
+        : undefined;
   return (
-    <ContactRow contact={person} below={inEnglish} id={`tell-${profileId}`}>
+    <ContactRow contact={person} note={note} below={inEnglish} id={`tell-${profileId}`}>
       {phone && (
         <>
           <a className="button outline" href={`tel:${phone}`}>

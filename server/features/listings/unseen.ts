@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 
-import type { Pressing } from '@contract/current-news';
 import type { Instant } from '@contract/dates';
 import type { Wordable } from '@contract/notice-wording';
 import { listingOf, type NoticeDetails, type Update } from '@contract/notices';
@@ -12,13 +11,13 @@ import { groupBy } from '../../platform/group-by';
 import type { Slice } from '../../platform/paging';
 import { type Contact, CONTACT_COLUMNS } from '../accounts/contact';
 import { FILED_OR_NOT, noticeNumber } from '../notices/service';
-import { readCurrentNews } from './current';
+import { type HerNews, readCurrentNews } from './current';
 import type { ListingRef } from './news';
 
 // Who has not opened her news. A weekly series has one list, with one line for each person.
 
 /** By her id. */
-export type UnseenNews = Map<string, Pressing[]>;
+export type UnseenNews = Map<string, HerNews[]>;
 
 export interface Sent extends Wordable {
   id: number;
