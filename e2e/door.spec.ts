@@ -6,6 +6,9 @@ import { expect, test } from './fixtures';
 const nameOf = (index) => `Sample Guest ${String(index).padStart(2, '0')}`;
 const pagesIn = (pdf) => pdf.toString('latin1').match(/\/Type \/Page\b/g).length;
 
+const phones = [];
+test.afterEach(() => Promise.all(phones.splice(0).map((phone) => phone.close())));
+
 async function crowd(server, count, fields = {}) {
   const id = await server.staff.activity({
     startsIn: -MINUTE,
@@ -26,11 +29,16 @@ async function crowd(server, count, fields = {}) {
 async function volunteerAt(browser, server, name, options = {}) {
   const email = `${name}@example.org`;
   await command(['staff', 'add', email, '--role', 'volunteer'], server.env, PASSWORD);
-  const page = await browser.newPage({
+  const phone = await browser.newContext({
     viewport: { width: 360, height: 640 },
     hasTouch: true,
     ...options,
   });
+  phones.push(phone);
+  return openDoor(await phone.newPage(), server, email);
+}
+
+async function openDoor(page, server, email) {
   const self = {
     page,
     button: (label) => page.getByRole('button', { name: label, exact: true }),
@@ -169,6 +177,39 @@ test('a Here without signal stands, though a colleague has marked her absent and
     await expect(tally).toHaveText('2 of 2 here · 1 paid');
     await expect(page.getByText('1 over capacity')).toBeVisible();
   }
+});
+
+test('taps outlast their tab, and are sent only for whoever made them', async ({
+  browser,
+  server,
+}) => {
+  await crowd(server, 2);
+  const her = await volunteerAt(browser, server, 'one');
+  const phone = her.page.context();
+  await phone.setOffline(true);
+  await her.here(0).tap();
+  await her.button(`Paid: ${nameOf(0)}`).tap();
+  await her.page.close();
+  await phone.setOffline(false);
+
+  await phone.clearCookies();
+  await command(['staff', 'add', 'other@example.org', '--role', 'volunteer'], server.env, PASSWORD);
+  const other = await openDoor(await phone.newPage(), server, 'other@example.org');
+  await other.here(1).tap();
+  await expect(other.page.locator('.unsent')).toHaveCount(0);
+  await expect(other.tally).toHaveText('1 of 2 here');
+  expect(await other.page.evaluate(() => JSON.stringify({ ...localStorage }))).not.toMatch(
+    /sample/i,
+  );
+  await other.page.close();
+
+  await phone.clearCookies();
+  const again = await openDoor(await phone.newPage(), server, 'one@example.org');
+  await expect(again.tally).toHaveText('2 of 2 here · 1 paid');
+  await expect(again.page.locator('.unsent')).toHaveCount(0);
+  expect(
+    await ask(server.env, 'select email from payments join staff on staff.id = takenBy'),
+  ).toEqual([{ email: 'one@example.org' }]);
 });
 
 test('a tap whose answer is lost is undone by the next', async ({ browser, server }) => {

@@ -14,7 +14,7 @@ export function keepForOffline(path: string, page: Document): void {
   try {
     sessionStorage.setItem(KEPT_LIST + path, `<!doctype html>${copy.outerHTML}`);
   } catch {
-    // The tab's storage is full, and its room is needed for taps that are not sent.
+    // The tab's storage is full, and an older copy must not stand in for this one.
     forgetKeptLists();
   }
 }

@@ -3,14 +3,13 @@
 import { submitterOf } from '../../backoffice/browser/submitter';
 import { keepForOffline } from './offline';
 import { tally, type Unlisted } from './tally';
-import { type Tap, withTap } from './taps';
+import { openTaps, type Tap } from './taps';
 
 const POLL_MS = 3000;
 const ANSWER_MS = 8000;
 /** A second tap on one button within this is the same tap. */
 const DOUBLE_TAP_MS = 500;
 const SENDING = 'Sending…';
-const SENDER = 'doorSender';
 const NEEDS_SIGNAL = 'This needs a connection. The list still works, so note her name for later.';
 
 function part<Part extends HTMLElement>(selector: string, within: ParentNode = document): Part {
@@ -24,27 +23,13 @@ const [list, search, trouble] = [
   part('.trouble'),
 ];
 const path = door.dataset.path ?? '';
-// Kept across a reload, and a new sign-in. It holds ids alone.
-let waiting = (JSON.parse(sessionStorage.getItem(path) ?? '[]') as Tap[]).reduce(withTap, []);
-let sending: Tap | undefined;
-// By this the server knows which taps are this list's, and their order.
-const sender = (JSON.parse(sessionStorage.getItem(SENDER) ?? 'null') as {
-  listId: string;
-  tap: number;
-} | null) ?? {
-  listId: crypto.getRandomValues(new Uint32Array(2)).join('-'),
-  tap: 0,
-};
+const unsent = openTaps(document.body.dataset.staff ?? '', path);
 const refusals = new Map<string, string>();
 /** As the server last gave each line. */
 const sources = new Map(linesIn(list).map((line) => [line.id, line.outerHTML]));
 let fault: 'offline' | 'signedOut' | undefined;
 /** Why the server no longer gives this list, as when a volunteer's day is over. */
 let whyClosed: string | undefined;
-
-function unanswered(): Tap[] {
-  return sending ? [sending, ...waiting] : waiting;
-}
 
 function linesIn(parent: Element): HTMLElement[] {
   return [...parent.children] as HTMLElement[];
@@ -60,7 +45,8 @@ function marksOf(line: HTMLElement): Tap['fields'] {
     status: part<HTMLInputElement>('[name=was]', line).value,
     paid: part<HTMLInputElement>('[name=wasPaid]', line).value,
   };
-  return unanswered()
+  return unsent
+    .list()
     .filter(({ lineId }) => lineId === line.id)
     .reduce((marks, { fields }) => ({ ...marks, ...fields }), saved);
 }
@@ -84,7 +70,7 @@ function showLine(line: HTMLElement): void {
     press(button, button.dataset.on === paid, [button.dataset.on ?? '', '']);
   for (const button of line.querySelectorAll<HTMLButtonElement>('[data-mark]'))
     press(button, button.dataset.mark === status, [button.dataset.mark ?? '', 'Booked']);
-  const isUnsent = unanswered().some(({ lineId }) => lineId === line.id);
+  const isUnsent = unsent.list().some(({ lineId }) => lineId === line.id);
   line.classList.toggle('unsent', isUnsent);
   showNote(part('.who', line), isUnsent ? (fault ? 'Not sent' : SENDING) : refusals.get(line.id));
 }
@@ -95,12 +81,12 @@ function showTrouble(): void {
     if (whyClosed && trouble.textContent !== whyClosed) trouble.textContent = whyClosed;
     return;
   }
-  const { length } = unanswered();
-  const unsent = `${length} ${length === 1 ? 'tap is' : 'taps are'} not sent.`;
+  const { length } = unsent.list();
+  const notSent = `${length} ${length === 1 ? 'tap is' : 'taps are'} not sent.`;
   const html =
     fault === 'signedOut'
-      ? `You are signed out. ${length > 0 ? unsent : ''} <a href="${path}">Sign in again</a>`
-      : `No connection. ${length > 0 ? `${unsent} <button type="button">Send again</button>` : 'Your colleagues’ ticks may be missing.'}`;
+      ? `You are signed out. ${length > 0 ? notSent : ''} <a href="${path}">Sign in again</a>`
+      : `No connection. ${length > 0 ? `${notSent} <button type="button">Send again</button>` : 'Your colleagues’ ticks may be missing.'}`;
   if (trouble.innerHTML !== html) trouble.innerHTML = html;
 }
 
@@ -117,7 +103,6 @@ function fits(typed: string, facts = ''): boolean {
 }
 
 function draw(): void {
-  sessionStorage.setItem(path, JSON.stringify(unanswered()));
   const lines = linesIn(list);
   for (const line of lines) {
     line.hidden = !fits(search.value, line.dataset.find);
@@ -200,12 +185,11 @@ async function exchange(tap?: Tap): Promise<boolean> {
 async function sendWaiting(): Promise<void> {
   let hasArrived: boolean;
   do {
-    sending = waiting.shift();
-    hasArrived = await exchange(sending);
-    if (!hasArrived) waiting = unanswered().reduce(withTap, []);
-    sending = undefined;
+    const tap = unsent.next();
+    hasArrived = await exchange(tap);
+    if (tap && hasArrived) unsent.remove(tap);
     draw();
-  } while (hasArrived && waiting.length > 0);
+  } while (hasArrived && unsent.list().length > 0);
 }
 
 let round: Promise<void> | undefined;
@@ -225,17 +209,13 @@ list.addEventListener('submit', (event) => {
   const label = `${lineId} ${button.ariaLabel}`;
   if (label === last.label && event.timeStamp - last.at < DOUBLE_TAP_MS) return;
   last = { label, at: event.timeStamp };
-  sender.tap++;
-  sessionStorage.setItem(SENDER, JSON.stringify(sender));
   const fields = {
     ...Object.fromEntries(new FormData(form)),
-    listId: sender.listId,
-    tap: String(sender.tap),
     was: marksOf(line).status,
     wasPaid: marksOf(line).paid,
     ...(button.name && { [button.name]: button.value }),
   };
-  waiting = withTap(waiting, {
+  unsent.add({
     lineId,
     action: button.getAttribute('formaction') ?? form.action,
     fields: fields as Tap['fields'],
@@ -247,12 +227,12 @@ list.addEventListener('submit', (event) => {
 
 /** Leaving with no connection would lose the list. And the rest are not absent while a tap says otherwise. */
 async function leaveAfterTaps(beside: HTMLElement, leave: () => void): Promise<void> {
-  const taps = [...unanswered()];
+  const taps = [...unsent.list()];
   if (beside.querySelector('.note')?.textContent === SENDING) return;
   showNote(beside, SENDING);
   await sync();
   const isRefused = taps.some(({ lineId }) => refusals.has(lineId));
-  const isBlocked = taps.length > 0 && (unanswered().length > 0 || isRefused);
+  const isBlocked = taps.length > 0 && (unsent.list().length > 0 || isRefused);
   const why =
     isBlocked && beside.closest('[data-part=rest]')
       ? 'Nobody was marked absent, because a tap did not go through. Check the list, and try again.'
@@ -285,9 +265,10 @@ search.addEventListener('input', () => {
 search.addEventListener('focus', () => search.select());
 trouble.addEventListener('click', () => void sync());
 addEventListener('online', () => void sync());
-addEventListener('beforeunload', (event) => unanswered().length > 0 && event.preventDefault());
+// Her taps are kept, but nothing sends them while the list is closed.
+addEventListener('beforeunload', (event) => unsent.list().length > 0 && event.preventDefault());
 setInterval(() => document.hidden || void sync(), POLL_MS);
 keepForOffline(path, document);
 draw();
 // A copy that was kept may be old, and does not say by itself that the connection is gone.
-if (waiting.length > 0 || 'kept' in document.body.dataset) void sync();
+if (unsent.list().length > 0 || 'kept' in document.body.dataset) void sync();
