@@ -81,7 +81,7 @@ test('nobody is told about what is over, but a message can still be sent', async
   expect(await her.notices()).toMatchObject([{ kind: 'Message', text: 'We found a bag' }]);
 });
 
-test('a moved session is told to those enrolled, and a cancelled course to the waitlist too', async () => {
+test('a moved session and a cancelled course are told to the waitlist too, and a message is not', async () => {
   const [her, waiting] = await workers(2);
   const { id, path, enrollments } = await courseOf([her, waiting], { capacity: '1' });
   await edit(path, { sessionVenue: ['Room 1', 'Room 9'] });
@@ -103,7 +103,10 @@ test('a moved session is told to those enrolled, and a cancelled course to the w
   expect((await server.staff.postBare(`${path}/cancel`)).status).toBe(409);
   expect((await server.staff.postBare(path, server.courseForm())).status).toBe(409);
   await server.staff.must(`/enrollments/${enrollments[0]}/remove`);
-  expect([(await kinds(her)).length, await kinds(waiting)]).toEqual([3, ['CourseCancelled']]);
+  expect([(await kinds(her)).length, await kinds(waiting)]).toEqual([
+    3,
+    ['CourseCancelled', 'CourseChanged'],
+  ]);
 });
 
 test('a course that is cancelled half way keeps the sessions that were held', async () => {
