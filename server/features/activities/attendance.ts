@@ -20,6 +20,7 @@ import { type BookingFacts, holdsSeat, STATE_COLUMNS, stateOf } from './booking-
 import {
   cancelBooking,
   changeBooking,
+  fillSeats,
   forgetOrganiserCancellation,
   getBooking,
   giveSeat,
@@ -28,7 +29,7 @@ import {
   type Seat,
 } from './seats';
 import { activitySubject, getActivity, getLiveActivity } from './service';
-import { positionOf } from './waitlist';
+import { addToWaitlist, positionOf } from './waitlist';
 
 // What staff do with a booking.
 
@@ -75,6 +76,17 @@ export async function cancelBookingAsStaff(
     await tell(trx, booking.profileId, news, now);
   }
   return booking;
+}
+
+/** For someone who was let in by mistake. If she had been waiting she waits again, at the end, since her turn was not kept. */
+export async function takeBackWalkIn(trx: Trx, booking: BookingRow, now: Instant): Promise<void> {
+  if (!booking.walkIn || booking.attendance === 'Attended')
+    throw noLongerApplies('Only a walk-in who is not marked as here can be removed.');
+  await cancelBooking(trx, booking, 'her', now);
+  if (!booking.fromWaitlist) return;
+  const { activityId, profileId } = booking;
+  await addToWaitlist(trx, { activityId, profileId }, now);
+  await fillSeats(trx, activityId, now);
 }
 
 /** Null takes a mark back. Who was here is a fact, so Here needs no free seat, and brings back a cancelled booking. */

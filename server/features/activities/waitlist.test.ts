@@ -132,6 +132,12 @@ describe('the waitlist', () => {
       overCapacity: 'on',
     });
     expect(await words('/reports')).toMatch(/Bookings 2 .*Never got a seat 1/);
+
+    // She was let in by mistake.
+    const walkIn = `/bookings/${(await read(path, next)).myBooking.id}`;
+    await server.staff.must(`${walkIn}/attendance`, { status: 'Booked' });
+    await server.staff.must(`${walkIn}/take-back`);
+    expect(await read(path, next)).toMatchObject({ myBooking: null, myWaitlistPos: 1 });
   });
 });
 

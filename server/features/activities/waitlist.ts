@@ -1,3 +1,5 @@
+import type { Instant } from '@contract/dates';
+
 import type { Context } from '../../platform/context';
 import { compiled } from '../../platform/db/compiled';
 import type { Reader, Trx } from '../../platform/db/database';
@@ -31,6 +33,14 @@ export async function positionOf(db: Reader, seat: Seat): Promise<number | null>
   return (await countUpToHer(db, seat))[0]?.position || null;
 }
 
+export async function addToWaitlist(trx: Trx, seat: Seat, now: Instant): Promise<void> {
+  const sequence = await nextSequence(trx, 'waitlist', seat.activityId);
+  await trx
+    .insertInto('waitlist')
+    .values({ ...seat, sequence, createdAt: now })
+    .execute();
+}
+
 export function joinWaitlist(
   ctx: Context,
   seat: Seat,
@@ -45,12 +55,8 @@ export function joinWaitlist(
     await requireBookable(ctx, trx, activity, seat.profileId, versionSeen);
     if (hasFreeSeat(activity)) throw noLongerApplies('A seat is free, so book it.');
 
-    const sequence = await nextSequence(trx, 'waitlist', seat.activityId);
     await forgetOrganiserCancellation(trx, { ...seat, endsAt: activity.endAt });
-    await trx
-      .insertInto('waitlist')
-      .values({ ...seat, sequence, createdAt: ctx.now() })
-      .execute();
+    await addToWaitlist(trx, seat, ctx.now());
     return { position: (await positionOf(trx, seat)) ?? 0, isNew: true };
   });
 }

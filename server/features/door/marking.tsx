@@ -14,8 +14,8 @@ import type { BookingRow, EnrollmentRow } from '../../platform/db/tables';
 import { noLongerApplies, parseInput, Refusal } from '../../platform/errors';
 import { gzipAnswers } from '../../platform/http/compression';
 import { type ById, VOLUNTEER } from '../../platform/http/route-options';
-import { markBooking } from '../activities/attendance';
-import { cancelBooking, getBooking, liveBooking, markRestAbsent } from '../activities/seats';
+import { markBooking, takeBackWalkIn } from '../activities/attendance';
+import { getBooking, liveBooking, markRestAbsent } from '../activities/seats';
 import {
   type Charge,
   paymentsOf,
@@ -146,10 +146,8 @@ function bookingTaps(staff: FastifyInstance, ctx: Context): void {
     () => 'booking.takeBack',
     async (trx, { door, profileId, staff: me }, booking) => {
       if (booking.status === 'Cancelled') return;
-      if (!booking.walkIn || booking.attendance === 'Attended')
-        throw noLongerApplies('Only a walk-in who is not marked as here can be removed.');
+      await takeBackWalkIn(trx, booking, ctx.now());
       await settle(ctx, trx, chargeAt(door, profileId), null, me.id);
-      await cancelBooking(trx, booking, 'her', ctx.now());
     },
   );
 }
