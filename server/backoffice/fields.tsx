@@ -126,15 +126,15 @@ export function Checkbox({ name, label }: FieldProps): ReactElement {
   );
 }
 
-/** Any number of `options`, which are labels by value. */
+/** Any number of `options`, which are labels by value. They stand in columns, or in a `row` if short, or a `list` if long. */
 export function Checkboxes(
-  props: FieldProps & { options: Record<string, ReactNode> },
+  props: FieldProps & { options: Record<string, ReactNode>; layout?: 'row' | 'list' },
 ): ReactElement {
-  const { name, label, hint, options } = props;
+  const { name, label, hint, options, layout } = props;
   const { values, errors } = use(CurrentForm);
   const note = errors[name] ?? hint;
   return (
-    <fieldset className="choices">
+    <fieldset className={layout ? `choices in-${layout}` : 'choices'}>
       <legend>{label}</legend>
       {Object.entries(options).map(([value, text]) => (
         <label key={value} className="radio checkbox">

@@ -64,18 +64,20 @@ test('only what is ticked is cancelled, and a post that names nothing means all'
   expect(await cancelled()).toHaveLength(4);
 });
 
-test('nothing is cancelled if a colleague has added to the day, or someone has come', async () => {
+test('nothing is cancelled if a colleague has added to the day, or someone has come since the page was opened', async () => {
   const { her, activities, cancelled } = await busyDay();
   const form = await server.staff.form(PAGE, `${PAGE}/cancel`);
   await server.staff.activity({ title: 'Added' });
   expect(await form.send()).toMatchObject({ status: 409, text: expect.stringContaining('Added') });
   await server.travelTo('2027-06-15T03:00:00Z', her);
   const { myBooking } = (await her.get(`/activities/${activities[1]}`)).body;
+  const later = await server.staff.form(PAGE, `${PAGE}/cancel`);
   await server.staff.must(`/bookings/${myBooking.id}/attendance`, { status: 'Attended' });
-  expect((await server.staff.post(`${PAGE}/cancel`)).text).toContain(
-    'Lunch: Nothing was cancelled',
-  );
+  expect((await later.send()).text).toContain('Lunch: Nothing was cancelled');
   expect(await cancelled()).toEqual([]);
+  expect(await words(PAGE)).toContain('Someone is marked as here at Lunch');
+  await server.staff.must(`${PAGE}/cancel`);
+  expect(await cancelled()).toEqual(['Dance', 'Sample course', 'Workshop']);
 });
 
 test('a message reaches each person once', async () => {

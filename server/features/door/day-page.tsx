@@ -20,6 +20,7 @@ import { found, noLongerApplies, parseInput } from '../../platform/errors';
 import type { ById } from '../../platform/http/route-options';
 import { heldCashNotice } from '../cash/held';
 import { readCurrentNews } from '../listings/current';
+import { hasMarks } from '../listings/marks';
 import { MessageField, readReason, ReasonFields, telling } from '../listings/telling-forms';
 import { peopleToTell } from '../listings/telling-sections';
 import { cancelAll, isStillOn, listDay, listingsEndingWith, messageAll } from './closing';
@@ -52,6 +53,23 @@ async function readTicked(
   return ticked;
 }
 
+function Ticks({ doors, zone }: { doors: Door[]; zone: string }): ReactElement {
+  const options = Object.fromEntries(
+    doors.map((door) => [
+      door.id,
+      `${showHours(door, zone)} ${door.title} (${door.seatsTaken} of ${seatCount(door.capacity)})`,
+    ]),
+  );
+  return (
+    <Checkboxes
+      name="ticked"
+      label="Untick any that you leave out"
+      options={options}
+      layout="list"
+    />
+  );
+}
+
 async function dayPage(
   ctx: Context,
   typed: string,
@@ -63,40 +81,41 @@ async function dayPage(
   const listingIds = [...new Set(doors.map(({ listingId }) => listingId))];
   const news = await readCurrentNews(db, ctx.now(), listingIds);
   const toTell = await peopleToTell(ctx, news, request);
+  const attended: Door[] = [];
+  for (const door of on) if (await hasMarks(db, [door.id], ['Attended'])) attended.push(door);
+  const cancellable = on.filter((door) => !attended.includes(door));
   const off = doors.filter(({ cancelled }) => cancelled);
   const cash = {
-    on: await heldCashNotice(ctx, await listingsEndingWith(db, on), 'these'),
+    on: await heldCashNotice(ctx, await listingsEndingWith(db, cancellable), 'these'),
     off: await heldCashNotice(ctx, await listingsEndingWith(db, off), 'what is cancelled'),
   };
 
   const form = { shown: dayFacts(ctx, doors), initial: { ticked: on.map(({ id }) => id) } };
-  const options = Object.fromEntries(
-    on.map((door) => [
-      door.id,
-      `${showHours(door, zone)} ${door.title} (${door.seatsTaken} of ${seatCount(door.capacity)})`,
-    ]),
-  );
-  const ticks = (
-    <Checkboxes name="ticked" label="Untick any that you leave out" options={options} />
-  );
   const cancel = on.length > 0 && (
     <Section title="Cancel">
-      <Form
-        action={`/staff/days/${day}/cancel`}
-        button="Cancel those ticked"
-        tone="danger"
-        {...form}
-      >
-        {ticks}
-        {cash.on}
-        <ReasonFields toTell="booked" />
-      </Form>
+      {attended.length > 0 && (
+        <p className="notice">
+          {`Someone is marked as here at ${attended.map(({ title }) => title).join(', ')}. To cancel there, first undo that on the door list.`}
+        </p>
+      )}
+      {cancellable.length > 0 && (
+        <Form
+          action={`/staff/days/${day}/cancel`}
+          button="Cancel those ticked"
+          tone="danger"
+          {...form}
+        >
+          <Ticks doors={cancellable} zone={zone} />
+          {cash.on}
+          <ReasonFields toTell="booked" />
+        </Form>
+      )}
     </Section>
   );
   const message = on.length > 0 && (
     <Section title="Send a message">
       <Form action={`/staff/days/${day}/message`} button="Send to those ticked" {...form}>
-        {ticks}
+        <Ticks doors={on} zone={zone} />
         <MessageField />
       </Form>
     </Section>
