@@ -6,6 +6,7 @@
   z-index: 1;
   display: flex;
   flex-wrap: wrap;
+  align-items: center;
   gap: 0.4rem 0.5rem;
   padding-block: 0.5rem;
   border-bottom: 1px solid var(--line);
@@ -38,6 +39,11 @@
 
 .door #waiting {
   scroll-margin-top: 8rem;
+}
+
+.door > .buttons,
+.waiting-list {
+  margin-block: 0.75rem;
 }
 
 .waiting-list small {
@@ -161,7 +167,8 @@
 }
 
 .lines .minor {
-  width: 3.5rem;
+  min-width: 3.5rem;
+  padding: 0 0.15rem;
 }
 
 .lines small:has(~ .note) {

@@ -172,12 +172,10 @@ body > main {
 }
 
 .summary > .facts {
+  display: flex;
   flex: 1 1 14rem;
-  grid-template-columns: repeat(auto-fill, minmax(min(7rem, 100%), 1fr));
-}
-
-.summary > .facts > :nth-child(-n + 2) {
-  grid-column: span 2;
+  flex-wrap: wrap;
+  column-gap: clamp(1.5rem, 3vw, 2.5rem);
 }
 
 .photo > img {
@@ -193,7 +191,6 @@ body > main {
 
 .fullness > progress {
   display: block;
-  width: 7rem;
   height: 0.375rem;
   margin: 0.15rem 0 0;
 }
@@ -272,6 +269,9 @@ form + .quiet {
 .buttons {
   gap: 0.75rem 1rem;
   margin: 0;
+}
+label.radio + .buttons {
+  margin-top: 0.75rem;
 }
 .pager {
   margin-block: 0.75rem 1.25rem;
@@ -610,7 +610,9 @@ label.radio.checkbox {
   margin: 0;
 }
 
-.rows > li > details.confirm[open] {
+.rows > li > details.confirm[open],
+.rows > li > .side:has(details[open]),
+.side > details.confirm[open] {
   flex-basis: 100%;
 }
 .details-grid > :has([name='emergencyName']) {
@@ -630,4 +632,19 @@ label.radio.checkbox {
 }
 .choices > small {
   grid-column: 1 / -1;
+}
+.choices.in-row {
+  grid-template-columns: repeat(auto-fill, minmax(min(5.25rem, 100%), 1fr));
+}
+.choices.in-list {
+  grid-template-columns: 1fr;
+}
+
+/* Unseen, but not hidden, or Safari would pass over it. */
+button.for-enter {
+  position: absolute;
+  width: 0;
+  height: 0;
+  padding: 0;
+  border: 0;
 }

@@ -91,9 +91,11 @@ async function waitlistSection(
   return (
     <Section title="Waitlist">
       <p className="quiet">
-        {isBookingClosed(activity, ctx.now())
-          ? 'Booking has closed, so only you can give them a seat.'
-          : 'A seat that comes free goes to the first of these, and she is told.'}
+        {activity.status === 'Cancelled' || !isUpcoming(activity, ctx.now())
+          ? 'These never got a seat.'
+          : isBookingClosed(activity, ctx.now())
+            ? 'Booking has closed, so only you can give them a seat.'
+            : 'A seat that comes free goes to the first of these, and she is told.'}
       </p>
       <List empty="Nobody more.">
         {rows.map((person, index) => (
@@ -130,7 +132,9 @@ async function attendeeSection(
   );
   const isCancelled = activity.status === 'Cancelled';
   return (
-    <Section title={isCancelled ? 'Who had booked' : 'Who is coming'}>
+    <Section
+      title={isCancelled || !isUpcoming(activity, ctx.now()) ? 'Who had booked' : 'Who is coming'}
+    >
       <List empty={activity.bookedCount ? 'Nobody more.' : 'Nobody has booked.'}>
         {rows.map((attendee) => (
           <ContactRow key={attendee.bookingId} contact={attendee}>
@@ -242,7 +246,8 @@ export async function activityPage(
         >
           <p>
             Each later one keeps its day, and gets everything else from this one: hours, venue, fee,
-            capacity, words and photo. Whoever has booked is told of a new time, venue or fee.
+            capacity, words and photo. Whoever has booked or is waiting is told of a new time, venue
+            or fee.
           </p>
         </Confirm>
       )}

@@ -33,7 +33,7 @@ export async function heldCashNotice(
   return (
     <p className="notice waiting">
       <strong>{`${showMoney(held, currency)} in cash is held for ${what}.`}</strong> Cancelling does
-      not give it back. When you do, undo each payment on the cash sheet of{' '}
+      not give it back. When you hand it back, undo each payment on the cash sheet of{' '}
       {[...sheets].map(([href, takenAt], index) => (
         <Fragment key={href}>
           {index > 0 && ' or '}

@@ -36,15 +36,24 @@ const STATUS_TONES: Record<Course['status'], Tone> = {
   Closed: 'plain',
 };
 
-export function CourseTags({ course }: { course: Course }): ReactElement {
+export function CourseTags({
+  course,
+  now,
+  isOver,
+}: {
+  course: Course;
+  now: Instant;
+  isOver: boolean;
+}): ReactElement {
+  const status = (): ReactElement => {
+    if (course.cancelled) return <Tag tone="danger">Cancelled</Tag>;
+    if (isOver) return <Tag tone="plain">Over</Tag>;
+    if (course.startAt <= now) return <Tag tone="good">Under way</Tag>;
+    return <Tag tone={STATUS_TONES[course.status]}>{course.status}</Tag>;
+  };
   return (
     <>
-      {course.membersOnly && <Tag tone="plain">Members only</Tag>}{' '}
-      {course.cancelled ? (
-        <Tag tone="danger">Cancelled</Tag>
-      ) : (
-        <Tag tone={STATUS_TONES[course.status]}>{course.status}</Tag>
-      )}
+      {course.membersOnly && <Tag tone="plain">Members only</Tag>} {status()}
     </>
   );
 }
@@ -259,7 +268,7 @@ export async function coursePage(
     <Page
       title={course.title}
       back={COURSES}
-      intro={<CourseTags course={course} />}
+      intro={<CourseTags course={course} now={ctx.now()} isOver={isOver} />}
       actions={actions}
     >
       {course.cancelled && cash}

@@ -54,14 +54,7 @@ export function CourseForm({ charity, initial, course, toTell = 0 }: Props): Rea
       button={course ? 'Save changes' : 'Publish'}
       shown={course && courseFacts(course, charity)}
       initial={initial}
-      otherButtons={
-        <>
-          <RedrawButton action={action} name="moreSessions" anchor="sessions">
-            Add more sessions
-          </RedrawButton>
-          <ShowDaysButton action={action} />
-        </>
-      }
+      otherButtons={<ShowDaysButton action={action} />}
       hasFile
     >
       <TitleFields />
@@ -75,6 +68,13 @@ export function CourseForm({ charity, initial, course, toTell = 0 }: Props): Rea
         Times are in {charity.timeZone}. To remove a session, empty its fields.
       </p>
       <SessionRows />
+      <p>
+        {/* Enter presses a form's first button, which must be one that saves. */}
+        <button className="for-enter" tabIndex={-1} aria-hidden />
+        <RedrawButton action={action} name="moreSessions" anchor="sessions">
+          Add more sessions
+        </RedrawButton>
+      </p>
       <WeeklyFields
         cancelledDays={course?.sessions
           .filter(({ cancelled }) => cancelled)

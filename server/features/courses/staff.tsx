@@ -70,7 +70,7 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
                 title={course.title}
                 detail={`From ${showTime(course.startAt, zone)} · ${course.sessionsCount} ${course.sessionsCount === 1 ? 'session' : 'sessions'}`}
               >
-                <CourseTags course={course} />
+                <CourseTags course={course} now={ctx.now()} isOver={query.view === 'past'} />
                 <Fullness taken={course.enrolledCount} of={course.capacity} namesSeats />
               </Row>
             ))}

@@ -11,8 +11,9 @@ import { Form } from '../../backoffice/form';
 import { firstValue } from '../../backoffice/form-state';
 import { FilterForm, readFilter } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { List, Section, Tag } from '../../backoffice/parts';
+import { List, seatCount, Section, Tag } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
+import { showDay } from '../../backoffice/times';
 import { hasRole, type StaffMember } from '../../backoffice/viewer';
 import { type Context, today } from '../../platform/context';
 import type { Reader, Trx } from '../../platform/db/database';
@@ -193,10 +194,17 @@ async function addPage(
   const allowed = isOverLimit ? undefined : found;
   const matches = (isNewPerson && allowed) || [];
   const people = picked ? await listRecords(ctx.db.read, [picked]) : allowed;
+  // The weeks of a series all have one title.
+  const meeting = door ?? (kind === 'activities' ? listing.meetings[0] : undefined);
+  const facts = [
+    listing.title,
+    meeting && !isHere && showDay(meeting.startAt, ctx.charity.timeZone),
+    `${seatCount(Math.max(listing.seatsFree, 0))} available`,
+  ];
   return (
     <Page
       title={isHere ? 'Walk-in' : `${KINDS[kind].verb} someone`}
-      intro={`${listing.title} · ${Math.max(listing.seatsFree, 0)} ${listing.seatsFree === 1 ? 'seat' : 'seats'} available`}
+      intro={facts.filter(Boolean).join(' · ')}
       back={
         door
           ? { label: 'Door list', href: doorPath(door) }
@@ -209,7 +217,7 @@ async function addPage(
         <input type="hidden" name="door" value={doorId ?? ''} />
         <Input
           name="q"
-          label={isCoordinator ? 'Name, phone or number' : 'Whole phone or member number'}
+          label={isCoordinator ? 'Name, phone or number' : 'Whole phone or member no.'}
           autoComplete="off"
         />
       </FilterForm>

@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import type { ReactElement } from 'react';
 
+import { NOTICES } from '@contract/notice-kinds';
 import { FEW_MEETINGS, wordNotice, wordTogether } from '@contract/notice-wording';
 import { listingOf, type Update } from '@contract/notices';
 
@@ -56,7 +57,9 @@ function UnseenRow({
   );
   const inHerLanguage = wordTogether(toSay, voiceOf(language, charity)).map(asText).join('\n\n');
   // Or a caller would say "see you there".
-  const seatless = toSay.filter(({ isSeatless }) => isSeatless).length;
+  const seatless = toSay.filter(
+    ({ isSeatless, kind }) => isSeatless && NOTICES[kind].claim !== 'cancelled',
+  ).length;
   const note =
     seatless === toSay.length
       ? 'Has no seat'

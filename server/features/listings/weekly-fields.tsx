@@ -138,6 +138,7 @@ export function WeeklyFields({ zone, hint, cancelledDays = [] }: WeeklyProps): R
         name="repeatWeek"
         label="Or only in these weeks of the month"
         options={WEEKS_OF_MONTH}
+        layout="row"
         hint="For the first and third Sunday, start on a Sunday and tick First and Third."
       />
       {cancelledDays.map((day, index) => (
