@@ -57,7 +57,8 @@ test('from a phone, a 13-week series with a photo takes one form, and so does an
     'Repeat weekly until': dayOf(server, (3 + 17 * 7) * DAY),
     Capacity: '20',
   });
-  await office.press('Publish');
+  // Add more sessions comes earlier in the form than Publish.
+  await page.getByLabel('Capacity').press('Enter');
   await expect(page.getByRole('status')).toContainText('Published');
   expect((await server.guest.get('/courses')).body).toMatchObject([{ sessionsCount: 18 }]);
 });

@@ -17,7 +17,10 @@ async function join(phone) {
   await phone.tap('Yes, join');
 }
 
-test('she waits, sees her place on Home and offline, and can leave', async ({ phone, server }) => {
+test('she waits, hears of a new fee, sees her place on Home and offline, and can leave', async ({
+  phone,
+  server,
+}) => {
   const { path } = await fullActivity(server);
   await (await server.worker()).post(`${path}/waitlist`);
   const her = await server.worker();
@@ -26,6 +29,10 @@ test('she waits, sees her place on Home and offline, and can leave', async ({ ph
   await phone.button('Join the waitlist').dblclick();
   await phone.button('Yes, join').dblclick();
   await phone.sees('Waitlisted: position 2');
+  await server.staff.must(path, { fee: '5' });
+  await phone.open('/home');
+  await phone.card('The fee has changed').click();
+  await expect.poll(her.notices).toMatchObject([{ fee: 5, read: true }]);
 
   await phone.loseSignal();
   for (const screen of ['/home', '/activities', path]) {

@@ -42,7 +42,7 @@
 }
 
 .door > .buttons,
-.waiting-list {
+.door .waiting-list {
   margin-block: 0.75rem;
 }
 

@@ -611,8 +611,10 @@ label.radio.checkbox {
 }
 
 .rows > li > details.confirm[open],
-.rows > li > .side:has(details[open]),
 .side > details.confirm[open] {
+  flex-basis: 100%;
+}
+.rows > li > .side:has(details[open]) {
   flex-basis: 100%;
 }
 .details-grid > :has([name='emergencyName']) {
