@@ -14,14 +14,15 @@ import type { BookingRow, EnrollmentRow } from '../../platform/db/tables';
 import { noLongerApplies, parseInput, Refusal } from '../../platform/errors';
 import { gzipAnswers } from '../../platform/http/compression';
 import { type ById, VOLUNTEER } from '../../platform/http/route-options';
-import { markBooking } from '../activities/attendance';
-import { cancelBooking, getBooking, liveBooking, markRestAbsent } from '../activities/seats';
+import { markBooking, takeBackWalkIn } from '../activities/attendance';
+import { getBooking, liveBooking, markRestAbsent } from '../activities/seats';
 import {
   type Charge,
+  paymentsOf,
   readSettlement,
   settle,
   settlementOf,
-  standingPayment,
+  stands,
 } from '../cash/payments';
 import { markRestOfClassAbsent, markSession } from '../courses/attendance';
 import { everyEnrollment, getEnrollment } from '../courses/enrollments';
@@ -82,7 +83,8 @@ async function pay(
   { door, profileId, values, staff }: Tapped,
 ): Promise<void> {
   const charge = chargeAt(door, profileId);
-  const stored = settlementOf(await standingPayment(trx, charge));
+  const payments = await paymentsOf(trx, charge);
+  const stored = settlementOf(payments.findLast(stands));
   const wanted = readSettlement(values.paid);
   const change = {
     button: [door.listingId, profileId, 'paid'],
@@ -92,7 +94,7 @@ async function pay(
     overrules: stored ? `A colleague has marked her fee as ${stored.toLowerCase()}.` : undefined,
   };
   if (await takeTap(trx, values, change, ctx.now()))
-    await settle(ctx, trx, charge, wanted, staff.id);
+    await settle(ctx, trx, charge, wanted, staff.id, payments);
 }
 
 async function doorPage(
@@ -144,10 +146,8 @@ function bookingTaps(staff: FastifyInstance, ctx: Context): void {
     () => 'booking.takeBack',
     async (trx, { door, profileId, staff: me }, booking) => {
       if (booking.status === 'Cancelled') return;
-      if (!booking.walkIn || booking.attendance === 'Attended')
-        throw noLongerApplies('Only a walk-in who is not marked as here can be removed.');
+      await takeBackWalkIn(trx, booking, ctx.now());
       await settle(ctx, trx, chargeAt(door, profileId), null, me.id);
-      await cancelBooking(trx, booking, 'her', ctx.now());
     },
   );
 }

@@ -1,6 +1,8 @@
 // Runs in the browser. With no connection, the back office's worker shows the copy that is kept here.
 
-import { forgetKeptLists, KEPT_LIST } from '../../backoffice/browser/kept-lists';
+import { KEPT_LIST } from '@contract/back-office-storage';
+
+import { forgetKeptLists } from '../../backoffice/browser/kept-lists';
 import { registerWorker } from '../../backoffice/browser/worker';
 
 if ('serviceWorker' in navigator) registerWorker().catch(() => undefined);
@@ -12,7 +14,7 @@ export function keepForOffline(path: string, page: Document): void {
   try {
     sessionStorage.setItem(KEPT_LIST + path, `<!doctype html>${copy.outerHTML}`);
   } catch {
-    // The tab's storage is full, and its room is needed for taps that are not sent.
+    // The tab's storage is full, and an older copy must not stand in for this one.
     forgetKeptLists();
   }
 }
