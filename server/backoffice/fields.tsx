@@ -133,17 +133,13 @@ export function Checkboxes(
   const { name, label, hint, options, layout } = props;
   const { values, errors } = use(CurrentForm);
   const note = errors[name] ?? hint;
+  const ticked = new Set(allValues(values, name));
   return (
     <fieldset className={layout ? `choices in-${layout}` : 'choices'}>
       <legend>{label}</legend>
       {Object.entries(options).map(([value, text]) => (
         <label key={value} className="radio checkbox">
-          <input
-            type="checkbox"
-            name={name}
-            value={value}
-            defaultChecked={allValues(values, name).includes(value)}
-          />
+          <input type="checkbox" name={name} value={value} defaultChecked={ticked.has(value)} />
           <span>{text}</span>
         </label>
       ))}

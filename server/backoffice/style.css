@@ -336,9 +336,13 @@ fieldset > legend {
   font-weight: 600;
 }
 .checkbox {
+  display: flex;
+  align-items: center;
   margin-bottom: 1.25rem;
 }
 .checkbox input {
+  flex: none;
+  margin-top: 0;
   border-radius: 0.25rem;
 }
 .filter {

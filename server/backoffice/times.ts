@@ -5,12 +5,14 @@ import { addDays, DAY_MS, HOUR_MS, type Instant, MINUTE_MS, type PlainDate } fro
 import { plainCharacters, plainDate, requiredText } from '@contract/fields';
 import type { TimeSpan } from '@contract/schedule';
 
+import { zoneNamed } from '../platform/zones';
+
 const INPUT_FORMAT = "yyyy-MM-dd'T'HH:mm";
 const DAY_FORMAT = 'ccc d LLL yyyy';
 const TYPED_TIME = /^([12]\d{3}-\d\d-\d\d)[T ](\d\d:\d\d)(:00(\.0+)?)?$/;
 
 export function inZone(instant: Instant, zone: string): DateTime {
-  return DateTime.fromMillis(Date.parse(instant), { zone, locale: 'en-US' });
+  return DateTime.fromMillis(Date.parse(instant), { zone: zoneNamed(zone), locale: 'en-US' });
 }
 
 /** From the first day's first moment, up to and not including that of the day after the last. */
@@ -77,5 +79,5 @@ export function showAge(instant: Instant, now: Instant): string {
   const ms = Date.parse(now) - Date.parse(instant);
   const [unit, length] =
     ms >= 2 * DAY_MS ? ['days', DAY_MS] : ms >= HOUR_MS ? ['h', HOUR_MS] : ['min', MINUTE_MS];
-  return `${Math.max(Math.floor(ms / length), 0)} ${unit}`;
+  return ms < MINUTE_MS ? 'under a minute' : `${Math.floor(ms / length)} ${unit}`;
 }

@@ -20,29 +20,33 @@ export interface Entry extends Pick<
   staffId: string | null;
 }
 
-const OF_PAYMENT = ['id', 'kind', 'forId', 'title', 'waived', 'profileId', 'returnedAt'] as const;
+/** A payment counts when it is taken, and against that when it is given back. */
+const SIDES = [
+  { at: 'takenAt', by: 'takenBy', isUndo: 0 },
+  { at: 'returnedAt', by: 'returnedBy', isUndo: 1 },
+] as const;
 
-/** The one definition of what a span of time took in. */
-function selectEntries(
+/** The one definition of what a span of time took in, a side at a time. */
+function selectSide(
   db: Reader,
   { startAt, endAt }: TimeSpan,
-): SelectQueryBuilder<Tables & { entry: Entry }, 'entry', object> {
-  const side = (
-    verb: 'taken' | 'returned',
-    sign: 1 | -1,
-  ): SelectQueryBuilder<Tables, 'payments', Entry> =>
-    db
-      .selectFrom('payments')
-      .select([
-        ...OF_PAYMENT,
-        sql<number>`"cents" * ${sql.lit(sign)}`.as('cents'),
-        sql.lit(Number(sign < 0)).as('isUndo'),
-        sql.ref<Instant>(`${verb}At`).as('at'),
-        sql.ref<string | null>(`${verb}By`).as('staffId'),
-      ])
-      .where(`${verb}At`, '>=', startAt)
-      .where(`${verb}At`, '<', endAt);
-  return db.selectFrom(side('taken', 1).unionAll(side('returned', -1)).as('entry'));
+  { at, by, isUndo }: (typeof SIDES)[number],
+): SelectQueryBuilder<
+  Tables,
+  'payments',
+  Pick<Entry, 'kind' | 'waived' | 'cents' | 'isUndo' | 'staffId'>
+> {
+  return db
+    .selectFrom('payments')
+    .select([
+      'kind',
+      'waived',
+      sql<number>`"cents" * ${sql.lit(isUndo ? -1 : 1)}`.as('cents'),
+      sql.lit<number>(isUndo).as('isUndo'),
+      sql.ref<string | null>(by).as('staffId'),
+    ])
+    .where(at, '>=', startAt)
+    .where(at, '<', endAt);
 }
 
 const DAYS_PER_STEP = 14;
@@ -61,7 +65,13 @@ export type NamedEntry = Entry & {
 
 /** In order. Someone who was erased has no name. */
 export function listEntries(db: Reader, span: TimeSpan): Promise<NamedEntry[]> {
-  return selectEntries(db, span)
+  const entriesOf = (side: (typeof SIDES)[number]): SelectQueryBuilder<Tables, 'payments', Entry> =>
+    selectSide(db, span, side).select([
+      ...(['id', 'forId', 'title', 'profileId', 'returnedAt'] as const),
+      sql.ref<Instant>(side.at).as('at'),
+    ]);
+  return db
+    .selectFrom(entriesOf(SIDES[0]).unionAll(entriesOf(SIDES[1])).as('entry'))
     .leftJoin('staff', 'staff.id', 'entry.staffId')
     .leftJoin('profiles', 'profiles.id', 'entry.profileId')
     .leftJoin('memberships', 'memberships.profileId', 'entry.profileId')
@@ -100,13 +110,19 @@ export async function listSubtotals(db: Reader, { startAt, endAt }: TimeSpan): P
   const subtotals: Subtotal[] = [];
   for (let from = startAt; from < endAt; await setImmediate()) {
     const next = addMs(from, DAYS_PER_STEP * DAY_MS);
-    const groups = await selectEntries(db, { startAt: from, endAt: next < endAt ? next : endAt })
-      .select(['kind', 'staffId', 'waived', 'isUndo', 'cents', sql<number>`count(*)`.as('count')])
-      .groupBy(['kind', 'staffId', 'waived', 'isUndo', 'cents'])
-      .execute();
-    for (const { kind, staffId, count, ...entry } of groups) {
-      const collector = staff.find(({ id }) => id === staffId)?.collector ?? NOBODY;
-      subtotals.push({ kind, staffId, collector, ...takingsOf(entry, count) });
+    for (const side of SIDES) {
+      const groups = await selectSide(
+        db,
+        { startAt: from, endAt: next < endAt ? next : endAt },
+        side,
+      )
+        .select(sql<number>`count(*)`.as('count'))
+        .groupBy(['kind', side.by, 'waived', 'payments.cents'])
+        .execute();
+      for (const { kind, staffId, count, ...entry } of groups) {
+        const collector = staff.find(({ id }) => id === staffId)?.collector ?? NOBODY;
+        subtotals.push({ kind, staffId, collector, ...takingsOf(entry, count) });
+      }
     }
     from = next;
   }

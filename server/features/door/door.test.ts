@@ -316,7 +316,7 @@ describe('an activity', () => {
     } = await crowd(1);
     await mark(her, 'Attended');
     await server.staff.must(`/people/${her.id}/erase`, { confirmEmail: her.email });
-    expect(await words('')).toMatch(/1 here, 1 booked.*Attendances, last 7 days 1/);
+    expect(await words('')).toMatch(/1 here, 1 booked.*Activity attendances, last 7 days 1/);
   });
 
   test('keeps Paid when two records of hers are joined', async () => {

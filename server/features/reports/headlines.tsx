@@ -34,7 +34,7 @@ export async function headlines(ctx: Context): Promise<ReactElement> {
       figures={{
         Members: link(await countIn(db, 'members', day), 'people?view=members'),
         'Ending soon': link(await countIn(db, 'ending', day), 'people?view=ending'),
-        'Attendances, last 7 days': link(attended, `reports?from=${weekAgo}&to=${day}`),
+        'Activity attendances, last 7 days': link(attended, `reports?from=${weekAgo}&to=${day}`),
         'Bookings, next 7 days': link(booked, 'activities'),
       }}
     />
