@@ -31,6 +31,8 @@ export function buildApp(options: AppOptions): { app: FastifyInstance; jobs: Run
     logger: options.logger,
     // Fastify's own request lines hold query strings, and so the staff's searches.
     logController: new LogController({ disableRequestLogging: true }),
+    // A logger for each request would add only an id, which no other line shares.
+    childLoggerFactory: (logger) => logger,
     trustProxy: options.trustProxy.length > 0 && options.trustProxy,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: MINUTE_MS,
