@@ -5,7 +5,9 @@ import type { FastifyReply } from 'fastify';
 
 import { takesGzip } from './compression';
 
-const MOST_BYTES = { items: 12 * 1024 * 1024, gzipped: 2 * 1024 * 1024 };
+const MOST_BYTES = { items: 8 * 1024 * 1024, gzipped: 2 * 1024 * 1024 };
+/** What is kept holds on to its whole chunk, and most pages pack to less than this. */
+const GZIP = { chunkSize: 4096 };
 
 /** A stamp names one item as it is at one time: two with the same stamp have the same content. */
 export interface Source<Item> {
@@ -36,14 +38,8 @@ class Store<Value extends { length: number }> extends Map<string, Value> {
 
 interface Answer {
   stamps: string;
-  bytes: Buffer;
-}
-
-const [OPEN, CLOSE] = [Buffer.from('['), Buffer.from(']')];
-
-/** Each part starts with a comma. */
-function asArray([first, ...rest]: Buffer[]): Buffer {
-  return Buffer.concat(first ? [OPEN, first.subarray(1), ...rest, CLOSE] : [OPEN, CLOSE]);
+  /** Each item's JSON. */
+  parts: (string | undefined)[];
 }
 
 /**
@@ -55,7 +51,7 @@ export function keptLists<Item>(): (
   find: () => Promise<Source<Item>>,
 ) => Promise<Item[]> {
   const [items, gzipped] = [
-    new Store<Buffer>(MOST_BYTES.items),
+    new Store<string>(MOST_BYTES.items),
     new Store<Buffer>(MOST_BYTES.gzipped),
   ];
   const notYetRead = new Map<string, Promise<Answer>>();
@@ -65,16 +61,16 @@ export function keptLists<Item>(): (
     const stamps = source.stamps ? source.stamps.split(' ') : [];
     const parts = stamps.map((stamp) => items.get(stamp));
     const unknown = stamps.filter((_, index) => !parts[index]);
-    if (unknown.length === 0) return { stamps: source.stamps, bytes: asArray(parts as Buffer[]) };
+    if (unknown.length === 0) return { stamps: source.stamps, parts };
 
     const fresh = await source.read(unknown);
     if (!fresh) return assemble(reply, find);
     for (const { stamp, item } of fresh) {
       const [index, json] = [parts.indexOf(undefined), reply.serialize([item]) as string];
-      parts[index] = items.keep(stamp, Buffer.from(`,${json.slice(1, -1)}`));
+      parts[index] = items.keep(stamp, json.slice(1, -1));
       stamps[index] = stamp;
     }
-    return { stamps: stamps.join(' '), bytes: asArray(parts as Buffer[]) };
+    return { stamps: stamps.join(' '), parts };
   }
 
   /** Requests for one address that arrive in one turn share one read. */
@@ -88,12 +84,13 @@ export function keptLists<Item>(): (
     const { url } = reply.request;
     const reading = notYetRead.get(url) ?? readSoon(reply, find);
     notYetRead.set(url, reading);
-    const { stamps, bytes } = await reading;
+    const { stamps, parts } = await reading;
+    const json = (): string => `[${parts.join()}]`;
     reply
       .header('content-type', 'application/json; charset=utf-8')
       .header('vary', 'accept-encoding');
-    if (!takesGzip(reply.request)) return bytes as never;
+    if (!takesGzip(reply.request)) return json() as never;
     reply.header('content-encoding', 'gzip');
-    return (gzipped.get(stamps) ?? gzipped.keep(stamps, gzipSync(bytes))) as never;
+    return (gzipped.get(stamps) ?? gzipped.keep(stamps, gzipSync(json(), GZIP))) as never;
   };
 }
