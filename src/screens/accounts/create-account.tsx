@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { useRegister } from '@/api/credentials';
 import { submitWith } from '@/api/forms';
+import { EmailOrPhoneLink } from '@/components/account/email-or-phone-link';
 import { LanguagePicker } from '@/components/account/language-picker';
 import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
@@ -90,15 +91,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
     >
       <ProfileFields control={control} hidesEmail={!hasEmail} />
       {!hasEmail && <Callout tone="accent" icon={Smartphone} text={t('noEmailNote')} spoken />}
-      <Row>
-        <Button
-          look="link"
-          icon={hasEmail ? Smartphone : Mail}
-          label={t(hasEmail ? 'noEmail' : 'useEmail')}
-          disabled={register.isPending}
-          onPress={switchWay}
-        />
-      </Row>
+      <EmailOrPhoneLink isByPhone={!hasEmail} toPhone="noEmail" onPress={switchWay} />
       {isTaken && (
         <Row wrap gap="lg">
           <Button

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { useForgotPassword } from '@/api/credentials';
 import { submitWith } from '@/api/forms';
+import { EmailOrPhoneLink } from '@/components/account/email-or-phone-link';
 import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
 import { Row } from '@/components/basics/layout';
@@ -13,7 +14,7 @@ import { FormScreen } from '@/components/forms/form-screen';
 import { Screen } from '@/components/frames/screen';
 import { CharityPlace } from '@/components/support/charity-place';
 import { HelplinesButton } from '@/components/support/helplines';
-import { Mail, QrCode } from '@/constants/icons';
+import { QrCode } from '@/constants/icons';
 import { SPACE } from '@/constants/theme';
 import { useLanguageInUse } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
@@ -55,12 +56,7 @@ export function ForgotPasswordScreen({
     return (
       <Screen hasBack title={t('forgotPassword')} footer={<Button {...haveCode} />}>
         <AskForCode />
-        <Button
-          look="link"
-          icon={Mail}
-          label={t('useEmail')}
-          onPress={() => navigation.setParams({ by: undefined })}
-        />
+        <EmailOrPhoneLink isByPhone onPress={() => navigation.setParams({ by: undefined })} />
       </Screen>
     );
   }

@@ -4,15 +4,13 @@ import { useForm } from 'react-hook-form';
 
 import { useSignIn } from '@/api/credentials';
 import { submitWith } from '@/api/forms';
+import { EmailOrPhoneLink } from '@/components/account/email-or-phone-link';
 import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
-import { Row } from '@/components/basics/layout';
 import { askedIf } from '@/components/forms/asked-if';
 import { Field } from '@/components/forms/field';
 import { FormScreen } from '@/components/forms/form-screen';
 import { PhoneField } from '@/components/forms/phone-field';
-import { Mail } from '@/constants/icons';
-import { Smartphone } from '@/constants/rare-icons';
 import { useT } from '@/i18n/translate';
 import { returnAfterSignIn } from '@/navigation/moves';
 import type { ScreenProps } from '@/navigation/routes';
@@ -50,21 +48,12 @@ export function SignInScreen({ route, navigation }: ScreenProps<'SignIn'>): Reac
       triesOffline
     >
       {status === 'expired' && <Callout tone="plain" text={t('signInAgain')} spoken />}
-      <Row>
-        <Button
-          look="link"
-          icon={isByPhone ? Mail : Smartphone}
-          label={t(isByPhone ? 'useEmail' : 'usePhone')}
-          disabled={signIn.isPending}
-          onPress={switchWay}
-        />
-      </Row>
+      <EmailOrPhoneLink isByPhone={isByPhone} onPress={switchWay} />
       {isByPhone ? (
         <PhoneField control={form.control} name="phone" label={t('phone')} />
       ) : (
         <Field control={form.control} name="email" kind="email" label={t('email')} />
       )}
-
       <Field
         control={form.control}
         name="password"
