@@ -136,6 +136,16 @@ test('a second QR in the same tab replaces the first, and a lost answer leads to
   await phone.regainSignal();
   await phone.tap('Continue');
   await phone.sees(en.passwordMayBeSet);
+  await phone.sees(en.noEmailNote);
+  await expect(phone.text(en.fieldWRONG_CODE)).toHaveCount(0);
+  await phone.tap('Try again');
+  await expect(phone.field('Code')).toHaveValue(code);
+  // A new start knows nothing of the lost answer.
+  await page.reload();
+  await phone.fill({ Code: code, ...twice(PASSWORD) });
+  await page.getByRole('checkbox').click();
+  await phone.tap('Continue');
+  await phone.sees(en.codeUsedBefore);
   await phone.tap('Sign in');
   await phone.fill({ 'Mobile number': NUMBER, Password: PASSWORD });
   await phone.tap('Sign in');

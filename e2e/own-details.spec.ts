@@ -139,6 +139,9 @@ test('what she typed and picked outlasts the link, in another browser', async ({
   await createAccount(phone, TEXTS.my);
   await otherPhone.page.goto(await linkOn(server));
   await otherPhone.sees('နွယ်နွယ်');
+  await otherPhone.tap(TEXTS.my.save);
+  await otherPhone.sees(TEXTS.my.chooseOne);
+  await otherPhone.choose(TEXTS.my.detailsAreMine);
   await setPassword(otherPhone, TEXTS.my);
   expect(await profileOn(server)).toMatchObject({
     fullName: 'နွယ်နွယ်',

@@ -1,5 +1,5 @@
 import type { MutateOptions } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
 import { ApiError } from './errors';
@@ -27,6 +27,13 @@ export function submitWith<Values extends FieldValues, Input, Checked extends In
   return () => {
     if (!write.isPending) void send();
   };
+}
+
+/** Whether any try so far got no answer, and so may have worked. */
+export function useWasUnanswered({ error }: { error: ApiError | null }): boolean {
+  const [wasUnanswered, setUnanswered] = useState(false);
+  if (error?.code === 'NO_CONNECTION' && !wasUnanswered) setUnanswered(true);
+  return wasUnanswered;
 }
 
 /**

@@ -125,6 +125,7 @@ export const en = {
   haveCode: 'I have a code',
   haveCodeBody: 'Type the code that our staff gave you. Then choose a password.',
   code: 'Code',
+  codeUsedBefore: 'Did you use this code before? Then sign in.',
   codeHint: '%{short} or %{long} numbers',
   forgotPasswordBody: 'We will email you a link to set a new password.',
   sendLink: 'Send link',

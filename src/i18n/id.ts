@@ -123,6 +123,7 @@ export const id: Texts = {
   haveCode: 'Saya punya kode',
   haveCodeBody: 'Ketik kode dari staf kami. Lalu buat kata sandi.',
   code: 'Kode',
+  codeUsedBefore: 'Sudah pernah memakai kode ini? Silakan masuk.',
   codeHint: '%{short} atau %{long} angka',
   forgotPasswordBody: 'Kami akan mengirim tautan ke email Anda untuk membuat kata sandi baru.',
   sendLink: 'Kirim tautan',

@@ -124,6 +124,7 @@ export const tl: Texts = {
   haveCode: 'May code ako',
   haveCodeBody: 'I-type ang code na ibinigay ng staff namin. Saka pumili ng password.',
   code: 'Code',
+  codeUsedBefore: 'Nagamit mo na ba ang code na ito? Kung oo, pumasok na lang.',
   codeHint: '%{short} o %{long} na numero',
   forgotPasswordBody: 'Padadalhan ka namin ng link sa email para sa bagong password.',
   sendLink: 'Ipadala ang link',

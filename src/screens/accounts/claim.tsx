@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, use, useEffect, useState } from 'react';
+import { type ReactElement, use, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { useClaim } from '@/api/credentials';
-import { submitWith } from '@/api/forms';
+import { submitWith, useWasUnanswered } from '@/api/forms';
 import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
 import { Text } from '@/components/basics/text';
@@ -12,6 +12,7 @@ import { ConsentField } from '@/components/forms/consent-field';
 import { Field } from '@/components/forms/field';
 import { FormScreen } from '@/components/forms/form-screen';
 import { NewPasswordFields } from '@/components/forms/new-password-fields';
+import { Screen } from '@/components/frames/screen';
 import { forgetLinkedCode, useLinkedCode } from '@/device/opening-link';
 import { languageOfLink, LanguageWish, useLanguageInUse } from '@/i18n/chosen-language';
 import { useT } from '@/i18n/translate';
@@ -46,8 +47,32 @@ function ClaimForm({ scanned, navigation }: Props & { scanned?: string }): React
     defaultValues: { ...EMPTY, code: scanned ?? '' },
   });
   const { control } = form;
-  const [wasUnanswered, setUnanswered] = useState(false);
-  if (claim.error?.code === 'NO_CONNECTION' && !wasUnanswered) setUnanswered(true);
+  const wasUnanswered = useWasUnanswered(claim);
+  const isCodeRefused = claim.error?.fields.code !== undefined;
+  const isByPhone = !claim.variables?.email;
+  const signIn = {
+    label: t('signIn'),
+    onPress: () => navigation.navigate('SignIn', isByPhone ? { by: 'phone' } : undefined),
+  };
+  // Her own unanswered try may be what used the code up, so she is not told that it is wrong.
+  if (isCodeRefused && wasUnanswered) {
+    return (
+      <Screen
+        hasBack
+        title={t('haveCode')}
+        footer={
+          <>
+            <Button {...signIn} />
+            <Button look="link" label={t('tryAgain')} onPress={claim.reset} />
+          </>
+        }
+      >
+        <Callout tone="waiting" text={t('passwordMayBeSet')} spoken>
+          {isByPhone && <Text>{t('noEmailNote')}</Text>}
+        </Callout>
+      </Screen>
+    );
+  }
   return (
     <FormScreen
       title={t('haveCode')}
@@ -64,14 +89,9 @@ function ClaimForm({ scanned, navigation }: Props & { scanned?: string }): React
         label={t('code')}
         hint={scanned ? undefined : t('codeHint', { short: CODE_DIGITS, long: SLIP_CODE_DIGITS })}
       />
-      {/* Her own unanswered try may be what used the code up. */}
-      {wasUnanswered && claim.error?.fields.code !== undefined && (
-        <Callout tone="waiting" text={t('passwordMayBeSet')} spoken>
-          <Button
-            look="outline"
-            label={t('signIn')}
-            onPress={() => navigation.navigate('SignIn', { by: 'phone' })}
-          />
+      {isCodeRefused && (
+        <Callout tone="plain" text={t('codeUsedBefore')}>
+          <Button look="outline" {...signIn} />
         </Callout>
       )}
       {!scanned && (

@@ -1,15 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactElement, use, useEffect, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { type ReactElement, use, useEffect } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
 
 import { useIsResetLinkDead, useResetPassword } from '@/api/credentials';
-import { submitWith } from '@/api/forms';
+import { submitWith, useWasUnanswered } from '@/api/forms';
 import { DetailFacts } from '@/components/account/detail-facts';
 import { Button } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
 import { Card } from '@/components/basics/card';
-import { Heading } from '@/components/basics/text';
-import { Choices } from '@/components/forms/choices';
+import { askedIf } from '@/components/forms/asked-if';
+import { ChoiceField } from '@/components/forms/choice-field';
 import { ConsentField } from '@/components/forms/consent-field';
 import { Field } from '@/components/forms/field';
 import { FormScreen } from '@/components/forms/form-screen';
@@ -24,6 +25,8 @@ import { readResetToken } from '@contract/reset-token';
 
 type Props = ScreenProps<'ResetPassword'>;
 
+const ANSWERS = ['detailsAreMine', 'detailsAreNotMine'] as const;
+
 function NewPassword({
   token,
   navigation,
@@ -32,13 +35,18 @@ function NewPassword({
   const { suggest } = use(LanguageWish);
   const reset = useResetPassword();
   const { language, needsConsent, typed } = readResetToken(token);
+  // Anyone can type her email into Create account, so no answer is chosen for her.
+  const schema = resetPasswordInput
+    .extend({ answer: askedIf(typed !== undefined, z.string().min(1)) })
+    .transform(({ answer, ...rest }) => ({
+      ...rest,
+      notMyDetails: answer === 'detailsAreNotMine',
+    }));
   const form = useForm({
-    resolver: zodResolver(resetPasswordInput),
-    values: { token, password: '', notMyDetails: false, consent: needsConsent ? false : undefined },
+    resolver: zodResolver(schema),
+    values: { token, password: '', answer: '', consent: needsConsent ? false : undefined },
   });
-  const notMyDetails = useWatch({ control: form.control, name: 'notMyDetails' });
-  const [wasUnanswered, setUnanswered] = useState(false);
-  if (reset.error?.code === 'NO_CONNECTION' && !wasUnanswered) setUnanswered(true);
+  const wasUnanswered = useWasUnanswered(reset);
   const isDead = useIsResetLinkDead(token) || reset.error?.fields.token !== undefined;
   const submit = submitWith(form, reset);
   const signIn = (): void => startOver('Tabs', 'SignIn');
@@ -96,14 +104,13 @@ function NewPassword({
     >
       {typed && (
         <Card>
-          <Heading>{t('yourDetailsTitle')}</Heading>
           <DetailFacts {...typed} />
-          <Choices
+          <ChoiceField
+            control={form.control}
+            name="answer"
             label={t('yourDetailsTitle')}
-            options={['detailsAreMine', 'detailsAreNotMine']}
+            options={ANSWERS}
             labelOf={t}
-            value={notMyDetails ? 'detailsAreNotMine' : 'detailsAreMine'}
-            onChange={(answer) => form.setValue('notMyDetails', answer === 'detailsAreNotMine')}
           />
         </Card>
       )}
