@@ -9,7 +9,7 @@ import { MAX_ATTACHMENTS, VOICE_NOTE } from '@contract/limits';
 
 import { hold } from './outbox';
 
-export interface Recorder {
+interface Recorder {
   /** Undefined while it is not recording. */
   seconds: number | undefined;
   problem: 'microphoneRefused' | 'recordingFailed' | 'errorTOO_MANY_VOICE_NOTES' | undefined;

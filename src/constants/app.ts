@@ -61,10 +61,3 @@ export const STACK_OPTIONS = {
   cardStyle: { flex: 1 },
   detachPreviousScreen: Platform.OS !== 'web',
 } as const;
-
-/** No autofill and no suggestions. An Android keyboard may still learn her words. */
-export const PRIVATE_TYPING = {
-  autoComplete: 'off',
-  autoCorrect: false,
-  spellCheck: false,
-} as const;

@@ -1,7 +1,7 @@
 import { DATE_HEADER_STEP_MS, MOST_CLOCK_ERROR_MS } from '@/constants/timing';
 
 /** In milliseconds. The first two are by the phone's clock. */
-export interface TimedAnswer {
+interface TimedAnswer {
   sentAt: number;
   receivedAt: number;
   serverTime: number;

@@ -1,20 +1,12 @@
 import { type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  Ban,
-  Bell,
-  CalendarClock,
-  ChevronRight,
-  CircleCheck,
-  IdCard,
-  Mail,
-  Megaphone,
-} from '@/constants/icons';
+import { ChevronRight } from '@/constants/icons';
+import { CANCELLED_LOOK, NOTICE_LOOKS, type StatusLook } from '@/constants/statuses';
 import { COLORS, SIZE, SPACE, TONES } from '@/constants/theme';
 import { useFormat } from '@/i18n/format';
 import { useLanguage, useT } from '@/i18n/translate';
-import { type Claim, NOTICES } from '@contract/notice-kinds';
+import { NOTICES } from '@contract/notice-kinds';
 import {
   FEW_MEETINGS,
   isSessionCancelled,
@@ -27,7 +19,6 @@ import type { Update } from '@contract/notices';
 import { Badge } from '../basics/badge';
 import { Callout } from '../basics/callout';
 import { Card } from '../basics/card';
-import type { ChipLook } from '../basics/chip';
 import { Emblem } from '../basics/emblem';
 import { Glyph } from '../basics/glyph';
 import { Column, Row } from '../basics/layout';
@@ -35,29 +26,12 @@ import { LinkedText } from '../basics/linked-text';
 import { Text } from '../basics/text';
 import { CurrentCharity } from '../frames/current-charity';
 
-const CANCELLED: ChipLook = { icon: Ban, tone: 'danger' };
-
-const LOOKS: Record<Claim, ChipLook> = {
-  cancelled: CANCELLED,
-  takenOff: CANCELLED,
-  seated: { icon: CircleCheck, tone: 'good' },
-  changed: { icon: CalendarClock, tone: 'waiting' },
-  message: { icon: Megaphone, tone: 'accent' },
-  approved: { icon: IdCard, tone: 'good' },
-  rejected: { icon: IdCard, tone: 'plain' },
-  cardChanged: { icon: IdCard, tone: 'waiting' },
-  renewable: { icon: IdCard, tone: 'accent' },
-  plans: { icon: Bell, tone: 'accent' },
-  posted: { icon: Megaphone, tone: 'accent' },
-  reply: { icon: Mail, tone: 'accent' },
-};
-
-function useWording(update: Wordable, most?: number): Wording & ChipLook {
+function useWording(update: Wordable, most?: number): Wording & StatusLook {
   const currency = use(CurrentCharity)?.currency;
   const voice = { ...useFormat(), t: useT(), language: useLanguage(), currency };
   return {
     ...wordNotice(update, voice, most),
-    ...(isSessionCancelled(update) ? CANCELLED : LOOKS[NOTICES[update.kind].claim]),
+    ...(isSessionCancelled(update) ? CANCELLED_LOOK : NOTICE_LOOKS[NOTICES[update.kind].claim]),
   };
 }
 

@@ -1,15 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
-import {
-  CircleAlert,
-  CircleCheck,
-  type Icon,
-  Info,
-  RotateCw,
-  Star,
-  TriangleAlert,
-} from '@/constants/icons';
+import { type Icon, RotateCw } from '@/constants/icons';
+import { TONE_ICONS } from '@/constants/statuses';
 import { RADIUS, SPACE, type Tone, TONES } from '@/constants/theme';
 import { READING_TIME_MS } from '@/constants/timing';
 import { announce } from '@/device/platform';
@@ -23,14 +16,6 @@ import { Column, Row } from './layout';
 import { Text } from './text';
 import { useHasPassed } from './use-has-passed';
 
-const ICONS: Record<Tone, Icon> = {
-  plain: Info,
-  accent: Star,
-  good: CircleCheck,
-  waiting: TriangleAlert,
-  danger: CircleAlert,
-};
-
 interface Props {
   tone: Tone;
   text: string;
@@ -40,7 +25,13 @@ interface Props {
   children?: ReactNode;
 }
 
-export function Callout({ tone, text, icon = ICONS[tone], spoken, children }: Props): ReactElement {
+export function Callout({
+  tone,
+  text,
+  icon = TONE_ICONS[tone],
+  spoken,
+  children,
+}: Props): ReactElement {
   const { ink, fill } = TONES[tone];
   useEffect(() => {
     if (spoken) announce(text);

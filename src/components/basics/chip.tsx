@@ -1,19 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Icon } from '@/constants/icons';
-import { RADIUS, SIZE, SPACE, type Tone, TONES } from '@/constants/theme';
+import type { StatusLook } from '@/constants/statuses';
+import { RADIUS, SIZE, SPACE, TONES } from '@/constants/theme';
 
 import { Glyph } from './glyph';
 import { Row } from './layout';
 import { Text } from './text';
 
-export interface ChipLook {
-  icon: Icon;
-  tone: Tone;
-}
-
-interface Props extends ChipLook {
+interface Props extends StatusLook {
   label: string;
   /** No taller than a line of text, for a compact row. */
   isSlim?: boolean;

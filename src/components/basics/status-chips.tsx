@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { Star, TriangleAlert, Users } from '@/constants/icons';
 import {
-  Ban,
-  CalendarClock,
-  CircleAlert,
-  CircleCheck,
-  CircleDashed,
-  CirclePlay,
-  Clock,
-  Hourglass,
-  Lock,
-  MessageCircle,
-  Star,
-  TriangleAlert,
-  Users,
-} from '@/constants/icons';
+  CANCELLED_LOOK,
+  MEMBERSHIP_LOOKS,
+  NOTICE_LOOKS,
+  OBSTACLE_LOOKS,
+  type StatusLook,
+  TICKET_LOOKS,
+} from '@/constants/statuses';
 import { useFormat } from '@/i18n/format';
 import { type TextKey, useT } from '@/i18n/translate';
 import { isBeforeOpening, isBookingClosed, type OtherDate } from '@contract/activities';
@@ -24,30 +18,14 @@ import type { MembershipStatus } from '@contract/membership';
 import { isUpcoming } from '@contract/schedule';
 import type { TicketSummary } from '@contract/support';
 
-import { Chip, type ChipLook } from './chip';
-
-const MEMBERSHIP: Record<MembershipStatus, ChipLook> = {
-  None: { icon: CircleDashed, tone: 'plain' },
-  Pending: { icon: Hourglass, tone: 'waiting' },
-  Active: { icon: CircleCheck, tone: 'good' },
-  Rejected: { icon: CircleAlert, tone: 'danger' },
-  Expired: { icon: Clock, tone: 'plain' },
-};
-
-const TICKET: Record<TicketSummary['status'], ChipLook> = {
-  Open: { icon: CircleDashed, tone: 'plain' },
-  InProgress: { icon: Hourglass, tone: 'plain' },
-  AwaitingUser: { icon: MessageCircle, tone: 'waiting' },
-  Resolved: { icon: CircleCheck, tone: 'good' },
-  Closed: { icon: Lock, tone: 'plain' },
-};
+import { Chip } from './chip';
 
 export function MembershipChip({ status }: { status: MembershipStatus }): ReactElement {
-  return <Chip {...MEMBERSHIP[status]} label={useT()(`membership${status}`)} />;
+  return <Chip {...MEMBERSHIP_LOOKS[status]} label={useT()(`membership${status}`)} />;
 }
 
 export function TicketStatusChip({ status }: Pick<TicketSummary, 'status'>): ReactElement {
-  return <Chip {...TICKET[status]} label={useT()(`ticket${status}`)} />;
+  return <Chip {...TICKET_LOOKS[status]} label={useT()(`ticket${status}`)} />;
 }
 
 export function TicketChips({ ticket }: { ticket: TicketSummary }): ReactElement {
@@ -67,20 +45,16 @@ export function MembersOnlyChip({ isSlim }: { isSlim?: boolean }): ReactElement 
 }
 
 export function CancelledChip(): ReactElement {
-  return <Chip icon={Ban} tone="danger" label={useT()('cancelledByOrganiser')} />;
+  return <Chip {...CANCELLED_LOOK} label={useT()('cancelledByOrganiser')} />;
 }
 
 export function ChangedChip(): ReactElement {
-  return <Chip icon={CalendarClock} tone="waiting" label={useT()('noticeChanged')} />;
+  return <Chip {...NOTICE_LOOKS.changed} label={useT()('noticeChanged')} />;
 }
 
-type Obstacle = ChipLook & { text: TextKey; time?: Instant };
+type Obstacle = StatusLook & { text: TextKey; time?: Instant };
 
-const CANCELLED: Obstacle = { icon: Ban, tone: 'danger', text: 'cancelledByOrganiser' };
-const FULL: Obstacle = { icon: Users, tone: 'waiting', text: 'full' };
-const UNDER_WAY: Obstacle = { icon: CirclePlay, tone: 'good', text: 'underWay' };
-
-export interface Availability {
+interface Availability {
   /** Why no seat can be taken now, if that is so. */
   obstacle?: Obstacle;
   seatsLeft: number;
@@ -94,19 +68,16 @@ export function availabilityOf(listing: OtherDate | Course, now: Instant): Avail
     listing.capacity - (isActivity ? listing.bookedCount : listing.enrolledCount),
   );
   const obstacle = (): Obstacle | undefined => {
-    if (isActivity ? listing.status === 'Cancelled' : listing.cancelled) return CANCELLED;
-    if (isActivity && listing.startAt <= now && isUpcoming(listing, now)) return UNDER_WAY;
+    if (isActivity ? listing.status === 'Cancelled' : listing.cancelled)
+      return { ...OBSTACLE_LOOKS.cancelled, text: 'cancelledByOrganiser' };
+    if (isActivity && listing.startAt <= now && isUpcoming(listing, now))
+      return { ...OBSTACLE_LOOKS.underWay, text: 'underWay' };
     if (isActivity ? isBookingClosed(listing, now) : courseStatus(listing, now) === 'Closed') {
-      return { icon: Lock, tone: 'plain', text: isActivity ? 'bookingClosed' : 'enrollmentClosed' };
+      return { ...OBSTACLE_LOOKS.closed, text: isActivity ? 'bookingClosed' : 'enrollmentClosed' };
     }
     if (isActivity && isBeforeOpening(listing, now))
-      return {
-        icon: CalendarClock,
-        tone: 'accent',
-        text: 'bookingOpens',
-        time: listing.bookingOpensAt,
-      };
-    return seatsLeft > 0 ? undefined : FULL;
+      return { ...OBSTACLE_LOOKS.notOpen, text: 'bookingOpens', time: listing.bookingOpensAt };
+    return seatsLeft > 0 ? undefined : { ...OBSTACLE_LOOKS.full, text: 'full' };
   };
   return { obstacle: obstacle(), seatsLeft };
 }

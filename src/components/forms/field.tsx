@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
-import { PRIVATE_TYPING } from '@/constants/app';
+import { FIELD_KINDS } from '@/constants/fields';
 import { Eye } from '@/constants/icons';
 import { EyeOff } from '@/constants/rare-icons';
 import { SIZE } from '@/constants/theme';
@@ -13,26 +13,8 @@ import { FieldFrame } from './field-frame';
 import { Input, type InputProps } from './input';
 import { type Bound, useBoundField } from './use-bound-field';
 
-const EXACT = { autoCapitalize: 'none', autoCorrect: false } as const;
-
-const KINDS = {
-  text: { autoCapitalize: 'words', autoCorrect: false },
-  name: { autoCapitalize: 'words', autoCorrect: false, autoComplete: 'name' },
-  email: { ...EXACT, inputMode: 'email', autoComplete: 'email' },
-  code: { ...PRIVATE_TYPING, autoCapitalize: 'characters' },
-  digits: { ...PRIVATE_TYPING, inputMode: 'numeric' },
-  privateLine: PRIVATE_TYPING,
-  privateText: {
-    ...PRIVATE_TYPING,
-    multiline: true,
-    style: { minHeight: SIZE.textArea, maxHeight: SIZE.textAreaTallest },
-  },
-  password: { ...EXACT, autoComplete: 'current-password' },
-  newPassword: { ...EXACT, autoComplete: 'new-password' },
-} satisfies Record<string, InputProps>;
-
 interface Props<Values extends FieldValues, Output> extends Bound<Values, Output> {
-  kind?: keyof typeof KINDS;
+  kind?: keyof typeof FIELD_KINDS;
   hint?: string;
   onSubmit?(): void;
 }
@@ -46,7 +28,7 @@ export function Field<Values extends FieldValues, Output>(
   const [isShown, setShown] = useState(false);
   const [hasFocus, setFocus] = useState(false);
   const isSecret = kind === 'password' || kind === 'newPassword';
-  const { style, ...keyboard }: InputProps = KINDS[kind];
+  const { style, ...keyboard }: InputProps = FIELD_KINDS[kind];
   return (
     <FieldFrame
       label={label}

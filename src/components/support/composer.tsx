@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { PRIVATE_TYPING } from '@/constants/app';
+import { PRIVATE_TYPING } from '@/constants/fields';
 import { Mic, Send } from '@/constants/rare-icons';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { INPUT_GROWS_BY_ITSELF } from '@/device/platform';

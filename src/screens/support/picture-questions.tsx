@@ -18,7 +18,7 @@ import { DangerCallout } from '@/components/support/danger-callout';
 import { ReplyHours } from '@/components/support/helplines';
 import { Tiles, toggled } from '@/components/support/tiles';
 import { RecorderBar } from '@/components/support/voice';
-import { PRIVATE_TYPING } from '@/constants/app';
+import { PRIVATE_TYPING } from '@/constants/fields';
 import { Mic, Send } from '@/constants/rare-icons';
 import { CONTACT_PICTURES, SAFE_PICTURES, SAFE_TIME_PICTURES } from '@/constants/ticket-pictures';
 import { COLORS, SIZE, SPACE } from '@/constants/theme';
