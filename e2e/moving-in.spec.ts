@@ -88,6 +88,7 @@ test('Create account leads to her imported record through her mailbox, with her 
   await phone.fill({ Password: PASSWORD });
   await phone.tap('Save');
   await expect(phone.page.getByRole('alert').first()).toBeVisible();
+  await phone.choose('Yes');
   await phone.page.getByRole('checkbox').click();
   await phone.tap('Save');
   await phone.tap('Sign in');

@@ -171,6 +171,8 @@ for (const language of LANGUAGES) {
       await visit('guest-support', phone.open('/support'), t.callLogNote);
       await visit('guides', phone.button(t.map).scrollIntoViewIfNeeded(), t.guides);
       await visit('guide', phone.card('Before you see a doctor').click(), t.askUs);
+      await phone.tap(t.back);
+      await visit('guest-profile', phone.tab(t.profile), t.terms);
 
       await visit('empty-home', signIn('worker@example.org'), t.nothingBooked);
       await demo.guest.post('/auth/forgot-password', { email: 'worker@example.org' });

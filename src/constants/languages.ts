@@ -16,4 +16,6 @@ export const LANGUAGE_ALIASES: Record<string, Language> = { fil: 'tl', in: 'id' 
 /** Stacked letters are clipped at the Latin line height. */
 export const LINE_HEIGHTS = { latin: 1.35, tamil: 1.5, burmese: 1.8 } as const;
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 export const SCRIPTS = { tamil: /[\u0b80-\u0bff]/, burmese: /[\u1000-\u109f]/ } as const;

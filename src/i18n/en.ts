@@ -17,6 +17,7 @@ export const en = {
   ],
   months: ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'],
   formatDay: '%{weekday} %{day} %{month}',
+  formatDayInYear: '%{weekday} %{day} %{month} %{year}',
   formatDate: '%{day} %{month} %{year}',
   formatMorning: '%{hour12}:%{minute} am',
   formatAfternoon: '%{hour12}:%{minute} pm',

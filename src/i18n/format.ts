@@ -1,3 +1,4 @@
+import { NO_BREAK_SPACE } from '@/constants/languages';
 import { localDate, startOfDay, twoDigits } from '@/device/calendar';
 import { useNow } from '@/device/clock';
 import { type CourseSession, weeklySession } from '@contract/courses';
@@ -30,8 +31,6 @@ export interface Format {
   fee(amount: number, currency?: string): string;
 }
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** Moments are shown in the phone's zone. Plain dates are shown as they are. */
 export function formatter(language: Language, now: Instant): Format {
   const t = translator(language);
@@ -48,9 +47,8 @@ export function formatter(language: Language, now: Instant): Format {
   };
   const day = (instant: Instant): string => {
     const values = parts(instant);
-    return values.year === parts(now).year
-      ? t('formatDay', values)
-      : `${values.weekday} ${t('formatDate', values)}`;
+    const written = t(values.year === parts(now).year ? 'formatDay' : 'formatDayInYear', values);
+    return written.replace(/(\d) /, `$1${NO_BREAK_SPACE}`);
   };
   const time = (instant: Instant): string => {
     const date = new Date(instant);
@@ -62,8 +60,15 @@ export function formatter(language: Language, now: Instant): Format {
     }).replace(' ', NO_BREAK_SPACE);
   };
   const dayAndTime = (instant: Instant): string => `${day(instant)}, ${time(instant)}`;
-  const hours = ({ startAt, endAt }: TimeSpan): string =>
-    `${time(startAt)} – ${day(startAt) === day(endAt) ? time(endAt) : dayAndTime(endAt)}`;
+  const hours = ({ startAt, endAt }: TimeSpan): string => {
+    const [from, to] = [
+      time(startAt),
+      day(startAt) === day(endAt) ? time(endAt) : dayAndTime(endAt),
+    ];
+    // Burmese and Tamil put the part of the day first, and say it once.
+    const part = from.slice(0, from.search(/\d/));
+    return `${from}${NO_BREAK_SPACE}– ${to.startsWith(part) ? to.slice(part.length) : to}`;
+  };
 
   const price: Format['price'] = (amount, currency) => showPrice(amount, currency, t('free'));
 

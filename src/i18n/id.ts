@@ -19,6 +19,7 @@ export const id: Texts = {
   ],
   months: ['Jan', 'Feb', 'Mar', 'Apr', 'Mei', 'Jun', 'Jul', 'Agu', 'Sep', 'Okt', 'Nov', 'Des'],
   formatDay: '%{weekday}, %{day} %{month}',
+  formatDayInYear: '%{weekday}, %{day} %{month} %{year}',
   formatDate: '%{day} %{month} %{year}',
   formatMorning: '%{hour24}.%{minute}',
   formatAfternoon: '%{hour24}.%{minute}',

@@ -19,6 +19,7 @@ export const my: Texts = {
   ],
   months: ['ဇန်', 'ဖေ', 'မတ်', 'ဧပြီ', 'မေ', 'ဇွန်', 'ဇူလိုင်', 'ဩဂုတ်', 'စက်', 'အောက်', 'နို', 'ဒီ'],
   formatDay: '%{month} %{day} ရက် %{weekday}',
+  formatDayInYear: '%{year} %{month} %{day} ရက် %{weekday}',
   formatDate: '%{year} %{month} %{day} ရက်',
   formatMorning: 'နံနက် %{hour12}:%{minute}',
   formatAfternoon: 'မွန်းလွဲ %{hour12}:%{minute}',

@@ -19,6 +19,7 @@ export const ta: Texts = {
   ],
   months: ['ஜன.', 'பிப்.', 'மார்.', 'ஏப்.', 'மே', 'ஜூன்', 'ஜூலை', 'ஆக.', 'செப்.', 'அக்.', 'நவ.', 'டிச.'],
   formatDay: '%{weekday}, %{day} %{month}',
+  formatDayInYear: '%{weekday}, %{day} %{month} %{year}',
   formatDate: '%{day} %{month} %{year}',
   formatMorning: 'காலை %{hour12}:%{minute}',
   formatAfternoon: 'பிற்பகல் %{hour12}:%{minute}',
@@ -176,7 +177,7 @@ export const ta: Texts = {
   pushBody:
     'மாற்றங்களும் நினைவூட்டல்களும் பூட்டுத் திரையில் தெரியும். உதவி கேட்டு எழுதியது ஒருபோதும் தெரியாது.',
   pushYes: 'ஆம், சொல்லுங்கள்',
-  pushNo: 'இப்போது வேண்டாம்',
+  pushNo: 'பிறகு',
   pushBlocked: 'இந்தக் கைப்பேசி தடுக்கிறது. அமைப்புகளில் இந்தச் செயலிக்கு அனுமதி கொடுங்கள்.',
   pushUnavailable: 'இந்த உலாவியில் இவற்றைப் பெற முடியாது. அறிவிப்புகளைப் பாருங்கள்.',
   pushAddToHomeScreen:
@@ -347,7 +348,7 @@ export const ta: Texts = {
   ticketInProgress: 'நடக்கிறது',
   ticketAwaitingUser: 'பதில் தேவை',
   ticketResolved: 'தீர்ந்தது',
-  ticketClosed: 'மூடப்பட்டது',
+  ticketClosed: 'முடிந்தது',
   you: 'நீங்கள்',
   staff: 'பணியாளர்',
   ticketReceived: 'உங்கள் செய்தி கிடைத்தது. பதில் இங்கே வரும்.',

@@ -19,6 +19,7 @@ export const tl: Texts = {
   ],
   months: ['Ene', 'Peb', 'Mar', 'Abr', 'May', 'Hun', 'Hul', 'Ago', 'Set', 'Okt', 'Nob', 'Dis'],
   formatDay: '%{weekday}, %{month} %{day}',
+  formatDayInYear: '%{weekday}, %{month} %{day}, %{year}',
   formatDate: '%{month} %{day}, %{year}',
   formatMorning: '%{hour12}:%{minute} n.u.',
   formatAfternoon: '%{hour12}:%{minute} n.h.',

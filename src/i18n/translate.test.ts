@@ -1,4 +1,4 @@
-import { SCRIPTS } from '@/constants/languages';
+import { NO_BREAK_SPACE, SCRIPTS } from '@/constants/languages';
 import { TEXTS } from '@/testing/texts';
 
 import { formatter } from './format';
@@ -32,16 +32,23 @@ test.each([
 });
 
 test.each([
-  ['en', 'Sun 1 Jan 2090, 12:05\u00a0am – 1:00\u00a0pm'],
-  ['id', 'Min 1 Jan 2090, 00.05 – 13.00'],
-])('a time span in %s', async (language, expected) => {
-  await loadLanguage(language);
-  const span = {
-    startAt: new Date(2090, 0, 1, 0, 5).toISOString(),
-    endAt: new Date(2090, 0, 1, 13).toISOString(),
-  };
-  expect(formatter(language, '2027-06-12T04:00:00.000Z').span(span)).toBe(expected);
-});
+  ['en', 13, 'Sun 1_Jan 2090, 12:05_am_– 1:00_pm'],
+  ['id', 13, 'Min, 1_Jan 2090, 00.05_– 13.00'],
+  ['ta', 13, 'ஞாயிறு, 1_ஜன. 2090, காலை_12:05_– பிற்பகல்_1:00'],
+  ['ta', 9, 'ஞாயிறு, 1_ஜன. 2090, காலை_12:05_– 9:00'],
+])(
+  'a time span in %s until %i, with _ where no line may break',
+  async (language, hour, expected) => {
+    await loadLanguage(language);
+    const span = {
+      startAt: new Date(2090, 0, 1, 0, 5).toISOString(),
+      endAt: new Date(2090, 0, 1, hour).toISOString(),
+    };
+    expect(formatter(language, '2027-06-12T04:00:00.000Z').span(span)).toBe(
+      expected.replaceAll('_', NO_BREAK_SPACE),
+    );
+  },
+);
 
 test('counts, names with special characters and unknown error codes read properly', () => {
   const t = translator('en');

@@ -15,12 +15,12 @@ import { Text } from '../basics/text';
 import { Cover } from '../programme/cover';
 
 /** Stands where her next day out will be. */
-export function InvitationToBook(): ReactElement {
+export function InvitationToBook({ hasCover }: { hasCover: boolean }): ReactElement {
   const t = useT();
   const navigation = useNavigation();
   return (
     <Card style={styles.card}>
-      <Cover listing={INVITATION_PICTURE} style={styles.cover} />
+      {hasCover && <Cover listing={INVITATION_PICTURE} style={styles.cover} />}
       <Column style={styles.words}>
         <Column gap="xxs">
           <Text type="heading">{t('bookInvitation')}</Text>

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { Bell } from '@/constants/icons';
 import { useT } from '@/i18n/translate';
 
-import { Button } from '../basics/button';
+import { Button, ButtonRow } from '../basics/button';
 import { Callout } from '../basics/callout';
-import { Row } from '../basics/layout';
 import { Text } from '../basics/text';
 
 interface Props {
@@ -22,10 +21,10 @@ export function PushOffer({ title, body, onYes, onNo }: Props): ReactElement {
   return (
     <Callout tone="plain" icon={Bell} text={title}>
       <Text>{body}</Text>
-      <Row wrap gap="lg">
+      <ButtonRow>
         <Button look="outline" label={t('pushYes')} onPress={onYes} />
         <Button look="link" label={t('pushNo')} onPress={onNo} />
-      </Row>
+      </ButtonRow>
     </Callout>
   );
 }

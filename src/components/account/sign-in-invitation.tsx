@@ -12,7 +12,7 @@ export function SignInInvitation(): ReactElement {
   const t = useT();
   const navigation = useNavigation();
   return (
-    <Card>
+    <Card style={{ paddingVertical: 0 }}>
       <EmptyState icon={User} text={t('signInInvitation')}>
         <Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />
         <Button

@@ -53,12 +53,10 @@ export function NewsRow({ update, onPress }: Props): ReactElement {
       <Row>
         <Glyph icon={icon} color={ink} />
         <View style={styles.body}>
-          <Row wrap gap="xs" style={styles.heading}>
-            <Text type="label" color={ink}>
-              {headline}
-            </Text>
-            {subject !== undefined && <Text type="label">{subject}</Text>}
-          </Row>
+          <Text type="label" color={ink}>
+            {headline}
+          </Text>
+          {subject !== undefined && <Text type="label">{subject}</Text>}
           {lines.length > 0 && <Text type="small">{lines.join('\n')}</Text>}
         </View>
         <Glyph icon={ChevronRight} color={COLORS.quiet} />
@@ -108,6 +106,5 @@ export function UpdateCallout({ update }: { update: Wordable }): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: SPACE.sm, padding: SPACE.md },
   news: { padding: SPACE.sm, minHeight: SIZE.touch, justifyContent: 'center' },
-  heading: { rowGap: 0 },
   body: { flex: 1 },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Icon } from '@/constants/icons';
 import { BUTTON_COLORS, COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
@@ -7,7 +7,7 @@ import { useOnline } from '@/device/status';
 import { useT } from '@/i18n/translate';
 
 import { Glyph } from './glyph';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -45,7 +45,8 @@ export function Button({
       ) : (
         icon && <Glyph icon={icon} color={ink} />
       )}
-      <Text type="strong" color={ink} centered>
+      {/* A link has no box to centre in, so words that wrap stay beside its icon. */}
+      <Text type="strong" color={ink} centered={look !== 'link' || !icon}>
         {label}
       </Text>
     </Touchable>
@@ -68,6 +69,17 @@ export function WriteButton(props: ButtonProps): ReactElement {
   );
 }
 
+/** Buttons that share a row, or each take a whole one when their words are long. */
+export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap gap="xs">
+      {Children.map(children, (button) => (
+        <View style={styles.shared}>{button}</View>
+      ))}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     flexDirection: 'row',
@@ -77,9 +89,10 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: SIZE.button,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.md,
     borderWidth: SIZE.line,
   },
-  link: { minHeight: SIZE.touch, paddingHorizontal: SPACE.xs },
+  link: { minHeight: SIZE.touch, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },
+  shared: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -6,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { COLORS, OPACITY, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { DIALOG_FADE_MS, TAP_GUARD_MS } from '@/constants/timing';
+import { useT } from '@/i18n/translate';
 
 import { TopAction } from '../frames/top-action';
+import { Button } from './button';
 import { Heading } from './text';
 import { useHasPassed } from './use-has-passed';
 
@@ -20,8 +22,9 @@ export interface DialogProps {
 }
 
 /** Open for as long as it is rendered. It hides while another screen, such as Sign in, is on top. */
-export function Dialog(props: DialogProps & { buttons: ReactNode }): ReactElement | null {
+export function Dialog(props: DialogProps & { buttons?: ReactNode }): ReactElement | null {
   const { title, onClose, revision, buttons, children } = props;
+  const t = useT();
   const takesTaps = useHasPassed(TAP_GUARD_MS, revision);
   const insets = useSafeAreaInsets();
   const topAction = use(TopAction);
@@ -49,7 +52,9 @@ export function Dialog(props: DialogProps & { buttons: ReactNode }): ReactElemen
           <Heading>{title}</Heading>
           {children}
         </ScrollView>
-        <View style={styles.buttons}>{buttons}</View>
+        <View style={styles.buttons}>
+          {buttons ?? <Button look="outline" label={t('close')} onPress={onClose} />}
+        </View>
       </View>
     </Modal>
   );
@@ -67,7 +72,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-end',
     marginBottom: 'auto',
     paddingRight: SPACE.lg - SPACE.md,
-    paddingBottom: SPACE.xs,
+    paddingVertical: SPACE.xs,
   },
   sheet: {
     flexShrink: 1,

@@ -30,22 +30,22 @@ export function Fact({ icon, label, children }: Props & { label: string }): Reac
 
 interface LeadProps extends Props {
   detail?: string;
-  /** Stands at its end. */
+  /** Stands at its end, or under its words if there is no room. */
   action?: ReactNode;
 }
 
 /** One of the facts that she decides by, which need no label. */
 export function LeadFact({ icon, detail, action, children }: LeadProps): ReactElement {
   return (
-    <Row wrap gap="xs" style={{ justifyContent: 'flex-end' }}>
-      <Row gap="md" style={{ flexGrow: 1, flexShrink: 1, flexBasis: scalable(SIZE.textColumn) }}>
-        <Glyph icon={icon} size={SIZE.iconLarge} />
-        <Column gap="xxs">
+    <Row gap="md">
+      <Glyph icon={icon} size={SIZE.iconLarge} />
+      <Row wrap gap="xs" style={{ flex: 1, rowGap: 0 }}>
+        <Column gap="xxs" style={{ flexGrow: 1, flexBasis: scalable(SIZE.textColumn) }}>
           <Text type="strong">{children}</Text>
           {detail !== undefined && <Text color={COLORS.quiet}>{detail}</Text>}
         </Column>
+        {action}
       </Row>
-      {action}
     </Row>
   );
 }

@@ -3,10 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import { ChevronDown } from '@/constants/icons';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
-import { useT } from '@/i18n/translate';
 
 import { Choices, type ChoicesProps } from '../forms/choices';
-import { Button } from './button';
 import { Dialog } from './dialog';
 import { Glyph } from './glyph';
 import { Text } from './text';
@@ -15,7 +13,6 @@ import { Touchable } from './touchable';
 /** Its first option is the one that filters nothing out. With no value, it shows its label. */
 export function Filter<Value extends string>(props: ChoicesProps<Value>): ReactElement {
   const { label, labelOf, options, value, onChange } = props;
-  const t = useT();
   const [isOpen, setOpen] = useState(false);
   const close = (): void => setOpen(false);
   const choose = (option: Value): void => {
@@ -35,11 +32,7 @@ export function Filter<Value extends string>(props: ChoicesProps<Value>): ReactE
         <Glyph icon={ChevronDown} size={SIZE.iconSmall} />
       </Touchable>
       {isOpen && (
-        <Dialog
-          title={label}
-          onClose={close}
-          buttons={<Button look="link" label={t('close')} onPress={close} />}
-        >
+        <Dialog title={label} onClose={close}>
           <Choices {...props} onChange={choose} stacked />
         </Dialog>
       )}

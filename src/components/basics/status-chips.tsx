@@ -24,8 +24,11 @@ export function MembershipChip({ status }: { status: MembershipStatus }): ReactE
   return <Chip {...MEMBERSHIP_LOOKS[status]} label={useT()(`membership${status}`)} />;
 }
 
-export function TicketStatusChip({ status }: Pick<TicketSummary, 'status'>): ReactElement {
-  return <Chip {...TICKET_LOOKS[status]} label={useT()(`ticket${status}`)} />;
+export function TicketStatusChip({
+  status,
+  isSlim,
+}: Pick<TicketSummary, 'status'> & { isSlim?: boolean }): ReactElement {
+  return <Chip {...TICKET_LOOKS[status]} label={useT()(`ticket${status}`)} isSlim={isSlim} />;
 }
 
 export function TicketChips({ ticket }: { ticket: TicketSummary }): ReactElement {

@@ -7,7 +7,6 @@ import { Globe } from '@/constants/rare-icons';
 import { COLORS, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 
-import { Button } from '../basics/button';
 import { Dialog } from '../basics/dialog';
 import { Glyph } from '../basics/glyph';
 import { Text } from '../basics/text';
@@ -54,11 +53,7 @@ export function CountryPicker({ code, localCode, onChange }: Props): ReactElemen
         <Glyph icon={ChevronDown} size={SIZE.iconSmall} />
       </Touchable>
       {isOpen && (
-        <Dialog
-          title={t('country')}
-          onClose={close}
-          buttons={<Button look="link" label={t('close')} onPress={close} />}
-        >
+        <Dialog title={t('country')} onClose={close}>
           <Choices
             label={t('country')}
             options={[...codes, NO_CODE]}

@@ -43,8 +43,13 @@ const styles = StyleSheet.create({
     borderColor: COLORS.fieldLine,
     backgroundColor: COLORS.card,
     color: COLORS.text,
+    outlineColor: COLORS.accent,
   },
   multiline: { textAlignVertical: 'top' },
   locked: { backgroundColor: COLORS.disabled },
-  invalid: { borderWidth: SIZE.strongLine, borderColor: COLORS.danger },
+  invalid: {
+    borderWidth: SIZE.strongLine,
+    borderColor: COLORS.danger,
+    outlineColor: COLORS.danger,
+  },
 });

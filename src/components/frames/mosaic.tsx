@@ -9,12 +9,15 @@ import { CategoryArt } from '../programme/category-art';
 const { tile, turn, stride, leastHeight } = ART.mosaic;
 const STEP = tile + SPACE.sm;
 
-/** A tilted quilt of the category pictures, which fills whatever room there is. */
+/** A tilted quilt of the category pictures, which fills whatever room the words leave, if that is enough. */
 export function Mosaic(): ReactElement {
   const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
   const looks = Object.values(LOOKS);
   // One more each way, for the corners that the tilt would leave bare.
-  const [columns, rows] = [Math.ceil(width / STEP) + 1, Math.ceil(height / STEP) + 1];
+  const [columns, rows] = [
+    Math.ceil(width / STEP) + 1,
+    height < leastHeight ? 0 : Math.ceil(height / STEP) + 1,
+  ];
   return (
     <View
       aria-hidden
@@ -41,7 +44,6 @@ export function Mosaic(): ReactElement {
 const styles = StyleSheet.create({
   window: {
     flexGrow: 1,
-    minHeight: leastHeight,
     alignItems: 'center',
     justifyContent: 'center',
     marginHorizontal: -SPACE.lg,

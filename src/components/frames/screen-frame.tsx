@@ -59,7 +59,7 @@ export function ScreenFrame({
         {/* Under the top action, so that it never moves from where her thumb expects it. */}
         {!topAction && <OfflineBanner />}
         {(hasBack || topAction) && (
-          <Row gap="xs" wrap={!topAction} style={styles.top}>
+          <Row gap="xs" wrap={!topAction} style={[styles.top, topAction && styles.withAction]}>
             {hasBack &&
               (topAction && besideBack ? (
                 <View style={styles.arrow}>
@@ -109,6 +109,7 @@ export function ScreenFrame({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: COLORS.page },
   top: { paddingHorizontal: SPACE.lg },
+  withAction: { paddingTop: SPACE.xs },
   back: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', marginLeft: -SPACE.sm },
   arrow: { marginLeft: -SPACE.md, marginRight: -SPACE.xs },
   slim: { gap: SPACE.xs, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.xs },

@@ -2,6 +2,7 @@ import { type ReactElement, use } from 'react';
 
 import { MAP_SEARCH_URL } from '@/constants/app';
 import { Hourglass, MapPin, Star, Users, Wallet } from '@/constants/icons';
+import { NO_BREAK_SPACE } from '@/constants/languages';
 import { useNow } from '@/device/clock';
 import { openOutside } from '@/device/platform';
 import { useFormat } from '@/i18n/format';
@@ -14,7 +15,7 @@ import { BriefFact, LeadFact } from '../basics/fact';
 import { AvailabilityChip, availabilityOf, MembersOnlyChip } from '../basics/status-chips';
 import { CurrentCharity } from '../frames/current-charity';
 
-/** `onMap` is the name that a map knows it by. */
+/** `onMap` is the name that a map knows it by. A floor's number never wraps alone. */
 export function VenueFact({
   venue,
   onMap = venue,
@@ -26,7 +27,7 @@ export function VenueFact({
   const openMap = (): void => openOutside(MAP_SEARCH_URL + encodeURIComponent(onMap));
   return (
     <LeadFact icon={MapPin} action={<Button look="link" label={t('map')} onPress={openMap} />}>
-      {venue}
+      {venue.replace(/ (?=\d+$)/, NO_BREAK_SPACE)}
     </LeadFact>
   );
 }

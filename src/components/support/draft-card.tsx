@@ -7,7 +7,7 @@ import { TONES } from '@/constants/theme';
 import { useT } from '@/i18n/translate';
 import type { Problem } from '@contract/problems';
 
-import { Button } from '../basics/button';
+import { Button, ButtonRow } from '../basics/button';
 import { Card } from '../basics/card';
 import { Chip } from '../basics/chip';
 import { ConfirmedAction } from '../basics/confirmed-action';
@@ -33,7 +33,7 @@ export function DraftCard({ draft, onOpen, onDiscard }: Props): ReactElement {
       <Row>
         <Chip icon={TriangleAlert} tone="waiting" label={t('notSent')} />
       </Row>
-      <Row wrap gap="lg">
+      <ButtonRow>
         <Button look="outline" icon={Pencil} label={t('finish')} onPress={onOpen} />
         <ConfirmedAction
           trigger={(ask) => <Button look="link" icon={Trash} label={t('discard')} onPress={ask} />}
@@ -45,7 +45,7 @@ export function DraftCard({ draft, onOpen, onDiscard }: Props): ReactElement {
         >
           <Text>{t('leaveBody')}</Text>
         </ConfirmedAction>
-      </Row>
+      </ButtonRow>
     </Card>
   );
 }

@@ -8,7 +8,6 @@ import { openOutside } from '@/device/platform';
 import { useLanguage, useT } from '@/i18n/translate';
 import { type Helpline, helplineLink, textIn } from '@contract/charity';
 
-import { Button } from '../basics/button';
 import { Dialog } from '../basics/dialog';
 import { BriefFact } from '../basics/fact';
 import { Glyph } from '../basics/glyph';
@@ -72,11 +71,7 @@ export function HelplinesButton({ label }: { label: string }): ReactElement | nu
     <>
       <Shortcut icon={Phone} label={label} onPress={() => setOpen(true)} />
       {isOpen && (
-        <Dialog
-          title={t('numbersToCall')}
-          onClose={close}
-          buttons={<Button look="outline" label={t('close')} onPress={close} />}
-        >
+        <Dialog title={t('numbersToCall')} onClose={close}>
           <Helplines />
         </Dialog>
       )}
@@ -100,7 +95,11 @@ export function BriefHelplines(): ReactElement {
 export function ReplyHours(): ReactElement | null {
   const language = useLanguage();
   const hours = use(CurrentCharity)?.replyHours;
-  return hours ? <BriefFact icon={Clock}>{textIn(hours, language)}</BriefFact> : null;
+  return hours ? (
+    <BriefFact icon={Clock} isSmall>
+      {textIn(hours, language)}
+    </BriefFact>
+  ) : null;
 }
 
 const styles = StyleSheet.create({
@@ -113,6 +112,6 @@ const styles = StyleSheet.create({
     gap: SPACE.md,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
-    borderRadius: RADIUS.sm,
+    borderRadius: RADIUS.md,
   },
 });

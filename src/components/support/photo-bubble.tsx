@@ -7,7 +7,6 @@ import { shapeOf } from '@/device/platform';
 import { useT } from '@/i18n/translate';
 import type { Media } from '@/types/support';
 
-import { Button } from '../basics/button';
 import { Dialog } from '../basics/dialog';
 import { Touchable } from '../basics/touchable';
 
@@ -30,11 +29,7 @@ function Viewer({ uri, onClose }: { uri: string; onClose(): void }): ReactElemen
   const [ratio, setRatio] = useState<number>(PHOTO.shownRatio);
   useEffect(() => Image.getSize(uri, (width, height) => setRatio(width / height)), [uri]);
   return (
-    <Dialog
-      title={t('photo')}
-      onClose={onClose}
-      buttons={<Button look="outline" label={t('close')} onPress={onClose} />}
-    >
+    <Dialog title={t('photo')} onClose={onClose}>
       <ScrollView
         horizontal
         style={styles.edgeToEdge}

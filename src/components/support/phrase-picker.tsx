@@ -8,7 +8,6 @@ import { useOnline } from '@/device/status';
 import { usePhraseBook, useT } from '@/i18n/translate';
 import { HER_PHRASES, type HerPhrase } from '@contract/phrases';
 
-import { Button } from '../basics/button';
 import { Card } from '../basics/card';
 import { Dialog } from '../basics/dialog';
 import { Glyph } from '../basics/glyph';
@@ -36,11 +35,7 @@ export function PhrasePicker({ onSend }: { onSend(phrase: HerPhrase): void }): R
         onPress={() => setOpen(true)}
       />
       {isOpen && (
-        <Dialog
-          title={t('readyPhrases')}
-          onClose={close}
-          buttons={<Button look="outline" label={t('close')} onPress={close} />}
-        >
+        <Dialog title={t('readyPhrases')} onClose={close}>
           <Column gap="xs">
             {HER_PHRASES.map((phrase) => (
               <Card key={phrase} onPress={() => choose(phrase)} style={styles.phrase}>

@@ -44,14 +44,17 @@ export function PinPad({ title, problem, doneLabel, busy, onDone }: Props): Reac
   };
   return (
     <Column gap="xs">
-      <Heading centered>{title}</Heading>
+      {/* In the title's place, so that the last keys stay in view. It stays while she types, or they would move. */}
+      {problem === undefined ? (
+        <Heading centered>{title}</Heading>
+      ) : (
+        <Callout tone="danger" text={problem} spoken />
+      )}
       <View role="img" aria-label={t('digitsTyped', { digits: pin.length })} style={styles.dots}>
         {Array.from({ length: Math.max(pin.length, PIN_DIGITS.min) }, (_, index) => (
           <View key={index} style={[styles.dot, index < pin.length && styles.filled]} />
         ))}
       </View>
-      {/* It stays while she types, or the keys would move under her finger. */}
-      {problem !== undefined && <Callout tone="danger" text={problem} spoken />}
       {PIN_KEYS.map((keys) => (
         <Row key={keys[0]} gap="xs">
           {keys.map(digit)}

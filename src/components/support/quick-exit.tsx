@@ -27,7 +27,6 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     maxWidth: SIZE.exitWidth,
     marginLeft: 'auto',
-    marginTop: SPACE.xs,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.round,
     backgroundColor: TONES.plain.fill,

@@ -38,10 +38,12 @@ export function TicketCard({
               <SmallPicture {...TICKET_PICTURES[ticket.category]} />
               <Text type="heading">{ticket.subject}</Text>
             </Row>
-            <Text color={COLORS.quiet}>{t(`category${ticket.category}`)}</Text>
+            <Text type="small" color={COLORS.quiet}>
+              {t(`category${ticket.category}`)}
+            </Text>
           </>
         )}
-        <Text color={COLORS.quiet}>
+        <Text type="small" color={COLORS.quiet}>
           {t('updated', { time: format.dayAndTime(ticket.updatedAt) })}
         </Text>
       </Column>

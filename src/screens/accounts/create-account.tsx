@@ -7,9 +7,8 @@ import { useRegister } from '@/api/credentials';
 import { submitWith } from '@/api/forms';
 import { EmailOrPhoneLink } from '@/components/account/email-or-phone-link';
 import { LanguagePicker } from '@/components/account/language-picker';
-import { Button } from '@/components/basics/button';
+import { Button, ButtonRow } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
-import { Row } from '@/components/basics/layout';
 import { Text } from '@/components/basics/text';
 import { askedIf } from '@/components/forms/asked-if';
 import { ConsentField } from '@/components/forms/consent-field';
@@ -93,7 +92,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
       {!hasEmail && <Callout tone="accent" icon={Smartphone} text={t('noEmailNote')} spoken />}
       <EmailOrPhoneLink isByPhone={!hasEmail} toPhone="noEmail" onPress={switchWay} />
       {isTaken && (
-        <Row wrap gap="lg">
+        <ButtonRow>
           <Button
             look="outline"
             label={t('signIn')}
@@ -104,7 +103,7 @@ export function CreateAccountScreen({ navigation }: ScreenProps<'CreateAccount'>
             label={t('forgotPassword')}
             onPress={() => navigation.navigate('ForgotPassword')}
           />
-        </Row>
+        </ButtonRow>
       )}
       <NewPasswordFields control={control} />
       {errors.password?.message === 'PASSWORD_TAKEN' && (

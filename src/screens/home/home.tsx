@@ -75,7 +75,7 @@ function ComingUp({ schedule, news, isUnderNews }: ComingUpProps): ReactElement 
     .filter((item) => isUpcoming(item, now))
     .sort((a, b) => Number(isOn(b)) - Number(isOn(a)))
     .slice(0, HOME_SCHEDULE_ITEMS);
-  if (chosen.length === 0) return <InvitationToBook />;
+  if (chosen.length === 0) return <InvitationToBook hasCover={!isUnderNews} />;
   return (
     <Column gap="sm">
       {chosen.map((item, index) => {

@@ -5,9 +5,8 @@ import { useHasPin } from '@/api/pin';
 import { mayOfferPush, turnPushOff, turnPushOn, usePush } from '@/api/push';
 import { useTickets } from '@/api/support';
 import { PushOffer } from '@/components/account/push-offer';
-import { Button } from '@/components/basics/button';
+import { Button, ButtonRow } from '@/components/basics/button';
 import { Callout } from '@/components/basics/callout';
-import { Row } from '@/components/basics/layout';
 import { Lock } from '@/constants/icons';
 import { useT } from '@/i18n/translate';
 import { withoutLocking } from '@/session/support-lock';
@@ -22,10 +21,10 @@ export function Offers(): ReactElement | null {
   if (!useHasPin() && isFirst && !hasDeclinedPin) {
     return (
       <Callout tone="accent" icon={Lock} text={t('pinOffer')}>
-        <Row wrap gap="sm">
+        <ButtonRow>
           <Button look="outline" label={t('setPin')} onPress={() => navigation.navigate('Pin')} />
           <Button look="link" label={t('pushNo')} onPress={() => setDeclinedPin(true)} />
-        </Row>
+        </ButtonRow>
       </Callout>
     );
   }

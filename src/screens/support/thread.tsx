@@ -69,8 +69,8 @@ export function Messages({ thread, error, seenIds, onSeen, onRefresh, chat }: Pr
           />
         </ChatItem>
       ))}
-      {isWaiting && <ReplyHours />}
       {isUnanswered && <Callout tone="good" text={t('ticketReceived')} />}
+      {isWaiting && <ReplyHours />}
       {isUnanswered && <Offers />}
       {status === 'Resolved' && <Callout tone="plain" text={t('replyReopens')} />}
       {status === 'Closed' && <Callout tone="plain" icon={Lock} text={t('closedNote')} />}

@@ -74,7 +74,7 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>): ReactElement {
   return (
     <ScreenFrame
       hasBack
-      besideBack={ticket && <TicketStatusChip status={ticket.status} />}
+      besideBack={ticket && <TicketStatusChip status={ticket.status} isSlim />}
       pinned={hasHeader && <Header ticket={ticket} />}
       hasSlimFooter
       footer={
