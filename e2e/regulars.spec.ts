@@ -38,7 +38,7 @@ test('five activities fit 360 by 740, each with its every fact', async ({
   const { y: fold } = await page.getByRole('tablist').boundingBox();
   for (const row of (await rows.all()).slice(0, 5)) {
     await expect(row).toContainText(
-      /SGD 12\w{3} \d+ \w{3}.*10:00\sam – 12:00\spmMain hall, level 220 seats left/,
+      /SGD 12\w{3} \d+\s\w{3}.*10:00\sam\s– 12:00\spmMain hall, level 220 seats left/,
     );
     const { y, height } = await row.boundingBox();
     expect(y + height).toBeLessThanOrEqual(fold);

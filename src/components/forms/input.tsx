@@ -47,9 +47,5 @@ const styles = StyleSheet.create({
   },
   multiline: { textAlignVertical: 'top' },
   locked: { backgroundColor: COLORS.disabled },
-  invalid: {
-    borderWidth: SIZE.strongLine,
-    borderColor: COLORS.danger,
-    outlineColor: COLORS.danger,
-  },
+  invalid: { borderWidth: SIZE.strongLine, borderColor: COLORS.danger },
 });
