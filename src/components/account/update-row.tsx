@@ -53,10 +53,13 @@ export function NewsRow({ update, onPress }: Props): ReactElement {
       <Row>
         <Glyph icon={icon} color={ink} />
         <View style={styles.body}>
-          <Text type="label" color={ink}>
-            {headline}
-          </Text>
-          {subject !== undefined && <Text type="label">{subject}</Text>}
+          {/* These two share a line only where more lines follow, to save room. */}
+          <View style={lines.length > 0 && styles.heading}>
+            <Text type="label" color={ink}>
+              {headline}
+            </Text>
+            {subject !== undefined && <Text type="label">{subject}</Text>}
+          </View>
           {lines.length > 0 && <Text type="small">{lines.join('\n')}</Text>}
         </View>
         <Glyph icon={ChevronRight} color={COLORS.quiet} />
@@ -106,5 +109,6 @@ export function UpdateCallout({ update }: { update: Wordable }): ReactElement {
 const styles = StyleSheet.create({
   row: { gap: SPACE.sm, padding: SPACE.md },
   news: { padding: SPACE.sm, minHeight: SIZE.touch, justifyContent: 'center' },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
   body: { flex: 1 },
 });
