@@ -19,6 +19,7 @@ export const ta: Texts = {
   ],
   months: ['ஜன.', 'பிப்.', 'மார்.', 'ஏப்.', 'மே', 'ஜூன்', 'ஜூலை', 'ஆக.', 'செப்.', 'அக்.', 'நவ.', 'டிச.'],
   formatDay: '%{weekday}, %{day} %{month}',
+  formatDayInYear: '%{weekday}, %{day} %{month} %{year}',
   formatDate: '%{day} %{month} %{year}',
   formatMorning: 'காலை %{hour12}:%{minute}',
   formatAfternoon: 'பிற்பகல் %{hour12}:%{minute}',
@@ -121,6 +122,7 @@ export const ta: Texts = {
   haveCode: 'என்னிடம் குறியீடு உள்ளது',
   haveCodeBody: 'எங்கள் பணியாளர் தந்த குறியீட்டை உள்ளிடவும். பிறகு கடவுச்சொல்லைத் தேர்ந்தெடுங்கள்.',
   code: 'குறியீடு',
+  codeUsedBefore: 'இதை முன்பே பயன்படுத்தினீர்களா? அப்படியானால் உள்நுழையுங்கள்.',
   codeHint: '%{short} அல்லது %{long} எண்கள்',
   forgotPasswordBody: 'புதிய கடவுச்சொல்லை அமைக்க மின்னஞ்சலில் இணைப்பை அனுப்புவோம்.',
   sendLink: 'இணைப்பை அனுப்பு',
@@ -175,7 +177,7 @@ export const ta: Texts = {
   pushBody:
     'மாற்றங்களும் நினைவூட்டல்களும் பூட்டுத் திரையில் தெரியும். உதவி கேட்டு எழுதியது ஒருபோதும் தெரியாது.',
   pushYes: 'ஆம், சொல்லுங்கள்',
-  pushNo: 'இப்போது வேண்டாம்',
+  pushNo: 'பிறகு',
   pushBlocked: 'இந்தக் கைப்பேசி தடுக்கிறது. அமைப்புகளில் இந்தச் செயலிக்கு அனுமதி கொடுங்கள்.',
   pushUnavailable: 'இந்த உலாவியில் இவற்றைப் பெற முடியாது. அறிவிப்புகளைப் பாருங்கள்.',
   pushAddToHomeScreen:
@@ -346,7 +348,7 @@ export const ta: Texts = {
   ticketInProgress: 'நடக்கிறது',
   ticketAwaitingUser: 'பதில் தேவை',
   ticketResolved: 'தீர்ந்தது',
-  ticketClosed: 'மூடப்பட்டது',
+  ticketClosed: 'முடிந்தது',
   you: 'நீங்கள்',
   staff: 'பணியாளர்',
   ticketReceived: 'உங்கள் செய்தி கிடைத்தது. பதில் இங்கே வரும்.',

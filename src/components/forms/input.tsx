@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     borderColor: COLORS.fieldLine,
     backgroundColor: COLORS.card,
     color: COLORS.text,
+    outlineColor: COLORS.accent,
   },
   multiline: { textAlignVertical: 'top' },
   locked: { backgroundColor: COLORS.disabled },
