@@ -96,253 +96,272 @@ function inspector(page, { withAxe }) {
   };
 }
 
-for (const language of LANGUAGES) {
-  for (const scale of [1, 2]) {
-    test(`every screen in ${language}, text at ${scale}x`, async ({ page, demo, context }) => {
-      const t = TEXTS[language];
-      const phone = phoneOn(page, demo.url);
-      const titleOf = ({ title, titles }) => titles?.[TRANSLATED.indexOf(language)] ?? title;
-      const [dance, picnic] = [SAMPLE_ACTIVITIES.dance, SAMPLE_ACTIVITIES.outing].map(titleOf);
-      const baking = titleOf(SAMPLE_ACTIVITIES.baking);
-      await context.grantPermissions(['notifications']);
-      const check = inspector(page, { withAxe: language === 'en' && scale === 1 });
-      const browser = await context.newCDPSession(page);
-      await browser.send('Page.enable');
-      await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
-      const visit = async (name, step, expected) => {
-        await step;
-        await phone.sees(expected);
-        await check(name);
-      };
-      const signIn = async (email) => {
-        const credentials = { email, password: 'sample123' };
-        const { accessToken } = (await demo.guest.post('/auth/login', credentials)).body;
-        await demo.guest.patch(
-          '/me/profile',
-          { language },
-          { authorization: `Bearer ${accessToken}` },
-        );
-        await phone.open('/sign-in');
-        await phone.fill({ [t.email]: email, [t.password]: credentials.password });
-        await phone.tap(t.signIn);
-      };
-
-      await phone.open();
-      await visit('welcome', phone.choose(LANGUAGE_NAMES[language]), t.welcomeTitle);
-      await expect(phone.text(t.welcomeBody)).toHaveCSS('font-size', `${16 * scale}px`);
-      await visit('create-account', phone.tap(t.createAccount), t.fullName);
-      await visit('create-account-errors', phone.tap(t.createAccount), t.fieldMUST_AGREE);
-      await visit('no-email', phone.tap(t.noEmail), t.noEmailNote);
-      await visit('sign-in', phone.open('/sign-in'), t.forgotPassword);
-      await visit('forgot-password', phone.tap(t.forgotPassword), t.sendLink);
-      await phone.tap(t.back);
-      await visit('sign-in-by-phone', phone.tap(t.usePhone), t.useEmail);
-      await visit('ask-for-code', phone.tap(t.forgotPassword), t.askForCodeBody);
-      await visit('scanned-code', phone.open(`/code#code=${'1234'.repeat(5)}`), t.scannedCodeBody);
-      await visit('code', phone.open('/code'), t.haveCodeBody);
-      await visit('code-errors', phone.tap(t.goOn), t.fieldMUST_AGREE);
-      const staff = demo.browser();
-      await staff.signIn('coordinator@example.org', 'sample123');
-      await staff.addPerson({ email: 'known@example.org', language });
-      await phone.open('/create-account');
-      await phone.choose(t.nationalityFilipino);
-      const password = { [t.password]: 'sample123', [t.repeatPassword]: 'sample123' };
-      await visit('countries', phone.card(`${t.country}: `).click(), t.countryOther);
-      await phone.tap(t.close);
-      await phone.fill({
-        [t.fullName]: 'Sample',
-        [t.phone]: '9170000000',
-        [t.email]: 'known@example.org',
-        ...password,
-      });
-      await page.getByRole('checkbox').click();
-      await visit('number-question', phone.tap(t.createAccount), t.numberTitle);
-      await visit('link-sent', phone.tap(t.numberIsRight), t.fieldLINK_SENT);
-      await demo.printed(/#token=\S+\n/);
-      await visit(
-        'first-password',
-        page.goto(/http\S+#token=\S+/.exec(demo.output())[0]),
-        t.consent,
-      );
-      await visit('dead-link', phone.open('/reset-password#token=sample'), t.fieldLINK_EXPIRED);
-      await visit('guest-home', phone.open('/home'), t.signInInvitation);
-      await visit('news', phone.card('A new course').click(), t.seeCourse);
-      await visit('no-post', phone.open('/posts/none'), t.postIsGone);
-      await visit('guest-support', phone.open('/support'), t.callLogNote);
-      await visit('guides', phone.button(t.map).scrollIntoViewIfNeeded(), t.guides);
-      await visit('guide', phone.card('Before you see a doctor').click(), t.askUs);
-      await phone.tap(t.back);
-      await visit('guest-profile', phone.tab(t.profile), t.terms);
-
-      await visit('empty-home', signIn('worker@example.org'), t.nothingBooked);
-      await demo.guest.post('/auth/forgot-password', { email: 'worker@example.org' });
-      await demo.printed(/Mail to worker.*#token=\S+\n/s);
-      await visit(
-        'reset-password',
-        page.goto(
-          demo
-            .output()
-            .match(/http\S+#token=\S+/g)
-            .at(-1),
-        ),
-        t.passwordHint,
-      );
-      await phone.open('/home');
-      await visit('news-in-updates', phone.card(t.updates).click(), t.markAllRead);
-      await phone.tap(t.back);
-      await visit('apply', phone.card(t.membershipNone).click(), t.dateOfBirth);
-      await visit('apply-errors', phone.tap(t.apply), t.fieldMUST_AGREE);
-      await visit('no-tickets', phone.open('/support'), t.noTickets);
-      await phone.tap(t.newTicket);
-      await visit('new-ticket', phone.choose(t.urgencyUrgent), t.dangerNotice);
-      await phone.choose(t.categoryHealth);
-      await phone.fill({ [t.subject]: 'Sample subject', [t.description]: 'Sample words of hers' });
-      await visit('drafts', phone.tap(t.back), t.notSent);
-      await visit('unsent-on-home', phone.tab(t.home), t.unsentReminder);
-      await phone.tap(t.unsentReminder);
-      await visit('discard', phone.tap(t.discard), t.discardTitle);
-      await phone.tap(t.goBack);
-      await phone.tap(t.finish);
-      await visit('urgent-ticket', phone.tap(t.send), t.ticketReceived);
-      await visit('add-photo', phone.tap(t.addPhoto), t.takePhoto);
-      await phone.tap(t.close);
-      await phone.addPhoto(await smallPhoto(), [t.addPhoto, t.choosePhoto]);
-      await visit('photo-preview', undefined, t.notSent);
-      await phone.tap(t.send);
-      await phone.tap(t.showPhoto);
-      await visit('photo', phone.tap(t.openPhoto), t.close);
-      await phone.tap(t.close);
-      await phone.tap(t.addPhoto);
-      await Promise.all([page.waitForEvent('filechooser'), phone.tap(t.takePhoto)]);
-      await visit('lost', page.reload(), t.lostAtClosing.one.replace('%{count}', '1'));
-      await phone.tap(t.close);
-      await visit('resolve', phone.tap(t.markResolved), t.resolveTitle);
-      await phone.tap(t.goBack);
-      await visit('choose-pin', phone.tap(t.setPin), t.choosePin);
-      await phone.enterPin(t.goOn);
-      await visit('pin-set', phone.enterPin(t.goOn), t.pinIsSet);
-      await visit('push-offer', phone.tap(t.back), t.replyPushTitle);
-      await visit('locked', phone.open('/support'), t.enterPin);
-      await visit('numbers', phone.tap(t.moreNumbers), t.callLogNote);
-      await phone.tap(t.close);
-      await phone.tap(t.tellWithPictures);
-      await phone.tick(t.problems.Hurt);
-      await visit('pictures', phone.tick(t.problems.NotPaid), t.tapPictures);
-      await phone.tap(t.goOn);
-      await visit('questions', phone.choose(t.phrases.No), t.dangerNotice);
-      await phone.record(t);
-      await visit('draft-voice', undefined, t.attachmentsNotKept);
-      await visit('received', phone.tap(t.send), t.ticketReceived);
-      await expect(phone.text(t.sending)).toHaveCount(0);
-      await phone.tap(t.back);
-      await phone.enterPin(t.unlock);
-      await visit('picture-ticket', phone.card(t.problems.Hurt).click(), t.phrases.AreYouSafe);
-      const caseworker = demo.browser();
-      await caseworker.signIn('caseworker@example.org', 'sample123');
-      await caseworker.must(`${new URL(page.url()).pathname}/reply`, {
-        phrase: ['WeHaveRead', 'AreYouHurt', 'WhoHasPassport'],
-      });
-      await page.reload();
-      await visit('asked', phone.enterPin(t.unlock), t.phrases.WhoHasPassport);
-      await phone.choose(t.phrases.EmployerHasIt);
-      await expect(phone.text(t.sending)).toHaveCount(0);
-      await check('answered');
-      await visit('phrases', phone.tap(t.readyPhrases), t.phrases.ThankYou);
-      await phone.tap(t.close);
-      await visit('recording', phone.tap(t.recordVoice), `${t.recording} 0:01`);
-      await visit('recorded', phone.tap(t.stop), t.notSent);
-      await visit('others-may-hear', phone.button(t.listen).last().click(), t.othersMayHearBody);
-      await phone.tap(t.goBack);
-      await phone.tap(t.discard);
-      await phone.open('/support');
-      await visit('wrong-pin', phone.enterPin(t.unlock, '1111'), t.fieldWRONG_PIN);
-      await visit('courses', phone.open('/courses'), 'Everyday English');
-      await visit('course', phone.card('Caring for').click(), 'Training room, level 3');
-      await visit('enroll', phone.tap(t.enroll), t.courseFull);
-      await visit('waitlisted', phone.tap(t.enrollConfirm), t.waitlistNote);
-      await visit('waitlist-on-home', phone.open('/home'), t.waitingFor);
-      await visit('activities', phone.open('/activities'), dance);
-      await visit('filter', phone.card(t.anyDate).click(), t.nextMonth);
-      await phone.tap(t.close);
-      await phone.card(picnic).click();
-      await visit('members-only', phone.tap(t.book), t.errorMEMBERS_ONLY);
-      await phone.tap(t.back);
-      const arts = SAMPLE_CHARITY.categoryDetails.Arts.name[language] ?? 'Arts';
-      await visit('one-category', phone.choose(arts), 'Batik painting');
-      await visit('activity', phone.card('Batik').click(), t.everyone);
-      await visit('book', phone.tap(t.book), t.bookTitle);
-      await (
-        await staff.form(new URL(page.url()).pathname)
-      ).send({ fee: '30', venue: 'Sports field' });
-      await visit('changed', phone.tap(t.bookConfirm), t.errorCHANGED);
-      await visit('booked', phone.tap(t.bookConfirm), t.pushTitle);
-
-      await visit('home', signIn('member@example.org'), t.newReply);
-      await visit('schedule', phone.tap(t.mySchedule), t.past);
-      await visit('past', phone.choose(t.past), t.attended);
-      await phone.choose(t.upcoming);
-      await visit('last-day', phone.card(titleOf(SAMPLE_ACTIVITIES.scams)).click(), t.cannotCome);
-      await visit('cannot-come', phone.tap(t.cannotCome), t.cannotComeBody);
-      await visit('said-so', phone.tap(t.cannotComeConfirm), t.canCome);
-      await visit('waiting-on-home', phone.open('/home'), t.waitingFor);
-      await visit('waiting', phone.card(baking).click(), t.leaveWaitlist);
-      await visit('leave-waitlist', phone.tap(t.leaveWaitlist), t.leaveWaitlistConfirm);
-      await visit('full', phone.tap(t.leaveWaitlistConfirm), t.joinWaitlist);
-      await visit('join-waitlist', phone.tap(t.joinWaitlist), t.joinWaitlistBody);
-      await phone.tap(t.joinWaitlistConfirm);
-      await phone.sees(t.leaveWaitlist);
-      await (await staff.form(new URL(page.url()).pathname)).send({ capacity: '50' });
-      await visit('promoted', page.reload(), t.giveBack);
-      await visit('give-back', phone.tap(t.giveBack), t.giveBackConfirm);
-      const { body: listed } = await demo.guest.get('/activities?limit=200');
-      const unopened = listed.findLast(({ bookingOpensAt }) => bookingOpensAt);
-      await visit('not-open', phone.open(`/activities/${unopened.id}`), t.otherDates);
-      await visit('other-dates', phone.button(t.showMore).scrollIntoViewIfNeeded(), t.otherDates);
-      await phone.open('/schedule');
-      await phone.choose(t.past);
-      await visit('book-again', phone.card(dance).first().click(), t.bookAgain);
-      await visit('updates', phone.open('/updates'), t.markAllRead);
-      await visit('changed-activity', phone.card(dance).first().click(), t.youAreBooked);
-      await phone.open('/courses');
-      await visit(
-        'course-under-way',
-        phone.card(titleOf(SAMPLE_COURSES.computer)).click(),
-        t.addToCalendar,
-      );
-      await visit('membership', phone.open('/membership'), 'M00001');
-      await visit('profile', phone.open('/profile'), t.deleteAccount);
-      await visit('completed', phone.card(t.completed).click(), t.attended);
-      await visit('certificate', phone.tap(t.certificate), t.certificateTitle);
-      await phone.open('/profile');
-      await visit('sign-out', phone.tap(t.signOut), t.signOutBody);
-      await visit('sign-ins', phone.open('/profile/sign-ins'), t.thisPhone);
-      await visit('sign-out-others', phone.tap(t.signOutOthers), t.signOutOthersBody);
-      await visit('edit-profile', phone.open('/profile/edit'), t.nationalityOther);
-      await visit('change-password', phone.open('/profile/password'), t.repeatPassword);
-      await visit(
-        'emergency-contact',
-        phone.open('/profile/emergency-contact'),
-        t.emergencyContactBody,
-      );
-      await phone.crashNext();
-      await visit('crash', phone.open('/home'), t.crashTitle);
-      await visit('tickets', phone.open('/support'), t.ticketAwaitingUser);
-      await visit('ticket', phone.card('My salary').click(), t.markResolved);
-      await phone.tap(t.back);
-      await visit('offline', context.setOffline(true), t.offlineBanner);
-    });
-  }
+/** Gives the way to set the browser's size of text. */
+async function textScaler(page) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.enable');
+  return async (scale) => {
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+    // What the app measures is drawn in the frame after.
+    await page.evaluate(
+      () => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))),
+    );
+  };
 }
 
-for (const scale of [1, 2]) {
-  test(`the page where the app cannot start, text at ${scale}x`, async ({
+/** Each is walked at its first size of text, and every screen is checked at the other too. */
+const WALKS = [
+  ['en', 1],
+  ...LANGUAGES.map((language) => (language === 'en' ? [language, 2] : [language, 2, 1])),
+];
+
+for (const [language, scale, otherScale] of WALKS) {
+  test(`every screen in ${language}, text at ${scale}x${otherScale ? ` and ${otherScale}x` : ''}`, async ({
     page,
     demo,
     context,
   }) => {
-    const browser = await context.newCDPSession(page);
-    await browser.send('Page.enable');
-    await browser.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+    const t = TEXTS[language];
+    const phone = phoneOn(page, demo.url);
+    const titleOf = ({ title, titles }) => titles?.[TRANSLATED.indexOf(language)] ?? title;
+    const [dance, picnic] = [SAMPLE_ACTIVITIES.dance, SAMPLE_ACTIVITIES.outing].map(titleOf);
+    const baking = titleOf(SAMPLE_ACTIVITIES.baking);
+    await context.grantPermissions(['notifications']);
+    const inspect = inspector(page, { withAxe: scale === 1 });
+    const scaleText = await textScaler(page);
+    await scaleText(scale);
+    async function check(name) {
+      await inspect(`${name}-${scale}x`);
+      if (!otherScale) return;
+      await scaleText(otherScale);
+      await inspect(`${name}-${otherScale}x`);
+      await scaleText(scale);
+    }
+    const visit = async (name, step, expected) => {
+      await step;
+      await phone.sees(expected);
+      await check(name);
+    };
+    const signIn = async (email) => {
+      const credentials = { email, password: 'sample123' };
+      const { accessToken } = (await demo.guest.post('/auth/login', credentials)).body;
+      await demo.guest.patch(
+        '/me/profile',
+        { language },
+        { authorization: `Bearer ${accessToken}` },
+      );
+      await phone.open('/sign-in');
+      await phone.fill({ [t.email]: email, [t.password]: credentials.password });
+      await phone.tap(t.signIn);
+    };
+
+    await phone.open();
+    await visit('welcome', phone.choose(LANGUAGE_NAMES[language]), t.welcomeTitle);
+    await expect(phone.text(t.welcomeBody)).toHaveCSS('font-size', `${16 * scale}px`);
+    await visit('create-account', phone.tap(t.createAccount), t.fullName);
+    await visit('create-account-errors', phone.tap(t.createAccount), t.fieldMUST_AGREE);
+    await visit('no-email', phone.tap(t.noEmail), t.noEmailNote);
+    await visit('sign-in', phone.open('/sign-in'), t.forgotPassword);
+    await visit('forgot-password', phone.tap(t.forgotPassword), t.sendLink);
+    await phone.tap(t.back);
+    await visit('sign-in-by-phone', phone.tap(t.usePhone), t.useEmail);
+    await visit('ask-for-code', phone.tap(t.forgotPassword), t.askForCodeBody);
+    await visit('scanned-code', phone.open(`/code#code=${'1234'.repeat(5)}`), t.scannedCodeBody);
+    await visit('code', phone.open('/code'), t.haveCodeBody);
+    await visit('code-errors', phone.tap(t.goOn), t.fieldMUST_AGREE);
+    const staff = demo.browser();
+    await staff.signIn('coordinator@example.org', 'sample123');
+    await staff.addPerson({ email: 'known@example.org', language });
+    await phone.open('/create-account');
+    await phone.choose(t.nationalityFilipino);
+    const password = { [t.password]: 'sample123', [t.repeatPassword]: 'sample123' };
+    await visit('countries', phone.card(`${t.country}: `).click(), t.countryOther);
+    await phone.tap(t.close);
+    await phone.fill({
+      [t.fullName]: 'Sample',
+      [t.phone]: '9170000000',
+      [t.email]: 'known@example.org',
+      ...password,
+    });
+    await page.getByRole('checkbox').click();
+    await visit('number-question', phone.tap(t.createAccount), t.numberTitle);
+    await visit('link-sent', phone.tap(t.numberIsRight), t.fieldLINK_SENT);
+    await demo.printed(/#token=\S+\n/);
+    await visit('first-password', page.goto(/http\S+#token=\S+/.exec(demo.output())[0]), t.consent);
+    await visit('dead-link', phone.open('/reset-password#token=sample'), t.fieldLINK_EXPIRED);
+    await visit('guest-home', phone.open('/home'), t.signInInvitation);
+    await visit('news', phone.card('A new course').click(), t.seeCourse);
+    await visit('no-post', phone.open('/posts/none'), t.postIsGone);
+    await visit('guest-support', phone.open('/support'), t.callLogNote);
+    await visit('guides', phone.button(t.map).scrollIntoViewIfNeeded(), t.guides);
+    await visit('guide', phone.card('Before you see a doctor').click(), t.askUs);
+    await phone.tap(t.back);
+    await visit('guest-profile', phone.tab(t.profile), t.terms);
+
+    await visit('empty-home', signIn('worker@example.org'), t.nothingBooked);
+    await demo.guest.post('/auth/forgot-password', { email: 'worker@example.org' });
+    await demo.printed(/Mail to worker.*#token=\S+\n/s);
+    await visit(
+      'reset-password',
+      page.goto(
+        demo
+          .output()
+          .match(/http\S+#token=\S+/g)
+          .at(-1),
+      ),
+      t.passwordHint,
+    );
+    await phone.open('/home');
+    await visit('news-in-updates', phone.card(t.updates).click(), t.markAllRead);
+    await phone.tap(t.back);
+    await visit('apply', phone.card(t.membershipNone).click(), t.dateOfBirth);
+    await visit('apply-errors', phone.tap(t.apply), t.fieldMUST_AGREE);
+    await visit('no-tickets', phone.open('/support'), t.noTickets);
+    await phone.tap(t.newTicket);
+    await visit('new-ticket', phone.choose(t.urgencyUrgent), t.dangerNotice);
+    await phone.choose(t.categoryHealth);
+    await phone.fill({ [t.subject]: 'Sample subject', [t.description]: 'Sample words of hers' });
+    await visit('drafts', phone.tap(t.back), t.notSent);
+    await visit('unsent-on-home', phone.tab(t.home), t.unsentReminder);
+    await phone.tap(t.unsentReminder);
+    await visit('discard', phone.tap(t.discard), t.discardTitle);
+    await phone.tap(t.goBack);
+    await phone.tap(t.finish);
+    await visit('urgent-ticket', phone.tap(t.send), t.ticketReceived);
+    await visit('add-photo', phone.tap(t.addPhoto), t.takePhoto);
+    await phone.tap(t.close);
+    await phone.addPhoto(await smallPhoto(), [t.addPhoto, t.choosePhoto]);
+    await visit('photo-preview', undefined, t.notSent);
+    await phone.tap(t.send);
+    await phone.tap(t.showPhoto);
+    await visit('photo', phone.tap(t.openPhoto), t.close);
+    await phone.tap(t.close);
+    await phone.tap(t.addPhoto);
+    await Promise.all([page.waitForEvent('filechooser'), phone.tap(t.takePhoto)]);
+    await visit('lost', page.reload(), t.lostAtClosing.one.replace('%{count}', '1'));
+    await phone.tap(t.close);
+    await visit('resolve', phone.tap(t.markResolved), t.resolveTitle);
+    await phone.tap(t.goBack);
+    await visit('choose-pin', phone.tap(t.setPin), t.choosePin);
+    await phone.enterPin(t.goOn);
+    await visit('pin-set', phone.enterPin(t.goOn), t.pinIsSet);
+    await visit('push-offer', phone.tap(t.back), t.replyPushTitle);
+    await visit('locked', phone.open('/support'), t.enterPin);
+    await visit('numbers', phone.tap(t.moreNumbers), t.callLogNote);
+    await phone.tap(t.close);
+    await phone.tap(t.tellWithPictures);
+    await phone.tick(t.problems.Hurt);
+    await visit('pictures', phone.tick(t.problems.NotPaid), t.tapPictures);
+    await phone.tap(t.goOn);
+    await visit('questions', phone.choose(t.phrases.No), t.dangerNotice);
+    await phone.record(t);
+    await visit('draft-voice', undefined, t.attachmentsNotKept);
+    await visit('received', phone.tap(t.send), t.ticketReceived);
+    await expect(phone.text(t.sending)).toHaveCount(0);
+    await phone.tap(t.back);
+    await phone.enterPin(t.unlock);
+    await visit('picture-ticket', phone.card(t.problems.Hurt).click(), t.phrases.AreYouSafe);
+    const caseworker = demo.browser();
+    await caseworker.signIn('caseworker@example.org', 'sample123');
+    await caseworker.must(`${new URL(page.url()).pathname}/reply`, {
+      phrase: ['WeHaveRead', 'AreYouHurt', 'WhoHasPassport'],
+    });
+    await page.reload();
+    await visit('asked', phone.enterPin(t.unlock), t.phrases.WhoHasPassport);
+    await phone.choose(t.phrases.EmployerHasIt);
+    await expect(phone.text(t.sending)).toHaveCount(0);
+    await check('answered');
+    await visit('phrases', phone.tap(t.readyPhrases), t.phrases.ThankYou);
+    await phone.tap(t.close);
+    await visit('recording', phone.tap(t.recordVoice), `${t.recording} 0:01`);
+    await visit('recorded', phone.tap(t.stop), t.notSent);
+    await visit('others-may-hear', phone.button(t.listen).last().click(), t.othersMayHearBody);
+    await phone.tap(t.goBack);
+    await phone.tap(t.discard);
+    await phone.open('/support');
+    await visit('wrong-pin', phone.enterPin(t.unlock, '1111'), t.fieldWRONG_PIN);
+    await visit('courses', phone.open('/courses'), 'Everyday English');
+    await visit('course', phone.card('Caring for').click(), 'Training room, level 3');
+    await visit('enroll', phone.tap(t.enroll), t.courseFull);
+    await visit('waitlisted', phone.tap(t.enrollConfirm), t.waitlistNote);
+    await visit('waitlist-on-home', phone.open('/home'), t.waitingFor);
+    await visit('activities', phone.open('/activities'), dance);
+    await visit('filter', phone.card(t.anyDate).click(), t.nextMonth);
+    await phone.tap(t.close);
+    await phone.card(picnic).click();
+    await visit('members-only', phone.tap(t.book), t.errorMEMBERS_ONLY);
+    await phone.tap(t.back);
+    const arts = SAMPLE_CHARITY.categoryDetails.Arts.name[language] ?? 'Arts';
+    await visit('one-category', phone.choose(arts), 'Batik painting');
+    await visit('activity', phone.card('Batik').click(), t.everyone);
+    await visit('book', phone.tap(t.book), t.bookTitle);
+    await (
+      await staff.form(new URL(page.url()).pathname)
+    ).send({ fee: '30', venue: 'Sports field' });
+    await visit('changed', phone.tap(t.bookConfirm), t.errorCHANGED);
+    await visit('booked', phone.tap(t.bookConfirm), t.pushTitle);
+
+    await visit('home', signIn('member@example.org'), t.newReply);
+    await visit('schedule', phone.tap(t.mySchedule), t.past);
+    await visit('past', phone.choose(t.past), t.attended);
+    await phone.choose(t.upcoming);
+    await visit('last-day', phone.card(titleOf(SAMPLE_ACTIVITIES.scams)).click(), t.cannotCome);
+    await visit('cannot-come', phone.tap(t.cannotCome), t.cannotComeBody);
+    await visit('said-so', phone.tap(t.cannotComeConfirm), t.canCome);
+    await visit('waiting-on-home', phone.open('/home'), t.waitingFor);
+    await visit('waiting', phone.card(baking).last().click(), t.leaveWaitlist);
+    await visit('leave-waitlist', phone.tap(t.leaveWaitlist), t.leaveWaitlistConfirm);
+    await visit('full', phone.tap(t.leaveWaitlistConfirm), t.joinWaitlist);
+    await visit('join-waitlist', phone.tap(t.joinWaitlist), t.joinWaitlistBody);
+    await phone.tap(t.joinWaitlistConfirm);
+    await phone.sees(t.leaveWaitlist);
+    await (await staff.form(new URL(page.url()).pathname)).send({ capacity: '50' });
+    await visit('promoted', page.reload(), t.giveBack);
+    await visit('give-back', phone.tap(t.giveBack), t.giveBackConfirm);
+    const { body: listed } = await demo.guest.get('/activities?limit=200');
+    const unopened = listed.findLast(({ bookingOpensAt }) => bookingOpensAt);
+    await visit('not-open', phone.open(`/activities/${unopened.id}`), t.otherDates);
+    await visit('other-dates', phone.button(t.showMore).scrollIntoViewIfNeeded(), t.otherDates);
+    await phone.open('/schedule');
+    await phone.choose(t.past);
+    await visit('book-again', phone.card(dance).first().click(), t.bookAgain);
+    await visit('updates', phone.open('/updates'), t.markAllRead);
+    await visit('changed-activity', phone.card(dance).first().click(), t.youAreBooked);
+    await phone.open('/courses');
+    await visit(
+      'course-under-way',
+      phone.card(titleOf(SAMPLE_COURSES.computer)).click(),
+      t.addToCalendar,
+    );
+    await visit('membership', phone.open('/membership'), 'M00001');
+    await visit('profile', phone.open('/profile'), t.deleteAccount);
+    await visit('completed', phone.card(t.completed).click(), t.attended);
+    await visit('certificate', phone.tap(t.certificate), t.certificateTitle);
+    await phone.open('/profile');
+    await visit('sign-out', phone.tap(t.signOut), t.signOutBody);
+    await visit('sign-ins', phone.open('/profile/sign-ins'), t.thisPhone);
+    await visit('sign-out-others', phone.tap(t.signOutOthers), t.signOutOthersBody);
+    await visit('edit-profile', phone.open('/profile/edit'), t.nationalityOther);
+    await visit('change-password', phone.open('/profile/password'), t.repeatPassword);
+    await visit(
+      'emergency-contact',
+      phone.open('/profile/emergency-contact'),
+      t.emergencyContactBody,
+    );
+    await phone.crashNext();
+    await visit('crash', phone.open('/home'), t.crashTitle);
+    await visit('tickets', phone.open('/support'), t.ticketAwaitingUser);
+    await visit('ticket', phone.card('My salary').click(), t.markResolved);
+    await phone.tap(t.back);
+    await visit('offline', context.setOffline(true), t.offlineBanner);
+  });
+}
+
+for (const scale of [1, 2]) {
+  test(`the page where the app cannot start, text at ${scale}x`, async ({ page, demo }) => {
+    await (
+      await textScaler(page)
+    )(scale);
     await page.addInitScript(() => delete window.createImageBitmap);
     await page.goto(demo.url);
     for (const { number } of SAMPLE_CHARITY.helplines)
