@@ -47,7 +47,9 @@ export function withZodSchemas(scope: FastifyInstance): Api {
     let serialise: ((answer: unknown) => string) | undefined;
     // At first use, since making them all would double the time that a start takes.
     return (answer) =>
-      (serialise ??= makeSerialiser(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema))(answer);
+      (serialise ??= makeSerialiser(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema))(
+        answer,
+      );
   });
   return scope.withTypeProvider<ZodTypes>();
 }
