@@ -74,10 +74,10 @@ export function localTime(zone: string): z.ZodType<Instant> {
 /** A field for a day to look at. */
 export const knownDay = plainDate.refine((day) => day >= '2000' && day < '2100', 'Check the year.');
 
-/** How long ago, in its largest unit. */
+/** How long ago, in its largest unit, and at least a minute. */
 export function showAge(instant: Instant, now: Instant): string {
   const ms = Date.parse(now) - Date.parse(instant);
   const [unit, length] =
     ms >= 2 * DAY_MS ? ['days', DAY_MS] : ms >= HOUR_MS ? ['h', HOUR_MS] : ['min', MINUTE_MS];
-  return ms < MINUTE_MS ? 'under a minute' : `${Math.floor(ms / length)} ${unit}`;
+  return `${Math.max(Math.floor(ms / length), 1)} ${unit}`;
 }

@@ -49,7 +49,7 @@ test('the overview asks for the key, which counts once she has kept it, and is n
   await makeKey('wrong1');
   expect(await overview()).toContain('No backups are being made.');
   const key = await makeKey();
-  expect(await overview()).toContain('The last backup was made under a minute ago.');
+  expect(await overview()).toContain('The last backup was made 1 min ago.');
   expect((await server.bytes()).includes(key.slice(16))).toBe(false);
   expect(readdirSync(folder()).sort()).toEqual([
     'charity-2027-06-12T040000Z.age',
