@@ -189,10 +189,11 @@ test('taps outlast their tab, and are sent only for whoever made them', async ({
   await phone.setOffline(true);
   await her.here(0).tap();
   await her.button(`Paid: ${nameOf(0)}`).tap();
+  // First, since a page gets its signal back while it is being closed.
+  await phone.clearCookies();
   await her.page.close();
   await phone.setOffline(false);
 
-  await phone.clearCookies();
   await command(['staff', 'add', 'other@example.org', '--role', 'volunteer'], server.env, PASSWORD);
   const other = await openDoor(await phone.newPage(), server, 'other@example.org');
   await other.here(1).tap();
