@@ -70,6 +70,8 @@ export interface StaffAction<Prepared = void> extends WriteOptions {
   maxUploadBytes?: number;
   /** Slow work that must not hold up other writes, such as hashing. `run` gets what it gives. */
   prepare?(posted: Posted): Promise<Prepared>;
+  /** Splits long work into lots. Each is a form of its own to `run`, with its write and its line in the log. */
+  lots?(values: FormValues): FormValues[];
   run(trx: Trx, posted: Posted, prepared: Prepared): Promise<Touched | void>;
   /** Where success leads. A page is shown at once, for what no address may show again. */
   next(recordId: string, posted: Posted, prepared: Prepared): Next | Promise<Next>;
@@ -148,7 +150,15 @@ export function staffAction<Prepared = void>(
         }
         const posted = { id, part, values, staff };
         const prepared = (await action.prepare?.(posted)) as Prepared;
-        const { recordId, says } = await carryOut(ctx, action, posted, prepared);
+        const lots = action.lots?.(values) ?? [];
+        const last = lots.pop() ?? values;
+        for (const lot of lots) await carryOut(ctx, action, { ...posted, values: lot }, prepared);
+        const { recordId, says } = await carryOut(
+          ctx,
+          action,
+          { ...posted, values: last },
+          prepared,
+        );
         done = { says, leadsTo: () => action.next(recordId, posted, prepared) };
       } catch (error) {
         return sendBack(reply, error, () => action.page(id, request));

@@ -3,6 +3,7 @@ import { DAY, TICKET } from '../../testing/client';
 import { wordsOf } from '../../testing/forms';
 import { serverForEachTest, START } from '../../testing/harness';
 import { smallPhoto } from '../../testing/photos';
+import { RECORD_KINDS } from './due';
 
 const server = serverForEachTest();
 
@@ -110,6 +111,22 @@ test('a long list is erased a few to a write, each logged, and a double click co
     'People: 10',
     'People: 10',
     'People: 4',
+  ]);
+});
+
+test('a long list stops at the lot where its admin loses the role', async () => {
+  const rows = Array.from({ length: 25 }, (_, index) => `Sample Old,${index + 1}`);
+  await server.staff.import(['Name,Member no', ...rows].join('\n'));
+  await after(2 * YEAR);
+  await admin.mustBare('/settings', { keepPeopleYears: '1' });
+  const erasure = await admin.form('/old-records?view=people', '/old-records/erase');
+  const { erase } = RECORD_KINDS.people;
+  jest.spyOn(RECORD_KINDS.people, 'erase').mockImplementationOnce(async (ctx, trx, id) => {
+    await trx.updateTable('staff').set({ role: 'coordinator' }).execute();
+    return erase(ctx, trx, id);
+  });
+  expect([(await erasure.send()).status, (await server.rows('profiles')).length]).toEqual([
+    403, 15,
   ]);
 });
 

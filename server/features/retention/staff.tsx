@@ -11,17 +11,14 @@ import { type StaffAction, staffAction } from '../../backoffice/action';
 import { Confirm, Form } from '../../backoffice/form';
 import { allValues, type FormValues } from '../../backoffice/form-state';
 import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
-import { log } from '../../backoffice/log';
 import { Page } from '../../backoffice/page';
 import { List, Row } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import { showDay } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
-import type { Trx } from '../../platform/db/database';
 import { isIn } from '../../platform/db/lists';
 import { noLongerApplies, parseInput } from '../../platform/errors';
 import { ADMIN } from '../../platform/http/route-options';
-import { inSteps } from '../../platform/in-steps';
 import { type OldRecord, RECORD_KINDS, type RecordKind, selectDue } from './due';
 
 const PAGE = '/staff/old-records';
@@ -29,7 +26,6 @@ const PAGE = '/staff/old-records';
 const ERASED_AT_ONCE = 100;
 /** Other writes wait while these are erased. */
 const ERASED_PER_WRITE = 10;
-const ERASING = 'records.erase';
 const LOOKED_AT_PER_STEP = 1000;
 
 type KindName = keyof typeof RECORD_KINDS;
@@ -149,19 +145,15 @@ async function oldRecordsPage(ctx: Context, request: FastifyRequest): Promise<Re
   );
 }
 
-function readErasure(values: FormValues): { kind: RecordKind; listed: string[] } {
-  const kind = RECORD_KINDS[parseInput(ofKind, values).kind];
-  return { kind, listed: allValues(values, 'due').slice(0, ERASED_AT_ONCE) };
-}
+const listedIn = (values: FormValues): string[] =>
+  allValues(values, 'due').slice(0, ERASED_AT_ONCE);
 
-/** Only those still due: she may have come back, or been put on hold. Gives how many. */
-async function eraseDue(ctx: Context, trx: Trx, kind: RecordKind, ids: string[]): Promise<number> {
-  const due = await selectDue(ctx, trx, kind).where(isIn('id', ids)).execute();
-  for (const { id } of due) {
-    await kind.erase(ctx, trx, id);
-    await setImmediate();
-  }
-  return due.length;
+function lotsOf(values: FormValues): FormValues[] {
+  const listed = listedIn(values);
+  return Array.from({ length: Math.ceil(listed.length / ERASED_PER_WRITE) }, (_, index) => ({
+    ...values,
+    lot: listed.slice(index * ERASED_PER_WRITE, (index + 1) * ERASED_PER_WRITE),
+  }));
 }
 
 export function retentionPages(staff: FastifyInstance, ctx: Context): void {
@@ -198,23 +190,20 @@ export function retentionPages(staff: FastifyInstance, ctx: Context): void {
 
   staffAction(staff, ctx, '/old-records/erase', {
     ...onThePage,
-    outcome: { name: ERASING, says: '' },
-    // All but one lot go first, each in a write of its own, with its own line in the log.
-    async prepare({ values, staff: { id: staffId } }) {
-      const { kind, listed } = readErasure(values);
-      for await (const lot of inSteps(listed.slice(ERASED_PER_WRITE), ERASED_PER_WRITE))
-        await ctx.db.write(async (trx) => {
-          const count = await eraseDue(ctx, trx, kind, lot);
-          const summary = `${kind.title}: ${count}`;
-          if (count > 0) await log(trx, { staffId, action: ERASING, summary, at: ctx.now() });
-        });
-    },
+    outcome: { name: 'records.erase', says: '' },
+    lots: lotsOf,
     async run(trx, { values }) {
-      const { kind, listed } = readErasure(values);
-      const count = await eraseDue(ctx, trx, kind, listed.slice(0, ERASED_PER_WRITE));
+      const [kind, listed] = [RECORD_KINDS[parseInput(ofKind, values).kind], listedIn(values)];
+      // Only those still due: she may have come back, or been put on hold.
+      const lot = allValues(values, 'lot').filter((id) => listed.includes(id));
+      const due = await selectDue(ctx, trx, kind).where(isIn('id', lot)).execute();
+      for (const { id } of due) {
+        await kind.erase(ctx, trx, id);
+        await setImmediate();
+      }
       const { length: kept } = await kind.select(trx).where(isIn('id', listed)).execute();
       return {
-        summary: `${kind.title}: ${count}`,
+        summary: `${kind.title}: ${due.length}`,
         says: `Erased: ${listed.length - kept}.${kept > 0 ? ` Kept, as no longer due: ${kept}.` : ''}`,
       };
     },
