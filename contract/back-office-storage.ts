@@ -5,3 +5,6 @@ export const BACK_OFFICE_CACHE = 'back-office';
 
 /** With a door list's path after it, the key of that list's copy in its tab. */
 export const KEPT_LIST = 'keptList ';
+
+/** How long a door's tap waits to be sent, and how long the server remembers that it has had it. */
+export const TAP_KEPT_MS = 2 * 24 * 3_600_000;

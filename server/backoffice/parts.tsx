@@ -107,12 +107,11 @@ export function Phone({ number }: { number: string | null }): ReactNode {
   return number ? <a href={`tel:${number}`}>{number}</a> : 'No phone';
 }
 
-/** How full something is, in words and as a bar. */
-export function seatCount(count: number): string {
-  return count === 1 ? '1 seat' : `${count} seats`;
+export function countOf(count: number, one: string, many = `${one}s`): string {
+  return `${count} ${count === 1 ? one : many}`;
 }
 
-/** `namesSeats` is for a list, where no label says what is counted. */
+/** How full something is, in words and as a bar. `namesSeats` is for a list, where no label says what is counted. */
 export function Fullness({
   taken,
   of,
@@ -124,7 +123,7 @@ export function Fullness({
 }): ReactElement {
   return (
     <span className="fullness">
-      {`${taken} of ${namesSeats ? seatCount(of) : of}${taken > of ? `, ${taken - of} over` : ''}`}
+      {`${taken} of ${namesSeats ? countOf(of, 'seat') : of}${taken > of ? `, ${taken - of} over` : ''}`}
       <progress value={taken} max={of} aria-hidden />
     </span>
   );

@@ -18,7 +18,9 @@ export function inZone(instant: Instant, zone: string): DateTime {
 /** From the first day's first moment, up to and not including that of the day after the last. */
 export function spanOfDays(from: PlainDate, to: PlainDate, zone: string): TimeSpan {
   const startOf = (day: PlainDate): Instant =>
-    DateTime.fromISO(day, { zone }).toJSDate().toISOString();
+    DateTime.fromISO(day, { zone: zoneNamed(zone) })
+      .toJSDate()
+      .toISOString();
   return { startAt: startOf(from), endAt: startOf(addDays(to, 1)) };
 }
 
@@ -58,7 +60,7 @@ export function showDate(date: PlainDate | null): string | null {
 export function localTime(zone: string): z.ZodType<Instant> {
   return requiredText.transform((typed, check) => {
     const [, day, time] = TYPED_TIME.exec(plainCharacters(typed)) ?? [];
-    const parsed = DateTime.fromISO(`${day}T${time}`, { zone });
+    const parsed = DateTime.fromISO(`${day}T${time}`, { zone: zoneNamed(zone) });
     if (parsed.isValid && parsed.toFormat(INPUT_FORMAT) === `${day}T${time}`) {
       return parsed.toJSDate().toISOString();
     }

@@ -18,7 +18,7 @@ import {
   Views,
 } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { List, Section } from '../../backoffice/parts';
+import { countOf, List, Section } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import type { Shown } from '../../backoffice/shown';
 import { inZone, showDay } from '../../backoffice/times';
@@ -66,10 +66,6 @@ const EXCEPTIONS_NAMED = 12;
 
 const searchFilter = z.object({ q: text({ min: 0, max: 200 }).default('') });
 
-function dayCount(count: number): string {
-  return count === 1 ? '1 day' : `${count} days`;
-}
-
 function wordOutcome({ count, exceptions }: SeriesOutcome, zone: string): string {
   if (count === 0)
     return 'You changed nothing. To make the later ones like this one, use the button under Series.';
@@ -80,7 +76,7 @@ function wordOutcome({ count, exceptions }: SeriesOutcome, zone: string): string
   });
   const more = exceptions.length - EXCEPTIONS_NAMED;
   const rest = more > 0 ? ` Series shows the other ${more}.` : '';
-  return `Your changes are saved, for ${dayCount(count)}.${leftAlone.join('')}${rest}`;
+  return `Your changes are saved, for ${countOf(count, 'day')}.${leftAlone.join('')}${rest}`;
 }
 
 function Programme({
@@ -222,7 +218,7 @@ export function activityPages(staff: FastifyInstance, ctx: Context): void {
         await getLiveActivity(trx, id);
         const count = await makeLaterAlike(ctx, trx, id);
         return count > 0
-          ? `The later ones are now like this one. That changed ${dayCount(count)}.`
+          ? `The later ones are now like this one. That changed ${countOf(count, 'day')}.`
           : undefined;
       },
     ),

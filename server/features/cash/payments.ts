@@ -93,16 +93,15 @@ export async function undoPayment(
   else await setReturned(trx, payment.id, staffId, hub.now());
 }
 
-/** Null undoes it. Asking for what already holds changes nothing. `known` is `paymentsOf`, if this write has read that. */
+/** Null undoes it. Asking for what already holds changes nothing. */
 export async function settle(
   hub: Hub,
   trx: Trx,
   charge: Charge,
   wanted: Settlement | null,
   staffId: string,
-  known?: Payment[],
 ): Promise<void> {
-  const payments = known ?? (await paymentsOf(trx, charge));
+  const payments = await paymentsOf(trx, charge);
   if (settlementOf(payments.findLast(stands)) === wanted) return;
   for (const payment of payments) await undoPayment(hub, trx, payment, staffId);
   if (!wanted) return;

@@ -5,7 +5,7 @@ import { type StaffAction, staffAction } from '../../backoffice/action';
 import type { FormValues } from '../../backoffice/form-state';
 import { Pager, readListQuery, readPage, Views } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { Fullness, List, Row } from '../../backoffice/parts';
+import { countOf, Fullness, List, Row } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import { showTime } from '../../backoffice/times';
 import type { Context } from '../../platform/context';
@@ -68,7 +68,7 @@ export function coursePages(staff: FastifyInstance, ctx: Context): void {
                 key={course.id}
                 href={`/staff/courses/${course.id}`}
                 title={course.title}
-                detail={`From ${showTime(course.startAt, zone)} · ${course.sessionsCount} ${course.sessionsCount === 1 ? 'session' : 'sessions'}`}
+                detail={`From ${showTime(course.startAt, zone)} · ${countOf(course.sessionsCount, 'session')}`}
               >
                 <CourseTags course={course} now={ctx.now()} isOver={query.view === 'past'} />
                 <Fullness taken={course.enrolledCount} of={course.capacity} namesSeats />

@@ -9,7 +9,7 @@ import { Checkboxes } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
 import { allValues, type FormValues, HIDDEN } from '../../backoffice/form-state';
 import { Page } from '../../backoffice/page';
-import { List, Row, seatCount, Section, Tag } from '../../backoffice/parts';
+import { countOf, List, Row, Section, Tag } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import type { Shown } from '../../backoffice/shown';
 import { Tabs } from '../../backoffice/tabs';
@@ -57,7 +57,7 @@ function Ticks({ doors, zone }: { doors: Door[]; zone: string }): ReactElement {
   const options = Object.fromEntries(
     doors.map((door) => [
       door.id,
-      `${showHours(door, zone)} ${door.title} (${door.seatsTaken} of ${seatCount(door.capacity)})`,
+      `${showHours(door, zone)} ${door.title} (${door.seatsTaken} of ${countOf(door.capacity, 'seat')})`,
     ]),
   );
   return (

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
-import { addMs, DAY_MS, type Instant } from '@contract/dates';
+import { TAP_KEPT_MS } from '@contract/back-office-storage';
+import { addMs, type Instant } from '@contract/dates';
 
 import type { FormValues } from '../../backoffice/form-state';
 import type { Trx } from '../../platform/db/database';
 import { noLongerApplies } from '../../platform/errors';
 import { sha256 } from '../../platform/secrets';
-
-const KEPT_MS = 2 * DAY_MS;
 
 /** An open list names itself, and numbers its taps. A page without script does neither. */
 const senderForm = z.object({
@@ -50,7 +49,7 @@ export async function takeTap(
   const hasSeen = (shown ?? stored) === stored || (isOwn && last.state === stored);
   if (overrules && wanted !== stored && !hasSeen) throw noLongerApplies(overrules);
 
-  const tap = { listId, number, state: wanted, expiresAt: addMs(now, KEPT_MS) };
+  const tap = { listId, number, state: wanted, expiresAt: addMs(now, TAP_KEPT_MS) };
   await trx
     .insertInto('doorTaps')
     .values({ hash, ...tap })

@@ -83,8 +83,7 @@ async function pay(
   { door, profileId, values, staff }: Tapped,
 ): Promise<void> {
   const charge = chargeAt(door, profileId);
-  const payments = await paymentsOf(trx, charge);
-  const stored = settlementOf(payments.findLast(stands));
+  const stored = settlementOf((await paymentsOf(trx, charge)).findLast(stands));
   const wanted = readSettlement(values.paid);
   const change = {
     button: [door.listingId, profileId, 'paid'],
@@ -94,7 +93,7 @@ async function pay(
     overrules: stored ? `A colleague has marked her fee as ${stored.toLowerCase()}.` : undefined,
   };
   if (await takeTap(trx, values, change, ctx.now()))
-    await settle(ctx, trx, charge, wanted, staff.id, payments);
+    await settle(ctx, trx, charge, wanted, staff.id);
 }
 
 async function doorPage(

@@ -1,9 +1,9 @@
 // Runs in the browser. Taps outlast their tab, so they hold ids alone, and are kept for whoever made
 // them: on a shared phone, cash must not be recorded as taken by the next person to sign in.
 
+import { TAP_KEPT_MS } from '@contract/back-office-storage';
+
 const PREFIX = 'doorTaps ';
-/** Later than this, the server has forgotten which taps it has had. */
-const KEPT_MS = 2 * 24 * 3_600_000;
 
 /** A tap that the server has not answered yet. */
 export interface Tap {
@@ -50,7 +50,7 @@ function read(key: string): Kept | null {
 
 function forgetOldTaps(): void {
   for (const key of Object.keys(localStorage).filter((each) => each.startsWith(PREFIX)))
-    if ((read(key)?.lastTapAt ?? 0) < Date.now() - KEPT_MS) localStorage.removeItem(key);
+    if ((read(key)?.lastTapAt ?? 0) < Date.now() - TAP_KEPT_MS) localStorage.removeItem(key);
 }
 
 export function openTaps(staffId: string, path: string): TapQueue {

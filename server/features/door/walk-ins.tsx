@@ -11,7 +11,7 @@ import { Form } from '../../backoffice/form';
 import { firstValue } from '../../backoffice/form-state';
 import { FilterForm, readFilter } from '../../backoffice/lists';
 import { Page } from '../../backoffice/page';
-import { List, seatCount, Section, Tag } from '../../backoffice/parts';
+import { countOf, List, Section, Tag } from '../../backoffice/parts';
 import { show } from '../../backoffice/render';
 import { showDay } from '../../backoffice/times';
 import { hasRole, type StaffMember } from '../../backoffice/viewer';
@@ -199,7 +199,7 @@ async function addPage(
   const facts = [
     listing.title,
     meeting && !isHere && showDay(meeting.startAt, ctx.charity.timeZone),
-    `${seatCount(Math.max(listing.seatsFree, 0))} available`,
+    `${countOf(Math.max(listing.seatsFree, 0), 'seat')} available`,
   ];
   return (
     <Page

@@ -9,6 +9,7 @@ import type { Outcome, StaffAction } from '../../backoffice/action';
 import { Checkbox, Select, TextArea } from '../../backoffice/fields';
 import { Form } from '../../backoffice/form';
 import type { FormValues } from '../../backoffice/form-state';
+import { countOf } from '../../backoffice/parts';
 import { parseInput } from '../../platform/errors';
 import { optional } from '../../platform/optional-field';
 import { tellTogether } from '../notices/tell';
@@ -35,7 +36,7 @@ export function readReason(values: FormValues): Reason {
 }
 
 export function headcount(count: number): string {
-  return count === 1 ? '1 person' : `${count} people`;
+  return countOf(count, 'person', 'people');
 }
 
 /** For an action that may tell people. The next page says how many, after what `run` gives, if anything. */

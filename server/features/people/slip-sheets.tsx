@@ -6,6 +6,7 @@ import { codeLink } from '@contract/accounts';
 import { addDays, dateInZone } from '@contract/dates';
 
 import { Page, PrintButton } from '../../backoffice/page';
+import { countOf } from '../../backoffice/parts';
 import { QrCode, qrOf } from '../../backoffice/qr-code';
 import type { Context } from '../../platform/context';
 import { findCode } from '../accounts/codes';
@@ -48,7 +49,7 @@ export async function slipSheets(ctx: Context, codes: string[]): Promise<ReactEl
   const leftOut = codes.length - slips.length;
   return (
     <Page
-      title={slips.length === 1 ? '1 slip' : `${slips.length} slips`}
+      title={countOf(slips.length, 'slip')}
       back={{ label: 'Slips', href: '/staff/people/slips' }}
       intro="Print them now, since they cannot be shown again. Give each only to the woman whose name it has."
       actions={<PrintButton />}

@@ -90,7 +90,6 @@ export function settingsPages(staff: FastifyInstance, ctx: Context): void {
   for (const list of [HELPLINES, SAVED_REPLIES]) {
     const ofReplies: Partial<StaffAction> = {
       access: 'caseworker',
-      outcome: SAVED,
       next: () => thenTo('/staff/saved-replies'),
       page: () => savedRepliesPage(ctx),
     };

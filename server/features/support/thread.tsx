@@ -6,7 +6,7 @@ import type { Language } from '@contract/languages';
 import type { PhraseTexts } from '@contract/phrase-texts/en';
 import type { Ticket } from '@contract/support';
 
-import { Tag } from '../../backoffice/parts';
+import { countOf, Tag } from '../../backoffice/parts';
 import { showTime } from '../../backoffice/times';
 import { ATTACHMENT_KINDS } from './attachment-kinds';
 import type { CaseEntry, CaseFile } from './case-file';
@@ -35,9 +35,6 @@ export function inWords(entry: CaseEntry, ticket: Ticket): string {
     .join('\n');
 }
 
-const counted = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 function Attachment({
   entry,
   ticketId,
@@ -55,7 +52,7 @@ function Attachment({
       </a>
     );
   }
-  const name = seconds ? `Voice note, ${counted(seconds, 'second')}` : 'Voice note';
+  const name = seconds ? `Voice note, ${countOf(seconds, 'second')}` : 'Voice note';
   return (
     <>
       <p>{name}</p>
@@ -105,8 +102,8 @@ const FEWEST_FOLDED = 3;
 /** A colleague's note for the morning must not go unnoticed in there. */
 function nameFolded(folded: CaseEntry[]): string {
   const notes = folded.filter(({ kind }) => kind === 'note').length;
-  const messages = counted(folded.length - notes, 'earlier message');
-  return notes > 0 ? `${messages}, ${counted(notes, 'private note')}` : messages;
+  const messages = countOf(folded.length - notes, 'earlier message');
+  return notes > 0 ? `${messages}, ${countOf(notes, 'private note')}` : messages;
 }
 
 interface ThreadProps extends Pick<EntryProps, 'her' | 'zone'> {

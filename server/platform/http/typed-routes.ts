@@ -45,7 +45,7 @@ export function withZodSchemas(scope: FastifyInstance): Api {
   // Fastify's own serialiser is quicker than zod, and sends only the fields that a record names.
   scope.setSerializerCompiler<z.ZodType>(({ schema }) => {
     let serialise: ((answer: unknown) => string) | undefined;
-    // At first use, since making them all would double the time that a start takes.
+    // At first use, since making them all would slow every start.
     return (answer) =>
       (serialise ??= makeSerialiser(z.toJSONSchema(schema, { target: 'openapi-3.0' }) as Schema))(
         answer,
