@@ -51,7 +51,11 @@ const NO_COLOURS = [`Literal[value=${COLOUR}]`, `TemplateElement[value.raw=${COL
 
 module.exports = defineConfig([
   globalIgnores(['dist', '.expo', '.cache', 'test-results']),
-  expo,
+  // The search for cycles serialises the globals at each import, and only JavaScript's rules read them.
+  expo.map(({ languageOptions: { globals, ...languageOptions } = {}, ...part }) => [
+    { ...part, languageOptions },
+    { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals ?? {} } },
+  ]),
   {
     settings: {
       'import/resolver': { typescript: { project: './tsconfig.json' } },
