@@ -5,7 +5,12 @@ const { findChromium, findHeadlessShell } = require('./scripts/browser');
 // The headless shell refuses notifications, so these need the whole browser.
 const WITH_NOTIFICATIONS = ['on-call.spec.ts', 'screens.spec.ts', 'updates.spec.ts'];
 
-const FAKE_MICROPHONE = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+const args = [
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+  // No page lives long enough to gain from optimised code, and no core is spare for making it.
+  '--js-flags=--no-maglev --no-turbofan --single-threaded-gc',
+];
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -28,7 +33,7 @@ module.exports = defineConfig({
     {
       name: 'chromium',
       testMatch: WITH_NOTIFICATIONS,
-      use: { launchOptions: { executablePath: findChromium(), args: FAKE_MICROPHONE } },
+      use: { launchOptions: { executablePath: findChromium(), args } },
     },
     {
       name: 'shell',
@@ -36,7 +41,7 @@ module.exports = defineConfig({
       use: {
         launchOptions: {
           executablePath: findHeadlessShell() ?? findChromium(),
-          args: FAKE_MICROPHONE,
+          args,
         },
       },
     },

@@ -36,7 +36,7 @@ test('she signs in and books, and after a restart without a network the booking 
 
   server.beReachable(true);
   await act(async () => NetInfo.addEventListener.mock.lastCall[0]({ isConnected: true }));
-  await waitFor(() => expect(screen.queryByText(BANNER)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(BANNER)).not.toBeOnTheScreen());
 });
 
 test('every screen renders, with no text outside a Text', async () => {

@@ -106,7 +106,7 @@ test('denied: no token is made, she is not asked again, and Profile says why', a
   phone.answer = 'denied';
   const { id } = await firstBooking();
   await tap('Yes, tell me');
-  await waitFor(() => expect(screen.queryByText(OFFER)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(OFFER)).not.toBeOnTheScreen());
   await server.staff.must(`/activities/${id}/cancel`, { reason: 'Weather' });
   start();
   await screen.findByText(/Because of the weather/);

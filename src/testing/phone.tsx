@@ -11,6 +11,8 @@ import { api, publicApi } from '../api/client';
 import { queryClient } from '../api/query-client';
 import { App } from '../app';
 
+// React takes a stack trace for each element, and Jest has made those a hundred frames deep.
+Error.stackTraceLimit = 10;
 configure({ asyncUtilTimeout: 20_000 });
 export const user = userEvent.setup();
 

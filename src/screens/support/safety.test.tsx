@@ -195,7 +195,7 @@ test('a voice note is recorded as AAC, stops when she leaves, and leaves no file
   expect([...cache.keys()]).toEqual([]);
   expect(await messagesOf(ticket)).toEqual([]);
   await tap('Send');
-  await waitFor(() => expect(screen.queryByText(/Not sent yet|Sending/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Not sent yet|Sending/)).not.toBeOnTheScreen());
 
   await tap('Listen');
   await screen.findByText(TEXTS.en.othersMayHear);
