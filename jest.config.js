@@ -13,15 +13,8 @@ const shared = {
 
 const node = {
   ...shared,
-  setupFiles: ['<rootDir>/server/testing/as-built.ts', '<rootDir>/server/testing/quick-hashes.ts'],
-  // Node can require an ES module that says so, and Jest does not know this condition.
-  testEnvironmentOptions: { customExportConditions: ['node', 'node-addons', 'module-sync'] },
   runtime: '<rootDir>/scripts/jest-runtime.js',
   transform: { '\\.(js|tsx?)$': '<rootDir>/scripts/jest-esbuild.js' },
-  // These are published only as ES modules.
-  transformIgnorePatterns: [
-    '/node_modules/(?!(content-disposition|p-limit|yocto-queue|expo-server-sdk|web-push|https-proxy-agent|agent-base|proxy-agent-negotiate|file-type|strtok3|token-types|uint8array-extras|@tokenizer|@borewit|age-encryption|@noble|@scure)/)',
-  ],
 };
 
 function phone(platform) {

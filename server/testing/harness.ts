@@ -1,5 +1,6 @@
 import { addStaff } from '../features/team/service';
 import { buildApp } from '../main/app';
+import { runnerOf } from '../platform/db/dialect';
 import { openDatabase } from '../platform/db/open';
 import { smtpMailer } from '../platform/mail';
 import { expoCarrier } from '../platform/push/expo';
@@ -8,7 +9,7 @@ import { CHARITY, clientFor, PASSWORD } from './client';
 import { startInbox } from './inbox';
 import { dataFolder, freePort, removeFolders } from './machine';
 import { sharedPushService } from './push-service';
-import { ask, storageOf, storedBytes, templateMadeBy } from './storage';
+import { storageOf, storedBytes, templateMadeBy } from './storage';
 
 /** Noon in Singapore. */
 export const START = '2027-06-12T04:00:00.000Z';
@@ -17,8 +18,8 @@ const migrate = async (storage) => (await openDatabase(storage, { create: true }
 let migrated;
 
 let push;
-// Left listening, it keeps all of a test file in its worker's memory. Playwright has no such global.
-globalThis.afterAll?.(() => push?.stop());
+// Or its answers would keep all of a test file in its worker's memory. Playwright has no such global.
+globalThis.afterAll?.(() => push?.reset());
 
 /** The real server, database and mail, with a clock that the test moves. */
 export async function startServer({
@@ -67,7 +68,7 @@ export async function startServer({
   const client = clientFor(
     url,
     () => time,
-    (sql) => ask(storage, sql),
+    async (sql) => (await runnerOf(db.read)(sql, [])).rows,
   );
 
   async function staffAs(role) {

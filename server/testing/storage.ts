@@ -4,6 +4,7 @@ import { basename, join } from 'node:path';
 import { connectPool } from '../platform/db/postgres/connection';
 import { connect, databaseFile, PRIVATE_FILE } from '../platform/db/sqlite/connection';
 import { bytesOf, dataFolder } from './machine';
+import { sqliteTemplates } from './templates';
 
 const EMPTY = 'template0';
 
@@ -22,11 +23,16 @@ export async function askPostgres(url, sql) {
   return (await pool.query(sql).finally(() => pool.end())).rows;
 }
 
-const askServer = (sql) => askPostgres(`${postgres.url}/postgres`, sql);
+// A connection costs PostgreSQL more than most statements do.
+let serverPool;
+const askServer = async (sql) =>
+  (await (serverPool ??= connectPool(`${postgres.url}/postgres`)).query(sql)).rows;
 
 /** Sorted by a language, as most hosted databases are, and not by bytes. */
 const createDatabase = (name, template) =>
-  askServer(`create database "${name}" template "${template}" locale_provider icu icu_locale 'en'`);
+  askServer(
+    `create database "${name}" template "${template}" strategy file_copy locale_provider icu icu_locale 'en'`,
+  );
 
 /** Runs one statement on the database that these settings name. */
 export async function ask({ DATA_DIR, DATABASE_URL }, sql) {
@@ -67,8 +73,11 @@ export async function storageOf(DATA_DIR, template?) {
 export async function templateMadeBy(purpose, prepare) {
   const DATA_DIR = dataFolder();
   if (!postgres) {
-    await prepare({ DATA_DIR });
-    return readFileSync(databaseFile(DATA_DIR));
+    if (!sqliteTemplates.has(purpose)) {
+      await prepare({ DATA_DIR });
+      sqliteTemplates.set(purpose, readFileSync(databaseFile(DATA_DIR)));
+    }
+    return sqliteTemplates.get(purpose);
   }
   // Each process has its own, so none waits for another.
   const name = `${purpose}-${process.pid}`;
@@ -82,6 +91,8 @@ export async function templateMadeBy(purpose, prepare) {
 export async function dropDatabases() {
   for (const name of made) await askServer(`drop database "${name}" with (force)`);
   made.clear();
+  await serverPool?.end();
+  serverPool = undefined;
 }
 
 /** All that is on the disk for this data folder, apart from PostgreSQL's write-ahead log. */

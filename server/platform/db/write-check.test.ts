@@ -1,5 +1,7 @@
 import { Unavailable } from './unavailable';
-import { PATIENCE, writeCheck } from './write-check';
+
+// In the sandbox, where the timers can be faked.
+const { PATIENCE, writeCheck } = jest.requireActual('./write-check');
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
