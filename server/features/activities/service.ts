@@ -80,8 +80,8 @@ type ListValues = Cursor & {
 
 /** Changes with anything that a list in this language shows of an activity. */
 function stampIn(language: RawBuilder<string>): AliasedRawBuilder<string, 'stamp'> {
-  return sql<string>`concat("id", ':', "version", ':', "bookedCount",
-    case when "translations" is null then '' else cast(${language} as text) end)`.as('stamp');
+  return sql<string>`"id" || ':' || "version" || ':' || "bookedCount" ||
+    case when "translations" is null then '' else cast(${language} as text) end`.as('stamp');
 }
 
 function stampsOfPage(inCategory: boolean): Query<ListValues, { stamps: string | null }> {
