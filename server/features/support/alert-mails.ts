@@ -75,19 +75,25 @@ function repeatJob(
 }
 
 export const dutyRepeatJob = repeatJob('dutyRepeat', async ({ charity }) => charity.dutyEmail);
-export const escalationJob = repeatJob(
-  'escalation',
-  async ({ charity }) => charity.escalationEmail,
-);
+
+/** Not an invitation, which may have gone to a mistyped address. */
+function mailedCaseworkers({ db }: Context): ReturnType<typeof caseworkers> {
+  return caseworkers(db.read).where('passwordHash', '<>', '');
+}
+
+export const escalationJob = repeatJob('escalation', async (ctx) => {
+  const { dutyEmail, escalationEmail } = ctx.charity;
+  const colleagues = await mailedCaseworkers(ctx).select('email').execute();
+  const mailedAnyway = [dutyEmail, ...colleagues.map(({ email }) => email)];
+  return mailedAnyway.some((email) => email === escalationEmail) ? undefined : escalationEmail;
+});
 
 export const caseworkerMailJob: JobKind = {
-  ...repeatJob('caseworkerAlert', async ({ db, charity }, { recordId }) => {
-    const colleague = await caseworkers(db.read)
+  ...repeatJob('caseworkerAlert', async (ctx, { recordId }) => {
+    const colleague = await mailedCaseworkers(ctx)
       .select('email')
       .where('id', '=', recordId)
-      // She may be an invitation to a mistyped address.
-      .where('passwordHash', '<>', '')
-      .where('email', '<>', charity.dutyEmail)
+      .where('email', '<>', ctx.charity.dutyEmail)
       .executeTakeFirst();
     return colleague?.email;
   }),

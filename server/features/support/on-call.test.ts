@@ -58,6 +58,18 @@ test('an alert climbs the ladder, goes on after being opened, and stops once it 
   expect(await reachedAfter(60)).toEqual(NOBODY);
 });
 
+test.each(['bea', 'duty'])(
+  '%s gets each repeat once, though it is the escalation address too',
+  async (name) => {
+    await (
+      await server.staffAs('admin')
+    ).mustBare('/settings', { escalationEmail: `${name}@example.org` });
+    await raise();
+    await reachedAfter(0);
+    expect((await reachedAfter(30)).mailed).toEqual(['admin', ...EVERYONE.mailed]);
+  },
+);
+
 test('a push holds only a fixed sentence and the case’s address, which opens after signing in', async () => {
   const ticket = await raise();
   await server.catchUp();
