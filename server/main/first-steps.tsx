@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Section, Tag } from '../backoffice/parts';
 import { hasRole, type StaffMember } from '../backoffice/viewer';
-import { isOnCall, listCaseworkers } from '../features/support/caseworkers';
+import { listCaseworkers } from '../features/support/caseworkers';
 import type { Context } from '../platform/context';
 import { readHubFacts } from '../platform/db/hub-facts';
 import type { StaffRole } from '../platform/db/tables';
@@ -12,8 +12,6 @@ interface Step {
   href: string;
   role: StaffRole;
   isDone: unknown;
-  /** It was done once, which is enough for the list to go. */
-  wasDone?: unknown;
 }
 
 async function listSteps(ctx: Context): Promise<Step[]> {
@@ -48,8 +46,8 @@ async function listSteps(ctx: Context): Promise<Step[]> {
       name: 'Put someone on call',
       href: '/staff/on-call',
       role: 'caseworker',
-      isDone: team.some((each) => isOnCall(each, ctx.now())),
-      wasDone: team.some(({ onCallUntil }) => onCallUntil),
+      // Once is enough, since the overview warns whenever nobody is.
+      isDone: team.some(({ onCallUntil }) => onCallUntil),
     },
     {
       name: 'Import or add your members',
@@ -72,7 +70,7 @@ export async function firstSteps(
   staff: StaffMember | null,
 ): Promise<ReactElement | null> {
   const steps = (await listSteps(ctx)).filter(({ role }) => hasRole(staff, role));
-  if (steps.every(({ isDone, wasDone }) => isDone || wasDone)) return null;
+  if (steps.every(({ isDone }) => isDone)) return null;
   return (
     <Section title="First steps">
       <ul className="first-steps">

@@ -196,7 +196,7 @@ test('each first step is ticked when it is true, and the list then goes', async 
         .formIn(page, '/backups/key')
         .send({ ending: /AGE-SECRET-KEY-\w+/.exec(page.text)[0].slice(-6) });
     },
-    () => admin.must('/on-call'),
+    () => admin.must('/on-call').then(() => admin.must('/on-call/end')),
     async () => admin.admit(await server.worker()),
     () => admin.activity(),
   ];
@@ -204,6 +204,5 @@ test('each first step is ticked when it is true, and the list then goes', async 
     await step();
     expect(await toDo()).toHaveLength(5 - index);
   }
-  await admin.must('/on-call/end');
   expect((await admin.get('')).text).not.toContain('First steps');
 });
