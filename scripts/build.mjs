@@ -1,4 +1,4 @@
-import { readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 import { build } from 'esbuild';
@@ -7,7 +7,7 @@ import childPrograms from './child-programs.js';
 import { buildServiceWorker } from './service-worker.mjs';
 import { buildStaffFiles } from './staff-files.mjs';
 import { buildStaffHelp } from './staff-help.mjs';
-import { filesIn, run, whenChanged } from './steps.mjs';
+import { filesIn, run, runAside, whenChanged } from './steps.mjs';
 
 const SHARED_INPUTS = ['contract', 'scripts', 'package.json', 'package-lock.json', 'tsconfig.json'];
 
@@ -52,6 +52,14 @@ function buildCommand() {
   });
 }
 
+async function buildSqlite() {
+  if (existsSync('node_modules/better-sqlite3/build/Release/better_sqlite3.node')) return;
+  console.error('Installing SQLite. That takes two minutes if it has to be compiled.');
+  if (!(await runAside('npm rebuild better-sqlite3'))) process.exit(1);
+}
+
+const sqlite = buildSqlite();
+
 await whenChanged(
   {
     stamp: 'dist/web/.built',
@@ -86,3 +94,5 @@ await whenChanged(
   },
   () => buildStaffHelp('dist/help'),
 );
+
+await sqlite;

@@ -3,6 +3,7 @@ import { spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { constants, setPriority } from 'node:os';
 import { join } from 'node:path';
 
 const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -23,13 +24,17 @@ export function run(command, env = {}) {
   }
 }
 
-/** Runs a command line beside others, and gives whether it passed. Unless it `isLive`, its output waits for its end. */
-export async function runAside(command, { isLive = false } = {}) {
+/**
+ * Runs a command line beside others, and gives whether it passed. Unless it `isLive`, its output
+ * waits for its end. One that `givesWay` takes the cores that others leave.
+ */
+export async function runAside(command, { isLive = false, givesWay = false } = {}) {
   const child = spawn(command, {
     shell: true,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: { ...process.env, ...QUIET_EXPO },
   });
+  if (givesWay) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
   const output = [];
   const take = (data) => (isLive ? process.stderr.write(data) : output.push(data));
   for (const stream of [child.stdout, child.stderr]) stream.on('data', take);

@@ -7,29 +7,28 @@ const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-
 
 await timed('System packages', installPrograms);
 
-/** The lanes run side by side. Steps that use every core share one. */
-const LANES = [
-  { Prettier: 'npx prettier --check --cache --cache-location .cache/prettier .' },
-  { ESLint: 'npx eslint --max-warnings 0 .' },
-  {
-    tsc: 'npx tsc --noEmit --incremental --tsBuildInfoFile .cache/tsc.json',
-    'tsc, service worker': 'npx tsc --project worker',
-  },
-  {
-    'Web and server build': 'node scripts/build.mjs',
-    'iOS and Android export': `npx expo export --platform ios --platform android --output-dir .cache/phone ${bytecode}`,
-    Jest: jestCommand(),
-  },
-];
+const passes = (name, command, options) => timed(`  ${name}`, () => runAside(command, options));
 
-async function passes(lane) {
-  for (const [name, command] of Object.entries(lane))
-    if (!(await timed(`  ${name}`, () => runAside(command, { isLive: name === 'Jest' }))))
-      return false;
-  return true;
+/** Nothing waits for these, so they fill the cores while SQLite is compiled. */
+const CHECKS = {
+  Prettier: 'npx prettier --check --cache --cache-location .cache/prettier .',
+  ESLint: 'npx eslint --max-warnings 0 .',
+  tsc: 'npx tsc --noEmit --incremental --tsBuildInfoFile .cache/tsc.json',
+  'tsc, service worker': 'npx tsc --project worker',
+  'iOS and Android export': `npx expo export --platform ios --platform android --output-dir .cache/phone ${bytecode}`,
+};
+
+async function passesJest() {
+  const isBuilt = await passes('Build', 'node scripts/build.mjs');
+  return isBuilt && passes('Jest', jestCommand(), { isLive: true });
 }
 
-const results = await timed('Those, side by side', () => Promise.all(LANES.map(passes)));
+const results = await timed('Those, side by side', () =>
+  Promise.all([
+    passesJest(),
+    ...Object.entries(CHECKS).map(([name, command]) => passes(name, command, { givesWay: true })),
+  ]),
+);
 if (results.includes(false)) process.exit(1);
 
 // Alone, since other work starves the browsers.
