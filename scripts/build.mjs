@@ -10,18 +10,7 @@ import { buildStaffHelp } from './staff-help.mjs';
 import { filesIn, run, runAside, whenChanged } from './steps.mjs';
 
 const SHARED_INPUTS = ['contract', 'scripts', 'package.json', 'package-lock.json', 'tsconfig.json'];
-
-const NATIVE = ['@node-rs/argon2', 'better-sqlite3', 'sharp'];
-/** Most servers never load these, and so need not hold their text. */
-const ON_DEMAND = [
-  '@inquirer/password',
-  'age-encryption',
-  'expo-server-sdk',
-  'file-type',
-  'ical-generator',
-  'undici',
-  'web-push',
-];
+const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'));
 
 async function buildWeb() {
   rmSync('dist/web', { recursive: true, force: true });
@@ -42,8 +31,9 @@ function buildCommand() {
     bundle: true,
     platform: 'node',
     target: 'node20',
-    // With the other packages in it, a start takes two thirds of the time and 10 MB less.
-    external: [...NATIVE, ...ON_DEMAND],
+    // These have native code, or are loaded on demand. With the others bundled, a start takes two
+    // thirds of the time and 10 MB less, and gets React's production build whatever NODE_ENV says.
+    external: Object.keys(dependencies),
     mainFields: ['module', 'main'],
     minifyWhitespace: true,
     lineLimit: 200,
