@@ -109,8 +109,9 @@ test('other kinds of file are not opened', async () => {
 test('a photo from the app does not wait behind large pictures', async () => {
   const [large, small] = [await plainImage(3000, 3000).png().toBuffer(), await phonePhoto(40, 30)];
   const line = Array.from({ length: 3 }, () => outcome(large));
-  // The first has ended, so the others are in line by now.
-  await line[0];
-  expect(await Promise.race([line[2].then(() => 'large'), outcome(small)])).toBe('taken');
-  await Promise.all(line);
+  // One has ended, so the others are in line by now. They join it in any order.
+  await Promise.race(line);
+  const lastLarge = Promise.all(line).then(() => 'large');
+  expect(await Promise.race([lastLarge, outcome(small)])).toBe('taken');
+  await lastLarge;
 });
