@@ -6,6 +6,8 @@ import { canApply, nextTerm, statusOn } from './membership';
 import { findClashes } from './schedule';
 
 fc.configureGlobal({ seed: 20270612, numRuns: 500 });
+// The worker's later files share fast-check.
+afterAll(() => fc.resetConfigureGlobal());
 
 const instant = fc
   .date({ min: new Date('2020-01-01'), max: new Date('2060-01-01'), noInvalidDate: true })

@@ -1,3 +1,5 @@
+import { runInThisContext } from 'node:vm';
+
 import { PASSWORD } from '../testing/client';
 import { wordsOf } from '../testing/forms';
 import { serverForEachTest } from '../testing/harness';
@@ -57,10 +59,12 @@ test('uploads that hang hold up no colleague, and her own go on once they are dr
 
 test('a form whose file gets no turn comes back as it was typed', async () => {
   const form = await server.staff.form('/activities/new', '/activities');
-  const { setTimeout: realTimeout } = global;
+  // The server runs outside the test's sandbox.
+  const serverGlobal = runInThisContext('globalThis');
+  const { setTimeout: realTimeout } = serverGlobal;
   // The wait for a turn is over at once.
   const timers = jest
-    .spyOn(global, 'setTimeout')
+    .spyOn(serverGlobal, 'setTimeout')
     .mockImplementation((then, ms, ...rest) => realTimeout(then, ms === 20_000 ? 0 : ms, ...rest));
   const hanging = await hangingUpload();
   await server.staff.get('');
