@@ -106,6 +106,8 @@ test('a reminder that an outage held up lists only what is still on, and is drop
   server.push.answer = () => 500;
   await at('2027-06-12T19:00');
   await server.staff.must(`${path}/cancel`);
+  // Or a try that is failing as the clock moves would pause until after 19:05.
+  await server.catchUp();
   server.push.answer = () => undefined;
   await at('2027-06-12T19:05');
   expect(reminders().map(({ body }) => /Rained off/.test(body))).toEqual([false]);

@@ -42,8 +42,8 @@ async function play(server, steps) {
     }
     async function wait(ms) {
       await server.catchUp();
-      await server.travelTo(Date.parse(server.ctx.now()) + ms);
       server.inbox.mails.length = 0;
+      await server.travelTo(Date.parse(server.ctx.now()) + ms);
       await server.catchUp();
       const mailed = server.inbox.mails.filter(({ to }) => to === 'duty@example.org');
       for (const { id, alerts } of cases)
