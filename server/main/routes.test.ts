@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { wordAction } from '../features/staff/log-words';
 import { STAFF_ROLES } from '../platform/db/tables';
 import { DAY, PIN, TICKET } from '../testing/client';
+import { withoutIds } from '../testing/forms';
 import { refusal, serverForEachTest } from '../testing/harness';
 import { smallPhoto } from '../testing/photos';
 import { sampleRecording } from '../testing/recordings';
@@ -185,7 +186,7 @@ test.each(STAFF_ROLES)('a %s reaches what her role allows, and no more', async (
     if (!isBelow('caseworker') || route.url.endsWith('.png')) continue;
     for (const secret of [ids.tickets, ...HER_WORDS, 'Secret note'])
       expect(text).not.toContain(secret);
-    expect(`${status === 403 || route.name} ${text}`).not.toMatch(/ticket|\bPIN\b/i);
+    expect(`${status === 403 || route.name} ${withoutIds(text)}`).not.toMatch(/ticket|\bPIN\b/i);
     if (isBelow('coordinator'))
       expect(text).not.toMatch(/6500000000|Apr 1990|1990-04|staff\/people|\.csv/);
   }

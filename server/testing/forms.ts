@@ -2,6 +2,10 @@ const ENTITIES = { '&lt;': '<', '&gt;': '>', '&quot;': '"', '&#x27;': "'", '&amp
 
 const decode = (html) => html.replace(/&[#\w]+;/g, (entity) => ENTITIES[entity]);
 
+/** A page without its random ids and form keys, which can spell any short word or number. */
+export const withoutIds = (html) =>
+  html.replace(/[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}|"[\w-]{43}"|name="_[\w-]{8}"/g, ' ');
+
 /** The fields by which the forms of a list tell their rows apart. */
 const ROW_FIELDS = ['profileId', 'recordId', 'enrollmentId'];
 

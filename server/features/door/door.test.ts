@@ -1,5 +1,5 @@
 import { APPLICATION, DAY, HOUR, MINUTE } from '../../testing/client';
-import { wordsOf } from '../../testing/forms';
+import { withoutIds, wordsOf } from '../../testing/forms';
 import { refusal, serverForEachTest, START } from '../../testing/harness';
 
 const server = serverForEachTest({ charity: { callingCode: '+65' } });
@@ -240,7 +240,7 @@ test('a volunteer has today’s lists alone, with no whole phone, and finds only
   expect(await server.rows('terms')).toEqual([]);
   const { text } = await volunteer.get(`${path}/door`);
   expect(wordsOf(text)).toMatch(/1 of 3 here.*Phone …0000.*No. 00417/);
-  expect(text).not.toMatch(/1234567|00000000|1971-|Apr 1990|staff\/people/);
+  expect(withoutIds(text)).not.toMatch(/1234567|00000000|1971-|Apr 1990|staff\/people/);
 });
 
 describe('an activity', () => {
