@@ -105,7 +105,9 @@ export async function storedBytes(folder) {
     'select oid from pg_database where datname = current_database()',
   );
   const files = join(postgres.folder, 'base', String(oid));
-  return Buffer.concat(readdirSync(files).map((name) => readFileSync(join(files, name))));
+  // PostgreSQL's cache of its catalogue holds no rows of ours, and an autovacuum may delete it at any moment.
+  const names = readdirSync(files).filter((name) => !name.startsWith('pg_internal.init'));
+  return Buffer.concat(names.map((name) => readFileSync(join(files, name))));
 }
 
 /** By table, in an order that both engines agree on. */
