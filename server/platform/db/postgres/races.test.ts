@@ -4,9 +4,12 @@ import { APPLICATION, HOUR, MINUTE, PASSWORD, TICKET } from '../../../testing/cl
 import { startPair } from '../../../testing/command';
 import { removeFolders } from '../../../testing/machine';
 import { ask } from '../../../testing/storage';
+import { connectPool } from './connection';
 
 let pair;
+let pool;
 afterEach(async () => {
+  await pool.end();
   await Promise.all(pair.servers.map((server) => server.stop()));
   removeFolders();
 });
@@ -14,11 +17,22 @@ afterEach(async () => {
 const count = async (rows) => (await ask(pair.env, `select count(*) from ${rows}`))[0].count;
 const statuses = (answers) => answers.map(({ status }) => status).sort();
 
+const WAITING = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+
 /** One request to each server, with every change slowed, so that two transactions that may overlap always do. */
 async function atOnce(send) {
-  await ask(pair.env, 'update pace set seconds = 0.1');
-  const answers = await Promise.all(pair.servers.map(send));
-  await ask(pair.env, 'update pace set seconds = 0');
+  await pool.query('update pace set seconds = 0.1');
+  // Neither makes its first change until the other has come as far as it can, however late that is.
+  const gate = await pool.connect();
+  await gate.query('begin; lock table pace');
+  let answered = 0;
+  const requests = pair.servers.map((server, index) =>
+    send(server, index).finally(() => answered++),
+  );
+  while (answered + (await pool.query(WAITING)).rowCount < requests.length);
+  await gate.query('commit').finally(() => gate.release());
+  const answers = await Promise.all(requests);
+  await pool.query('update pace set seconds = 0');
   return answers;
 }
 
@@ -146,6 +160,7 @@ const RACES = {
 
 async function start() {
   pair = await startPair();
+  pool = connectPool(pair.env.DATABASE_URL);
   pair.desks = pair.servers.map((server) => server.browser(pair.env.PUBLIC_URL));
   for (const desk of pair.desks) await desk.signIn('caseworker@example.org', PASSWORD);
   const people = await Promise.all(Array.from({ length: 4 }, () => pair.worker()));
