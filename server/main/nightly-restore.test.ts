@@ -246,14 +246,24 @@ test('a wrong key or a cut-off file changes nothing and says why, and without th
   ]);
 });
 
+/** For NODE_OPTIONS. The program that makes a backup starts only once its server is dead, so no kill is too late. */
+const HOLD_BACKUP = `
+  if (!process.send) process.env.SERVER_PID = process.pid;
+  while (process.ppid === Number(process.env.SERVER_PID))
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 5);`;
+
 test('a kill during a backup leaves no file that looks whole and no plain copy, and the next start makes it', async () => {
-  const { DATA_DIR } = server.env;
+  const { env } = server;
+  const { DATA_DIR } = env;
+  const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(HOLD_BACKUP)}`;
+  await server.stop();
+  server = await startCommand('serve', { ...env, NODE_OPTIONS });
   const isUnderWay = () => readdirSync(DATA_DIR).some((name) => name.startsWith('unfinished'));
   await Promise.all([until(isUnderWay, DATA_DIR), askForBackup()]);
   await server.stop('SIGKILL');
   expect(backups()).toEqual([]);
-  await ask(server.env, `update jobs set "runAt" = '2000'`);
-  server = await startCommand('serve', server.env);
+  await ask(env, `update jobs set "runAt" = '2000'`);
+  server = await startCommand('serve', env);
   await until(() => backups().length > 0);
   await until(() => !isUnderWay(), DATA_DIR);
   expect((await restoreElsewhere(backups())).code).toBe(0);
