@@ -33,7 +33,11 @@ test('news leads Home until it is read, points to its course, and goes when it i
   await phone.tap('Back');
   await phone.tap('Back');
   await phone.tap('Updates');
-  await phone.card(NEWS.title).click();
+  // Coming back asks nothing while an older answer is on its way.
+  await Promise.all([
+    phone.page.waitForResponse('**/api/posts?*').then((answer) => answer.finished()),
+    phone.card(NEWS.title).click(),
+  ]);
   await phone.sees(NEWS.body);
   await server.staff.mustBare(`/posts/${id}/withdraw`);
   await comeBack(phone);
@@ -164,11 +168,11 @@ test('with two changes and a reply waiting, her next day out is whole on the fir
   await page.setViewportSize({ width: 360, height: 740 });
   const her = await server.worker();
   for (const [index, title] of ['Morning dance', 'Picnic by the sea'].entries()) {
-    const startsIn = (3 + index) * DAY;
-    const path = `/activities/${await server.staff.activity({ title, startsIn })}`;
+    const day = server.typed((3 + index) * DAY).slice(0, 10);
+    const from = (hour) => ({ startAt: `${day}T${hour}:30`, endAt: `${day}T${hour + 2}:30` });
+    const path = `/activities/${await server.staff.activity({ title, ...from(11) })}`;
     await her.post(`${path}/bookings`);
-    const { startAt, endAt } = server.activityForm({ startsIn: startsIn + DAY / 24 });
-    await server.staff.must(path, { startAt, endAt, venue: 'Community hall, level 2' });
+    await server.staff.must(path, { ...from(10), venue: 'Community hall, level 2' });
   }
   const ticket = (await her.post('/me/tickets', TICKET)).body;
   await server.staff.must(`/tickets/${ticket.id}/reply`, { body: 'We will call you.' });

@@ -14,6 +14,8 @@ test('from a phone, a 13-week series with a photo takes one form, and so does an
   const { page } = office;
   const at = (time) => `${dayOf(server, 3 * DAY)}T${time}`;
   await office.follow('Publish an activity');
+  // Fields can be filled before the script that lists the days has run.
+  await page.waitForLoadState();
   await office.fill({
     Title: 'Dance',
     Venue: 'Hall',
@@ -128,7 +130,8 @@ test('days and categories filter the list, and what is under way or next year sa
   await expect(phone.card('Far off')).toContainText(dayOf(server, 400 * DAY).slice(0, 4));
   const cards = phone.card(/Now on|Football|Far off/);
   const days = page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio');
-  await days.nth(2).click();
+  // Late in the evening each of them runs into a second day.
+  await days.last().click();
   await expect(cards).toHaveText([/Far off/]);
   await days.nth(0).click();
   await expect(cards).toHaveText([/Now on/]);

@@ -106,6 +106,8 @@ test('with no pushes, Home, My Schedule and Updates tell her everything, offline
   await phone.regainSignal();
   await phone.card(/Sample course/).click();
   await phone.sees('Your place was cancelled, not the course.');
+  const unread = async () => (await her.notices()).filter(({ read }) => !read).length;
+  await expect.poll(unread).toBe(4);
 
   await phone.open('/schedule');
   await expect(phone.card(/Sample course.*Cancelled by organiser.*not the course/s)).toHaveCount(2);
@@ -113,7 +115,6 @@ test('with no pushes, Home, My Schedule and Updates tell her everything, offline
   await expect(page.getByText(/Now: Garden\s+Before: Hall/).last()).toBeVisible();
   await phone.tap('Back');
   await expect(phone.card(/Dance/)).not.toContainText('Changed');
-  const unread = async () => (await her.notices()).filter(({ read }) => !read).length;
   await expect.poll(unread).toBe(3);
 
   await phone.open('/updates');
@@ -128,12 +129,11 @@ test('only the session that moved is marked, and a cancelled course offers nothi
   phone,
   server,
 }) => {
-  const [her, id] = [await server.worker(), await server.staff.course()];
+  // Made once, or the turn of a minute would move both sessions.
+  const form = server.courseForm();
+  const [her, id] = [await server.worker(), await server.staff.course(form)];
   await her.post(`/courses/${id}/enrollments`);
-  await server.staff.must(
-    `/courses/${id}`,
-    server.courseForm({ sessionVenue: ['Room 1', 'Room 9'] }),
-  );
+  await server.staff.must(`/courses/${id}`, { ...form, sessionVenue: ['Room 1', 'Room 9'] });
   await phone.signIn(her);
   await phone.tap('My Schedule');
   await expect(phone.card(/Sample course.*Changed/)).toHaveText(/Room 9/);
