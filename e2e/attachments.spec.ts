@@ -212,10 +212,20 @@ test('a double tap discards one note, and one whose answer or session is lost ar
   server,
   page,
 }) => {
+  await page.clock.install();
   const { her, ticket, sent } = await inThread(phone, server);
   for (let notes = 0; notes < 3; notes++) await phone.record();
   await expect(phone.button('Listen')).toHaveCount(3);
-  await phone.button('Discard').last().dblclick({ delay: 50 });
+  const discard = phone.button('Discard').last();
+  await discard.click({ trial: true });
+  // The taps are 100 ms apart, however slow this machine is.
+  await page.clock.pauseAt(Date.now() + MINUTE);
+  const { x, y, width, height } = await discard.boundingBox();
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.runFor(100);
+  await expect(phone.button('Listen')).toHaveCount(2);
+  await page.mouse.click(x + width / 2, y + height / 2);
+  await page.clock.resume();
   await phone.loseAnswerTo('/voice');
   await expect(phone.button('Listen')).toHaveCount(2);
   await phone.button('Send').first().click();

@@ -32,10 +32,13 @@ for (const [fault, handle] of Object.entries(FAULTS)) {
     await her.post(`/activities/${await server.staff.activity()}/bookings`);
     server.expireAccessTokens();
     await page.route('**/auth/refresh', handle);
+    // Or the next look for a connection could take the banner away at once.
+    await page.route('**/api/health', (route) => route.abort());
     await page.reload();
     await phone.sees(BANNER);
     await phone.sees('Hello, Sample Worker');
     await page.unroute('**/auth/refresh');
+    await page.unroute('**/api/health');
     await phone.sees('Sample activity');
   });
 }
@@ -199,7 +202,8 @@ for (const damage of ['{"key":["every', 'null', 'wrong shape']) {
   }) => {
     await phone.signIn(await server.worker());
     await page.route('**/api/**', (route) => route.abort());
-    await page.evaluate((text) => {
+    // At the next start, since this page may yet save a late answer.
+    await page.addInitScript((text) => {
       for (const [name, value] of Object.entries(localStorage).filter(([key]) =>
         key.startsWith('saved:'),
       )) {
@@ -217,7 +221,8 @@ for (const damage of ['{"key":["every', 'null', 'wrong shape']) {
 
 test('Home asks for everything in one round', async ({ phone, server, page }) => {
   await phone.signIn(await server.worker());
-  await page.evaluate(() =>
+  // At the next start, since this page may yet save a late answer.
+  await page.addInitScript(() =>
     Object.keys(localStorage).forEach(
       (name) => name.startsWith('saved:') && localStorage.removeItem(name),
     ),

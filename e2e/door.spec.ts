@@ -342,6 +342,8 @@ test('the door list works without script', async ({ browser, server }) => {
   await crowd(server, 2);
   const her = await volunteerAt(browser, server, 'one', { javaScriptEnabled: false });
   await her.here(1).tap();
+  // A tap does not wait for the page that it leads to.
+  await expect(her.tally).toHaveText('1 of 2 here');
   await her.button(`Paid: ${nameOf(1)}`).tap();
   await expect(her.tally).toHaveText('1 of 2 here · 1 paid');
 });

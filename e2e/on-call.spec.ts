@@ -33,12 +33,20 @@ test('a caseworker turns on alerts, and goes from a push to a sent question in t
   const her = await server.worker({ language: 'my' });
   const { id } = (await her.post('/me/tickets', { problems: ['Hurt'], safe: 'No' })).body;
   await server.push.until(() => server.push.webPushes.length > 0);
+  const [worker] = context.serviceWorkers();
+  // Chromium forgets a notification if it is asked for the list while that one is on its way.
+  await worker.evaluate(() => {
+    const show = self.registration.showNotification.bind(self.registration);
+    self.shown = new Promise((resolve) => {
+      self.registration.showNotification = (...content) => show(...content).then(resolve);
+    });
+  });
   await browser.send('ServiceWorker.deliverPushMessage', {
     origin: server.url,
     registrationId: registrations[0].registrationId,
     data: JSON.stringify(subscription.decrypt(server.push.webPushes[0])),
   });
-  const [worker] = context.serviceWorkers();
+  await worker.evaluate(() => self.shown);
   await expect
     .poll(() => worker.evaluate(async () => (await self.registration.getNotifications()).length))
     .toBe(1);

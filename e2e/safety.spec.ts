@@ -27,10 +27,13 @@ test('locked, the app reads the same with unread replies as with no ticket', asy
   await otherPhone.signIn(other, { hasPin: true });
   const asked = [];
   phone.page.on('request', (request) => asked.push(request.url()));
+  const unlocked = { '/home': 'Nothing booked yet', '/updates': TEXTS.en.noUpdates };
   for (const path of ['/home', '/updates', '/support', ticket, '/support/pin']) {
     const [hers, theirs] = await Promise.all(
-      [phone, otherPhone].map(async ({ page }) => {
+      [phone, otherPhone].map(async ({ page, sees }) => {
         await page.goto(server.url + path, { waitUntil: 'networkidle' });
+        // On a busy machine the network can be idle before the app has drawn anything.
+        await sees(unlocked[path] ?? LOCKED);
         return page.locator('body').ariaSnapshot();
       }),
     );

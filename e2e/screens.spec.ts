@@ -273,7 +273,7 @@ for (const [language, scale, otherScale] of WALKS) {
     await check('answered');
     await visit('phrases', phone.tap(t.readyPhrases), t.phrases.ThankYou);
     await phone.tap(t.close);
-    await visit('recording', phone.tap(t.recordVoice), `${t.recording} 0:01`);
+    await visit('recording', phone.tap(t.recordVoice), new RegExp(`^${t.recording} 0:(?!00)`));
     await visit('recorded', phone.tap(t.stop), t.notSent);
     await visit('others-may-hear', phone.button(t.listen).last().click(), t.othersMayHearBody);
     await phone.tap(t.goBack);

@@ -90,16 +90,18 @@ test('a double click on Approve and next approves one, and names her', async ({
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await page.goto(`${server.url}/staff/people/${people[0].id}`);
   // Held 200 ms in, however slow this machine is.
-  await page.addInitScript(() =>
-    addEventListener('animationstart', () => {
-      for (const animation of document.getAnimations()) {
-        animation.pause();
-        animation.currentTime = 200;
-      }
-    }),
-  );
+  await page.addInitScript(() => {
+    const held = new CSSStyleSheet();
+    held.replaceSync(`html main[data-settling] {
+      animation-delay: -200ms !important;
+      animation-play-state: paused !important;
+    }`);
+    document.adoptedStyleSheets = [held];
+  });
   await office.press('Approve and next');
   await expect(page.getByRole('status')).toContainText('Sample Ann is approved');
+  // A forced click does not wait for the style sheet.
+  await page.waitForLoadState();
   const next = page.getByRole('button', { name: 'Approve and next' });
   await next.click({ force: true });
   await page.evaluate(() => document.getAnimations().forEach((animation) => animation.finish()));

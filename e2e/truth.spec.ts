@@ -115,6 +115,8 @@ for (const seed of [20270612, 20270613]) {
     await phone.signIn(her);
     // An update tells of the past, so it may rightly name a venue that has changed again.
     await page.route('**/api/me/notices*', (route) => route.fulfill({ json: [] }));
+    // Or the page that is being left could find the signal first, and learn more than `known` has.
+    await page.route('**/api/health', (route) => route.abort());
     for (const screen of Object.keys(TEACHES)) await refresh(screen);
     const step = fc.tuple(
       fc.subarray(Object.keys(CHANGES), { minLength: 1 }),

@@ -25,7 +25,7 @@ test('with the server stopped, a reload shows her card and schedule, in her lang
   await server.staff.admit(her);
   await her.post(`/activities/${await server.staff.activity()}/bookings`);
   await phone.signIn(her);
-  await expect.poll(() => keptFiles(page)).toContain('id');
+  await expect.poll(() => keptFiles(page)).toEqual(expect.arrayContaining(['id', 'rare-screens']));
   await page.goto(`${server.url}/staff/login`);
   await expect(page.getByRole('heading', { name: 'Staff sign-in' })).toBeVisible();
   // No answer of the API, no staff page, and no language that she has not used.
