@@ -24,10 +24,10 @@ for (const extension of ['.ts', '.tsx'])
     module._compile(compiler.process(readFileSync(file, 'utf8'), file).code, file);
 
 // The built server has React's production build. The other takes a stack trace for each element.
-const { NODE_ENV } = process.env;
+const mode = process.env.NODE_ENV;
 process.env.NODE_ENV = 'production';
 for (const name of ['react', 'react/jsx-runtime', 'react-dom/server']) require(name);
-Object.assign(process.env, { NODE_ENV });
+process.env.NODE_ENV = mode;
 
 // Tests sign in thousands of times. The hashes are real, but made at the least cost that argon2 allows.
 const { hash } = argon2;
