@@ -9,7 +9,7 @@ const { default: Runtime } = require('jest-runtime');
 
 const compiler = require('./jest-esbuild');
 
-/** But for what a worker keeps for all its files. */
+/** Tests and their helpers, apart from the two helpers that a worker keeps for all its files. */
 const IN_SANDBOX = /\.test\.ts$|[\\/]testing[\\/](?!push-service|templates)/;
 
 const ROOT = join(__dirname, '..');

@@ -15,7 +15,7 @@ const CHECKS = {
   ESLint: 'npx eslint --max-warnings 0 .',
   tsc: 'npx tsc --noEmit --incremental --tsBuildInfoFile .cache/tsc.json',
   'tsc, service worker': 'npx tsc --project worker',
-  'iOS and Android export': `npx expo export --platform ios --platform android --output-dir .cache/phone ${bytecode}`,
+  'iOS and Android export': `npx expo export --platform ios --platform android --max-workers 1 --output-dir .cache/phone ${bytecode}`,
 };
 
 async function passesJest() {
