@@ -5,12 +5,9 @@ const { findChromium, findHeadlessShell } = require('./scripts/browser');
 // The headless shell refuses notifications, so these need the whole browser.
 const WITH_NOTIFICATIONS = ['on-call.spec.ts', 'screens.spec.ts', 'updates.spec.ts'];
 
-const args = [
-  '--use-fake-device-for-media-stream',
-  '--use-fake-ui-for-media-stream',
-  // No page lives long enough to gain from optimised code, and no core is spare for making it.
-  '--js-flags=--no-maglev --no-turbofan --single-threaded-gc',
-];
+const FAKE_MICROPHONE = ['--use-fake-device-for-media-stream', '--use-fake-ui-for-media-stream'];
+/** Apart from the walks, no page lives long enough to repay the optimising of its code. */
+const UNOPTIMISED = '--js-flags=--no-maglev --no-turbofan --single-threaded-gc';
 
 module.exports = defineConfig({
   testDir: 'e2e',
@@ -33,7 +30,7 @@ module.exports = defineConfig({
     {
       name: 'chromium',
       testMatch: WITH_NOTIFICATIONS,
-      use: { launchOptions: { executablePath: findChromium(), args } },
+      use: { launchOptions: { executablePath: findChromium(), args: FAKE_MICROPHONE } },
     },
     {
       name: 'shell',
@@ -41,7 +38,7 @@ module.exports = defineConfig({
       use: {
         launchOptions: {
           executablePath: findHeadlessShell() ?? findChromium(),
-          args,
+          args: [...FAKE_MICROPHONE, UNOPTIMISED],
         },
       },
     },

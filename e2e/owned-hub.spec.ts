@@ -1,8 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { codeAt } from '../server/testing/authenticator';
 import { PASSWORD, TICKET } from '../server/testing/client';
 import { CHARITY_FRESH_MS } from '../src/constants/timing';
+import { accessFaults } from './access';
 import { test as demoTest } from './demo';
 import { expect, signInAsStaff, test } from './fixtures';
 
@@ -11,11 +10,7 @@ test.use({ viewport: { width: 320, height: 640 } });
 const press = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function inspect(page, name) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ rules: { 'target-size': { enabled: true } } })
-    .analyze();
-  const faults = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  const faults = await accessFaults(page);
   if (await page.evaluate(() => document.documentElement.scrollWidth > innerWidth))
     faults.push('Wider than the screen');
   expect.soft(faults, name).toEqual([]);

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 import { LANGUAGES } from '../contract/languages';
@@ -9,6 +8,7 @@ import { DAY } from '../server/testing/client';
 import { smallPhoto } from '../server/testing/photos';
 import { LANGUAGE_NAMES } from '../src/constants/languages';
 import { TEXTS } from '../src/testing/texts';
+import { accessFaults } from './access';
 import { test } from './demo';
 import { phoneOn, signInAsStaff } from './fixtures';
 
@@ -67,15 +67,6 @@ const WANTS_PICTURES = process.env.WALK_PICTURES === '1';
 
 const takePicture = (page, name) =>
   page.screenshot({ path: test.info().outputPath(`${name}.png`), fullPage: true });
-
-async function accessFaults(page) {
-  const { violations } = await new AxeBuilder({ page })
-    // Otherwise it opens a window for each check, to join results from frames that no page here has.
-    .setLegacyMode()
-    .options({ rules: { 'target-size': { enabled: true } } })
-    .analyze();
-  return violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-}
 
 function inspector(page, { withAxe }) {
   let count = 9;
